@@ -1,0 +1,63 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const forbidImports = (target, from) => ({ target, from });
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
+  expoConfig,
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      // axios, bignumber.js and papaparse document their default export.
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // Imports point inwards, and shipped code never reaches dev/, test/ or bench/.
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            { ...forbidImports('./src/domain', './src'), except: ['./domain'] },
+            forbidImports('./src/application', [
+              './src/infrastructure',
+              './src/di',
+              './src/presentation',
+            ]),
+            forbidImports('./src/infrastructure', ['./src/di', './src/presentation']),
+            forbidImports('./src/presentation', './src/infrastructure'),
+            forbidImports('./src', './server'),
+            { ...forbidImports('./server', './src'), except: ['./domain'] },
+            forbidImports(
+              ['./src', './server', './App.tsx', './index.ts'],
+              ['./dev', './test', './bench'],
+            ),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*', 'axios'] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Pass the time in as a parameter.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,31 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const [untransformedModules, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
+
+const createPhoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  // d3 and its internmap dependency are published as ES modules only.
+  transformIgnorePatterns: [
+    untransformedModules.replace('(?!(', '(?!(d3-|internmap|'),
+    ...otherIgnorePatterns,
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
