@@ -1,0 +1,49 @@
+import BigNumber from 'bignumber.js';
+
+/** What a missing value looks like. */
+export const MISSING = '–';
+
+const MINUS_SIGN = '−';
+
+/** Rounds half away from zero, in decimal. */
+export function roundDecimal(value: number, decimals: number): number {
+  return new BigNumber(value).decimalPlaces(decimals, BigNumber.ROUND_HALF_UP).toNumber();
+}
+
+/** `minuend - subtrahend` without binary rounding error, or null if either is missing. */
+export function subtractDecimal(minuend: number | null, subtrahend: number | null): number | null {
+  if (minuend === null || subtrahend === null) return null;
+  return new BigNumber(minuend).minus(subtrahend).toNumber();
+}
+
+/** `value * 10^exponent` without binary rounding error, for unit conversions. */
+export function shiftDecimal(value: number, exponent: number): number {
+  return new BigNumber(value).shiftedBy(exponent).toNumber();
+}
+
+/** "2,000", "8.54", "−0.01" or "–". A value that rounds to zero has no sign. */
+export function formatNumber(value: number | null, decimals = 0): string {
+  if (value === null || !Number.isFinite(value)) return MISSING;
+  const rounded = roundDecimal(value, decimals);
+  const digits = new BigNumber(Math.abs(rounded)).toFormat(decimals);
+  return rounded < 0 ? MINUS_SIGN + digits : digits;
+}
+
+/** As `formatNumber`, with "+" before a positive value. */
+export function formatSigned(value: number | null, decimals = 0): string {
+  const isPositive = value !== null && roundDecimal(value, decimals) > 0;
+  return (isPositive ? '+' : '') + formatNumber(value, decimals);
+}
+
+/** "153.2 TWh", or "–" with no unit. */
+export function formatQuantity(value: number | null, unit: string, decimals = 0): string {
+  return value === null ? MISSING : `${formatNumber(value, decimals)} ${unit}`;
+}
+
+/** "61.8%". The label never rounds up to one of `thresholds`: 49.96 reads "49.9%" beside 50. */
+export function formatPercent(value: number | null, thresholds: readonly number[] = []): string {
+  if (value === null) return MISSING;
+  const rounded = roundDecimal(value, 1);
+  const roundsUpToThreshold = rounded > value && thresholds.includes(rounded);
+  return `${formatNumber(roundsUpToThreshold ? rounded - 0.1 : rounded, 1)}%`;
+}
