@@ -1,0 +1,35 @@
+import type { DatasetId, ProviderId } from '../../../src/domain/entities/Provider';
+import type { DateRange } from '../../../src/domain/time/calendar';
+import type { Settings } from '../settings';
+import type { Batch } from '../store/batch';
+
+/** An HTTP GET. Secrets go in `headers`, never in `url`. */
+export interface ProviderRequest {
+  url: string;
+  headers?: Record<string, string>;
+}
+
+export interface ProviderReply {
+  /** Null for a saved file, where only the body can tell an error from data. */
+  status: number | null;
+  body: Buffer;
+}
+
+export interface DecodeContext {
+  /** The target that was requested, or the `--area` of an import. */
+  target?: string;
+  /** Reports something that was skipped, such as an unknown series name. */
+  logWarning(message: string): void;
+}
+
+/** How to ask one provider for one dataset, and how to read the reply. It performs no I/O. */
+export interface Endpoint {
+  provider: ProviderId;
+  dataset: DatasetId;
+  /** What one request covers: a zone, a country, one direction of a border, or everything. */
+  targets: readonly string[];
+  /** `range` is in whole Central European days, or in gas days. */
+  buildRequest(target: string, range: DateRange, settings: Settings): ProviderRequest;
+  /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
+  decodeReply(reply: ProviderReply, context: DecodeContext): Batch[] | Promise<Batch[]>;
+}
