@@ -1,11 +1,34 @@
+import dotenv from 'dotenv';
 import { z } from 'zod';
 
 const OIL_BULLETIN_DOWNLOADS = 'https://energy.ec.europa.eu/document/download';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const databaseUrlSchema = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: 'expected postgres://user:password@host:port/database, with the password percent-encoded',
+});
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+// `true` and hop counts are refused, because they let a direct client choose its own address.
+const trustedProxiesSchema = z
+  .string()
+  .transform((list) => list.split(/\s*,\s*/))
+  .refine(
+    (addresses) => addresses.every((address) => proxyAddressSchema.safeParse(address).success),
+    'expected comma-separated IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+  );
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.string().optional(),
+  DATABASE_URL: databaseUrlSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   GIE_KEY: z.string().optional(),
@@ -29,12 +52,12 @@ const settingsSchema = z.object({
     .pipe(z.enum(['withhold', 'serve']))
     .default('withhold'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: trustedProxiesSchema.optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** Validates environment variables. A blank one counts as unset. */
+/** Validates environment variables. A blank one counts as unset. Errors never quote a value. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const entries = Object.entries(environment).map(([name, value]) => [
     name,
@@ -44,4 +67,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new Error(`Invalid setting ${problems.join('; ')}`);
+}
+
+/** Reads the environment, and `.env` in the working directory for variables that are unset. */
+export function loadSettings(): Settings {
+  dotenv.config({ quiet: true });
+  return parseSettings(process.env);
 }
