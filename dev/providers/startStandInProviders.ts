@@ -1,0 +1,129 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { PROVIDER_IDS, type ProviderId } from '../../src/domain/entities/Provider';
+import type { Clock } from '../../src/domain/time/Clock';
+import type { Settings } from '../../server/src/settings';
+import { energyChartsStandIn } from './wire/energyChartsStandIn';
+import { entsoeStandIn, STAND_IN_ENTSOE_TOKEN } from './wire/entsoeStandIn';
+import { entsogStandIn } from './wire/entsogStandIn';
+import { eurostatStandIn } from './wire/eurostatStandIn';
+import { gieStandIn, STAND_IN_GIE_KEY } from './wire/gieStandIn';
+import { oilBulletinStandIn } from './wire/oilBulletinStandIn';
+import {
+  InvalidRequestError,
+  type StandInProvider,
+  type StandInReply,
+  type StandInRequest,
+} from './wire/StandInProvider';
+
+export const DEFAULT_SAMPLE_SEED = 1;
+
+const STAND_INS: Record<ProviderId, StandInProvider> = {
+  'energy-charts': energyChartsStandIn,
+  entsoe: entsoeStandIn,
+  gie: gieStandIn,
+  entsog: entsogStandIn,
+  eurostat: eurostatStandIn,
+  'oil-bulletin': oilBulletinStandIn,
+};
+
+export interface StandInOptions {
+  /** Decides what is published so far, and times the rate limits. */
+  clock: Clock;
+  seed?: number;
+  /** Whether calls beyond a provider's documented rate get status 429. Off by default. */
+  enforceLimits?: boolean;
+}
+
+/** Every provider address and key. */
+export type ProviderSettings = Required<
+  Pick<
+    Settings,
+    | 'ENERGY_CHARTS_URL'
+    | 'ENTSOE_URL'
+    | 'ENTSOE_TOKEN'
+    | 'GIE_URL'
+    | 'GIE_KEY'
+    | 'ENTSOG_URL'
+    | 'EUROSTAT_URL'
+    | 'OIL_BULLETIN_URL'
+    | 'OIL_BULLETIN_HISTORY_URL'
+  >
+>;
+
+export interface CallCounts {
+  /** Every call, refused or not. */
+  calls: number;
+  /** Calls refused for exceeding the rate limit. */
+  rateLimited: number;
+  /** Calls refused for a wrong path, parameter, key or range. */
+  invalid: number;
+}
+
+export interface StandInProviders {
+  settings: ProviderSettings;
+  /** Updated as calls arrive. */
+  counts: Record<ProviderId, CallCounts>;
+  stop(): Promise<void>;
+}
+
+function mountStandIn(
+  server: FastifyInstance,
+  provider: ProviderId,
+  { clock, seed = DEFAULT_SAMPLE_SEED, enforceLimits = false }: StandInOptions,
+): CallCounts {
+  const counts: CallCounts = { calls: 0, rateLimited: 0, invalid: 0 };
+  const checkRateLimit = STAND_INS[provider].createRateLimiter();
+
+  async function answerRequest(request: StandInRequest): Promise<StandInReply> {
+    const nowMs = clock.now();
+    counts.calls += 1;
+    const refusal = enforceLimits ? checkRateLimit(request, nowMs) : null;
+    if (refusal) {
+      counts.rateLimited += 1;
+      return refusal;
+    }
+    try {
+      return await STAND_INS[provider].handleRequest(request, { seed, nowMs });
+    } catch (error) {
+      if (!(error instanceof InvalidRequestError)) throw error;
+      counts.invalid += 1;
+      return error.reply;
+    }
+  }
+
+  server.get(`/${provider}*`, async (request, reply) => {
+    const url = new URL(request.url, server.listeningOrigin);
+    const { status, headers, body } = await answerRequest({
+      path: url.pathname.slice(`/${provider}`.length),
+      query: url.searchParams,
+      headers: request.headers,
+    });
+    return reply.status(status).headers(headers).send(body);
+  });
+  return counts;
+}
+
+/** The settings for a server at `origin` that answers for each provider under `/<provider id>`. */
+export function buildProviderSettings(origin: string): ProviderSettings {
+  return {
+    ENERGY_CHARTS_URL: `${origin}/energy-charts`,
+    ENTSOE_URL: `${origin}/entsoe`,
+    ENTSOE_TOKEN: STAND_IN_ENTSOE_TOKEN,
+    GIE_URL: `${origin}/gie`,
+    GIE_KEY: STAND_IN_GIE_KEY,
+    ENTSOG_URL: `${origin}/entsog`,
+    EUROSTAT_URL: `${origin}/eurostat`,
+    OIL_BULLETIN_URL: `${origin}/oil-bulletin/latest`,
+    OIL_BULLETIN_HISTORY_URL: `${origin}/oil-bulletin/history`,
+  };
+}
+
+/** Serves sample data in the six providers' wire formats, on a free loopback port. */
+export async function startStandInProviders(options: StandInOptions): Promise<StandInProviders> {
+  const server = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
+  const counts = Object.fromEntries(
+    PROVIDER_IDS.map((provider) => [provider, mountStandIn(server, provider, options)]),
+  ) as Record<ProviderId, CallCounts>;
+  const origin = await server.listen({ host: '127.0.0.1', port: 0 });
+  return { settings: buildProviderSettings(origin), counts, stop: () => server.close() };
+}

@@ -1,0 +1,46 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { SampleContext } from '../model/SampleContext';
+
+export interface StandInRequest {
+  /** Relative to the provider's base URL: empty, or with a leading slash. */
+  path: string;
+  query: URLSearchParams;
+  headers: IncomingHttpHeaders;
+}
+
+export interface StandInReply {
+  status: number;
+  headers: Record<string, string>;
+  body: string | Buffer;
+}
+
+/** Records one call. Returns the provider's refusal, or null if the call is within the limit. */
+export type RateLimiter = (request: StandInRequest, nowMs: number) => StandInReply | null;
+
+export interface StandInProvider {
+  createRateLimiter(): RateLimiter;
+  /** Throws an `InvalidRequestError` for a wrong path, parameter, key or range. */
+  handleRequest(
+    request: StandInRequest,
+    context: SampleContext,
+  ): StandInReply | Promise<StandInReply>;
+}
+
+/** Carries the reply that the real provider sends for a mistake of the client. */
+export class InvalidRequestError extends Error {
+  constructor(readonly reply: StandInReply) {
+    super(`Invalid request, answered with status ${reply.status}`);
+  }
+}
+
+export function createReply(
+  status: number,
+  contentType: string,
+  body: string | Buffer,
+): StandInReply {
+  return { status, headers: { 'content-type': contentType }, body };
+}
+
+export function createJsonReply(status: number, body: unknown): StandInReply {
+  return createReply(status, 'application/json', JSON.stringify(body));
+}
