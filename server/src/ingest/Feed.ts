@@ -1,0 +1,39 @@
+import { addDays, type DateRange } from '../../../src/domain/time/calendar';
+import type { Endpoint } from '../providers/endpoint';
+import type { Settings } from '../settings';
+import type { Cadence } from './cadence';
+import type { RateBucket } from './rateBuckets';
+
+/** When to call one endpoint, and for which days. Every day count ends on `getLastDay`. */
+export interface Feed {
+  endpoint: Endpoint;
+  bucket: RateBucket;
+  /** Without this setting the feed is "not configured" and is never called. */
+  requiredSetting?: 'GIE_KEY' | 'ENTSOE_TOKEN';
+  cadence: Cadence;
+  /** The newest day that the provider can have. */
+  getLastDay(nowMs: number): string;
+  /** The days that a current call asks for. */
+  currentDays: number;
+  /** The days that the first current call of each day asks for, to pick up revisions. */
+  revisionDays?: number;
+  /** The days to backfill, and the most that one call asks for. */
+  history?: { days: number; chunkDays: number };
+  /** A function receives the time of the last download, for a provider whose citation has it. */
+  credit: string | ((downloadedMs: number) => string);
+  licence: string;
+}
+
+export function getFeedName({ endpoint }: Feed): string {
+  return `${endpoint.provider} ${endpoint.dataset}`;
+}
+
+export function isConfigured({ requiredSetting }: Feed, settings: Settings): boolean {
+  return requiredSetting === undefined || settings[requiredSetting] !== undefined;
+}
+
+/** The feed's newest `dayCount` days. */
+export function getRecentRange(feed: Feed, dayCount: number, nowMs: number): DateRange {
+  const to = feed.getLastDay(nowMs);
+  return { from: addDays(to, 1 - dayCount), to };
+}

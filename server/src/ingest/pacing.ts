@@ -1,0 +1,27 @@
+import { SECOND_MS } from '../../../src/domain/time/durations';
+import type { RateBucket } from './rateBuckets';
+
+/** How fast the worker runs. Entry points hand one in. */
+export interface Pacing {
+  /**
+   * The minimum time between two calls of a bucket. It is measured on the handed-in clock, so a
+   * clock that stands still needs 0.
+   */
+  getCallSpacingMs(bucket: RateBucket): number;
+  /** How often the job queue is polled. */
+  pollIntervalMs: number;
+  /** How often an idle bucket checks for due work. */
+  tickIntervalMs: number;
+  /** The deadline of a whole request, from connecting to the last byte. */
+  requestTimeoutMs: number;
+  /** The delay after a first transient failure. It doubles with each further one. */
+  retryDelayMs: number;
+}
+
+export const PRODUCTION_PACING: Pacing = {
+  getCallSpacingMs: (bucket) => bucket.spacingMs,
+  pollIntervalMs: 250,
+  tickIntervalMs: 10 * SECOND_MS,
+  requestTimeoutMs: 90 * SECOND_MS,
+  retryDelayMs: 30 * SECOND_MS,
+};

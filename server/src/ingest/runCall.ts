@@ -1,0 +1,92 @@
+import { runInTransaction } from '../database/transaction';
+import type { Logger } from '../logger';
+import { ProviderError } from '../providers/ProviderError';
+import { redactSecrets } from '../secrets';
+import type { Batch } from '../store/batch';
+import { writeBatches } from '../store/writeBatches';
+import { pauseBucket } from './bucketStore';
+import { listMissingHistory } from './callRanges';
+import { getFeedName } from './Feed';
+import type { Call } from './FeedTask';
+import { fetchReply, type HttpReply } from './fetchReply';
+import type { IngestContext } from './IngestContext';
+import { parseRetryAfter } from './retryAfter';
+import { saveTask } from './taskStore';
+import { applyFailure, applySuccess } from './taskTransitions';
+
+/** Commits a reply's rows together with its task's new state. */
+async function recordSuccess(context: IngestContext, call: Call, batches: Batch[]): Promise<void> {
+  const { pool, clock, logger } = context;
+  const nowMs = clock.now();
+  const { rowCount, task } = await runInTransaction(pool, async (client) => {
+    const written = await writeBatches(client, call.state.feed.endpoint.provider, batches, nowMs);
+    const newestMs = written.newestAt === null ? null : Date.parse(written.newestAt);
+    const nextTask = applySuccess(call, { batches, newestMs }, nowMs);
+    await saveTask(client, call, nextTask);
+    return { rowCount: written.rowCount, task: nextTask };
+  });
+
+  if (call.kind === 'history') {
+    const remainingCallCount = listMissingHistory({ ...call.state, history: task }, nowMs).length;
+    logger.info({ rowCount, remainingCallCount }, 'Backfill progress');
+  } else {
+    logger.debug({ rowCount }, 'Stored current data');
+  }
+}
+
+/** The message of the result is stored and published. Any other error's detail is only logged. */
+function toPublicError({ settings, logger }: IngestContext, error: unknown): ProviderError {
+  if (error instanceof ProviderError) {
+    return new ProviderError(error.kind, redactSecrets(error.message, settings));
+  }
+  logger.error({ err: error }, 'Unexpected error in a feed call');
+  return new ProviderError('transient', 'The reply could not be processed; see the server log');
+}
+
+async function recordFailure(
+  context: IngestContext,
+  call: Call,
+  error: ProviderError,
+  reply: HttpReply | undefined,
+): Promise<void> {
+  const { pool, clock, pacing, logger } = context;
+  const { bucket } = call.state.feed;
+  const nowMs = clock.now();
+  logger.warn({ problem: error.message, status: reply?.status }, 'Feed call failed');
+
+  const defaultPauseMs = error.kind === 'rate-limited' ? bucket.rateLimitPauseMs : 0;
+  const pauseMs = parseRetryAfter(reply?.retryAfter, nowMs) ?? defaultPauseMs;
+  if (pauseMs > 0) await pauseBucket(pool, bucket, nowMs + pauseMs);
+  await saveTask(pool, call, applyFailure(call, error, pacing, nowMs));
+}
+
+function createCallLogger(logger: Logger, { state, kind, range }: Call): Logger {
+  return logger.child({ feed: getFeedName(state.feed), target: state.target, kind, ...range });
+}
+
+/**
+ * Makes a claimed call and records its outcome. If `signal` aborts the request, the task is released
+ * unchanged. Rejects only when PostgreSQL cannot be written to; the task's lease then expires.
+ */
+export async function runCall(
+  workerContext: IngestContext,
+  call: Call,
+  signal?: AbortSignal,
+): Promise<void> {
+  const context = { ...workerContext, logger: createCallLogger(workerContext.logger, call) };
+  const { pool, settings, pacing, logger } = context;
+  const { feed, target } = call.state;
+  let reply: HttpReply | undefined;
+  try {
+    const request = feed.endpoint.buildRequest(target, call.range, settings);
+    reply = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs, signal });
+    const batches = await feed.endpoint.decodeReply(reply, {
+      target,
+      logWarning: (message) => logger.warn(message),
+    });
+    await recordSuccess(context, call, batches);
+  } catch (error) {
+    if (signal?.aborted && !reply) await saveTask(pool, call, call.state[call.kind]);
+    else await recordFailure(context, call, toPublicError(context, error), reply);
+  }
+}
