@@ -1,13 +1,13 @@
 // What decoders produce and the store writes. A batch holds what one reply said, in our units and
 // area codes, oldest first and without duplicates. Rules that drop, merge or average intervals run
 // in the store.
-import type { CoalFuel } from '../../../src/domain/entities/CoalStock';
 import type { Facility } from '../../../src/domain/entities/Facility';
 import type { FuelPrice } from '../../../src/domain/entities/FuelPrice';
 import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
 import type { HouseholdPrice } from '../../../src/domain/entities/HouseholdPrice';
 import type { OilStock } from '../../../src/domain/entities/OilStock';
 import type { GenerationSeries, SeriesPoint } from '../../../src/domain/entities/Series';
+import type { CoalReading } from '../../../src/domain/rules/coalStocks';
 
 export interface PriceBatch {
   kind: 'prices';
@@ -76,14 +76,7 @@ export interface GasConsumptionBatch {
   rows: GasConsumptionReading[];
 }
 
-/** A measure that the reply lacks is null. A reported 0 is still 0 here. */
-export interface CoalReading {
-  country: string;
-  period: string;
-  fuel: CoalFuel;
-  stockThousandTonnes: number | null;
-  deliveriesThousandTonnes: number | null;
-}
+export type { CoalReading };
 
 export interface CoalBatch {
   kind: 'coal';

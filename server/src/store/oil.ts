@@ -1,0 +1,47 @@
+import type { OilStock } from '../../../src/domain/entities/OilStock';
+import { selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
+import type { Queryable } from '../database/pool';
+import type { OilBatch } from './batch';
+import { toLabelledResult, toReadResult, type BatchResult, type ReadResult } from './results';
+import { resolveStockQuery, type StockQuery } from './stockQuery';
+import { upsertRows, type Table } from './upsert';
+
+const OIL_MONTHS: Table<OilStock> = {
+  name: 'oil_months',
+  keyColumns: [
+    ['country', 'text', (row) => row.country],
+    ['period', 'text', (row) => row.period],
+  ],
+  valueColumns: [
+    ['thousand_tonnes', 'float8', (row) => row.thousandTonnes],
+    ['emergency_days', 'float8', (row) => row.emergencyDays],
+  ],
+};
+
+export async function writeOil(client: Queryable, batch: OilBatch): Promise<BatchResult> {
+  const rows = selectReportedOilStocks(batch.rows);
+  const months = rows.map((row) => row.period);
+  return toLabelledResult(months, await upsertRows(client, OIL_MONTHS, rows));
+}
+
+export async function readOil(
+  database: Queryable,
+  query: StockQuery,
+): Promise<ReadResult<OilStock>> {
+  const { countries, monthCount } = resolveStockQuery(query);
+  const { rows } = await database.query<OilStock>(
+    `SELECT stock.*
+     FROM unnest($1::text[]) AS requested (country)
+     CROSS JOIN LATERAL (
+       SELECT country, period, thousand_tonnes AS "thousandTonnes",
+              emergency_days AS "emergencyDays"
+       FROM oil_months
+       WHERE country = requested.country
+       ORDER BY period DESC
+       LIMIT $2
+     ) AS stock
+     ORDER BY stock.period, stock.country`,
+    [countries, monthCount],
+  );
+  return toReadResult(rows, ['eurostat']);
+}

@@ -1,0 +1,78 @@
+import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
+import { groupBy } from '../../../src/domain/groupBy';
+import { addDailyConsumption } from '../../../src/domain/rules/gasConsumption';
+import { addMonths, getMonth, type DateRange } from '../../../src/domain/time/calendar';
+import type { Queryable } from '../database/pool';
+import type { GasConsumptionReading, GasStorageReading } from './batch';
+import { toReadResult, type ReadResult } from './results';
+
+/** `from` and `to` are gas days. */
+export interface GasStorageQuery extends DateRange {
+  /** A country code, or `EU`. */
+  area: string;
+}
+
+type StorageRecord = GasStorageReading & { fullPctYearAgo: number | null };
+
+const SELECT_STORAGE = `
+  SELECT storage.*
+  FROM unnest($1::text[], $2::date[], $3::date[]) AS selection (area, first_day, last_day)
+  CROSS JOIN LATERAL (
+    SELECT area, gas_day AS "gasDay", gas_in_storage_twh AS "gasInStorageTWh",
+           working_gas_volume_twh AS "workingGasVolumeTWh", full_pct AS "fullPct",
+           injection_twh AS "injectionTWh", withdrawal_twh AS "withdrawalTWh",
+           is_estimated AS estimated, yearly_use_twh AS "yearlyUseTWh",
+           (SELECT full_pct FROM gas_storage_days
+            WHERE area = stored.area AND gas_day = (stored.gas_day - interval '1 year')::date
+           ) AS "fullPctYearAgo"
+    FROM gas_storage_days AS stored
+    WHERE area = selection.area AND gas_day BETWEEN selection.first_day AND selection.last_day
+    ORDER BY gas_day
+  ) AS storage
+  ORDER BY storage."gasDay"`;
+
+const SELECT_CONSUMPTION = `
+  SELECT consumption.*
+  FROM unnest($1::text[], $2::text[], $3::text[]) AS selection (area, first_month, last_month)
+  CROSS JOIN LATERAL (
+    SELECT area, period, consumption_twh AS "consumptionTWh"
+    FROM gas_consumption_months
+    WHERE area = selection.area AND period BETWEEN selection.first_month AND selection.last_month
+    ORDER BY period
+  ) AS consumption`;
+
+/** Reads distinct areas at once. Rows are grouped by area, and run oldest first in each. */
+export async function readGasStorageAreas(
+  database: Queryable,
+  queries: readonly GasStorageQuery[],
+): Promise<ReadResult<GasStorageDay>> {
+  const areas = queries.map((query) => query.area);
+  const storage = await database.query<StorageRecord>(SELECT_STORAGE, [
+    areas,
+    queries.map((query) => query.from),
+    queries.map((query) => query.to),
+  ]);
+  if (storage.rows.length === 0) return { rows: [], sources: [] };
+  const consumption = await database.query<GasConsumptionReading>(SELECT_CONSUMPTION, [
+    areas,
+    queries.map((query) => addMonths(getMonth(query.from), -12)),
+    queries.map((query) => getMonth(query.to)),
+  ]);
+
+  const rows = [...groupBy(storage.rows, (record) => record.area)].flatMap(([area, records]) => {
+    const months = consumption.rows.filter((month) => month.area === area);
+    const monthlyTWh = new Map(months.map((month) => [month.period, month.consumptionTWh]));
+    return addDailyConsumption(records, monthlyTWh);
+  });
+  const usesEurostat = rows.some(
+    ({ consumptionBasis }) => consumptionBasis === 'measured' || consumptionBasis === 'last-year',
+  );
+  return toReadResult(rows, usesEurostat ? ['gie', 'eurostat'] : ['gie']);
+}
+
+export function readGasStorage(
+  database: Queryable,
+  query: GasStorageQuery,
+): Promise<ReadResult<GasStorageDay>> {
+  return readGasStorageAreas(database, [query]);
+}

@@ -1,0 +1,49 @@
+import type { ConsumptionBasis } from '../entities/GasStorageDay';
+import { groupBy } from '../groupBy';
+import { addMonths, countDaysInMonth, getMonth } from '../time/calendar';
+
+const YEAR_DAYS = 365;
+const SIGNIFICANT_DIGITS = 7;
+
+export interface DailyConsumption {
+  consumptionTWhPerDay: number | null;
+  consumptionBasis: ConsumptionBasis | null;
+}
+
+const UNKNOWN_CONSUMPTION: DailyConsumption = {
+  consumptionTWhPerDay: null,
+  consumptionBasis: null,
+};
+
+/** A total of 0 counts as not reported, since every area with storage uses gas. */
+function getDailyMean(
+  totalTWh: number | null | undefined,
+  dayCount: number,
+  consumptionBasis: ConsumptionBasis,
+): DailyConsumption | null {
+  if (!totalTWh) return null;
+  const consumptionTWhPerDay = Number((totalTWh / dayCount).toPrecision(SIGNIFICANT_DIGITS));
+  return { consumptionTWhPerDay, consumptionBasis };
+}
+
+/**
+ * Gives each gas day of one area its consumption: its month's over that month's days, else the
+ * same month's a year before, else the yearly figure over 365. `monthlyTWh` is keyed by `YYYY-MM`,
+ * and `days` run oldest first.
+ */
+export function addDailyConsumption<Day extends { gasDay: string; yearlyUseTWh: number | null }>(
+  days: readonly Day[],
+  monthlyTWh: ReadonlyMap<string, number>,
+): (Day & DailyConsumption)[] {
+  const getMonthMean = (month: string, basis: ConsumptionBasis): DailyConsumption | null =>
+    getDailyMean(monthlyTWh.get(month), countDaysInMonth(month), basis);
+
+  return [...groupBy(days, (day) => getMonth(day.gasDay))].flatMap(([month, monthDays]) => {
+    const monthMean =
+      getMonthMean(month, 'measured') ?? getMonthMean(addMonths(month, -12), 'last-year');
+    return monthDays.map((day) => ({
+      ...day,
+      ...(monthMean ?? getDailyMean(day.yearlyUseTWh, YEAR_DAYS, 'annual') ?? UNKNOWN_CONSUMPTION),
+    }));
+  });
+}
