@@ -3,6 +3,9 @@ import type { DateRange } from '../../../src/domain/time/calendar';
 import type { Settings } from '../settings';
 import type { Batch } from '../store/batch';
 
+/** The only target of an endpoint whose reply covers every area. */
+export const ALL_AREAS = 'all';
+
 /** An HTTP GET. Secrets go in `headers`, never in `url`. */
 export interface ProviderRequest {
   url: string;
@@ -30,6 +33,15 @@ export interface Endpoint {
   targets: readonly string[];
   /** `range` is in whole Central European days, or in gas days. */
   buildRequest(target: string, range: DateRange, settings: Settings): ProviderRequest;
+  /**
+   * A second way to ask for the same data, to send when the reply to `buildRequest` gave no batches.
+   * Null where the target has none.
+   */
+  buildFallbackRequest?(
+    target: string,
+    range: DateRange,
+    settings: Settings,
+  ): ProviderRequest | null;
   /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
   decodeReply(reply: ProviderReply, context: DecodeContext): Batch[] | Promise<Batch[]>;
 }

@@ -1,0 +1,36 @@
+import type { PowerFlowBatch } from '../../store/batch';
+import type { DecodeContext, ProviderReply } from '../endpoint';
+import { VALUE_RANGES } from '../limits';
+import { createWrongAreaError, findCountryCodeOfArea } from '../shared/areas';
+import { quoteText } from '../shared/text';
+import { assertPossiblePoints, hasValues } from '../shared/values';
+import { formatDirection, resolveCountryDirection, type Direction } from './directions';
+import { mergePoints } from './mergePoints';
+import { assertField, readArea, readSeries } from './readSeries';
+
+/** `target` is a direction such as `DE>FR`. An import may name just one of its ends. */
+function matchesTarget(direction: Direction, target: string): boolean {
+  const targetCountries = target.split('>').map(findCountryCodeOfArea).join('>');
+  return [formatDirection(direction), direction.fromArea, direction.toArea].includes(
+    targetCountries,
+  );
+}
+
+export function decodeFlows(reply: ProviderReply, context: DecodeContext): PowerFlowBatch[] {
+  const seriesList = readSeries(reply, 'A11');
+  if (seriesList.length === 0) return [];
+
+  const direction = resolveCountryDirection({
+    fromArea: readArea(seriesList, 'out_Domain.mRID'),
+    toArea: readArea(seriesList, 'in_Domain.mRID'),
+  });
+  if (context.target && !matchesTarget(direction, context.target)) {
+    throw createWrongAreaError(formatDirection(direction), quoteText(context.target));
+  }
+  assertField(seriesList, 'quantity_Measure_Unit.name', 'MAW');
+  const points = mergePoints(seriesList, context);
+  assertPossiblePoints(points, VALUE_RANGES.powerFlow, `the flow ${formatDirection(direction)}`);
+
+  const batch: PowerFlowBatch = { kind: 'power-flows', ...direction, points };
+  return hasValues(batch) ? [batch] : [];
+}

@@ -1,0 +1,66 @@
+import type { ProviderReply } from '../endpoint';
+import { ProviderError } from '../ProviderError';
+import { assertDataReply, createRateLimitError, previewBody } from '../shared/reply';
+import { quoteText } from '../shared/text';
+import { findAreaByEic } from './eics';
+import { parseDocument, type SeriesField, type TimeSeries } from './parseDocument';
+
+const ACKNOWLEDGEMENT_ROOT = 'Acknowledgement_MarketDocument';
+
+const DOCUMENT_NAMES = {
+  A11: 'physical flows',
+  A44: 'day-ahead prices',
+  A75: 'generation per type',
+};
+
+/** Every acknowledgement has the reason code 999, so only its text tells "no data" from a fault. */
+function assertNoDataReason(reason = ''): void {
+  if (reason.startsWith('No matching data found')) return;
+  if (/too many requests|requests per minute/i.test(reason)) throw createRateLimitError();
+  // This text is not quoted, in case it repeats the token.
+  if (/authenticat|unauthorized|token/i.test(reason)) {
+    throw new ProviderError('permanent', 'Authentication failed: check ENTSOE_TOKEN');
+  }
+  throw new ProviderError('permanent', `The request was rejected: ${quoteText(reason)}`);
+}
+
+/** The TimeSeries of a document of the expected type. There are none for "no data". */
+export function readSeries(
+  reply: ProviderReply,
+  expectedType: keyof typeof DOCUMENT_NAMES,
+): TimeSeries[] {
+  const isRejection = reply.status === 400 && previewBody(reply).includes(ACKNOWLEDGEMENT_ROOT);
+  if (!isRejection) assertDataReply(reply);
+
+  const document = parseDocument(reply.body);
+  if (isRejection || document.rootName === ACKNOWLEDGEMENT_ROOT) {
+    assertNoDataReason(document.reason);
+    return [];
+  }
+  if (!document.rootName.endsWith('_MarketDocument')) {
+    throw new ProviderError('transient', 'The reply is not an ENTSO-E market document');
+  }
+  if (document.type !== expectedType) {
+    const expected = `${expectedType} (${DOCUMENT_NAMES[expectedType]})`;
+    const message = `Expected the document type ${expected}, got ${quoteText(document.type)}`;
+    throw new ProviderError('permanent', message);
+  }
+  return document.series;
+}
+
+export function assertField(seriesList: TimeSeries[], field: SeriesField, expected: string): void {
+  for (const { fields } of seriesList) {
+    if (fields[field] === expected) continue;
+    const message = `Expected ${field} to be ${expected}, got ${quoteText(fields[field])}`;
+    throw new ProviderError('permanent', message);
+  }
+}
+
+/** The country code or zone code that every series names in `field`. */
+export function readArea(seriesList: TimeSeries[], field: SeriesField): string {
+  const eic = seriesList[0]?.fields[field] ?? '';
+  const area = findAreaByEic(eic);
+  if (!area) throw new ProviderError('permanent', `Unknown area ${quoteText(eic)} in ${field}`);
+  assertField(seriesList, field, eic);
+  return area;
+}

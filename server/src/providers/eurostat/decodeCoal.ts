@@ -1,0 +1,46 @@
+import type { CoalBatch, CoalReading } from '../../store/batch';
+import type { DecodeContext, ProviderReply } from '../endpoint';
+import { VALUE_RANGES } from '../limits';
+import { normalizeRows, type RowRules } from '../shared/values';
+import { COAL_QUERY } from './queries';
+import { readDataset } from './readDataset';
+import { selectObservations, type Observation } from './selectObservations';
+
+const HARD_COAL = 'C0100';
+
+const READING_RULES: RowRules<CoalReading> = {
+  getKey: ({ period, country, fuel }) => `${period} ${country} ${fuel}`,
+  ranges: {
+    stockThousandTonnes: VALUE_RANGES.stock,
+    deliveriesThousandTonnes: VALUE_RANGES.coalDeliveries,
+  },
+};
+
+/** Calculated deliveries exist for both fuels, so observed ones only fill in where they are absent. */
+function buildReadings(observations: Observation[]): CoalReading[] {
+  const readingsByKey = new Map<string, CoalReading>();
+  for (const { area, period, codes, value } of observations) {
+    const key = `${period} ${area} ${codes.siec}`;
+    const reading = readingsByKey.get(key) ?? {
+      country: area,
+      period,
+      fuel: codes.siec === HARD_COAL ? 'hard' : 'brown',
+      stockThousandTonnes: null,
+      deliveriesThousandTonnes: null,
+    };
+    if (codes.nrg_bal === 'STKCL_NAT') reading.stockThousandTonnes = value;
+    if (codes.nrg_bal === 'GID_CAL') reading.deliveriesThousandTonnes = value;
+    if (codes.nrg_bal === 'GID_OBS') reading.deliveriesThousandTonnes ??= value;
+    readingsByKey.set(key, reading);
+  }
+  return [...readingsByKey.values()];
+}
+
+export function decodeCoal(reply: ProviderReply, context: DecodeContext): CoalBatch[] {
+  const dataset = readDataset(reply);
+  if (!dataset) return [];
+
+  const readings = buildReadings(selectObservations(dataset, COAL_QUERY, context));
+  const rows = normalizeRows(readings, READING_RULES, context);
+  return rows.length > 0 ? [{ kind: 'coal', rows }] : [];
+}

@@ -1,0 +1,78 @@
+import BigNumber from 'bignumber.js';
+import type { OilStock } from '../../../../src/domain/entities/OilStock';
+import type { OilBatch } from '../../store/batch';
+import type { DecodeContext, ProviderReply } from '../endpoint';
+import { VALUE_RANGES } from '../limits';
+import { ProviderError } from '../ProviderError';
+import { normalizeRows, type RowRules } from '../shared/values';
+import { EMERGENCY_OIL_QUERY, OIL_STOCK_QUERY } from './queries';
+import { listCodes, readDataset, type Dataset } from './readDataset';
+import { selectObservations, type Observation } from './selectObservations';
+
+export const STOCK_TARGET = 'stock';
+export const EMERGENCY_DAYS_TARGET = 'emergency-days';
+
+const CRUDE_OIL = 'O4100_TOT';
+const OIL_PRODUCTS = 'O4600';
+
+const STOCK_RULES: RowRules<OilStock> = {
+  getKey: ({ period, country }) => `${period} ${country}`,
+  ranges: { thousandTonnes: VALUE_RANGES.stock, emergencyDays: VALUE_RANGES.emergencyDays },
+};
+
+/** Every state holds oil products and an emergency stock, so 0 stands for "not reported". */
+function isReported({ value }: Observation): boolean {
+  return value !== 0;
+}
+
+/** The stock is crude plus products. A month with only one of them has no total. */
+function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
+  const observations = selectObservations(dataset, OIL_STOCK_QUERY, context);
+  for (const code of [CRUDE_OIL, OIL_PRODUCTS]) {
+    if (listCodes(dataset, 'siec').includes(code)) continue;
+    throw new ProviderError(
+      'permanent',
+      `The reply has no siec ${code}, so it gives no total stock`,
+    );
+  }
+  const crudeByKey = new Map(
+    observations
+      .filter(({ codes }) => codes.siec === CRUDE_OIL)
+      .map(({ area, period, value }) => [`${period} ${area}`, value]),
+  );
+  return observations
+    .filter(({ codes }) => codes.siec === OIL_PRODUCTS)
+    .filter(isReported)
+    .flatMap(({ area, period, value }) => {
+      const crude = crudeByKey.get(`${period} ${area}`);
+      if (crude === undefined) return [];
+      const thousandTonnes = BigNumber.sum(crude, value).toNumber();
+      return [{ country: area, period, thousandTonnes, emergencyDays: null }];
+    });
+}
+
+function buildEmergencyRows(dataset: Dataset, context: DecodeContext): OilStock[] {
+  return selectObservations(dataset, EMERGENCY_OIL_QUERY, context)
+    .filter(isReported)
+    .map(({ area, period, value }) => ({
+      country: area,
+      period,
+      thousandTonnes: null,
+      emergencyDays: value,
+    }));
+}
+
+/** A saved reply has no target of ours, and is recognised by its content. */
+function isEmergencyReply(dataset: Dataset, target: string | undefined): boolean {
+  if (target === STOCK_TARGET) return false;
+  return target === EMERGENCY_DAYS_TARGET || listCodes(dataset, 'stk_flow').includes('STK_EUE_DIR');
+}
+
+export function decodeOil(reply: ProviderReply, context: DecodeContext): OilBatch[] {
+  const dataset = readDataset(reply);
+  if (!dataset) return [];
+
+  const buildRows = isEmergencyReply(dataset, context.target) ? buildEmergencyRows : buildStockRows;
+  const rows = normalizeRows(buildRows(dataset, context), STOCK_RULES, context);
+  return rows.length > 0 ? [{ kind: 'oil', rows }] : [];
+}

@@ -1,0 +1,85 @@
+import { shiftDecimal } from '../../../../src/domain/format/numbers';
+import { EU_AREA } from '../../../../src/domain/places/areas';
+import type { GasStorageBatch, GasStorageReading } from '../../store/batch';
+import type { DecodeContext, ProviderReply } from '../endpoint';
+import { VALUE_RANGES } from '../limits';
+import { ProviderError } from '../ProviderError';
+import { createWrongAreaError } from '../shared/areas';
+import { isFetched } from '../shared/reply';
+import { quoteText } from '../shared/text';
+import { normalizeRows, type RowRules } from '../shared/values';
+import { findCountryCode, readReport, type ReportRow } from './readReport';
+
+const READING_RULES: RowRules<GasStorageReading> = {
+  getKey: ({ gasDay, area }) => `${gasDay} ${area}`,
+  ranges: {
+    gasInStorageTWh: VALUE_RANGES.gasVolume,
+    workingGasVolumeTWh: VALUE_RANGES.gasVolume,
+    fullPct: VALUE_RANGES.gasFill,
+    injectionTWh: VALUE_RANGES.gasRate,
+    withdrawalTWh: VALUE_RANGES.gasRate,
+    yearlyUseTWh: VALUE_RANGES.yearlyGasUse,
+  },
+};
+
+function findAreaCode(gieCode: string): string | undefined {
+  return gieCode.toUpperCase() === EU_AREA ? EU_AREA : findCountryCode(gieCode);
+}
+
+function convertGWhToTWh(gigawattHours: number | null): number | null {
+  return gigawattHours === null ? null : shiftDecimal(gigawattHours, -3);
+}
+
+function buildReading(area: string, row: ReportRow): GasStorageReading {
+  // A row with status N can still hold zeros.
+  const measures = row.status === 'N' ? undefined : row;
+  return {
+    area,
+    gasDay: row.gasDayStart,
+    gasInStorageTWh: measures?.gasInStorage ?? null,
+    workingGasVolumeTWh: measures?.workingGasVolume ?? null,
+    fullPct: measures?.full ?? null,
+    injectionTWh: convertGWhToTWh(measures?.injection ?? null),
+    withdrawalTWh: convertGWhToTWh(measures?.withdrawal ?? null),
+    estimated: row.status === 'E',
+    // An area with storage uses gas, so a yearly use of 0 stands for "unknown".
+    yearlyUseTWh: measures?.consumption || null,
+  };
+}
+
+/** Rows without data come first, so that `GB*` replaces the empty `GB` of the same day. */
+function buildReadings(rows: ReportRow[]): GasStorageReading[] {
+  const emptyRows = rows.filter((row) => row.status === 'N');
+  const reportedRows = rows.filter((row) => row.status !== 'N');
+  return [...emptyRows, ...reportedRows].flatMap((row) => {
+    const area = findAreaCode(row.code);
+    return area ? [buildReading(area, row)] : [];
+  });
+}
+
+function selectTarget(readings: GasStorageReading[], target: string): GasStorageReading[] {
+  const targetArea = findAreaCode(target);
+  const selected = readings.filter(({ area }) => area === targetArea);
+  if (selected.length > 0) return selected;
+  const statedAreas = new Set(readings.map(({ area }) => area));
+  throw createWrongAreaError([...statedAreas].join(', '), targetArea ?? quoteText(target));
+}
+
+export function decodeGas(reply: ProviderReply, context: DecodeContext): GasStorageBatch[] {
+  const report = readReport(reply);
+  if (report.pageCount > 1) {
+    const message = `The reply is only one of ${report.pageCount} pages`;
+    if (isFetched(reply)) throw new ProviderError('transient', message);
+    context.logWarning(message);
+  }
+  if (report.rows.length === 0) return [];
+
+  // GIE sometimes answers a country's range with one day's tree, which must not pass as that range.
+  const childRows = isFetched(reply) ? [] : report.rows.flatMap((root) => root.children ?? []);
+  const readings = buildReadings([...report.rows, ...childRows]);
+  if (readings.length === 0) {
+    throw new ProviderError('transient', 'The reply has no row for a country or for the EU');
+  }
+  const selected = context.target ? selectTarget(readings, context.target) : readings;
+  return [{ kind: 'gas-storage', rows: normalizeRows(selected, READING_RULES, context) }];
+}
