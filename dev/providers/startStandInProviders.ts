@@ -15,7 +15,7 @@ import {
   type StandInRequest,
 } from './wire/StandInProvider';
 
-export const DEFAULT_SAMPLE_SEED = 1;
+export const DEFAULT_SAMPLE_SEED = 3;
 
 const STAND_INS: Record<ProviderId, StandInProvider> = {
   'energy-charts': energyChartsStandIn,

@@ -1,0 +1,84 @@
+import type { Country } from '../../../src/domain/entities/Country';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
+import type { TimeSpan } from '../../../src/domain/time/marketTime';
+import { GENERATION_GAP, LATE_GENERATION, RAGGED_TAIL } from './anomalies';
+import { createDispatchModel, type Dispatch } from './dispatch';
+import { roundTo } from './math';
+import type { SampleContext } from './SampleContext';
+import { listIntervalStarts, truncateSpan, type SampleSeries } from './SampleSeries';
+import { getMeanOutput, TECHNOLOGIES, type Technology } from './technologies';
+
+const QUARTER_HOURLY_COUNTRIES = new Set(['AT', 'DE', 'FR', 'NL']);
+
+/** Where solar goes unreported, the shares of it that are filed as solar and as "other". */
+const MISFILED_SOLAR_SHARES = { solar: 0.02, other: 0.6 };
+
+export interface SampleGeneration {
+  outputs: Map<Technology, SampleSeries>;
+  /** Consumption by pumped storage, as a positive number. Null where there is none. */
+  pumping: SampleSeries | null;
+  load: SampleSeries;
+}
+
+function isInGap(country: Country, instantMs: number): boolean {
+  if (country.code !== GENERATION_GAP.country) return false;
+  const instant = new Date(instantMs);
+  return (
+    instant.getUTCDay() === GENERATION_GAP.utcWeekday &&
+    GENERATION_GAP.utcHours.includes(instant.getUTCHours())
+  );
+}
+
+function getReportedOutput(
+  country: Country,
+  technology: Technology,
+  { outputMw }: Dispatch,
+): number {
+  if (country.unreportedSource === 'solar') {
+    if (technology === 'solar') return outputMw.solar * MISFILED_SOLAR_SHARES.solar;
+    if (technology === 'other')
+      return outputMw.other + outputMw.solar * MISFILED_SOLAR_SHARES.other;
+  }
+  return outputMw[technology];
+}
+
+/** Generation in MW, as far as a provider that runs `providerLagMs` behind has published it. */
+export function getSampleGeneration(
+  country: Country,
+  span: TimeSpan,
+  providerLagMs: number,
+  { seed, nowMs }: SampleContext,
+): SampleGeneration {
+  const lagMs = country.code === LATE_GENERATION.country ? LATE_GENERATION.lagMs : providerLagMs;
+  const stepMs = QUARTER_HOURLY_COUNTRIES.has(country.code) ? 15 * MINUTE_MS : HOUR_MS;
+  const startsMs = listIntervalStarts(truncateSpan(span, nowMs - lagMs), stepMs);
+  const getDispatch = createDispatchModel(seed, country);
+  const intervals = startsMs.map((startMs) => ({
+    endMs: startMs + stepMs,
+    dispatch: isInGap(country, startMs) ? null : getDispatch(startMs + stepMs / 2),
+  }));
+
+  function buildSeries(selectValue: (dispatch: Dispatch) => number, extraLagMs = 0): SampleSeries {
+    const values = intervals.map(({ endMs, dispatch }) =>
+      dispatch && endMs <= nowMs - lagMs - extraLagMs ? roundTo(selectValue(dispatch), 1) : null,
+    );
+    return { stepMs, startsMs, values };
+  }
+
+  function buildOutputSeries(technology: Technology): SampleSeries {
+    const endsEarly =
+      country.code === RAGGED_TAIL.country && RAGGED_TAIL.technologies.includes(technology);
+    return buildSeries(
+      (dispatch) => getReportedOutput(country, technology, dispatch),
+      endsEarly ? RAGGED_TAIL.extraLagMs : 0,
+    );
+  }
+
+  const meanOutput = getMeanOutput(country.code);
+  const technologies = TECHNOLOGIES.filter((technology) => meanOutput[technology] > 0);
+  return {
+    outputs: new Map(technologies.map((technology) => [technology, buildOutputSeries(technology)])),
+    pumping: meanOutput.pumpedStorage > 0 ? buildSeries(({ pumpingMw }) => pumpingMw) : null,
+    load: buildSeries(({ loadMw }) => loadMw),
+  };
+}

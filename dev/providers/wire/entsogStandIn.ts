@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { GAS_POINTS, type GasPoint } from '../../../src/domain/places/gasPoints';
+import {
+  addDays,
+  countDaysBetween,
+  listDates,
+  type DateRange,
+} from '../../../src/domain/time/calendar';
+import { getGasDayStart, MARKET_TIME_ZONE } from '../../../src/domain/time/marketTime';
+import { moment } from '../../../src/domain/time/zonedMoment';
+import { createGasFlowModel, type SampleGasFlow } from '../model/gasFlows';
+import type { SampleContext } from '../model/SampleContext';
+import {
+  createJsonReply,
+  createReply,
+  InvalidRequestError,
+  type StandInProvider,
+} from './StandInProvider';
+
+const MAX_DAY_COUNT = 31;
+const KWH_PER_GWH = 1_000_000;
+
+const NO_RESULT_REPLY = createJsonReply(404, { message: 'No result found' });
+
+const querySchema = z.object({
+  indicator: z.literal('Physical Flow'),
+  periodType: z.literal('day'),
+  from: z.iso.date(),
+  to: z.iso.date(),
+  limit: z.coerce.number().int().default(100),
+});
+
+/** A second operator on the same side that reports the same gas, by point. */
+const CO_OWNERS: Record<string, string> = {
+  'ITP-00126': 'DE-TSO-0005',
+  'LNG-00079': 'DE-TSO-0018',
+};
+
+const OPERATORS_BY_AREA = new Map(GAS_POINTS.map((point) => [point.areaA, point.reporter]));
+
+interface Report {
+  operatorKey: string;
+  directionKey: 'entry' | 'exit';
+  flowGWh: number | null;
+}
+
+/** The counted operator's report, and the copies from a co-owner and from across the border. */
+function listReports(point: GasPoint, { entryGWh, exitGWh }: SampleGasFlow): Report[] {
+  const reporters = [
+    { operatorKey: point.reporter, entryGWh, exitGWh },
+    { operatorKey: CO_OWNERS[point.id], entryGWh, exitGWh },
+    { operatorKey: OPERATORS_BY_AREA.get(point.areaB), entryGWh: exitGWh, exitGWh: entryGWh },
+  ];
+  return reporters.flatMap(({ operatorKey, ...flow }): Report[] =>
+    operatorKey
+      ? [
+          { operatorKey, directionKey: 'entry', flowGWh: flow.entryGWh },
+          { operatorKey, directionKey: 'exit', flowGWh: flow.exitGWh },
+        ]
+      : [],
+  );
+}
+
+export function buildGasFlowRows(range: DateRange, context: SampleContext): object[] {
+  const days = listDates(range).map((gasDay) => {
+    const span = { startMs: getGasDayStart(gasDay), endMs: getGasDayStart(addDays(gasDay, 1)) };
+    return {
+      span,
+      periodFrom: moment.tz(span.startMs, MARKET_TIME_ZONE).format(),
+      periodTo: moment.tz(span.endMs, MARKET_TIME_ZONE).format(),
+    };
+  });
+  return GAS_POINTS.flatMap((point) => {
+    const getFlow = createGasFlowModel(point, context);
+    return days.flatMap(({ span, periodFrom, periodTo }) => {
+      const flow = getFlow(span);
+      if (!flow) return [];
+      return listReports(point, flow).map(({ operatorKey, directionKey, flowGWh }) => ({
+        indicator: 'Physical Flow',
+        periodType: 'day',
+        periodFrom,
+        periodTo,
+        operatorKey,
+        pointKey: point.id,
+        pointLabel: point.name,
+        directionKey,
+        unit: 'kWh/d',
+        value: flowGWh === null ? '' : Math.round(flowGWh * KWH_PER_GWH),
+        flowStatus: flowGWh === null ? '' : 'Provisional',
+      }));
+    });
+  });
+}
+
+export const entsogStandIn: StandInProvider = {
+  // ENTSOG publishes no rate limit.
+  createRateLimiter: () => () => null,
+
+  handleRequest({ path, query }, context) {
+    const { data: parameters } = querySchema.safeParse(Object.fromEntries(query));
+    if (!parameters || !['/operationaldatas', '/operationalData'].includes(path)) {
+      throw new InvalidRequestError(NO_RESULT_REPLY);
+    }
+    const { from, to, limit } = parameters;
+    if (countDaysBetween(from, to) >= MAX_DAY_COUNT) {
+      throw new InvalidRequestError(createReply(504, 'text/html', '<h1>504 Gateway Time-out</h1>'));
+    }
+    const rows = buildGasFlowRows({ from, to }, context).slice(0, limit < 0 ? undefined : limit);
+    if (rows.length === 0) return NO_RESULT_REPLY;
+    const meta = { limit, offset: 0, count: rows.length, query: parameters, timezone: 'CET' };
+    return createJsonReply(200, { meta, [path.slice(1)]: rows });
+  },
+};
