@@ -23,6 +23,8 @@ CREATE TABLE feed_tasks (
   failure_count integer NOT NULL,
   empty_count integer NOT NULL,
   problem text,
+  -- Whether the next call sends the endpoint's fallback request. An empty reply switches it.
+  uses_fallback boolean NOT NULL,
   -- Days that backfill can skip: [{"from": "YYYY-MM-DD", "to": "YYYY-MM-DD"}], ends included.
   covered_ranges jsonb NOT NULL,
   PRIMARY KEY (provider, dataset, target, kind)

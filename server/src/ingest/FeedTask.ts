@@ -16,6 +16,8 @@ export interface FeedTask {
   emptyCount: number;
   /** Why the last call failed. */
   problem: string | null;
+  /** Whether to send the endpoint's fallback request, if it has one. An empty reply switches it. */
+  usesFallback: boolean;
   /** Days that backfill can skip. */
   coveredRanges: DateRange[];
 }
@@ -29,6 +31,7 @@ export const NEW_TASK: FeedTask = {
   failureCount: 0,
   emptyCount: 0,
   problem: null,
+  usesFallback: false,
   coveredRanges: [],
 };
 

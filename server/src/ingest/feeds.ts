@@ -15,6 +15,7 @@ import {
   eurostatOil,
 } from '../providers/eurostat/endpoints';
 import { gieFacilities, gieGas } from '../providers/gie/endpoints';
+import { HISTORY_TARGET } from '../providers/oil-bulletin/decodeFuel';
 import { oilBulletinFuel } from '../providers/oil-bulletin/endpoints';
 import { pollDayAheadPrices, pollEvery } from './cadence';
 import type { Feed } from './Feed';
@@ -167,7 +168,7 @@ export const FEEDS: readonly Feed[] = [
     endpoint: oilBulletinFuel,
     bucket: RATE_BUCKETS.oilBulletin,
     // The history workbook holds every week, so reading it weekly refills any missed bulletin.
-    cadence: ({ target, nowMs }) => nowMs + (target === 'history' ? 7 * DAY_MS : 6 * HOUR_MS),
+    cadence: ({ target, nowMs }) => nowMs + (target === HISTORY_TARGET ? 7 * DAY_MS : 6 * HOUR_MS),
     getLastDay: getMarketDate,
     currentDays: 1,
     credit: 'Source: European Commission, Weekly Oil Bulletin. Converted to EUR per litre.',

@@ -1,7 +1,9 @@
 import { runInTransaction } from '../database/transaction';
 import type { Logger } from '../logger';
+import type { ProviderRequest } from '../providers/endpoint';
 import { ProviderError } from '../providers/ProviderError';
 import { redactSecrets } from '../secrets';
+import type { Settings } from '../settings';
 import type { Batch } from '../store/batch';
 import { writeBatches } from '../store/writeBatches';
 import { pauseBucket } from './bucketStore';
@@ -10,7 +12,7 @@ import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
 import { fetchReply, type HttpReply } from './fetchReply';
 import type { IngestContext } from './IngestContext';
-import { parseRetryAfter } from './retryAfter';
+import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';
 import { applyFailure, applySuccess } from './taskTransitions';
 
@@ -21,7 +23,7 @@ async function recordSuccess(context: IngestContext, call: Call, batches: Batch[
   const { rowCount, task } = await runInTransaction(pool, async (client) => {
     const written = await writeBatches(client, call.state.feed.endpoint.provider, batches, nowMs);
     const newestMs = written.newestAt === null ? null : Date.parse(written.newestAt);
-    const nextTask = applySuccess(call, { batches, newestMs }, nowMs);
+    const nextTask = applySuccess(call, { batches, rowCount: written.rowCount, newestMs }, nowMs);
     await saveTask(client, call, nextTask);
     return { rowCount: written.rowCount, task: nextTask };
   });
@@ -54,10 +56,17 @@ async function recordFailure(
   const nowMs = clock.now();
   logger.warn({ problem: error.message, status: reply?.status }, 'Feed call failed');
 
-  const defaultPauseMs = error.kind === 'rate-limited' ? bucket.rateLimitPauseMs : 0;
-  const pauseMs = parseRetryAfter(reply?.retryAfter, nowMs) ?? defaultPauseMs;
+  const pauseMs = getPauseMs(bucket, error, reply, nowMs);
   if (pauseMs > 0) await pauseBucket(pool, bucket, nowMs + pauseMs);
   await saveTask(pool, call, applyFailure(call, error, pacing, nowMs));
+}
+
+/** Backfill sends whichever request the target's current calls have settled on. */
+function buildCallRequest({ state, range }: Call, settings: Settings): ProviderRequest {
+  const { feed, target, current } = state;
+  const fallbackRequest =
+    current.usesFallback && feed.endpoint.buildFallbackRequest?.(target, range, settings);
+  return fallbackRequest || feed.endpoint.buildRequest(target, range, settings);
 }
 
 function createCallLogger(logger: Logger, { state, kind, range }: Call): Logger {
@@ -78,7 +87,7 @@ export async function runCall(
   const { feed, target } = call.state;
   let reply: HttpReply | undefined;
   try {
-    const request = feed.endpoint.buildRequest(target, call.range, settings);
+    const request = buildCallRequest(call, settings);
     reply = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs, signal });
     const batches = await feed.endpoint.decodeReply(reply, {
       target,

@@ -17,6 +17,7 @@ const MAX_RETRY_DELAY_MS: Record<TaskKind, number> = {
 
 export interface CallResult {
   batches: Batch[];
+  rowCount: number;
   /** The time of the newest row that was stored. */
   newestMs: number | null;
 }
@@ -41,7 +42,7 @@ function getSettledRange({ state, kind, range }: Call): DateRange {
 
 export function applySuccess(call: Call, result: CallResult, nowMs: number): FeedTask {
   const { feed, target, [call.kind]: task } = call.state;
-  const { batches, newestMs } = result;
+  const { batches, rowCount, newestMs } = result;
   const dueMs = call.kind === 'current' ? feed.cadence({ target, batches, nowMs }) : nowMs;
   const answeredTask = {
     ...task,
@@ -52,10 +53,15 @@ export function applySuccess(call: Call, result: CallResult, nowMs: number): Fee
   };
 
   // Providers also answer "no data" during outages, so an empty range is never marked as covered.
-  if (batches.length === 0) {
+  if (rowCount === 0) {
     const emptyCount = task.emptyCount + 1;
     const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, emptyCount, MAX_EMPTY_DELAY_MS[call.kind]);
-    return { ...answeredTask, emptyCount, dueMs: Math.max(dueMs, nowMs + delayMs) };
+    return {
+      ...answeredTask,
+      emptyCount,
+      usesFallback: !task.usesFallback,
+      dueMs: Math.max(dueMs, nowMs + delayMs),
+    };
   }
   return {
     ...answeredTask,

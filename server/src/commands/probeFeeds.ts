@@ -1,0 +1,94 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
+import { fetchReply, type HttpReply } from '../ingest/fetchReply';
+import type { IngestContext } from '../ingest/IngestContext';
+import { getPauseMs } from '../ingest/retryAfter';
+import { redactSecrets } from '../secrets';
+import { previewBatches, type PreviewRow } from '../store/previewBatches';
+
+/** Germany has data in every feed, so an empty reply for it is a failure. */
+const PROBE_AREAS = ['DE', 'DE-LU', 'DE>FR'];
+
+type ProbeContext = Pick<IngestContext, 'settings' | 'clock' | 'pacing'>;
+
+export interface Probe {
+  feed: Feed;
+  target: string;
+  outcome: 'ok' | 'failed' | 'not-configured';
+  /** Whether a complete HTTP reply arrived. Null if no request was sent. */
+  isReachable: boolean | null;
+  /** Null unless the reply was decoded. */
+  rows: PreviewRow[] | null;
+  problem: string | null;
+}
+
+/** One area stands for all. Targets that are not areas are separate documents, so each is read. */
+function listProbeTargets({ endpoint }: Feed): readonly string[] {
+  const area = endpoint.targets.find((target) => PROBE_AREAS.includes(target));
+  return area ? [area] : endpoint.targets;
+}
+
+async function probeTarget(
+  feed: Feed,
+  target: string,
+  { settings, clock, pacing }: ProbeContext,
+): Promise<{ probe: Probe; pauseMs: number }> {
+  let reply: HttpReply | undefined;
+  try {
+    const range = getRecentRange(feed, feed.currentDays, clock.now());
+    const request = feed.endpoint.buildRequest(target, range, settings);
+    reply = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs });
+    const warnings: string[] = [];
+    const batches = await feed.endpoint.decodeReply(reply, {
+      target,
+      logWarning: (message) => warnings.push(redactSecrets(message, settings)),
+    });
+    const rows = previewBatches(batches, clock.now());
+    const outcome = rows.length > 0 ? 'ok' : 'failed';
+    const problem = rows.length > 0 ? warnings.join('; ') || null : 'The reply holds no data';
+    return { probe: { feed, target, outcome, isReachable: true, rows, problem }, pauseMs: 0 };
+  } catch (error) {
+    const problem = redactSecrets((error as Error).message, settings);
+    const isReachable = reply !== undefined;
+    return {
+      probe: { feed, target, outcome: 'failed', isReachable, rows: null, problem },
+      pauseMs: getPauseMs(feed.bucket, error, reply, clock.now()),
+    };
+  }
+}
+
+/** Probes feeds that share a rate bucket one after another, and stops if the provider asks for a pause. */
+async function probeBucket(feeds: Feed[], context: ProbeContext): Promise<Probe[]> {
+  const probes: Probe[] = [];
+  let delayMs = 0;
+  let isPaused = false;
+  for (const feed of feeds) {
+    for (const target of listProbeTargets(feed)) {
+      const unsentProbe = { feed, target, isReachable: null, rows: null };
+      if (!isConfigured(feed, context.settings)) {
+        const problem = `${feed.requiredSetting} is not set`;
+        probes.push({ ...unsentProbe, outcome: 'not-configured', problem });
+      } else if (isPaused) {
+        const problem = 'Skipped, because the provider asked for a pause';
+        probes.push({ ...unsentProbe, outcome: 'failed', problem });
+      } else {
+        await sleep(delayMs);
+        const { probe, pauseMs } = await probeTarget(feed, target, context);
+        probes.push(probe);
+        delayMs = context.pacing.getCallSpacingMs(feed.bucket);
+        isPaused = pauseMs > delayMs;
+      }
+    }
+  }
+  return probes;
+}
+
+/** Requests and decodes current data for each feed, within the providers' rate limits. */
+export async function probeFeeds(feeds: readonly Feed[], context: ProbeContext): Promise<Probe[]> {
+  const buckets = [...new Set(feeds.map((feed) => feed.bucket))];
+  const feedsByBucket = buckets.map((bucket) => feeds.filter((feed) => feed.bucket === bucket));
+  const probesByBucket = await Promise.all(
+    feedsByBucket.map((bucketFeeds) => probeBucket(bucketFeeds, context)),
+  );
+  return probesByBucket.flat();
+}

@@ -1,0 +1,24 @@
+import type { ProviderId } from '../../../src/domain/entities/Provider';
+import { resolveDatabaseUrl } from '../database/databases';
+import { migrateDatabase } from '../database/migrate';
+import { createPool } from '../database/pool';
+import { runInTransaction } from '../database/transaction';
+import { loadSettings } from '../settings';
+import type { Batch } from '../store/batch';
+import { writeBatches, type WriteSummary } from '../store/writeBatches';
+
+/** Migrates the configured database and writes the batches in one transaction. */
+export async function storeImport(
+  provider: ProviderId,
+  batches: Batch[],
+  nowMs: number,
+): Promise<WriteSummary> {
+  const databaseUrl = await resolveDatabaseUrl(loadSettings().DATABASE_URL);
+  await migrateDatabase(databaseUrl);
+  const pool = createPool(databaseUrl);
+  try {
+    return await runInTransaction(pool, (client) => writeBatches(client, provider, batches, nowMs));
+  } finally {
+    await pool.end();
+  }
+}
