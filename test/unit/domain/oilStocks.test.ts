@@ -1,0 +1,17 @@
+import { selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
+
+const MONTH = { country: 'FI', period: '2026-05' };
+
+describe('selectReportedOilStocks', () => {
+  it('takes zero emergency days as missing', () => {
+    expect(selectReportedOilStocks([{ ...MONTH, thousandTonnes: 4000, emergencyDays: 0 }])).toEqual(
+      [{ ...MONTH, thousandTonnes: 4000, emergencyDays: null }],
+    );
+  });
+
+  it('drops a month that has no measure', () => {
+    expect(selectReportedOilStocks([{ ...MONTH, thousandTonnes: null, emergencyDays: 0 }])).toEqual(
+      [],
+    );
+  });
+});
