@@ -34,8 +34,10 @@ const rowFieldsSchema = z.object({
   longitude: textMeasureSchema.catch(null),
 });
 
+type RowFields = z.infer<typeof rowFieldsSchema>;
+
 /** A root (`eu` or `ne`), a country, an operator or a facility, on one gas day. */
-export interface ReportRow extends z.infer<typeof rowFieldsSchema> {
+export interface ReportRow extends RowFields {
   children?: ReportRow[] | null;
 }
 

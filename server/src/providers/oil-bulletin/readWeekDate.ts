@@ -29,7 +29,7 @@ function listCandidateDates(cell: unknown): Moment[] {
     .replace(/[T ]00:00(:00(\.0+)?)?Z?$/, '')
     .replace(/[-/., ]+/g, ' ')
     // Strict parsing refuses a leading zero in a day or a month.
-    .replace(/\b0(?=\d )/g, '');
+    .replace(/\b0(?=\d\b)/g, '');
   return DATE_FORMATS.map((format) => moment.utc(text, format, true));
 }
 
