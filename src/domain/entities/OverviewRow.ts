@@ -17,7 +17,8 @@ const dailyFigureSchema = z.object({
   value: measureSchema,
   period: dateSchema.nullable(),
   estimate: z.boolean(),
-  reason: unrankedReasonSchema.nullable(),
+  // A reason that this release does not know still keeps the figure out of the ranking.
+  reason: unrankedReasonSchema.nullable().catch('no-data'),
 });
 
 export const overviewRowSchema = z.object({

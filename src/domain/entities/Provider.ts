@@ -40,3 +40,11 @@ const DATA_SOURCE_NAMES = new Map<string, string>([
 export function getDataSourceName(id: string): string {
   return DATA_SOURCE_NAMES.get(id) ?? id;
 }
+
+/** Splits a comma-separated list, as in the `Data-Source` header. */
+export function parseDataSourceIds(list: string): string[] {
+  return list
+    .split(',')
+    .map((id) => id.trim())
+    .filter(Boolean);
+}

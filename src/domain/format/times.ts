@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../time/calendar';
+import { DAY_MS } from '../time/durations';
 import type { TimeSpan } from '../time/marketTime';
 import { moment } from '../time/zonedMoment';
 
@@ -7,6 +8,8 @@ export interface DeviceTime {
   nowMs: number;
   timeZone: string;
 }
+
+const YEARLESS_DATE_MAX_AGE_MS = 180 * DAY_MS;
 
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -35,10 +38,18 @@ function countDaysFromToday(instantMs: number, { nowMs, timeZone }: DeviceTime):
   );
 }
 
+function getDayPattern(instantMs: number, nowMs: number): string {
+  return Math.abs(nowMs - instantMs) > YEARLESS_DATE_MAX_AGE_MS ? 'D MMM YYYY' : 'D MMM';
+}
+
 /** "14:32" today, and "5 Jan 14:32" on any other day. */
 export function formatRecentInstant(instantMs: number, time: DeviceTime): string {
   const isToday = countDaysFromToday(instantMs, time) === 0;
-  return formatInstant(instantMs, time.timeZone, isToday ? 'HH:mm' : 'D MMM HH:mm');
+  return formatInstant(
+    instantMs,
+    time.timeZone,
+    isToday ? 'HH:mm' : `${getDayPattern(instantMs, time.nowMs)} HH:mm`,
+  );
 }
 
 /** "Yesterday", "Today", "Tomorrow" or "Tue 5 Jan". */
@@ -52,9 +63,22 @@ export function formatFullInstant(instantMs: number, timeZone: string): string {
   return formatInstant(instantMs, timeZone, 'D MMMM YYYY, HH:mm z');
 }
 
+/** "8 January 2027, 14:00–15:00 CET": a span that can be quoted on its own. */
+export function formatFullSpan({ startMs, endMs }: TimeSpan, timeZone: string): string {
+  const start = moment.tz(startMs, timeZone);
+  const end = moment.tz(endMs, timeZone);
+  const startZone = start.utcOffset() === end.utcOffset() ? '' : ' z';
+  return `${start.format(`D MMMM YYYY, HH:mm${startZone}`)}–${end.format('HH:mm z')}`;
+}
+
 /** Formats a `YYYY-MM-DD` label with a moment pattern. Labels never shift with the time zone. */
 export function formatDate(date: string, pattern = 'D MMM'): string {
   return moment.utc(Date.parse(date)).format(pattern);
+}
+
+/** "5 Jan", with the year once the label is too old to be clear without it. */
+export function formatRecentDate(date: string, { nowMs }: DeviceTime): string {
+  return formatDate(date, getDayPattern(Date.parse(date), nowMs));
 }
 
 /** "5 January 2027". */

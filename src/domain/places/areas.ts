@@ -1,5 +1,5 @@
 import type { BiddingZone, Country } from '../entities/Country';
-import { COUNTRIES } from './countries';
+import { COUNTRIES, getCountry } from './countries';
 
 /** The area code of the European Union's own rows. */
 export const EU_AREA = 'EU';
@@ -66,4 +66,13 @@ export function findZone(
   zoneCode: string | null | undefined,
 ): BiddingZone | undefined {
   return country.zones.find((zone) => zone.code.toUpperCase() === zoneCode?.toUpperCase());
+}
+
+export function hasGasStorage(area: string): boolean {
+  return area === EU_AREA || getCountry(area).hasStorage;
+}
+
+/** The Oil Bulletin covers the member states and their average. */
+export function hasFuelPrices(area: string): boolean {
+  return area === EU_AREA || getCountry(area).isEU;
 }

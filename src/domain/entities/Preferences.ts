@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { PRICE_UNITS } from '../format/prices';
+import { COUNTRIES } from '../places/countries';
+
+export const MAX_PINNED_COUNTRIES = 10;
+export const MAX_CHARGE_HOURS = 8;
+
+const countryCodeSchema = z.enum(COUNTRIES.map((country) => country.code));
+
+/** The user's own charges on top of the wholesale price. Null means not entered. */
+export const tariffSchema = z.object({
+  feesCtPerKWh: z.number().nullable().catch(null),
+  vatPct: z.number().min(0).max(100).nullable().catch(null),
+});
+
+const EMPTY_TARIFF = { feesCtPerKWh: null, vatPct: null };
+
+/** Each invalid value falls back to its default, and leaves the others as they are. */
+export const preferencesSchema = z.object({
+  countryOverride: countryCodeSchema.nullable().catch(null),
+  priceUnitFirst: z.enum(PRICE_UNITS).catch('ct'),
+  pinned: z
+    .array(countryCodeSchema.nullable().catch(null))
+    .transform((codes) => [...new Set(codes)].filter((code) => code !== null))
+    .transform((codes) => codes.slice(0, MAX_PINNED_COUNTRIES))
+    .catch([]),
+  /** The chosen bidding zone, by country code. */
+  zones: z.record(z.string(), z.string().nullable().catch(null)).catch({}),
+  /** By country code. */
+  tariffs: z.record(z.string(), tariffSchema.catch(EMPTY_TARIFF)).catch({}),
+  /** The length of the cheapest window. */
+  chargeHours: z.int().min(1).max(MAX_CHARGE_HOURS).catch(3),
+  installId: z.uuid().nullable().catch(null),
+});
+
+export type Tariff = z.infer<typeof tariffSchema>;
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});

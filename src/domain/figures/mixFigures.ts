@@ -1,0 +1,115 @@
+import type { Country } from '../entities/Country';
+import { ENERGY_SOURCE_NAMES } from '../entities/GenerationSample';
+import { formatNumber, formatPercent, formatQuantity, roundDecimal } from '../format/numbers';
+import { capitalize } from '../format/text';
+import { formatFullInstant } from '../format/times';
+import { getAreaPhrase } from '../places/areas';
+import {
+  getRenewableShare,
+  listMixSlices,
+  RENEWABLE_SOURCES,
+  RENEWABLE_THRESHOLDS,
+  sumSources,
+  type GenerationInterval,
+} from '../rules/generation';
+import { CSV_DECIMALS, type DataTable, type Figure, type Qualifier } from './Figure';
+
+const QUOTED_SOURCE_COUNT = 3;
+
+export function formatRenewableShare(sharePct: number | null): string {
+  return formatPercent(sharePct, RENEWABLE_THRESHOLDS);
+}
+
+export function listGenerationQualifiers(country: Country): Qualifier[] {
+  return country.unreportedSource ? ['incomplete'] : [];
+}
+
+/** "reported generation" where the sources miss a major part of it. */
+export function getGenerationNoun(country: Country): string {
+  return country.unreportedSource ? 'reported generation' : 'electricity generation';
+}
+
+/** A sentence on what the sources miss, or null where they miss nothing major. */
+export function getCoverageNote(country: Country): string | null {
+  if (!country.unreportedSource) return null;
+  const sourceName = ENERGY_SOURCE_NAMES[country.unreportedSource].toLowerCase();
+  return `The official sources miss most ${sourceName} power in ${getAreaPhrase(country.code)}.`;
+}
+
+export function describeRenewableShare(
+  { startMs, mix }: GenerationInterval,
+  country: Country,
+  timeZone: string,
+): Figure | null {
+  const sharePct = getRenewableShare(mix);
+  if (sharePct === null) return null;
+  const headline = formatRenewableShare(sharePct);
+  const period = formatFullInstant(startMs, timeZone);
+  const renewable = formatQuantity(sumSources(mix, RENEWABLE_SOURCES), 'MW');
+  const total = formatQuantity(sumSources(mix), 'MW');
+  const verdictNote =
+    getCoverageNote(country) ?? 'The light is green from 50%, amber from 30% and red below that.';
+  return {
+    title: 'Renewable share',
+    areaName: country.name,
+    headline,
+    period,
+    meaning: `The part of the electricity generated in the country that comes from solar, wind, hydro and biomass. Imports do not count. ${verdictNote}`,
+    arithmetic: [`${renewable} renewable ÷ ${total} in all = ${headline}`],
+    statement: `Renewables made up ${headline} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`,
+    qualifiers: listGenerationQualifiers(country),
+  };
+}
+
+export function describeMix(
+  { startMs, mix }: GenerationInterval,
+  country: Country,
+  timeZone: string,
+): Figure {
+  const slices = listMixSlices(mix);
+  const total = formatQuantity(sumSources(mix), 'MW');
+  const period = formatFullInstant(startMs, timeZone);
+  const largestShares = slices
+    .slice(0, QUOTED_SOURCE_COUNT)
+    .map(
+      ({ source, sharePct }) =>
+        `${ENERGY_SOURCE_NAMES[source].toLowerCase()} ${formatPercent(sharePct)}`,
+    );
+  const meaning =
+    'What each source fed into the public grid in the newest fully reported interval. "Other" holds pumped storage, batteries, waste and geothermal.';
+  return {
+    title: 'Generation mix',
+    areaName: country.name,
+    headline: total,
+    period,
+    meaning: [meaning, getCoverageNote(country)].filter(Boolean).join(' '),
+    arithmetic: slices.map(
+      ({ source, mw, sharePct }) =>
+        `${ENERGY_SOURCE_NAMES[source]}: ${formatNumber(mw)} ÷ ${total} = ${formatPercent(sharePct)}`,
+    ),
+    statement: `${capitalize(getGenerationNoun(country))} in ${getAreaPhrase(country.code)} was ${total} on ${period}, led by ${largestShares.join(', ')}`,
+    qualifiers: listGenerationQualifiers(country),
+  };
+}
+
+export function tabulateMix(
+  { startMs, mix }: GenerationInterval,
+  country: Country,
+  timeZone: string,
+): DataTable {
+  const timestamp = new Date(startMs).toISOString();
+  return {
+    title: 'Generation mix',
+    areaName: country.name,
+    period: formatFullInstant(startMs, timeZone),
+    columns: ['country', 'timestamp', 'source', 'mw', 'sharePct'],
+    rows: listMixSlices(mix).map(({ source, mw, sharePct }) => [
+      country.code,
+      timestamp,
+      source,
+      mw,
+      roundDecimal(sharePct, CSV_DECIMALS),
+    ]),
+    qualifiers: listGenerationQualifiers(country),
+  };
+}

@@ -1,0 +1,101 @@
+import type { BiddingZone, Country } from '../entities/Country';
+import type { HouseholdPrice } from '../entities/HouseholdPrice';
+import { formatNumber, formatSigned, shiftDecimal } from '../format/numbers';
+import {
+  convertPrice,
+  formatPrice,
+  formatPriceWithUnit,
+  getOtherPriceUnit,
+  PRICE_DECIMALS,
+  PRICE_UNIT_LABELS,
+  type PriceUnit,
+} from '../format/prices';
+import { capitalize } from '../format/text';
+import { formatFullSpan, formatHalfYear } from '../format/times';
+import { getAreaName, getAreaPhrase } from '../places/areas';
+import type { CurrentPrice, MeanPrice } from '../rules/prices';
+import type { Figure } from './Figure';
+
+/** Where a price applies and how the user reads it. */
+export interface PriceContext {
+  country: Country;
+  zone: BiddingZone;
+  unit: PriceUnit;
+  timeZone: string;
+}
+
+/** "Germany", or the zone's name where the country has several. */
+export function getPriceAreaName({
+  country,
+  zone,
+}: Pick<PriceContext, 'country' | 'zone'>): string {
+  return country.zones.length > 1 ? zone.name : country.name;
+}
+
+/** As `getPriceAreaName`, for use inside a sentence. */
+export function getPriceAreaPhrase({
+  country,
+  zone,
+}: Pick<PriceContext, 'country' | 'zone'>): string {
+  return country.zones.length > 1
+    ? `zone ${zone.code} (${zone.name})`
+    : getAreaPhrase(country.code);
+}
+
+function listHourSteps(price: MeanPrice): string[] {
+  const hourPrice = formatPriceWithUnit(price.eurPerMWh, 'eur_mwh');
+  const conversion = `${hourPrice} ÷ 10 = ${formatPriceWithUnit(price.eurPerMWh, 'ct')}`;
+  if (price.parts.length === 1) return [conversion];
+  const terms = price.parts.map((part) => formatPrice(part.eurPerMWh, 'eur_mwh'));
+  return [`(${terms.join(' + ')}) ÷ ${terms.length} = ${hourPrice}`, conversion];
+}
+
+/** Null when the running hour has no price. */
+export function describeCurrentPrice(current: CurrentPrice, context: PriceContext): Figure | null {
+  const { price, priceYesterday, changeEurPerMWh } = current;
+  if (!price) return null;
+  const { unit } = context;
+  const headline = formatPriceWithUnit(price.eurPerMWh, unit);
+  const secondPrice = formatPriceWithUnit(price.eurPerMWh, getOtherPriceUnit(unit));
+  const period = formatFullSpan(current.hour, context.timeZone);
+
+  const arithmetic = listHourSteps(price);
+  if (priceYesterday) {
+    const change = formatSigned(convertPrice(changeEurPerMWh, unit), PRICE_DECIMALS);
+    const yesterday = formatPriceWithUnit(priceYesterday.eurPerMWh, unit);
+    arithmetic.push(
+      `Against ${yesterday} at this hour yesterday: ${change} ${PRICE_UNIT_LABELS[unit]}`,
+    );
+  }
+  return {
+    title: 'Electricity price',
+    areaName: getPriceAreaName(context),
+    headline,
+    period,
+    meaning:
+      'What suppliers pay on the power exchange for this hour, set by auction the day before. Your bill adds grid fees, levies and VAT.',
+    arithmetic,
+    statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} cost ${headline} (${secondPrice}) wholesale, before taxes, on ${period}`,
+    qualifiers: price.isPartial ? ['partial'] : [],
+  };
+}
+
+export function getHouseholdEurPerMWh(household: HouseholdPrice): number {
+  return shiftDecimal(household.eurPerKWh, 3);
+}
+
+export function describeHouseholdPrice(household: HouseholdPrice, unit: PriceUnit): Figure {
+  const headline = formatPriceWithUnit(getHouseholdEurPerMWh(household), unit);
+  const halfYear = formatHalfYear(household.period);
+  return {
+    title: 'Average household price',
+    areaName: getAreaName(household.country),
+    headline,
+    period: capitalize(halfYear),
+    meaning:
+      'What households that use 2,500 to 4,999 kWh a year paid on average, with grid fees and all taxes. It is published twice a year.',
+    arithmetic: [`${formatNumber(household.eurPerKWh, 4)} EUR/kWh = ${headline}`],
+    statement: `Households in ${getAreaPhrase(household.country)} paid on average ${headline} for electricity, with taxes, in the ${halfYear}`,
+    qualifiers: household.estimated ? ['estimate'] : [],
+  };
+}

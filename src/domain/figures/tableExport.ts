@@ -1,0 +1,23 @@
+import { formatCsv } from '../format/csv';
+import { foldText } from '../format/text';
+import { formatCredit } from './attribution';
+import type { Attribution, DataTable } from './Figure';
+
+/** Every row repeats the source and the notes, so they survive sorting, filtering and copying. */
+export function formatTableCsv(table: DataTable, { sourceIds, notice }: Attribution): string {
+  const credit = formatCredit(sourceIds);
+  const note = [notice, ...table.qualifiers].filter(Boolean).join('; ');
+  return formatCsv(
+    [...table.columns, 'dataSource', 'note'],
+    table.rows.map((row) => [...row, credit, note]),
+  );
+}
+
+/** "wattvane-gas-storage-germany", without an extension. */
+export function getTableFileName(table: DataTable, { notice }: Attribution): string {
+  const words = foldText(['wattvane', notice, table.title, table.areaName].join(' '));
+  return words
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim()
+    .replaceAll(' ', '-');
+}
