@@ -1,0 +1,47 @@
+import type { CoalStock } from '../../domain/entities/CoalStock';
+import type { Facility, FacilityKind } from '../../domain/entities/Facility';
+import type { FeedStatus } from '../../domain/entities/FeedStatus';
+import type { Flow, FlowKind } from '../../domain/entities/Flow';
+import type { FuelPrice } from '../../domain/entities/FuelPrice';
+import type { GasStorageDay } from '../../domain/entities/GasStorageDay';
+import type { GenerationRange, GenerationSample } from '../../domain/entities/GenerationSample';
+import type { OilStock } from '../../domain/entities/OilStock';
+import type { OverviewRow } from '../../domain/entities/OverviewRow';
+import type { PricePoint } from '../../domain/entities/PricePoint';
+import type { DateRange } from '../../domain/time/calendar';
+
+export interface ApiReply<Row> {
+  rows: Row[];
+  /** The providers that the rows came from. */
+  sourceIds: string[];
+  /** Set, with no rows, when the server holds prices that it may not publish. */
+  isWithheld?: boolean;
+}
+
+export interface PriceParameters extends DateRange {
+  country: string;
+  zone: string;
+  step?: 'day';
+}
+
+/** The request never reached the server. Timeouts and error statuses are ordinary errors. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}
+
+/** The Wattvane server. Rows run oldest first. */
+export interface EnergyApi {
+  getPrices(parameters: PriceParameters): Promise<ApiReply<PricePoint>>;
+  getGeneration(parameters: {
+    country: string;
+    range: GenerationRange;
+  }): Promise<ApiReply<GenerationSample>>;
+  getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiReply<GasStorageDay>>;
+  getFlows(parameters: { kind: FlowKind; date?: string }): Promise<ApiReply<Flow>>;
+  getFacilities(parameters: { kind: FacilityKind }): Promise<ApiReply<Facility>>;
+  getCoal(parameters: { country?: string }): Promise<ApiReply<CoalStock>>;
+  getOil(parameters: { country?: string }): Promise<ApiReply<OilStock>>;
+  getFuel(parameters: { country: string; from?: string }): Promise<ApiReply<FuelPrice>>;
+  getOverview(): Promise<ApiReply<OverviewRow>>;
+  getSources(): Promise<ApiReply<FeedStatus>>;
+}

@@ -1,0 +1,41 @@
+import type { ZodType } from 'zod';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
+import type { ApiReply, EnergyApi } from '../ports/EnergyApi';
+
+/** How long a cached reply is used without asking the server again. */
+export const FRESHNESS_MS = {
+  status: MINUTE_MS,
+  live: 15 * MINUTE_MS,
+  daily: 6 * HOUR_MS,
+  weekly: 7 * DAY_MS,
+} as const;
+
+/** One piece of server data. Caching, refresh, offline and errors are handled alike for all. */
+export interface Query<Row = unknown> {
+  /** Names the data by its meaning, with no moving date, so that it outlives midnight offline. */
+  key: string;
+  freshForMs: number;
+  rowSchema: ZodType<Row>;
+  fetchRows(api: EnergyApi, nowMs: number): Promise<ApiReply<Row>>;
+  /** Whether the newest row is older than the provider's usual lag. */
+  isDelayed?(newestRow: Row, nowMs: number): boolean;
+}
+
+export interface QueryData<Row = unknown> extends ApiReply<Row> {
+  fetchedAtMs: number;
+}
+
+export function isDataDelayed<Row>(query: Query<Row>, rows: Row[], nowMs: number): boolean {
+  const newestRow = rows.at(-1);
+  return newestRow !== undefined && (query.isDelayed?.(newestRow, nowMs) ?? false);
+}
+
+export function isDataFresh<Row>(query: Query<Row>, data: QueryData<Row>, nowMs: number): boolean {
+  const isAwaitingRows = data.rows.length === 0 || isDataDelayed(query, data.rows, nowMs);
+  const freshForMs = isAwaitingRows
+    ? Math.min(query.freshForMs, FRESHNESS_MS.live)
+    : query.freshForMs;
+  // A negative age means that the device clock was set back, so the real age is unknown.
+  const ageMs = nowMs - data.fetchedAtMs;
+  return ageMs >= 0 && ageMs < freshForMs;
+}
