@@ -1,0 +1,25 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { createServices, type AppEnvironment } from './src/di/createServices';
+import { Toast } from './src/presentation/components/molecules/Screen/Toast';
+import { useAppStartup } from './src/presentation/hooks/useAppStartup';
+import { ServicesContext } from './src/presentation/hooks/useServices';
+import { RootNavigator } from './src/presentation/navigation/RootNavigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(environment: AppEnvironment): ReactElement {
+  const [services] = useState(() => createServices(environment));
+  const isReady = useAppStartup(services);
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        {isReady && <RootNavigator onReady={SplashScreen.hide} />}
+        <Toast />
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

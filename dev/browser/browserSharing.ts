@@ -1,0 +1,32 @@
+import type { ShareConfirmation, SharingPort } from '../../src/application/ports/SharingPort';
+
+const IMAGE_PIXEL_RATIO = 3;
+
+function downloadFile(fileName: string, content: Blob): ShareConfirmation {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return 'Saved to your downloads.';
+}
+
+/** Stands in for the phone's share sheet: text goes to the clipboard, and files are downloaded. */
+export const browserSharing: SharingPort = {
+  async shareText(text): Promise<ShareConfirmation> {
+    await navigator.clipboard.writeText(text);
+    return 'Copied to the clipboard.';
+  },
+
+  async shareCsv(fileName, csv): Promise<ShareConfirmation> {
+    return downloadFile(fileName, new Blob([csv], { type: 'text/csv' }));
+  },
+
+  async shareImage(fileName, view): Promise<ShareConfirmation> {
+    const { toBlob } = await import('html-to-image');
+    // In react-native-web, a view's ref is its DOM element.
+    const image = await toBlob(view as unknown as HTMLElement, { pixelRatio: IMAGE_PIXEL_RATIO });
+    if (!image) throw new Error(`Rendering ${fileName} produced no image`);
+    return downloadFile(fileName, image);
+  },
+};

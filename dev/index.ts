@@ -1,0 +1,22 @@
+// The browser entry: the real app and API client, with stand-ins for what only a phone has.
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '../App';
+import type { AppEnvironment } from '../src/di/createServices';
+import { createAxiosEnergyApi } from '../src/infrastructure/api/createAxiosEnergyApi';
+import { browserSharing } from './browser/browserSharing';
+import { DATA_NOTICE } from './dataNotice';
+
+/** Browsers cap local storage at about 5 MB. */
+const BROWSER_CACHE_LIMIT_BYTES = 4_500_000;
+
+const environment: AppEnvironment = {
+  api: createAxiosEnergyApi(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
+  SceneMap: null,
+  sharing: browserSharing,
+  clock: Date,
+  cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,
+  notice: DATA_NOTICE,
+};
+
+registerRootComponent(() => createElement(App, environment));

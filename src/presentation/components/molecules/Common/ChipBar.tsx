@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '../../atoms/Common/Chip';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import type { ChoiceProps } from './SegmentedControl';
+
+/** Exclusive options as a row of chips that scrolls out to the screen's edges. */
+export function ChipBar<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={[styles.scroller, style]}>
+      <View role="radiogroup" aria-label={label} style={[layout.row, styles.chips]}>
+        {options.map((option) => (
+          <Chip
+            key={option.title}
+            role="radio"
+            title={option.title}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  chips: { paddingHorizontal: spacing.lg },
+});

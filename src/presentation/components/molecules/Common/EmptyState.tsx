@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../atoms/Common/ActionButton';
+import { AppText } from '../../atoms/Common/AppText';
+import { Icon, type IconName } from '../../atoms/Common/Icon';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  onRetry?(): void;
+}
+
+export function EmptyState({ icon, title, detail, onRetry }: Props): ReactElement {
+  return (
+    <View style={[layout.centered, styles.state]}>
+      <Icon name={icon} size={48} color={palette.accent} />
+      <AppText variant="heading" style={layout.centeredText}>
+        {title}
+      </AppText>
+      {detail !== undefined && (
+        <AppText color={palette.textMuted} style={layout.centeredText}>
+          {detail}
+        </AppText>
+      )}
+      {onRetry && <ActionButton isPrimary icon="refresh" title="Retry" onPress={onRetry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl * 2 },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { playSelectionHaptic } from '../../../haptics';
+import { AppText } from '../../atoms/Common/AppText';
+import { Touchable } from '../../atoms/Common/Touchable';
+import { layout } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  title: string;
+  /** For screen readers, where `title` is an abbreviation. */
+  label?: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A few exclusive options in one pill. It wraps when large text leaves no room. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.title}
+            role="radio"
+            label={option.label ?? option.title}
+            aria-checked={isSelected}
+            style={styles.segment}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+          >
+            <View style={[layout.centered, styles.pill, isSelected && styles.selectedPill]}>
+              <AppText
+                variant="control"
+                color={isSelected ? palette.textOnSelected : palette.textSoft}
+              >
+                {option.title}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: palette.band,
+  },
+  segment: { flexGrow: 1, paddingVertical: spacing.xs },
+  // `overflow` keeps Android from flattening the unselected pill and losing its corners.
+  pill: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.chip,
+  },
+  selectedPill: { backgroundColor: palette.selected },
+});

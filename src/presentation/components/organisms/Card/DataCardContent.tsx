@@ -1,0 +1,126 @@
+import { Suspense, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatSourceNames } from '../../../../domain/figures/attribution';
+import type { DataTable, Figure } from '../../../../domain/figures/Figure';
+import { joinParts } from '../../../../domain/format/text';
+import { deferComponent } from '../../../deferred/deferComponent';
+import type { QueryResult } from '../../../hooks/useQuery';
+import { IconButton } from '../../atoms/Common/IconButton';
+import { Tag } from '../../atoms/Common/Tag';
+import { CardFooter } from '../../molecules/Card/CardFooter';
+import { CardHeader } from '../../molecules/Card/CardHeader';
+import { CardPlaceholder } from '../../molecules/Card/CardPlaceholder';
+import { QueryFailure } from '../../molecules/Card/QueryFailure';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+
+const ExplainSheet = deferComponent((bundle) => bundle.ExplainSheet);
+const ExportSheet = deferComponent((bundle) => bundle.ExportSheet);
+
+export interface DataCardContentProps<Result> {
+  title: string;
+  unit?: string;
+  /** The queries that the card depends on. Their state and their sources become the card's. */
+  queries: readonly QueryResult[];
+  /**
+   * Works out what the card shows, or null if the rows hold nothing to show. The body, the footer,
+   * the explanation and the export all receive this one result. Memoise it where it is costly.
+   */
+  getResult(): Result | null;
+  children(result: Result): ReactNode;
+  /** Shown in every state and left out of the exported image, such as a picker. */
+  controls?: ReactNode;
+  /** The data's own time and any note. The sources are appended. */
+  getFooter(result: Result): string;
+  getFigure?(result: Result): Figure | null;
+  getTable?(result: Result): DataTable;
+  /** The body of the exported image, where `children` holds controls. */
+  renderImage?(result: Result): ReactNode;
+  /** Says why there is nothing to show. */
+  emptyMessage: string;
+  /** The height of body and footer, so that the layout stays still while loading. */
+  skeletonHeight: number;
+  /** Narrows the credit, where a reply also draws on sources that this card does not use. */
+  usedSourceIds?: readonly string[];
+  /** Makes the whole card open a screen. */
+  onOpen?(): void;
+}
+
+export function DataCardContent<Result>(props: DataCardContentProps<Result>): ReactElement {
+  const { title, queries, getResult, getTable, onOpen } = props;
+  const [openSheet, setOpenSheet] = useState<'explain' | 'export' | null>(null);
+  const result = useMemo(() => getResult(), [getResult]);
+  const openButton = onOpen && (
+    <IconButton icon="chevron-forward" label={`Open ${title}`} onPress={onOpen} />
+  );
+
+  if (result === null) {
+    return (
+      <>
+        <CardHeader title={title}>{openButton}</CardHeader>
+        {props.controls}
+        <CardPlaceholder
+          subject={title}
+          queries={queries}
+          emptyMessage={props.emptyMessage}
+          skeletonHeight={props.skeletonHeight}
+        />
+      </>
+    );
+  }
+
+  const figure = props.getFigure?.(result);
+  const sourceIds = [...new Set(queries.flatMap((query) => query.sourceIds))].filter(
+    (id) => props.usedSourceIds?.includes(id) ?? true,
+  );
+  const explanation = figure
+    ? { label: `Explain ${title}`, onPress: () => setOpenSheet('explain') }
+    : undefined;
+  const closeSheet = (): void => setOpenSheet(null);
+  const renderImage = props.renderImage ?? props.children;
+
+  return (
+    <>
+      <CardHeader title={title} unit={props.unit}>
+        {getTable && (
+          <IconButton
+            icon="share-outline"
+            label={`Share ${title}`}
+            onPress={() => setOpenSheet('export')}
+          />
+        )}
+        {openButton ??
+          (explanation && <IconButton icon="information-circle-outline" {...explanation} />)}
+      </CardHeader>
+      {props.controls}
+      <View style={styles.body}>
+        {props.children(result)}
+        {queries.some((query) => query.isDelayed) && (
+          <View style={layout.row}>
+            <Tag icon="time-outline" text="Delayed" color={palette.amber} />
+          </View>
+        )}
+        <QueryFailure subject={title} queries={queries} />
+      </View>
+      <CardFooter
+        text={joinParts(props.getFooter(result), formatSourceNames(sourceIds))}
+        explanation={onOpen && explanation}
+      />
+      <Suspense>
+        {openSheet === 'explain' && figure && (
+          <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
+        )}
+        {openSheet === 'export' && getTable && (
+          <ExportSheet table={getTable(result)} sourceIds={sourceIds} onClose={closeSheet}>
+            {renderImage(result)}
+          </ExportSheet>
+        )}
+      </Suspense>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: spacing.sm },
+});

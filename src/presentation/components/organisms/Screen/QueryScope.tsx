@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Query } from '../../../../application/queries/Query';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { RegisterQueryContext } from '../../../hooks/useQuery';
+import { ScreenStatusContext, type ScreenStatus } from '../../../hooks/useScreenStatus';
+import { useServices } from '../../../hooks/useServices';
+
+interface Props {
+  children: ReactNode;
+}
+
+/**
+ * Collects the queries of one screen and refreshes them as a group: when they change, when the
+ * screen comes to the front, and whenever the device time is synced.
+ */
+export function QueryScope({ children }: Props): ReactElement {
+  const { queryStore, toastStore } = useServices();
+  const [queries, setQueries] = useState<readonly Query[]>([]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isFocused = useIsFocused();
+  const time = useDeviceTime();
+
+  const registerQuery = useCallback(
+    (query: Query) => {
+      // A copy, so that two cards with the same query object each remove only their own.
+      const registration = { ...query };
+      const releaseEntry = queryStore.getState().retainEntry(query.key);
+      setQueries((current) => [...current, registration]);
+      return (): void => {
+        releaseEntry();
+        setQueries((current) => current.filter((candidate) => candidate !== registration));
+      };
+    },
+    [queryStore],
+  );
+
+  useEffect(() => {
+    if (isFocused) void queryStore.getState().refreshQueries(queries);
+  }, [queryStore, queries, isFocused, time]);
+
+  const summary = useStore(
+    queryStore,
+    useShallow((state) => {
+      const entries = queries.map((query) => state.entries.get(query.key));
+      const fetchTimes = entries.flatMap((entry) => entry?.data?.fetchedAtMs ?? []);
+      return {
+        fetchedAtMs: fetchTimes.length > 0 ? Math.max(...fetchTimes) : null,
+        isLoading: entries.some((entry) => !entry?.data && !entry?.hasFailed),
+        isOffline: state.isOffline && queries.length > 0,
+      };
+    }),
+  );
+
+  const status = useMemo<ScreenStatus>(
+    () => ({
+      ...summary,
+      isRefreshing,
+      retryFailed: () => queryStore.getState().refreshQueries(queries),
+      async refreshScreen(): Promise<void> {
+        setIsRefreshing(true);
+        const hasSucceeded = await queryStore
+          .getState()
+          .refreshQueries(queries, { ignoreFreshness: true });
+        setIsRefreshing(false);
+        if (hasSucceeded) return;
+        const cause = queryStore.getState().isOffline
+          ? 'You are offline.'
+          : 'A source is unavailable.';
+        toastStore.getState().showToast(`Refresh failed. ${cause}`);
+      },
+    }),
+    [summary, isRefreshing, queries, queryStore, toastStore],
+  );
+
+  return (
+    <RegisterQueryContext value={registerQuery}>
+      <ScreenStatusContext value={status}>{children}</ScreenStatusContext>
+    </RegisterQueryContext>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTabScreen } from '../../../hooks/useIsTabScreen';
+import { useServices } from '../../../hooks/useServices';
+import { AppText } from '../../atoms/Common/AppText';
+import { IconButton } from '../../atoms/Common/IconButton';
+import { LastUpdatedButton } from '../../molecules/Screen/LastUpdatedButton';
+import { ScreenTitle } from '../../molecules/Screen/ScreenTitle';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+
+export interface ScreenHeaderProps {
+  title: string;
+  flagCode?: string;
+  onTitlePress?(): void;
+  /** Replaces the "Last updated" line. */
+  subtitle?: string;
+  /** A stack screen's own buttons. Tab screens show Reserves and Settings. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  flagCode,
+  onTitlePress,
+  subtitle,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useIsTabScreen();
+  const { notice } = useServices();
+  return (
+    <View style={[styles.band, { paddingTop: insets.top + spacing.sm }]}>
+      {notice !== undefined && (
+        <AppText variant="overline" color={palette.amber} style={layout.centeredText}>
+          {notice}
+        </AppText>
+      )}
+      <View style={[layout.column, layout.row, styles.row]}>
+        {!isTabScreen && (
+          <IconButton
+            isFilled
+            icon="chevron-back"
+            label="Back"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <View style={[layout.fill, styles.titles]}>
+          <ScreenTitle title={title} flagCode={flagCode} onPress={onTitlePress} />
+          {subtitle === undefined ? (
+            <LastUpdatedButton />
+          ) : (
+            <AppText variant="subtitle" color={palette.textSoft}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+        {isTabScreen && (
+          <>
+            <IconButton
+              isFilled
+              icon="layers-outline"
+              label="Reserves"
+              onPress={() => navigation.navigate('Reserves')}
+            />
+            <IconButton
+              isFilled
+              icon="settings-outline"
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { zIndex: 1, backgroundColor: palette.band },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  titles: { paddingLeft: 2 },
+});

@@ -1,0 +1,91 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCredit } from '../../../../domain/figures/attribution';
+import type { DataTable } from '../../../../domain/figures/Figure';
+import { formatTableCsv, getTableFileName } from '../../../../domain/figures/tableExport';
+import { joinParts } from '../../../../domain/format/text';
+import { useServices } from '../../../hooks/useServices';
+import { useSharing } from '../../../hooks/useSharing';
+import { ActionButton } from '../../atoms/Common/ActionButton';
+import { AppText } from '../../atoms/Common/AppText';
+import { CardSurface } from '../../atoms/Common/CardSurface';
+import { ShareStatus } from '../../atoms/Sheet/ShareStatus';
+import { QualifierTags } from '../../molecules/Common/QualifierTags';
+import { radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { Sheet } from './Sheet';
+
+interface Props {
+  table: DataTable;
+  sourceIds: readonly string[];
+  /** The chart or ranking, as it appears in the image. */
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** Shares a chart or a ranking as CSV, or as the image that it previews. */
+export function ExportSheet({ table, sourceIds, children, onClose }: Props): ReactElement {
+  const { notice } = useServices();
+  const { statusMessage, runShare } = useSharing();
+  const imageRef = useRef<View>(null);
+  const attribution = { sourceIds, notice };
+  const fileName = getTableFileName(table, attribution);
+
+  function shareCsv(): void {
+    void runShare((port) => port.shareCsv(`${fileName}.csv`, formatTableCsv(table, attribution)));
+  }
+
+  function shareImage(): void {
+    const view = imageRef.current;
+    if (view) void runShare((port) => port.shareImage(`${fileName}.png`, view));
+  }
+
+  return (
+    <Sheet title="Share" onClose={onClose}>
+      <View style={styles.actions}>
+        <View style={styles.buttons}>
+          <ActionButton
+            isPrimary
+            icon="image-outline"
+            title="Image"
+            label="Share image"
+            onPress={shareImage}
+          />
+          <ActionButton
+            isPrimary
+            icon="grid-outline"
+            title="CSV"
+            label="Share CSV"
+            onPress={shareCsv}
+          />
+        </View>
+        <ShareStatus message={statusMessage} />
+      </View>
+      {/* Android would otherwise optimise this view away, leaving nothing to capture. */}
+      <View ref={imageRef} collapsable={false} testID="export-image">
+        <CardSurface style={styles.image}>
+          {notice !== undefined && (
+            <AppText variant="overline" color={palette.amber}>
+              {notice}
+            </AppText>
+          )}
+          <View>
+            <AppText variant="heading">{table.title}</AppText>
+            <AppText variant="label" color={palette.textSoft}>
+              {joinParts(table.areaName, table.period)}
+            </AppText>
+          </View>
+          <QualifierTags qualifiers={table.qualifiers} />
+          {children}
+          <AppText variant="footnote">Source: {formatCredit(sourceIds)}</AppText>
+        </CardSurface>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  image: { borderRadius: radii.row, pointerEvents: 'none' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { describeDaysOfSupply } from '../../../../domain/figures/gasFigures';
+import { formatNumber } from '../../../../domain/format/numbers';
+import { formatRecentDate } from '../../../../domain/format/times';
+import {
+  formatDaysOfSupply,
+  getDaysOfSupply,
+  getDayUnit,
+  isOverAYear,
+} from '../../../../domain/rules/daysOfSupply';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useRecentGas } from '../../../hooks/useRecentGas';
+import { getNoStorageMessage } from '../../../messages';
+import { AppText } from '../../atoms/Common/AppText';
+import { Quantity } from '../../atoms/Common/Quantity';
+import { Tag } from '../../atoms/Common/Tag';
+import { layout } from '../../theme/layout';
+import { DataCard } from '../Card/DataCard';
+
+interface Props {
+  /** A country's code, or `EU`. */
+  area: string;
+  onOpen?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function GasSupplyCard({ area, onOpen, style }: Props): ReactElement | null {
+  const gas = useRecentGas(area);
+  const time = useDeviceTime();
+  const supply = getDaysOfSupply(gas.rows);
+  // With a divisor of 0 there is no such figure, and the card is hidden.
+  if (supply?.days === null) return null;
+  return (
+    <DataCard
+      title="Gas supply"
+      queries={[gas]}
+      onOpen={onOpen}
+      style={style}
+      emptyMessage={
+        gas.rows.length > 0 ? 'No gas use has been reported.' : getNoStorageMessage(area)
+      }
+      skeletonHeight={112}
+      getResult={() => supply}
+      getFooter={({ gasDay }) => `From storage alone · ${formatRecentDate(gasDay, time)}`}
+      getFigure={(result) => describeDaysOfSupply(result, area)}
+    >
+      {({ days, isEstimate }) => (
+        <View style={layout.tightStack}>
+          {days === null || isOverAYear(days) ? (
+            <AppText variant="heading">{formatDaysOfSupply(days)}</AppText>
+          ) : (
+            <Quantity value={formatNumber(days)} unit={getDayUnit(days)} />
+          )}
+          {isEstimate && <Tag text="estimate" />}
+        </View>
+      )}
+    </DataCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { Suspense, type ReactElement } from 'react';
+import type { Country } from '../../../../domain/entities/Country';
+import { describeMix, getCoverageNote, tabulateMix } from '../../../../domain/figures/mixFigures';
+import { formatQuantity } from '../../../../domain/format/numbers';
+import { formatRecentInstant } from '../../../../domain/format/times';
+import { listMixSlices, sumSources } from '../../../../domain/rules/generation';
+import { deferComponent } from '../../../deferred/deferComponent';
+import { useCurrentGeneration } from '../../../hooks/useCurrentGeneration';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { getNoGenerationMessage } from '../../../messages';
+import { AppText } from '../../atoms/Common/AppText';
+import { Skeleton } from '../../atoms/Common/Skeleton';
+import { MIX_PIE_SIZE } from '../../theme/metrics';
+import { DataCard } from '../Card/DataCard';
+
+const MixPie = deferComponent((bundle) => bundle.MixPie);
+
+interface Props {
+  country: Country;
+  /** Lists every source with its MW, and offers the export. */
+  isDetailed?: boolean;
+  onOpen?(): void;
+}
+
+export function GenerationMixCard({ country, isDetailed, onOpen }: Props): ReactElement {
+  const { generation, getNewestInterval } = useCurrentGeneration(country);
+  const time = useDeviceTime();
+  const coverageNote = getCoverageNote(country);
+  return (
+    <DataCard
+      title={isDetailed ? 'Current mix' : 'Generation mix'}
+      queries={[generation]}
+      onOpen={onOpen}
+      emptyMessage={getNoGenerationMessage(country)}
+      skeletonHeight={MIX_PIE_SIZE + 26}
+      getResult={getNewestInterval}
+      getFooter={({ mix, startMs }) =>
+        `${formatQuantity(sumSources(mix), 'MW')} at ${formatRecentInstant(startMs, time)}`
+      }
+      getFigure={(interval) => describeMix(interval, country, time.timeZone)}
+      getTable={
+        isDetailed ? (interval) => tabulateMix(interval, country, time.timeZone) : undefined
+      }
+    >
+      {({ mix }) => (
+        <>
+          <Suspense fallback={<Skeleton label="Loading the pie chart" height={MIX_PIE_SIZE} />}>
+            <MixPie key={country.code} slices={listMixSlices(mix)} isDetailed={isDetailed} />
+          </Suspense>
+          {coverageNote !== null && (
+            <AppText variant="footnote">Incomplete. {coverageNote}</AppText>
+          )}
+        </>
+      )}
+    </DataCard>
+  );
+}

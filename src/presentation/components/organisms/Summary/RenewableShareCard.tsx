@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Country } from '../../../../domain/entities/Country';
+import {
+  describeRenewableShare,
+  formatRenewableShare,
+} from '../../../../domain/figures/mixFigures';
+import { formatRecentInstant } from '../../../../domain/format/times';
+import { getRenewableShare, getTrafficLight } from '../../../../domain/rules/generation';
+import { useCurrentGeneration } from '../../../hooks/useCurrentGeneration';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { getNoGenerationMessage } from '../../../messages';
+import { AppText } from '../../atoms/Common/AppText';
+import { TrafficLightSignal } from '../../atoms/Power/TrafficLightSignal';
+import { layout } from '../../theme/layout';
+import { DataCard } from '../Card/DataCard';
+
+interface Props {
+  country: Country;
+  onOpen(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RenewableShareCard({ country, onOpen, style }: Props): ReactElement {
+  const { generation, getNewestInterval } = useCurrentGeneration(country);
+  const time = useDeviceTime();
+  const isIncomplete = country.unreportedSource !== null;
+  return (
+    <DataCard
+      title="Renewables"
+      queries={[generation]}
+      onOpen={onOpen}
+      style={style}
+      emptyMessage={getNoGenerationMessage(country)}
+      skeletonHeight={112}
+      getResult={getNewestInterval}
+      getFooter={({ startMs }) => formatRecentInstant(startMs, time)}
+      getFigure={(interval) => describeRenewableShare(interval, country, time.timeZone)}
+    >
+      {({ mix }) => {
+        const sharePct = getRenewableShare(mix);
+        return (
+          <View style={layout.tightStack}>
+            <AppText variant="figure">{formatRenewableShare(sharePct)}</AppText>
+            {isIncomplete && <AppText variant="footnote">of reported generation</AppText>}
+            {sharePct !== null && (
+              <TrafficLightSignal light={isIncomplete ? 'incomplete' : getTrafficLight(sharePct)} />
+            )}
+          </View>
+        );
+      }}
+    </DataCard>
+  );
+}

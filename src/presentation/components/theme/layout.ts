@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { MAX_CONTENT_WIDTH, spacing } from './metrics';
+
+/** Arrangements that many components share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  centeredText: { textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  /** Pushes its children apart, and wraps when large text leaves no room. */
+  spreadRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  tightStack: { alignItems: 'flex-start', gap: 2 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,30 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { StyleSheet } from 'react-native';
+
+export const FONT_ASSETS = { Inter_400Regular, Inter_700Bold };
+
+export const fontFamilies = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' } as const;
+
+export const textStyles = StyleSheet.create({
+  hero: { fontFamily: fontFamilies.bold, fontSize: 46, letterSpacing: -1.5 },
+  screenTitle: { fontFamily: fontFamilies.bold, fontSize: 32 },
+  figure: { fontFamily: fontFamilies.bold, fontSize: 28, letterSpacing: -0.8 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 20, letterSpacing: -0.3 },
+  bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 15 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 15 },
+  paragraph: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 21 },
+  subtitle: { fontFamily: fontFamilies.regular, fontSize: 14 },
+  control: { fontFamily: fontFamilies.bold, fontSize: 14 },
+  labelStrong: { fontFamily: fontFamilies.bold, fontSize: 13 },
+  label: { fontFamily: fontFamilies.regular, fontSize: 13 },
+  overline: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 12,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+  footnote: { fontFamily: fontFamilies.regular, fontSize: 12 },
+});
+
+export type TextVariant = keyof typeof textStyles;

@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+/** The map that an entry point hands in. */
+export type SceneMapComponent = ComponentType;
