@@ -3,12 +3,14 @@ import type { Settings } from './settings';
 
 export type SecretSettings = Pick<Settings, 'DATABASE_URL' | 'GIE_KEY' | 'ENTSOE_TOKEN'>;
 
+const PASSWORD_PATTERNS = [/^[^:]+:\/\/[^:@]*:(.*)@/, /[?&]password=([^&]*)/];
+
 function listSecrets({ DATABASE_URL = '', GIE_KEY, ENTSOE_TOKEN }: SecretSettings): string[] {
-  const url = URL.parse(DATABASE_URL);
-  const passwords = url
-    ? [url.password, unescape(url.password), url.searchParams.get('password')]
-    : [];
-  return [GIE_KEY, ENTSOE_TOKEN, ...passwords].flatMap((secret) => secret?.trim() || []);
+  const passwords = PASSWORD_PATTERNS.flatMap((pattern) => pattern.exec(DATABASE_URL)?.[1] ?? []);
+  const decodedPasswords = passwords.map((password) => unescape(password));
+  return [GIE_KEY, ENTSOE_TOKEN, ...passwords, ...decodedPasswords].flatMap(
+    (secret) => secret?.trim() || [],
+  );
 }
 
 /** Replaces the provider keys and the database password wherever they occur in `text`. */

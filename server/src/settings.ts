@@ -5,10 +5,10 @@ const OIL_BULLETIN_DOWNLOADS = 'https://energy.ec.europa.eu/document/download';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
-const databaseUrlSchema = z.url({
-  protocol: /^postgres(ql)?$/,
-  error: 'expected postgres://user:password@host:port/database, with the password percent-encoded',
-});
+// Not `z.url`, which rejects the socket form `postgresql://user@/database?host=/path`.
+const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//, 'expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE');
 
 const proxyAddressSchema = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),

@@ -1,0 +1,52 @@
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { DATA_ROUTES } from '../routes/dataRoutes';
+import { registerProbes } from '../routes/probes';
+import { createBuildQueue } from './buildQueue';
+import { registerDocumentation } from './documentation';
+import { handleError } from './errorHandler';
+import { HttpProblem } from './HttpProblem';
+import { registerProtection } from './protection';
+import { registerDataRoute, type DataRouteDependencies } from './registerDataRoute';
+
+const MAX_CONNECTIONS = 10_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** No route reads a body. */
+const MAX_BODY_BYTES = 1024;
+
+export interface AppOptions extends Omit<DataRouteDependencies, 'enqueueBuild'> {
+  logger: FastifyBaseLogger;
+}
+
+/** Assembles the API. The caller owns `database`, and keeps `cache` informed of changes. */
+export async function buildApp({ logger, ...dependencies }: AppOptions): Promise<FastifyInstance> {
+  const { database, settings } = dependencies;
+  const app = fastify({
+    loggerInstance: logger,
+    // Access logs are the proxy's job.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: () => logger,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: handleError,
+    // Fastify's own 503 would skip CORS and the problem format. The request is answered instead.
+    return503OnClosing: false,
+  });
+  app.server.maxConnections = MAX_CONNECTIONS;
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  await registerProtection(app, settings);
+  await registerDocumentation(app);
+
+  const enqueueBuild = createBuildQueue();
+  for (const route of DATA_ROUTES) registerDataRoute(app, route, { ...dependencies, enqueueBuild });
+  registerProbes(app, database);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new HttpProblem(404, 'No such route. See /docs.');
+  });
+  return app;
+}

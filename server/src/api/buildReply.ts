@@ -1,0 +1,51 @@
+import type { z } from 'zod';
+import { readAvailability } from '../ingest/feedStatus';
+import type { DataQuery, QueryContext } from '../routes/DataRoute';
+import { formatRowsAsCsv } from './csvTable';
+import { HttpProblem } from './HttpProblem';
+import { prepareContent, type ContentEncoding } from './preparedReply';
+import type { BuildResult } from './replyCache';
+
+const CONTENT_TYPES = {
+  json: 'application/json; charset=utf-8',
+  csv: 'text/csv; charset=utf-8',
+};
+
+const FEED_STATE_PHRASES = {
+  loading: 'still loading',
+  failing: 'failing',
+  'not-configured': 'not configured',
+};
+
+export interface Representation {
+  rowSchema: z.ZodObject;
+  format: keyof typeof CONTENT_TYPES;
+  encoding: ContentEncoding | null;
+}
+
+/** Reads, checks, serialises and compresses the rows. Throws a 503 if their feed has yet to deliver. */
+export async function buildReply(
+  query: DataQuery<object>,
+  { rowSchema, format, encoding }: Representation,
+  { database, settings, nowMs }: QueryContext,
+): Promise<BuildResult> {
+  const result = await query.read();
+  const isEmpty = query.isEmpty?.(result) ?? result.rows.length === 0;
+  if (isEmpty && query.feed) {
+    const state = await readAvailability(database, settings, query.feed, nowMs);
+    if (state !== 'ok') {
+      throw new HttpProblem(
+        503,
+        `Nothing is stored for this request, and the ${query.feed.dataset} feed is ${FEED_STATE_PHRASES[state]}. See /sources.`,
+      );
+    }
+  }
+
+  const rows = result.rows.map((row) => rowSchema.parse(row));
+  const text = format === 'csv' ? formatRowsAsCsv(rowSchema, rows) : JSON.stringify(rows);
+  const content = { text, contentType: CONTENT_TYPES[format], sources: result.sources };
+  return {
+    reply: await prepareContent(content, encoding),
+    isVolatile: isEmpty || query.topics === 'volatile',
+  };
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { formatCsv, type CsvCell } from '../../../src/domain/format/csv';
+
+type FieldPath = string[];
+
+function listFieldPaths(schema: z.ZodObject): FieldPath[] {
+  return Object.entries(schema.shape).flatMap(([name, field]) =>
+    field instanceof z.ZodObject ? listFieldPaths(field).map((path) => [name, ...path]) : [[name]],
+  );
+}
+
+function readCell(row: object, path: FieldPath): CsvCell {
+  const value = path.reduce<unknown>((parent, name) => Reflect.get(parent as object, name), row);
+  return Array.isArray(value) ? value.join(' ') : ((value ?? null) as CsvCell);
+}
+
+/**
+ * The columns come from `rowSchema`, so they do not depend on the rows. A nested field becomes
+ * `gasFill.value`, and a list one space-separated cell.
+ */
+export function formatRowsAsCsv(rowSchema: z.ZodObject, rows: readonly object[]): string {
+  const paths = listFieldPaths(rowSchema);
+  return formatCsv(
+    paths.map((path) => path.join('.')),
+    rows.map((row) => paths.map((path) => readCell(row, path))),
+  );
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { fuelPriceSchema } from '../../../src/domain/entities/FuelPrice';
+import { EU_AREA } from '../../../src/domain/places/areas';
+import { getCountry } from '../../../src/domain/places/countries';
+import { readFuel } from '../store/fuel';
+import { toReadResult } from '../store/results';
+import { defineDataRoute, EMPTY_QUERY } from './DataRoute';
+import { areaParameter, dateParameter } from './parameters';
+
+export const fuelRoute = defineDataRoute({
+  path: '/fuel',
+  summary: 'Petrol and diesel prices',
+  description:
+    'Weekly pump prices in EUR/L with taxes, for the last five years. EU is the average. Only member states are covered.',
+  parameters: z.object({
+    country: areaParameter,
+    from: dateParameter.optional().describe('Leaves out the weeks before this date'),
+  }),
+  rowSchema: fuelPriceSchema,
+  createQuery({ country, from }, { database, nowMs }) {
+    if (country !== EU_AREA && !getCountry(country).isEU) return EMPTY_QUERY;
+    return {
+      topics: ['fuel'],
+      feed: { dataset: 'fuel' },
+      async read() {
+        const { rows, sources } = await readFuel(database, { country, nowMs });
+        return toReadResult(from ? rows.filter(({ weekDate }) => weekDate >= from) : rows, sources);
+      },
+    };
+  },
+});
