@@ -5,6 +5,8 @@ import { App } from '../../../App';
 import type { AppEnvironment } from '../../../src/di/createServices';
 import type { Preferences } from '../../../src/domain/entities/Preferences';
 import { AsyncStoragePreferencesRepository } from '../../../src/infrastructure/repositories/AsyncStoragePreferencesRepository';
+// Loaded ahead, so that compiling it does not count against a test's timeout.
+import '../../../src/presentation/deferred/deferredBundle';
 import { NOW } from './fixtures';
 import { StandInEnergyApi, type Handlers } from './StandInEnergyApi';
 

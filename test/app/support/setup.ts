@@ -16,7 +16,6 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 
-// The first render of a test file also compiles the deferred bundle.
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
