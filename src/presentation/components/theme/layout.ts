@@ -16,6 +16,6 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  tightStack: { alignItems: 'flex-start', gap: 2 },
+  tightStack: { alignItems: 'flex-start', gap: spacing.xs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

@@ -17,14 +17,14 @@ export function Quantity({ value, unit, variant = 'figure', color }: Props): Rea
   const isMissing = value === MISSING;
   return (
     <AppText variant={variant} color={color}>
-      {value}
+      {isMissing ? value : `${value} `}
       {!isMissing && (
         <AppText
           variant={variant === 'hero' ? 'bodyStrong' : 'labelStrong'}
           color={palette.textSoft}
           style={styles.unit}
         >
-          {` ${unit}`}
+          {unit}
         </AppText>
       )}
     </AppText>

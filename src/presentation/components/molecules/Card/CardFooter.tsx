@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../../../domain/format/text';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -7,24 +8,31 @@ import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 
 interface Props {
-  text: string;
+  note: string;
+  sourceNames: string;
   /** Makes the footer the button that opens the explanation. */
   explanation?: { label: string; onPress(): void };
 }
 
-export function CardFooter({ text, explanation }: Props): ReactElement {
+export function CardFooter({ note, sourceNames, explanation }: Props): ReactElement {
   const content = (
     <View style={styles.row}>
-      <AppText variant="footnote" style={layout.fill}>
-        {text}
-      </AppText>
+      {/* Two texts, so that the source moves to the next line whole. */}
+      <View style={styles.texts}>
+        <AppText variant="footnote" style={layout.shrink}>
+          {note && sourceNames ? `${note} · ` : note}
+        </AppText>
+        <AppText variant="footnote" style={layout.shrink}>
+          {sourceNames}
+        </AppText>
+      </View>
       {explanation && <Icon name="information-circle-outline" />}
     </View>
   );
   if (!explanation) return content;
   return (
     <Touchable
-      label={`${explanation.label}. ${text}`}
+      label={`${explanation.label}. ${joinParts(note, sourceNames)}`}
       onPress={explanation.onPress}
       style={styles.button}
     >
@@ -35,6 +43,7 @@ export function CardFooter({ text, explanation }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   // The touch target reaches into the card's bottom padding.
   button: {
     justifyContent: 'flex-end',

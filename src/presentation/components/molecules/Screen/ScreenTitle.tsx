@@ -15,14 +15,16 @@ interface Props {
   onPress?(): void;
 }
 
-/** The header's padding, two buttons, the flag and the chevron. */
-const RESERVED_WIDTH = 190;
+/** The header's padding and two buttons. */
+const HEADER_CHROME_WIDTH = 140;
+const FLAG_AND_CHEVRON_WIDTH = 64;
 /** The mean width of a bold letter, as a fraction of the font size. */
 const LETTER_WIDTH_EM = 0.62;
 
 export function ScreenTitle({ title, flagCode, onPress }: Props): ReactElement {
   const { width } = useWindowDimensions();
-  const fittingFontSize = (width - RESERVED_WIDTH) / (title.length * LETTER_WIDTH_EM);
+  const textWidth = width - HEADER_CHROME_WIDTH - (flagCode ? FLAG_AND_CHEVRON_WIDTH : 0);
+  const fittingFontSize = textWidth / (title.length * LETTER_WIDTH_EM);
   const fontSize = Math.min(textStyles.screenTitle.fontSize, Math.floor(fittingFontSize));
   const content = (
     <View style={styles.row}>

@@ -4,10 +4,13 @@ import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'rea
 import { CardSurface } from '../../atoms/Common/CardSurface';
 import { CardFailure } from '../../molecules/Card/CardFailure';
 import { CardHeader } from '../../molecules/Card/CardHeader';
+import { spacing } from '../../theme/metrics';
 import { DataCardContent, type DataCardContentProps } from './DataCardContent';
 
 interface Props<Result> extends DataCardContentProps<Result> {
   isLead?: boolean;
+  /** Narrower padding, for a card that shares its row. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,10 +18,15 @@ interface Props<Result> extends DataCardContentProps<Result> {
  * The frame of every card. It supplies the loading, empty, failed and delayed states, the footer,
  * the explanation and the export, and it keeps an error inside the card.
  */
-export function DataCard<Result>({ isLead, style, ...contentProps }: Props<Result>): ReactElement {
+export function DataCard<Result>({
+  isLead,
+  isCompact,
+  style,
+  ...contentProps
+}: Props<Result>): ReactElement {
   const { title, queries, onOpen } = contentProps;
   const card = (
-    <CardSurface isLead={isLead} style={styles.surface}>
+    <CardSurface isLead={isLead} style={[styles.surface, isCompact && styles.compactSurface]}>
       <ErrorBoundary
         resetKeys={queries.map((query) => query.rows)}
         fallbackRender={({ resetErrorBoundary }) => (
@@ -60,5 +68,6 @@ export function DataCard<Result>({ isLead, style, ...contentProps }: Props<Resul
 
 const styles = StyleSheet.create({
   surface: { flexGrow: 1 },
+  compactSurface: { paddingHorizontal: spacing.md },
   pressed: { opacity: 0.85 },
 });

@@ -2,7 +2,6 @@ import { Suspense, useMemo, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../../domain/figures/attribution';
 import type { DataTable, Figure } from '../../../../domain/figures/Figure';
-import { joinParts } from '../../../../domain/format/text';
 import { deferComponent } from '../../../deferred/deferComponent';
 import type { QueryResult } from '../../../hooks/useQuery';
 import { IconButton } from '../../atoms/Common/IconButton';
@@ -104,7 +103,8 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
         <QueryFailure subject={title} queries={queries} />
       </View>
       <CardFooter
-        text={joinParts(props.getFooter(result), formatSourceNames(sourceIds))}
+        note={props.getFooter(result)}
+        sourceNames={formatSourceNames(sourceIds)}
         explanation={onOpen && explanation}
       />
       <Suspense>

@@ -22,10 +22,11 @@ interface Props {
   /** A country's code, or `EU`. */
   area: string;
   onOpen?(): void;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function GasSupplyCard({ area, onOpen, style }: Props): ReactElement | null {
+export function GasSupplyCard({ area, ...cardProps }: Props): ReactElement | null {
   const gas = useRecentGas(area);
   const time = useDeviceTime();
   const supply = getDaysOfSupply(gas.rows);
@@ -35,14 +36,13 @@ export function GasSupplyCard({ area, onOpen, style }: Props): ReactElement | nu
     <DataCard
       title="Gas supply"
       queries={[gas]}
-      onOpen={onOpen}
-      style={style}
+      {...cardProps}
       emptyMessage={
         gas.rows.length > 0 ? 'No gas use has been reported.' : getNoStorageMessage(area)
       }
-      skeletonHeight={112}
+      skeletonHeight={119}
       getResult={() => supply}
-      getFooter={({ gasDay }) => `From storage alone · ${formatRecentDate(gasDay, time)}`}
+      getFooter={({ gasDay }) => formatRecentDate(gasDay, time)}
       getFigure={(result) => describeDaysOfSupply(result, area)}
     >
       {({ days, isEstimate }) => (
@@ -52,6 +52,7 @@ export function GasSupplyCard({ area, onOpen, style }: Props): ReactElement | nu
           ) : (
             <Quantity value={formatNumber(days)} unit={getDayUnit(days)} />
           )}
+          <AppText variant="footnote">from storage alone</AppText>
           {isEstimate && <Tag text="estimate" />}
         </View>
       )}

@@ -18,10 +18,11 @@ import { DataCard } from '../Card/DataCard';
 interface Props {
   country: Country;
   onOpen(): void;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RenewableShareCard({ country, onOpen, style }: Props): ReactElement {
+export function RenewableShareCard({ country, ...cardProps }: Props): ReactElement {
   const { generation, getNewestInterval } = useCurrentGeneration(country);
   const time = useDeviceTime();
   const isIncomplete = country.unreportedSource !== null;
@@ -29,10 +30,9 @@ export function RenewableShareCard({ country, onOpen, style }: Props): ReactElem
     <DataCard
       title="Renewables"
       queries={[generation]}
-      onOpen={onOpen}
-      style={style}
+      {...cardProps}
       emptyMessage={getNoGenerationMessage(country)}
-      skeletonHeight={112}
+      skeletonHeight={119}
       getResult={getNewestInterval}
       getFooter={({ startMs }) => formatRecentInstant(startMs, time)}
       getFigure={(interval) => describeRenewableShare(interval, country, time.timeZone)}
@@ -42,7 +42,9 @@ export function RenewableShareCard({ country, onOpen, style }: Props): ReactElem
         return (
           <View style={layout.tightStack}>
             <AppText variant="figure">{formatRenewableShare(sharePct)}</AppText>
-            {isIncomplete && <AppText variant="footnote">of reported generation</AppText>}
+            <AppText variant="footnote">
+              {isIncomplete ? 'of reported generation' : 'of generation'}
+            </AppText>
             {sharePct !== null && (
               <TrafficLightSignal light={isIncomplete ? 'incomplete' : getTrafficLight(sharePct)} />
             )}

@@ -16,12 +16,16 @@ interface Props {
 
 /** The two small cards stack when each cannot have this width at the user's text size. */
 const MIN_HALF_CARD_WIDTH = 136;
+const NARROW_SCREEN_WIDTH = 360;
 
 /** A country's six cards, as on the Dashboard and in Country Detail. */
 export function SummaryCards({ country }: Props): ReactElement {
   const openScreen = useOpenScreen();
-  const { fontScale } = useWindowDimensions();
-  const halfCardStyle = [styles.halfCard, { flexBasis: MIN_HALF_CARD_WIDTH * fontScale }];
+  const { fontScale, width } = useWindowDimensions();
+  const halfCardProps = {
+    isCompact: width < NARROW_SCREEN_WIDTH && fontScale <= 1,
+    style: [styles.halfCard, { flexBasis: MIN_HALF_CARD_WIDTH * fontScale }],
+  };
   const { code } = country;
   return (
     <>
@@ -29,10 +33,10 @@ export function SummaryCards({ country }: Props): ReactElement {
       <View style={styles.pair}>
         <RenewableShareCard
           country={country}
-          style={halfCardStyle}
+          {...halfCardProps}
           onOpen={() => openScreen('Power', code)}
         />
-        <GasSupplyCard area={code} style={halfCardStyle} onOpen={() => openScreen('Gas', code)} />
+        <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
       </View>
       <GasStorageCard country={country} onOpen={() => openScreen('Gas', code)} />
       <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
