@@ -15,6 +15,9 @@ export const MAX_XML_ELEMENTS = 1_000_000;
 /** From one start tag to the next. */
 export const MAX_XML_TOKEN_BYTES = MEBIBYTE;
 
+/** ENTSO-E starts a new `TimeSeries` after every gap. */
+export const MAX_SERIES = 10_000;
+
 /** The intervals of all series in one reply, after omitted ones are filled in. */
 export const MAX_SERIES_POINTS = 1_000_000;
 
@@ -23,6 +26,7 @@ export const MAX_PERIOD_DAYS = 370;
 
 /** Of a JSON-stat dataset. */
 export const MAX_DIMENSIONS = 16;
+export const MAX_DATASET_VALUES = 300_000;
 
 export const MAX_WORKBOOK_PARTS = 500;
 
@@ -31,6 +35,9 @@ export const MAX_WORKBOOK_UNPACKED_BYTES = 64 * MEBIBYTE;
 
 /** Rows times columns, added up over the sheets. */
 export const MAX_WORKBOOK_CELLS = 3_000_000;
+
+/** Rows with content. The Oil Bulletin's history has about 1,100. */
+export const MAX_WORKBOOK_ROWS = 10_000;
 
 /** Up to this share of a table's rows may be dropped as impossible before the reply is refused. */
 export const MAX_IMPOSSIBLE_ROW_SHARE = 0.02;

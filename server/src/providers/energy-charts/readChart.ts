@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SeriesPoint } from '../../../../src/domain/entities/Series';
 import type { DecodeContext, ProviderReply } from '../endpoint';
-import { MAX_SERIES_POINTS } from '../limits';
+import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { isRecord, matchErrorBody, parseShape, readJson } from '../shared/json';
 import { createLimitError, previewBody } from '../shared/reply';
@@ -53,6 +53,7 @@ export function readChart(
 
   const json = readJson(reply);
   const table = parseTable(json, chartName);
+  if (table.columns.length > MAX_SERIES) throw createLimitError(MAX_SERIES, 'series');
   if (table.startsMs.length * table.columns.length > MAX_SERIES_POINTS) {
     throw createLimitError(MAX_SERIES_POINTS, 'points');
   }

@@ -45,6 +45,7 @@ export function decodeGeneration(reply: ProviderReply, context: DecodeContext): 
 
   const statedArea = readArea(seriesList, 'inBiddingZone_Domain.mRID');
   const country = resolveArea(statedArea, context.target, parseCountryCode);
+  if (statedArea === 'DE-LU') context.logWarning('Read DE-LU as DE: it includes Luxembourg');
   assertField(seriesList, 'quantity_Measure_Unit.name', 'MAW');
 
   const generationSeries: GenerationSeries[] = [];

@@ -1,5 +1,5 @@
 import type { SeriesPoint } from '../../../../src/domain/entities/Series';
-import { MAX_SERIES_POINTS } from '../limits';
+import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { createLimitError } from '../shared/reply';
 import { createXmlReader } from '../shared/xml';
 import { expandPeriod, type Period, type Point } from './expandPeriod';
@@ -54,6 +54,7 @@ export function parseDocument(body: Buffer): MarketDocument {
       return periodPoints;
     });
     document.series.push({ fields, points });
+    if (document.series.length > MAX_SERIES) throw createLimitError(MAX_SERIES, 'series');
     fields = {};
     periods = [];
   }

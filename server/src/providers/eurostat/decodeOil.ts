@@ -20,6 +20,12 @@ const STOCK_RULES: RowRules<OilStock> = {
   ranges: { thousandTonnes: VALUE_RANGES.stock, emergencyDays: VALUE_RANGES.emergencyDays },
 };
 
+/** Checked before they are added, since a sum can hide a negative component. */
+const COMPONENT_RULES: RowRules<Observation> = {
+  getKey: ({ period, area, codes }) => `${period} ${area} ${codes.siec}`,
+  ranges: { value: VALUE_RANGES.stock },
+};
+
 /** Every state holds oil products and an emergency stock, so 0 stands for "not reported". */
 function isReported({ value }: Observation): boolean {
   return value !== 0;
@@ -27,7 +33,11 @@ function isReported({ value }: Observation): boolean {
 
 /** The stock is crude plus products. A month with only one of them has no total. */
 function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
-  const observations = selectObservations(dataset, OIL_STOCK_QUERY, context);
+  const observations = normalizeRows(
+    selectObservations(dataset, OIL_STOCK_QUERY, context),
+    COMPONENT_RULES,
+    context,
+  );
   for (const code of [CRUDE_OIL, OIL_PRODUCTS]) {
     if (listCodes(dataset, 'siec').includes(code)) continue;
     throw new ProviderError(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ProviderReply } from '../endpoint';
-import { MAX_DIMENSIONS } from '../limits';
+import { MAX_DATASET_VALUES, MAX_DIMENSIONS } from '../limits';
 import { ProviderError } from '../ProviderError';
 import {
   createArraySchema,
@@ -86,6 +86,9 @@ export function readDataset(reply: ProviderReply): Dataset | null {
 
   const json = parseShape(readJson(reply), datasetSchema, DESCRIPTION);
   if (json.id.length > MAX_DIMENSIONS) throw createLimitError(MAX_DIMENSIONS, 'dimensions');
+  if (Object.keys(json.value).length > MAX_DATASET_VALUES) {
+    throw createLimitError(MAX_DATASET_VALUES, 'dataset values');
+  }
   if (new Set(json.id).size !== json.size.length) {
     throw new ProviderError('transient', 'The dimensions in "id" do not match those in "size"');
   }

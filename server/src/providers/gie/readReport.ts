@@ -1,4 +1,4 @@
-// GIE repeats the caller's key in error replies, so no message in this folder quotes free text.
+// GIE repeats the caller's key in error replies, so no message in this directory quotes free text.
 import { z } from 'zod';
 import { dateSchema } from '../../../../src/domain/entities/fields';
 import { findArea } from '../../../../src/domain/places/areas';

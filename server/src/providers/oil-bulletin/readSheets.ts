@@ -1,8 +1,9 @@
 import { zipSync } from 'fflate';
 import readWorkbook, { readSheet } from 'read-excel-file/node';
 import type { ProviderReply } from '../endpoint';
+import { MAX_WORKBOOK_ROWS } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply } from '../shared/reply';
+import { assertDataReply, createLimitError } from '../shared/reply';
 import { normalizeLabel } from '../shared/text';
 import type { Sheet } from './cells';
 import { inspectWorkbook } from './inspectWorkbook';
@@ -20,11 +21,13 @@ async function parseSheets(archive: Buffer): Promise<Sheet[]> {
   const grids = historySheetName
     ? [await readSheet(inspectedArchive, historySheetName)]
     : (await readWorkbook(inspectedArchive)).map((sheet) => sheet.data);
-  return grids.map((grid) =>
+  const sheets = grids.map((grid) =>
     grid.flatMap((cells, index) =>
       cells.some((cell) => cell !== null) ? [{ rowNumber: index + 1, cells }] : [],
     ),
   );
+  if (sheets.flat().length > MAX_WORKBOOK_ROWS) throw createLimitError(MAX_WORKBOOK_ROWS, 'rows');
+  return sheets;
 }
 
 /** The sheets that can hold prices with taxes: the history's own sheet, or else all of them. */

@@ -56,7 +56,7 @@ function findRowProblem<Row>(row: Row, { getKey, ranges }: RowRules<Row>): strin
 
 /**
  * Sorts a table's rows by key and keeps the last of each. A rare row with an impossible value is
- * dropped with a warning, so that one reporter's slip does not block the others. More than that
+ * dropped with a warning, so that one reporter's error does not block the others. More than that
  * suggests a changed unit, and refuses the reply.
  */
 export function normalizeRows<Row>(

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import {
+  eurostatCoal,
+  eurostatHouseholdPrices,
+  eurostatOil,
+} from '../../../server/src/providers/eurostat/endpoints';
+import { AUTUMN_CLOCK_CHANGE, SETTINGS, createDecoder, matchError } from './support/decode';
+import {
+  COAL_DIMENSIONS,
+  EMERGENCY_OIL_DIMENSIONS,
+  HOUSEHOLD_DIMENSIONS,
+  OIL_STOCK_DIMENSIONS,
+  buildDataset,
+} from './support/eurostatFixtures';
+
+const GERMANY_IN_MAY = { country: 'DE', period: '2026-05' };
+
+describe('Eurostat coal', () => {
+  const { decodeOne } = createDecoder(eurostatCoal, 'coal');
+
+  it('gives a row per fuel, and keeps a reported 0 apart from an absent cell', async () => {
+    const { rows } = await decodeOne(buildDataset(COAL_DIMENSIONS, { 0: 0, 2: 20, 3: 70 }));
+    assert.deepEqual(rows, [
+      { ...GERMANY_IN_MAY, fuel: 'brown', stockThousandTonnes: null, deliveriesThousandTonnes: 70 },
+      { ...GERMANY_IN_MAY, fuel: 'hard', stockThousandTonnes: 0, deliveriesThousandTonnes: 20 },
+    ]);
+  });
+
+  it('uses observed deliveries only where calculated ones are absent', async () => {
+    const dimensions = { ...COAL_DIMENSIONS, nrg_bal: ['GID_CAL', 'GID_OBS'] };
+    const { rows } = await decodeOne(buildDataset(dimensions, { 1: 70, 2: 21, 3: 71 }));
+    assert.deepEqual(
+      rows.map((row) => row.deliveriesThousandTonnes),
+      [70, 21],
+    );
+  });
+});
+
+describe('Eurostat oil', () => {
+  const { decodeAll, decodeOne } = createDecoder(eurostatOil, 'oil');
+
+  it('requests one dataset per target', () => {
+    const urls = eurostatOil.targets.map(
+      (target) => eurostatOil.buildRequest(target, AUTUMN_CLOCK_CHANGE, SETTINGS).url,
+    );
+    assert.deepEqual(
+      urls.map((url) => new URL(url).pathname.split('/').at(-1)),
+      ['nrg_stk_oilm', 'nrg_stk_oem'],
+    );
+  });
+
+  it('adds crude and products in decimal', async () => {
+    const { rows } = await decodeOne(buildDataset(OIL_STOCK_DIMENSIONS, { 0: 0.1, 1: 0.2 }));
+    assert.deepEqual(rows, [{ ...GERMANY_IN_MAY, thousandTonnes: 0.3, emergencyDays: null }]);
+  });
+
+  it('gives a total for a state that holds no crude', async () => {
+    const { rows } = await decodeOne(buildDataset(OIL_STOCK_DIMENSIONS, { 0: 0, 1: 80 }));
+    assert.equal(rows[0]?.thousandTonnes, 80);
+  });
+
+  it('gives no total for a month that lacks crude or products', async () => {
+    assert.deepEqual(await decodeAll(buildDataset(OIL_STOCK_DIMENSIONS, { 0: 50 })), []);
+    assert.deepEqual(await decodeAll(buildDataset(OIL_STOCK_DIMENSIONS, { 1: 80 })), []);
+  });
+
+  it('refuses a negative component even when the total is positive', async () => {
+    const reply = buildDataset(OIL_STOCK_DIMENSIONS, { 0: -1, 1: 80 });
+    await assert.rejects(decodeAll(reply), matchError('transient', /Impossible value/));
+  });
+
+  it('tells emergency days from method codes and tonnes', async () => {
+    const dimensions = {
+      ...EMERGENCY_OIL_DIMENSIONS,
+      stk_flow: ['STK_EUE_MTH', 'STK_EUE_DIR'],
+      unit: ['NR', 'THS_T'],
+    };
+    const { rows } = await decodeOne(buildDataset(dimensions, { 0: 2, 2: 95.5, 3: 9000 }));
+    assert.deepEqual(rows, [{ ...GERMANY_IN_MAY, thousandTonnes: null, emergencyDays: 95.5 }]);
+  });
+
+  it('reads 0 emergency days as not reported', async () => {
+    assert.deepEqual(await decodeAll(buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 0 })), []);
+  });
+
+  it('refuses emergency days when the stock was requested', async () => {
+    const reply = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 });
+    await assert.rejects(
+      decodeAll(reply, { target: 'stock' }),
+      matchError('permanent', /nrg_stk_oilm/),
+    );
+  });
+});
+
+describe('Eurostat household prices', () => {
+  const { decodeOne } = createDecoder(eurostatHouseholdPrices, 'household-prices');
+
+  for (const [flag, estimated] of [
+    [undefined, false],
+    ['d', false],
+    ['e', true],
+    ['bp', true],
+  ] as const) {
+    it(`sets estimated to ${estimated} for the flag ${flag}`, async () => {
+      const { rows } = await decodeOne(
+        buildDataset(HOUSEHOLD_DIMENSIONS, { 0: 0.39 }, { status: { 0: flag } }),
+      );
+      assert.deepEqual(rows, [{ country: 'DE', period: '2026-S1', eurPerKWh: 0.39, estimated }]);
+    });
+  }
+
+  for (const [name, code] of [
+    ['currency', 'NAC'],
+    ['tax', 'X_TAX'],
+    ['nrg_cons', 'GJ20-199'],
+  ] as const) {
+    it(`refuses ${name}=${code}`, async () => {
+      const reply = buildDataset({ ...HOUSEHOLD_DIMENSIONS, [name]: [code] }, { 0: 0.39 });
+      await assert.rejects(decodeOne(reply), matchError('permanent', new RegExp(`no ${name}`)));
+    });
+  }
+});
