@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { palette } from '../components/theme/palette';
 import { deferScreen } from '../deferred/deferComponent';
+import { LINKING_OPTIONS } from './linking';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { StackRoutes } from './routes';
 import { TabBarNavigator } from './TabBarNavigator';
@@ -36,6 +37,7 @@ export function RootNavigator({ onReady }: Props): ReactElement {
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
+      linking={LINKING_OPTIONS}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
