@@ -6,7 +6,7 @@ import type { PreparedReply } from './preparedReply';
 /** The longest that a reply is served without proof that the database still agrees with it. */
 export const MAX_STALENESS_MS = 1500;
 
-const DEFAULT_MAX_BYTES = 64 * 1024 * 1024;
+export const DEFAULT_MAX_BYTES = 64 * 1024 * 1024;
 
 /** An allowance for an entry's key, headers and bookkeeping. */
 const ENTRY_OVERHEAD_BYTES = 2048;

@@ -8,6 +8,7 @@ import { createReplyCache } from './replyCache';
 
 const STATEMENT_TIMEOUT_MS = 5000;
 const CONNECTION_BACKLOG = 4096;
+const IDLE_SWEEP_INTERVAL_MS = 100;
 
 export interface ApiOptions {
   databaseUrl: string;
@@ -43,7 +44,10 @@ export async function startApi({
   const listener = startChangeListener(databaseUrl, cache, logger);
 
   async function stop(): Promise<void> {
+    // Node closes idle connections only once, so one that was busy would outlive its last reply.
+    const idleSweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
     await app.close();
+    clearInterval(idleSweep);
     await Promise.all([listener.stop(), pool.end()]);
   }
 
