@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { createReplyCache, MAX_STALENESS_MS } from '../../../server/src/api/replyCache';
+
+interface BuildOptions {
+  key?: string;
+  isVolatile?: boolean;
+  byteCount?: number;
+  /** The build finishes when this settles. */
+  completion?: Promise<void>;
+}
+
+function createFixture(maxBytes?: number) {
+  let nowMs = 0;
+  let buildCount = 0;
+  const cache = createReplyCache({ maxBytes, monotonicClock: { now: () => nowMs } });
+
+  /** Resolves to the sequence number of the build that answered. */
+  async function getBuildNumber({
+    key = 'key',
+    isVolatile = false,
+    byteCount = 1,
+    completion = Promise.resolve(),
+  }: BuildOptions = {}) {
+    const { reply } = await cache.getOrBuild(key, () => {
+      const body = Buffer.alloc(byteCount, ++buildCount);
+      const result = { reply: { statusCode: 200, headers: {}, bodyHeaders: {}, body }, isVolatile };
+      return { topics: ['gas'], result: completion.then(() => result) };
+    });
+    await flushPromises();
+    return reply.body[0];
+  }
+
+  function advanceClock(durationMs: number) {
+    nowMs += durationMs;
+    return nowMs;
+  }
+
+  return { cache, getBuildNumber, advanceClock };
+}
+
+describe('the reply cache', () => {
+  it('builds once under a stampede', async () => {
+    const { getBuildNumber } = createFixture();
+    const buildNumbers = await Promise.all(Array.from({ length: 100 }, () => getBuildNumber()));
+    assert.deepEqual(new Set(buildNumbers), new Set([1]));
+  });
+
+  it('keeps a reply while delivery is confirmed', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
+    await getBuildNumber();
+    cache.confirmDelivery(advanceClock(100 * MAX_STALENESS_MS));
+    assert.equal(await getBuildNumber(), 1);
+  });
+
+  it('rebuilds two seconds after the last confirmation', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
+    await getBuildNumber();
+    cache.confirmDelivery(advanceClock(1000));
+    advanceClock(2000);
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('rebuilds at once after a change to its topic', async () => {
+    const { cache, getBuildNumber } = createFixture();
+    await getBuildNumber();
+    cache.invalidateTopic('gas');
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('ignores a change to another topic', async () => {
+    const { cache, getBuildNumber } = createFixture();
+    await getBuildNumber();
+    cache.invalidateTopic('fuel');
+    assert.equal(await getBuildNumber(), 1);
+  });
+
+  it('does not keep a reply whose topic changed during the build', async () => {
+    const { cache, getBuildNumber } = createFixture();
+    const firstRequest = getBuildNumber();
+    cache.invalidateTopic('gas');
+    await firstRequest;
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('does not keep a reply that was being built when the listener reconnected', async () => {
+    const { cache, getBuildNumber } = createFixture();
+    const firstRequest = getBuildNumber();
+    cache.invalidateAll();
+    await firstRequest;
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('does not let a slow, outdated build replace a newer one', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
+    let finishSlowBuild = () => {};
+    const slowRequest = getBuildNumber({
+      completion: new Promise((resolve) => (finishSlowBuild = resolve)),
+    });
+    cache.invalidateTopic('gas');
+    advanceClock(MAX_STALENESS_MS);
+    await getBuildNumber();
+    finishSlowBuild();
+    await slowRequest;
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('rebuilds a volatile reply although delivery is confirmed', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
+    await getBuildNumber({ isVolatile: true });
+    cache.confirmDelivery(advanceClock(MAX_STALENESS_MS));
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('does not keep a rejected build', async () => {
+    const { getBuildNumber } = createFixture();
+    await assert.rejects(getBuildNumber({ completion: Promise.reject(new Error('Build failed')) }));
+    await flushPromises();
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('evicts the least recently used reply beyond maxBytes', async () => {
+    const { getBuildNumber } = createFixture(250_000);
+    for (const key of ['first', 'second', 'third'])
+      await getBuildNumber({ key, byteCount: 100_000 });
+    assert.equal(await getBuildNumber({ key: 'second' }), 2);
+    assert.equal(await getBuildNumber({ key: 'first' }), 4);
+  });
+
+  it('serves but does not keep a reply larger than maxBytes', async () => {
+    const { getBuildNumber } = createFixture(10_000);
+    assert.equal(await getBuildNumber({ byteCount: 20_000 }), 1);
+    assert.equal(await getBuildNumber(), 2);
+  });
+});
