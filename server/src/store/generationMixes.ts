@@ -14,7 +14,11 @@ export type MixStep = 'interval' | 'hour' | 'day';
 
 export type StoredMix = GenerationKey & MixInterval;
 
-type MixRow = StoredMix & { step: MixStep };
+interface MixRow {
+  key: GenerationKey;
+  step: MixStep;
+  interval: MixInterval;
+}
 
 type MixRecord = GenerationKey & { startAt: Date; minutes: number } & Record<
     EnergySource,
@@ -24,17 +28,17 @@ type MixRecord = GenerationKey & { startAt: Date; minutes: number } & Record<
 const GENERATION_MIXES: Table<MixRow> = {
   name: 'generation_mixes',
   keyColumns: [
-    ['country', 'text', (row) => row.country],
-    ['provider', 'text', (row) => row.provider],
+    ['country', 'text', (row) => row.key.country],
+    ['provider', 'text', (row) => row.key.provider],
     ['step', 'text', (row) => row.step],
-    ['start_at', 'timestamptz', (row) => toTimestamp(row.startMs)],
+    ['start_at', 'timestamptz', (row) => toTimestamp(row.interval.startMs)],
   ],
   valueColumns: [
-    ['minutes', 'integer', (row) => row.minutes],
+    ['minutes', 'integer', (row) => row.interval.minutes],
     ...ENERGY_SOURCES.map((source): Column<MixRow> => [
       source,
       'float8',
-      (row) => row.mix[source] ?? null,
+      (row) => row.interval.mix[source] ?? null,
     ]),
   ],
 };
@@ -56,7 +60,7 @@ export async function replaceMixes(
     );
   }
   const toRows = (step: MixStep, mixes: readonly MixInterval[]): MixRow[] =>
-    mixes.map((mix) => ({ ...key, step, ...mix }));
+    mixes.map((interval) => ({ key, step, interval }));
   await upsertRows(client, GENERATION_MIXES, [
     ...toRows('interval', intervals),
     ...toRows('hour', rollUpHours(intervals)),

@@ -38,13 +38,10 @@ export function serializeReport(intervals: readonly ReportedInterval[]): string 
   const seriesList = [...seriesByName.values()];
   const report: DayReport = {
     series: seriesList.map(({ name, source, isStorage }) => ({ name, source, isStorage })),
-    intervals: intervals.map(({ startMs, minutes, values }) => ({
-      startMs,
-      minutes,
-      mw: seriesList.map(
-        ({ name }) => values.find(({ series }) => series.name === name)?.mw ?? null,
-      ),
-    })),
+    intervals: intervals.map(({ startMs, minutes, values }) => {
+      const mwByName = new Map(values.map(({ series, mw }) => [series.name, mw]));
+      return { startMs, minutes, mw: seriesList.map(({ name }) => mwByName.get(name) ?? null) };
+    }),
   };
   return JSON.stringify(report);
 }

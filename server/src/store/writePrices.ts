@@ -112,7 +112,7 @@ export async function writePrices(
     endMs: getMarketDaySpan(getMarketDate(newest.startMs)).endMs,
   });
   const merged = mergePrices(stored, incoming);
-  const rows = merged.map((price) => ({ ...price, zone }));
+  const rows = merged.map((price) => ({ zone, ...price }));
   const hasChanged = await upsertRows(client, PRICES, rows);
   if (hasChanged) {
     await deleteReplacedPrices(client, zone, stored, merged);

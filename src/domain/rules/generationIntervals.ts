@@ -1,6 +1,6 @@
 import type { GenerationSeries } from '../entities/Series';
 import { getEndMs, splitIntoSegments } from '../time/intervals';
-import { countMinutes } from '../time/marketTime';
+import { countMinutes, type TimeSpan } from '../time/marketTime';
 
 export type SeriesDescriptor = Omit<GenerationSeries, 'points'>;
 
@@ -18,19 +18,20 @@ export interface ReportedInterval {
 
 /** One value per series, the last one given, in order of name. */
 function deduplicateValues(values: readonly SeriesValue[]): SeriesValue[] {
-  const valuesByName = new Map(values.map(({ series, mw }) => [series.name, { series, mw }]));
+  const valuesByName = new Map<string, SeriesValue>();
+  for (const { series, mw } of values) valuesByName.set(series.name, { series, mw });
   return [...valuesByName.values()].sort((a, b) => (a.series.name < b.series.name ? -1 : 1));
 }
 
 /** Turns a reply's series into intervals, oldest first. Series of different steps take the finest. */
 export function alignSeries(seriesList: readonly GenerationSeries[]): ReportedInterval[] {
-  const values = seriesList.flatMap(({ points, ...series }) =>
-    points.flatMap((point) =>
-      point.value === null
-        ? []
-        : { startMs: point.startMs, endMs: getEndMs(point), series, mw: point.value },
-    ),
-  );
+  const values: (SeriesValue & TimeSpan)[] = [];
+  for (const { points, ...series } of seriesList) {
+    for (const point of points) {
+      if (point.value === null) continue;
+      values.push({ startMs: point.startMs, endMs: getEndMs(point), series, mw: point.value });
+    }
+  }
   return splitIntoSegments(values).map((segment) => ({
     startMs: segment.startMs,
     minutes: countMinutes(segment),
@@ -44,12 +45,15 @@ export function mergeReportedIntervals(
   incoming: readonly ReportedInterval[],
 ): ReportedInterval[] {
   const spans = [...stored, ...incoming].map((interval) => ({
-    ...interval,
+    startMs: interval.startMs,
     endMs: getEndMs(interval),
+    values: interval.values,
   }));
   return splitIntoSegments(spans).map((segment) => ({
     startMs: segment.startMs,
     minutes: countMinutes(segment),
-    values: deduplicateValues(segment.items.flatMap((interval) => interval.values)),
+    values: segment.items
+      .map((span) => span.values)
+      .reduce((older, newer) => deduplicateValues([...older, ...newer])),
   }));
 }
