@@ -99,7 +99,7 @@ export function createFacility(overrides: Partial<Facility> = {}): Facility {
   };
 }
 
-/** One small batch of every kind. */
+/** One small batch of every kind. The database fixtures hold these rows, so keep their values. */
 export const SAMPLE_REPLIES: readonly { provider: ProviderId; batch: Batch }[] = [
   {
     provider: 'energy-charts',

@@ -2,14 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { readOverview } from '../../../server/src/store/readOverview';
 import { overviewRowSchema } from '../../../src/domain/entities/OverviewRow';
-import {
-  createGenerationBatch,
-  createPriceBatch,
-  repeatValue,
-  RESTRICTED,
-  SAMPLE_REPLIES,
-} from './batches';
-import { NOW_MS, readOverviewRow, setUpTestStore } from './testStore';
+import { createGenerationBatch, createPriceBatch, repeatValue, RESTRICTED } from './batches';
+import { NOW_MS, readOverviewRow, setUpTestStore, writeSampleReplies } from './testStore';
 
 const YESTERDAY_START = '2026-11-08T23:00Z';
 const TODAY_START = '2026-11-09T23:00Z';
@@ -27,7 +21,7 @@ describe('readOverview', () => {
   }
 
   it('has a valid row for each of the 27 states, and names its sources', async () => {
-    for (const { provider, batch } of SAMPLE_REPLIES) await store.write(provider, batch);
+    await writeSampleReplies(store.pool);
     const { rows, sources } = await readOverview(store.pool, {
       nowMs: NOW_MS,
       includeRestricted: false,

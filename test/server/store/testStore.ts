@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach } from 'node:test';
+import type pg from 'pg';
 import type { Queryable } from '../../../server/src/database/pool';
 import { runInTransaction } from '../../../server/src/database/transaction';
 import type { Batch } from '../../../server/src/store/batch';
@@ -7,8 +8,21 @@ import { readOverview } from '../../../server/src/store/readOverview';
 import { writeBatches } from '../../../server/src/store/writeBatches';
 import type { ProviderId } from '../../../src/domain/entities/Provider';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
+import { SAMPLE_REPLIES } from './batches';
 
 export const NOW_MS = Date.parse('2026-11-10T12:00Z');
+
+export function writeReply(pool: pg.Pool, provider: ProviderId, batches: Batch[]) {
+  return runInTransaction(pool, (client) => writeBatches(client, provider, batches, NOW_MS));
+}
+
+export async function writeSampleReplies(pool: pg.Pool) {
+  const summaries = [];
+  for (const { provider, batch } of SAMPLE_REPLIES) {
+    summaries.push(await writeReply(pool, provider, [batch]));
+  }
+  return summaries;
+}
 
 /** Registers the hooks that give each test of the calling file an empty store. */
 export function setUpTestStore() {
@@ -25,7 +39,7 @@ export function setUpTestStore() {
     },
     clear: () => database.clear(),
     write: (provider: ProviderId, ...batches: Batch[]) =>
-      runInTransaction(database.pool, (client) => writeBatches(client, provider, batches, NOW_MS)),
+      writeReply(database.pool, provider, batches),
   };
 }
 

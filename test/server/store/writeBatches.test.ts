@@ -5,19 +5,14 @@ import { runInTransaction } from '../../../server/src/database/transaction';
 import { CHANGE_CHANNEL } from '../../../server/src/store/changes';
 import { writeBatches } from '../../../server/src/store/writeBatches';
 import { createPriceBatch, SAMPLE_REPLIES } from './batches';
-import { NOW_MS, setUpTestStore } from './testStore';
+import { NOW_MS, setUpTestStore, writeSampleReplies } from './testStore';
 
 const END_MARKER = 'end';
 
 describe('writeBatches', () => {
   const store = setUpTestStore();
 
-  async function writeSamples() {
-    const summaries = [];
-    for (const { provider, batch } of SAMPLE_REPLIES)
-      summaries.push(await store.write(provider, batch));
-    return summaries;
-  }
+  const writeSamples = () => writeSampleReplies(store.pool);
 
   /** The topics notified during `action`. Notifications arrive in commit order, so a marker ends them. */
   async function collectTopics(action: () => Promise<unknown>): Promise<string[]> {

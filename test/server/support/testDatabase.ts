@@ -16,12 +16,12 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-async function truncateTables(pool: pg.Pool): Promise<void> {
+async function emptyTables(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ name: string }>(
     `SELECT quote_ident(tablename) AS name FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> 'migrations'`,
   );
-  await pool.query(`TRUNCATE ${rows.map((row) => row.name).join(', ')}`);
+  await pool.query(rows.map((row) => `DELETE FROM ${row.name};`).join(''));
 }
 
 /** A uniquely named database with no schema. */
@@ -32,7 +32,7 @@ export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   return {
     url,
     pool,
-    clear: () => truncateTables(pool),
+    clear: () => emptyTables(pool),
     async drop() {
       await pool.end();
       await dropDatabase(TEST_SERVER_URL, name);
