@@ -71,9 +71,10 @@ export async function readFeedStatuses(
   database: Queryable,
   settings: Settings,
   nowMs: number,
+  feeds: readonly Feed[] = FEEDS,
 ): Promise<FeedStatus[]> {
-  const states = await readTargetStates(database, FEEDS);
-  return FEEDS.map((feed) => {
+  const states = await readTargetStates(database, feeds);
+  return feeds.map((feed) => {
     const feedStates = states.filter((state) => state.feed === feed);
     return buildStatus(feed, feedStates, settings, nowMs);
   });

@@ -36,11 +36,13 @@ function createBucketTask(context: IngestContext, bucket: RateBucket, signal: Ab
   };
 }
 
-/** Passes on errors and warnings. The runner's other lines report every single job. */
+/**
+ * Passes on errors only. The runner's other lines report every job, and advise a pool as large as
+ * its concurrency, although a job holds no connection while it waits for a provider.
+ */
 function adaptLogger(logger: Logger): RunnerLogger {
   return new RunnerLogger(() => (level, message) => {
     if (level === 'error') logger.error(message);
-    if (level === 'warning') logger.warn(message);
   });
 }
 

@@ -1,30 +1,24 @@
 // Decides, without I/O, which call a rate bucket makes next.
-import { EU_AREA } from '../../../src/domain/places/areas';
-import { COUNTRIES } from '../../../src/domain/places/countries';
 import { findHistoryRange, getCurrentRange } from './callRanges';
-import { isHealthy, isLeased, type Call, type TargetState, type TaskKind } from './FeedTask';
+import {
+  isHealthy,
+  isLeased,
+  NEW_TASK,
+  type Call,
+  type TargetState,
+  type TaskKind,
+} from './FeedTask';
+import { getTargetRank } from './targetRank';
 
 const CURRENT_CALLS_PER_HISTORY_CALL = 3;
-
-/** The targets that a Dashboard shows by default. A country and its default zone rank equally. */
-const DASHBOARD_RANKS = new Map<string | null, number>([
-  [EU_AREA, -1],
-  ...COUNTRIES.flatMap((country, index) => [
-    [country.code, index] as const,
-    [country.biddingZone, index] as const,
-    // A zone that two countries share keeps the earlier rank.
-  ]).reverse(),
-]);
-
-function getRank({ target }: TargetState): number {
-  return DASHBOARD_RANKS.get(target) ?? COUNTRIES.length;
-}
 
 /** Longest overdue first, which takes the targets in turn. */
 function listDueStates(states: TargetState[], kind: TaskKind, nowMs: number): TargetState[] {
   return states
     .filter((state) => state[kind].dueMs <= nowMs && !isLeased(state[kind], nowMs))
-    .sort((a, b) => a[kind].dueMs - b[kind].dueMs || getRank(a) - getRank(b));
+    .sort(
+      (a, b) => a[kind].dueMs - b[kind].dueMs || getTargetRank(a.target) - getTargetRank(b.target),
+    );
 }
 
 function planCurrentCall(states: TargetState[], nowMs: number): Call | undefined {
@@ -50,7 +44,7 @@ export function planCall(
   callsSinceHistory: number,
   nowMs: number,
 ): Call | undefined {
-  const isEveryTargetTried = states.every(({ current }) => current.dueMs > 0);
+  const isEveryTargetTried = states.every(({ current }) => current.dueMs !== NEW_TASK.dueMs);
   const isHistoryTurn = isEveryTargetTried && callsSinceHistory >= CURRENT_CALLS_PER_HISTORY_CALL;
   return isHistoryTurn
     ? (planHistoryCall(states, nowMs) ?? planCurrentCall(states, nowMs))
