@@ -1,5 +1,6 @@
 // Wording that several screens and cards share.
 import type { Country } from '../domain/entities/Country';
+import { MAX_PINNED_COUNTRIES } from '../domain/entities/Preferences';
 import { getAreaName, getAreaPhrase, hasFuelPrices, hasGasStorage } from '../domain/places/areas';
 
 export const OFFLINE_EMPTY_MESSAGE = 'No data yet, connect to load';
@@ -30,3 +31,5 @@ export function getNoFuelMessage(area: string): string {
     ? 'No fuel prices have been reported.'
     : 'The EU Oil Bulletin covers member states only.';
 }
+
+export const PIN_LIMIT_MESSAGE = `You have reached the limit of ${MAX_PINNED_COUNTRIES} pinned countries.`;

@@ -4,7 +4,7 @@ import { addDays } from '../time/calendar';
 
 export const SUPPLY_WINDOW_DAYS = 30;
 
-const YEAR_DAYS = 365;
+export const YEAR_DAYS = 365;
 
 export interface DaysOfSupply {
   gasDay: string;

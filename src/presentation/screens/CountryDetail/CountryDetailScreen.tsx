@@ -1,6 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getCountry } from '../../../domain/places/countries';
+import { ActionButton } from '../../components/atoms/Common/ActionButton';
+import { Banner } from '../../components/molecules/Screen/Banner';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
+import { spacing } from '../../components/theme/metrics';
+import { playSelectionHaptic } from '../../haptics';
+import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { usePins } from '../../hooks/usePins';
+import { PIN_LIMIT_MESSAGE } from '../../messages';
 
 export function CountryDetailScreen(): ReactElement {
-  return <ScreenFrame title="CountryDetail">{null}</ScreenFrame>;
+  const navigation = useNavigation();
+  const [code] = useBrowsedArea();
+  const { pinnedCodes, isLimitReached, pinCountry, unpinCountry } = usePins();
+  const country = getCountry(code);
+  const isPinned = pinnedCodes.includes(code);
+  const isPinDisabled = isLimitReached && !isPinned;
+  const pinTitle = isPinned ? 'Unpin' : 'Pin';
+
+  function togglePin(): void {
+    playSelectionHaptic();
+    if (isPinned) unpinCountry(code);
+    else pinCountry(code);
+  }
+
+  return (
+    <ScreenFrame
+      title={country.name}
+      flagCode={code}
+      controls={
+        <View style={styles.buttons}>
+          <ActionButton
+            isPrimary={!isPinned}
+            icon={isPinned ? 'star' : 'star-outline'}
+            title={pinTitle}
+            label={`${pinTitle} ${country.name}`}
+            isDisabled={isPinDisabled}
+            onPress={togglePin}
+          />
+          <ActionButton
+            icon="git-compare-outline"
+            title="Compare"
+            onPress={() => navigation.navigate('Compare', { country: code })}
+          />
+        </View>
+      }
+    >
+      <ScreenScrollView>
+        {isPinDisabled && (
+          <Banner
+            icon="star"
+            message={`${PIN_LIMIT_MESSAGE} Remove one in Settings to pin this one.`}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+        <SummaryCards country={country} />
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

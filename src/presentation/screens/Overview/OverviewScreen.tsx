@@ -1,6 +1,99 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { OVERVIEW_QUERY } from '../../../application/queries/energyQueries';
+import { listMetricSources } from '../../../domain/figures/rankingMetrics';
+import { rankCountries, type RankingMetric } from '../../../domain/rules/ranking';
+import { CardPlaceholder } from '../../components/molecules/Card/CardPlaceholder';
+import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
+import {
+  MetricTopicPicker,
+  MetricVariantPicker,
+} from '../../components/molecules/Overview/MetricPicker';
+import { CardSurface } from '../../components/atoms/Common/CardSurface';
+import { RankingHeader } from '../../components/organisms/Overview/RankingHeader';
+import { RankingList } from '../../components/organisms/Overview/RankingList';
+import { RankingShortcuts } from '../../components/organisms/Overview/RankingShortcuts';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { spacing } from '../../components/theme/metrics';
+import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { useQuery } from '../../hooks/useQuery';
+import { useUserCountry } from '../../hooks/useUserCountry';
+
+/** A row that is scrolled to stays this far from the top, so that those above it show too. */
+const SCROLL_MARGIN = 120;
 
 export function OverviewScreen(): ReactElement {
-  return <ScreenFrame title="Overview">{null}</ScreenFrame>;
+  const overview = useQuery(OVERVIEW_QUERY);
+  const [metric, setMetric] = useState<RankingMetric>('gasFill');
+  const [countryCode] = useBrowsedArea();
+  const isOwnCountry = countryCode === useUserCountry().country.code;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const countryRowRef = useRef<View>(null);
+  const hasRows = overview.rows.length > 0;
+  const ranking = rankCountries(overview.rows, metric);
+
+  function scrollToCountry(): void {
+    if (!contentRef.current) return;
+    countryRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(top - SCROLL_MARGIN, 0) }),
+    );
+  }
+
+  const scrollToLinkedCountry = useEffectEvent(scrollToCountry);
+  useEffect(() => {
+    if (hasRows && !isOwnCountry) scrollToLinkedCountry();
+  }, [hasRows, isOwnCountry, countryCode]);
+
+  function changeMetric(newMetric: RankingMetric): void {
+    setMetric(newMetric);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <ScreenFrame
+      title="Overview"
+      controls={<MetricTopicPicker value={metric} onChange={changeMetric} />}
+    >
+      <ScreenScrollView ref={scrollViewRef}>
+        {hasRows ? (
+          <View ref={contentRef} style={styles.content}>
+            <MetricVariantPicker rows={overview.rows} value={metric} onChange={setMetric} />
+            <QueryFailure subject="ranking" queries={[overview]} />
+            <View>
+              <RankingHeader
+                ranking={ranking}
+                sourceIds={listMetricSources(metric, overview.sourceIds)}
+                countryCode={countryCode}
+              />
+              <RankingShortcuts
+                ranking={ranking}
+                countryCode={countryCode}
+                onShowCountry={scrollToCountry}
+              />
+              <RankingList
+                ranking={ranking}
+                countryCode={countryCode}
+                countryRowRef={countryRowRef}
+              />
+            </View>
+          </View>
+        ) : (
+          <CardSurface>
+            <CardPlaceholder
+              subject="ranking"
+              queries={[overview]}
+              emptyMessage="No member state has reported yet. Pull down to try again."
+              skeletonHeight={480}
+            />
+          </CardSurface>
+        )}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, marginTop: -spacing.sm },
+});

@@ -1,0 +1,89 @@
+import moment from 'moment';
+import type { UnrankedReason } from '../entities/OverviewRow';
+import type { PriceUnit } from '../format/prices';
+import type { DeviceTime } from '../format/times';
+import {
+  isRankedCheapestFirst,
+  type Ranking,
+  type RankingEntry,
+  type RankingMetric,
+} from '../rules/ranking';
+import type { Qualifier } from './Figure';
+import { METRIC_DEFINITIONS } from './rankingMetrics';
+
+/** How the user reads prices and times. */
+export interface DisplayContext {
+  priceUnit: PriceUnit;
+  time: DeviceTime;
+}
+
+/** `short` fits a table cell. */
+export const REASON_LABELS: Record<UnrankedReason, { short: string; long: string }> = {
+  'no-data': { short: 'No data', long: 'No data reported' },
+  'no-storage': { short: 'No storage', long: 'No storage' },
+  'no-market': { short: 'No market', long: 'No day-ahead market' },
+  'no-consumption': { short: 'No use reported', long: 'No gas use reported' },
+  withheld: { short: 'Not licensed', long: 'Not licensed for publication' },
+  incomplete: { short: 'Incomplete', long: 'Incomplete, of reported generation' },
+  partial: { short: 'Partial day', long: 'Partial day' },
+  'other-period': { short: 'Other period', long: 'Reported for another period' },
+};
+
+/** "9th". */
+export function formatOrdinal(rank: number): string {
+  return moment.localeData('en').ordinal(rank);
+}
+
+/** "9th highest", or "highest" for the first. */
+export function formatRank(rank: number, metric: RankingMetric): string {
+  const superlative = isRankedCheapestFirst(metric) ? 'cheapest' : 'highest';
+  return rank === 1 ? superlative : `${formatOrdinal(rank)} ${superlative}`;
+}
+
+/** The value with its unit: "61.8%", "8.54 ct/kWh" or "–". */
+export function formatAmount(
+  value: number | null,
+  metric: RankingMetric,
+  priceUnit: PriceUnit,
+): string {
+  const { formatValue, getUnit } = METRIC_DEFINITIONS[metric];
+  const text = formatValue(value, priceUnit);
+  return value !== null && getUnit ? `${text} ${getUnit(priceUnit)}` : text;
+}
+
+/** "ct/kWh, wholesale mean, before taxes". */
+export function formatBasis(metric: RankingMetric, priceUnit: PriceUnit): string {
+  const { basis, getUnit } = METRIC_DEFINITIONS[metric];
+  return getUnit ? `${getUnit(priceUnit)}, ${basis}` : basis;
+}
+
+/** "Gas day 5 Jan", or null if no state has a value. */
+export function formatRankingPeriod({ metric, period }: Ranking, time: DeviceTime): string | null {
+  return period && METRIC_DEFINITIONS[metric].periodKind.formatCaption(period, time);
+}
+
+export function isRankingDelayed({ metric, period }: Ranking, nowMs: number): boolean {
+  return period !== null && METRIC_DEFINITIONS[metric].periodKind.isDelayed(period, nowMs);
+}
+
+export function listEntryQualifiers({ estimate, reason }: RankingEntry): Qualifier[] {
+  const qualifiers: Qualifier[] = estimate ? ['estimate'] : [];
+  return reason === 'partial' || reason === 'incomplete' ? [...qualifiers, reason] : qualifiers;
+}
+
+/** What stands beside an entry's value: why it is unranked, and its own zone, period and basis. */
+export function listEntryNotes(
+  { country, zone, period, estimate, reason }: RankingEntry,
+  ranking: Ranking,
+  time: DeviceTime,
+  length: 'short' | 'long',
+): string[] {
+  const notes: string[] = [];
+  if (reason) notes.push(REASON_LABELS[reason][length]);
+  if (zone && country.zones.length > 1) notes.push(length === 'short' ? zone.code : zone.name);
+  if (period !== null && period !== ranking.period) {
+    notes.push(METRIC_DEFINITIONS[ranking.metric].periodKind.formatNote(period, time));
+  }
+  if (estimate) notes.push('estimate');
+  return notes;
+}

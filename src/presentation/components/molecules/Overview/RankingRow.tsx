@@ -1,0 +1,111 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatOrdinal } from '../../../../domain/figures/rankingLabels';
+import { joinParts } from '../../../../domain/format/text';
+import { AppText } from '../../atoms/Common/AppText';
+import { Flag } from '../../atoms/Common/Flag';
+import { Icon } from '../../atoms/Common/Icon';
+import { MeterBar } from '../../atoms/Common/MeterBar';
+import { Touchable } from '../../atoms/Common/Touchable';
+import { radii, spacing } from '../../theme/metrics';
+import { cardSurfaces, palette } from '../../theme/palette';
+import type { RankingItem } from './rankingItems';
+
+interface Props {
+  item: RankingItem;
+  isOwn: boolean;
+  isPinned: boolean;
+  /** Outlines the country that a link named. */
+  isLinked: boolean;
+  /** Before scaling by `fontScale`. */
+  valueWidth: number;
+  fontScale: number;
+  onPress(): void;
+}
+
+export const RANKING_VALUE_FONT_SIZE = 17;
+
+const RANK_WIDTH = 19;
+/** The value moves to a line of its own when the name cannot have this width. */
+const MIN_NAME_WIDTH = 90;
+
+export function RankingRow(props: Props): ReactElement {
+  const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
+  const { country, rank, notes } = item;
+  const note = joinParts(isOwn && 'Your country', ...notes);
+  const labelParts = [
+    country.name,
+    rank === null ? 'not ranked' : formatOrdinal(rank),
+    item.amount,
+    ...notes,
+    isOwn && 'your country',
+    isPinned && 'pinned',
+  ];
+  return (
+    <Touchable
+      testID={`ranking-row-${country.code}`}
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, isLinked && styles.linkedRow, isOwn && styles.ownRow]}
+    >
+      {isOwn && (
+        <LinearGradient
+          colors={cardSurfaces.lead.gradient}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <AppText
+        variant="labelStrong"
+        color={palette.textSoft}
+        style={{ minWidth: RANK_WIDTH * fontScale }}
+      >
+        {rank}
+      </AppText>
+      <Flag code={country.code} size={22} />
+      <View style={[styles.middle, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+        <View style={styles.caption}>
+          <AppText variant="bodyStrong">{country.name}</AppText>
+          {isPinned && <Icon name="star" size={14} color={palette.amber} />}
+          {note !== '' && (
+            <AppText variant="footnote" color={isOwn ? palette.textSoft : palette.textMuted}>
+              {note}
+            </AppText>
+          )}
+        </View>
+        {item.barFraction !== null && (
+          <MeterBar fraction={item.barFraction} color={isOwn ? palette.selected : palette.accent} />
+        )}
+      </View>
+      <AppText variant="bodyStrong" style={[styles.value, { minWidth: valueWidth * fontScale }]}>
+        {item.valueText}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    columnGap: spacing.sm,
+    minHeight: 54,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: palette.panel,
+    borderRadius: radii.chip,
+    backgroundColor: palette.panel,
+  },
+  linkedRow: { borderColor: palette.selected },
+  ownRow: { borderColor: palette.highlight, backgroundColor: palette.canvas },
+  middle: { flexGrow: 1, gap: 6 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  value: { marginLeft: 'auto', fontSize: RANKING_VALUE_FONT_SIZE, textAlign: 'right' },
+});

@@ -1,0 +1,53 @@
+import {
+  formatAmount,
+  listEntryNotes,
+  type DisplayContext,
+} from '../../../../domain/figures/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
+import type { Ranking, RankingEntry } from '../../../../domain/rules/ranking';
+
+/** An entry as the list and the exported image draw it. */
+export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank'> {
+  valueText: string;
+  /** The value with its unit, or null if it is missing. */
+  amount: string | null;
+  /** Null for an unranked entry. */
+  barFraction: number | null;
+  notes: string[];
+}
+
+export function listRankingItems(
+  ranking: Ranking,
+  { priceUnit, time }: DisplayContext,
+): RankingItem[] {
+  const { metric, entries, rankedCount } = ranking;
+  const { formatValue, getBarMaximum } = METRIC_DEFINITIONS[metric];
+  const largestValue = Math.max(
+    ...entries.slice(0, rankedCount).flatMap(({ value }) => value ?? []),
+  );
+  const barMaximum = getBarMaximum?.(largestValue) ?? largestValue;
+
+  function getBarFraction({ rank, value }: RankingEntry): number | null {
+    if (rank === null || value === null) return null;
+    return value > 0 ? value / barMaximum : 0;
+  }
+
+  return entries.map((entry) => ({
+    country: entry.country,
+    rank: entry.rank,
+    valueText: formatValue(entry.value, priceUnit),
+    amount: entry.value === null ? null : formatAmount(entry.value, metric, priceUnit),
+    barFraction: getBarFraction(entry),
+    notes: listEntryNotes(entry, ranking, time, 'long'),
+  }));
+}
+
+/** The width of a bold digit as a fraction of the font size, and the extra width of a "%". */
+const DIGIT_WIDTH_EM = 0.56;
+const PERCENT_EXTRA_WIDTH_EM = 0.6;
+
+/** One width for every value, so that all bars have the same scale. */
+export function getValueColumnWidth(items: readonly RankingItem[], fontSize: number): number {
+  const characterCount = Math.max(...items.map((item) => item.valueText.length));
+  return Math.ceil((characterCount * DIGIT_WIDTH_EM + PERCENT_EXTRA_WIDTH_EM) * fontSize);
+}
