@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { palette } from '../../theme/palette';
+import { ChartArea } from './ChartArea';
+import { ChartFrame } from './ChartFrame';
+import { getValueRange } from './chartGeometry';
+import type { ChartProps, ChartSeries, ChartValues } from './chartTypes';
+import type { ChartBand } from './LineChart';
+import { toReadoutRow, type ValueFormatter } from './readoutRows';
+
+interface Props extends ChartProps {
+  /** From the top layer down, as in the legend. */
+  series: readonly ChartSeries[];
+  /** The sum at each point. Null is a gap in every layer. */
+  totals: ChartValues;
+  formatValue: ValueFormatter;
+}
+
+/** Beyond this, lines between the layers would hide their colours. */
+const MAX_OUTLINED_POINT_COUNT = 200;
+
+/** A series that lacks a value where others have one gets no thickness there. */
+function stackSeries(series: readonly ChartSeries[], totals: ChartValues): ChartBand[] {
+  let highValues: ChartValues = totals.map((total) => (total === null ? null : 0));
+
+  return [...series].reverse().map(({ name, color, values }) => {
+    const lowValues = highValues;
+    highValues = lowValues.map((low, index) =>
+      low === null ? null : low + Math.max(values[index] ?? 0, 0),
+    );
+    return { name, color, lowValues, highValues };
+  });
+}
+
+export function StackedAreaChart({
+  series,
+  totals,
+  formatValue,
+  ...frameProps
+}: Props): ReactElement {
+  const layers = stackSeries(series, totals);
+  const totalSeries = { name: 'Total', color: palette.textStrong, values: totals };
+  const edgeColor = totals.length <= MAX_OUTLINED_POINT_COUNT ? palette.canvas : undefined;
+
+  return (
+    <ChartFrame
+      {...frameProps}
+      valueRange={getValueRange([[0], layers.at(-1)?.highValues ?? []])}
+      legend={series}
+      readoutRows={[totalSeries, ...series].map((item) => toReadoutRow(item, formatValue))}
+    >
+      {(scales) =>
+        layers.map((layer) => (
+          <ChartArea key={layer.name} scales={scales} edgeColor={edgeColor} {...layer} />
+        ))
+      }
+    </ChartFrame>
+  );
+}

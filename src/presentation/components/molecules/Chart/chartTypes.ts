@@ -1,0 +1,60 @@
+import type { ScaleLinear } from 'd3-scale';
+
+/** One value per point of the x axis. Null is a gap. */
+export type ChartValues = readonly (number | null)[];
+
+export type ValueRange = readonly [min: number, max: number];
+
+export type LinePattern = 'solid' | 'dashed' | 'dotted' | 'dash-dot';
+
+export interface AxisTick {
+  /** The index of a point. A fraction lies between two points. */
+  index: number;
+  label: string;
+  /** Draws a vertical line, as at midnight. */
+  hasRule?: boolean;
+}
+
+/** An x axis of evenly spaced points. */
+export interface ChartAxis {
+  pointCount: number;
+  ticks: readonly AxisTick[];
+  /** The title of the read-out. It is called for the touched point only. */
+  getPointLabel(index: number): string;
+}
+
+export interface LegendItem {
+  name: string;
+  color: string;
+  /** Set for a line. Without it the swatch is a dot. */
+  pattern?: LinePattern;
+}
+
+export interface ChartSeries extends LegendItem {
+  values: ChartValues;
+}
+
+export interface ReadoutRow extends LegendItem {
+  getText(index: number): string;
+}
+
+export interface ChartScales {
+  /** From a point's index to pixels. */
+  x: ScaleLinear<number, number>;
+  /** From a value to pixels. */
+  y: ScaleLinear<number, number>;
+}
+
+/** What every chart takes. */
+export interface ChartProps {
+  /** One sentence for screen readers. */
+  summary: string;
+  axis: ChartAxis;
+  /** Printed above the y axis. */
+  unit: string;
+  /** Replaces the automatic ticks. The y axis then includes them all. */
+  yTicks?: readonly number[];
+  /** Converts a tick's value to the number that is printed, such as MW to GW. */
+  toAxisValue?(value: number): number;
+  height?: number;
+}
