@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { AppText } from '../../atoms/Common/AppText';
+import { layout } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { textStyles } from '../../theme/typography';
+
+interface Props extends Pick<
+  TextInputProps,
+  'value' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'
+> {
+  label: string;
+  unit: string;
+  hint: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+export function DecimalField({ label, unit, hint, error, ...inputProps }: Props): ReactElement {
+  const hasError = error !== undefined;
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="control">{label}</AppText>
+      <View style={[layout.row, styles.box, hasError && styles.invalidBox]}>
+        <TextInput
+          {...inputProps}
+          aria-label={`${label} in ${unit}`}
+          accessibilityHint={error ?? hint}
+          inputMode="decimal"
+          enterKeyHint="done"
+          submitBehavior="submit"
+          keyboardAppearance="dark"
+          autoCorrect={false}
+          selectTextOnFocus
+          maxFontSizeMultiplier={2}
+          style={[textStyles.bodyStrong, styles.input]}
+        />
+        <AppText color={palette.textSoft}>{unit}</AppText>
+      </View>
+      {hasError ? (
+        <AppText role="alert" variant="labelStrong" color={palette.textDanger}>
+          {error}
+        </AppText>
+      ) : (
+        <AppText variant="footnote">{hint}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: palette.grey,
+    borderRadius: radii.row,
+    backgroundColor: palette.inset,
+  },
+  invalidBox: { borderColor: palette.red },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.row,
+    color: palette.textStrong,
+  },
+});
