@@ -5,16 +5,20 @@ interface Pins {
   /** In the order in which they were pinned. */
   pinnedCodes: string[];
   isLimitReached: boolean;
-  pinCountry(code: string): void;
+  togglePin(code: string): void;
   unpinCountry(code: string): void;
 }
 
 export function usePins(): Pins {
   const [pinnedCodes, setPinnedCodes] = usePreference('pinned');
+  const unpinCountry = (code: string): void => setPinnedCodes(removePin(pinnedCodes, code));
   return {
     pinnedCodes,
     isLimitReached: isPinLimitReached(pinnedCodes),
-    pinCountry: (code) => setPinnedCodes(addPin(pinnedCodes, code)),
-    unpinCountry: (code) => setPinnedCodes(removePin(pinnedCodes, code)),
+    unpinCountry,
+    togglePin(code): void {
+      if (pinnedCodes.includes(code)) unpinCountry(code);
+      else setPinnedCodes(addPin(pinnedCodes, code));
+    },
   };
 }

@@ -16,17 +16,11 @@ import { PIN_LIMIT_MESSAGE } from '../../messages';
 export function CountryDetailScreen(): ReactElement {
   const navigation = useNavigation();
   const [code] = useBrowsedArea();
-  const { pinnedCodes, isLimitReached, pinCountry, unpinCountry } = usePins();
+  const { pinnedCodes, isLimitReached, togglePin } = usePins();
   const country = getCountry(code);
   const isPinned = pinnedCodes.includes(code);
   const isPinDisabled = isLimitReached && !isPinned;
   const pinTitle = isPinned ? 'Unpin' : 'Pin';
-
-  function togglePin(): void {
-    playSelectionHaptic();
-    if (isPinned) unpinCountry(code);
-    else pinCountry(code);
-  }
 
   return (
     <ScreenFrame
@@ -40,7 +34,10 @@ export function CountryDetailScreen(): ReactElement {
             title={pinTitle}
             label={`${pinTitle} ${country.name}`}
             isDisabled={isPinDisabled}
-            onPress={togglePin}
+            onPress={() => {
+              playSelectionHaptic();
+              togglePin(code);
+            }}
           />
           <ActionButton
             icon="git-compare-outline"

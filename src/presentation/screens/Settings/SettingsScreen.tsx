@@ -1,6 +1,37 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { MISSING } from '../../../domain/format/numbers';
+import { ListRow } from '../../components/molecules/Common/ListRow';
+import { RowGroup } from '../../components/molecules/Common/RowGroup';
+import { TariffRows } from '../../components/organisms/Price/TariffRows';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
+import { CountrySettings } from '../../components/organisms/Settings/CountrySettings';
+import { PinSettings } from '../../components/organisms/Settings/PinSettings';
+import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
+import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
+import { useUserCountry } from '../../hooks/useUserCountry';
+
+const PRIVACY_STATEMENT =
+  'No account, no ads and no tracking.\nYour settings are stored only on this device.';
 
 export function SettingsScreen(): ReactElement {
-  return <ScreenFrame title="Settings">{null}</ScreenFrame>;
+  const { country } = useUserCountry();
+  return (
+    <ScreenFrame worksOffline title="Settings" subtitle="Saved on this device">
+      <ScreenScrollView>
+        <CountrySettings />
+        <PriceUnitSettings />
+        {country.biddingZone !== null && <TariffRows country={country} />}
+        <PinSettings />
+        <CacheSettings />
+        <SourceSettings />
+        <RowGroup title="About Wattvane">
+          <ListRow title="Version" value={Constants.expoConfig?.version ?? MISSING} />
+          <ListRow title="Privacy" detail={PRIVACY_STATEMENT} />
+        </RowGroup>
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
 }

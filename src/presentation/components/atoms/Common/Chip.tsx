@@ -15,6 +15,7 @@ interface Props {
   role: 'radio' | 'checkbox';
   label?: string;
   leading?: ReactNode;
+  isDisabled?: boolean;
 }
 
 export function Chip({
@@ -24,12 +25,14 @@ export function Chip({
   role,
   label = title,
   leading,
+  isDisabled,
 }: Props): ReactElement {
   return (
     <Touchable
       role={role}
       label={label}
       aria-checked={isSelected}
+      disabled={isDisabled}
       style={[layout.row, styles.chip, isSelected && styles.selectedChip]}
       onPress={() => {
         playSelectionHaptic();

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { getAreaName } from '../../../../domain/places/areas';
+import { AppText } from '../../atoms/Common/AppText';
+import { Flag } from '../../atoms/Common/Flag';
+import { Icon } from '../../atoms/Common/Icon';
+import { IconButton } from '../../atoms/Common/IconButton';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { ListRow } from '../Common/ListRow';
+
+interface Props {
+  code: string;
+  onDelete(): void;
+}
+
+/** How far a row must be swiped to delete it. */
+const DELETE_DISTANCE = 80;
+
+/** Decorative: screen readers and keyboards use the row's own button. */
+function renderDeleteBackground(): ReactElement {
+  return (
+    <View aria-hidden style={[layout.fill, layout.row, styles.deleteBackground]}>
+      <Icon name="trash" color={palette.textOnSelected} />
+      <AppText variant="bodyStrong" color={palette.textOnSelected}>
+        Delete
+      </AppText>
+    </View>
+  );
+}
+
+/** A pin that is deleted by a swipe to the left, or with its button. */
+export function PinnedCountryRow({ code, onDelete }: Props): ReactElement {
+  const name = getAreaName(code);
+  return (
+    <Swipeable
+      testID={`pin-${code}`}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={renderDeleteBackground}
+      onSwipeableOpen={onDelete}
+      childrenContainerStyle={styles.row}
+    >
+      <View style={layout.fill}>
+        <ListRow title={name} leading={<Flag code={code} />} />
+      </View>
+      <IconButton icon="trash-outline" label={`Unpin ${name}`} onPress={onDelete} />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    backgroundColor: palette.panel,
+  },
+  deleteBackground: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: palette.red,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDataSourceName, type ProviderId } from '../../../../domain/entities/Provider';
+import { PROVIDER_CREDITS } from '../../../../domain/figures/sourceCredits';
+import { AppText } from '../../atoms/Common/AppText';
+import { Icon } from '../../atoms/Common/Icon';
+import { Touchable } from '../../atoms/Common/Touchable';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { SOURCE_STATE_TAGS, SourceStateTag, type SourceState } from './SourceStateTag';
+
+interface Props {
+  providerId: ProviderId;
+  state: SourceState;
+  onPress(): void;
+}
+
+export function ProviderRow({ providerId, state, onPress }: Props): ReactElement {
+  const name = getDataSourceName(providerId);
+  const { credit } = PROVIDER_CREDITS[providerId];
+  return (
+    <Touchable
+      label={`${name}, ${SOURCE_STATE_TAGS[state].text}. ${credit}`}
+      onPress={onPress}
+      style={[layout.row, styles.row]}
+    >
+      <View style={styles.texts}>
+        <View style={layout.spreadRow}>
+          <AppText>{name}</AppText>
+          <SourceStateTag state={state} />
+        </View>
+        <AppText variant="footnote">{credit}</AppText>
+      </View>
+      <Icon name="chevron-forward" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+});

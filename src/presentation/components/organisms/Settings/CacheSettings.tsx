@@ -1,0 +1,55 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { formatQuantity } from '../../../../domain/format/numbers';
+import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import { useServices } from '../../../hooks/useServices';
+import { ListRow } from '../../molecules/Common/ListRow';
+import { RowGroup } from '../../molecules/Common/RowGroup';
+
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+
+function formatSize(sizeBytes: number): string {
+  return sizeBytes < MEGABYTE
+    ? formatQuantity(Math.ceil(sizeBytes / KILOBYTE), 'KB')
+    : formatQuantity(sizeBytes / MEGABYTE, 'MB', 1);
+}
+
+export function CacheSettings(): ReactElement {
+  const { cache, queryStore, toastStore } = useServices();
+  const { retryFailed } = useScreenStatus();
+  const [sizeBytes, setSizeBytes] = useState<number | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      cache.getSizeBytes().then(setSizeBytes, () => setSizeBytes(null));
+    }, [cache]),
+  );
+
+  async function clearCache(): Promise<void> {
+    const { showToast } = toastStore.getState();
+    try {
+      await queryStore.getState().clearCache();
+      setSizeBytes(await cache.getSizeBytes());
+      showToast('Cache cleared.');
+      // The state of the sources on this screen was part of the cache.
+      retryFailed();
+    } catch {
+      showToast('The cache could not be cleared. Please try again.');
+    }
+  }
+
+  return (
+    <RowGroup
+      title="Storage"
+      footnote="Removes the data saved for offline use. Your country, pins and tariff are kept."
+    >
+      <ListRow
+        title="Clear cache"
+        value={sizeBytes === null ? undefined : formatSize(sizeBytes)}
+        icon="trash-outline"
+        onPress={clearCache}
+      />
+    </RowGroup>
+  );
+}
