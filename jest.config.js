@@ -10,9 +10,9 @@ const createPhoneProject = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
-  // d3 and its internmap dependency are published as ES modules only.
+  // victory-native and d3 import ES modules, which Jest has to compile.
   transformIgnorePatterns: [
-    untransformedModules.replace('(?!(', '(?!(d3-|internmap|'),
+    untransformedModules.replace('(?!(', '(?!(victory-|d3-|internmap|'),
     ...otherIgnorePatterns,
   ],
 });
