@@ -1,4 +1,3 @@
-import type { Clock } from '../../src/domain/time/Clock';
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { getDatabaseUrl, getServerUrl } from '../../server/src/database/address';
 import { createDatabase, resolveDatabaseUrl } from '../../server/src/database/databases';
@@ -9,8 +8,6 @@ import { startServer, type RunningServer } from '../../server/src/startServer';
 import { startStandInProviders } from '../providers/startStandInProviders';
 
 const SAMPLE_DATABASE_NAME = 'wattvane_sample';
-
-const clock: Clock = { now: Date.now };
 
 /** Loads every country's current data in about half a minute, and history over a few minutes. */
 const SAMPLE_PACING: Pacing = {
@@ -34,10 +31,10 @@ export async function startSampleServer(baseSettings: Settings): Promise<Running
   assertSeparateDatabases(baseSettings);
   const serverUrl = getServerUrl(baseSettings.DATABASE_URL);
   const databaseUrl = await createDatabase(serverUrl, SAMPLE_DATABASE_NAME);
-  const providers = await startStandInProviders({ clock });
+  const providers = await startStandInProviders({ clock: Date });
   const settings = { ...baseSettings, ...providers.settings, DATABASE_URL: databaseUrl };
   const logger = createLogger(settings, { level: 'warn' });
-  const server = await startServer({ settings, clock, pacing: SAMPLE_PACING, logger });
+  const server = await startServer({ settings, clock: Date, pacing: SAMPLE_PACING, logger });
   return {
     url: server.url,
     async stop() {
@@ -52,5 +49,5 @@ export async function startLiveServer(baseSettings: Settings): Promise<RunningSe
   const databaseUrl = await resolveDatabaseUrl(baseSettings.DATABASE_URL);
   const settings = { ...baseSettings, DATABASE_URL: databaseUrl };
   const logger = createLogger(settings, { level: 'warn' });
-  return startServer({ settings, clock, pacing: PRODUCTION_PACING, logger });
+  return startServer({ settings, clock: Date, pacing: PRODUCTION_PACING, logger });
 }

@@ -8,7 +8,7 @@ import { runCommand } from '../../server/src/runCommand';
 import { loadSettings } from '../../server/src/settings';
 import { startLiveServer, startSampleServer } from './apiServers';
 import { getAppUrl, startMetro, type MetroOptions } from './metro';
-import { getLanAddress, resolveAppPort } from './network';
+import { assertPortFree, getLanAddress, resolveAppPort } from './network';
 
 const optionsSchema = z.object({
   app: z.enum(['browser', 'phone']).optional(),
@@ -38,7 +38,8 @@ void runCommand(async () => {
   if (!process.env.RESTRICTED_PRICES) settings.RESTRICTED_PRICES = 'serve';
   if (app === 'phone') settings.HOST = getLanAddress(settings.HOST);
   const host = app === 'phone' ? settings.HOST : 'localhost';
-  const appOptions = app && { app, host, isLive, port: await resolveAppPort(settings.PORT) };
+  await assertPortFree(settings.PORT, 'PORT');
+  const appOptions = app && { app, host, isLive, port: await resolveAppPort() };
 
   const server = await (isLive ? startLiveServer(settings) : startSampleServer(settings));
   const stopRequests = [waitForStopSignal()];

@@ -6,13 +6,18 @@ const DEFAULT_APP_PORT = 8081;
 
 const portSchema = z.coerce.number().int().min(1).max(65535);
 
+/** get-port never gives out a port twice, so this also catches two settings with the same port. */
+export async function assertPortFree(port: number, settingName: string): Promise<void> {
+  if (port !== 0 && (await getPort({ port })) !== port) {
+    throw new Error(`Port ${port} is in use. Set ${settingName} to a free port.`);
+  }
+}
+
 /** The APP_PORT setting. Throws if it is invalid or in use. */
-export async function resolveAppPort(apiPort: number): Promise<number> {
+export async function resolveAppPort(): Promise<number> {
   const { data: port } = portSchema.safeParse(process.env.APP_PORT || DEFAULT_APP_PORT);
   if (!port) throw new Error('Invalid setting APP_PORT: expected a number from 1 to 65535');
-  if (port === apiPort || (await getPort({ port })) !== port) {
-    throw new Error(`Port ${port} is in use. Set APP_PORT to a free port.`);
-  }
+  await assertPortFree(port, 'APP_PORT');
   return port;
 }
 

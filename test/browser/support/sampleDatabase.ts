@@ -7,7 +7,7 @@ import { createDatabase, dropDatabase } from '../../../server/src/database/datab
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
 import { claimCall } from '../../../server/src/ingest/claimCall';
-import type { Feed } from '../../../server/src/ingest/Feed';
+import { getFeedName, type Feed } from '../../../server/src/ingest/Feed';
 import { FEEDS } from '../../../server/src/ingest/feeds';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
 import type { IngestContext } from '../../../server/src/ingest/IngestContext';
@@ -24,6 +24,13 @@ import { sampleClock } from './sampleTime';
 const LONG_HISTORY_COUNTRIES = ['DE', 'DK', 'FR'];
 const SHORT_HISTORY_DAYS = 36;
 
+/** The other power provider supplies the history that the API serves. */
+const DUPLICATE_HISTORY_FEEDS = [
+  'entsoe prices',
+  'energy-charts generation',
+  'energy-charts flows',
+];
+
 const LONG_HISTORY_TARGETS = new Set(
   LONG_HISTORY_COUNTRIES.flatMap((code) => [
     code,
@@ -39,6 +46,12 @@ export interface SampleDatabase {
 
 function hasLongHistory({ endpoint }: Feed): boolean {
   return endpoint.dataset === 'prices' || endpoint.dataset === 'generation';
+}
+
+function dropDuplicateHistory(feed: Feed): Feed {
+  return DUPLICATE_HISTORY_FEEDS.includes(getFeedName(feed))
+    ? { ...feed, history: undefined }
+    : feed;
 }
 
 function shortenHistory(feed: Feed): Feed {
@@ -72,11 +85,12 @@ async function fillDatabase(databaseUrl: string): Promise<void> {
   const settings = parseSettings(providers.settings);
   const logger = createLogger(settings, { level: 'warn' });
   const context = { pool, settings, logger, clock: sampleClock, pacing: IMMEDIATE_PACING };
+  const feeds = FEEDS.map(dropDuplicateHistory);
   try {
-    await runDueCalls({ ...context, feeds: FEEDS.map(shortenHistory) });
+    await runDueCalls({ ...context, feeds: feeds.map(shortenHistory) });
     await runDueCalls({
       ...context,
-      feeds: FEEDS.filter(hasLongHistory).map(keepLongHistoryTargets),
+      feeds: feeds.filter(hasLongHistory).map(keepLongHistoryTargets),
     });
     const statuses = await readFeedStatuses(pool, settings, sampleClock.now());
     const failure = statuses.find(({ state, problem }) => state !== 'ok' || problem !== null);

@@ -6,8 +6,8 @@ import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { APP_API_URL } from './appApiUrl';
 
-const REPOSITORY_ROOT = path.join(__dirname, '../../..');
-const CACHE_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/.expo/browser-tests');
+const BROWSER_PROJECT_DIRECTORY = path.join(__dirname, '../../../dev');
+const CACHE_DIRECTORY = path.join(BROWSER_PROJECT_DIRECTORY, '.expo/browser-tests');
 
 export interface WebApp {
   url: string;
@@ -15,9 +15,9 @@ export interface WebApp {
 }
 
 async function exportWebApp(outputDirectory: string): Promise<void> {
-  const expoArguments = ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory];
+  const expoArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
   await promisify(execFile)('npx', ['expo', ...expoArguments], {
-    cwd: REPOSITORY_ROOT,
+    cwd: BROWSER_PROJECT_DIRECTORY,
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',

@@ -1,0 +1,69 @@
+// Real provider replies, through the production worker, PostgreSQL and the API to the screen.
+import { test } from './support/recordedApi';
+import { expect } from './support/test';
+
+test.skip(!process.env.RECORDINGS_DIR, 'RECORDINGS_DIR is not set');
+
+// Each test has one recording, so the API answers 503 for the other cards.
+test.use({ expectedConsoleErrors: /status of 503/ });
+
+test.describe('German generation on 2026-03-20', () => {
+  test.use({ startTime: '2026-03-20T14:25:00Z', timezoneId: 'UTC' });
+
+  test('shows the last complete interval, not the unfinished tail', async ({
+    page,
+    serveRecording,
+  }) => {
+    await serveRecording({
+      file: 'energy-charts/v1-public-power-de-7d-trailing-nulls-2026-03-20.json',
+      requestPattern: /\/public_power\?.*country=de/,
+      readyPath: '/generation?country=DE&range=24h',
+    });
+    await page.goto('/');
+    await expect(page.getByText('65.1%').first()).toBeVisible();
+    await expect(page.getByText('09:15').first()).toBeVisible();
+  });
+});
+
+test.describe('French prices at 00:30 UTC on 2026-10-09', () => {
+  test.use({ startTime: '2026-10-09T00:30:00Z', locale: 'fr-FR' });
+
+  test("shows the mean of the hour's quarters in both units", async ({ page, serveRecording }) => {
+    await serveRecording({
+      file: 'energy-charts/v1-price-fr-15min-2026-10-09.json',
+      requestPattern: /\/price\?.*bzn=FR/,
+      readyPath: '/prices?country=FR&from=2026-10-09&to=2026-10-09',
+    });
+    await page.goto('/');
+    await expect(page.getByText(/7\.03\s*ct\/kWh/).first()).toBeVisible();
+    await expect(page.getByText(/70\.29\s*EUR\/MWh/).first()).toBeVisible();
+  });
+});
+
+test.describe("Austria's gas day 2022-02-15", () => {
+  test.use({ startTime: '2022-02-16T19:00:00Z', locale: 'de-AT' });
+
+  test('shows the fill level', async ({ page, serveRecording }) => {
+    await serveRecording({
+      file: 'gie/agsi-at-15-days-2022-02-15.json',
+      requestPattern: /^\/gie\?.*country=AT/,
+      readyPath: '/gas?area=AT&from=2022-02-15&to=2022-02-15',
+    });
+    await page.goto('/');
+    await expect(page.getByText('18.5%').first()).toBeVisible();
+  });
+});
+
+test.describe('the Oil Bulletin of 2026-08-03', () => {
+  test.use({ startTime: '2026-08-06T12:00:00Z' });
+
+  test('shows German petrol per litre', async ({ page, serveRecording }) => {
+    await serveRecording({
+      file: 'oil-bulletin/latest-with-taxes-2026-08-03.xlsx',
+      requestPattern: /^\/oil-bulletin\/latest/,
+      readyPath: '/fuel?country=DE',
+    });
+    await page.goto('/');
+    await expect(page.getByText('2.184').first()).toBeVisible();
+  });
+});
