@@ -6,7 +6,7 @@ import { runCommand } from './runCommand';
 import { loadSettings } from './settings';
 import { SERVER_ROLES, startServer, type ServerRole } from './startServer';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 function parseRole(): ServerRole | undefined {
   const { values } = parseArgs({ options: { role: { type: 'string' } } });

@@ -4,8 +4,8 @@ import { HttpProblem } from './HttpProblem';
 export const MAX_CONCURRENT_BUILDS = 8;
 export const MAX_WAITING_BUILDS = 512;
 
-/** Covers waiting and building, and ends before the app's own 10-second timeout. */
-export const BUILD_TIMEOUT_MS = 8000;
+/** Covers waiting and building. It leaves a slow machine time to fill an empty cache. */
+const BUILD_TIMEOUT_MS = 20_000;
 
 export type EnqueueBuild = <Result>(build: () => Promise<Result>) => Promise<Result>;
 

@@ -46,6 +46,6 @@ export async function buildReply(
   const content = { text, contentType: CONTENT_TYPES[format], sources: result.sources };
   return {
     reply: await prepareContent(content, encoding),
-    isVolatile: isEmpty || query.topics === 'volatile',
+    isVolatile: query.topics === 'volatile' || (isEmpty && query.feed !== undefined),
   };
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { gasStorageDaySchema } from '../../../src/domain/entities/GasStorageDay';
+import { EU_AREA } from '../../../src/domain/places/areas';
+import { getCountry } from '../../../src/domain/places/countries';
 import { addDays, addYears } from '../../../src/domain/time/calendar';
 import { getMarketDate } from '../../../src/domain/time/marketTime';
 import { createParameterProblem } from '../api/HttpProblem';
 import { readGasStorage } from '../store/readGasStorage';
-import { defineDataRoute } from './DataRoute';
+import { defineDataRoute, EMPTY_QUERY } from './DataRoute';
 import { areaParameter, dateParameter } from './parameters';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -29,6 +31,7 @@ export const gasRoute = defineDataRoute({
     if (from < addYears(to, -MAX_YEAR_COUNT)) {
       throw createParameterProblem('from', `expected at most ${MAX_YEAR_COUNT} years up to "to"`);
     }
+    if (area !== EU_AREA && !getCountry(area).hasStorage) return EMPTY_QUERY;
     return {
       topics: ['gas'],
       feed: { dataset: 'gas', area, date: to },

@@ -3,10 +3,11 @@ import {
   GENERATION_RANGES,
   generationSampleSchema,
 } from '../../../src/domain/entities/GenerationSample';
+import { getCountry } from '../../../src/domain/places/countries';
 import { getMarketDate } from '../../../src/domain/time/marketTime';
 import { getGenerationTopic } from '../store/changes';
 import { readGeneration } from '../store/readGeneration';
-import { defineDataRoute } from './DataRoute';
+import { defineDataRoute, EMPTY_QUERY } from './DataRoute';
 import {
   countryParameter,
   createChoiceParameter,
@@ -37,6 +38,7 @@ export const generationRoute = defineDataRoute({
   }),
   rowSchema: generationSampleSchema,
   createQuery({ country, range, to }, { database, nowMs }) {
+    if (!getCountry(country).hasGeneration) return EMPTY_QUERY;
     const toMs = to === undefined ? nowMs : parseLastInstant(to);
     return {
       topics: [getGenerationTopic(country)],
