@@ -5,6 +5,7 @@ import { App } from '../App';
 import type { AppEnvironment } from '../src/di/createServices';
 import { createAxiosEnergyApi } from '../src/infrastructure/api/createAxiosEnergyApi';
 import { browserSharing } from './browser/browserSharing';
+import { BrowserSceneMap } from './browser/map/BrowserSceneMap';
 import { DATA_NOTICE } from './dataNotice';
 
 /** Browsers cap local storage at about 5 MB. */
@@ -12,7 +13,7 @@ const BROWSER_CACHE_LIMIT_BYTES = 4_500_000;
 
 const environment: AppEnvironment = {
   api: createAxiosEnergyApi(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
-  SceneMap: null,
+  SceneMap: BrowserSceneMap,
   sharing: browserSharing,
   clock: Date,
   cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,

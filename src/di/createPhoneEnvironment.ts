@@ -1,10 +1,23 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { createAxiosEnergyApi } from '../infrastructure/api/createAxiosEnergyApi';
 import { systemSharing } from '../infrastructure/sharing/systemSharing';
+import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
 import type { AppEnvironment } from './createServices';
+
+/** Mounting Google Maps without a key crashes an Android app. Apple Maps needs no key. */
+function canMountMap(): boolean {
+  return Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+}
 
 /** What the app runs on in a phone build. Only phone entry points may import this module. */
 export function createPhoneEnvironment(): AppEnvironment {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
-  return { api: createAxiosEnergyApi(apiUrl), SceneMap: null, sharing: systemSharing, clock: Date };
+  return {
+    api: createAxiosEnergyApi(apiUrl),
+    SceneMap: canMountMap() ? PhoneSceneMap : null,
+    sharing: systemSharing,
+    clock: Date,
+  };
 }

@@ -1,4 +1,28 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
+import type { Coordinates } from '../../domain/entities/Country';
+import type { AreaOutline, MapScene, MarkerAppearance } from './MapScene';
+import type { Size, Viewport } from './viewport';
 
-/** The map that an entry point hands in. */
-export type SceneMapComponent = ComponentType;
+export interface SceneMapHandle {
+  moveTo(viewport: Viewport, durationMs: number): void;
+}
+
+export interface SceneMapProps {
+  ref: Ref<SceneMapHandle>;
+  size: Size;
+  /** Read once, when the map mounts. */
+  initialViewport: Viewport;
+  outlines: readonly AreaOutline[];
+  scene: MapScene;
+  MarkerSymbol: ComponentType<{ marker: MarkerAppearance }>;
+  onMoveStart(): void;
+  /** Also called once the map is first drawn. */
+  onMoveEnd(viewport: Viewport): void;
+  onPress(position: Coordinates): void;
+}
+
+/**
+ * The map that an entry point hands in. It draws a scene, pans and zooms. Hit tests, clusters and
+ * arrows are shared code, in `InteractiveMap`.
+ */
+export type SceneMapComponent = ComponentType<SceneMapProps>;

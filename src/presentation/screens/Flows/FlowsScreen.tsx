@@ -1,6 +1,92 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { FlowKind } from '../../../domain/entities/Flow';
+import { formatSourceNames } from '../../../domain/figures/attribution';
+import { formatFlowPeriod } from '../../../domain/figures/flowFigures';
+import { joinParts } from '../../../domain/format/text';
+import { FlowLegend } from '../../components/molecules/Flows/FlowLegend';
+import { MapFooter } from '../../components/molecules/Map/MapFooter';
+import { BalanceRanking } from '../../components/organisms/Flows/BalanceRanking';
+import { BalanceSheet } from '../../components/organisms/Flows/BalanceSheet';
+import { FlowControls } from '../../components/organisms/Flows/FlowControls';
+import { FlowMap } from '../../components/organisms/Flows/FlowMap';
+import { FlowStatus } from '../../components/organisms/Flows/FlowStatus';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { playSelectionHaptic } from '../../haptics';
+import { useDeviceTime } from '../../hooks/useDeviceTime';
+import { useFlowDay } from '../../hooks/useFlowDay';
+import { useLinkedArea } from '../../hooks/useLinkedArea';
+import { useMapMode } from '../../hooks/useMapMode';
 
 export function FlowsScreen(): ReactElement {
-  return <ScreenFrame title="Flows">{null}</ScreenFrame>;
+  const [kind, setKind] = useState<FlowKind>('power');
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [selectedArea, setSelectedArea] = useLinkedArea();
+  const { query, day } = useFlowDay(kind, chosenDate);
+  const mode = useMapMode();
+  const time = useDeviceTime();
+  const { sourceIds } = query;
+
+  function selectArea(area: string | null): void {
+    if (area !== null) playSelectionHaptic();
+    setSelectedArea(area);
+  }
+
+  const status = (
+    <FlowStatus
+      kind={kind}
+      chosenDate={chosenDate}
+      query={query}
+      onShowLatest={() => setChosenDate(null)}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      title="Flows"
+      controls={
+        <FlowControls
+          kind={kind}
+          date={chosenDate ?? day?.date ?? null}
+          onKindChange={setKind}
+          onDateChange={setChosenDate}
+        />
+      }
+    >
+      {mode.SceneMap ? (
+        <FlowMap
+          SceneMap={mode.SceneMap}
+          kind={kind}
+          flows={query.rows}
+          selectedArea={selectedArea}
+          onSelect={selectArea}
+        >
+          {status}
+        </FlowMap>
+      ) : (
+        <ScreenScrollView>
+          {status}
+          {day && <BalanceRanking day={day} sourceIds={sourceIds} onSelect={selectArea} />}
+        </ScreenScrollView>
+      )}
+      <MapFooter
+        mode={mode}
+        legend={<FlowLegend kind={kind} />}
+        caption={joinParts(
+          day && formatFlowPeriod(day, time),
+          day?.isPartial && 'partial',
+          formatSourceNames(sourceIds),
+        )}
+      />
+      {selectedArea !== null && (day !== null || query.isLoading) && (
+        <BalanceSheet
+          area={selectedArea}
+          day={day}
+          sourceIds={sourceIds}
+          isOverMap={mode.SceneMap !== null}
+          onClose={() => setSelectedArea(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,77 @@
+import type { Facility } from '../entities/Facility';
+import type { NationalOil, Reserve } from '../entities/Reserve';
+import { formatVolume } from '../format/amounts';
+import { MISSING } from '../format/numbers';
+import { formatFullDate } from '../format/times';
+import { getAreaName } from '../places/areas';
+import type { Figure } from './Figure';
+import {
+  describeCoalCover,
+  describeCoalStock,
+  describeOilCover,
+  describeOilStock,
+  describeStorageLevel,
+  findSoleCoalFuel,
+  POOLED_STORAGE_NOTE,
+} from './reserveFigures';
+import { RESERVE_TYPE_NAMES } from './reserveTables';
+
+/** What a reserve's sheet shows. */
+export interface ReserveDetails {
+  /** A null figure is missing. */
+  figures: [label: string, figure: Figure | null][];
+  facts: [label: string, value: string][];
+  note: string | null;
+}
+
+const TERMINAL_NOTE =
+  'No official source gives the stock of a single terminal. These figures are for the whole country.';
+
+function listFacilityFacts(facility: Facility): ReserveDetails['facts'] {
+  const { capacityUnit, levelDate } = facility;
+  return [
+    ['Type', RESERVE_TYPE_NAMES[facility.kind]],
+    ['Operator', facility.operator ?? MISSING],
+    ['Country', getAreaName(facility.country)],
+    ['Capacity', formatVolume(facility.capacity, capacityUnit)],
+    ['Current level', formatVolume(facility.level, capacityUnit)],
+    ['Last update', levelDate === null ? MISSING : formatFullDate(levelDate)],
+  ];
+}
+
+function listOilFigures(country: string, oil: NationalOil): ReserveDetails['figures'] {
+  return [
+    ['National stock', oil.thousandTonnes && describeOilStock(country, oil.thousandTonnes)],
+    ['National emergency cover', oil.emergencyDays && describeOilCover(country, oil.emergencyDays)],
+  ];
+}
+
+export function getReserveDetails(reserve: Reserve): ReserveDetails {
+  switch (reserve.kind) {
+    case 'gas_storage':
+      return {
+        figures: [['Storage level', describeStorageLevel(reserve.facility)]],
+        facts: listFacilityFacts(reserve.facility),
+        note: reserve.facility.pooled ? POOLED_STORAGE_NOTE : null,
+      };
+    case 'oil_terminal':
+      return {
+        figures: listOilFigures(reserve.country, reserve.oil),
+        facts: listFacilityFacts(reserve.facility),
+        note: TERMINAL_NOTE,
+      };
+    case 'oil_stock':
+      return { figures: listOilFigures(reserve.country, reserve.oil), facts: [], note: null };
+    case 'coal_stock': {
+      const soleFuel = findSoleCoalFuel(reserve.coal);
+      return {
+        figures: [
+          ['Coal stock', describeCoalStock(reserve.coal)],
+          ['Days of cover', describeCoalCover(reserve.coal)],
+        ],
+        facts: [],
+        note: soleFuel && `Only ${soleFuel} is reported.`,
+      };
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import type { Reserve, ReserveLayer } from '../entities/Reserve';
+import type { CsvCell } from '../format/csv';
+import { roundDecimal } from '../format/numbers';
+import { getFacilityFill } from '../rules/reserves';
+import { CSV_DECIMALS, type DataTable } from './Figure';
+import { formatReservePeriod } from './reserveSummary';
+
+export const RESERVE_TYPE_NAMES: Record<Reserve['kind'], string> = {
+  gas_storage: 'Gas storage',
+  oil_terminal: 'Oil terminal',
+  oil_stock: 'National oil stock',
+  coal_stock: 'National coal stock',
+};
+
+const TABLE_TITLES: Record<ReserveLayer, string> = {
+  gas: 'Gas storage sites',
+  oil: 'Oil stocks and terminals',
+  coal: 'Coal stocks',
+};
+
+/** The reserves of one layer all have the same columns. */
+function getCells(reserve: Reserve): Record<string, CsvCell> {
+  const { name, country } = reserve;
+  if (reserve.kind === 'gas_storage') {
+    const { facility } = reserve;
+    const fillPct = getFacilityFill([facility]);
+    return {
+      name,
+      country,
+      operator: facility.operator,
+      capacity: facility.capacity,
+      level: facility.level,
+      unit: facility.capacityUnit,
+      fullPct: fillPct === null ? null : roundDecimal(fillPct, CSV_DECIMALS),
+      gasDay: facility.levelDate,
+      pooled: facility.pooled ?? null,
+      estimate: facility.estimated ?? null,
+    };
+  }
+  if (reserve.kind === 'coal_stock') {
+    const { period, thousandTonnes, daysCover, fuels } = reserve.coal;
+    const fuelList = fuels?.join(' and ') ?? null;
+    return { name, country, month: period, thousandTonnes, daysCover, fuels: fuelList };
+  }
+  // A terminal's measures stay empty, or a sum of the column would count its country many times.
+  const oil = reserve.kind === 'oil_stock' ? reserve.oil : null;
+  return {
+    name,
+    country,
+    type: RESERVE_TYPE_NAMES[reserve.kind],
+    thousandTonnes: oil?.thousandTonnes?.value ?? null,
+    stockMonth: oil?.thousandTonnes?.period ?? null,
+    emergencyDays: oil?.emergencyDays?.value ?? null,
+    emergencyDaysMonth: oil?.emergencyDays?.period ?? null,
+  };
+}
+
+/** `search` is the text that narrowed `reserves`, so that a part never passes for the whole. */
+export function tabulateReserves(
+  layer: ReserveLayer,
+  reserves: readonly Reserve[],
+  search: string,
+): DataTable {
+  const records = reserves.map(getCells);
+  return {
+    title: TABLE_TITLES[layer],
+    areaName: search.trim() === '' ? 'Europe' : `Matching “${search.trim()}”`,
+    period: formatReservePeriod(reserves),
+    columns: Object.keys(records[0] ?? {}),
+    rows: records.map((record) => Object.values(record)),
+    qualifiers: [],
+  };
+}

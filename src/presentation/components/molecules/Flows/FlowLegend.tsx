@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import Svg, { Line } from 'react-native-svg';
+import type { FlowKind } from '../../../../domain/entities/Flow';
+import { formatAmount } from '../../../../domain/format/amounts';
+import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
+import { Icon } from '../../atoms/Common/Icon';
+import { lineColors, MISSING_LINE_DASH } from '../../theme/mapPalette';
+import { palette } from '../../theme/palette';
+import { MapLegend } from '../Map/MapLegend';
+
+interface Props {
+  kind: FlowKind;
+}
+
+const SAMPLE_LENGTH = 14;
+const SAMPLE_HEIGHT = 8;
+
+function renderLineSample(width: number, tone: 'plain' | 'missing'): ReactElement {
+  return (
+    <Svg width={SAMPLE_LENGTH} height={SAMPLE_HEIGHT}>
+      <Line
+        x2={SAMPLE_LENGTH}
+        y1={SAMPLE_HEIGHT / 2}
+        y2={SAMPLE_HEIGHT / 2}
+        stroke={lineColors[tone]}
+        strokeWidth={width}
+        strokeDasharray={tone === 'missing' ? MISSING_LINE_DASH : undefined}
+      />
+    </Svg>
+  );
+}
+
+export function FlowLegend({ kind }: Props): ReactElement {
+  const largeFlow = WIDEST_FLOWS[kind];
+  const smallFlow = largeFlow / 10;
+  const entries = [
+    {
+      symbol: renderLineSample(getLineWidth(kind, smallFlow), 'plain'),
+      text: formatAmount(smallFlow),
+    },
+    {
+      symbol: renderLineSample(getLineWidth(kind, largeFlow), 'plain'),
+      text: `${formatAmount(largeFlow)}+ ${kind === 'power' ? 'MW' : 'GWh/d'}`,
+    },
+    { symbol: renderLineSample(2, 'missing'), text: 'No data' },
+  ];
+  if (kind === 'gas') {
+    entries.push({ symbol: <Icon name="boat" size={12} color={palette.textMuted} />, text: 'LNG' });
+  }
+  return <MapLegend entries={entries} />;
+}

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  cancelAnimation,
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import { groupBy } from '../../../../domain/groupBy';
+import { buildArrowTracks } from '../../../map/arrows';
+import type { SceneLine } from '../../../map/MapScene';
+import type { Size, Viewport } from '../../../map/viewport';
+import { ArrowPath } from '../../atoms/Map/ArrowPath';
+import { arrowColors } from '../../theme/mapPalette';
+
+interface Props {
+  lines: readonly SceneLine[];
+  viewport: Viewport;
+  size: Size;
+}
+
+const CYCLE_MS = 3200;
+
+/**
+ * The arrows of all lines, above the map and transparent to touch. Native markers cannot do this:
+ * Android redraws them as bitmaps on a timer, and Apple Maps cannot rotate them.
+ */
+export function ArrowOverlay({ lines, viewport, size }: Props): ReactElement {
+  const progress = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const isAnimated = useIsFocused() && !isMotionReduced;
+
+  useEffect(() => {
+    if (!isAnimated) return undefined;
+    progress.set(0);
+    progress.set(withRepeat(withTiming(1, { duration: CYCLE_MS, easing: Easing.linear }), -1));
+    return () => cancelAnimation(progress);
+  }, [isAnimated, progress]);
+
+  const paths = useMemo(
+    () =>
+      [...groupBy(lines, ({ tone }) => arrowColors[tone])].flatMap(([color, colorLines]) =>
+        color === null ? [] : { color, tracks: buildArrowTracks(colorLines, viewport) },
+      ),
+    [lines, viewport],
+  );
+
+  return (
+    <View testID="flow-arrows" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Svg {...size}>
+        {paths.map((path) => (
+          <ArrowPath key={path.color} {...path} progress={isAnimated ? progress : null} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
+});

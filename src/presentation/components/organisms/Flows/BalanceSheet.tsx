@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatSourceNames } from '../../../../domain/figures/attribution';
+import { describeFlowBalance, formatFlowPeriod } from '../../../../domain/figures/flowFigures';
+import { listBalanceNotes } from '../../../../domain/figures/flowNotes';
+import { joinParts } from '../../../../domain/format/text';
+import { getAreaName } from '../../../../domain/places/areas';
+import { getFlowBalance } from '../../../../domain/rules/flowBalance';
+import type { FlowDay } from '../../../../domain/rules/flowDay';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { AppText } from '../../atoms/Common/AppText';
+import { Skeleton } from '../../atoms/Common/Skeleton';
+import { BalanceTags } from '../../molecules/Flows/BalanceTags';
+import { BalanceTotals } from '../../molecules/Flows/BalanceTotals';
+import { BorderTable } from '../../molecules/Flows/BorderTable';
+import { layout } from '../../theme/layout';
+import { palette } from '../../theme/palette';
+import { DetailSheet } from '../Map/DetailSheet';
+import { ExplainButton } from '../Map/ExplainButton';
+
+interface Props {
+  area: string;
+  /** Null while it loads. The sheet stays open, so that the user can step through the days. */
+  day: FlowDay | null;
+  sourceIds: readonly string[];
+  isOverMap: boolean;
+  onClose(): void;
+}
+
+/** One country's imports, exports and net balance, in total and by neighbour. */
+export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): ReactElement {
+  const time = useDeviceTime();
+  const balance = day && getFlowBalance(day, area);
+  const figure = balance && describeFlowBalance(balance);
+  return (
+    <DetailSheet
+      {...sheetProps}
+      title={getAreaName(area)}
+      flagCode={area}
+      tags={balance && <BalanceTags balance={balance} />}
+    >
+      {balance ? (
+        <>
+          <BalanceTotals balance={balance} />
+          <View style={layout.row}>
+            <AppText variant="footnote" style={layout.fill}>
+              {joinParts(formatFlowPeriod(balance.day, time), formatSourceNames(sourceIds))}
+            </AppText>
+            {figure && <ExplainButton figure={figure} sourceIds={sourceIds} />}
+          </View>
+          {listBalanceNotes(balance).map((note) => (
+            <AppText key={note} variant="label" color={palette.amber}>
+              {note}
+            </AppText>
+          ))}
+          {balance.borders.length > 0 && <BorderTable borders={balance.borders} />}
+        </>
+      ) : (
+        <Skeleton label="Loading balance" height={280} />
+      )}
+    </DetailSheet>
+  );
+}

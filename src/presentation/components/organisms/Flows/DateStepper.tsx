@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatDate } from '../../../../domain/format/times';
+import { getFlowDateRange } from '../../../../domain/rules/flowDay';
+import { addDays } from '../../../../domain/time/calendar';
+import { playSelectionHaptic } from '../../../haptics';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { AppText } from '../../atoms/Common/AppText';
+import { IconButton } from '../../atoms/Common/IconButton';
+import { Touchable } from '../../atoms/Common/Touchable';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { DatePickerSheet } from './DatePickerSheet';
+
+interface Props {
+  /** Null until the server has said which day is the latest complete one. */
+  date: string | null;
+  onChange(date: string): void;
+}
+
+/** In a narrower window the weekday would push the stepper onto a line of its own. */
+const MIN_WIDTH_FOR_WEEKDAY = 360;
+
+/** The day that is shown, with previous, next and a calendar. */
+export function DateStepper({ date, onChange }: Props): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dateRange = getFlowDateRange(useDeviceTime().nowMs);
+  const hasWeekday = useWindowDimensions().width >= MIN_WIDTH_FOR_WEEKDAY;
+  const baseDate = date ?? dateRange.to;
+
+  function getTitle(): string {
+    if (date === null) return 'Latest';
+    return date === dateRange.to ? 'Today' : formatDate(date, hasWeekday ? 'ddd D MMM' : 'D MMM');
+  }
+
+  function selectDate(selectedDate: string): void {
+    playSelectionHaptic();
+    setIsPickerOpen(false);
+    // The day after an old cached one can lie before the range.
+    onChange(selectedDate < dateRange.from ? dateRange.from : selectedDate);
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous day"
+        isDisabled={baseDate <= dateRange.from}
+        onPress={() => selectDate(addDays(baseDate, -1))}
+      />
+      <Touchable
+        label={`Day: ${getTitle()}`}
+        style={styles.title}
+        onPress={() => setIsPickerOpen(true)}
+      >
+        <AppText variant="control">{getTitle()}</AppText>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label="Next day"
+        isDisabled={baseDate >= dateRange.to}
+        onPress={() => selectDate(addDays(baseDate, 1))}
+      />
+      {isPickerOpen && (
+        <DatePickerSheet
+          dateRange={dateRange}
+          value={date}
+          onSelect={selectDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum width keeps the arrows in place as the title changes.
+  stepper: {
+    flexDirection: 'row',
+    minWidth: '48%',
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: palette.band,
+  },
+  title: { flexGrow: 1, alignItems: 'center' },
+});

@@ -1,0 +1,49 @@
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import type { Flow, FlowKind } from '../../../../domain/entities/Flow';
+import { FLOW_KIND_NAMES } from '../../../../domain/figures/flowFigures';
+import { findArea } from '../../../../domain/places/areas';
+import { buildFlowScene } from '../../../map/flowScene';
+import type { SceneMapComponent } from '../../../map/SceneMap';
+import type { MapFocus } from '../../../map/viewport';
+import { MapCanvas } from '../Map/MapCanvas';
+import { MAP_SHEET_FRACTION } from '../Map/MapSheet';
+
+interface Props {
+  SceneMap: SceneMapComponent;
+  kind: FlowKind;
+  flows: readonly Flow[];
+  selectedArea: string | null;
+  /** A press at sea selects null. */
+  onSelect(area: string | null): void;
+  children: ReactNode;
+}
+
+function getFocus(area: string | null): MapFocus | null {
+  const centroid = findArea(area ?? '')?.centroid;
+  if (!centroid) return null;
+  return { positions: [centroid], movement: 'pan', coveredFraction: MAP_SHEET_FRACTION };
+}
+
+export function FlowMap({
+  kind,
+  flows,
+  selectedArea,
+  onSelect,
+  ...canvasProps
+}: Props): ReactElement {
+  const scene = useMemo(
+    () => buildFlowScene(kind, flows, selectedArea),
+    [kind, flows, selectedArea],
+  );
+  const getScene = useCallback(() => scene, [scene]);
+  const focus = useMemo(() => getFocus(selectedArea), [selectedArea]);
+  return (
+    <MapCanvas
+      {...canvasProps}
+      label={`Map of ${FLOW_KIND_NAMES[kind]} flows across Europe’s borders.`}
+      buildScene={getScene}
+      focus={focus}
+      onPress={({ targetIds, area }) => onSelect(targetIds[0] ?? area)}
+    />
+  );
+}

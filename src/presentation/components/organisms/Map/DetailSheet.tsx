@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Sheet } from '../Sheet/Sheet';
+import { MapSheet, type MapSheetProps } from './MapSheet';
+
+interface Props extends MapSheetProps {
+  isOverMap: boolean;
+}
+
+/** The details of a selection. Over a list the sheet is modal, so a screen reader moves into it. */
+export function DetailSheet({ isOverMap, ...sheetProps }: Props): ReactElement {
+  if (isOverMap) return <MapSheet {...sheetProps} />;
+  const { title, tags, children, onClose } = sheetProps;
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {tags}
+      {children}
+    </Sheet>
+  );
+}

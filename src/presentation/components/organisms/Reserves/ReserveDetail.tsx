@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Reserve } from '../../../../domain/entities/Reserve';
+import { formatSourceNames } from '../../../../domain/figures/attribution';
+import { getReserveDetails } from '../../../../domain/figures/reserveDetails';
+import { MISSING } from '../../../../domain/format/numbers';
+import { joinParts } from '../../../../domain/format/text';
+import { getFacilityFill, isReserveDelayed } from '../../../../domain/rules/reserves';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import type { LayerData } from '../../../hooks/useReserves';
+import { AppText } from '../../atoms/Common/AppText';
+import { MeterBar } from '../../atoms/Common/MeterBar';
+import { Tag } from '../../atoms/Common/Tag';
+import { QualifierTags } from '../../molecules/Common/QualifierTags';
+import { FactGrid } from '../../molecules/Reserves/FactGrid';
+import { layout } from '../../theme/layout';
+import { mapPalette } from '../../theme/mapPalette';
+import { palette } from '../../theme/palette';
+import { ExplainButton } from '../Map/ExplainButton';
+
+interface Props {
+  reserve: Reserve;
+  data: LayerData;
+}
+
+/** The body of the Facility Detail sheet, and of a country's oil or coal sheet. */
+export function ReserveDetail({ reserve, data }: Props): ReactElement {
+  const { nowMs } = useDeviceTime();
+  const { figures, facts, note } = getReserveDetails(reserve);
+  const isSite = 'facility' in reserve;
+  const fillPct = reserve.kind === 'gas_storage' ? getFacilityFill([reserve.facility]) : null;
+  return (
+    <>
+      {figures.map(([label, figure]) => (
+        <View key={label} testID={`figure-${label}`} style={layout.row}>
+          <View accessible style={[layout.fill, layout.tightStack]}>
+            <AppText variant="footnote">{joinParts(label, figure?.period)}</AppText>
+            <AppText variant="heading">{figure?.headline ?? MISSING}</AppText>
+            <QualifierTags qualifiers={figure?.qualifiers ?? []} />
+          </View>
+          {figure && <ExplainButton figure={figure} sourceIds={data.figureSourceIds} />}
+        </View>
+      ))}
+      {fillPct !== null && <MeterBar fraction={fillPct / 100} height={8} color={mapPalette.gas} />}
+      {isReserveDelayed(reserve, nowMs) && (
+        <View style={layout.row}>
+          <Tag icon="time-outline" text="Delayed" color={palette.amber} />
+        </View>
+      )}
+      {note !== null && (
+        <AppText variant="label" color={palette.textSoft}>
+          {note}
+        </AppText>
+      )}
+      {isSite && <FactGrid facts={facts} />}
+      <AppText variant="footnote">
+        {joinParts(
+          isSite && 'Position is approximate',
+          formatSourceNames(isSite ? data.sourceIds : data.figureSourceIds),
+        )}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import type { Reserve } from '../../../../domain/entities/Reserve';
+import type { ReserveSelection } from '../../../hooks/useReserveSelection';
+import type { MapHit } from '../../../map/hitTest';
+import { OUTLINES } from '../../../map/outlines';
+import { buildReserveScene } from '../../../map/reserveScene';
+import type { SceneMapComponent } from '../../../map/SceneMap';
+import type { MapFocus } from '../../../map/viewport';
+import { MapCanvas } from '../Map/MapCanvas';
+import { MAP_SHEET_FRACTION } from '../Map/MapSheet';
+
+interface Props {
+  SceneMap: SceneMapComponent;
+  label: string;
+  reserves: readonly Reserve[];
+  selection: ReserveSelection;
+  /** The country that the map opens on. */
+  initialArea: string | null;
+  children: ReactNode;
+}
+
+function getMainlandFocus(area: string | null): MapFocus | null {
+  const mainland = OUTLINES.find(({ code }) => code === area)?.rings[0];
+  return mainland ? { positions: mainland, movement: 'zoom', coveredFraction: 0 } : null;
+}
+
+export function ReserveMap({
+  reserves,
+  selection,
+  initialArea,
+  ...canvasProps
+}: Props): ReactElement {
+  const [focus, setFocus] = useState(() => getMainlandFocus(initialArea));
+  const id = selection.opened?.id;
+  const area = selection.opened?.country ?? initialArea;
+  const buildScene = useCallback(
+    (scale: number) => buildReserveScene(reserves, scale, { id, area }),
+    [reserves, id, area],
+  );
+
+  function handlePress({ targetIds, area: pressedArea }: MapHit): void {
+    // A national stock's id is its country's code, so a press on the land selects it too.
+    const pressedIds = targetIds.length > 0 ? targetIds : [pressedArea];
+    const members = reserves.filter((reserve) => pressedIds.includes(reserve.id));
+    selection.selectMembers(members.map((member) => member.id));
+    if (members.length === 0) return;
+    setFocus({
+      positions: members.map((member) => member.position),
+      movement: members.length > 1 ? 'zoom' : 'pan',
+      coveredFraction: MAP_SHEET_FRACTION,
+    });
+  }
+
+  return <MapCanvas {...canvasProps} buildScene={buildScene} focus={focus} onPress={handlePress} />;
+}

@@ -1,0 +1,99 @@
+import type { Coordinates } from '../../domain/entities/Country';
+import type { Flow, FlowKind } from '../../domain/entities/Flow';
+import { groupBy } from '../../domain/groupBy';
+import { findArea, LNG_AREA, NEIGHBOURS } from '../../domain/places/areas';
+import { COUNTRIES } from '../../domain/places/countries';
+import { listNetFlows, type NetFlow } from '../../domain/rules/netFlows';
+import { MIN_TOUCH_SIZE } from '../components/theme/metrics';
+import { getLngApproach } from './lngApproaches';
+import type { LineTone, MapScene, SceneLine, SceneMarker } from './MapScene';
+
+/** The flow that gets the widest line. It is fixed, so that days can be compared. */
+export const WIDEST_FLOWS: Record<FlowKind, number> = { power: 4000, gas: 1000 };
+
+const MIN_LINE_WIDTH = 1;
+const MAX_LINE_WIDTH = 7;
+const BADGE_RADIUS = 9;
+const BADGE_HIT_RADIUS = 14;
+
+/** Too small for a finger to hit their land, so their badges get a full touch target. */
+const SMALL_AREAS = new Set(['CY', 'LU', 'MT', 'SI']);
+
+/** San Marino's badge would cover Italy's. */
+const UNLABELLED_AREA = 'SM';
+
+const DRAWING_ORDER: LineTone[] = ['missing', 'dimmed', 'plain', 'export', 'import'];
+
+export function getLineWidth(kind: FlowKind, value: number): number {
+  const fraction = Math.min(value / WIDEST_FLOWS[kind], 1);
+  return MIN_LINE_WIDTH + fraction * (MAX_LINE_WIDTH - MIN_LINE_WIDTH);
+}
+
+function findEndPosition(area: string, { point }: NetFlow): Coordinates | undefined {
+  return area === LNG_AREA ? point && getLngApproach(point) : findArea(area)?.centroid;
+}
+
+function getTone(flow: NetFlow, selectedArea: string | null): LineTone {
+  if (flow.value === null) return 'missing';
+  if (selectedArea === null) return 'plain';
+  if (flow.toArea === selectedArea) return 'import';
+  return flow.fromArea === selectedArea ? 'export' : 'dimmed';
+}
+
+/** Null for an area or a terminal whose position this release does not know. */
+function buildLine(kind: FlowKind, flow: NetFlow, selectedArea: string | null): SceneLine | null {
+  const start = findEndPosition(flow.fromArea, flow);
+  const end = findEndPosition(flow.toArea, flow);
+  if (!start || !end) return null;
+  return {
+    id: flow.id,
+    path: flow.point ? [start, flow.point, end] : [start, end],
+    width: flow.value === null ? MIN_LINE_WIDTH : getLineWidth(kind, flow.value),
+    tone: getTone(flow, selectedArea),
+  };
+}
+
+function listAreaMarkers(flows: readonly NetFlow[], selectedArea: string | null): SceneMarker[] {
+  const linkedCodes = new Set(flows.flatMap((flow) => [flow.fromArea, flow.toArea]));
+  linkedCodes.delete(UNLABELLED_AREA);
+  const areas = [...NEIGHBOURS.filter(({ code }) => linkedCodes.has(code)), ...COUNTRIES];
+  return areas.map(({ code, centroid }) => ({
+    id: code,
+    position: centroid,
+    shape: 'area',
+    text: code,
+    radius: code === selectedArea ? BADGE_RADIUS + 2 : BADGE_RADIUS,
+    hitRadius: SMALL_AREAS.has(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
+    targetIds: [code],
+    isSelected: code === selectedArea,
+  }));
+}
+
+function listShipMarkers(flows: readonly NetFlow[]): SceneMarker[] {
+  const arrivals = flows.filter((flow) => flow.fromArea === LNG_AREA && flow.point);
+  const arrivalsByApproach = groupBy(arrivals, (flow) => getLngApproach(flow.point!));
+  return [...arrivalsByApproach].map(([position, approachFlows]) => ({
+    id: `${LNG_AREA} ${position.lat},${position.lon}`,
+    position,
+    shape: 'ship',
+    radius: BADGE_RADIUS,
+    hitRadius: BADGE_HIT_RADIUS,
+    targetIds: approachFlows.map((flow) => flow.toArea),
+    isSelected: false,
+  }));
+}
+
+export function buildFlowScene(
+  kind: FlowKind,
+  flows: readonly Flow[],
+  selectedArea: string | null,
+): MapScene {
+  const netFlows = listNetFlows(flows).filter((flow) => flow.value !== 0);
+  return {
+    selectedArea,
+    lines: netFlows
+      .flatMap((flow) => buildLine(kind, flow, selectedArea) ?? [])
+      .sort((a, b) => DRAWING_ORDER.indexOf(a.tone) - DRAWING_ORDER.indexOf(b.tone)),
+    markers: [...listShipMarkers(netFlows), ...listAreaMarkers(netFlows, selectedArea)],
+  };
+}
