@@ -1,21 +1,39 @@
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { getDatabaseUrl, getServerUrl } from '../../server/src/database/address';
 import { createDatabase, resolveDatabaseUrl } from '../../server/src/database/databases';
+import { migrateDatabase } from '../../server/src/database/migrate';
+import { createPool } from '../../server/src/database/pool';
+import { FEEDS } from '../../server/src/ingest/feeds';
 import { PRODUCTION_PACING, type Pacing } from '../../server/src/ingest/pacing';
-import { createLogger } from '../../server/src/logger';
+import { createLogger, type Logger } from '../../server/src/logger';
 import type { Settings } from '../../server/src/settings';
 import { startServer, type RunningServer } from '../../server/src/startServer';
 import { startStandInProviders } from '../providers/startStandInProviders';
 
 const SAMPLE_DATABASE_NAME = 'wattvane_sample';
 
-/** Loads every country's current data in about half a minute, and history over a few minutes. */
+/** Spreads the history over about five minutes, which leaves Metro most of the processor. */
 const SAMPLE_PACING: Pacing = {
   ...PRODUCTION_PACING,
-  getCallSpacingMs: (bucket) => Math.min(bucket.spacingMs / 2, 500),
+  getCallSpacingMs: (bucket) => Math.max(250, bucket.spacingMs / 15),
   pollIntervalMs: 50,
   retryDelayMs: SECOND_MS,
 };
+
+const DASHBOARD_FEEDS = FEEDS.filter(({ endpoint }) => endpoint.dataset !== 'flows').map(
+  (feed) => ({ ...feed, history: undefined }),
+);
+
+async function loadDashboardData(
+  databaseUrl: string,
+  settings: Settings,
+  logger: Logger,
+): Promise<void> {
+  await migrateDatabase(databaseUrl);
+  const pool = createPool(databaseUrl);
+  await runDueCalls({ pool, settings, clock: Date, logger, feeds: DASHBOARD_FEEDS });
+  await pool.end();
+}
 
 /** Sample data and live data must never share a database. */
 function assertSeparateDatabases({ DATABASE_URL }: Settings): void {
@@ -26,7 +44,10 @@ function assertSeparateDatabases({ DATABASE_URL }: Settings): void {
   }
 }
 
-/** The real server, with the stand-in providers' addresses and keys and a database of its own. */
+/**
+ * The real server, with the stand-in providers' addresses and keys and a database of its own. It
+ * starts listening once every country's Dashboard has data.
+ */
 export async function startSampleServer(baseSettings: Settings): Promise<RunningServer> {
   assertSeparateDatabases(baseSettings);
   const serverUrl = getServerUrl(baseSettings.DATABASE_URL);
@@ -34,6 +55,7 @@ export async function startSampleServer(baseSettings: Settings): Promise<Running
   const providers = await startStandInProviders({ clock: Date });
   const settings = { ...baseSettings, ...providers.settings, DATABASE_URL: databaseUrl };
   const logger = createLogger(settings, { level: 'warn' });
+  await loadDashboardData(databaseUrl, settings, logger);
   const server = await startServer({ settings, clock: Date, pacing: SAMPLE_PACING, logger });
   return {
     url: server.url,

@@ -1,7 +1,6 @@
 // Entry of every `npm run dev…` command. `--app browser|phone` adds Metro to the server, and
 // `--live` uses the real providers and database.
 import { once } from 'node:events';
-import { constants, getPriority, setPriority } from 'node:os';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { runCommand } from '../../server/src/runCommand';
@@ -20,13 +19,11 @@ function waitForStopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
-/** Resolves when Metro exits. In a terminal Metro reads the keyboard, so Ctrl-C reaches only it. */
+/** Resolves when Metro exits. While Metro reads the keyboard, Ctrl-C reaches only it. */
 async function runApp(options: MetroOptions): Promise<void> {
   console.log(`App: ${getAppUrl(options)}`);
   const metro = startMetro(options);
   process.once('exit', () => metro.kill());
-  // Metro keeps the normal priority, so that loading history does not delay its first bundle.
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const [exitCode] = await once(metro, 'exit');
   if (exitCode) throw new Error(`Metro exited with code ${exitCode}.`);
 }

@@ -23,9 +23,10 @@ export function startMetro({ app, host, port, apiUrl, isLive }: MetroOptions): C
     stdio: 'inherit',
     env: {
       ...process.env,
-      // No Expo account, update check or DevTools download.
+      // No Expo account or update check.
       EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      // Skips the QR code and the native debugger's download, which only a phone needs.
+      ...(app === 'browser' && { EXPO_UNSTABLE_HEADLESS: '1' }),
       BROWSER: 'none',
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_PUBLIC_API_URL: apiUrl,

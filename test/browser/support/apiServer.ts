@@ -1,8 +1,8 @@
+import { IMMEDIATE_PACING } from '../../../dev/launcher/runDueCalls';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
 import { startServer } from '../../../server/src/startServer';
 import type { Clock } from '../../../src/domain/time/Clock';
-import { IMMEDIATE_PACING } from './pacing';
 
 /** Starts the real server on a free port. It reads neither `.env` nor the environment. */
 export function startTestServer(variables: Record<string, string>, clock: Clock, role?: 'api') {

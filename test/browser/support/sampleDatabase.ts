@@ -1,23 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { runDueCalls } from '../../../dev/launcher/runDueCalls';
 import { startStandInProviders } from '../../../dev/providers/startStandInProviders';
 import { getDatabaseUrl } from '../../../server/src/database/address';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { createDatabase, dropDatabase } from '../../../server/src/database/databases';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
-import { claimCall } from '../../../server/src/ingest/claimCall';
 import { getFeedName, type Feed } from '../../../server/src/ingest/Feed';
 import { FEEDS } from '../../../server/src/ingest/feeds';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
-import type { IngestContext } from '../../../server/src/ingest/IngestContext';
-import type { RateBucket } from '../../../server/src/ingest/rateBuckets';
-import { runCall } from '../../../server/src/ingest/runCall';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
 import { getCountry } from '../../../src/domain/places/countries';
 import { TEST_SERVER_URL } from '../../server/support/testDatabase';
-import { IMMEDIATE_PACING } from './pacing';
 import { sampleClock } from './sampleTime';
 
 /** These countries get a year of prices and generation, and the others five weeks. */
@@ -64,19 +60,6 @@ function keepLongHistoryTargets(feed: Feed): Feed {
   return { ...feed, endpoint: { ...feed.endpoint, targets } };
 }
 
-async function drainBucket(context: IngestContext, bucket: RateBucket): Promise<void> {
-  for (;;) {
-    const { call } = await claimCall(context, bucket);
-    if (!call) return;
-    await runCall(context, call);
-  }
-}
-
-async function runDueCalls(context: IngestContext): Promise<void> {
-  const buckets = new Set(context.feeds.map((feed) => feed.bucket));
-  await Promise.all([...buckets].map((bucket) => drainBucket(context, bucket)));
-}
-
 /** Runs the real feeds against the stand-in providers until nothing is due at the sample time. */
 async function fillDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
@@ -84,7 +67,7 @@ async function fillDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl);
   const settings = parseSettings(providers.settings);
   const logger = createLogger(settings, { level: 'warn' });
-  const context = { pool, settings, logger, clock: sampleClock, pacing: IMMEDIATE_PACING };
+  const context = { pool, settings, logger, clock: sampleClock };
   const feeds = FEEDS.map(dropDuplicateHistory);
   try {
     await runDueCalls({ ...context, feeds: feeds.map(shortenHistory) });
