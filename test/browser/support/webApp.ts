@@ -36,6 +36,8 @@ export async function startWebApp(): Promise<WebApp> {
   await exportWebApp(outputDirectory);
   const server = Fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: outputDirectory });
+  // Links such as /gas/fr are routes of the app.
+  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
   return {
     url: await server.listen({ host: '127.0.0.1', port: 0 }),
     async stop() {
