@@ -35,12 +35,18 @@ export interface OwnPrice {
   eurPerMWh: number;
 }
 
+export function isTariffComplete(
+  tariff: Tariff | undefined,
+): tariff is Record<keyof Tariff, number> {
+  return tariff !== undefined && tariff.feesCtPerKWh !== null && tariff.vatPct !== null;
+}
+
 /** (wholesale + fees) × (1 + VAT). Null until both fees and VAT are entered. */
 export function getOwnPrice(
   wholesaleEurPerMWh: number,
   tariff: Tariff | undefined,
 ): OwnPrice | null {
-  if (!tariff || tariff.feesCtPerKWh === null || tariff.vatPct === null) return null;
+  if (!isTariffComplete(tariff)) return null;
 
   const feesEurPerMWh = shiftDecimal(tariff.feesCtPerKWh, 1);
   const vatFactor = new BigNumber(tariff.vatPct).shiftedBy(-2).plus(1);

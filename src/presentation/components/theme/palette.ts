@@ -48,3 +48,13 @@ export const sourceColors: Record<EnergySource, string> = {
   oil: '#ff5c7a',
   other: '#85799c',
 };
+
+export const chartColors = {
+  bar: '#cfa6ee',
+  pastBar: '#9470b8',
+  cheapestWindow: '#6ee7d824',
+  pastRange: '#ffffff2e',
+  outlook: '#f84d9c66',
+  injection: palette.favourable,
+  withdrawal: sourceColors.gas,
+} as const;

@@ -1,6 +1,57 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { GenerationRange } from '../../../domain/entities/GenerationSample';
+import { COUNTRIES, getCountry } from '../../../domain/places/countries';
+import { EmptyState } from '../../components/molecules/Common/EmptyState';
+import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
+import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
+import { HISTORY_RANGE_OPTIONS } from '../../components/organisms/Chart/rangeOptions';
+import { CurrentPowerCards } from '../../components/organisms/Power/CurrentPowerCards';
+import { GenerationHistoryCard } from '../../components/organisms/Power/GenerationHistoryCard';
+import { RenewableTrendCard } from '../../components/organisms/Power/RenewableTrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { getNoGenerationMessage } from '../../messages';
+
+const COUNTRY_CODES = COUNTRIES.filter((country) => country.hasGeneration).map(({ code }) => code);
+
+const RANGE_OPTIONS: readonly ChoiceOption<GenerationRange>[] = [
+  { value: '24h', title: '24h', label: '24h, last 24 hours' },
+  ...HISTORY_RANGE_OPTIONS,
+];
 
 export function PowerScreen(): ReactElement {
-  return <ScreenFrame title="Power">{null}</ScreenFrame>;
+  const [countryCode] = useBrowsedArea();
+  const [range, setRange] = useState<GenerationRange>('24h');
+  const country = getCountry(countryCode);
+
+  return (
+    <ScreenFrame
+      title="Power"
+      controls={
+        <AreaRangeControls
+          areaCodes={COUNTRY_CODES}
+          rangeOptions={RANGE_OPTIONS}
+          range={range}
+          onRangeChange={setRange}
+        />
+      }
+    >
+      <ScreenScrollView>
+        {country.hasGeneration ? (
+          <>
+            <GenerationHistoryCard country={country} range={range} />
+            <CurrentPowerCards country={country} />
+            <RenewableTrendCard country={country} range={range === '1y' ? '1y' : '30d'} />
+          </>
+        ) : (
+          <EmptyState
+            icon="flash-off-outline"
+            title="No generation data"
+            detail={`${getNoGenerationMessage(country)} Choose another country above.`}
+          />
+        )}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Circle } from 'react-native-svg';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { MISSING } from '../../../../domain/format/numbers';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
-import { palette } from '../../theme/palette';
 import { ChartArea } from './ChartArea';
+import { ChartDot } from './ChartDot';
 import { ChartFrame } from './ChartFrame';
 import { getValueRange, listVertices } from './chartGeometry';
 import type {
@@ -87,14 +86,11 @@ export function LineChart({ series, bands = [], formatValue, ...frameProps }: Pr
               pathComponent={<ChartPath />}
             />
           ))}
-          {newestValue !== null && (
-            <Circle
-              cx={scales.x(newestIndex)}
-              cy={scales.y(newestValue)}
-              r={4}
-              fill={mainSeries?.color}
-              stroke={palette.textStrong}
-              strokeWidth={1.5}
+          {mainSeries && newestValue !== null && (
+            <ChartDot
+              x={scales.x(newestIndex)}
+              y={scales.y(newestValue)}
+              color={mainSeries.color}
             />
           )}
         </>

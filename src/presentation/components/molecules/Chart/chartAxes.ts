@@ -6,7 +6,7 @@ import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { moment } from '../../../../domain/time/zonedMoment';
 import type { ChartAxis } from './chartTypes';
 
-const MAX_TICK_COUNT = 7;
+const MAX_TICK_COUNT = 5;
 
 /** Keeps the last item and every n-th before it, so that at most `MAX_TICK_COUNT` remain. */
 function thinTicks<Item>(items: readonly Item[]): Item[] {

@@ -45,8 +45,13 @@ export function placeLabels(
     };
   });
 
+  // The name of a day says more than the hours around it, so it is always kept.
+  const keptIndex = Math.max(
+    ticks.findIndex((tick) => tick.hasRule),
+    0,
+  );
   for (let stride = 1; ; stride += 1) {
-    const keptLabels = labels.filter((_, index) => index % stride === 0);
+    const keptLabels = labels.filter((_, index) => (index - keptIndex) % stride === 0);
     const hasOverlap = pairs(keptLabels).some(
       ([left, right]) =>
         right.centerX - left.centerX < left.halfWidth + right.halfWidth + MIN_LABEL_GAP,

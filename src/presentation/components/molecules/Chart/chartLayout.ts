@@ -33,7 +33,8 @@ export function getChartLayout(
 ): ChartLayout {
   const bottom = height - PLOT_INSETS.bottom;
   const y = scaleLinear(getValueRange([valueRange, yTicks ?? []]), [bottom, PLOT_INSETS.top]);
-  const tickValues = yTicks ?? y.nice(Y_TICK_COUNT).ticks(Y_TICK_COUNT);
+  // Rounding the ends to a finer step than the ticks leaves less of the plot empty.
+  const tickValues = yTicks ?? y.nice(2 * Y_TICK_COUNT).ticks(Y_TICK_COUNT);
   const decimals = Math.max(...tickValues.map((value) => countDecimals(toAxisValue(value))));
   const yLabels = tickValues.map((value) => ({
     value,

@@ -1,0 +1,109 @@
+import { formatTWh } from '../format/numbers';
+import { formatDateRange } from '../format/periods';
+import { formatFullDate } from '../format/times';
+import { EU_AREA, getAreaName, getAreaPhrase } from '../places/areas';
+import type { GasFill } from '../rules/gasFill';
+import type { StorageComparison } from '../rules/storageComparison';
+import type { StorageRates } from '../rules/storageRates';
+import type { TargetStatus } from '../rules/storageTarget';
+import type { DataTable, Figure } from './Figure';
+import { describeGasFill } from './gasFigures';
+
+/** "+0.42" or "−1.24". */
+export function formatNetTWh(netTWh: number | null): string {
+  return (netTWh !== null && netTWh > 0 ? '+' : '') + formatTWh(netTWh);
+}
+
+export function describeStorageRates({ newest }: StorageRates, area: string): Figure {
+  const { gasDay, injectionTWh, withdrawalTWh, netTWh } = newest;
+  const amounts = [
+    injectionTWh !== null && `${formatTWh(injectionTWh)} TWh injected`,
+    withdrawalTWh !== null && `${formatTWh(withdrawalTWh)} TWh withdrawn`,
+  ].filter(Boolean);
+
+  return {
+    title: 'Injection and withdrawal',
+    areaName: getAreaName(area),
+    headline: amounts.join('\n'),
+    period: `Gas day ${formatFullDate(gasDay)}`,
+    meaning:
+      'Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.',
+    arithmetic: [
+      netTWh === null
+        ? 'The net change needs both figures, and only one was reported.'
+        : `${amounts.join(' − ')} = ${formatNetTWh(netTWh)} TWh`,
+    ],
+    statement: `Gas storage in ${getAreaPhrase(area)} had ${amounts.join(' and ')} on gas day ${formatFullDate(gasDay)}`,
+    qualifiers: newest.isEstimate ? ['estimate'] : [],
+  };
+}
+
+export function tabulateStorageRates({ days, newest }: StorageRates, area: string): DataTable {
+  return {
+    title: 'Gas injection and withdrawal',
+    areaName: getAreaName(area),
+    period: formatDateRange({ from: days[0]!.gasDay, to: newest.gasDay }),
+    columns: ['area', 'gasDay', 'injectionTWh', 'withdrawalTWh', 'netTWh', 'qualifier'],
+    rows: days.map((day) => [
+      area,
+      day.gasDay,
+      day.injectionTWh,
+      day.withdrawalTWh,
+      day.netTWh,
+      day.isEstimate ? 'estimate' : null,
+    ]),
+    qualifiers: [],
+  };
+}
+
+export function tabulateGasFill(fill: GasFill, status: TargetStatus): DataTable {
+  const { title, areaName, period, qualifiers } = describeGasFill(fill);
+  const { area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh } = fill;
+  return {
+    title,
+    areaName,
+    period,
+    qualifiers,
+    columns: [
+      'area',
+      'gasDay',
+      'fullPct',
+      'gasInStorageTWh',
+      'workingGasVolumeTWh',
+      'status',
+      'statusNote',
+    ],
+    rows: [
+      [area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh, status.label, status.note],
+    ],
+  };
+}
+
+export function tabulateStorageComparison({ gasDay, countries }: StorageComparison): DataTable {
+  return {
+    title: 'Gas storage by country',
+    areaName: EU_AREA,
+    period: `Gas day ${formatFullDate(gasDay)}`,
+    columns: [
+      'country',
+      'gasDay',
+      'fullPct',
+      'gasInStorageTWh',
+      'pointsVsYearAgo',
+      'status',
+      'statusNote',
+      'qualifier',
+    ],
+    rows: countries.map((storage) => [
+      storage.country,
+      storage.gasDay,
+      storage.fullPct,
+      storage.gasInStorageTWh,
+      storage.pointsVsYearAgo,
+      storage.status?.label ?? null,
+      storage.status?.note ?? null,
+      storage.isEstimate ? 'estimate' : null,
+    ]),
+    qualifiers: [],
+  };
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../atoms/Common/AppText';
+import { ColorDot } from '../../atoms/Common/ColorDot';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+
+export interface Stat {
+  label: string;
+  value: string;
+  detail?: string;
+  /** Ties the figure to a series of the chart. */
+  color?: string;
+}
+
+interface Props {
+  stats: readonly Stat[];
+  /** Equal columns of at least this width, which wrap. Without it each is as wide as its text. */
+  minColumnWidth?: number;
+}
+
+/** A few small figures side by side. */
+export function StatRow({ stats, minColumnWidth }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = minColumnWidth !== undefined && {
+    flexGrow: 1,
+    flexBasis: minColumnWidth * fontScale,
+  };
+
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, detail, color }) => (
+        <View key={label} accessible testID={`stat-${label}`} style={[styles.stat, columnStyle]}>
+          <View style={styles.label}>
+            {color !== undefined && <ColorDot color={color} />}
+            <AppText variant="footnote" style={layout.shrink}>
+              {label}
+            </AppText>
+          </View>
+          <AppText variant="heading" style={styles.value}>
+            {value}
+          </AppText>
+          {detail !== undefined && <AppText variant="footnote">{detail}</AppText>}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  stat: { maxWidth: '100%', gap: 1 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  value: { fontSize: 18 },
+});

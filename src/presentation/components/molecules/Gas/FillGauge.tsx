@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { VictoryPie } from 'victory-native/lib/components/victory-pie';
+import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
+import { formatFill, STORAGE_TARGETS } from '../../../../domain/rules/gasFill';
+import { ChartPath } from '../../atoms/Chart/ChartPath';
+import { AppText } from '../../atoms/Common/AppText';
+import { palette } from '../../theme/palette';
+import { ChartLabel } from '../Chart/ChartLabel';
+
+interface Props {
+  fullPct: number;
+}
+
+const WIDTH = 246;
+const HEIGHT = 100;
+const CENTER = { x: WIDTH / 2, y: 98 };
+const OUTER_RADIUS = 94;
+const INNER_RADIUS = 79;
+const MARKER_OVERHANG = 4;
+
+/** Degrees clockwise from twelve o'clock. The arc stops at its ends, whatever the fill. */
+function getAngle(fullPct: number): number {
+  return -90 + 1.8 * Math.min(Math.max(fullPct, 0), 100);
+}
+
+function getPoint(fullPct: number, radius: number): { x: number; y: number } {
+  const radians = (getAngle(fullPct) * Math.PI) / 180;
+  return { x: CENTER.x + radius * Math.sin(radians), y: CENTER.y - radius * Math.cos(radians) };
+}
+
+function renderArc(fullPct: number, color: string): ReactElement {
+  return (
+    <VictoryPie
+      standalone={false}
+      origin={CENTER}
+      radius={OUTER_RADIUS}
+      innerRadius={INNER_RADIUS}
+      cornerRadius={OUTER_RADIUS - INNER_RADIUS}
+      startAngle={getAngle(0)}
+      endAngle={getAngle(fullPct)}
+      data={[1]}
+      colorScale={[color]}
+      labels={() => null}
+      dataComponent={<Slice pathComponent={<ChartPath />} />}
+    />
+  );
+}
+
+/** A half circle with the 80% and 90% markers. */
+export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactElement {
+  const level = formatFill(fullPct);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Storage is ${level} full, against targets of 80% and 90%.`}
+    >
+      <Svg width={WIDTH} height={HEIGHT}>
+        {renderArc(100, palette.overlay)}
+        {fullPct > 0 && renderArc(fullPct, palette.selected)}
+        {STORAGE_TARGETS.map((targetPct) => {
+          const inner = getPoint(targetPct, INNER_RADIUS - MARKER_OVERHANG);
+          const outer = getPoint(targetPct, OUTER_RADIUS + MARKER_OVERHANG);
+          const line = `M${inner.x},${inner.y}L${outer.x},${outer.y}`;
+          return (
+            <G key={targetPct}>
+              <ChartPath d={line} style={{ stroke: palette.inset, strokeWidth: 4.5 }} />
+              <Path
+                testID={`target-marker-${targetPct}`}
+                d={line}
+                stroke={palette.textStrong}
+                strokeWidth={2}
+              />
+              <ChartLabel text={`${targetPct}%`} x={outer.x + 4} y={outer.y - 3} anchor="start" />
+            </G>
+          );
+        })}
+      </Svg>
+      <AppText
+        variant="hero"
+        allowFontScaling={false}
+        style={[styles.level, fullPct >= 99.95 && styles.longLevel]}
+      >
+        {level}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  level: { position: 'absolute', left: 0, right: 0, bottom: -4, fontSize: 38, textAlign: 'center' },
+  longLevel: { fontSize: 33 },
+});

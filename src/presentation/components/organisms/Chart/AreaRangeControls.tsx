@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBrowsedArea } from '../../../hooks/useBrowsedArea';
+import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
+import { spacing } from '../../theme/metrics';
+import { CountryPicker } from '../Picker/CountryPicker';
+
+interface Props<Range> {
+  areaCodes: readonly string[];
+  rangeOptions: readonly ChoiceOption<Range>[];
+  range: Range;
+  onRangeChange(range: Range): void;
+}
+
+/** The picker of the browsed area beside a chart's range. They stack on a narrow screen. */
+export function AreaRangeControls<Range>({
+  areaCodes,
+  rangeOptions,
+  range,
+  onRangeChange,
+}: Props<Range>): ReactElement {
+  const [area, setArea] = useBrowsedArea();
+
+  return (
+    <View style={styles.controls}>
+      <CountryPicker areaCodes={areaCodes} selectedCode={area} onSelect={setArea} />
+      {areaCodes.includes(area) && (
+        <SegmentedControl
+          label="Period"
+          options={rangeOptions}
+          value={range}
+          onChange={onRangeChange}
+          style={styles.ranges}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  ranges: { flexGrow: 1, flexShrink: 1 },
+});

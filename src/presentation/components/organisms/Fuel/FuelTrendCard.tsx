@@ -1,0 +1,50 @@
+import { useCallback, type ReactElement } from 'react';
+import { createFuelQuery } from '../../../../application/queries/energyQueries';
+import { describeFuelTrend, tabulateFuelTrend } from '../../../../domain/figures/fuelTrendFigures';
+import { formatNumber } from '../../../../domain/format/numbers';
+import { formatRecentDate } from '../../../../domain/format/times';
+import { EU_AREA } from '../../../../domain/places/areas';
+import { FUEL_DECIMALS, type Fuel } from '../../../../domain/rules/fuel';
+import { getFuelTrend, type FuelRange } from '../../../../domain/rules/fuelTrend';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useQuery } from '../../../hooks/useQuery';
+import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
+import { FuelChart } from '../../molecules/Fuel/FuelChart';
+import { DataCard } from '../Card/DataCard';
+
+interface Props {
+  /** A member state, or the EU. */
+  area: string;
+  fuel: Fuel;
+  range: FuelRange;
+}
+
+export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
+  const prices = useQuery(createFuelQuery(area));
+  const euPrices = useQuery(area === EU_AREA ? null : createFuelQuery(EU_AREA));
+  const time = useDeviceTime();
+  const getResult = useCallback(
+    () => getFuelTrend(prices.rows, euPrices.rows, fuel, range),
+    [prices.rows, euPrices.rows, fuel, range],
+  );
+
+  return (
+    <DataCard
+      title={fuel.name}
+      queries={[prices, euPrices]}
+      emptyMessage={`No ${fuel.name.toLowerCase()} price has been reported.`}
+      skeletonHeight={328}
+      getResult={getResult}
+      getFooter={({ newest }) => `Week of ${formatRecentDate(newest.weekDate, time)} · with taxes`}
+      getFigure={(trend) => describeFuelTrend(trend, area)}
+      getTable={(trend) => tabulateFuelTrend(trend, area)}
+    >
+      {(trend) => (
+        <>
+          <ChartHeadline value={formatNumber(trend.newest.eurPerL, FUEL_DECIMALS)} unit="EUR/L" />
+          <FuelChart trend={trend} area={area} />
+        </>
+      )}
+    </DataCard>
+  );
+}

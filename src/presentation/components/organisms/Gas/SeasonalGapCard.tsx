@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { describeSeasonalGap, getMeanName } from '../../../../domain/figures/gasHistoryFigures';
+import { formatSigned, MISSING } from '../../../../domain/format/numbers';
+import { getSeasonalGap } from '../../../../domain/rules/gasHistory';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import type { AreaGas } from '../../../hooks/useGasHistory';
+import { StatRow, type Stat } from '../../molecules/Chart/StatRow';
+import { DataCard } from '../Card/DataCard';
+import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';
+
+function toGapStat(name: string, points: number | null): Stat {
+  return {
+    label: `Vs ${name}`,
+    value: points === null ? MISSING : `${formatSigned(points, 1)} points`,
+  };
+}
+
+export function SeasonalGapCard({ past, history }: AreaGas): ReactElement {
+  const time = useDeviceTime();
+
+  return (
+    <DataCard
+      title="For the time of year"
+      queries={[past]}
+      usedSourceIds={STORAGE_SOURCE_IDS}
+      emptyMessage="No level has been reported for this date in earlier years."
+      skeletonHeight={85}
+      getResult={() => history && getSeasonalGap(history)}
+      getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, time)}
+      getFigure={describeSeasonalGap}
+    >
+      {(gap) => (
+        <StatRow
+          minColumnWidth={119}
+          stats={[
+            toGapStat('last year', gap.fill.pointsVsYearAgo),
+            toGapStat(getMeanName(gap), gap.pointsVsMean),
+          ]}
+        />
+      )}
+    </DataCard>
+  );
+}

@@ -1,0 +1,13 @@
+import { joinParts } from '../../../../domain/format/text';
+import { formatRecentDate, type DeviceTime } from '../../../../domain/format/times';
+
+/** A gas reply also credits Eurostat, for the consumption that these cards do not use. */
+export const STORAGE_SOURCE_IDS = ['gie'] as const;
+
+export function formatGasFooter(
+  gasDay: string,
+  isEstimate: boolean | undefined,
+  time: DeviceTime,
+): string {
+  return joinParts(`Gas day ${formatRecentDate(gasDay, time)}`, isEstimate && 'estimate');
+}

@@ -1,0 +1,70 @@
+import { memo, useCallback, type ReactElement } from 'react';
+import { createGenerationQuery } from '../../../../application/queries/energyQueries';
+import type { Country } from '../../../../domain/entities/Country';
+import {
+  describeRenewableTrend,
+  tabulateRenewableTrend,
+} from '../../../../domain/figures/generationFigures';
+import { formatRenewableShare } from '../../../../domain/figures/mixFigures';
+import { formatDayPhrase } from '../../../../domain/format/periods';
+import { joinParts } from '../../../../domain/format/text';
+import { formatRecentDate } from '../../../../domain/format/times';
+import { getRenewableTrend } from '../../../../domain/rules/renewableTrend';
+import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useMarketDate } from '../../../hooks/useMarketDate';
+import { useQuery } from '../../../hooks/useQuery';
+import { getNoGenerationMessage } from '../../../messages';
+import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
+import { CoverageNote } from '../../molecules/Power/CoverageNote';
+import { RenewableTrendChart } from '../../molecules/Power/RenewableTrendChart';
+import { DataCard } from '../Card/DataCard';
+
+interface Props {
+  country: Country;
+  range: '30d' | '1y';
+}
+
+export const RenewableTrendCard = memo(function RenewableTrendCard({
+  country,
+  range,
+}: Props): ReactElement {
+  const generation = useQuery(createGenerationQuery(country.code, range));
+  const time = useDeviceTime();
+  const today = useMarketDate();
+  const { rows } = generation;
+  const getResult = useCallback(() => getRenewableTrend(rows, range, today), [rows, range, today]);
+
+  return (
+    <DataCard
+      title="Renewable share per day"
+      queries={[generation]}
+      emptyMessage={getNoGenerationMessage(country)}
+      skeletonHeight={328}
+      getResult={getResult}
+      getFooter={({ days }) => {
+        const { date, qualifier } = days.at(-1)!;
+        return date === today
+          ? 'To today so far'
+          : joinParts(`To ${formatRecentDate(date, time)}`, qualifier);
+      }}
+      getFigure={(trend) => describeRenewableTrend(trend, country)}
+      getTable={(trend) => tabulateRenewableTrend(trend, country)}
+      renderImage={(trend) => <RenewableTrendChart trend={trend} />}
+    >
+      {(trend) => (
+        <>
+          <ChartHeadline
+            value={formatRenewableShare(trend.headlineDay.sharePct)}
+            caption={joinParts(
+              formatDayPhrase(trend.headlineDay.date, today),
+              trend.headlineDay.qualifier,
+              country.unreportedSource && 'of reported generation',
+            )}
+          />
+          <RenewableTrendChart trend={trend} />
+          <CoverageNote country={country} />
+        </>
+      )}
+    </DataCard>
+  );
+});

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { createPriceQuery } from '../../application/queries/energyQueries';
+import type { PricePoint } from '../../domain/entities/PricePoint';
+import type { PriceContext } from '../../domain/figures/priceFigures';
+import { findCheapestWindow, type CheapestWindow } from '../../domain/rules/cheapestWindow';
+import {
+  getCurrentPrice,
+  toPriceIntervals,
+  type CurrentPrice,
+  type PriceInterval,
+} from '../../domain/rules/prices';
+import { QUARTER_HOUR_MS } from '../../domain/rules/priceSeries';
+import { floorInstant } from '../../domain/time/durations';
+import { useDeviceTime } from './useDeviceTime';
+import { usePreference } from './usePreference';
+import { useQuery, type QueryResult } from './useQuery';
+
+export interface DayAheadPrices {
+  prices: QueryResult<PricePoint>;
+  intervals: PriceInterval[];
+  /** The start of the running quarter hour. */
+  quarterStartMs: number;
+  current: CurrentPrice;
+  cheapest: CheapestWindow | null;
+}
+
+/** The Dashboard's prices, with what follows from them. It changes once a quarter hour at most. */
+export function useDayAheadPrices({ country, zone }: PriceContext): DayAheadPrices {
+  const prices = useQuery(createPriceQuery(country.code, zone.code, 'current'));
+  const [chargeHours] = usePreference('chargeHours');
+  const quarterStartMs = floorInstant(useDeviceTime().nowMs, QUARTER_HOUR_MS);
+  const intervals = useMemo(() => toPriceIntervals(prices.rows), [prices.rows]);
+  const current = useMemo(
+    () => getCurrentPrice(intervals, quarterStartMs),
+    [intervals, quarterStartMs],
+  );
+  const cheapest = useMemo(
+    () => findCheapestWindow(intervals, quarterStartMs, chargeHours),
+    [intervals, quarterStartMs, chargeHours],
+  );
+  return { prices, intervals, quarterStartMs, current, cheapest };
+}
