@@ -5,7 +5,7 @@ import type { Settings } from '../settings';
 import { listMissingHistory } from './callRanges';
 import { isConfigured, type Feed } from './Feed';
 import { FEEDS } from './feeds';
-import type { TargetState } from './FeedTask';
+import { isHealthy, type TargetState } from './FeedTask';
 import { readTargetStates } from './taskStore';
 import { findLatest } from './taskTransitions';
 
@@ -30,6 +30,10 @@ function getWorstState(states: FeedState[]): FeedState {
 
 /** Names the first failing target, current calls before backfill, and counts the others. */
 function describeProblems(states: TargetState[]): string | null {
+  // Not a failure, but more likely a wrong address or a changed query than a lack of data.
+  if (states.every(({ current }) => isHealthy(current) && current.emptyCount > 0)) {
+    return 'The provider answers every request with "no data"';
+  }
   const [firstProblem, ...otherProblems] = [
     ...states.map(({ target, current }) => ({ label: target, problem: current.problem })),
     ...states.map(({ target, history }) => ({

@@ -12,12 +12,18 @@ import { getTargetRank } from './targetRank';
 
 const CURRENT_CALLS_PER_HISTORY_CALL = 3;
 
-/** Longest overdue first, which takes the targets in turn. */
+/**
+ * Longest overdue first, which takes the targets in turn. Retries come last, because many that each
+ * run into the timeout would otherwise delay the working targets.
+ */
 function listDueStates(states: TargetState[], kind: TaskKind, nowMs: number): TargetState[] {
   return states
     .filter((state) => state[kind].dueMs <= nowMs && !isLeased(state[kind], nowMs))
     .sort(
-      (a, b) => a[kind].dueMs - b[kind].dueMs || getTargetRank(a.target) - getTargetRank(b.target),
+      (a, b) =>
+        Math.sign(a[kind].failureCount) - Math.sign(b[kind].failureCount) ||
+        a[kind].dueMs - b[kind].dueMs ||
+        getTargetRank(a.target) - getTargetRank(b.target),
     );
 }
 

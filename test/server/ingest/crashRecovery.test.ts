@@ -22,15 +22,27 @@ before(async () => {
 });
 after(() => database.drop());
 
-async function runWorkerUntilKilled({ clock, environment }: Harness, statementNumber: number) {
+function spawnCrashingWorker({ environment }: Harness) {
   const script = path.join(__dirname, 'support/crashingWorker.ts');
-  const child = spawn(
-    process.execPath,
-    ['--require', 'tsx/cjs', script, String(clock.nowMs), String(statementNumber)],
-    { env: { ...process.env, ...environment }, stdio: 'inherit', timeout: 2 * MINUTE_MS },
-  );
-  const [, signal] = await once(child, 'exit');
-  assert.equal(signal, 'SIGKILL');
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', script], {
+    env: { ...process.env, ...environment },
+    stdio: ['pipe', 'inherit', 'inherit'],
+    timeout: 2 * MINUTE_MS,
+  });
+  return { stdin: child.stdin, exit: once(child, 'exit') };
+}
+
+/** Each worker loads its modules while the one before it is still running. */
+async function crashRepeatedly(harness: Harness) {
+  let nextWorker = spawnCrashingWorker(harness);
+  for (let crashCount = 1; crashCount <= CRASH_COUNT; crashCount += 1) {
+    const worker = nextWorker;
+    if (crashCount < CRASH_COUNT) nextWorker = spawnCrashingWorker(harness);
+    const fatalStatementNumber = (crashCount % STATEMENT_CYCLE_LENGTH) + 1;
+    worker.stdin.end(JSON.stringify({ nowMs: harness.clock.nowMs, fatalStatementNumber }));
+    assert.deepEqual(await worker.exit, [null, 'SIGKILL']);
+    harness.clock.nowMs += RESTART_INTERVAL_MS;
+  }
 }
 
 /** Finishes backfill, then reads every target's current data at the same instant in both runs. */
@@ -46,10 +58,7 @@ test(`a worker killed mid-write ${CRASH_COUNT} times ends with an undisturbed ru
   const expectedDigests = await readFinalDigests(undisturbedRun);
   const crashingRun = await startHarness(t, database, { feeds: CRASH_FEEDS });
 
-  for (let crashIndex = 0; crashIndex < CRASH_COUNT; crashIndex += 1) {
-    await runWorkerUntilKilled(crashingRun, (crashIndex % STATEMENT_CYCLE_LENGTH) + 1);
-    crashingRun.clock.nowMs += RESTART_INTERVAL_MS;
-  }
+  await crashRepeatedly(crashingRun);
 
   assert.notDeepEqual(expectedDigests, {});
   assert.deepEqual(await readFinalDigests(crashingRun), expectedDigests);

@@ -67,7 +67,7 @@ for (const feedName of FEEDS.map(getFeedName)) {
       const harness = await startHarness(t, database, { feeds: [feed], start });
       if (fault) harness.proxy.injectFault(/./, fault);
       await harness.simulateWorker(0);
-      assert.equal((await harness.readStatus(feedName)).problem, null);
+      assert.equal((await harness.readStatus(feedName)).state, 'ok');
       return { ...harness, batches: await decodeReply.mock.calls[0].result! };
     }
 

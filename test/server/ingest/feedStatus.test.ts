@@ -69,6 +69,18 @@ describe('readFeedStatuses', () => {
     assert.match((await readStatus('gie gas')).problem!, /^AT: HTTP 500.*and 1 more failing/);
   });
 
+  test('a feed that is empty for every target says so without failing', async (t) => {
+    const feeds = [selectFeed('energy-charts prices', ['AT', 'FR'])];
+    const { simulateWorker, readStatus, proxy } = await startHarness(t, database, { feeds });
+    proxy.injectFault(/./, ENERGY_CHARTS_NO_DATA);
+
+    await simulateWorker(MINUTE_MS);
+
+    const { state, problem } = await readStatus('energy-charts prices');
+    assert.equal(state, 'ok');
+    assert.match(problem!, /no data/);
+  });
+
   test("ENTSOG's credit has the date of the last download", async (t) => {
     const feeds = [selectFeed('entsog flows')];
     const { simulateWorker, readStatus, clock } = await startHarness(t, database, { feeds });

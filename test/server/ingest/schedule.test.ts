@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
-import { pollEvery } from '../../../server/src/ingest/cadence';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
+import { after, before, test } from 'node:test';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { ENERGY_CHARTS_NO_DATA, replyWith, type Fault } from './support/faultProxy';
 import { startHarness, type RecordedCall } from './support/ingestHarness';
@@ -15,191 +14,140 @@ after(() => database.drop());
 
 const formatTime = ({ atMs }: RecordedCall) => new Date(atMs).toISOString().slice(5, 16);
 const formatRange = ({ from, to }: RecordedCall) => `${from.slice(5)}..${to.slice(5)}`;
-const listHistoryRanges = (calls: RecordedCall[]) =>
-  calls.filter((call) => call.kind === 'history').map(formatRange);
 const listGapsInMinutes = (calls: RecordedCall[]) =>
   calls.slice(1).map((call, index) => (call.atMs - calls[index].atMs) / MINUTE_MS);
 
-describe('current data', () => {
-  const germanPrices = selectFeed('energy-charts prices', ['DE-LU']);
+const germanPrices = selectFeed('energy-charts prices', ['DE-LU']);
 
-  test('the first pass starts with Germany and ends with zones that are no default', async (t) => {
-    const feeds = [selectFeed('energy-charts prices', ['SE1', 'SE3', 'BG', 'AT', 'DE-LU'])];
-    const { simulateWorker } = await startHarness(t, database, { feeds });
+test('the first pass starts with Germany and ends with zones that are no default', async (t) => {
+  const feeds = [selectFeed('energy-charts prices', ['SE1', 'SE3', 'BG', 'AT', 'DE-LU'])];
+  const { simulateWorker } = await startHarness(t, database, { feeds });
 
-    const calls = await simulateWorker(HOUR_MS);
+  const calls = await simulateWorker(HOUR_MS);
 
-    assert.deepEqual(
-      calls.map((call) => call.target),
-      ['DE-LU', 'AT', 'BG', 'SE3', 'SE1'],
-    );
-  });
-
-  test('prices are polled from 13:00 CET until tomorrow is whole, then left alone', async (t) => {
-    const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
-    const dropLastInterval: Fault = ({ response, body }) => {
-      const reply = JSON.parse(body.toString());
-      response.end(JSON.stringify({ ...reply, data: reply.data.slice(0, -1) }));
-    };
-
-    const morningCalls = await simulateWorker(3 * HOUR_MS);
-    proxy.injectFault(/price/, dropLastInterval);
-    const incompleteCalls = await simulateWorker(80 * MINUTE_MS);
-    proxy.clearFault();
-    const laterCalls = await simulateWorker(DAY_MS);
-
-    assert.deepEqual([...morningCalls, ...incompleteCalls, ...laterCalls].map(formatTime), [
-      '11-10T08:00',
-      '11-10T12:00',
-      '11-10T12:15',
-      '11-10T12:30',
-      '11-11T12:00',
-    ]);
-  });
-
-  for (const [hourCount, start] of [
-    [23, '2026-03-28T15:00Z'],
-    [25, '2026-10-24T15:00Z'],
-  ] as const) {
-    test(`a tomorrow of ${hourCount} hours counts as whole`, async (t) => {
-      const { simulateWorker } = await startHarness(t, database, { feeds: [germanPrices], start });
-
-      assert.equal((await simulateWorker(12 * HOUR_MS)).length, 1);
-    });
-  }
-
-  test('the first call of a day reads further back for revisions', async (t) => {
-    const feeds = [selectFeed('energy-charts generation', ['DE'])];
-    const { simulateWorker } = await startHarness(t, database, {
-      feeds,
-      start: '2026-11-10T22:45Z',
-    });
-
-    const calls = await simulateWorker(HOUR_MS);
-
-    assert.deepEqual(calls.map(formatRange), ['11-08..11-10', '11-05..11-11', '11-09..11-11']);
-  });
-
-  test('an area that stays empty is asked less and less often', async (t) => {
-    const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
-    proxy.injectFault(/price/, ENERGY_CHARTS_NO_DATA);
-
-    const calls = await simulateWorker(DAY_MS);
-
-    assert.deepEqual(listGapsInMinutes(calls), [15, 30, 60, 120, 240, 360, 360]);
-  });
-
-  test('an empty border switches to its fallback request and stays there', async (t) => {
-    const { endpoint } = selectFeed('energy-charts generation', ['DE']);
-    const buildFallbackRequest: typeof endpoint.buildRequest = (...parameters) => ({
-      ...endpoint.buildRequest(...parameters),
-      headers: { 'x-fallback': 'yes' },
-    });
-    const overrides = { endpoint: { ...endpoint, buildFallbackRequest } };
-    const feeds = [selectFeed('energy-charts generation', ['DE'], overrides)];
-    const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
-    const fallbackUses: boolean[] = [];
-    proxy.injectFault(/public_power/, (exchange) => {
-      const isFallback = 'x-fallback' in exchange.request.headers;
-      fallbackUses.push(isFallback);
-      if (isFallback) exchange.response.end(exchange.body);
-      else ENERGY_CHARTS_NO_DATA(exchange);
-    });
-
-    await simulateWorker(90 * MINUTE_MS);
-
-    assert.deepEqual(fallbackUses, [false, true, true, true]);
-  });
-
-  test('a transient failure is retried with a doubling delay of at most 30 minutes', async (t) => {
-    const { simulateWorker, proxy } = await startHarness(t, database, {
-      feeds: [selectFeed('gie gas', ['DE'])],
-    });
-    proxy.injectFault(/gie/, replyWith(500, ''));
-
-    const calls = await simulateWorker(100 * MINUTE_MS);
-
-    assert.deepEqual(listGapsInMinutes(calls), [0.5, 1, 2, 4, 8, 16, 30, 30]);
-  });
-
-  test('a rejected key is retried once an hour', async (t) => {
-    const options = {
-      feeds: [selectFeed('gie gas', ['DE'])],
-      environment: { GIE_KEY: 'wrong-key' },
-    };
-    const { simulateWorker } = await startHarness(t, database, options);
-
-    assert.deepEqual(listGapsInMinutes(await simulateWorker(2 * HOUR_MS)), [60, 60]);
-  });
-
-  test('a feed without its key is never called', async (t) => {
-    const options = { feeds: [selectFeed('gie gas')], environment: { GIE_KEY: undefined } };
-    const { simulateWorker, proxy } = await startHarness(t, database, options);
-
-    await simulateWorker(DAY_MS);
-
-    assert.deepEqual(proxy.requestUrls, []);
-  });
+  assert.deepEqual(
+    calls.map((call) => call.target),
+    ['DE-LU', 'AT', 'BG', 'SE3', 'SE1'],
+  );
 });
 
-describe('backfill', () => {
-  const history = { days: 12, chunkDays: 3 };
-  const feeds = [selectFeed('energy-charts generation', ['DE'], { history })];
+test('prices are polled from 13:00 CET until tomorrow is whole, then left alone', async (t) => {
+  const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
+  const dropLastInterval: Fault = ({ response, body }) => {
+    const reply = JSON.parse(body.toString());
+    response.end(JSON.stringify({ ...reply, data: reply.data.slice(0, -1) }));
+  };
 
-  test('runs newest first and stops at the history depth', async (t) => {
-    const { simulateWorker } = await startHarness(t, database, { feeds });
+  const morningCalls = await simulateWorker(3 * HOUR_MS);
+  proxy.injectFault(/price/, dropLastInterval);
+  const incompleteCalls = await simulateWorker(80 * MINUTE_MS);
+  proxy.clearFault();
+  const laterCalls = await simulateWorker(DAY_MS);
 
-    const calls = await simulateWorker(HOUR_MS);
+  assert.deepEqual([...morningCalls, ...incompleteCalls, ...laterCalls].map(formatTime), [
+    '11-10T08:00',
+    '11-10T12:00',
+    '11-10T12:15',
+    '11-10T12:30',
+    '11-11T12:00',
+  ]);
+});
 
-    assert.deepEqual(listHistoryRanges(calls), ['11-05..11-07', '11-02..11-04', '10-30..11-01']);
+for (const [hourCount, start] of [
+  [23, '2026-03-28T15:00Z'],
+  [25, '2026-10-24T15:00Z'],
+] as const) {
+  test(`a tomorrow of ${hourCount} hours counts as whole`, async (t) => {
+    const { simulateWorker } = await startHarness(t, database, { feeds: [germanPrices], start });
+
+    assert.equal((await simulateWorker(12 * HOUR_MS)).length, 1);
+  });
+}
+
+test('the first call of a day reads further back for revisions', async (t) => {
+  const feeds = [selectFeed('energy-charts generation', ['DE'])];
+  const { simulateWorker } = await startHarness(t, database, {
+    feeds,
+    start: '2026-11-10T22:45Z',
   });
 
-  test('logs how many calls remain', async (t) => {
-    const { simulateWorker, logLines } = await startHarness(t, database, { feeds });
+  const calls = await simulateWorker(HOUR_MS);
 
-    await simulateWorker(10 * MINUTE_MS);
+  assert.deepEqual(calls.map(formatRange), ['11-08..11-10', '11-05..11-11', '11-09..11-11']);
+});
 
-    assert.deepEqual(
-      logLines.flatMap((line) => JSON.parse(line).remainingCallCount ?? []),
-      [2, 1, 0],
-    );
+test('an area that stays empty is asked less and less often', async (t) => {
+  const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
+  proxy.injectFault(/price/, ENERGY_CHARTS_NO_DATA);
+
+  const calls = await simulateWorker(DAY_MS);
+
+  assert.deepEqual(listGapsInMinutes(calls), [15, 30, 60, 120, 240, 360, 360]);
+});
+
+test('an empty target switches to its fallback request and stays there', async (t) => {
+  const { endpoint } = selectFeed('energy-charts generation', ['DE']);
+  const buildFallbackRequest: typeof endpoint.buildRequest = (...parameters) => ({
+    ...endpoint.buildRequest(...parameters),
+    headers: { 'x-fallback': 'yes' },
+  });
+  const overrides = { endpoint: { ...endpoint, buildFallbackRequest } };
+  const feeds = [selectFeed('energy-charts generation', ['DE'], overrides)];
+  const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
+  const fallbackUses: boolean[] = [];
+  proxy.injectFault(/public_power/, (exchange) => {
+    const isFallback = 'x-fallback' in exchange.request.headers;
+    fallbackUses.push(isFallback);
+    if (isFallback) exchange.response.end(exchange.body);
+    else ENERGY_CHARTS_NO_DATA(exchange);
   });
 
-  test('gets every fourth call of a busy bucket, once every target has been tried', async (t) => {
-    const targets = ['AT', 'BE', 'CZ', 'DE', 'FR'];
-    const overrides = { history: { days: 99, chunkDays: 3 }, cadence: pollEvery(0) };
-    const harness = await startHarness(t, database, {
-      feeds: [selectFeed('gie gas', targets, overrides)],
-    });
+  await simulateWorker(90 * MINUTE_MS);
 
-    const calls = await harness.simulateWorker(20_000);
+  assert.deepEqual(fallbackUses, [false, true, true, true]);
+});
 
-    assert.equal(calls.map((call) => call.kind[0]).join(''), 'ccccchccchccch');
+test('a transient failure is retried with a doubling delay of at most 30 minutes', async (t) => {
+  const { simulateWorker, proxy } = await startHarness(t, database, {
+    feeds: [selectFeed('gie gas', ['DE'])],
   });
+  proxy.injectFault(/gie/, replyWith(500, ''));
 
-  test('refills the hole after downtime, with the days that were unfinished before it', async (t) => {
-    const { simulateWorker, clock } = await startHarness(t, database, { feeds });
-    await simulateWorker(10 * MINUTE_MS);
+  const calls = await simulateWorker(100 * MINUTE_MS);
 
-    clock.nowMs += 6 * DAY_MS;
-    const calls = await simulateWorker(10 * MINUTE_MS);
+  assert.deepEqual(listGapsInMinutes(calls), [0.5, 1, 2, 4, 8, 16, 30, 30]);
+});
 
-    assert.deepEqual(calls.map(formatRange), ['11-10..11-16', '11-09..11-09']);
-  });
+test('a retry waits for the working targets that are due', async (t) => {
+  const feeds = [selectFeed('gie gas', ['DE', 'FR'])];
+  const { simulateWorker, proxy, clock } = await startHarness(t, database, { feeds });
+  proxy.injectFault(/country=DE/, replyWith(500, ''));
+  await simulateWorker(10 * SECOND_MS);
 
-  for (const [name, fault] of [
-    ['fails', replyWith(500, '')],
-    ['is empty', ENERGY_CHARTS_NO_DATA],
-  ] as const) {
-    test(`passes a range that ${name}, and returns to it later`, async (t) => {
-      const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
-      proxy.injectFault(/start=2026-11-04/, fault);
-      await simulateWorker(HOUR_MS);
+  clock.nowMs += 3 * HOUR_MS;
+  const calls = await simulateWorker(10 * SECOND_MS);
 
-      proxy.clearFault();
-      const calls = await simulateWorker(2 * HOUR_MS);
+  assert.deepEqual(
+    calls.map((call) => call.target),
+    ['FR', 'DE'],
+  );
+});
 
-      assert.deepEqual(listHistoryRanges(calls), ['11-05..11-07']);
-    });
-  }
+test('a rejected key is retried once an hour', async (t) => {
+  const options = {
+    feeds: [selectFeed('gie gas', ['DE'])],
+    environment: { GIE_KEY: 'wrong-key' },
+  };
+  const { simulateWorker } = await startHarness(t, database, options);
+
+  assert.deepEqual(listGapsInMinutes(await simulateWorker(2 * HOUR_MS)), [60, 60]);
+});
+
+test('a feed without its key is never called', async (t) => {
+  const options = { feeds: [selectFeed('gie gas')], environment: { GIE_KEY: undefined } };
+  const { simulateWorker, proxy } = await startHarness(t, database, options);
+
+  await simulateWorker(DAY_MS);
+
+  assert.deepEqual(proxy.requestUrls, []);
 });

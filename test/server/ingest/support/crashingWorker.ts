@@ -1,5 +1,6 @@
 // A worker process that sends itself SIGKILL right after issuing a given statement of its data
-// writes. Arguments: the clock's time in milliseconds, and the number of that statement.
+// writes. It starts once stdin has delivered `{nowMs, fatalStatementNumber}` as JSON.
+import { readFileSync } from 'node:fs';
 import { createPool } from '../../../../server/src/database/pool';
 import { startWorker } from '../../../../server/src/ingest/startWorker';
 import { createLogger } from '../../../../server/src/logger';
@@ -8,8 +9,9 @@ import { CRASH_FEEDS } from './crashFeeds';
 import { IMMEDIATE_PACING } from './immediatePacing';
 
 const DATA_WRITE_PATTERN = /^\s*(INSERT INTO|DELETE FROM) (?!feed_tasks|rate_buckets)/;
+const STDIN_DESCRIPTOR = 0;
 
-const [nowMs, fatalStatementNumber] = process.argv.slice(2).map(Number);
+const { nowMs, fatalStatementNumber } = JSON.parse(readFileSync(STDIN_DESCRIPTOR, 'utf8'));
 const settings = parseSettings(process.env);
 const pool = createPool(settings.DATABASE_URL!);
 let statementCount = 0;

@@ -1,0 +1,36 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { MAX_REPLY_BYTES } from '../providers/limits';
+import { previewBatches } from '../store/previewBatches';
+import { parseImportArguments } from './importArguments';
+
+export interface ImportReport {
+  /** The rows as a JSON array for a dry run, and otherwise a summary. */
+  output: string;
+  warnings: string[];
+}
+
+async function readReplyFile(filePath: string): Promise<Buffer> {
+  const { size } = await stat(filePath);
+  if (size > MAX_REPLY_BYTES) throw new Error(`${filePath} exceeds ${MAX_REPLY_BYTES} bytes`);
+  return readFile(filePath);
+}
+
+/** Loads a saved provider reply through the worker's own decoder. `args` is the command line. */
+export async function importReply(args: string[], nowMs: number): Promise<ImportReport> {
+  const { endpoint, file, target, isDryRun } = parseImportArguments(args);
+  // npm runs scripts in the project root, and names the user's directory in INIT_CWD.
+  const body = await readReplyFile(path.resolve(process.env.INIT_CWD ?? '.', file));
+  const warnings: string[] = [];
+  const batches = await endpoint.decodeReply(
+    { status: null, body },
+    { target, logWarning: (message) => warnings.push(message) },
+  );
+  if (isDryRun) return { output: JSON.stringify(previewBatches(batches, nowMs)), warnings };
+
+  // Loaded here so that a dry run does not wait for the database modules.
+  const { storeImport } = await import('./storeImport');
+  const { rowCount, newestAt } = await storeImport(endpoint.provider, batches, nowMs);
+  const newestClause = newestAt ? `, the newest at ${newestAt}` : '';
+  return { output: `Imported ${rowCount} rows${newestClause}.`, warnings };
+}
