@@ -1,7 +1,9 @@
 import moment from 'moment';
 import type { UnrankedReason } from '../entities/OverviewRow';
 import type { PriceUnit } from '../format/prices';
+import { capitalize, joinParts } from '../format/text';
 import type { DeviceTime } from '../format/times';
+import { groupBy } from '../groupBy';
 import {
   isRankedCheapestFirst,
   type Ranking,
@@ -26,7 +28,7 @@ export const REASON_LABELS: Record<UnrankedReason, { short: string; long: string
   withheld: { short: 'Not licensed', long: 'Not licensed for publication' },
   incomplete: { short: 'Incomplete', long: 'Incomplete, of reported generation' },
   partial: { short: 'Partial day', long: 'Partial day' },
-  'other-period': { short: 'Other period', long: 'Reported for another period' },
+  'other-period': { short: 'Other period', long: 'Other period' },
 };
 
 /** "9th". */
@@ -51,15 +53,23 @@ export function formatAmount(
   return value !== null && getUnit ? `${text} ${getUnit(priceUnit)}` : text;
 }
 
-/** "ct/kWh, wholesale mean, before taxes". */
+/** "ct/kWh · wholesale mean, before taxes". Empty where the value speaks for itself. */
 export function formatBasis(metric: RankingMetric, priceUnit: PriceUnit): string {
   const { basis, getUnit } = METRIC_DEFINITIONS[metric];
-  return getUnit ? `${getUnit(priceUnit)}, ${basis}` : basis;
+  return joinParts(getUnit?.(priceUnit), basis);
 }
 
 /** "Gas day 5 Jan", or null if no state has a value. */
 export function formatRankingPeriod({ metric, period }: Ranking, time: DeviceTime): string | null {
   return period && METRIC_DEFINITIONS[metric].periodKind.formatCaption(period, time);
+}
+
+/** "Gas day 5 January 2027", or null if no state has a value. */
+export function formatFullRankingPeriod(
+  { metric, period }: Ranking,
+  time: DeviceTime,
+): string | null {
+  return period && capitalize(METRIC_DEFINITIONS[metric].periodKind.formatFull(period, time));
 }
 
 export function isRankingDelayed({ metric, period }: Ranking, nowMs: number): boolean {
@@ -86,4 +96,16 @@ export function listEntryNotes(
   }
   if (estimate) notes.push('estimate');
   return notes;
+}
+
+export interface CountryNote {
+  name: string;
+  note: string;
+}
+
+/** One line for each note, with the countries that it applies to: "Cyprus, Malta: No storage". */
+export function groupNotes(notes: readonly CountryNote[]): string[] {
+  return [...groupBy(notes, ({ note }) => note)].map(
+    ([note, group]) => `${group.map(({ name }) => name).join(', ')}: ${note}`,
+  );
 }

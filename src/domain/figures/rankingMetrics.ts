@@ -1,11 +1,12 @@
 import type { ProviderId } from '../entities/Provider';
-import { formatNumber, roundDecimal } from '../format/numbers';
-import { formatPrice, PRICE_UNIT_LABELS, type PriceUnit } from '../format/prices';
+import { formatNumber } from '../format/numbers';
+import { convertPrice, formatPrice, PRICE_UNIT_LABELS, type PriceUnit } from '../format/prices';
 import { formatDaysOfSupply, YEAR_DAYS } from '../rules/daysOfSupply';
 import { FUEL_DECIMALS } from '../rules/fuel';
 import { formatFill } from '../rules/gasFill';
+import { POWER_PROVIDERS } from '../rules/providerPreference';
 import type { RankingMetric } from '../rules/ranking';
-import { CSV_DECIMALS } from './Figure';
+import { toCsvNumber } from './csvNumber';
 import { formatRenewableShare } from './mixFigures';
 import {
   createMarketDayPeriod,
@@ -25,14 +26,14 @@ interface StatementParts {
 /** How one overview figure is named, formatted, credited and quoted. */
 export interface MetricDefinition {
   title: string;
-  /** What the number counts, in a few words. */
-  basis: string;
+  /** What the number includes or leaves out, in a few words. */
+  basis?: string;
   meaning: string;
   periodKind: PeriodKind;
   sourceIds: readonly ProviderId[];
   /** The measure's name in a CSV file, with its unit. */
-  csvName: string;
-  toCsvValue(value: number): number;
+  getCsvName(priceUnit: PriceUnit): string;
+  toCsvValue(value: number | null, priceUnit: PriceUnit): number | null;
   formatValue(value: number | null, priceUnit: PriceUnit): string;
   /** The unit, where `formatValue` leaves it out. */
   getUnit?(priceUnit: PriceUnit): string;
@@ -41,19 +42,14 @@ export interface MetricDefinition {
   formatStatement(parts: StatementParts): string;
 }
 
-const POWER_SOURCE_IDS = ['energy-charts', 'entsoe'] as const;
-
-const roundForCsv = (value: number): number => roundDecimal(value, CSV_DECIMALS);
-
 function defineRenewableShare(periodKind: PeriodKind, spanName: string): MetricDefinition {
   return {
     title: 'Renewable share',
-    basis: 'of generation',
     meaning: `Energy from solar, wind, hydro and biomass over all the electricity generated in the country in ${spanName}. Imports do not count.`,
     periodKind,
-    sourceIds: POWER_SOURCE_IDS,
-    csvName: 'renewableSharePct',
-    toCsvValue: roundForCsv,
+    sourceIds: POWER_PROVIDERS,
+    getCsvName: () => 'renewableSharePct',
+    toCsvValue: toCsvNumber,
     formatValue: formatRenewableShare,
     getBarMaximum: () => 100,
     formatStatement: ({ place, amount, period, generationNoun }) =>
@@ -68,7 +64,7 @@ function defineFuelPrice(fuelName: string, productName: string): MetricDefinitio
     meaning: `The average pump price of ${productName} on the Monday of that week, with all duties and taxes.`,
     periodKind: WEEK_PERIOD,
     sourceIds: ['oil-bulletin'],
-    csvName: `${fuelName.toLowerCase()}EurPerL`,
+    getCsvName: () => `${fuelName.toLowerCase()}EurPerL`,
     toCsvValue: (eurPerL) => eurPerL,
     formatValue: (eurPerL) => formatNumber(eurPerL, FUEL_DECIMALS),
     getUnit: () => 'EUR/L',
@@ -79,14 +75,13 @@ function defineFuelPrice(fuelName: string, productName: string): MetricDefinitio
 
 export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
   gasFill: {
-    title: 'Gas storage',
-    basis: 'fill level',
+    title: 'Gas storage fill',
     meaning:
       'The gas in underground storage over its capacity, at the end of the gas day. Capacities differ widely, so a fuller store is not always a larger reserve.',
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie'],
-    csvName: 'fullPct',
-    toCsvValue: roundForCsv,
+    getCsvName: () => 'fullPct',
+    toCsvValue: toCsvNumber,
     formatValue: formatFill,
     getBarMaximum: () => 100,
     formatStatement: ({ place, amount, period }) =>
@@ -99,27 +94,28 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
       'The gas in underground storage over the mean daily use of the last 30 days, with no imports, production or LNG tanks. It is an estimate until that use has been measured.',
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie', 'eurostat'],
-    csvName: 'daysOfSupply',
-    toCsvValue: roundForCsv,
+    getCsvName: () => 'daysOfSupply',
+    toCsvValue: toCsvNumber,
     formatValue: formatDaysOfSupply,
     getBarMaximum: (largestValue) => Math.min(largestValue, YEAR_DAYS),
     formatStatement: ({ place, amount, period }) =>
       `On ${period}, stored gas alone in ${place} equalled ${amount} of supply`,
   },
   renewableShare: defineRenewableShare(HOUR_PERIOD, 'one whole hour'),
-  renewableShareYesterday: defineRenewableShare(
-    createMarketDayPeriod(-1),
-    'one Central European day',
-  ),
+  renewableShareYesterday: {
+    ...defineRenewableShare(createMarketDayPeriod(-1), 'one Central European day'),
+    title: 'Daily renewable share',
+    getCsvName: () => 'dailyRenewableSharePct',
+  },
   price: {
     title: 'Electricity price',
     basis: 'wholesale mean, before taxes',
     meaning:
       'The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.',
     periodKind: createMarketDayPeriod(0),
-    sourceIds: POWER_SOURCE_IDS,
-    csvName: 'eurPerMWh',
-    toCsvValue: roundForCsv,
+    sourceIds: POWER_PROVIDERS,
+    getCsvName: (priceUnit) => (priceUnit === 'ct' ? 'ctPerKWh' : 'eurPerMWh'),
+    toCsvValue: (eurPerMWh, priceUnit) => convertPrice(toCsvNumber(eurPerMWh), priceUnit),
     formatValue: formatPrice,
     getUnit: (priceUnit) => PRICE_UNIT_LABELS[priceUnit],
     formatStatement: ({ place, amount, period }) =>
@@ -131,5 +127,5 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
 
 /** The metric's providers among those that a reply names. */
 export function listMetricSources(metric: RankingMetric, sourceIds: readonly string[]): string[] {
-  return METRIC_DEFINITIONS[metric].sourceIds.filter((id) => sourceIds.includes(id));
+  return METRIC_DEFINITIONS[metric].sourceIds.filter((id) => sourceIds.includes(id)).sort();
 }

@@ -1,9 +1,8 @@
 import type { CsvCell } from '../format/csv';
-import { capitalize } from '../format/text';
-import type { DeviceTime } from '../format/times';
+import type { PriceUnit } from '../format/prices';
 import type { Ranking, RankingEntry, RankingMetric } from '../rules/ranking';
 import type { DataTable } from './Figure';
-import { listEntryQualifiers } from './rankingLabels';
+import { formatFullRankingPeriod, listEntryQualifiers, type DisplayContext } from './rankingLabels';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
 
 /** The names of the cells from `listEntryCells`. */
@@ -20,13 +19,17 @@ export function listEntryColumns(valueColumn: string): string[] {
   ];
 }
 
-export function listEntryCells(entry: RankingEntry, metric: RankingMetric): CsvCell[] {
+export function listEntryCells(
+  entry: RankingEntry,
+  metric: RankingMetric,
+  priceUnit: PriceUnit,
+): CsvCell[] {
   return [
     entry.country.code,
     entry.country.name,
     entry.zone?.code ?? null,
     entry.period,
-    entry.value === null ? null : METRIC_DEFINITIONS[metric].toCsvValue(entry.value),
+    METRIC_DEFINITIONS[metric].toCsvValue(entry.value, priceUnit),
     entry.rank,
     listEntryQualifiers(entry).join('; '),
     entry.reason,
@@ -38,15 +41,15 @@ export function areAllEstimates({ entries }: Ranking): boolean {
   return valuedEntries.length > 0 && valuedEntries.every((entry) => entry.estimate);
 }
 
-export function tabulateRanking(ranking: Ranking, time: DeviceTime): DataTable {
-  const { metric, period, entries } = ranking;
-  const { title, csvName, periodKind } = METRIC_DEFINITIONS[metric];
+export function tabulateRanking(ranking: Ranking, { priceUnit, time }: DisplayContext): DataTable {
+  const { metric, entries } = ranking;
+  const { title, getCsvName } = METRIC_DEFINITIONS[metric];
   return {
     title,
     areaName: 'EU member states',
-    period: period === null ? '' : capitalize(periodKind.formatFull(period, time)),
-    columns: listEntryColumns(csvName),
-    rows: entries.map((entry) => listEntryCells(entry, metric)),
+    period: formatFullRankingPeriod(ranking, time) ?? '',
+    columns: listEntryColumns(getCsvName(priceUnit)),
+    rows: entries.map((entry) => listEntryCells(entry, metric, priceUnit)),
     qualifiers: areAllEstimates(ranking) ? ['estimate'] : [],
   };
 }

@@ -1,6 +1,59 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { MAX_PINNED_COUNTRIES } from '../../../domain/entities/Preferences';
+import { getAreaPhrase } from '../../../domain/places/areas';
+import { listComparedCountries } from '../../../domain/rules/comparison';
+import { ActionButton } from '../../components/atoms/Common/ActionButton';
+import { Icon } from '../../components/atoms/Common/Icon';
+import { EmptyState } from '../../components/molecules/Common/EmptyState';
+import { PickerButton } from '../../components/molecules/Common/PickerButton';
+import { ComparisonCard } from '../../components/organisms/Compare/ComparisonCard';
+import { PinPickerSheet } from '../../components/organisms/Compare/PinPickerSheet';
+import { TrendCard } from '../../components/organisms/Compare/TrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { palette } from '../../components/theme/palette';
+import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { usePins } from '../../hooks/usePins';
+import { usePreference } from '../../hooks/usePreference';
+import { useUserCountry } from '../../hooks/useUserCountry';
 
+/** Compares the user's country with their pins, and with the country that the route names. */
 export function CompareScreen(): ReactElement {
-  return <ScreenFrame title="Compare">{null}</ScreenFrame>;
+  const ownCode = useUserCountry().country.code;
+  const [browsedCode] = useBrowsedArea();
+  const { pinnedCodes } = usePins();
+  const [zones] = usePreference('zones');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = (): void => setIsPickerOpen(true);
+  const countries = listComparedCountries([ownCode, browsedCode, ...pinnedCodes], zones);
+  const hasOthers = countries.length > 1;
+  return (
+    <>
+      <ScreenFrame title="Compare" subtitle={hasOthers ? undefined : 'Your country and your pins'}>
+        <ScreenScrollView>
+          {hasOthers ? (
+            <>
+              <PickerButton
+                label="Compared countries"
+                title={countries.map(({ country }) => country.name).join(', ')}
+                leading={<Icon name="star" size={15} color={palette.amber} />}
+                onPress={openPicker}
+              />
+              <ComparisonCard countries={countries} />
+              <TrendCard countries={countries} />
+            </>
+          ) : (
+            <EmptyState
+              icon="star-outline"
+              title="Nothing to compare yet"
+              detail={`Pin up to ${MAX_PINNED_COUNTRIES} countries to see their prices, renewables, gas and fuel beside ${getAreaPhrase(ownCode)}.`}
+            >
+              <ActionButton isPrimary icon="add" title="Pin countries" onPress={openPicker} />
+            </EmptyState>
+          )}
+        </ScreenScrollView>
+      </ScreenFrame>
+      {isPickerOpen && <PinPickerSheet onClose={() => setIsPickerOpen(false)} />}
+    </>
+  );
 }

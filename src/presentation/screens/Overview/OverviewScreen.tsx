@@ -3,13 +3,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../application/queries/energyQueries';
 import { listMetricSources } from '../../../domain/figures/rankingMetrics';
 import { rankCountries, type RankingMetric } from '../../../domain/rules/ranking';
+import { CardSurface } from '../../components/atoms/Common/CardSurface';
 import { CardPlaceholder } from '../../components/molecules/Card/CardPlaceholder';
 import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
 import {
   MetricTopicPicker,
   MetricVariantPicker,
 } from '../../components/molecules/Overview/MetricPicker';
-import { CardSurface } from '../../components/atoms/Common/CardSurface';
 import { RankingHeader } from '../../components/organisms/Overview/RankingHeader';
 import { RankingList } from '../../components/organisms/Overview/RankingList';
 import { RankingShortcuts } from '../../components/organisms/Overview/RankingShortcuts';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
@@ -12,9 +12,11 @@ interface Props {
   title: string;
   detail?: string;
   onRetry?(): void;
+  /** A button that leads out of the empty state. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, detail, onRetry }: Props): ReactElement {
+export function EmptyState({ icon, title, detail, onRetry, children }: Props): ReactElement {
   return (
     <View style={[layout.centered, styles.state]}>
       <Icon name={icon} size={48} color={palette.accent} />
@@ -27,6 +29,7 @@ export function EmptyState({ icon, title, detail, onRetry }: Props): ReactElemen
         </AppText>
       )}
       {onRetry && <ActionButton isPrimary icon="refresh" title="Retry" onPress={onRetry} />}
+      {children}
     </View>
   );
 }

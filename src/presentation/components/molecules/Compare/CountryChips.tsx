@@ -12,6 +12,8 @@ interface Props {
   /** Disables the chips that are not selected. */
   isLimitReached: boolean;
   onToggle(code: string): void;
+  /** Shows each country's code in place of its flag and name. */
+  isCompact?: boolean;
 }
 
 export function CountryChips({
@@ -20,6 +22,7 @@ export function CountryChips({
   selectedCodes,
   isLimitReached,
   onToggle,
+  isCompact,
 }: Props): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.chips}>
@@ -29,8 +32,9 @@ export function CountryChips({
           <Chip
             key={code}
             role="checkbox"
-            title={name}
-            leading={<Flag code={code} size={15} />}
+            title={isCompact ? code : name}
+            label={isCompact ? `${code}, ${name}` : name}
+            leading={!isCompact && <Flag code={code} size={15} />}
             isSelected={isSelected}
             isDisabled={isLimitReached && !isSelected}
             onPress={() => onToggle(code)}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBasis } from '../../../../domain/figures/rankingLabels';
+import { formatBasis, groupNotes } from '../../../../domain/figures/rankingLabels';
 import { areAllEstimates } from '../../../../domain/figures/rankingTables';
 import { joinParts } from '../../../../domain/format/text';
-import { groupBy } from '../../../../domain/groupBy';
 import type { Ranking } from '../../../../domain/rules/ranking';
 import { useDisplayContext } from '../../../hooks/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';
@@ -17,16 +16,14 @@ interface Props {
   ranking: Ranking;
 }
 
-/** One line for each note, with the states that it applies to: "Cyprus, Malta: No storage". */
 function listFootnotes(items: readonly RankingItem[], ranking: Ranking): string[] {
   // The image's frame states a qualifier that holds for every state.
   const omittedNote = areAllEstimates(ranking) ? 'estimate' : null;
-  const itemsByNote = groupBy(items, ({ notes }) =>
-    joinParts(...notes.filter((note) => note !== omittedNote)),
+  return groupNotes(
+    items
+      .flatMap(({ country, notes }) => notes.map((note) => ({ name: country.name, note })))
+      .filter(({ note }) => note !== omittedNote),
   );
-  return [...itemsByNote]
-    .filter(([note]) => note !== '')
-    .map(([note, group]) => `${group.map((item) => item.country.name).join(', ')}: ${note}`);
 }
 
 /** The ranking as a compact bar chart, without the user's own country and pins. */

@@ -29,15 +29,18 @@ export const RANKING_VALUE_FONT_SIZE = 17;
 const RANK_WIDTH = 19;
 /** The value moves to a line of its own when the name cannot have this width. */
 const MIN_NAME_WIDTH = 90;
+/** A value in words, such as "over a year", wraps at this width. */
+const MAX_VALUE_WIDTH = 84;
 
 export function RankingRow(props: Props): ReactElement {
   const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
-  const { country, rank, notes } = item;
+  const { country, rank, value, valueText, unit, notes } = item;
   const note = joinParts(isOwn && 'Your country', ...notes);
+  const noteColor = isOwn ? palette.textSoft : palette.textMuted;
   const labelParts = [
     country.name,
     rank === null ? 'not ranked' : formatOrdinal(rank),
-    item.amount,
+    value !== null && (unit ? `${valueText} ${unit}` : valueText),
     ...notes,
     isOwn && 'your country',
     isPinned && 'pinned',
@@ -70,7 +73,7 @@ export function RankingRow(props: Props): ReactElement {
           <AppText variant="bodyStrong">{country.name}</AppText>
           {isPinned && <Icon name="star" size={14} color={palette.amber} />}
           {note !== '' && (
-            <AppText variant="footnote" color={isOwn ? palette.textSoft : palette.textMuted}>
+            <AppText variant="footnote" color={noteColor}>
               {note}
             </AppText>
           )}
@@ -79,9 +82,16 @@ export function RankingRow(props: Props): ReactElement {
           <MeterBar fraction={item.barFraction} color={isOwn ? palette.selected : palette.accent} />
         )}
       </View>
-      <AppText variant="bodyStrong" style={[styles.value, { minWidth: valueWidth * fontScale }]}>
-        {item.valueText}
-      </AppText>
+      <View style={[styles.amount, { width: Math.min(valueWidth, MAX_VALUE_WIDTH) * fontScale }]}>
+        <AppText variant="bodyStrong" style={styles.value}>
+          {valueText}
+        </AppText>
+        {unit !== undefined && (
+          <AppText variant="footnote" color={noteColor}>
+            {unit}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -107,5 +117,6 @@ const styles = StyleSheet.create({
   ownRow: { borderColor: palette.highlight, backgroundColor: palette.canvas },
   middle: { flexGrow: 1, gap: 6 },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  value: { marginLeft: 'auto', fontSize: RANKING_VALUE_FONT_SIZE, textAlign: 'right' },
+  amount: { alignItems: 'flex-end', marginLeft: 'auto' },
+  value: { fontSize: RANKING_VALUE_FONT_SIZE, textAlign: 'right' },
 });

@@ -1,16 +1,12 @@
-import {
-  formatAmount,
-  listEntryNotes,
-  type DisplayContext,
-} from '../../../../domain/figures/rankingLabels';
+import { listEntryNotes, type DisplayContext } from '../../../../domain/figures/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
 import type { Ranking, RankingEntry } from '../../../../domain/rules/ranking';
 
 /** An entry as the list and the exported image draw it. */
-export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank'> {
+export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank' | 'value'> {
   valueText: string;
-  /** The value with its unit, or null if it is missing. */
-  amount: string | null;
+  /** Where `valueText` leaves it out. A missing value has none. */
+  unit: string | undefined;
   /** Null for an unranked entry. */
   barFraction: number | null;
   notes: string[];
@@ -21,7 +17,7 @@ export function listRankingItems(
   { priceUnit, time }: DisplayContext,
 ): RankingItem[] {
   const { metric, entries, rankedCount } = ranking;
-  const { formatValue, getBarMaximum } = METRIC_DEFINITIONS[metric];
+  const { formatValue, getUnit, getBarMaximum } = METRIC_DEFINITIONS[metric];
   const largestValue = Math.max(
     ...entries.slice(0, rankedCount).flatMap(({ value }) => value ?? []),
   );
@@ -35,8 +31,9 @@ export function listRankingItems(
   return entries.map((entry) => ({
     country: entry.country,
     rank: entry.rank,
+    value: entry.value,
     valueText: formatValue(entry.value, priceUnit),
-    amount: entry.value === null ? null : formatAmount(entry.value, metric, priceUnit),
+    unit: entry.value === null ? undefined : getUnit?.(priceUnit),
     barFraction: getBarFraction(entry),
     notes: listEntryNotes(entry, ranking, time, 'long'),
   }));
@@ -46,7 +43,7 @@ export function listRankingItems(
 const DIGIT_WIDTH_EM = 0.56;
 const PERCENT_EXTRA_WIDTH_EM = 0.6;
 
-/** One width for every value, so that all bars have the same scale. */
+/** The width of the longest value. Every row reserves it, so that all bars have one scale. */
 export function getValueColumnWidth(items: readonly RankingItem[], fontSize: number): number {
   const characterCount = Math.max(...items.map((item) => item.valueText.length));
   return Math.ceil((characterCount * DIGIT_WIDTH_EM + PERCENT_EXTRA_WIDTH_EM) * fontSize);

@@ -2,11 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../../domain/figures/attribution';
 import { describeEntry } from '../../../../domain/figures/rankingFigures';
-import {
-  formatBasis,
-  formatRankingPeriod,
-  isRankingDelayed,
-} from '../../../../domain/figures/rankingLabels';
+import { formatRankingPeriod, isRankingDelayed } from '../../../../domain/figures/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
 import { tabulateRanking } from '../../../../domain/figures/rankingTables';
 import { joinParts } from '../../../../domain/format/text';
@@ -46,48 +42,54 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
   const [openSheet, setOpenSheet] = useState<'explain' | 'export' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { metric, entries, rankedCount } = ranking;
+  const { title, basis } = METRIC_DEFINITIONS[metric];
   const explainedEntry = [findEntry(ranking, countryCode), entries[0]].find(
     (entry) => entry && entry.value !== null,
   );
   const figure = explainedEntry && describeEntry(explainedEntry, ranking, context);
   return (
-    <View style={styles.header}>
-      <View style={[layout.fill, layout.tightStack]}>
-        <AppText role="heading" variant="bodyStrong">
-          {METRIC_DEFINITIONS[metric].title}
-          <AppText variant="label" color={palette.textSoft}>
-            {` · ${rankedCount}\u00a0of\u00a0${entries.length}\u00a0ranked`}
+    <View style={[layout.tightStack, styles.header]}>
+      <View style={styles.titleRow}>
+        <View accessible role="heading" style={styles.title}>
+          <AppText variant="bodyStrong" style={layout.shrink}>
+            {title}
           </AppText>
-        </AppText>
-        <AppText variant="footnote">
-          {joinParts(
-            formatRankingPeriod(ranking, context.time),
-            euFillText ?? formatBasis(metric, context.priceUnit),
-            formatSourceNames(sourceIds),
+          <AppText variant="label" color={palette.textSoft} style={layout.shrink}>
+            {rankedCount} of {entries.length} ranked
+          </AppText>
+        </View>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="share-outline"
+            label="Share ranking"
+            onPress={() => setOpenSheet('export')}
+          />
+          {figure && (
+            <IconButton
+              icon="information-circle-outline"
+              label="Explain ranking"
+              onPress={() => setOpenSheet('explain')}
+            />
           )}
-        </AppText>
-        {isRankingDelayed(ranking, context.time.nowMs) && (
-          <Tag icon="time-outline" text="Delayed" color={palette.amber} />
-        )}
+        </View>
       </View>
-      <IconButton
-        icon="share-outline"
-        label="Share ranking"
-        onPress={() => setOpenSheet('export')}
-      />
-      {figure && (
-        <IconButton
-          icon="information-circle-outline"
-          label="Explain ranking"
-          onPress={() => setOpenSheet('explain')}
-        />
+      <AppText variant="footnote">
+        {joinParts(
+          formatRankingPeriod(ranking, context.time),
+          euFillText,
+          basis,
+          formatSourceNames(sourceIds),
+        )}
+      </AppText>
+      {isRankingDelayed(ranking, context.time.nowMs) && (
+        <Tag icon="time-outline" text="Delayed" color={palette.amber} />
       )}
       {openSheet === 'explain' && figure && (
         <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
       )}
       {openSheet === 'export' && (
         <ExportSheet
-          table={tabulateRanking(ranking, context.time)}
+          table={tabulateRanking(ranking, context)}
           sourceIds={sourceIds}
           onClose={closeSheet}
         >
@@ -99,10 +101,9 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.xs,
-    marginRight: -spacing.sm,
-  },
+  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', zIndex: 1 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  // The buttons keep their touch size without making the row taller than its text.
+  buttons: { flexDirection: 'row', margin: -spacing.md },
 });

@@ -23,7 +23,7 @@ export function RankingShortcuts({ ranking, countryCode, onShowCountry }: Props)
   const { pinnedCodes } = usePins();
   const entry = findEntry(ranking, countryCode);
   const name = getAreaName(countryCode);
-  const standing = `${name}: ${entry?.rank ? formatOrdinal(entry.rank) : 'not ranked'}`;
+  const standing = `${name}: ${entry?.rank ? formatOrdinal(entry.rank) : 'unranked'}`;
   return (
     <View style={[layout.spreadRow, styles.shortcuts]}>
       {entry ? (

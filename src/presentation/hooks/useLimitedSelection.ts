@@ -1,0 +1,27 @@
+import { useState } from 'react';
+
+interface LimitedSelection {
+  /** In the order of the candidates. */
+  selectedCodes: string[];
+  isLimitReached: boolean;
+  toggleCode(code: string): void;
+}
+
+/** All candidates while they fit `limit`. Beyond it, the user's choice or else the first ones. */
+export function useLimitedSelection(candidateCodes: string[], limit: number): LimitedSelection {
+  const [chosenCodes, setChosenCodes] = useState<string[] | null>(null);
+  const usesChoice = chosenCodes !== null && candidateCodes.length > limit;
+  const selectedCodes = candidateCodes
+    .filter((code) => !usesChoice || chosenCodes.includes(code))
+    .slice(0, limit);
+  return {
+    selectedCodes,
+    isLimitReached: selectedCodes.length === limit,
+    toggleCode: (code) =>
+      setChosenCodes(
+        selectedCodes.includes(code)
+          ? selectedCodes.filter((selectedCode) => selectedCode !== code)
+          : [...selectedCodes, code],
+      ),
+  };
+}
