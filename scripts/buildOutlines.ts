@@ -47,10 +47,18 @@ function roundPosition(position: number[]): Position {
   return position.map((degrees) => roundDecimal(degrees, COORDINATE_DECIMALS)) as Position;
 }
 
+/** Russia crosses 180°. Unless it continues eastwards, it is clipped as a band around the world. */
+function unwrapLongitudes({ type, coordinates }: MultiPolygon): MultiPolygon {
+  const unwrapRing = (ring: number[][]): Position[] =>
+    (ring as Position[]).map(([lon, lat]) => [lon < 0 ? lon + 360 : lon, lat]);
+  return { type, coordinates: coordinates.map((polygon) => polygon.map(unwrapRing)) };
+}
+
 /** The outer rings within the map's extent, without small islands. An area keeps its largest ring. */
 function listRings(shape: MultiPolygon, code: string): Position[][] {
   const { west, south, east, north } = MAP_EXTENT;
-  const clipped = bboxClip(shape, [west, south, east, north]).geometry as MultiPolygon;
+  const unwrapped = code === 'RU' ? unwrapLongitudes(shape) : shape;
+  const clipped = bboxClip(unwrapped, [west, south, east, north]).geometry as MultiPolygon;
   return clipped.coordinates
     .flatMap(([outerRing]) => (outerRing ? [outerRing.slice(1).map(roundPosition)] : []))
     .map((ring) => ({ ring, area: weighArea(Math.abs(polygonArea(ring)), ring[0]!) }))

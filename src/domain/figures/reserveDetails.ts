@@ -39,10 +39,16 @@ function listFacilityFacts(facility: Facility): ReserveDetails['facts'] {
   ];
 }
 
+/** Gives the full name where the title is a short one. */
+function getStorageNote(title: string, { name, pooled }: Facility): string | null {
+  const sentences = [name !== title && `${name}.`, pooled && POOLED_STORAGE_NOTE];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
 function listOilFigures(country: string, oil: NationalOil): ReserveDetails['figures'] {
   return [
     ['National stock', oil.thousandTonnes && describeOilStock(country, oil.thousandTonnes)],
-    ['National emergency cover', oil.emergencyDays && describeOilCover(country, oil.emergencyDays)],
+    ['National cover', oil.emergencyDays && describeOilCover(country, oil.emergencyDays)],
   ];
 }
 
@@ -52,7 +58,7 @@ export function getReserveDetails(reserve: Reserve): ReserveDetails {
       return {
         figures: [['Storage level', describeStorageLevel(reserve.facility)]],
         facts: listFacilityFacts(reserve.facility),
-        note: reserve.facility.pooled ? POOLED_STORAGE_NOTE : null,
+        note: getStorageNote(reserve.name, reserve.facility),
       };
     case 'oil_terminal':
       return {

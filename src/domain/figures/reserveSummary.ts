@@ -39,7 +39,7 @@ export function summarizeReserve(reserve: Reserve): ReserveSummary {
       return {
         value: appendUnit(formatAmount(stock?.value ?? null), 'kt'),
         detail: joinParts(
-          stock && `National stock, ${formatShortMonth(stock.period)}`,
+          stock && formatShortMonth(stock.period),
           cover && `${formatDays(cover.value)} of cover, ${formatShortMonth(cover.period)}`,
         ),
       };

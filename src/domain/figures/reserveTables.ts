@@ -25,7 +25,7 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
     const { facility } = reserve;
     const fillPct = getFacilityFill([facility]);
     return {
-      name,
+      name: facility.name,
       country,
       operator: facility.operator,
       capacity: facility.capacity,

@@ -25,8 +25,13 @@ export function getFacilityFill(facilities: readonly Facility[]): number | null 
   return totalCapacity > 0 ? roundDecimal((100 * totalLevel) / totalCapacity, FILL_DECIMALS) : null;
 }
 
+/** "VGS HUB1" for "VGS HUB1 (Fiume Treste, Bordolano, Sabbioncello)". */
+function removeSiteList(name: string): string {
+  return name.replace(/ \([^()]*,[^()]*,[^()]*\)$/, '');
+}
+
 function identifySite({ id, name, country, lat, lon }: Facility): ReserveIdentity {
-  return { id, name, country, position: { lat, lon } };
+  return { id, name: removeSiteList(name), country, position: { lat, lon } };
 }
 
 function listCountryRows<Row extends { country: string }>(

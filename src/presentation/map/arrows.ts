@@ -20,8 +20,8 @@ export interface ArrowTrack {
   phase: number;
 }
 
-/** The fraction at each end of a line that the arrow leaves to the badge there. */
-const END_CLEARANCE = 0.2;
+/** The room at each end of a line that the arrow leaves to the badge there, in screen points. */
+const END_CLEARANCE = 12;
 /** The fraction of a cycle over which an arrow grows at the start and shrinks at the end. */
 const FADE_FRACTION = 0.12;
 const GOLDEN_RATIO = 1.618;
@@ -56,7 +56,8 @@ function formatVertex({ start, direction }: Segment, along: number, across: numb
 function drawArrow(track: ArrowTrack, fraction: number): string {
   'worklet';
   const size = track.size * Math.min(1, fraction / FADE_FRACTION, (1 - fraction) / FADE_FRACTION);
-  let distance = track.length * (END_CLEARANCE + fraction * (1 - 2 * END_CLEARANCE));
+  const clearance = Math.min(END_CLEARANCE, track.length / 2);
+  let distance = clearance + fraction * (track.length - 2 * clearance);
   for (const segment of track.segments) {
     if (distance < segment.length) {
       const tip = formatVertex(segment, distance + size, 0);

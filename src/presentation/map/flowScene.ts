@@ -13,7 +13,8 @@ export const WIDEST_FLOWS: Record<FlowKind, number> = { power: 4000, gas: 1000 }
 
 const MIN_LINE_WIDTH = 1;
 const MAX_LINE_WIDTH = 7;
-const BADGE_RADIUS = 9;
+const MIN_BADGE_RADIUS = 7.5;
+const MAX_BADGE_RADIUS = 9;
 const BADGE_HIT_RADIUS = 14;
 
 /** Too small for a finger to hit their land, so their badges get a full touch target. */
@@ -53,7 +54,11 @@ function buildLine(kind: FlowKind, flow: NetFlow, selectedArea: string | null): 
   };
 }
 
-function listAreaMarkers(flows: readonly NetFlow[], selectedArea: string | null): SceneMarker[] {
+function listAreaMarkers(
+  flows: readonly NetFlow[],
+  radius: number,
+  selectedArea: string | null,
+): SceneMarker[] {
   const linkedCodes = new Set(flows.flatMap((flow) => [flow.fromArea, flow.toArea]));
   linkedCodes.delete(UNLABELLED_AREA);
   const areas = [...NEIGHBOURS.filter(({ code }) => linkedCodes.has(code)), ...COUNTRIES];
@@ -62,38 +67,43 @@ function listAreaMarkers(flows: readonly NetFlow[], selectedArea: string | null)
     position: centroid,
     shape: 'area',
     text: code,
-    radius: code === selectedArea ? BADGE_RADIUS + 2 : BADGE_RADIUS,
+    radius: code === selectedArea ? radius + 2 : radius,
     hitRadius: SMALL_AREAS.has(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
     targetIds: [code],
     isSelected: code === selectedArea,
   }));
 }
 
-function listShipMarkers(flows: readonly NetFlow[]): SceneMarker[] {
+function listShipMarkers(flows: readonly NetFlow[], radius: number): SceneMarker[] {
   const arrivals = flows.filter((flow) => flow.fromArea === LNG_AREA && flow.point);
   const arrivalsByApproach = groupBy(arrivals, (flow) => getLngApproach(flow.point!));
   return [...arrivalsByApproach].map(([position, approachFlows]) => ({
     id: `${LNG_AREA} ${position.lat},${position.lon}`,
     position,
     shape: 'ship',
-    radius: BADGE_RADIUS,
+    radius,
     hitRadius: BADGE_HIT_RADIUS,
     targetIds: approachFlows.map((flow) => flow.toArea),
-    isSelected: false,
   }));
 }
 
 export function buildFlowScene(
   kind: FlowKind,
   flows: readonly Flow[],
+  scale: number,
   selectedArea: string | null,
 ): MapScene {
+  // A badge of one map unit just clears those of the smallest neighbours.
+  const radius = Math.min(Math.max(scale, MIN_BADGE_RADIUS), MAX_BADGE_RADIUS);
   const netFlows = listNetFlows(flows).filter((flow) => flow.value !== 0);
   return {
     selectedArea,
     lines: netFlows
       .flatMap((flow) => buildLine(kind, flow, selectedArea) ?? [])
       .sort((a, b) => DRAWING_ORDER.indexOf(a.tone) - DRAWING_ORDER.indexOf(b.tone)),
-    markers: [...listShipMarkers(netFlows), ...listAreaMarkers(netFlows, selectedArea)],
+    markers: [
+      ...listShipMarkers(netFlows, radius),
+      ...listAreaMarkers(netFlows, radius, selectedArea),
+    ],
   };
 }

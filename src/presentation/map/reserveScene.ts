@@ -15,7 +15,7 @@ interface MarkerRule {
   getText(reserves: readonly Reserve[]): string | undefined;
 }
 
-const MIN_STORAGE_RADIUS = 6;
+const MIN_STORAGE_RADIUS = 6.5;
 const MAX_STORAGE_RADIUS = 19;
 /** The least radius that holds a count or a country code. */
 const MIN_LABELLED_RADIUS = 10;

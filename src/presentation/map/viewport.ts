@@ -22,14 +22,18 @@ export interface MapFocus {
   coveredFraction: number;
 }
 
-/** From Portugal to the Black Sea, and from Malta to central Finland. */
+/** From Portugal to Cyprus, and from Malta to central Finland. */
 const OPENING_CORNERS: Coordinates[] = [
-  { lat: 64.5, lon: -11.5 },
-  { lat: 33.5, lon: 31.5 },
+  { lat: 64.5, lon: -10.6 },
+  { lat: 33.5, lon: 34.7 },
 ];
 
 /** The room kept around a focus, in screen points. */
 const FOCUS_MARGIN = 56;
+
+/** In screen points. */
+const CLOSE_OFFSET = 30;
+const CLOSE_SCALE_FRACTION = 0.1;
 
 export function toScreenPoint(position: Coordinates, { left, top, scale }: Viewport): Point {
   const { x, y } = projectPosition(position);
@@ -70,6 +74,12 @@ function getOverflow(offset: number, length: number, margin: number): number {
 
 export function getOpeningViewport(size: Size): Viewport {
   return fitPositions(OPENING_CORNERS, size, 0);
+}
+
+/** Whether two viewports show much the same. A native map never lands on a viewport exactly. */
+export function areViewportsClose(a: Viewport, b: Viewport): boolean {
+  const offset = Math.hypot(a.left - b.left, a.top - b.top) * a.scale;
+  return offset < CLOSE_OFFSET && Math.abs(a.scale / b.scale - 1) < CLOSE_SCALE_FRACTION;
 }
 
 /** Returns `viewport` itself where no movement is needed. */

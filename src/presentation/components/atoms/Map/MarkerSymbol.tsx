@@ -31,12 +31,15 @@ const SHAPE_STYLES: Record<MarkerShape, ShapeStyle> = {
   'coal-stock': { background: mapPalette.coal, foreground: palette.textOnSelected, isSquare: true },
 };
 
+const MAX_FONT_SIZE = 9;
+
 const SELECTED_COLORS = { background: palette.textStrong, foreground: palette.textOnSelected };
 
 function MarkerSymbolView({ marker }: Props): ReactElement {
   const { shape, radius, text, fillPct = null, isSelected } = marker;
   const { icon, isSquare, ...restingColors } = SHAPE_STYLES[shape];
   const { background, foreground } = isSelected ? SELECTED_COLORS : restingColors;
+  const fontSize = Math.min(radius, MAX_FONT_SIZE);
   const box = {
     width: 2 * radius,
     height: 2 * radius,
@@ -49,7 +52,7 @@ function MarkerSymbolView({ marker }: Props): ReactElement {
       {text === undefined ? (
         icon && <Icon name={icon} size={radius + 3} color={foreground} />
       ) : (
-        <Text allowFontScaling={false} style={[styles.text, { color: foreground }]}>
+        <Text allowFontScaling={false} style={[styles.text, { color: foreground, fontSize }]}>
           {text}
         </Text>
       )}
@@ -66,7 +69,6 @@ export const MarkerSymbol = memo(
 const styles = StyleSheet.create({
   text: {
     fontFamily: fontFamilies.bold,
-    fontSize: 9,
     lineHeight: 11,
     letterSpacing: -0.2,
     textAlign: 'center',

@@ -12,7 +12,7 @@ interface Props {
   kind: FlowKind;
 }
 
-const SAMPLE_LENGTH = 14;
+const SAMPLE_LENGTH = 9;
 const SAMPLE_HEIGHT = 8;
 
 function renderLineSample(width: number, tone: 'plain' | 'missing'): ReactElement {

@@ -33,6 +33,6 @@ export function MapLegend({ entries }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
   entry: { flexShrink: 1, gap: spacing.xs },
 });

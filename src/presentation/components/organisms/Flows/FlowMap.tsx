@@ -31,17 +31,16 @@ export function FlowMap({
   onSelect,
   ...canvasProps
 }: Props): ReactElement {
-  const scene = useMemo(
-    () => buildFlowScene(kind, flows, selectedArea),
+  const buildScene = useCallback(
+    (scale: number) => buildFlowScene(kind, flows, scale, selectedArea),
     [kind, flows, selectedArea],
   );
-  const getScene = useCallback(() => scene, [scene]);
   const focus = useMemo(() => getFocus(selectedArea), [selectedArea]);
   return (
     <MapCanvas
       {...canvasProps}
       label={`Map of ${FLOW_KIND_NAMES[kind]} flows across Europe’s borders.`}
-      buildScene={getScene}
+      buildScene={buildScene}
       focus={focus}
       onPress={({ targetIds, area }) => onSelect(targetIds[0] ?? area)}
     />

@@ -28,6 +28,7 @@ export function ReserveDetail({ reserve, data }: Props): ReactElement {
   const { nowMs } = useDeviceTime();
   const { figures, facts, note } = getReserveDetails(reserve);
   const isSite = 'facility' in reserve;
+  const sourceIds = isSite ? data.sourceIds : data.figureSourceIds;
   const fillPct = reserve.kind === 'gas_storage' ? getFacilityFill([reserve.facility]) : null;
   return (
     <>
@@ -56,7 +57,7 @@ export function ReserveDetail({ reserve, data }: Props): ReactElement {
       <AppText variant="footnote">
         {joinParts(
           isSite && 'Position is approximate',
-          formatSourceNames(isSite ? data.sourceIds : data.figureSourceIds),
+          sourceIds.length > 0 && `Source: ${formatSourceNames(sourceIds)}`,
         )}
       </AppText>
     </>

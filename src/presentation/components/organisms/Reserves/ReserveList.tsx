@@ -3,6 +3,7 @@ import type { Reserve, ReserveLayer } from '../../../../domain/entities/Reserve'
 import { summarizeReserve } from '../../../../domain/figures/reserveSummary';
 import { tabulateReserves } from '../../../../domain/figures/reserveTables';
 import { matchesSearch } from '../../../../domain/format/text';
+import { groupBy } from '../../../../domain/groupBy';
 import { getAreaName } from '../../../../domain/places/areas';
 import type { LayerData } from '../../../hooks/useReserves';
 import { ActionButton } from '../../atoms/Common/ActionButton';
@@ -25,9 +26,16 @@ interface Props {
 const INITIAL_ROW_COUNT = 30;
 const MAX_IMAGE_ROW_COUNT = 27;
 
+const GROUP_TITLES: Record<Reserve['kind'], string> = {
+  gas_storage: 'Sites, largest first',
+  oil_stock: 'National stocks, thousand tonnes',
+  oil_terminal: 'Terminals',
+  coal_stock: 'National stocks, thousand tonnes',
+};
+
 function listSearchFields(reserve: Reserve): (string | null)[] {
-  const operator = 'facility' in reserve ? reserve.facility.operator : null;
-  return [reserve.name, operator, getAreaName(reserve.country)];
+  const facility = 'facility' in reserve ? [reserve.facility.name, reserve.facility.operator] : [];
+  return [getAreaName(reserve.country), ...facility];
 }
 
 function renderImage(reserves: readonly Reserve[]): ReactElement {
@@ -61,16 +69,18 @@ export function ReserveList({ layer, data, initialSearch, onSelect }: Props): Re
       ) : (
         <>
           <ListHeading
-            title={`Largest first · ${visibleMatches.length} of ${data.reserves.length}`}
+            title={`Showing ${visibleMatches.length} of ${data.reserves.length}`}
             sourceIds={data.sourceIds}
             getTable={() => tabulateReserves(layer, matches, search)}
             renderImage={() => renderImage(matches)}
           />
-          <RowGroup footnote={layer === 'gas' ? undefined : 'kt is thousand tonnes.'}>
-            {visibleMatches.map((reserve) => (
-              <ReserveRow key={reserve.id} reserve={reserve} onSelect={onSelect} />
-            ))}
-          </RowGroup>
+          {[...groupBy(visibleMatches, ({ kind }) => kind)].map(([kind, reserves]) => (
+            <RowGroup key={kind} title={GROUP_TITLES[kind]}>
+              {reserves.map((reserve) => (
+                <ReserveRow key={reserve.id} reserve={reserve} onSelect={onSelect} />
+              ))}
+            </RowGroup>
+          ))}
         </>
       )}
       {visibleMatches.length < matches.length && (

@@ -30,7 +30,9 @@ export function ReserveMap({
   initialArea,
   ...canvasProps
 }: Props): ReactElement {
-  const [focus, setFocus] = useState(() => getMainlandFocus(initialArea));
+  const [lastFocus, setLastFocus] = useState(() => getMainlandFocus(initialArea));
+  // A pan only makes room for the sheet, so it ends with the selection. A zoom stays.
+  const focus = lastFocus?.movement === 'pan' && selection.members.length === 0 ? null : lastFocus;
   const id = selection.opened?.id;
   const area = selection.opened?.country ?? initialArea;
   const buildScene = useCallback(
@@ -44,7 +46,7 @@ export function ReserveMap({
     const members = reserves.filter((reserve) => pressedIds.includes(reserve.id));
     selection.selectMembers(members.map((member) => member.id));
     if (members.length === 0) return;
-    setFocus({
+    setLastFocus({
       positions: members.map((member) => member.position),
       movement: members.length > 1 ? 'zoom' : 'pan',
       coveredFraction: MAP_SHEET_FRACTION,

@@ -1,0 +1,20 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createPhoneEnvironment } from '../../../src/di/createPhoneEnvironment';
+import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
+
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
+
+function getSceneMap(hasGoogleMapsKey: boolean | undefined) {
+  process.env.EXPO_PUBLIC_API_URL = 'https://api.example';
+  Constants.expoConfig!.extra = { hasGoogleMapsKey };
+  return createPhoneEnvironment().SceneMap;
+}
+
+test('a build with a Google Maps key has the map', () => {
+  expect(getSceneMap(true)).toBe(PhoneSceneMap);
+});
+
+test.each([false, undefined])('with hasGoogleMapsKey %p, only iOS has the map', (hasKey) => {
+  expect(getSceneMap(hasKey)).toBe(Platform.OS === 'ios' ? PhoneSceneMap : null);
+});
