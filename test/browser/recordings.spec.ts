@@ -20,8 +20,8 @@ test.describe('German generation on 2026-03-20', () => {
       readyPath: '/generation?country=DE&range=24h',
     });
     await page.goto('/');
-    await expect(page.getByText('65.1%').first()).toBeVisible();
-    await expect(page.getByText('09:15').first()).toBeVisible();
+    await expect(page.getByTestId('card-Renewables')).toContainText('65.1%');
+    await expect(page.getByTestId('card-Renewables')).toContainText('09:15');
   });
 });
 
@@ -35,8 +35,8 @@ test.describe('French prices at 00:30 UTC on 2026-10-09', () => {
       readyPath: '/prices?country=FR&from=2026-10-09&to=2026-10-09',
     });
     await page.goto('/');
-    await expect(page.getByText(/7\.03\s*ct\/kWh/).first()).toBeVisible();
-    await expect(page.getByText(/70\.29\s*EUR\/MWh/).first()).toBeVisible();
+    await expect(page.getByTestId('card-Electricity price')).toContainText('7.03 ct/kWh');
+    await expect(page.getByTestId('card-Electricity price')).toContainText('70.29 EUR/MWh');
   });
 });
 
@@ -50,7 +50,7 @@ test.describe("Austria's gas day 2022-02-15", () => {
       readyPath: '/gas?area=AT&from=2022-02-15&to=2022-02-15',
     });
     await page.goto('/');
-    await expect(page.getByText('18.5%').first()).toBeVisible();
+    await expect(page.getByTestId('card-Gas storage')).toContainText('18.5%');
   });
 });
 
@@ -64,6 +64,26 @@ test.describe('the Oil Bulletin of 2026-08-03', () => {
       readyPath: '/fuel?country=DE',
     });
     await page.goto('/');
-    await expect(page.getByText('2.184').first()).toBeVisible();
+    await expect(page.getByTestId('card-Fuel')).toContainText('2.184 EUR/L');
+  });
+});
+
+test.describe('gas flows on 2023-12-05', () => {
+  test.use({ startTime: '2023-12-07T12:00:00Z' });
+
+  test("shows Germany's partial balance with each flow counted once", async ({
+    page,
+    serveRecording,
+  }) => {
+    await serveRecording({
+      file: 'entsog/flows-all-points-2023-12-05.json',
+      requestPattern: /^\/entsog\//,
+      readyPath: '/flows?kind=gas',
+    });
+    await page.goto('/flows/de');
+    await page.getByRole('radio', { name: 'Gas flows' }).tap();
+    await expect(page.getByTestId('total-Imports')).toContainText('2,736 GWh/d');
+    await expect(page.getByTestId('total-Exports')).toContainText('320 GWh/d');
+    await expect(page.getByTestId('map-sheet')).toContainText(/partial/i);
   });
 });
