@@ -8,6 +8,7 @@ import { handleError } from './errorHandler';
 import { HttpProblem } from './HttpProblem';
 import { registerProtection } from './protection';
 import { registerDataRoute, type DataRouteDependencies } from './registerDataRoute';
+import { createRequestScheduler } from './requestScheduler';
 
 const MAX_CONNECTIONS = 10_000;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -15,7 +16,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 /** No route reads a body. */
 const MAX_BODY_BYTES = 1024;
 
-export interface AppOptions extends Omit<DataRouteDependencies, 'enqueueBuild'> {
+export interface AppOptions extends Omit<DataRouteDependencies, 'buildQueue'> {
   logger: FastifyBaseLogger;
 }
 
@@ -41,11 +42,13 @@ export async function buildApp({ logger, ...dependencies }: AppOptions): Promise
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
 
+  const scheduleRequest = createRequestScheduler();
+  app.addHook('onRequest', (_request, _reply, done) => scheduleRequest(done));
   await registerProtection(app, settings);
   await registerDocumentation(app);
 
-  const enqueueBuild = createBuildQueue();
-  for (const route of DATA_ROUTES) registerDataRoute(app, route, { ...dependencies, enqueueBuild });
+  const buildQueue = createBuildQueue();
+  for (const route of DATA_ROUTES) registerDataRoute(app, route, { ...dependencies, buildQueue });
   registerProbes(app, database);
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
     throw new HttpProblem(404, 'No such route. See /docs.');

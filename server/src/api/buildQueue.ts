@@ -7,18 +7,30 @@ export const MAX_WAITING_BUILDS = 512;
 /** Covers waiting and building. It leaves a slow machine time to fill an empty cache. */
 const BUILD_TIMEOUT_MS = 20_000;
 
-export type EnqueueBuild = <Result>(build: () => Promise<Result>) => Promise<Result>;
+/** Shared, because capturing a stack trace would be most of the cost of a refusal. */
+const CAPACITY_PROBLEM = new HttpProblem(503, 'The server is at capacity.');
 
-/** Bounds the work, and so the memory, that cache misses can cause. The excess gets a 503. */
-export function createBuildQueue(): EnqueueBuild {
+export interface BuildQueue {
+  /** Throws a 503 if no further build may be added. */
+  assertCapacity(): void;
+  /** Rejects with a 503 after `BUILD_TIMEOUT_MS`. */
+  addBuild<Result>(build: () => Promise<Result>): Promise<Result>;
+}
+
+/** Bounds the work, and so the memory, that cache misses can cause. */
+export function createBuildQueue(): BuildQueue {
   const queue = new PQueue({ concurrency: MAX_CONCURRENT_BUILDS });
-  return async (build) => {
-    if (queue.size >= MAX_WAITING_BUILDS) throw new HttpProblem(503, 'The server is at capacity.');
-    const signal = AbortSignal.timeout(BUILD_TIMEOUT_MS);
-    try {
-      return await queue.add(build, { signal });
-    } catch (error) {
-      throw signal.aborted ? new HttpProblem(503, 'The data could not be read in time.') : error;
-    }
+  return {
+    assertCapacity() {
+      if (queue.size >= MAX_WAITING_BUILDS) throw CAPACITY_PROBLEM;
+    },
+    async addBuild(build) {
+      const signal = AbortSignal.timeout(BUILD_TIMEOUT_MS);
+      try {
+        return await queue.add(build, { signal });
+      } catch (error) {
+        throw signal.aborted ? new HttpProblem(503, 'The data could not be read in time.') : error;
+      }
+    },
   };
 }

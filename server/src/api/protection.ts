@@ -40,8 +40,13 @@ export async function registerProtection(app: FastifyInstance, settings: Setting
     strictPreflight: false,
   });
 
+  const max = settings.RATE_LIMIT_PER_MINUTE;
+  const rateLimitProblem = new HttpProblem(
+    429,
+    `The limit is ${max} requests a minute per address.`,
+  );
   await app.register(rateLimit, {
-    max: settings.RATE_LIMIT_PER_MINUTE,
+    max,
     timeWindow: MINUTE_MS,
     cache: MAX_TRACKED_CLIENTS,
     // A caching proxy would show one client's counters to the others.
@@ -50,7 +55,6 @@ export async function registerProtection(app: FastifyInstance, settings: Setting
       'x-ratelimit-remaining': false,
       'x-ratelimit-reset': false,
     },
-    errorResponseBuilder: (_request, { max }) =>
-      new HttpProblem(429, `This address has sent over ${max} requests in a minute.`),
+    errorResponseBuilder: () => rateLimitProblem,
   });
 }

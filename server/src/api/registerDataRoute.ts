@@ -6,7 +6,7 @@ import type { Queryable } from '../database/pool';
 import type { DataRoute } from '../routes/DataRoute';
 import { createChoiceParameter } from '../routes/parameters';
 import type { Settings } from '../settings';
-import type { EnqueueBuild } from './buildQueue';
+import type { BuildQueue } from './buildQueue';
 import { buildReply, type Representation } from './buildReply';
 import { describeProblems, HttpProblem } from './HttpProblem';
 import { chooseEncoding, prepareProblem, sendPreparedReply } from './preparedReply';
@@ -28,7 +28,7 @@ export interface DataRouteDependencies {
   settings: Settings;
   clock: Clock;
   cache: ReplyCache;
-  enqueueBuild: EnqueueBuild;
+  buildQueue: BuildQueue;
 }
 
 function buildRouteSchema(route: DataRoute): FastifySchema {
@@ -63,7 +63,7 @@ function convertFailure(error: unknown, logger: FastifyBaseLogger): BuildResult 
 export function registerDataRoute(
   app: FastifyInstance,
   route: DataRoute,
-  { database, settings, clock, cache, enqueueBuild }: DataRouteDependencies,
+  { database, settings, clock, cache, buildQueue }: DataRouteDependencies,
 ): void {
   app.get<{ Querystring: Pick<Representation, 'format'> }>(route.path, {
     schema: buildRouteSchema(route),
@@ -74,6 +74,8 @@ export function registerDataRoute(
       const key = `${route.path} ${JSON.stringify(request.query)} ${encoding} ${nowMs}`;
 
       const result = await cache.getOrBuild(key, () => {
+        // Thrown before an entry exists, so that refusals cannot evict replies.
+        buildQueue.assertCapacity();
         const context = { database, settings, nowMs };
         const query = route.createQuery(request.query, context);
         const representation = {
@@ -83,9 +85,9 @@ export function registerDataRoute(
         };
         return {
           topics: query.topics === 'volatile' ? [] : query.topics,
-          result: enqueueBuild(() => buildReply(query, representation, context)).catch((error) =>
-            convertFailure(error, app.log),
-          ),
+          result: buildQueue
+            .addBuild(() => buildReply(query, representation, context))
+            .catch((error) => convertFailure(error, app.log)),
         };
       });
       sendPreparedReply(reply, result.reply);

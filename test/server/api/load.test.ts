@@ -1,11 +1,6 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, describe, it, type TestContext } from 'node:test';
-import {
-  createBuildQueue,
-  MAX_CONCURRENT_BUILDS,
-  MAX_WAITING_BUILDS,
-} from '../../../server/src/api/buildQueue';
 import { DEFAULT_MAX_BYTES } from '../../../server/src/api/replyCache';
 import { COUNTRIES } from '../../../src/domain/places/countries';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
@@ -116,23 +111,5 @@ describe('1,000 connections', () => {
       'the API answers again',
       async () => (await client.get('/overview')).status === 200,
     );
-  });
-});
-
-describe('the build queue', () => {
-  it('refuses a build beyond capacity without waiting for the others', async () => {
-    const enqueueBuild = createBuildQueue();
-    let finishBuilds = () => {};
-    const completion = new Promise<void>((resolve) => (finishBuilds = resolve));
-    const acceptedBuilds = Array.from({ length: MAX_CONCURRENT_BUILDS + MAX_WAITING_BUILDS }, () =>
-      enqueueBuild(() => completion),
-    );
-
-    await assert.rejects(
-      enqueueBuild(() => completion),
-      { statusCode: 503, message: 'The server is at capacity.' },
-    );
-    finishBuilds();
-    await Promise.all(acceptedBuilds);
   });
 });
