@@ -1,4 +1,5 @@
-import { subtractDecimal } from '../format/numbers';
+import { roundDecimal, subtractDecimal } from '../format/numbers';
+import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../format/prices';
 import { floorInstant, HOUR_MS } from '../time/durations';
 import { countMinutes, type TimeSpan } from '../time/marketTime';
 import { groupIntoSlots } from '../time/slots';
@@ -12,8 +13,8 @@ export interface CheapestWindow {
   price: MeanPrice;
   /** Whether it starts with the running quarter. */
   isRunning: boolean;
-  /** Its mean minus the running hour's price. */
-  changeEurPerMWh: number | null;
+  /** The running hour's price. */
+  hourPrice: MeanPrice | null;
 }
 
 /** Price times minutes over `quarter`, or null unless all of it has a price. */
@@ -80,9 +81,18 @@ export function findCheapestWindow(
   const { startMs } = quarters[index]!;
   const price = getMeanPrice(intervals, { startMs, endMs: startMs + durationMs })!;
   const hourPrice = getMeanPrice(intervals, getHourSpan(nowMs));
-  return {
-    price,
-    isRunning: index === 0,
-    changeEurPerMWh: subtractDecimal(price.eurPerMWh, hourPrice?.eurPerMWh ?? null),
-  };
+  return { price, isRunning: index === 0, hourPrice };
+}
+
+/**
+ * The running hour's price minus the window's, in `unit`. Both are rounded first, because the three
+ * numbers are shown together. It is negative where a long window costs more than a cheap hour.
+ */
+export function getWindowSaving(
+  { price, hourPrice }: CheapestWindow,
+  unit: PriceUnit,
+): number | null {
+  const toShownPrice = ({ eurPerMWh }: MeanPrice): number =>
+    roundDecimal(convertPrice(eurPerMWh, unit)!, PRICE_DECIMALS);
+  return hourPrice && subtractDecimal(toShownPrice(hourPrice), toShownPrice(price));
 }

@@ -11,6 +11,7 @@ import type { ChartProps, ChartScales, LegendItem, ReadoutRow, ValueRange } from
 interface Props extends ChartProps {
   valueRange: ValueRange;
   legend: readonly LegendItem[];
+  /** The first also stands beside the cursor. */
   readoutRows: readonly ReadoutRow[];
   /** Draws the series as SVG elements. */
   children(scales: ChartScales): ReactNode;
@@ -35,29 +36,26 @@ export function ChartFrame(props: Props): ReactElement {
   }
 
   return (
-    <View style={styles.chart}>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={updateWidth}
-        style={[styles.plot, { height }]}
+    <View onLayout={updateWidth} style={styles.chart}>
+      <ChartScrubber
+        axis={axis}
+        summary={summary}
+        chartLayout={chartLayout}
+        rows={readoutRows}
+        legend={<ChartLegend items={legend} />}
       >
-        <Svg width={width} height={height} style={styles.drawing}>
-          <ChartGrid chartLayout={chartLayout} ticks={axis.ticks} unit={unit} />
-          {children(chartLayout.scales)}
-        </Svg>
-        {/* The key drops a pinned read-out when the chart switches to other data. */}
-        <ChartScrubber key={summary} axis={axis} chartLayout={chartLayout} rows={readoutRows} />
-      </View>
-      <ChartLegend items={legend} />
+        <View style={styles.drawing}>
+          <Svg width={width} height={height}>
+            <ChartGrid chartLayout={chartLayout} ticks={axis.ticks} unit={unit} />
+            {children(chartLayout.scales)}
+          </Svg>
+        </View>
+      </ChartScrubber>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A long read-out reaches over the legend and whatever follows the chart.
-  chart: { gap: spacing.sm, zIndex: 1 },
-  plot: { zIndex: 1 },
-  drawing: { position: 'absolute' },
+  chart: { gap: spacing.sm, marginTop: spacing.xs },
+  drawing: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,17 +1,19 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { playSelectionHaptic } from '../../../haptics';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
+import { ChartCursor } from './ChartCursor';
 import type { ChartLayout } from './chartLayout';
 import { ChartReadout } from './ChartReadout';
-import type { ChartAxis, ReadoutRow } from './chartTypes';
+import type { ChartProps, ReadoutRow } from './chartTypes';
 
-interface Props {
-  axis: ChartAxis;
+interface Props extends Pick<ChartProps, 'axis' | 'summary'> {
   chartLayout: ChartLayout;
   rows: readonly ReadoutRow[];
+  legend: ReactNode;
+  /** The drawing. */
+  children: ReactNode;
 }
 
 /** A drag scrubs once it has moved this far sideways, unless it has first moved this far vertically. */
@@ -22,10 +24,26 @@ const SCROLL_OFFSET = 10;
  * The touch layer of a chart. A sideways drag shows the read-out until it ends. A tap pins it, and
  * a second tap there removes it. The state lives here, so that the series never render again.
  */
-export function ChartScrubber({ axis, chartLayout, rows }: Props): ReactElement {
-  const { plot, scales, width } = chartLayout;
+export function ChartScrubber({
+  axis,
+  summary,
+  chartLayout,
+  rows,
+  legend,
+  children,
+}: Props): ReactElement {
+  const { scales, height } = chartLayout;
   const { pointCount } = axis;
   const [index, setIndex] = useState<number | null>(null);
+
+  // A pinned read-out is dropped when the chart switches to other data.
+  const dataKey = `${pointCount} ${summary}`;
+  const [shownDataKey, setShownDataKey] = useState(dataKey);
+  if (shownDataKey !== dataKey) {
+    setShownDataKey(dataKey);
+    setIndex(null);
+  }
+  const isActive = index !== null && shownDataKey === dataKey;
 
   const gesture = useMemo(() => {
     const findIndex = (x: number): number =>
@@ -51,30 +69,28 @@ export function ChartScrubber({ axis, chartLayout, rows }: Props): ReactElement 
   }, [scales, pointCount]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="chart-scrubber" collapsable={false} style={StyleSheet.absoluteFill}>
-        {index !== null && index < pointCount && (
-          <View style={[styles.overlay, scales.x(index) < width / 2 && styles.alignedRight]}>
-            <View
-              style={[
-                styles.cursor,
-                {
-                  top: plot.top,
-                  height: plot.bottom - plot.top,
-                  transform: [{ translateX: scales.x(index) }],
-                },
-              ]}
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          testID="chart-scrubber"
+          accessible
+          role="img"
+          aria-label={summary}
+          collapsable={false}
+          style={{ height }}
+        >
+          {children}
+          {isActive && (
+            <ChartCursor
+              chartLayout={chartLayout}
+              index={index}
+              title={axis.getPointLabel(index)}
+              mainRow={rows[0]}
             />
-            <ChartReadout title={axis.getPointLabel(index)} rows={rows} index={index} />
-          </View>
-        )}
-      </View>
-    </GestureDetector>
+          )}
+        </View>
+      </GestureDetector>
+      {isActive && rows.length > 1 ? <ChartReadout rows={rows} index={index} /> : legend}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { alignItems: 'flex-start', pointerEvents: 'none' },
-  alignedRight: { alignItems: 'flex-end' },
-  cursor: { position: 'absolute', left: -0.75, width: 1.5, backgroundColor: palette.textStrong },
-});

@@ -13,6 +13,8 @@ interface Props extends ChartProps {
   /** The sum at each point. Null is a gap in every layer. */
   totals: ChartValues;
   formatValue: ValueFormatter;
+  /** The unit of the read-out, printed once after the total. */
+  valueUnit: string;
 }
 
 /** Beyond this, lines between the layers would hide their colours. */
@@ -35,6 +37,7 @@ export function StackedAreaChart({
   series,
   totals,
   formatValue,
+  valueUnit,
   ...frameProps
 }: Props): ReactElement {
   const layers = stackSeries(series, totals);
@@ -46,7 +49,10 @@ export function StackedAreaChart({
       {...frameProps}
       valueRange={getValueRange([[0], layers.at(-1)?.highValues ?? []])}
       legend={series}
-      readoutRows={[totalSeries, ...series].map((item) => toReadoutRow(item, formatValue))}
+      readoutRows={[
+        toReadoutRow(totalSeries, (total) => `${formatValue(total)} ${valueUnit}`),
+        ...series.map((item) => toReadoutRow(item, formatValue)),
+      ]}
     >
       {(scales) =>
         layers.map((layer) => (

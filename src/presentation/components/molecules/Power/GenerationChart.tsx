@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/entities/Country';
 import { ENERGY_SOURCE_NAMES, ENERGY_SOURCES } from '../../../../domain/entities/GenerationSample';
 import { describeGenerationHistory } from '../../../../domain/figures/generationFigures';
-import { formatQuantity, shiftDecimal } from '../../../../domain/format/numbers';
+import { formatNumber, shiftDecimal } from '../../../../domain/format/numbers';
 import { sumSources } from '../../../../domain/rules/generation';
 import type { GenerationHistory } from '../../../../domain/rules/generationHistory';
 import { joinSlots } from '../../../../domain/time/slots';
@@ -48,7 +48,8 @@ export const GenerationChart = memo(function GenerationChart({
         values: slots.map((slot) => slot.mean?.mix[source] ?? null),
       }))}
       totals={slots.map((slot) => slot.mean && sumSources(slot.mean.mix))}
-      formatValue={(mw) => formatQuantity(mw, 'MW')}
+      formatValue={formatNumber}
+      valueUnit="MW"
       height={216}
     />
   );

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatQuantity, roundDecimal } from '../../../../domain/format/numbers';
+import { formatQuantity } from '../../../../domain/format/numbers';
 import {
-  convertPrice,
   formatPriceWithUnit,
   PRICE_DECIMALS,
   PRICE_UNIT_SHORT_LABELS,
   type PriceUnit,
 } from '../../../../domain/format/prices';
 import { formatRelativeDay, formatSpan, type DeviceTime } from '../../../../domain/format/times';
-import type { CheapestWindow } from '../../../../domain/rules/cheapestWindow';
+import { getWindowSaving, type CheapestWindow } from '../../../../domain/rules/cheapestWindow';
 import type { OwnPrice } from '../../../../domain/rules/tariff';
 import { AppText } from '../../atoms/Common/AppText';
 import { spacing } from '../../theme/metrics';
@@ -22,18 +21,18 @@ interface Props {
   time: DeviceTime;
 }
 
-/** ", 3.74 ct less than now". A long stretch can cost more than a cheap running hour. */
-function describeSaving(changeEurPerMWh: number | null, unit: PriceUnit): string {
-  const change = convertPrice(changeEurPerMWh, unit);
-  if (change === null) return '';
-  if (roundDecimal(change, PRICE_DECIMALS) === 0) return ', the same as now';
+/** ", 3.74 ct less than now", or nothing for a window that starts now. */
+function describeSaving(cheapest: CheapestWindow, unit: PriceUnit): string {
+  const saving = getWindowSaving(cheapest, unit);
+  if (saving === null || cheapest.isRunning) return '';
+  if (saving === 0) return ', the same as now';
 
-  const amount = formatQuantity(Math.abs(change), PRICE_UNIT_SHORT_LABELS[unit], PRICE_DECIMALS);
-  return `, ${amount} ${change < 0 ? 'less' : 'more'} than now`;
+  const amount = formatQuantity(Math.abs(saving), PRICE_UNIT_SHORT_LABELS[unit], PRICE_DECIMALS);
+  return `, ${amount} ${saving > 0 ? 'less' : 'more'} than now`;
 }
 
 export function CheapestTime({ cheapest, ownPrice, unit, time }: Props): ReactElement {
-  const { price, isRunning, changeEurPerMWh } = cheapest;
+  const { price, isRunning } = cheapest;
 
   return (
     <View accessible testID="cheapest-time" style={styles.summary}>
@@ -50,7 +49,7 @@ export function CheapestTime({ cheapest, ownPrice, unit, time }: Props): ReactEl
         <AppText variant="bodyStrong" color={palette.favourable}>
           {formatPriceWithUnit(price.eurPerMWh, unit)}
         </AppText>
-        {describeSaving(changeEurPerMWh, unit)}
+        {describeSaving(cheapest, unit)}
       </AppText>
       {ownPrice && (
         <AppText variant="label" color={palette.textSoft}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MISSING } from '../../../../domain/format/numbers';
+import { formatDayPhrase } from '../../../../domain/format/periods';
 import { formatPriceWithUnit, type PriceUnit } from '../../../../domain/format/prices';
-import { joinParts } from '../../../../domain/format/text';
+import { capitalize, joinParts } from '../../../../domain/format/text';
 import type { DayMeanPrice } from '../../../../domain/rules/priceSeries';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
@@ -10,32 +10,32 @@ import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
 interface Props {
-  means: readonly [today: DayMeanPrice, tomorrow: DayMeanPrice];
+  means: readonly DayMeanPrice[];
+  today: string;
   unit: PriceUnit;
 }
 
-export function DayMeans({ means: [today, tomorrow], unit }: Props): ReactElement {
-  const rows = [
-    { label: 'Average today', price: today.price, missingText: MISSING },
-    {
-      label: tomorrow.price ? 'Average tomorrow' : 'Tomorrow',
-      price: tomorrow.price,
-      missingText: 'not published yet',
-    },
-  ];
-
+export function DayMeans({ means, today, unit }: Props): ReactElement {
   return (
     <View style={styles.means}>
-      {rows.map(({ label, price, missingText }) => (
-        <View key={label} accessible testID={`stat-${label}`} style={layout.spreadRow}>
-          <AppText variant="label" color={palette.textSoft}>
-            {joinParts(label, price?.isPartial && 'partial')}
-          </AppText>
-          <AppText variant={price ? 'labelStrong' : 'label'}>
-            {price ? formatPriceWithUnit(price.eurPerMWh, unit) : missingText}
-          </AppText>
-        </View>
-      ))}
+      {means.map(({ date, price }) => {
+        const dayName = formatDayPhrase(date, today);
+        const isUnpublished = price === null && date > today;
+        return (
+          <View key={date} accessible testID={`mean-${dayName}`} style={layout.spreadRow}>
+            <AppText variant="label" color={palette.textSoft}>
+              {isUnpublished
+                ? capitalize(dayName)
+                : joinParts(`Average ${dayName}`, price?.isPartial && 'partial')}
+            </AppText>
+            <AppText variant={price ? 'labelStrong' : 'label'}>
+              {isUnpublished
+                ? 'not published yet'
+                : formatPriceWithUnit(price?.eurPerMWh ?? null, unit)}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useGasHistory } from '../../../hooks/useGasHistory';
 import { GasSupplyCard } from '../Summary/GasSupplyCard';
 import { OutlookCard } from './OutlookCard';
@@ -12,7 +12,7 @@ interface Props {
   area: string;
 }
 
-export const AreaGasCards = memo(function AreaGasCards({ area }: Props): ReactElement {
+export function AreaGasCards({ area }: Props): ReactElement {
   const gas = useGasHistory(area);
 
   return (
@@ -25,4 +25,4 @@ export const AreaGasCards = memo(function AreaGasCards({ area }: Props): ReactEl
       <StorageRatesCard {...gas} />
     </>
   );
-});
+}

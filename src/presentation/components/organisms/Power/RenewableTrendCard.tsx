@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { createGenerationQuery } from '../../../../application/queries/energyQueries';
 import type { Country } from '../../../../domain/entities/Country';
 import {
@@ -24,10 +24,7 @@ interface Props {
   range: '30d' | '1y';
 }
 
-export const RenewableTrendCard = memo(function RenewableTrendCard({
-  country,
-  range,
-}: Props): ReactElement {
+export function RenewableTrendCard({ country, range }: Props): ReactElement {
   const generation = useQuery(createGenerationQuery(country.code, range));
   const time = useDeviceTime();
   const today = useMarketDate();
@@ -67,4 +64,4 @@ export const RenewableTrendCard = memo(function RenewableTrendCard({
       )}
     </DataCard>
   );
-});
+}

@@ -83,7 +83,14 @@ export function DayAheadCard({ dayAhead, context, tariff }: Props): ReactElement
             }
           />
           <PriceChart series={series} context={context} tariff={tariff} marks={marks} />
-          {series.dates.includes(today) && <DayMeans means={dayMeans} unit={unit} />}
+          {series.dates.includes(today) && (
+            // While the chart holds today alone, its own average is today's.
+            <DayMeans
+              means={series.dates.length > 1 ? dayMeans : dayMeans.slice(1)}
+              today={today}
+              unit={unit}
+            />
+          )}
           {hasQuarters && (
             <SegmentedControl
               label="Price step"

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
 import type { Country } from '../../../../domain/entities/Country';
 import {
@@ -19,9 +19,7 @@ interface Props {
 }
 
 /** Eurostat's average for an EU state, which puts the wholesale price in context. */
-export const HouseholdPriceCard = memo(function HouseholdPriceCard({
-  country,
-}: Props): ReactElement {
+export function HouseholdPriceCard({ country }: Props): ReactElement {
   const [unit] = usePreference('priceUnitFirst');
   const overview = useQuery(OVERVIEW_QUERY);
 
@@ -45,4 +43,4 @@ export const HouseholdPriceCard = memo(function HouseholdPriceCard({
       )}
     </DataCard>
   );
-});
+}

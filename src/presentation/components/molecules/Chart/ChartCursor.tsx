@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../atoms/Common/AppText';
+import { layout } from '../../theme/layout';
+import { radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import type { ChartLayout } from './chartLayout';
+import { ChartSwatch } from './ChartSwatch';
+import type { ReadoutRow } from './chartTypes';
+
+interface Props {
+  chartLayout: ChartLayout;
+  index: number;
+  title: string;
+  mainRow: ReadoutRow | undefined;
+}
+
+/** The pill lies over the plot, so larger text would hide the chart. */
+const MAX_FONT_SCALE = 1.5;
+
+/** A line through the touched point, under a pill with its time and its main value. */
+export function ChartCursor({
+  chartLayout: { plot, scales },
+  index,
+  title,
+  mainRow,
+}: Props): ReactElement {
+  const x = scales.x(index);
+
+  return (
+    <View style={styles.cursor}>
+      <View
+        style={[styles.line, { height: plot.bottom - spacing.md, transform: [{ translateX: x }] }]}
+      />
+      {/* The spacers move the pill with the line, and keep it inside the chart. */}
+      <View style={{ flexGrow: x - plot.left }} />
+      <View testID="chart-cursor" style={styles.pill}>
+        <AppText
+          variant="footnote"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[layout.shrink, styles.text]}
+        >
+          {title}
+        </AppText>
+        {mainRow && (
+          <View style={styles.value}>
+            <ChartSwatch color={mainRow.color} />
+            <AppText
+              variant="labelStrong"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.text}
+            >
+              {mainRow.getText(index)}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={{ flexGrow: plot.right - x }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cursor: { flexDirection: 'row', pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    top: spacing.md,
+    left: -0.75,
+    width: 1.5,
+    backgroundColor: palette.textStrong,
+  },
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 6,
+    marginTop: -2,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radii.row,
+    backgroundColor: palette.canvas,
+  },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { fontSize: 12 },
+});
