@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { buildGasDays, buildOverviewRow, NEWEST_GAS_DAY } from '../support/fixtures';
+import { exportCsvLines, pressAndWait, renderScreen } from '../support/openScreen';
+import { getCard, pressControl } from '../support/renderApp';
+import { buildFills, FIVE_WINTERS } from '../support/seriesFixtures';
+import { failRequest, type Handlers } from '../support/StandInEnergyApi';
+
+const getFiveWinters: Handlers['getGas'] = ({ area, from }) =>
+  buildFills(FIVE_WINTERS, area).slice(from ? 0 : -1);
+
+function buildStorageRow(country: string, fullPct: number, storedTWh: number, points: number) {
+  const toFigure = (value: number) => ({ value, period: NEWEST_GAS_DAY });
+  return buildOverviewRow(country, {
+    gasFill: toFigure(fullPct),
+    gasInStorage: toFigure(storedTWh),
+    gasFillVsYearAgo: toFigure(points),
+  });
+}
+
+const getOverview = () => [
+  buildStorageRow('AT', 70, 60, 5),
+  buildOverviewRow('BE', { gasFill: { value: 99, period: '2026-12-01', reason: 'other-period' } }),
+  buildOverviewRow('FI', { gasFill: { reason: 'no-storage' } }),
+  buildStorageRow('FR', 91, 120, -3),
+  buildStorageRow('DE', 84.2, 210, 1),
+];
+
+test('a fill over 100% keeps its number', async () => {
+  await renderScreen('Gas', {
+    handlers: { getGas: ({ area }) => buildGasDays(area, { fullPct: 104.3 }) },
+  });
+
+  expect(getCard('Storage level').getByText('104.3%')).toBeVisible();
+  expect(getCard('Storage level').getByText('Met 90%')).toBeVisible();
+});
+
+test('says whether storage is low for the date, in a sentence to share', async () => {
+  const { sharing } = await renderScreen('Gas', { handlers: { getGas: getFiveWinters } });
+  expect(screen.getByTestId('stat-Vs last year')).toHaveTextContent(/−4\.2 points/);
+  expect(screen.getByTestId('stat-Vs five-year average')).toHaveTextContent(/−10\.2 points/);
+
+  await pressControl('Explain For the time of year');
+  await pressControl('Share sentence');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(
+      'Gas storage in Germany was 61.8% full on gas day 5 January 2027, 10.2 points below the five-year average and 4.2 points below a year earlier.',
+    ),
+  );
+});
+
+test('shows the outlook as replayed history', async () => {
+  await renderScreen('Gas', { handlers: { getGas: getFiveWinters } });
+
+  expect(getCard('Outlook').getByText('21.8% to 41.8%')).toBeVisible();
+  expect(getCard('Outlook').getByText(/not a forecast/)).toBeVisible();
+});
+
+test('the year-over-year chart switches to gas years, and exports them', async () => {
+  const { sharing } = await renderScreen('Gas', { handlers: { getGas: getFiveWinters } });
+
+  await pressControl('Oct–Sep');
+  const lines = await exportCsvLines('Year over year', sharing);
+
+  expect(lines[0]).toContain('fullPct 2026/27,fullPct 2025/26,fullPct 2024/25');
+  expect(lines).toContainEqual(expect.stringContaining('DE,2027-01-05,61.8,66,70,50,90,5,'));
+});
+
+test('the comparison list sorts by each key, with a late country last', async () => {
+  await renderScreen('Gas', { handlers: { getOverview } });
+  const listCodes = () =>
+    screen.getAllByTestId(/^storage-row-/).map((row) => row.props.testID.slice(-2));
+
+  expect(listCodes()).toEqual(['FR', 'DE', 'AT', 'BE']);
+  await pressControl('Sort by TWh');
+  expect(listCodes()).toEqual(['DE', 'FR', 'AT', 'BE']);
+  await pressControl('Sort by gap to last year');
+  expect(listCodes()).toEqual(['AT', 'DE', 'FR', 'BE']);
+  await pressControl('Sort by name');
+  expect(listCodes()).toEqual(['AT', 'BE', 'FR', 'DE']);
+});
+
+test("browsing from the list leaves the user's country alone", async () => {
+  await renderScreen('Gas', { handlers: { getOverview } });
+
+  await pressAndWait(/^France, 91\.0%.*Met 90%/);
+  expect(screen.getByLabelText('Country: France')).toBeVisible();
+
+  await pressControl('Dashboard');
+  expect(screen.getByRole('heading', { name: 'Germany' })).toBeVisible();
+});
+
+test('Finland is told that it has no storage, and is offered the EU', async () => {
+  await renderScreen('Gas', { regionCode: 'FI' });
+  expect(screen.getByText('Finland has no underground gas storage.')).toBeVisible();
+
+  await pressAndWait('Show the EU as a whole');
+
+  expect(getCard('Storage level').getByText('64.3%')).toBeVisible();
+});
+
+test('a failed history leaves the gauge standing', async () => {
+  await renderScreen('Gas', {
+    handlers: { getGas: ({ area, from }) => (from ? failRequest() : buildGasDays(area)) },
+  });
+
+  expect(getCard('Year over year').getByText('Source unavailable')).toBeVisible();
+  expect(getCard('Storage level').getByText('84.2%')).toBeVisible();
+});
+
+test('the gas day keeps its label in Los Angeles', async () => {
+  await renderScreen('Gas', { timeZone: 'America/Los_Angeles' });
+
+  expect(getCard('Storage level').getByText(/^Gas day 5 Jan/)).toBeVisible();
+});

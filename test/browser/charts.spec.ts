@@ -1,0 +1,73 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/test';
+import { startTouchDrag } from './support/touchDrag';
+
+async function openGenerationChart(page: Page) {
+  await page.goto('/power');
+  await expect(page.getByTestId('chart-scrubber')).toHaveCount(2);
+  const chart = page.getByTestId('chart-scrubber').first();
+  return { chart, getTop: async () => (await chart.boundingBox())!.y };
+}
+
+test('a sideways drag shows the read-out until the finger lifts, without scrolling', async ({
+  page,
+}) => {
+  const { chart, getTop } = await openGenerationChart(page);
+  const initialTop = await getTop();
+
+  const liftFinger = await startTouchDrag(chart, { x: 100, y: -20 });
+
+  await expect(page.getByTestId('chart-cursor')).toHaveText(/^Thu 7 Jan, 0[89]:\d\d.* MW$/);
+  await expect(page.getByTestId('chart-readout')).toContainText(/Wind onshore[\d,]+/);
+  expect(await getTop()).toBe(initialTop);
+
+  await liftFinger();
+  await expect(page.getByTestId('chart-cursor')).toBeHidden();
+});
+
+test('a vertical drag over a chart scrolls the screen, without a read-out', async ({ page }) => {
+  const { chart, getTop } = await openGenerationChart(page);
+  const initialTop = await getTop();
+
+  await startTouchDrag(chart, { x: 10, y: -150 });
+
+  await expect.poll(getTop).toBeLessThan(initialTop - 80);
+  await expect(page.getByTestId('chart-cursor')).toBeHidden();
+});
+
+test('a tap pins the read-out, and a second tap removes it', async ({ page }) => {
+  const { chart } = await openGenerationChart(page);
+
+  await chart.tap();
+  await expect(page.getByTestId('chart-cursor')).toBeVisible();
+
+  await chart.tap();
+  await expect(page.getByTestId('chart-cursor')).toBeHidden();
+});
+
+test('a range switch drops a pinned read-out', async ({ page }) => {
+  const { chart } = await openGenerationChart(page);
+  await chart.tap();
+  await expect(page.getByTestId('chart-cursor')).toBeVisible();
+
+  await page.getByRole('radio', { name: /^30d/ }).tap();
+
+  await expect(page.getByText(/^Hourly averages/)).toBeVisible();
+  await expect(page.getByTestId('chart-cursor')).toBeHidden();
+});
+
+for (const path of ['/power/nl', '/prices/dk', '/gas', '/fuel']) {
+  test(`${path} has no serious accessibility violation at 320 wide`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto(path);
+    await expect(page.getByTestId('chart-scrubber').first()).toBeAttached();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+
+    expect(
+      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
+    ).toEqual([]);
+  });
+}

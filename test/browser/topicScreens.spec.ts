@@ -1,0 +1,145 @@
+import type { OverviewRow } from '../../src/domain/entities/OverviewRow';
+import { formatRenewableShare } from '../../src/domain/figures/mixFigures';
+import { formatQuantity } from '../../src/domain/format/numbers';
+import { formatPriceWithUnit } from '../../src/domain/format/prices';
+import { expect, test, type Api } from './support/test';
+
+async function fetchOverviewRow(api: Api, country: string) {
+  const rows: OverviewRow[] = await (await fetch(`${api.url}/overview`)).json();
+  return rows.find((row) => row.country === country)!;
+}
+
+test.describe('Power', () => {
+  test('draws every range', async ({ page }) => {
+    await page.goto('/power/fr');
+    const chart = page.getByTestId('card-Generation by source').getByRole('img').first();
+
+    for (const [range, firstDate] of [
+      ['24h', '6 January 2027'],
+      ['7d', '31 December 2026'],
+      ['30d', '8 December 2026'],
+      ['1y', '8 January 2026'],
+    ]) {
+      await page.getByRole('radio', { name: new RegExp(`^${range}`) }).tap();
+      await expect(chart).toHaveAccessibleName(
+        new RegExp(`France for ${firstDate}.* led by nuclear`),
+      );
+    }
+  });
+
+  test('gives the same share for yesterday as the overview', async ({ page, api }) => {
+    const { renewableShareYesterday } = await fetchOverviewRow(api, 'DE');
+
+    await page.goto('/power');
+
+    await expect(page.getByTestId('headline')).toHaveText(
+      `${formatRenewableShare(renewableShareYesterday.value)}yesterday`,
+    );
+  });
+
+  test('opens Prices for the browsed country', async ({ page }) => {
+    await page.goto('/power/fr');
+
+    await page.getByRole('button', { name: /^Electricity prices/ }).tap();
+
+    await expect(page.getByRole('img', { name: /^Day-ahead electricity in France/ })).toBeVisible();
+  });
+});
+
+test.describe('Prices', () => {
+  test('gives the same mean for today as the overview', async ({ page, api }) => {
+    const { price } = await fetchOverviewRow(api, 'DE');
+
+    await page.goto('/prices');
+
+    await expect(page.getByTestId('mean-today')).toHaveText(
+      `Average today${formatPriceWithUnit(price.value, 'ct')}`,
+    );
+  });
+
+  test('finds the cheapest three hours in Copenhagen, with a typed tariff', async ({ page }) => {
+    await page.goto('/prices/dk');
+    await page.getByRole('button', { name: /^Price zone/ }).tap();
+    await page.getByRole('radio', { name: /Copenhagen/ }).tap();
+    await expect(page.getByRole('img', { name: /zone DK2/ })).toBeVisible();
+
+    await page.getByRole('button', { name: /^Fees and levies/ }).tap();
+    await page.getByLabel('Fees and levies in ct/kWh').fill('17,2');
+    await page.getByLabel('VAT in %').fill('25');
+    await page.getByRole('button', { name: 'Save', exact: true }).tap();
+
+    await expect(page.getByTestId('cheapest-time')).toHaveText(
+      /\d\d:\d\d–\d\d:\d\d.*ct\/kWh with your fees and VAT$/,
+    );
+    await expect(
+      page.getByRole('button', { name: /^You pay now, \d+\.\d\d ct\/kWh/ }),
+    ).toBeVisible();
+  });
+
+  test('switches to quarters and to each history range', async ({ page }) => {
+    await page.goto('/prices');
+    await page.getByRole('radio', { name: '15 minutes' }).tap();
+    await expect(page.getByRole('img', { name: /cheapest quarter hour/ })).toBeVisible();
+
+    for (const [range, period] of [
+      ['7d', '7 days'],
+      ['30d', '30 days'],
+      ['1y', '365 days'],
+    ] as const) {
+      await page.getByRole('radio', { name: new RegExp(`^${range}`) }).tap();
+      await expect(page.getByTestId('stat-Average')).toContainText(period);
+    }
+  });
+
+  test('shows the household price where the exchange price is withheld', async ({ page, api }) => {
+    api.url = api.withholdingUrl;
+
+    await page.goto('/prices/es');
+
+    await expect(page.getByTestId('screen-Prices')).toContainText(
+      /not licensed for publication.*Average household price.*ct\/kWh/,
+    );
+  });
+});
+
+test.describe('Gas', () => {
+  test('a row of the list shows that country at the top', async ({ page }) => {
+    await page.goto('/gas/eu');
+
+    await page.getByTestId('storage-row-FR').tap();
+
+    await expect(page.getByRole('button', { name: 'Country: France' })).toBeVisible();
+    await expect(page.getByRole('img', { name: /^Storage is \d/ })).toBeInViewport();
+    await expect(page.getByRole('img', { name: /^Storage level in .* France/ })).toBeAttached();
+  });
+
+  test("exports the overview's fill in the year-over-year CSV", async ({ page, api }) => {
+    const { gasFill } = await fetchOverviewRow(api, 'DE');
+    await page.goto('/gas');
+    await expect(page.getByTestId('card-Outlook')).toContainText(/% to .*%on 31 March/);
+
+    await page.getByRole('button', { name: 'Share Year over year' }).tap();
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Share CSV' }).tap();
+
+    const chunks = await (await (await download).createReadStream()).toArray();
+    expect(chunks.join('')).toContain(`DE,${gasFill.period},${gasFill.value},`);
+  });
+});
+
+test("Fuel opens from the Dashboard with the overview's price, and draws five years", async ({
+  page,
+  api,
+}) => {
+  const { petrol } = await fetchOverviewRow(api, 'DE');
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Open Fuel' }).tap();
+  await page.getByRole('radio', { name: /^5y/ }).tap();
+
+  const card = page.getByTestId('card-Petrol');
+  await expect(card.getByTestId('headline')).toHaveText(formatQuantity(petrol.value, 'EUR/L', 3));
+  await expect(
+    card.getByRole('img', { name: /^Weekly prices since 10 January 2022/ }),
+  ).toBeVisible();
+});
