@@ -9,6 +9,7 @@ import { createLogger, type Logger } from '../../server/src/logger';
 import type { Settings } from '../../server/src/settings';
 import { startServer, type RunningServer } from '../../server/src/startServer';
 import { startStandInProviders } from '../providers/startStandInProviders';
+import { runDueCalls } from './runDueCalls';
 
 const SAMPLE_DATABASE_NAME = 'wattvane_sample';
 
