@@ -127,5 +127,5 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
 
 /** The metric's providers among those that a reply names. */
 export function listMetricSources(metric: RankingMetric, sourceIds: readonly string[]): string[] {
-  return METRIC_DEFINITIONS[metric].sourceIds.filter((id) => sourceIds.includes(id)).sort();
+  return METRIC_DEFINITIONS[metric].sourceIds.filter((id) => sourceIds.includes(id));
 }

@@ -1,0 +1,51 @@
+import type { OverviewFigure } from '../../../src/domain/entities/OverviewRow';
+import type { RankingMetric } from '../../../src/domain/rules/ranking';
+import { buildOverviewRow, NEWEST_GAS_DAY } from './fixtures';
+
+export const RANKING_PERIODS: Record<RankingMetric, string> = {
+  gasFill: NEWEST_GAS_DAY,
+  daysOfSupply: NEWEST_GAS_DAY,
+  renewableShare: '2027-01-07T11:00:00.000Z',
+  renewableShareYesterday: '2027-01-06',
+  price: '2027-01-07',
+  petrol: '2027-01-04',
+  diesel: '2027-01-04',
+};
+
+/** A number is a ranked value for the metric's usual period. */
+export type FigureInput = number | Partial<OverviewFigure>;
+
+/** Builds rows from each metric's figures by country code. */
+export function buildOverview(
+  figures: Partial<Record<RankingMetric, Record<string, FigureInput>>>,
+) {
+  const codes = new Set(Object.values(figures).flatMap(Object.keys));
+  return [...codes].map((code) => {
+    const entries = Object.entries(figures).flatMap(([metric, figuresByCode]) => {
+      const input = figuresByCode[code];
+      if (input === undefined) return [];
+      const figure = typeof input === 'number' ? { value: input } : input;
+      const period = figure.value === undefined ? null : RANKING_PERIODS[metric as RankingMetric];
+      return [[metric, { period, ...figure }]];
+    });
+    return buildOverviewRow(code, Object.fromEntries(entries));
+  });
+}
+
+/** A stand-in handler with figures for Austria, France, Germany and Poland. */
+export function getOverview() {
+  return {
+    rows: buildOverview({
+      gasFill: { AT: 68.5, FR: 55.7, DE: 61.8, PL: 81.7 },
+      daysOfSupply: { AT: 400, FR: 72.4, DE: { value: 39.3, estimate: true }, PL: 32 },
+      renewableShare: { AT: 78.2, FR: 28.9, DE: 62.4, PL: 21 },
+      renewableShareYesterday: { AT: 70.1, FR: 23.9, DE: 71.5, PL: 33.8 },
+      price: { AT: 105.58, FR: 59.2, DE: 85.4, PL: { reason: 'withheld' } },
+      petrol: { AT: 1.574, FR: 1.788, DE: 1.742, PL: 1.423 },
+      diesel: { AT: 1.701, FR: 1.69, DE: 1.659, PL: 1.45 },
+    }),
+    sourceIds: ['entsoe', 'eurostat', 'gie', 'oil-bulletin'],
+  };
+}
+
+export const TEN_PINS = ['BE', 'BG', 'HR', 'CY', 'CZ', 'DK', 'EE', 'FI', 'GR', 'HU'];

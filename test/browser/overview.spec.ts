@@ -1,0 +1,129 @@
+import type { OverviewRow } from '../../src/domain/entities/OverviewRow';
+import { downloadCsvRows, downloadExport } from './support/downloads';
+import { expectNoViolations } from './support/mapPage';
+import { pinCountries } from './support/pins';
+import { openSheet } from './support/sheet';
+import { expect, test } from './support/test';
+
+const PNG_HEIGHT_OFFSET = 20;
+
+test("the gas ranking follows the API's fills, with the unranked states last", async ({
+  page,
+  request,
+  api,
+}) => {
+  const rows: OverviewRow[] = await (await request.get(`${api.url}/overview`)).json();
+  const expectedIds = rows
+    .filter((row) => row.gasFill.reason === null)
+    .sort((a, b) => b.gasFill.value! - a.gasFill.value!)
+    .map((row) => `ranking-row-${row.country}`);
+
+  await page.goto('/overview');
+
+  await expect(page.getByText('18 of 27 ranked')).toBeVisible();
+  const rowIds = await page
+    .getByTestId(/^ranking-row-/)
+    .evaluateAll((elements) => elements.map((element) => element.dataset.testid));
+  expect(rowIds).toHaveLength(27);
+  expect(rowIds.slice(0, 18)).toEqual(expectedIds);
+});
+
+test("one tap scrolls to the user's country", async ({ page }) => {
+  await page.goto('/overview');
+  await page.getByRole('radio', { name: 'Fuel' }).tap();
+  await expect(page.getByText('Petrol price')).toBeVisible();
+  await expect(page.getByTestId('ranking-row-DE')).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /^Germany: .* Show in the list/ }).tap();
+
+  await expect(page.getByTestId('ranking-row-DE')).toBeInViewport({ ratio: 1 });
+});
+
+test('a link scrolls to the country that it names', async ({ page }) => {
+  await page.goto('/overview/si');
+
+  await expect(page.getByTestId('ranking-row-SI')).toBeInViewport();
+});
+
+test('a withheld price is neither ranked nor exported', async ({ page, api }) => {
+  api.url = api.withholdingUrl;
+  await page.goto('/overview');
+  await page.getByRole('radio', { name: 'Price' }).tap();
+
+  await expect(page.getByTestId('ranking-row-ES')).toContainText('Not licensed for publication');
+  expect(await downloadCsvRows(page, 'ranking')).toContainEqual(
+    expect.objectContaining({ country: 'ES', ctPerKWh: '', unrankedReason: 'withheld' }),
+  );
+});
+
+test('three taps copy a ranked, sourced sentence', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/');
+
+  await page.getByTestId('tab-Overview').tap();
+  await openSheet(page.getByRole('button', { name: 'Explain ranking' }));
+  await page.getByRole('button', { name: 'Share sentence' }).tap();
+
+  await expect(page.getByText('Copied to the clipboard.')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Sample data: Gas storage in Germany was \d+\.\d% full on gas day 5 January 2027, the \d+\w\w highest of 18 ranked EU states\. Source: GIE AGSI, via Wattvane\.$/,
+  );
+});
+
+test('a ranking downloads as a PNG of its whole preview', async ({ page }) => {
+  await page.goto('/overview');
+  await page.getByRole('radio', { name: 'Fuel' }).tap();
+
+  const { fileName, content } = await downloadExport(page, 'ranking', 'image');
+
+  await page.getByRole('button', { name: 'Share ranking' }).tap();
+  const preview = page.getByTestId('export-image');
+  await expect(preview).toContainText(/Sample data.*Petrol price.*Source: EU Oil Bulletin/);
+  const previewHeight = (await preview.boundingBox())!.height;
+  expect(fileName).toBe('wattvane-sample-data-petrol-price-eu-member-states.png');
+  expect(content.readUInt32BE(PNG_HEIGHT_OFFSET) / previewHeight).toBeCloseTo(3, 1);
+});
+
+test('a new user pins four countries, compares them and exports the numbers', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('tab-Overview').tap();
+  await page.getByRole('button', { name: 'Pin and compare' }).tap();
+  await pinCountries(page, ['France', 'Italy', 'Poland', 'Norway']);
+
+  const rows = await downloadCsvRows(page, 'Side by side');
+
+  const priceRows = rows.filter((row) => row.measure === 'ctPerKWh');
+  expect(priceRows.map((row) => row.zone)).toEqual(['DE-LU', 'FR', 'IT-North', 'PL', 'NO1']);
+  for (const row of priceRows) {
+    expect(row).toMatchObject({
+      period: '2027-01-07',
+      value: expect.stringMatching(/^\d+\.\d+$/),
+      note: 'Sample data',
+    });
+  }
+});
+
+test.describe('at 320 points', () => {
+  test.use({ viewport: { width: 320, height: 640 }, locale: 'nl-NL' });
+
+  test('Overview and Country Detail pass axe', async ({ page }) => {
+    await page.goto('/overview');
+    await page.getByRole('radio', { name: 'Renewables' }).tap();
+    await expect(page.getByText('Netherlands: unranked')).toBeVisible();
+    await expectNoViolations(page);
+
+    await page.getByTestId('ranking-row-LU').tap();
+    await expect(page.getByTestId('card-Fuel')).toContainText('EUR/L');
+    await expectNoViolations(page);
+  });
+
+  test('Compare and its pin picker pass axe', async ({ page }) => {
+    await page.goto('/compare');
+    await pinCountries(page, ['Denmark', 'Latvia', 'Malta', 'Spain', 'Sweden']);
+    await expect(page.getByRole('img', { name: /^Electricity price/ })).toBeVisible();
+    await expectNoViolations(page);
+
+    await openSheet(page.getByRole('button', { name: /^Compared countries/ }));
+    await expectNoViolations(page);
+  });
+});
