@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { fuelPriceSchema } from '../../../src/domain/entities/FuelPrice';
-import { EU_AREA } from '../../../src/domain/places/areas';
-import { getCountry } from '../../../src/domain/places/countries';
+import { hasFuelPrices } from '../../../src/domain/places/areas';
 import { readFuel } from '../store/fuel';
 import { toReadResult } from '../store/results';
 import { defineDataRoute, EMPTY_QUERY } from './DataRoute';
@@ -18,7 +17,7 @@ export const fuelRoute = defineDataRoute({
   }),
   rowSchema: fuelPriceSchema,
   createQuery({ country, from }, { database, nowMs }) {
-    if (country !== EU_AREA && !getCountry(country).isEU) return EMPTY_QUERY;
+    if (!hasFuelPrices(country)) return EMPTY_QUERY;
     return {
       topics: ['fuel'],
       feed: { dataset: 'fuel' },

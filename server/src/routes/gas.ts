@@ -1,16 +1,22 @@
 import { z } from 'zod';
 import { gasStorageDaySchema } from '../../../src/domain/entities/GasStorageDay';
-import { EU_AREA } from '../../../src/domain/places/areas';
-import { getCountry } from '../../../src/domain/places/countries';
-import { addDays, addYears } from '../../../src/domain/time/calendar';
+import { hasGasStorage } from '../../../src/domain/places/areas';
+import { SUPPLY_WINDOW_DAYS } from '../../../src/domain/rules/daysOfSupply';
+import { addYears, type DateRange } from '../../../src/domain/time/calendar';
 import { getMarketDate } from '../../../src/domain/time/marketTime';
 import { createParameterProblem } from '../api/HttpProblem';
-import { readGasStorage } from '../store/readGasStorage';
+import { readGasStorage, readRecentGasStorage } from '../store/readGasStorage';
 import { defineDataRoute, EMPTY_QUERY } from './DataRoute';
 import { areaParameter, dateParameter } from './parameters';
 
-const DEFAULT_DAY_COUNT = 30;
 const MAX_YEAR_COUNT = 10;
+
+function assertValidRange({ from, to }: DateRange): void {
+  if (from > to) throw createParameterProblem('from', 'expected a date on or before "to"');
+  if (from < addYears(to, -MAX_YEAR_COUNT)) {
+    throw createParameterProblem('from', `expected at most ${MAX_YEAR_COUNT} years up to "to"`);
+  }
+}
 
 export const gasRoute = defineDataRoute({
   path: '/gas',
@@ -20,22 +26,21 @@ export const gasRoute = defineDataRoute({
     area: areaParameter,
     from: dateParameter
       .optional()
-      .describe(`The first gas day. Defaults to ${DEFAULT_DAY_COUNT} days before the last`),
+      .describe(`The first gas day. Without it, the newest ${SUPPLY_WINDOW_DAYS} days`),
     to: dateParameter.optional().describe('The last gas day. Defaults to today'),
   }),
   rowSchema: gasStorageDaySchema,
-  createQuery({ area, ...range }, { database, nowMs }) {
-    const to = range.to ?? getMarketDate(nowMs);
-    const from = range.from ?? addDays(to, -DEFAULT_DAY_COUNT);
-    if (from > to) throw createParameterProblem('from', 'expected a date on or before "to"');
-    if (from < addYears(to, -MAX_YEAR_COUNT)) {
-      throw createParameterProblem('from', `expected at most ${MAX_YEAR_COUNT} years up to "to"`);
-    }
-    if (area !== EU_AREA && !getCountry(area).hasStorage) return EMPTY_QUERY;
+  createQuery({ area, from, to: requestedTo }, { database, nowMs }) {
+    const to = requestedTo ?? getMarketDate(nowMs);
+    if (from) assertValidRange({ from, to });
+    if (!hasGasStorage(area)) return EMPTY_QUERY;
     return {
       topics: ['gas'],
       feed: { dataset: 'gas', area, date: to },
-      read: () => readGasStorage(database, { area, from, to }),
+      read: () =>
+        from
+          ? readGasStorage(database, { area, from, to })
+          : readRecentGasStorage(database, { area, to }),
     };
   },
 });

@@ -1,7 +1,8 @@
 import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
 import { groupBy } from '../../../src/domain/groupBy';
+import { SUPPLY_WINDOW_DAYS } from '../../../src/domain/rules/daysOfSupply';
 import { addDailyConsumption } from '../../../src/domain/rules/gasConsumption';
-import { addMonths, getMonth, type DateRange } from '../../../src/domain/time/calendar';
+import { addDays, addMonths, getMonth, type DateRange } from '../../../src/domain/time/calendar';
 import type { Queryable } from '../database/pool';
 import type { GasConsumptionReading, GasStorageReading } from './batch';
 import { toReadResult, type ReadResult } from './results';
@@ -75,4 +76,19 @@ export function readGasStorage(
   query: GasStorageQuery,
 ): Promise<ReadResult<GasStorageDay>> {
   return readGasStorageAreas(database, [query]);
+}
+
+/** The days that days of supply need, up to the newest stored gas day on or before `to`. */
+export async function readRecentGasStorage(
+  database: Queryable,
+  { area, to }: Omit<GasStorageQuery, 'from'>,
+): Promise<ReadResult<GasStorageDay>> {
+  const { rows } = await database.query<{ gasDay: string | null }>(
+    `SELECT max(gas_day) AS "gasDay" FROM gas_storage_days
+     WHERE area = $1 AND gas_day <= $2 AND full_pct IS NOT NULL`,
+    [area, to],
+  );
+  const lastDay = rows[0]?.gasDay ?? to;
+  const from = addDays(lastDay, 1 - SUPPLY_WINDOW_DAYS);
+  return readGasStorage(database, { area, from, to: lastDay });
 }

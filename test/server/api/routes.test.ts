@@ -82,6 +82,11 @@ describe('/gas', () => {
     assert.deepEqual([gasDays[0], gasDays.at(-1)], ['2026-02-18', YESTERDAY]);
   });
 
+  it('ends the default 30 days on the newest stored gas day', async () => {
+    const gasDays = await getColumn('/gas?area=DE&to=2026-09-01', 'gasDay');
+    assert.deepEqual([gasDays[0], gasDays.at(-1)], ['2026-02-18', YESTERDAY]);
+  });
+
   it('serves the EU over the longest range', async () => {
     assert.deepEqual(await getColumn(`/gas?area=eu&from=2016-03-20&to=${TODAY}`, 'fullPct'), [70]);
   });
