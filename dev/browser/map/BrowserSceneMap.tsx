@@ -7,7 +7,7 @@ import {
   type MouseEvent,
   type ReactElement,
 } from 'react';
-import type { Coordinates } from '../../../src/domain/entities/Country';
+import type { SceneMarker } from '../../../src/presentation/map/MapScene';
 import { projectPosition, unprojectPoint } from '../../../src/presentation/map/mercator';
 import type { SceneMapHandle, SceneMapProps } from '../../../src/presentation/map/SceneMap';
 import type { Viewport } from '../../../src/presentation/map/viewport';
@@ -16,9 +16,9 @@ import { SceneShapes } from './SceneShapes';
 /** The side of the origin element in map units, so that one percent of it is one unit at any zoom. */
 const ORIGIN_SIZE = 100;
 
-function getMarkerStyle(position: Coordinates): CSSProperties {
+function getMarkerStyle({ position, radius }: SceneMarker): CSSProperties {
   const { x, y } = projectPosition(position);
-  return { position: 'absolute', left: `${x}%`, top: `${y}%`, translate: '-50% -50%' };
+  return { position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -radius };
 }
 
 /**
@@ -80,11 +80,7 @@ export function BrowserSceneMap({
           <SceneShapes outlines={props.outlines} scene={scene} />
         </svg>
         {scene.markers.map((marker) => (
-          <div
-            key={marker.id}
-            data-testid={`marker-${marker.id}`}
-            style={getMarkerStyle(marker.position)}
-          >
+          <div key={marker.id} data-testid={`marker-${marker.id}`} style={getMarkerStyle(marker)}>
             <MarkerSymbol marker={marker} />
           </div>
         ))}

@@ -54,6 +54,7 @@ function buildLine(kind: FlowKind, flow: NetFlow, selectedArea: string | null): 
   };
 }
 
+/** The selected area's badge comes last, so it is drawn on top. */
 function listAreaMarkers(
   flows: readonly NetFlow[],
   radius: number,
@@ -62,6 +63,7 @@ function listAreaMarkers(
   const linkedCodes = new Set(flows.flatMap((flow) => [flow.fromArea, flow.toArea]));
   linkedCodes.delete(UNLABELLED_AREA);
   const areas = [...NEIGHBOURS.filter(({ code }) => linkedCodes.has(code)), ...COUNTRIES];
+  areas.sort((a, b) => Number(a.code === selectedArea) - Number(b.code === selectedArea));
   return areas.map(({ code, centroid }) => ({
     id: code,
     position: centroid,

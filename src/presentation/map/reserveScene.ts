@@ -17,10 +17,10 @@ interface MarkerRule {
 
 const MIN_STORAGE_RADIUS = 6.5;
 const MAX_STORAGE_RADIUS = 19;
-/** The least radius that holds a count or a country code. */
-const MIN_LABELLED_RADIUS = 10;
+const MIN_CLUSTER_RADIUS = 10;
 const TERMINAL_RADIUS = 8;
-const COAL_RADIUS = 15;
+const COUNTRY_CODE_RADIUS = 9;
+const TWO_LINE_RADIUS = 15;
 
 function listFacilities(reserves: readonly Reserve[]): Facility[] {
   return reserves.flatMap((reserve) => ('facility' in reserve ? reserve.facility : []));
@@ -30,7 +30,7 @@ function listFacilities(reserves: readonly Reserve[]): Facility[] {
 function getStorageRadius(reserves: readonly Reserve[]): number {
   const capacity = sum(listFacilities(reserves), (facility) => facility.capacity);
   const radius = Math.min(MIN_STORAGE_RADIUS + 0.8 * Math.sqrt(capacity), MAX_STORAGE_RADIUS);
-  return Math.round(reserves.length > 1 ? Math.max(radius, MIN_LABELLED_RADIUS) : radius);
+  return Math.round(reserves.length > 1 ? Math.max(radius, MIN_CLUSTER_RADIUS) : radius);
 }
 
 function getCountText({ length }: readonly Reserve[]): string | undefined {
@@ -48,15 +48,15 @@ const MARKER_RULES: Record<Reserve['kind'], MarkerRule> = {
   gas_storage: { shape: 'storage', getRadius: getStorageRadius, getText: getCountText },
   oil_terminal: {
     shape: 'terminal',
-    getRadius: ({ length }) => (length > 1 ? MIN_LABELLED_RADIUS : TERMINAL_RADIUS),
+    getRadius: ({ length }) => (length > 1 ? MIN_CLUSTER_RADIUS : TERMINAL_RADIUS),
     getText: getCountText,
   },
   oil_stock: {
     shape: 'oil-stock',
-    getRadius: ({ length }) => (length > 1 ? COAL_RADIUS : MIN_LABELLED_RADIUS),
+    getRadius: ({ length }) => (length > 1 ? TWO_LINE_RADIUS : COUNTRY_CODE_RADIUS),
     getText: getCountryText,
   },
-  coal_stock: { shape: 'coal-stock', getRadius: () => COAL_RADIUS, getText: getCountryText },
+  coal_stock: { shape: 'coal-stock', getRadius: () => TWO_LINE_RADIUS, getText: getCountryText },
 };
 
 /** A terminal's sheet shows the national stock, so only a state without one needs its own marker. */

@@ -93,6 +93,7 @@ export function PhoneSceneMap({
           testID={`marker-${marker.id}`}
           coordinate={toLatLng(marker.position)}
           anchor={CENTER_ANCHOR}
+          zIndex={marker.isSelected ? 1 : 0}
           onPress={() => props.onPress(marker.position)}
         >
           <MarkerSymbol marker={marker} />

@@ -16,10 +16,10 @@ export function ImageRows({ rows }: Props): ReactElement {
       {rows.map(({ country, title, value, note }, index) => (
         <View key={index} style={layout.row}>
           <Flag code={country} size={14} />
-          <AppText variant="label" style={layout.fill}>
-            {title}
-            {note ? <AppText variant="footnote">{`  ${note}`}</AppText> : null}
-          </AppText>
+          <View style={layout.fill}>
+            <AppText variant="label">{title}</AppText>
+            {note !== undefined && <AppText variant="footnote">{note}</AppText>}
+          </View>
           <AppText variant="labelStrong">{value}</AppText>
         </View>
       ))}
@@ -28,5 +28,5 @@ export function ImageRows({ rows }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.xs },
+  rows: { gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
+import { MAX_FOOTER_FONT_SCALE } from './MapLegend';
 
 interface Props {
   mode: MapMode;
@@ -23,7 +24,9 @@ export function MapFooter({ mode, legend, caption }: Props): ReactElement {
     <View style={[layout.column, layout.row, styles.footer, { marginBottom: bottomInset }]}>
       <View style={[layout.fill, styles.texts]}>
         {isMapShown && legend}
-        <AppText variant="footnote">{caption || ' '}</AppText>
+        <AppText variant="footnote" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+          {caption || ' '}
+        </AppText>
       </View>
       {mode.toggleMode && (
         <ActionButton

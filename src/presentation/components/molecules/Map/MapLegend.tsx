@@ -9,8 +9,8 @@ interface Props {
   entries: readonly { symbol: ReactNode; text: string }[];
 }
 
-/** Larger text would take the map's room. The list, which has the same data, scales fully. */
-const MAX_FONT_SCALE = 1.3;
+/** Larger text would take the map's room. The list and the sheets say the same at full size. */
+export const MAX_FOOTER_FONT_SCALE = 1.3;
 
 export function MapLegend({ entries }: Props): ReactElement {
   return (
@@ -21,7 +21,7 @@ export function MapLegend({ entries }: Props): ReactElement {
           <AppText
             variant="footnote"
             color={palette.textSoft}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
             style={layout.shrink}
           >
             {text}

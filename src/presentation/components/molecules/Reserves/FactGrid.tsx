@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReserveDetails } from '../../../../domain/figures/reserveDetails';
 import { AppText } from '../../atoms/Common/AppText';
 import { radii, spacing } from '../../theme/metrics';
@@ -9,12 +9,15 @@ interface Props {
   facts: ReserveDetails['facts'];
 }
 
-/** Labelled values in two columns. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
+/** Labelled values in two columns, or in one with large text. */
 export function FactGrid({ facts }: Props): ReactElement {
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {facts.map(([label, value]) => (
-        <View key={label} accessible testID={`fact-${label}`} style={styles.fact}>
+        <View key={label} accessible testID={`fact-${label}`} style={[styles.fact, { width }]}>
           <AppText variant="footnote">{label}</AppText>
           <AppText variant="control">{value}</AppText>
         </View>
@@ -32,5 +35,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: palette.inset,
   },
-  fact: { width: '50%', gap: 2, paddingRight: spacing.xs },
+  fact: { gap: 2, paddingRight: spacing.xs },
 });

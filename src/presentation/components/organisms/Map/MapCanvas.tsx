@@ -22,7 +22,8 @@ export function MapCanvas({ children, ...mapProps }: Props): ReactElement {
 
   return (
     <View testID="map" style={layout.fill} onLayout={handleLayout}>
-      {size && <InteractiveMap {...mapProps} size={size} />}
+      {/* The key fits the map afresh when a tablet turns. */}
+      {size && <InteractiveMap key={size.width} {...mapProps} size={size} />}
       <View style={[layout.column, styles.message]}>{children}</View>
     </View>
   );

@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+import { buildFrenchGermanFlows } from '../app/support/mapFixtures';
+import { downloadCsvRows } from './support/downloads';
+import { expectNoViolations, getMarkerCenter, tapMarker } from './support/mapPage';
+import { APP_API_URL, expect, test } from './support/test';
+import { startTouchDrag } from './support/touchDrag';
+
+const getArrowPath = (page: Page) =>
+  page.getByTestId('flow-arrows').locator('path').first().getAttribute('d');
+
+test('9. Flow balance', async ({ page }) => {
+  await page.route(`${APP_API_URL}/flows?*`, (route) =>
+    route.fulfill({ json: buildFrenchGermanFlows() }),
+  );
+  await page.goto('/');
+  await page.getByTestId('tab-Flows').tap();
+
+  await tapMarker(page, 'DE');
+
+  await expect(page.getByTestId('total-Imports')).toHaveText('Imports2,000 MW');
+  await expect(page.getByTestId('total-Exports')).toHaveText('Exports500 MW');
+  await expect(page.getByTestId('total-Net')).toHaveText('Net+1,500 MW');
+  await expect(page.getByText('net importer')).toBeInViewport();
+});
+
+for (const [code, name] of [
+  ['MT', 'Malta'],
+  ['LU', 'Luxembourg'],
+] as const) {
+  test(`${name} can be tapped, and stays lit above its sheet`, async ({ page }) => {
+    await page.goto('/flows');
+
+    await tapMarker(page, code);
+
+    await expect(page.getByRole('heading', { name })).toBeInViewport();
+    await expect(page.locator(`[data-selected-area=${code}]`)).toBeInViewport();
+    // A trial waits until nothing covers the marker.
+    await page.getByTestId(`marker-${code}`).tap({ trial: true });
+  });
+}
+
+test('dragging the sheet up reveals the last neighbour', async ({ page }) => {
+  await page.goto('/flows/de');
+  const lastNeighbour = page.getByTestId('map-sheet').getByRole('listitem').last();
+  await expect(page.getByTestId('total-Net')).toBeInViewport();
+  await page.getByTestId('total-Net').tap({ trial: true });
+
+  const liftFinger = await startTouchDrag(page.getByTestId('total-Net'), { x: 0, y: -220 });
+  await liftFinger();
+
+  await expect(lastNeighbour).toBeInViewport({ ratio: 1 });
+});
+
+test('the map zooms, pans and returns to all of Europe', async ({ page }) => {
+  async function measureSpan() {
+    return (await getMarkerCenter(page, 'PL')).x - (await getMarkerCenter(page, 'FR')).x;
+  }
+  await page.goto('/flows');
+  const openingSpan = await measureSpan();
+
+  await page.mouse.move(200, 450);
+  await expect(async () => {
+    await page.mouse.wheel(0, -200);
+    expect(await measureSpan()).toBeGreaterThan(1.5 * openingSpan);
+  }).toPass();
+
+  const zoomedCenter = await getMarkerCenter(page, 'DE');
+  await page.mouse.down();
+  await page.mouse.move(260, 450, { steps: 4 });
+  await page.mouse.up();
+  expect((await getMarkerCenter(page, 'DE')).x).toBeCloseTo(zoomedCenter.x + 60, -1);
+  await expect(page.getByTestId('map-sheet')).toBeHidden();
+
+  await page.getByLabel('Show all of Europe').tap();
+  await expect.poll(measureSpan).toBeCloseTo(openingSpan, 0);
+});
+
+test('the arrows move', async ({ page }) => {
+  await page.goto('/flows');
+  const firstPath = await getArrowPath(page);
+
+  await expect.poll(() => getArrowPath(page)).not.toBe(firstPath);
+});
+
+test('the arrows are drawn still when motion is reduced', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/flows');
+  const firstPath = await getArrowPath(page);
+
+  await page.clock.runFor(1000);
+
+  expect(firstPath).toMatch(/^M.+Z$/);
+  expect(await getArrowPath(page)).toBe(firstPath);
+});
+
+test("a country's net gas balance is the same on the map, in the list and in the CSV", async ({
+  page,
+}) => {
+  await page.goto('/flows/de');
+  await page.getByRole('radio', { name: 'Gas flows' }).tap();
+  const mapText = await page.getByTestId('total-Net').filter({ hasText: 'GWh/d' }).textContent();
+  const net = mapText!.match(/[\d,]+/)![0];
+
+  await page.getByLabel('Close Germany').tap();
+  await page.getByLabel('Show list').tap();
+  await expect(page.getByLabel(`Germany, +${net} GWh/d`)).toBeVisible();
+
+  const row = (await downloadCsvRows(page, 'list')).find(({ country }) => country === 'DE');
+  expect(Math.round(Number(row?.netGWhPerDay)).toLocaleString('en')).toBe(net);
+});
+
+test('axe finds nothing on the map, its sheet, the list or the calendar', async ({ page }) => {
+  await page.goto('/flows/hr');
+  await expect(page.getByTestId('total-Net')).toBeInViewport();
+  await expectNoViolations(page);
+
+  await page.getByLabel('Close Croatia').tap();
+  await page.getByLabel('Show list').tap();
+  await expectNoViolations(page);
+
+  await page.getByLabel(/^Day: /).tap();
+  await expect(page.getByLabel('Thursday 7 January')).toBeInViewport();
+  await expectNoViolations(page);
+});
