@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import type { TestContext } from 'node:test';
 import { UNLIMITED_RATE } from './testApi';
 import { waitUntil } from './waitUntil';
 
@@ -23,9 +22,9 @@ export const NODE_COMMAND = [process.execPath, '--import', 'tsx'];
 export const SERVER_COMMAND = [...NODE_COMMAND, 'server/src/main.ts'];
 export const API_COMMAND = [...SERVER_COMMAND, '--role', 'api'];
 
-/** Runs `command` in a process group of its own, which is killed when the test ends. */
+/** Runs `command` in a process group of its own, which the cleanup of `context` kills. */
 export function spawnServer(
-  context: TestContext,
+  context: { after(cleanup: () => Promise<void>): void },
   [executable, ...commandArguments]: string[],
   variables: Record<string, string>,
 ) {
