@@ -37,9 +37,9 @@ function getCountText({ length }: readonly Reserve[]): string | undefined {
   return length > 1 ? String(length) : undefined;
 }
 
-/** National stocks end in different months, so a cluster counts its countries and has no total. */
-function getCountryText([first, ...others]: readonly Reserve[]): string | undefined {
-  if (others.length > 0) return `${first?.country}\n+${others.length}`;
+/** National stocks end in different months, so a cluster names its countries and has no total. */
+function getCountryText([first, second, third]: readonly Reserve[]): string | undefined {
+  if (second) return `${first?.country}\n${second.country}${third ? '…' : ''}`;
   if (first?.kind !== 'coal_stock') return first?.country;
   return `${first.country}\n${formatAmount(first.coal.thousandTonnes)}`;
 }

@@ -1,9 +1,18 @@
 import fc from 'fast-check';
 import type { Facility } from '../../../src/domain/entities/Facility';
-import { listGasReserves, listOilReserves } from '../../../src/domain/rules/reserves';
+import {
+  listCoalReserves,
+  listGasReserves,
+  listOilReserves,
+} from '../../../src/domain/rules/reserves';
 import { getDistance, MAX_SCALE, projectPosition } from '../../../src/presentation/map/mercator';
 import { buildReserveScene } from '../../../src/presentation/map/reserveScene';
-import { buildOilStocks, buildOilTerminal, buildStorageSite } from '../../app/support/mapFixtures';
+import {
+  buildCoalStock,
+  buildOilStocks,
+  buildOilTerminal,
+  buildStorageSite,
+} from '../../app/support/mapFixtures';
 
 const listMarkers = (sites: Facility[], scale: number) =>
   buildReserveScene(listGasReserves(sites), scale, { area: null }).markers;
@@ -73,4 +82,13 @@ test('only a state with no terminal gets a marker for its national oil stock', (
     'AT oil-stock',
     'hamburg terminal',
   ]);
+});
+
+test('a cluster of coal stocks names its countries and shows no number', () => {
+  const reserves = listCoalReserves(
+    ['NL', 'BE', 'PL'].map((country) => buildCoalStock({ country })),
+  );
+  const { markers } = buildReserveScene(reserves, 9, { area: null });
+
+  expect(markers.map(({ text }) => text)).toEqual(['NL\nBE', 'PL\n11,697']);
 });
