@@ -51,7 +51,7 @@ export function CountryDetailScreen(): ReactElement {
         {isPinDisabled && (
           <Banner
             icon="star"
-            message={`${PIN_LIMIT_MESSAGE} Remove one in Settings to pin this one.`}
+            message={`${PIN_LIMIT_MESSAGE} Remove one in Settings.`}
             onPress={() => navigation.navigate('Settings')}
           />
         )}

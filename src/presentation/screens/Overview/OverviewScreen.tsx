@@ -3,13 +3,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../application/queries/energyQueries';
 import { listMetricSources } from '../../../domain/figures/rankingMetrics';
 import { rankCountries, type RankingMetric } from '../../../domain/rules/ranking';
-import { CardSurface } from '../../components/atoms/Common/CardSurface';
-import { CardPlaceholder } from '../../components/molecules/Card/CardPlaceholder';
 import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
+import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import {
   MetricTopicPicker,
   MetricVariantPicker,
 } from '../../components/molecules/Overview/MetricPicker';
+import { RankingSkeleton } from '../../components/molecules/Overview/RankingSkeleton';
 import { RankingHeader } from '../../components/organisms/Overview/RankingHeader';
 import { RankingList } from '../../components/organisms/Overview/RankingList';
 import { RankingShortcuts } from '../../components/organisms/Overview/RankingShortcuts';
@@ -57,10 +57,18 @@ export function OverviewScreen(): ReactElement {
       controls={<MetricTopicPicker value={metric} onChange={changeMetric} />}
     >
       <ScreenScrollView ref={scrollViewRef}>
-        {hasRows ? (
+        <QueryFailure subject="ranking" queries={[overview]} />
+        {overview.isLoading && <RankingSkeleton />}
+        {overview.hasReply && !hasRows && (
+          <EmptyState
+            icon="podium-outline"
+            title="Nothing to rank yet"
+            detail="No member state has reported. Pull down to try again."
+          />
+        )}
+        {hasRows && (
           <View ref={contentRef} style={styles.content}>
             <MetricVariantPicker rows={overview.rows} value={metric} onChange={setMetric} />
-            <QueryFailure subject="ranking" queries={[overview]} />
             <View>
               <RankingHeader
                 ranking={ranking}
@@ -79,15 +87,6 @@ export function OverviewScreen(): ReactElement {
               />
             </View>
           </View>
-        ) : (
-          <CardSurface>
-            <CardPlaceholder
-              subject="ranking"
-              queries={[overview]}
-              emptyMessage="No member state has reported yet. Pull down to try again."
-              skeletonHeight={480}
-            />
-          </CardSurface>
         )}
       </ScreenScrollView>
     </ScreenFrame>

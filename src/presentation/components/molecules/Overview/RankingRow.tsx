@@ -24,6 +24,7 @@ interface Props {
   onPress(): void;
 }
 
+export const RANKING_ROW_HEIGHT = 54;
 export const RANKING_VALUE_FONT_SIZE = 17;
 
 const RANK_WIDTH = 19;
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-start',
     columnGap: spacing.sm,
-    minHeight: 54,
+    minHeight: RANKING_ROW_HEIGHT,
     overflow: 'hidden',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
