@@ -9,7 +9,7 @@ const WEEK_MS = 7 * DAY_MS;
 /** Where the bulletin skipped the week a year ago, a neighbouring week stands in. */
 const YEAR_AGO_WEEK_COUNTS = [52, 53, 51];
 
-export const FUEL_RANGE_WEEKS = { '3m': 13, '1y': 52, '5y': 260 } as const;
+const FUEL_RANGE_WEEKS = { '3m': 13, '1y': 52, '5y': 260 } as const;
 
 export type FuelRange = keyof typeof FUEL_RANGE_WEEKS;
 

@@ -10,7 +10,7 @@ import { findTargetReachedDay, getTargetStatus, type TargetStatus } from './stor
 export const PAST_YEAR_OFFSETS = [1, 2, 3, 4, 5] as const;
 
 /** A range, a mean or an outlook needs this many of those years. */
-export const MIN_PAST_YEAR_COUNT = 3;
+const MIN_PAST_YEAR_COUNT = 3;
 
 export interface GasHistory {
   newest: GasFill;

@@ -45,7 +45,7 @@ export interface DayMeanPrice {
   price: MeanPrice | null;
 }
 
-export function listPriceSlots(
+function listPriceSlots(
   intervals: readonly PriceInterval[],
   spans: readonly TimeSpan[],
 ): PriceSlot[] {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { createPriceQuery } from '../../application/queries/energyQueries';
+import type { Tariff } from '../../domain/entities/Preferences';
 import type { PricePoint } from '../../domain/entities/PricePoint';
 import type { PriceContext } from '../../domain/figures/priceFigures';
 import { findCheapestWindow, type CheapestWindow } from '../../domain/rules/cheapestWindow';
@@ -22,12 +23,14 @@ export interface DayAheadPrices {
   quarterStartMs: number;
   current: CurrentPrice;
   cheapest: CheapestWindow | null;
+  tariff: Tariff | undefined;
 }
 
 /** The Dashboard's prices, with what follows from them. It changes once a quarter hour at most. */
 export function useDayAheadPrices({ country, zone }: PriceContext): DayAheadPrices {
   const prices = useQuery(createPriceQuery(country.code, zone.code, 'current'));
   const [chargeHours] = usePreference('chargeHours');
+  const [tariffs] = usePreference('tariffs');
   const quarterStartMs = floorInstant(useDeviceTime().nowMs, QUARTER_HOUR_MS);
   const intervals = useMemo(() => toPriceIntervals(prices.rows), [prices.rows]);
   const current = useMemo(
@@ -38,5 +41,5 @@ export function useDayAheadPrices({ country, zone }: PriceContext): DayAheadPric
     () => findCheapestWindow(intervals, quarterStartMs, chargeHours),
     [intervals, quarterStartMs, chargeHours],
   );
-  return { prices, intervals, quarterStartMs, current, cheapest };
+  return { prices, intervals, quarterStartMs, current, cheapest, tariff: tariffs[country.code] };
 }

@@ -23,7 +23,7 @@ test('the trend covers 30 days under the 24h range, with today so far', async ()
   const { sharing } = await renderScreen('Power', { handlers: { getGeneration } });
   expect(screen.getByTestId('headline')).toHaveTextContent('20.0%yesterday');
 
-  const [, ...rows] = await exportCsvLines('Renewable share per day', sharing);
+  const [, ...rows] = await exportCsvLines('Renewables per day', sharing);
 
   expect(rows).toHaveLength(30);
   expect(rows.at(-3)).toContain('DE,2027-01-05,,,,,');
@@ -64,7 +64,7 @@ test('generation cached days ago shows its dates', async () => {
   await resumeAt('2027-01-12T09:00:00Z');
 
   expect(screen.getByTestId('headline')).toHaveTextContent('20.0%on Wed 6 Jan');
-  expect(getCard('Renewable share per day').getByText(/^To 7 Jan · partial/)).toBeVisible();
+  expect(getCard('Renewables per day').getByText(/^To 7 Jan · partial/)).toBeVisible();
   expect(getCard('Generation by source').getByText(/^To 7 Jan 13:00/)).toBeVisible();
 });
 

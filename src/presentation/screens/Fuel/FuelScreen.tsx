@@ -27,6 +27,7 @@ export function FuelScreen(): ReactElement {
   return (
     <ScreenFrame
       title="Fuel"
+      subtitle={hasFuelPrices(area) ? undefined : 'Petrol and diesel'}
       controls={
         <AreaRangeControls
           areaCodes={AREA_CODES}

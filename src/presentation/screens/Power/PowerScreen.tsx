@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { GenerationRange } from '../../../domain/entities/GenerationSample';
 import { COUNTRIES, getCountry } from '../../../domain/places/countries';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
@@ -24,10 +24,17 @@ export function PowerScreen(): ReactElement {
   const [countryCode] = useBrowsedArea();
   const [range, setRange] = useState<GenerationRange>('24h');
   const country = getCountry(countryCode);
+  const trendRange = range === '1y' ? '1y' : '30d';
+  // Most range switches leave the trend as it is.
+  const trendCard = useMemo(
+    () => <RenewableTrendCard country={country} range={trendRange} />,
+    [country, trendRange],
+  );
 
   return (
     <ScreenFrame
       title="Power"
+      subtitle={country.hasGeneration ? undefined : 'Generation by source'}
       controls={
         <AreaRangeControls
           areaCodes={COUNTRY_CODES}
@@ -42,7 +49,7 @@ export function PowerScreen(): ReactElement {
           <>
             <GenerationHistoryCard country={country} range={range} />
             <CurrentPowerCards country={country} />
-            <RenewableTrendCard country={country} range={range === '1y' ? '1y' : '30d'} />
+            {trendCard}
           </>
         ) : (
           <EmptyState

@@ -20,7 +20,7 @@ const MAX_FONT_SCALE = 1.5;
 
 /** A line through the touched point, under a pill with its time and its main value. */
 export function ChartCursor({
-  chartLayout: { plot, scales },
+  chartLayout: { plot, scales, width, height },
   index,
   title,
   mainRow,
@@ -28,7 +28,7 @@ export function ChartCursor({
   const x = scales.x(index);
 
   return (
-    <View style={styles.cursor}>
+    <View style={[styles.cursor, { width, height }]}>
       <View
         style={[styles.line, { height: plot.bottom - spacing.md, transform: [{ translateX: x }] }]}
       />
@@ -61,7 +61,16 @@ export function ChartCursor({
 }
 
 const styles = StyleSheet.create({
-  cursor: { flexDirection: 'row', pointerEvents: 'none' },
+  // A fixed, clipped box, so that moving the cursor lays out nothing around it.
+  cursor: {
+    position: 'absolute',
+    top: -2,
+    left: 0,
+    overflow: 'hidden',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
   line: {
     position: 'absolute',
     top: spacing.md,
@@ -75,7 +84,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    marginTop: -2,
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: radii.row,

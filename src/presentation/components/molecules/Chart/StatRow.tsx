@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
 import { ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
@@ -15,22 +15,21 @@ export interface Stat {
 
 interface Props {
   stats: readonly Stat[];
-  /** Equal columns of at least this width, which wrap. Without it each is as wide as its text. */
-  minColumnWidth?: number;
+  /** Two equal columns where the text fits them. Otherwise each figure is as wide as its text. */
+  hasTwoColumns?: boolean;
 }
 
 /** A few small figures side by side. */
-export function StatRow({ stats, minColumnWidth }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const columnStyle = minColumnWidth !== undefined && {
-    flexGrow: 1,
-    flexBasis: minColumnWidth * fontScale,
-  };
-
+export function StatRow({ stats, hasTwoColumns }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, detail, color }) => (
-        <View key={label} accessible testID={`stat-${label}`} style={[styles.stat, columnStyle]}>
+        <View
+          key={label}
+          accessible
+          testID={`stat-${label}`}
+          style={[styles.stat, hasTwoColumns && styles.halfWidth]}
+        >
           <View style={styles.label}>
             {color !== undefined && <ColorDot color={color} />}
             <AppText variant="footnote" style={layout.shrink}>
@@ -56,6 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   stat: { maxWidth: '100%', gap: 1 },
+  halfWidth: { minWidth: '47%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   value: { fontSize: 18 },
 });

@@ -48,7 +48,7 @@ export const FuelChart = memo(function FuelChart({ trend, area }: Props): ReactE
 
   return (
     <>
-      <StatRow stats={stats} minColumnWidth={isEu ? 100 : undefined} />
+      <StatRow stats={stats} hasTwoColumns={isEu} />
       <LineChart
         summary={`Weekly prices since ${formatFullDate(weeks[0]!.weekDate)}. ${describeFuelTrend(trend, area).statement}.`}
         unit="EUR/L"

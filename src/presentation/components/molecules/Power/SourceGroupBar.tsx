@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatGroupShare } from '../../../../domain/figures/generationFigures';
+import { formatGroupShare } from '../../../../domain/figures/sourceGroupFigures';
 import type { GroupShare, SourceGroupName } from '../../../../domain/rules/sourceGroups';
 import { radii, spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
@@ -44,10 +44,7 @@ export function SourceGroupBar({ groups }: Props): ReactElement {
           <View key={name} style={{ flexGrow: sharePct!, backgroundColor: GROUP_COLORS[name] }} />
         ))}
       </View>
-      <StatRow
-        stats={stats}
-        minColumnWidth={width < SINGLE_ROW_WIDTH * fontScale ? 100 : undefined}
-      />
+      <StatRow stats={stats} hasTwoColumns={width < SINGLE_ROW_WIDTH * fontScale} />
     </>
   );
 }

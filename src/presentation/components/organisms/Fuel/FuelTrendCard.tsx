@@ -33,7 +33,7 @@ export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
       title={fuel.name}
       queries={[prices, euPrices]}
       emptyMessage={`No ${fuel.name.toLowerCase()} price has been reported.`}
-      skeletonHeight={328}
+      skeletonHeight={316}
       getResult={getResult}
       getFooter={({ newest }) => `Week of ${formatRecentDate(newest.weekDate, time)} · with taxes`}
       getFigure={(trend) => describeFuelTrend(trend, area)}

@@ -24,14 +24,14 @@ export function SeasonalGapCard({ past, history }: AreaGas): ReactElement {
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}
       emptyMessage="No level has been reported for this date in earlier years."
-      skeletonHeight={85}
+      skeletonHeight={69}
       getResult={() => history && getSeasonalGap(history)}
       getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, time)}
       getFigure={describeSeasonalGap}
     >
       {(gap) => (
         <StatRow
-          minColumnWidth={119}
+          hasTwoColumns
           stats={[
             toGapStat('last year', gap.fill.pointsVsYearAgo),
             toGapStat(getMeanName(gap), gap.pointsVsMean),

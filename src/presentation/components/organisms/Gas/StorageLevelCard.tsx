@@ -32,7 +32,7 @@ export function StorageLevelCard({ area, recent, history }: AreaGas): ReactEleme
       queries={[recent]}
       usedSourceIds={STORAGE_SOURCE_IDS}
       emptyMessage={getNoStorageMessage(area)}
-      skeletonHeight={208}
+      skeletonHeight={211}
       getResult={getResult}
       getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, time)}
       getFigure={({ fill }) => describeGasFill(fill)}
@@ -46,7 +46,7 @@ export function StorageLevelCard({ area, recent, history }: AreaGas): ReactEleme
           </AppText>
           <TargetChip status={status} />
           {status.note !== null && (
-            <AppText variant="footnote" style={layout.centeredText}>
+            <AppText variant="footnote" style={[layout.centeredText, styles.note]}>
               {status.note}
             </AppText>
           )}
@@ -58,4 +58,5 @@ export function StorageLevelCard({ area, recent, history }: AreaGas): ReactEleme
 
 const styles = StyleSheet.create({
   level: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  note: { paddingHorizontal: spacing.lg },
 });

@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
 import { createGenerationQuery } from '../../../../application/queries/energyQueries';
 import type { Country } from '../../../../domain/entities/Country';
+import { formatRenewableShare } from '../../../../domain/figures/mixFigures';
 import {
   describeRenewableTrend,
   tabulateRenewableTrend,
-} from '../../../../domain/figures/generationFigures';
-import { formatRenewableShare } from '../../../../domain/figures/mixFigures';
+} from '../../../../domain/figures/renewableTrendFigures';
 import { formatDayPhrase } from '../../../../domain/format/periods';
 import { joinParts } from '../../../../domain/format/text';
 import { formatRecentDate } from '../../../../domain/format/times';
@@ -33,7 +33,7 @@ export function RenewableTrendCard({ country, range }: Props): ReactElement {
 
   return (
     <DataCard
-      title="Renewable share per day"
+      title="Renewables per day"
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}
       skeletonHeight={328}

@@ -3,7 +3,7 @@ import type { Country } from '../../../../domain/entities/Country';
 import {
   describeSourceGroups,
   tabulateSourceGroups,
-} from '../../../../domain/figures/generationFigures';
+} from '../../../../domain/figures/sourceGroupFigures';
 import { formatPercent } from '../../../../domain/format/numbers';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { getLowCarbonShare, listGroupShares } from '../../../../domain/rules/sourceGroups';

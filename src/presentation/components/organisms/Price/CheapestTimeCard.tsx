@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Tariff } from '../../../../domain/entities/Preferences';
+import { describeCheapestWindow } from '../../../../domain/figures/consumerPriceFigures';
 import type { PriceContext } from '../../../../domain/figures/priceFigures';
-import { describeCheapestWindow } from '../../../../domain/figures/priceSeriesFigures';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { getOwnPrice } from '../../../../domain/rules/tariff';
 import type { DayAheadPrices } from '../../../hooks/useDayAheadPrices';
@@ -15,13 +14,11 @@ import { DataCard } from '../Card/DataCard';
 interface Props {
   dayAhead: DayAheadPrices;
   context: PriceContext;
-  tariff: Tariff | undefined;
 }
 
 export function CheapestTimeCard({
-  dayAhead: { prices, intervals, cheapest },
+  dayAhead: { prices, intervals, cheapest, tariff },
   context,
-  tariff,
 }: Props): ReactElement {
   const [chargeHours, setChargeHours] = usePreference('chargeHours');
   const time = useDeviceTime();

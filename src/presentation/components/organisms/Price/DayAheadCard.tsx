@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import type { Tariff } from '../../../../domain/entities/Preferences';
 import type { PriceContext } from '../../../../domain/figures/priceFigures';
 import {
   describeDayAhead,
@@ -14,7 +13,7 @@ import {
   QUARTER_HOUR_MS,
 } from '../../../../domain/rules/priceSeries';
 import { HOUR_MS } from '../../../../domain/time/durations';
-import type { DayAheadPrices } from '../../../hooks/useDayAheadPrices';
+import { useDayAheadPrices } from '../../../hooks/useDayAheadPrices';
 import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { useMarketDate } from '../../../hooks/useMarketDate';
 import { getNoPriceMessage } from '../../../messages';
@@ -24,12 +23,11 @@ import { DayMeans } from '../../molecules/Price/DayMeans';
 import { PriceChart } from '../../molecules/Price/PriceChart';
 import { PriceImage } from '../../molecules/Price/PriceImage';
 import { DataCard } from '../Card/DataCard';
+import { WithheldPriceCard } from '../Summary/WithheldPriceCard';
 import { formatPriceFooter } from './priceFooter';
 
 interface Props {
-  dayAhead: DayAheadPrices;
   context: PriceContext;
-  tariff: Tariff | undefined;
 }
 
 const STEP_OPTIONS = [
@@ -37,8 +35,9 @@ const STEP_OPTIONS = [
   { value: QUARTER_HOUR_MS, title: '15 minutes' },
 ];
 
-export function DayAheadCard({ dayAhead, context, tariff }: Props): ReactElement {
-  const { prices, intervals, quarterStartMs, current, cheapest } = dayAhead;
+export function DayAheadCard({ context }: Props): ReactElement {
+  const { prices, intervals, quarterStartMs, current, cheapest, tariff } =
+    useDayAheadPrices(context);
   const { unit, timeZone } = context;
   const time = useDeviceTime();
   const today = useMarketDate();
@@ -56,12 +55,14 @@ export function DayAheadCard({ dayAhead, context, tariff }: Props): ReactElement
     [quarterStartMs, cheapest],
   );
 
+  if (prices.isWithheld) return <WithheldPriceCard country={context.country} />;
+
   return (
     <DataCard
       title="Day-ahead price"
       queries={[prices]}
       emptyMessage={getNoPriceMessage(context.country)}
-      skeletonHeight={470}
+      skeletonHeight={460}
       getResult={getResult}
       getFooter={(series) => formatPriceFooter(series, time)}
       getFigure={(series) => describeDayAhead(series, current, context)}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Tariff } from '../../../../domain/entities/Preferences';
+import { describeOwnPrice } from '../../../../domain/figures/consumerPriceFigures';
 import type { PriceContext } from '../../../../domain/figures/priceFigures';
-import { describeOwnPrice } from '../../../../domain/figures/priceSeriesFigures';
 import { MISSING } from '../../../../domain/format/numbers';
 import { joinParts } from '../../../../domain/format/text';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/rules/tariff';
@@ -12,16 +11,14 @@ import { ExplainSheet } from '../Sheet/ExplainSheet';
 interface Props {
   dayAhead: DayAheadPrices;
   context: PriceContext;
-  tariff: Tariff | undefined;
 }
 
 const TITLE = 'You pay now';
 
 /** The running hour's price with the user's fees and VAT. A tap explains it. */
 export function OwnPriceRow({
-  dayAhead: { prices, current },
+  dayAhead: { prices, current, tariff },
   context,
-  tariff,
 }: Props): ReactElement {
   const [isExplained, setIsExplained] = useState(false);
   const hourPrice = current.price;

@@ -1,0 +1,63 @@
+import type { Country } from '../entities/Country';
+import type { EnergySource } from '../entities/GenerationSample';
+import { formatQuantity } from '../format/numbers';
+import { formatDateRange } from '../format/periods';
+import { formatFullDate } from '../format/times';
+import { getAreaPhrase } from '../places/areas';
+import { RENEWABLE_SOURCES, sumSources } from '../rules/generation';
+import type { DailyShare, RenewableTrend } from '../rules/renewableTrend';
+import { toCsvNumber } from './csvNumber';
+import type { DataTable, Figure } from './Figure';
+import { withCoverageNote } from './generationFigures';
+import { formatRenewableShare, getGenerationNoun, listGenerationQualifiers } from './mixFigures';
+
+/** MW times minutes, in GWh. */
+const MW_MINUTES_PER_GWH = 60_000;
+
+function getEnergyGWh({ mean }: DailyShare, sources?: readonly EnergySource[]): number | null {
+  const mw = mean && sumSources(mean.mix, sources);
+  return mean === null || mw === null ? null : (mw * mean.minutes) / MW_MINUTES_PER_GWH;
+}
+
+export function describeRenewableTrend(
+  { headlineDay: day }: RenewableTrend,
+  country: Country,
+): Figure {
+  const headline = formatRenewableShare(day.sharePct);
+  const period = formatFullDate(day.date);
+  const renewable = formatQuantity(getEnergyGWh(day, RENEWABLE_SOURCES), 'GWh', 2);
+
+  return {
+    title: 'Renewable share per day',
+    areaName: country.name,
+    headline,
+    period,
+    meaning: withCoverageNote(
+      'Energy from solar, wind, hydro and biomass over all energy generated in a Central European day. The average divides the same sums over the whole period. A day with under 90% of its time reported is partial, and is never the lowest or the highest.',
+      country,
+    ),
+    arithmetic: [
+      `${renewable} renewable ÷ ${formatQuantity(getEnergyGWh(day), 'GWh', 2)} in all = ${headline}`,
+    ],
+    statement: `Renewables made up ${headline} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`,
+    qualifiers: listGenerationQualifiers(country).concat(day.qualifier ?? []),
+  };
+}
+
+export function tabulateRenewableTrend({ days }: RenewableTrend, country: Country): DataTable {
+  return {
+    title: 'Renewable share per day',
+    areaName: country.name,
+    period: formatDateRange({ from: days[0]!.date, to: days.at(-1)!.date }),
+    columns: ['country', 'marketDay', 'renewableGWh', 'totalGWh', 'renewableSharePct', 'qualifier'],
+    rows: days.map((day) => [
+      country.code,
+      day.date,
+      toCsvNumber(getEnergyGWh(day, RENEWABLE_SOURCES)),
+      toCsvNumber(getEnergyGWh(day)),
+      toCsvNumber(day.sharePct),
+      day.qualifier,
+    ]),
+    qualifiers: listGenerationQualifiers(country),
+  };
+}
