@@ -1,6 +1,6 @@
 import fullTimeZoneData from 'moment-timezone/data/packed/latest.json';
 import { moment } from '../../src/domain/time/zonedMoment';
-import { redactSecrets } from './secrets';
+import { redactSecrets, type SecretSettings } from './secrets';
 
 /** Runs the body of a process. If it throws, prints one line on stderr and exits with code 1. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
@@ -10,7 +10,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
     await command();
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
-    console.error(redactSecrets(message, process.env).replace(/\s*\n\s*/g, ' '));
+    console.error(redactSecrets(message, process.env as SecretSettings).replace(/\s*\n\s*/g, ' '));
     process.exit(1);
   }
 }

@@ -1,11 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import dotenv from 'dotenv';
 import type pg from 'pg';
 import { getServerUrl } from '../../../server/src/database/address';
 import { createDatabase, dropDatabase } from '../../../server/src/database/databases';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
 
-export const TEST_SERVER_URL = getServerUrl(process.env.DATABASE_URL);
+const envFileVariables = dotenv.config({ quiet: true, processEnv: {} }).parsed;
+
+export const TEST_SERVER_URL = getServerUrl(
+  process.env.DATABASE_URL ?? envFileVariables?.DATABASE_URL,
+);
 
 export interface TestDatabase {
   url: string;
