@@ -15,7 +15,7 @@ interface QueryEntry {
   data?: QueryData;
   /** Whether the last request failed. Earlier data is kept. */
   hasFailed?: boolean;
-  isFetching?: boolean;
+  isRetrying?: boolean;
 }
 
 interface QueryState {
@@ -78,13 +78,13 @@ export function createQueryStore({
     }
 
     async function sendRequest(query: Query): Promise<Outcome> {
-      updateEntry(query.key, { isFetching: true });
+      if (get().entries.get(query.key)?.hasFailed) updateEntry(query.key, { isRetrying: true });
       try {
         const data = await fetchQuery.execute(query);
-        updateEntry(query.key, { data, hasFailed: false, isFetching: false });
+        updateEntry(query.key, { data, hasFailed: false, isRetrying: false });
         return 'success';
       } catch (error) {
-        updateEntry(query.key, { hasFailed: true, isFetching: false });
+        updateEntry(query.key, { hasFailed: true, isRetrying: false });
         return error instanceof NetworkError ? 'network-error' : 'source-error';
       } finally {
         pendingRequests.delete(query.key);

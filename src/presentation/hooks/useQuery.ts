@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isDataDelayed, type Query } from '../../application/queries/Query';
@@ -13,7 +13,7 @@ export interface QueryResult<Row = unknown> {
   hasReply: boolean;
   /** Whether there is neither a reply nor a failure yet. */
   isLoading: boolean;
-  isFetching: boolean;
+  isRetrying: boolean;
   /** Whether the last request failed. `rows` then holds the cached reply, if any. */
   hasFailed: boolean;
   isDelayed: boolean;
@@ -25,6 +25,17 @@ export const RegisterQueryContext = createContext<((query: Query) => () => void)
 
 const NO_ITEMS: never[] = [];
 
+function joinKeys(queries: readonly (Query | null)[]): string {
+  return queries.map((query) => query?.key).join();
+}
+
+/** A query is identified by its key, so the list keeps its identity until a key changes. */
+function useStableQueries(queries: readonly (Query | null)[]): readonly (Query | null)[] {
+  const [stableQueries, setStableQueries] = useState(queries);
+  if (joinKeys(stableQueries) !== joinKeys(queries)) setStableQueries(queries);
+  return stableQueries;
+}
+
 /** As `useQuery`, for a list whose length can change. */
 export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryResult<Row>[] {
   const registerQuery = use(RegisterQueryContext);
@@ -35,16 +46,14 @@ export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryR
     useShallow((state) => queries.map((query) => query && state.entries.get(query.key))),
   );
 
-  // A query is identified by its key, so a new object with the same key is not registered again.
-  const queryKeys = queries.map((query) => query?.key).join();
-  const registerAll = useEffectEvent(() => queries.map((query) => query && registerQuery(query)));
+  const stableQueries = useStableQueries(queries);
   useEffect(() => {
-    const removers = registerAll();
+    const removers = stableQueries.map((query) => query && registerQuery(query));
     return () => removers.forEach((removeQuery) => removeQuery?.());
-  }, [queryKeys]);
+  }, [stableQueries, registerQuery]);
 
   return queries.map((query, index) => {
-    const { data, hasFailed = false, isFetching = false } = entries[index] ?? {};
+    const { data, hasFailed = false, isRetrying = false } = entries[index] ?? {};
     // The rows under this key have passed the query's own `rowSchema`.
     const rows = (data?.rows ?? NO_ITEMS) as Row[];
     return {
@@ -52,7 +61,7 @@ export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryR
       sourceIds: data?.sourceIds ?? NO_ITEMS,
       hasReply: data !== undefined,
       isLoading: query !== null && !data && !hasFailed,
-      isFetching,
+      isRetrying,
       hasFailed,
       isDelayed: query !== null && isDataDelayed(query, rows, nowMs),
       isWithheld: data?.isWithheld ?? false,

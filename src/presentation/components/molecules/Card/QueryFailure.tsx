@@ -20,7 +20,7 @@ export function QueryFailure({ subject, queries }: Props): ReactElement | null {
     <CardFailure
       subject={subject}
       message={isOffline ? OFFLINE_EMPTY_MESSAGE : SOURCE_UNAVAILABLE_MESSAGE}
-      isRetrying={failedQueries.every((query) => query.isFetching)}
+      isRetrying={failedQueries.every((query) => query.isRetrying)}
       onRetry={retryFailed}
     />
   );

@@ -35,7 +35,7 @@ export function SourceSettings(): ReactElement {
             title="Check again"
             detail="The state of the sources could not be loaded."
             icon="refresh"
-            isDisabled={sources.isFetching}
+            isDisabled={sources.isRetrying}
             onPress={retryFailed}
           />
         )}
