@@ -39,8 +39,8 @@ export const MAX_WORKBOOK_CELLS = 3_000_000;
 /** Rows with content. The Oil Bulletin's history has about 1,100. */
 export const MAX_WORKBOOK_ROWS = 10_000;
 
-/** Up to this share of a table's rows may be dropped as impossible before the reply is refused. */
-export const MAX_IMPOSSIBLE_ROW_SHARE = 0.02;
+/** Up to this share of a reply's values or rows is dropped as impossible. More refuses the reply. */
+export const MAX_IMPOSSIBLE_SHARE = 0.1;
 
 /** Both ends are included. */
 export interface ValueRange {
@@ -58,6 +58,7 @@ export const VALUE_RANGES = {
   generation: { min: -100, max: 200_000, unit: 'MW' },
   storageOutput: { min: -50_000, max: 50_000, unit: 'MW' },
   powerFlow: { min: 0, max: 30_000, unit: 'MW' },
+  netPowerFlow: { min: -30, max: 30, unit: 'GW' },
   gasFlow: { min: 0, max: 5000, unit: 'GWh/d' },
   gasVolume: { min: 0, max: 2000, unit: 'TWh' },
   gasRate: { min: 0, max: 50, unit: 'TWh/d' },

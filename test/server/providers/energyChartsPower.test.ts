@@ -124,6 +124,14 @@ describe('Energy-Charts flows', () => {
     assert.deepEqual((await decodeByDirection(reply))['FR>DE'], [1000, 0]);
   });
 
+  it('keeps the days-old zeros of a stopped cable in a reply that runs up to now', async () => {
+    const reply = buildV2Flows(
+      { France: [1, 1, 1, 1], Norway: [1, 0, 0, 0] },
+      { generated_at: '2026-06-12T00:20:00+02:00' },
+    );
+    assert.deepEqual((await decodeByDirection(reply))['NO>DE'], [1000, 0, null, null]);
+  });
+
   it('stores each direction of each border exactly once over all targets', async () => {
     const directions = POWER_BORDERS.flatMap(
       ({ areaA, areaB }) =>

@@ -7,32 +7,38 @@ import { VALUE_RANGES } from '../limits';
 import { findCountryCodeByName, parseCountryCode, resolveArea } from '../shared/areas';
 import { isFetched } from '../shared/reply';
 import { quoteText } from '../shared/text';
-import { assertPossiblePoints, hasValues } from '../shared/values';
+import { clearImpossiblePoints, hasValues } from '../shared/values';
 import { listReportedNeighbours } from './borderReporters';
 import { readChart, readPoints, type Chart } from './readChart';
 
 /** After this long every border has reported, so a zero is a real zero. */
 const MAX_REPORTING_LAG_MS = 2 * DAY_MS;
 
-/** Net import in GW, by neighbour code. */
-type NetImports = Map<string, SeriesPoint[]>;
+/** One border's net import in GW. */
+interface NetImport {
+  neighbour: string;
+  name: string;
+  points: SeriesPoint[];
+}
 
-function readNetImports(chart: Chart, country: string, context: DecodeContext): NetImports {
-  const netImports: NetImports = new Map();
+function readNetImports(chart: Chart, country: string, context: DecodeContext): NetImport[] {
+  const netImports = new Map<string, NetImport>();
   for (const column of chart.columns) {
     const neighbour = findCountryCodeByName(column.name);
     if (neighbour && neighbour !== country) {
-      netImports.set(neighbour, readPoints(chart, column, 'GW'));
+      const name = `the flow ${neighbour}>${country}`;
+      netImports.set(neighbour, { neighbour, name, points: readPoints(chart, column, 'GW') });
     } else if (column.name !== 'sum') {
       context.logWarning(`Skipped the unknown neighbour ${quoteText(column.name)}`);
     }
   }
-  return netImports;
+  return clearImpossiblePoints([...netImports.values()], () => VALUE_RANGES.netPowerFlow, context);
 }
 
-function isFullyReported({ generatedAtMs, intervals }: Chart): boolean {
-  if (generatedAtMs === undefined) return false;
-  return intervals.every(({ startMs }) => generatedAtMs - startMs > MAX_REPORTING_LAG_MS);
+/** The index of the last interval that is older than the reporting lag, or -1. */
+function findLastSettledIndex({ generatedAtMs, intervals }: Chart): number {
+  if (generatedAtMs === undefined) return -1;
+  return intervals.findLastIndex(({ startMs }) => generatedAtMs - startMs > MAX_REPORTING_LAG_MS);
 }
 
 function findLastFlowIndex(points: SeriesPoint[]): number {
@@ -41,20 +47,27 @@ function findLastFlowIndex(points: SeriesPoint[]): number {
 
 /**
  * Rows that are not reported yet arrive as exactly 0, so zeros after a border's last flow are
- * missing. A border that is idle throughout counts as reported for as long as any other is.
+ * missing. For as long as any other border has reported, they are real on a border that is idle
+ * throughout, and on any border once they are settled.
  */
-function clearTrailingZeros(netImports: NetImports): NetImports {
-  const lastIndexOfAnyBorder = Math.max(...[...netImports.values()].map(findLastFlowIndex));
-  return new Map(
-    [...netImports].map(([neighbour, points]) => {
-      const lastFlowIndex = findLastFlowIndex(points);
-      const lastIndex = lastFlowIndex === -1 ? lastIndexOfAnyBorder : lastFlowIndex;
-      return [
-        neighbour,
-        points.map((point, index) => (index > lastIndex ? { ...point, value: null } : point)),
-      ];
-    }),
+function clearTrailingZeros(netImports: NetImport[], chart: Chart): NetImport[] {
+  const lastSettledIndex = findLastSettledIndex(chart);
+  if (lastSettledIndex === chart.intervals.length - 1) return netImports;
+
+  const lastIndexOfAnyBorder = Math.max(
+    ...netImports.map(({ points }) => findLastFlowIndex(points)),
   );
+  return netImports.map((netImport) => {
+    const lastFlowIndex = findLastFlowIndex(netImport.points);
+    const lastIndex =
+      lastFlowIndex === -1
+        ? lastIndexOfAnyBorder
+        : Math.max(lastFlowIndex, Math.min(lastSettledIndex, lastIndexOfAnyBorder));
+    const points = netImport.points.map((point, index) =>
+      index > lastIndex ? { ...point, value: null } : point,
+    );
+    return { ...netImport, points };
+  });
 }
 
 /** `sign` is 1 for the imports and -1 for the exports. */
@@ -69,7 +82,6 @@ function buildDirection(
     minutes,
     value: value === null ? null : shiftDecimal(Math.max(0, sign * value), 3),
   }));
-  assertPossiblePoints(points, VALUE_RANGES.powerFlow, `the flow ${fromArea}>${toArea}`);
   return { kind: 'power-flows', fromArea, toArea, points };
 }
 
@@ -80,10 +92,9 @@ export function decodeFlows(reply: ProviderReply, context: DecodeContext): Power
 
   const country = resolveArea(chart.country, context.target, parseCountryCode);
   const reportedNeighbours = listReportedNeighbours(country);
-  const netImports = readNetImports(chart, country, context);
-  return [...(isFullyReported(chart) ? netImports : clearTrailingZeros(netImports))]
-    .filter(([neighbour]) => !isFetched(reply) || reportedNeighbours.includes(neighbour))
-    .flatMap(([neighbour, points]) => [
+  return clearTrailingZeros(readNetImports(chart, country, context), chart)
+    .filter(({ neighbour }) => !isFetched(reply) || reportedNeighbours.includes(neighbour))
+    .flatMap(({ neighbour, points }) => [
       buildDirection(neighbour, country, points, 1),
       buildDirection(country, neighbour, points, -1),
     ])

@@ -60,5 +60,5 @@ export function decodeGeneration(reply: ProviderReply, context: DecodeContext): 
       context.logWarning(`Skipped the unknown series ${quoteText(name)}`);
     }
   }
-  return buildGenerationBatches(country, series);
+  return buildGenerationBatches(country, series, context);
 }

@@ -3,7 +3,7 @@ import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { createWrongAreaError, findCountryCodeOfArea } from '../shared/areas';
 import { quoteText } from '../shared/text';
-import { assertPossiblePoints, hasValues } from '../shared/values';
+import { clearImpossiblePoints, hasValues } from '../shared/values';
 import { formatDirection, resolveCountryDirection, type Direction } from './directions';
 import { mergePoints } from './mergePoints';
 import { assertField, readArea, readSeries } from './readSeries';
@@ -28,9 +28,11 @@ export function decodeFlows(reply: ProviderReply, context: DecodeContext): Power
     throw createWrongAreaError(formatDirection(direction), quoteText(context.target));
   }
   assertField(seriesList, 'quantity_Measure_Unit.name', 'MAW');
-  const points = mergePoints(seriesList, context);
-  assertPossiblePoints(points, VALUE_RANGES.powerFlow, `the flow ${formatDirection(direction)}`);
-
-  const batch: PowerFlowBatch = { kind: 'power-flows', ...direction, points };
-  return hasValues(batch) ? [batch] : [];
+  const flow = {
+    name: `the flow ${formatDirection(direction)}`,
+    points: mergePoints(seriesList, context),
+  };
+  return clearImpossiblePoints([flow], () => VALUE_RANGES.powerFlow, context)
+    .filter(hasValues)
+    .map(({ points }) => ({ kind: 'power-flows', ...direction, points }));
 }

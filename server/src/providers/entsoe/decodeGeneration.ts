@@ -63,5 +63,5 @@ export function decodeGeneration(reply: ProviderReply, context: DecodeContext): 
       points: mergePoints(seriesOfType, context),
     });
   }
-  return buildGenerationBatches(country, generationSeries);
+  return buildGenerationBatches(country, generationSeries, context);
 }

@@ -1,7 +1,8 @@
 import type { GenerationSeries } from '../../../../src/domain/entities/Series';
 import type { GenerationBatch } from '../../store/batch';
+import type { DecodeContext } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
-import { assertPossiblePoints, hasValues } from './values';
+import { clearImpossiblePoints, hasValues } from './values';
 
 /** Negative net output is an idle plant's own use, or storage that charges: it generates 0 MW. */
 function removeNegativeOutput(series: GenerationSeries): GenerationSeries {
@@ -13,12 +14,14 @@ function removeNegativeOutput(series: GenerationSeries): GenerationSeries {
 
 export function buildGenerationBatches(
   country: string,
-  series: GenerationSeries[],
+  reportedSeries: GenerationSeries[],
+  context: DecodeContext,
 ): GenerationBatch[] {
-  for (const { name, isStorage, points } of series) {
-    const range = isStorage ? VALUE_RANGES.storageOutput : VALUE_RANGES.generation;
-    assertPossiblePoints(points, range, name);
-  }
+  const series = clearImpossiblePoints(
+    reportedSeries,
+    ({ isStorage }) => (isStorage ? VALUE_RANGES.storageOutput : VALUE_RANGES.generation),
+    context,
+  );
   if (!series.some(hasValues)) return [];
   return [{ kind: 'generation', country, series: series.map(removeNegativeOutput) }];
 }

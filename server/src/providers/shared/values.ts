@@ -1,6 +1,6 @@
 import type { SeriesPoint } from '../../../../src/domain/entities/Series';
 import type { DecodeContext } from '../endpoint';
-import { MAX_IMPOSSIBLE_ROW_SHARE, VALUE_RANGES, type ValueRange } from '../limits';
+import { MAX_IMPOSSIBLE_SHARE, VALUE_RANGES, type ValueRange } from '../limits';
 import { ProviderError } from '../ProviderError';
 
 /** The interval lengths of Europe's power markets, longest first. */
@@ -21,16 +21,73 @@ export function assertPossibleInstant(instantMs: number): void {
   throw new ProviderError('transient', message);
 }
 
+function isImpossiblePoint({ value }: SeriesPoint, range: ValueRange): boolean {
+  return value !== null && !isInRange(value, range);
+}
+
+function describeImpossiblePoint(
+  point: SeriesPoint,
+  range: ValueRange,
+  seriesName: string,
+): string {
+  const subject = `${seriesName} at ${new Date(point.startMs).toISOString()}`;
+  return describeImpossibleValue(subject, point.value!, range);
+}
+
+/** For auction results, which have no metering errors: one impossible value refuses the reply. */
 export function assertPossiblePoints(
   points: SeriesPoint[],
   range: ValueRange,
   seriesName: string,
 ): void {
-  for (const { startMs, value } of points) {
-    if (value === null || isInRange(value, range)) continue;
-    const subject = `${seriesName} at ${new Date(startMs).toISOString()}`;
-    throw new ProviderError('transient', describeImpossibleValue(subject, value, range));
+  const point = points.find((candidate) => isImpossiblePoint(candidate, range));
+  if (!point) return;
+  throw new ProviderError('transient', describeImpossiblePoint(point, range, seriesName));
+}
+
+/**
+ * A reporter's error can stay at the provider for years, so a rare impossible value must not block
+ * the rest of its reply. Frequent ones suggest a changed unit, which makes the rest wrong too.
+ */
+function assertRareProblems(problems: readonly string[], totalCount: number): void {
+  if (problems.length <= totalCount * MAX_IMPOSSIBLE_SHARE) return;
+  throw new ProviderError('transient', problems[0]!);
+}
+
+interface NamedSeries {
+  name: string;
+  points: SeriesPoint[];
+}
+
+function countValues(seriesList: readonly NamedSeries[]): number {
+  return seriesList.reduce(
+    (count, { points }) => count + points.filter(({ value }) => value !== null).length,
+    0,
+  );
+}
+
+/** Makes the rare impossible values among one reply's metered series missing, with a warning. */
+export function clearImpossiblePoints<Series extends NamedSeries>(
+  seriesList: readonly Series[],
+  getRange: (series: Series) => ValueRange,
+  context: DecodeContext,
+): Series[] {
+  const valueCount = countValues(seriesList);
+  const problems: string[] = [];
+  const clearedSeries = seriesList.map((series) => {
+    const range = getRange(series);
+    const points = series.points.map((point) => {
+      if (!isImpossiblePoint(point, range)) return point;
+      problems.push(describeImpossiblePoint(point, range, series.name));
+      assertRareProblems(problems, valueCount);
+      return { ...point, value: null };
+    });
+    return { ...series, points };
+  });
+  if (problems.length > 0) {
+    context.logWarning(`Skipped ${problems.length} of ${valueCount} values. ${problems[0]}`);
   }
+  return clearedSeries;
 }
 
 export function hasValues({ points }: { points: SeriesPoint[] }): boolean {
@@ -54,11 +111,7 @@ function findRowProblem<Row>(row: Row, { getKey, ranges }: RowRules<Row>): strin
   return undefined;
 }
 
-/**
- * Sorts a table's rows by key and keeps the last of each. A rare row with an impossible value is
- * dropped with a warning, so that one reporter's error does not block the others. More than that
- * suggests a changed unit, and refuses the reply.
- */
+/** Sorts a table's rows by key and keeps the last of each. Drops rare rows with an impossible value. */
 export function normalizeRows<Row>(
   rows: Row[],
   rules: RowRules<Row>,
@@ -73,9 +126,7 @@ export function normalizeRows<Row>(
       continue;
     }
     problems.push(problem);
-    if (problems.length > rows.length * MAX_IMPOSSIBLE_ROW_SHARE) {
-      throw new ProviderError('transient', problem);
-    }
+    assertRareProblems(problems, rows.length);
   }
   for (const problem of problems) context.logWarning(`Skipped a row. ${problem}`);
   return [...rowsByKey].sort(([keyA], [keyB]) => (keyA < keyB ? -1 : 1)).map(([, row]) => row);
