@@ -40,6 +40,3 @@ export interface Attribution {
   /** The entry point's label for its data, such as "Sample data". */
   notice?: string;
 }
-
-/** A computed value keeps this many decimals in a CSV file. */
-export const CSV_DECIMALS = 4;

@@ -1,18 +1,18 @@
 import { formatPeriod } from '../format/periods';
-import { formatPrice, formatPriceWithUnit, type PriceUnit } from '../format/prices';
+import { formatPriceWithUnit } from '../format/prices';
 import { formatFullSpan } from '../format/times';
 import type { CheapestWindow } from '../rules/cheapestWindow';
 import type { MeanPrice } from '../rules/prices';
 import type { OwnPrice } from '../rules/tariff';
 import { HOUR_MS } from '../time/durations';
 import type { Figure } from './Figure';
-import { getPriceAreaName, getPriceAreaPhrase, type PriceContext } from './priceFigures';
-import { explainMeanPrice, listPriceQualifiers } from './priceSeriesFigures';
-
-function explainOwnPrice(ownPrice: OwnPrice, unit: PriceUnit): string {
-  const { wholesaleEurPerMWh, feesEurPerMWh, vatPct, eurPerMWh } = ownPrice;
-  return `(${formatPrice(wholesaleEurPerMWh, unit)} wholesale + ${formatPrice(feesEurPerMWh, unit)} fees) × (1 + ${vatPct}% VAT) = ${formatPriceWithUnit(eurPerMWh, unit)}`;
-}
+import {
+  getPriceAreaName,
+  getPriceAreaPhrase,
+  listPriceQualifiers,
+  type PriceContext,
+} from './priceFigures';
+import { explainMeanPrice, explainOwnPrice } from './priceSteps';
 
 export function describeCheapestWindow(
   { price }: CheapestWindow,

@@ -1,5 +1,6 @@
 import { roundDecimal } from '../format/numbers';
-import { CSV_DECIMALS } from './Figure';
+
+const CSV_DECIMALS = 4;
 
 /** A computed value as a CSV cell. */
 export function toCsvNumber(value: number | null | undefined): number | null {

@@ -1,14 +1,30 @@
-import { formatNumber, formatQuantity, formatSigned } from '../format/numbers';
+import { formatNumber, formatQuantity, formatSigned, shiftDecimal } from '../format/numbers';
 import { formatDate, formatFullDate } from '../format/times';
 import { getAreaName, getAreaPhrase } from '../places/areas';
 import { FUEL_DECIMALS, type FuelBulletin } from '../rules/fuel';
 import { countDaysBetween } from '../time/calendar';
+import { explainCalculation } from './calculation';
 import type { Figure } from './Figure';
 
 /** "in a week", or "since 21 Dec" where the bulletin skipped a week. */
-export function getChangePeriod({ weekDate, previousWeekDate }: FuelBulletin): string {
+export function getChangePeriod({
+  weekDate,
+  previousWeekDate,
+}: Omit<FuelBulletin, 'quotes'>): string {
   const hasSkippedWeek = previousWeekDate && countDaysBetween(previousWeekDate, weekDate) !== 7;
   return hasSkippedWeek ? `since ${formatDate(previousWeekDate)}` : 'in a week';
+}
+
+/** "1,742.00 EUR ÷ 1,000 L = 1.742 EUR/L". */
+export function explainFuelPrice(eurPerL: number): string {
+  return explainCalculation({
+    operands: [shiftDecimal(eurPerL, 3), 1000],
+    formatOperand: (euros) => formatNumber(euros, 2),
+    formatExpression: (euros) => `${euros} EUR ÷ 1,000 L`,
+    compute: (euros, litres) => euros / litres,
+    result: eurPerL,
+    formatResult: (price) => formatQuantity(price, 'EUR/L', FUEL_DECIMALS),
+  });
 }
 
 export function describeFuelPrices(bulletin: FuelBulletin, area: string): Figure {
@@ -28,8 +44,7 @@ export function describeFuelPrices(bulletin: FuelBulletin, area: string): Figure
     meaning:
       'Average pump prices of Euro-super 95 petrol and of diesel on the Monday of that week, with all duties and taxes.',
     arithmetic: quotes.map(({ fuel, eurPerL, changeEurPerL }) => {
-      const perThousandLitres = formatNumber(eurPerL === null ? null : eurPerL * 1000, 2);
-      const conversion = `${fuel.name}: ${perThousandLitres} EUR ÷ 1,000 L = ${formatQuantity(eurPerL, 'EUR/L', FUEL_DECIMALS)}`;
+      const conversion = `${fuel.name}: ${explainFuelPrice(eurPerL!)}`;
       if (changeEurPerL === null) return conversion;
       return `${conversion}, ${formatSigned(changeEurPerL, FUEL_DECIMALS)} ${getChangePeriod(bulletin)}`;
     }),

@@ -5,14 +5,13 @@ import { EU_AREA, getAreaName, getAreaPhrase } from '../places/areas';
 import { FUEL_DECIMALS } from '../rules/fuel';
 import type { FuelTrend, WeeklyPrice } from '../rules/fuelTrend';
 import type { DataTable, Figure } from './Figure';
-import { getChangePeriod } from './fuelFigures';
+import { explainFuelPrice, getChangePeriod } from './fuelFigures';
 
 /** "in a week", or "since 21 Dec" where the bulletin skipped a week. */
 export function getTrendChangePeriod({ newest, previous }: FuelTrend): string {
   return getChangePeriod({
     weekDate: newest.weekDate,
     previousWeekDate: previous?.weekDate ?? null,
-    quotes: [],
   });
 }
 
@@ -46,7 +45,7 @@ export function describeFuelTrend(trend: FuelTrend, area: string): Figure {
     meaning:
       'The average pump price on the Monday of that week, with all duties and taxes. Petrol is Euro-super 95. A week without a bulletin is a gap in the chart. Differences are worked out before rounding.',
     arithmetic: [
-      `${formatPerThousandLitres(newest)} EUR ÷ 1,000 L = ${headline}`,
+      explainFuelPrice(newest.eurPerL),
       ...comparisons.map(
         ({ reference, result }) =>
           `(${formatPerThousandLitres(newest)} − ${formatPerThousandLitres(reference)} on ${formatDate(reference.weekDate, 'D MMM YYYY')}) ÷ 1,000 L = ${result}`,

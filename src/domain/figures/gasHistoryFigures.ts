@@ -1,5 +1,5 @@
 import { extent } from 'd3-array';
-import { formatNumber, formatSigned } from '../format/numbers';
+import { formatNumber } from '../format/numbers';
 import { formatDateRange } from '../format/periods';
 import { capitalize } from '../format/text';
 import { formatDate, formatFullDate } from '../format/times';
@@ -15,7 +15,12 @@ import type { GasOutlook } from '../rules/gasOutlook';
 import type { YearOverYear } from '../rules/gasYears';
 import { getYear } from '../time/calendar';
 import type { DataTable, Figure } from './Figure';
-import { describeGasFill } from './gasFigures';
+import {
+  describeGasFill,
+  explainFillGap,
+  formatFillStatement,
+  formatReportedFill,
+} from './gasFigures';
 
 const YEAR_COUNT_WORDS = new Map([
   [3, 'three'],
@@ -38,24 +43,22 @@ export function getPastRangeName({ pastRanges }: YearOverYear): string {
 export function describeSeasonalGap(gap: SeasonalGap): Figure {
   const { fill, pastFills, meanPct, pointsVsMean } = gap;
   const fillFigure = describeGasFill(fill);
-  // The source's two decimals, so that each subtraction can be checked.
-  const formatExact = (pct: number | null = null): string => formatNumber(pct, 2);
-  const explainGap = (referencePct: number | null | undefined, points: number): string =>
-    `${formatExact(fill.fullPct)} − ${formatExact(referencePct)} = ${formatSigned(points, 1)} points`;
   const gaps: string[] = [];
   const arithmetic: string[] = [];
 
   if (pointsVsMean !== null) {
-    const terms = pastFills.map((past) => formatExact(past.fullPct)).join(' + ');
+    const terms = pastFills.map((past) => formatReportedFill(past.fullPct)).join(' + ');
     gaps.push(describeFillGap(pointsVsMean, `the ${getMeanName(gap)}`));
     arithmetic.push(
-      `Average for this date: (${terms}) ÷ ${pastFills.length} = ${formatExact(meanPct)}%`,
-      `Against the average: ${explainGap(meanPct, pointsVsMean)}`,
+      `Average for this date: (${terms}) ÷ ${pastFills.length} = ${formatReportedFill(meanPct)}%`,
+      `Against the average: ${explainFillGap(fill.fullPct, meanPct!, pointsVsMean)}`,
     );
   }
   if (fill.pointsVsYearAgo !== null) {
     gaps.push(describeFillGap(fill.pointsVsYearAgo, 'a year earlier'));
-    arithmetic.push(`Against last year: ${explainGap(fill.fullPctYearAgo, fill.pointsVsYearAgo)}`);
+    arithmetic.push(
+      `Against last year: ${explainFillGap(fill.fullPct, fill.fullPctYearAgo!, fill.pointsVsYearAgo)}`,
+    );
   }
 
   return {
@@ -65,7 +68,10 @@ export function describeSeasonalGap(gap: SeasonalGap): Figure {
     meaning:
       'Storage fills in summer and empties in winter, so a level is high or low only against the same date in other years. Gaps are in percentage points of capacity.',
     arithmetic,
-    statement: `Gas storage in ${getAreaPhrase(fill.area)} was ${fillFigure.headline} full on gas day ${formatFullDate(fill.gasDay)}, ${gaps.join(' and ')}`,
+    statement: [
+      formatFillStatement(fill.area, fillFigure.headline, `gas day ${formatFullDate(fill.gasDay)}`),
+      gaps.join(' and '),
+    ].join(', '),
   };
 }
 

@@ -11,14 +11,10 @@ import { getMarketDate } from '../time/marketTime';
 import type { DataTable, Figure } from './Figure';
 import {
   describeMix,
-  getCoverageNote,
   getGenerationNoun,
   listGenerationQualifiers,
+  withCoverageNote,
 } from './mixFigures';
-
-export function withCoverageNote(meaning: string, country: Country): string {
-  return [meaning, getCoverageNote(country)].filter(Boolean).join(' ');
-}
 
 function formatHistoryPeriod(
   { mean, reportedUntilMs }: GenerationHistory,

@@ -1,6 +1,6 @@
 import type { Country } from '../entities/Country';
 import { ENERGY_SOURCE_NAMES } from '../entities/GenerationSample';
-import { formatNumber, formatPercent, formatQuantity, roundDecimal } from '../format/numbers';
+import { formatNumber, formatPercent, formatQuantity } from '../format/numbers';
 import { capitalize } from '../format/text';
 import { formatFullInstant } from '../format/times';
 import { getAreaPhrase } from '../places/areas';
@@ -11,8 +11,11 @@ import {
   RENEWABLE_THRESHOLDS,
   sumSources,
   type GenerationInterval,
+  type GenerationMix,
 } from '../rules/generation';
-import { CSV_DECIMALS, type DataTable, type Figure, type Qualifier } from './Figure';
+import { computePercent, explainCalculation } from './calculation';
+import { toCsvNumber } from './csvNumber';
+import type { DataTable, Figure, Qualifier } from './Figure';
 
 const QUOTED_SOURCE_COUNT = 3;
 
@@ -36,6 +39,46 @@ export function getCoverageNote(country: Country): string | null {
   return `The official sources miss most ${sourceName} power in ${getAreaPhrase(country.code)}.`;
 }
 
+export function withCoverageNote(meaning: string, country: Country): string {
+  return [meaning, getCoverageNote(country)].filter(Boolean).join(' ');
+}
+
+export function formatShareStatement(country: Country, amount: string, period: string): string {
+  return `Renewables made up ${amount} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`;
+}
+
+export function explainRenewableShare(
+  renewable: number,
+  total: number,
+  sharePct: number,
+  unit: 'MW' | 'GWh' = 'MW',
+): string {
+  return explainCalculation({
+    operands: [renewable, total],
+    formatOperand: (amount) => formatNumber(amount, unit === 'GWh' ? 2 : 0),
+    formatExpression: (part, whole) => `${part} ${unit} renewable ÷ ${whole} ${unit} in all`,
+    compute: computePercent,
+    result: sharePct,
+    formatResult: formatRenewableShare,
+  });
+}
+
+/** "1,200 ÷ 4,000 MW = 30.0%", for a source or a group of sources. */
+export function explainMixShare(
+  { mw, sharePct }: { mw: number; sharePct: number },
+  mix: GenerationMix,
+  formatShare: (sharePct: number) => string = formatPercent,
+): string {
+  return explainCalculation({
+    operands: [mw, sumSources(mix)!],
+    formatOperand: formatNumber,
+    formatExpression: (part, total) => `${part} ÷ ${total} MW`,
+    compute: computePercent,
+    result: sharePct,
+    formatResult: formatShare,
+  });
+}
+
 export function describeRenewableShare(
   { startMs, mix }: GenerationInterval,
   country: Country,
@@ -45,8 +88,6 @@ export function describeRenewableShare(
   if (sharePct === null) return null;
   const headline = formatRenewableShare(sharePct);
   const period = formatFullInstant(startMs, timeZone);
-  const renewable = formatQuantity(sumSources(mix, RENEWABLE_SOURCES), 'MW');
-  const total = formatQuantity(sumSources(mix), 'MW');
   const verdictNote =
     getCoverageNote(country) ?? 'The light is green from 50%, amber from 30% and red below that.';
   return {
@@ -54,9 +95,11 @@ export function describeRenewableShare(
     areaName: country.name,
     headline,
     period,
-    meaning: `The part of the electricity generated in the country that comes from solar, wind, hydro and biomass. Imports do not count. ${verdictNote}`,
-    arithmetic: [`${renewable} renewable ÷ ${total} in all = ${headline}`],
-    statement: `Renewables made up ${headline} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`,
+    meaning: `The part of the electricity generated in the country that comes from solar, wind, hydro and biomass. Pumped storage, geothermal and waste are not counted as renewable, and imports do not count at all. ${verdictNote}`,
+    arithmetic: [
+      explainRenewableShare(sumSources(mix, RENEWABLE_SOURCES)!, sumSources(mix)!, sharePct),
+    ],
+    statement: formatShareStatement(country, headline, period),
     qualifiers: listGenerationQualifiers(country),
   };
 }
@@ -70,6 +113,7 @@ export function describeMix(
   const total = formatQuantity(sumSources(mix), 'MW');
   const period = formatFullInstant(startMs, timeZone);
   const largestShares = slices
+    .filter(({ mw }) => mw > 0)
     .slice(0, QUOTED_SOURCE_COUNT)
     .map(
       ({ source, sharePct }) =>
@@ -82,10 +126,9 @@ export function describeMix(
     areaName: country.name,
     headline: total,
     period,
-    meaning: [meaning, getCoverageNote(country)].filter(Boolean).join(' '),
+    meaning: withCoverageNote(meaning, country),
     arithmetic: slices.map(
-      ({ source, mw, sharePct }) =>
-        `${ENERGY_SOURCE_NAMES[source]}: ${formatNumber(mw)} ÷ ${total} = ${formatPercent(sharePct)}`,
+      (slice) => `${ENERGY_SOURCE_NAMES[slice.source]}: ${explainMixShare(slice, mix)}`,
     ),
     statement: `${capitalize(getGenerationNoun(country))} in ${getAreaPhrase(country.code)} was ${total} on ${period}, led by ${largestShares.join(', ')}`,
     qualifiers: listGenerationQualifiers(country),
@@ -108,7 +151,7 @@ export function tabulateMix(
       timestamp,
       source,
       mw,
-      roundDecimal(sharePct, CSV_DECIMALS),
+      toCsvNumber(sharePct),
     ]),
     qualifiers: listGenerationQualifiers(country),
   };

@@ -1,20 +1,13 @@
 import type { BiddingZone, Country } from '../entities/Country';
 import type { HouseholdPrice } from '../entities/HouseholdPrice';
-import { formatNumber, formatSigned, shiftDecimal } from '../format/numbers';
-import {
-  convertPrice,
-  formatPrice,
-  formatPriceWithUnit,
-  getOtherPriceUnit,
-  PRICE_DECIMALS,
-  PRICE_UNIT_LABELS,
-  type PriceUnit,
-} from '../format/prices';
+import { formatNumber, shiftDecimal } from '../format/numbers';
+import { formatPriceWithUnit, getOtherPriceUnit, type PriceUnit } from '../format/prices';
 import { capitalize } from '../format/text';
 import { formatFullSpan, formatHalfYear } from '../format/times';
 import { getAreaName, getAreaPhrase } from '../places/areas';
 import type { CurrentPrice, MeanPrice } from '../rules/prices';
-import type { Figure } from './Figure';
+import type { Figure, Qualifier } from './Figure';
+import { explainPriceChange, listHourSteps } from './priceSteps';
 
 /** Where a price applies and how the user reads it. */
 export interface PriceContext {
@@ -42,12 +35,8 @@ export function getPriceAreaPhrase({
     : getAreaPhrase(country.code);
 }
 
-function listHourSteps(price: MeanPrice): string[] {
-  const hourPrice = formatPriceWithUnit(price.eurPerMWh, 'eur_mwh');
-  const conversion = `${hourPrice} ÷ 10 = ${formatPriceWithUnit(price.eurPerMWh, 'ct')}`;
-  if (price.parts.length === 1) return [conversion];
-  const terms = price.parts.map((part) => formatPrice(part.eurPerMWh, 'eur_mwh'));
-  return [`(${terms.join(' + ')}) ÷ ${terms.length} = ${hourPrice}`, conversion];
+export function listPriceQualifiers(price: MeanPrice): Qualifier[] {
+  return price.isPartial ? ['partial'] : [];
 }
 
 /** Null when the running hour has no price. */
@@ -61,11 +50,13 @@ export function describeCurrentPrice(current: CurrentPrice, context: PriceContex
 
   const arithmetic = listHourSteps(price);
   if (priceYesterday) {
-    const change = formatSigned(convertPrice(changeEurPerMWh, unit), PRICE_DECIMALS);
-    const yesterday = formatPriceWithUnit(priceYesterday.eurPerMWh, unit);
-    arithmetic.push(
-      `Against ${yesterday} at this hour yesterday: ${change} ${PRICE_UNIT_LABELS[unit]}`,
+    const step = explainPriceChange(
+      price.eurPerMWh,
+      priceYesterday.eurPerMWh,
+      changeEurPerMWh!,
+      unit,
     );
+    arithmetic.push(`Against this hour yesterday: ${step}`);
   }
   return {
     title: 'Electricity price',
@@ -76,7 +67,7 @@ export function describeCurrentPrice(current: CurrentPrice, context: PriceContex
       'What suppliers pay on the power exchange for this hour, set by auction the day before. Your bill adds grid fees, levies and VAT.',
     arithmetic,
     statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} cost ${headline} (${secondPrice}) wholesale, before taxes, on ${period}`,
-    qualifiers: price.isPartial ? ['partial'] : [],
+    qualifiers: listPriceQualifiers(price),
   };
 }
 

@@ -1,20 +1,21 @@
-import { formatNumber } from '../format/numbers';
 import { formatDateRange } from '../format/periods';
-import { convertPrice, formatPrice, formatPriceWithUnit, type PriceUnit } from '../format/prices';
+import { convertPrice, formatPriceWithUnit } from '../format/prices';
 import { formatFullDate, formatFullSpan } from '../format/times';
 import type { CurrentPrice, MeanPrice } from '../rules/prices';
 import { QUARTER_HOUR_MS, type PriceSeries } from '../rules/priceSeries';
 import type { DateRange } from '../time/calendar';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { HOUR_MS } from '../time/durations';
 import { getMarketDate, type TimeSpan } from '../time/marketTime';
 import { toCsvNumber } from './csvNumber';
-import type { DataTable, Figure, Qualifier } from './Figure';
+import type { DataTable, Figure } from './Figure';
 import {
   describeCurrentPrice,
   getPriceAreaName,
   getPriceAreaPhrase,
+  listPriceQualifiers,
   type PriceContext,
 } from './priceFigures';
+import { explainMeanPrice } from './priceSteps';
 
 const STEP_NAMES = new Map<PriceSeries['step'], string>([
   [QUARTER_HOUR_MS, 'quarter hour'],
@@ -25,28 +26,6 @@ const STEP_NAMES = new Map<PriceSeries['step'], string>([
 /** The Central European days that have a price. */
 export function getPricedDates({ mean }: PriceSeries): DateRange {
   return { from: getMarketDate(mean.startMs), to: getMarketDate(mean.endMs - 1) };
-}
-
-export function listPriceQualifiers(price: MeanPrice): Qualifier[] {
-  return price.isPartial ? ['partial'] : [];
-}
-
-function countPricedHours({ coveredMinutes }: MeanPrice): number {
-  return (coveredMinutes * MINUTE_MS) / HOUR_MS;
-}
-
-/** "48" or "23.75". */
-export function formatPricedHours(price: MeanPrice): string {
-  const hourCount = countPricedHours(price);
-  return formatNumber(hourCount, Number.isInteger(hourCount) ? 0 : 2);
-}
-
-/** "14.40 summed over 3 h ÷ 3 = 4.80 ct/kWh". */
-export function explainMeanPrice(price: MeanPrice, unit: PriceUnit): string {
-  const { eurPerMWh } = price;
-  const hours = formatPricedHours(price);
-  const sum = formatPrice(eurPerMWh * countPricedHours(price), unit);
-  return `${sum} summed over ${hours} h ÷ ${hours} = ${formatPriceWithUnit(eurPerMWh, unit)}`;
 }
 
 export function describePriceSeries(series: PriceSeries, context: PriceContext): Figure {

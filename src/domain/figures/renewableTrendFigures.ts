@@ -1,15 +1,18 @@
 import type { Country } from '../entities/Country';
 import type { EnergySource } from '../entities/GenerationSample';
-import { formatQuantity } from '../format/numbers';
 import { formatDateRange } from '../format/periods';
 import { formatFullDate } from '../format/times';
-import { getAreaPhrase } from '../places/areas';
 import { RENEWABLE_SOURCES, sumSources } from '../rules/generation';
 import type { DailyShare, RenewableTrend } from '../rules/renewableTrend';
 import { toCsvNumber } from './csvNumber';
 import type { DataTable, Figure } from './Figure';
-import { withCoverageNote } from './generationFigures';
-import { formatRenewableShare, getGenerationNoun, listGenerationQualifiers } from './mixFigures';
+import {
+  explainRenewableShare,
+  formatRenewableShare,
+  formatShareStatement,
+  listGenerationQualifiers,
+  withCoverageNote,
+} from './mixFigures';
 
 /** MW times minutes, in GWh. */
 const MW_MINUTES_PER_GWH = 60_000;
@@ -25,7 +28,7 @@ export function describeRenewableTrend(
 ): Figure {
   const headline = formatRenewableShare(day.sharePct);
   const period = formatFullDate(day.date);
-  const renewable = formatQuantity(getEnergyGWh(day, RENEWABLE_SOURCES), 'GWh', 2);
+  const renewableGWh = getEnergyGWh(day, RENEWABLE_SOURCES)!;
 
   return {
     title: 'Renewable share per day',
@@ -36,10 +39,8 @@ export function describeRenewableTrend(
       'Energy from solar, wind, hydro and biomass over all energy generated in a Central European day. The average divides the same sums over the whole period. A day with under 90% of its time reported is partial, and is never the lowest or the highest.',
       country,
     ),
-    arithmetic: [
-      `${renewable} renewable ÷ ${formatQuantity(getEnergyGWh(day), 'GWh', 2)} in all = ${headline}`,
-    ],
-    statement: `Renewables made up ${headline} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`,
+    arithmetic: [explainRenewableShare(renewableGWh, getEnergyGWh(day)!, day.sharePct!, 'GWh')],
+    statement: formatShareStatement(country, headline, period),
     qualifiers: listGenerationQualifiers(country).concat(day.qualifier ?? []),
   };
 }

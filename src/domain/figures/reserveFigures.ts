@@ -7,8 +7,10 @@ import { formatFullDate, formatMonth } from '../format/times';
 import { getAreaName, getAreaPhrase } from '../places/areas';
 import { COVER_WINDOW_MONTHS } from '../rules/coalStocks';
 import { formatFill } from '../rules/gasFill';
+import { formatEmergencyDays } from '../rules/oilStocks';
 import { getFacilityFill } from '../rules/reserves';
 import type { Figure } from './Figure';
+import { explainFill } from './gasFigures';
 
 export const POOLED_STORAGE_NOTE = 'This entry stands for several sites, with one level for all.';
 
@@ -37,7 +39,7 @@ export function describeStorageLevel(facility: Facility): Figure | null {
     arithmetic: [
       fillPct === null
         ? `${stored} stored, as reported`
-        : `${stored} stored ÷ ${capacity} of capacity = ${fill}`,
+        : explainFill(level, facility.capacity, fillPct, capacityUnit),
     ],
     statement: fillPct === null ? holding : `${holding}, ${fill} of its ${capacity} capacity`,
     qualifiers: facility.estimated ? ['estimate'] : [],
@@ -71,7 +73,7 @@ export function describeOilStock(country: string, { value, period }: MonthlyValu
 }
 
 export function describeOilCover(country: string, { value, period }: MonthlyValue): Figure {
-  const headline = formatDays(value);
+  const headline = formatEmergencyDays(value);
   return {
     ...describeHolding(country, period, `emergency oil stocks for ${headline}`),
     title: 'National emergency cover',

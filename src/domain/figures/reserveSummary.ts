@@ -5,6 +5,7 @@ import { capitalize, joinParts } from '../format/text';
 import { formatDate } from '../format/times';
 import { getAreaPhrase } from '../places/areas';
 import { formatFill } from '../rules/gasFill';
+import { formatEmergencyDays } from '../rules/oilStocks';
 import { findReservePeriod, getFacilityFill } from '../rules/reserves';
 import { findSoleCoalFuel } from './reserveFigures';
 
@@ -40,7 +41,8 @@ export function summarizeReserve(reserve: Reserve): ReserveSummary {
         value: appendUnit(formatAmount(stock?.value ?? null), 'kt'),
         detail: joinParts(
           stock && formatShortMonth(stock.period),
-          cover && `${formatDays(cover.value)} of cover, ${formatShortMonth(cover.period)}`,
+          cover &&
+            `${formatEmergencyDays(cover.value)} of cover, ${formatShortMonth(cover.period)}`,
         ),
       };
     }

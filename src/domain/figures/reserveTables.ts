@@ -1,8 +1,8 @@
 import type { Reserve, ReserveLayer } from '../entities/Reserve';
 import type { CsvCell } from '../format/csv';
-import { roundDecimal } from '../format/numbers';
 import { getFacilityFill } from '../rules/reserves';
-import { CSV_DECIMALS, type DataTable } from './Figure';
+import { toCsvNumber } from './csvNumber';
+import type { DataTable } from './Figure';
 import { formatReservePeriod } from './reserveSummary';
 
 export const RESERVE_TYPE_NAMES: Record<Reserve['kind'], string> = {
@@ -31,7 +31,7 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
       capacity: facility.capacity,
       level: facility.level,
       unit: facility.capacityUnit,
-      fullPct: fillPct === null ? null : roundDecimal(fillPct, CSV_DECIMALS),
+      fullPct: toCsvNumber(fillPct),
       gasDay: facility.levelDate,
       pooled: facility.pooled ?? null,
       estimate: facility.estimated ?? null,

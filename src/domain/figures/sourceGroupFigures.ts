@@ -1,17 +1,18 @@
 import type { Country } from '../entities/Country';
-import { formatNumber, formatPercent, formatQuantity } from '../format/numbers';
+import { formatPercent } from '../format/numbers';
 import { formatFullInstant } from '../format/times';
 import { getAreaPhrase } from '../places/areas';
-import { sumSources, type GenerationInterval } from '../rules/generation';
+import type { GenerationInterval } from '../rules/generation';
 import { getLowCarbonShare, listGroupShares, type GroupShare } from '../rules/sourceGroups';
 import { toCsvNumber } from './csvNumber';
 import type { DataTable, Figure } from './Figure';
-import { withCoverageNote } from './generationFigures';
 import {
+  explainMixShare,
   formatRenewableShare,
   getGenerationNoun,
   listGenerationQualifiers,
   tabulateMix,
+  withCoverageNote,
 } from './mixFigures';
 
 export function formatGroupShare({ name, sharePct }: GroupShare): string {
@@ -27,11 +28,11 @@ export function describeSourceGroups(
   if (groups.length === 0) return null;
 
   const period = formatFullInstant(startMs, timeZone);
-  const total = formatQuantity(sumSources(mix), 'MW');
   const shares = groups.map((group) => `${formatGroupShare(group)} ${group.name.toLowerCase()}`);
-  const arithmetic = groups.map(
-    (group) => `${group.name}: ${formatNumber(group.mw)} ÷ ${total} = ${formatGroupShare(group)}`,
-  );
+  const arithmetic = groups.map(({ name, mw, sharePct }) => {
+    const formatShare = (pct: number): string => formatGroupShare({ name, mw, sharePct: pct });
+    return `${name}: ${explainMixShare({ mw: mw!, sharePct: sharePct! }, mix, formatShare)}`;
+  });
   const lowCarbonPct = getLowCarbonShare(mix);
   if (lowCarbonPct !== null)
     arithmetic.push(`Low-carbon: renewable + nuclear = ${formatPercent(lowCarbonPct)}`);

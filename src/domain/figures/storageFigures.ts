@@ -4,8 +4,9 @@ import { formatFullDate } from '../format/times';
 import { EU_AREA, getAreaName, getAreaPhrase } from '../places/areas';
 import type { GasFill } from '../rules/gasFill';
 import type { StorageComparison } from '../rules/storageComparison';
-import type { StorageRates } from '../rules/storageRates';
+import type { DailyRates, StorageRates } from '../rules/storageRates';
 import type { TargetStatus } from '../rules/storageTarget';
+import { explainCalculation } from './calculation';
 import type { DataTable, Figure } from './Figure';
 import { describeGasFill } from './gasFigures';
 
@@ -14,8 +15,23 @@ export function formatNetTWh(netTWh: number | null): string {
   return (netTWh !== null && netTWh > 0 ? '+' : '') + formatTWh(netTWh);
 }
 
+function explainNetChange({ injectionTWh, withdrawalTWh, netTWh }: DailyRates): string {
+  if (injectionTWh === null || withdrawalTWh === null || netTWh === null) {
+    return 'The net change needs both figures, and only one was reported.';
+  }
+  return explainCalculation({
+    operands: [injectionTWh, withdrawalTWh],
+    formatOperand: formatTWh,
+    formatExpression: (injected, withdrawn) =>
+      `${injected} TWh injected − ${withdrawn} TWh withdrawn`,
+    compute: (injected, withdrawn) => injected - withdrawn,
+    result: netTWh,
+    formatResult: (net) => `${formatNetTWh(net)} TWh`,
+  });
+}
+
 export function describeStorageRates({ newest }: StorageRates, area: string): Figure {
-  const { gasDay, injectionTWh, withdrawalTWh, netTWh } = newest;
+  const { gasDay, injectionTWh, withdrawalTWh } = newest;
   const amounts = [
     injectionTWh !== null && `${formatTWh(injectionTWh)} TWh injected`,
     withdrawalTWh !== null && `${formatTWh(withdrawalTWh)} TWh withdrawn`,
@@ -28,11 +44,7 @@ export function describeStorageRates({ newest }: StorageRates, area: string): Fi
     period: `Gas day ${formatFullDate(gasDay)}`,
     meaning:
       'Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.',
-    arithmetic: [
-      netTWh === null
-        ? 'The net change needs both figures, and only one was reported.'
-        : `${amounts.join(' − ')} = ${formatNetTWh(netTWh)} TWh`,
-    ],
+    arithmetic: [explainNetChange(newest)],
     statement: `Gas storage in ${getAreaPhrase(area)} had ${amounts.join(' and ')} on gas day ${formatFullDate(gasDay)}`,
     qualifiers: newest.isEstimate ? ['estimate'] : [],
   };

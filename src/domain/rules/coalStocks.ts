@@ -45,6 +45,15 @@ function findFuelStock(
   return { fuel, stock, yearlyDeliveries: hasWholeYear ? sumValues(deliveries) : null };
 }
 
+/** The 0 of an unused fuel is no total for a country that uses the other fuel and omits its stock. */
+function listFuelStocks(readings: readonly CoalReading[], period: string): FuelStock[] {
+  const fuelStocks = coalFuelSchema.options.flatMap(
+    (fuel) => findFuelStock(readings, fuel, period) ?? [],
+  );
+  const usesCoal = readings.some((reading) => Boolean(reading.deliveriesThousandTonnes));
+  return usesCoal && fuelStocks.every(({ stock }) => stock === 0) ? [] : fuelStocks;
+}
+
 function getDaysCover(fuelStocks: readonly FuelStock[], dayCount: number): number | null {
   let stock = 0;
   let deliveries = 0;
@@ -60,9 +69,7 @@ function getCoalStock(country: string, period: string, readings: CoalReading[]):
   const firstPeriod = addMonths(period, 1 - COVER_WINDOW_MONTHS);
   const dayCount = countDaysBetween(`${firstPeriod}-01`, `${addMonths(period, 1)}-01`);
   const year = readings.filter((each) => each.period >= firstPeriod && each.period <= period);
-  const fuelStocks = coalFuelSchema.options.flatMap(
-    (fuel) => findFuelStock(year, fuel, period) ?? [],
-  );
+  const fuelStocks = listFuelStocks(year, period);
   const stocks = fuelStocks.map(({ stock }) => stock);
   return {
     country,

@@ -1,5 +1,6 @@
-import type { GasStorageDay } from '../entities/GasStorageDay';
-import { formatNumber, MISSING, roundDecimal } from '../format/numbers';
+import type { ConsumptionBasis, GasStorageDay } from '../entities/GasStorageDay';
+import { formatDays } from '../format/amounts';
+import { roundDecimal } from '../format/numbers';
 import { addDays } from '../time/calendar';
 
 export const SUPPLY_WINDOW_DAYS = 30;
@@ -13,15 +14,18 @@ export interface DaysOfSupply {
   divisorKind: 'consumption' | 'withdrawal';
   divisorTWhPerDay: number;
   averagedDayCount: number;
+  /** Those of the averaged days, each once. */
+  consumptionBases: ConsumptionBasis[];
   /** Null when the divisor is 0. */
   days: number | null;
   isEstimate: boolean;
 }
 
-function hasEstimatedConsumption(row: GasStorageDay): boolean {
-  const isEstimatedBasis =
-    row.consumptionBasis === 'last-year' || row.consumptionBasis === 'annual';
-  return row.consumptionTWhPerDay !== null && isEstimatedBasis;
+function listConsumptionBases(rows: readonly GasStorageDay[]): ConsumptionBasis[] {
+  const bases = rows
+    .filter((row) => row.consumptionTWhPerDay !== null)
+    .flatMap((row) => row.consumptionBasis ?? []);
+  return [...new Set(bases)];
 }
 
 /**
@@ -42,14 +46,16 @@ export function getDaysOfSupply(rows: readonly GasStorageDay[]): DaysOfSupply | 
   if (values.length === 0) return null;
 
   const divisorTWhPerDay = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const consumptionBases = listConsumptionBases(windowRows);
   return {
     gasDay: newest.gasDay,
     gasInStorageTWh: newest.gasInStorageTWh,
     divisorKind: hasConsumption ? 'consumption' : 'withdrawal',
     divisorTWhPerDay,
     averagedDayCount: values.length,
+    consumptionBases,
     days: divisorTWhPerDay > 0 ? newest.gasInStorageTWh / divisorTWhPerDay : null,
-    isEstimate: !hasConsumption || windowRows.some(hasEstimatedConsumption),
+    isEstimate: !hasConsumption || consumptionBases.some((basis) => basis !== 'measured'),
   };
 }
 
@@ -63,6 +69,5 @@ export function getDayUnit(days: number): 'day' | 'days' {
 
 /** "39 days", "1 day", "over a year" or "–". */
 export function formatDaysOfSupply(days: number | null): string {
-  if (days === null) return MISSING;
-  return isOverAYear(days) ? 'over a year' : `${formatNumber(days)} ${getDayUnit(days)}`;
+  return days !== null && isOverAYear(days) ? 'over a year' : formatDays(days);
 }

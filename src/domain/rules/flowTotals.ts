@@ -1,9 +1,7 @@
 import type { Flow } from '../entities/Flow';
-import { roundDecimal, subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../format/numbers';
 import { groupBy } from '../groupBy';
-
-/** Whole kWh in GWh. Rounding to it removes only binary rounding error. */
-const SUM_DECIMALS = 6;
+import { removeBinaryError } from './precision';
 
 /** Gross imports and exports, and `net = imports - exports`. */
 export interface FlowTotals {
@@ -22,10 +20,7 @@ export const MISSING_TOTALS: FlowTotals = { imports: null, exports: null, net: n
 function sumReported(values: readonly (number | null)[]): number | null {
   const reported = values.filter((value) => value !== null);
   if (reported.length <= 1) return reported[0] ?? null;
-  return roundDecimal(
-    reported.reduce((sum, value) => sum + value),
-    SUM_DECIMALS,
-  );
+  return removeBinaryError(reported.reduce((sum, value) => sum + value));
 }
 
 function toTotals(imports: number | null, exports: number | null): FlowTotals {

@@ -8,6 +8,7 @@ import {
   type GasHistory,
   type PastFill,
 } from './gasHistory';
+import { removeBinaryError } from './precision';
 
 /** One past year's change, added to the newest fill. */
 export interface ReplayedYear {
@@ -46,11 +47,6 @@ function replayYears(
     const resultPct = Math.min(Math.max(removeBinaryError(fullPct + changePoints), 0), 100);
     return { yearOffset, start, end, changePoints, resultPct };
   });
-}
-
-/** Fills have two decimals, so rounding their sum to six restores its exact value. */
-function removeBinaryError(points: number): number {
-  return Math.round(points * 1e6) / 1e6;
 }
 
 /** Where storage ends the season if it changes as in one of the last five years. It needs three. */

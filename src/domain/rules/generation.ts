@@ -3,6 +3,7 @@ import {
   type EnergySource,
   type GenerationSample,
 } from '../entities/GenerationSample';
+import { removeBinaryError } from './precision';
 
 /** MW by energy source. A source that was not reported has no key. */
 export type GenerationMix = Partial<Record<EnergySource, number>>;
@@ -68,7 +69,7 @@ export function getShare(mix: GenerationMix, sources: readonly EnergySource[]): 
   const partMw = sumSources(mix, sources);
   const totalMw = sumSources(mix);
   if (partMw === null || totalMw === null || totalMw <= 0) return null;
-  return (partMw * 100) / totalMw;
+  return removeBinaryError((partMw * 100) / totalMw);
 }
 
 export function getRenewableShare(mix: GenerationMix): number | null {

@@ -32,10 +32,10 @@ export interface PriceSeries {
   step: number | 'day';
   dates: string[];
   slots: PriceSlot[];
-  /** The first of the cheapest slots. */
+  /** The first of the cheapest slots. A partial slot counts only where none is whole. */
   lowest: MeanPrice;
   highest: MeanPrice;
-  /** Time-weighted, from the first to the last slot that has a price. */
+  /** Time-weighted, from the first to the last priced slot. Partial unless their days are whole. */
   mean: MeanPrice;
 }
 
@@ -69,6 +69,17 @@ function listDailySlots(
   });
 }
 
+/** The mean is quoted for whole days, so it is partial also where `span` cuts one of `days`. */
+function getPeriodMean(
+  intervals: readonly PriceInterval[],
+  span: TimeSpan,
+  days: readonly MarketDay[],
+): MeanPrice {
+  const mean = getMeanPrice(intervals, span)!;
+  const pricedDays = days.filter((day) => day.startMs < span.endMs && day.endMs > span.startMs);
+  return { ...mean, isPartial: mean.coveredMinutes < countMinutes(joinSlots(pricedDays)) };
+}
+
 function createPriceSeries(
   intervals: readonly PriceInterval[],
   days: readonly MarketDay[],
@@ -79,11 +90,13 @@ function createPriceSeries(
       ? listDailySlots(intervals, days)
       : listPriceSlots(intervals, splitSpan(joinSlots(days), step));
   const prices = slots.flatMap((slot) => slot.price ?? []);
-  const lowest = least(prices, (price) => price.eurPerMWh);
-  const highest = greatest(prices, (price) => price.eurPerMWh);
+  const wholePrices = prices.filter((price) => !price.isPartial);
+  const rankedPrices = wholePrices.length > 0 ? wholePrices : prices;
+  const lowest = least(rankedPrices, (price) => price.eurPerMWh);
+  const highest = greatest(rankedPrices, (price) => price.eurPerMWh);
   if (!lowest || !highest) return null;
 
-  const mean = getMeanPrice(intervals, joinSlots(prices))!;
+  const mean = getPeriodMean(intervals, joinSlots(prices), days);
   return { step, dates: days.map((day) => day.date), slots, lowest, highest, mean };
 }
 

@@ -2,16 +2,13 @@ import type { CoalStock } from '../entities/CoalStock';
 import type { Facility } from '../entities/Facility';
 import type { OilStock } from '../entities/OilStock';
 import type { MonthlyValue, NationalOil, Reserve } from '../entities/Reserve';
-import { roundDecimal } from '../format/numbers';
 import { groupBy } from '../groupBy';
 import { findArea } from '../places/areas';
 import { isGasDayDelayed, isStockMonthDelayed } from './delay';
 import { selectReportedOilStocks } from './oilStocks';
+import { removeBinaryError } from './precision';
 
 type ReserveIdentity = Pick<Reserve, 'id' | 'name' | 'country' | 'position'>;
-
-/** Removes binary rounding error, which would put an exact 80% below its threshold. */
-const FILL_DECIMALS = 9;
 
 /** The fill in percent over the facilities that report both level and capacity. */
 export function getFacilityFill(facilities: readonly Facility[]): number | null {
@@ -22,7 +19,7 @@ export function getFacilityFill(facilities: readonly Facility[]): number | null 
     totalLevel += level;
     totalCapacity += capacity;
   }
-  return totalCapacity > 0 ? roundDecimal((100 * totalLevel) / totalCapacity, FILL_DECIMALS) : null;
+  return totalCapacity > 0 ? removeBinaryError((100 * totalLevel) / totalCapacity) : null;
 }
 
 /** "VGS HUB1" for "VGS HUB1 (Fiume Treste, Bordolano, Sabbioncello)". */

@@ -53,6 +53,11 @@ describe('listCoalStocks', () => {
     ]);
   });
 
+  it("does not give an unused fuel's zero as the stock of a country that omits the other", () => {
+    const readings = [...createReadings('hard', 0, 300), ...createReadings('brown', 0, 0)];
+    expect(listCoalStocks(readings)).toMatchObject([{ thousandTonnes: null, fuels: [] }]);
+  });
+
   it('leaves a fuel without deliveries out of the cover', () => {
     const readings = [...createReadings('hard', 120, 10), ...createReadings('brown', 900, null)];
     expect(listCoalStocks(readings)).toMatchObject([{ thousandTonnes: 1020, daysCover: 365 }]);

@@ -1,4 +1,4 @@
-import { selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
+import { formatEmergencyDays, selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
 
 const MONTH = { country: 'FI', period: '2026-05' };
 
@@ -14,4 +14,13 @@ describe('selectReportedOilStocks', () => {
       [],
     );
   });
+});
+
+test.each([
+  [60.7, '60 days'],
+  [89.6, '89 days'],
+  [90, '90 days'],
+  [96.6, '97 days'],
+])('%p emergency days read %p', (days, expected) => {
+  expect(formatEmergencyDays(days)).toBe(expected);
 });

@@ -71,6 +71,12 @@ describe('getDayAheadSeries', () => {
     expect(series.mean).toMatchObject({ eurPerMWh: 80, isPartial: true });
   });
 
+  test('marks the mean partial while only some hours of tomorrow have a price', () => {
+    const points = buildDayPrices(TODAY, TOMORROW, () => 50).slice(0, 25);
+
+    expect(getHourlySeries(points).mean.isPartial).toBe(true);
+  });
+
   test('finds the extremes of an all-negative day', () => {
     const { lowest, highest } = getHourlySeries(
       buildDayPrices(TODAY, TODAY, (index) => -1 - index),
@@ -128,6 +134,12 @@ describe('getPriceHistory', () => {
     const { slots } = getPriceHistory(points, TODAY, 30)!;
 
     expect(slots.slice(-2).map((slot) => slot.price?.isPartial)).toEqual([false, true]);
+  });
+
+  test('never takes a partial day as the cheapest', () => {
+    const points = [buildDailyMean('2027-01-06', 5, 120), buildDailyMean(TODAY, 50, 1440)];
+
+    expect(getPriceHistory(points, TODAY, 30)?.lowest.eurPerMWh).toBe(50);
   });
 
   test('names only the days that have prices as its period', () => {

@@ -20,6 +20,12 @@ test('the share counts solar, wind, hydro and biomass', () => {
   expect(getRenewableShare(mix)).toBe(50);
 });
 
+test('exactly half is green, although its floating-point quotient is below 50', () => {
+  expect(getTrafficLight(getRenewableShare({ solar: 1000.3, hydro: 2000.1, gas: 3000.4 })!)).toBe(
+    'green',
+  );
+});
+
 test('there is no share without generation', () => {
   expect(getRenewableShare({ solar: 0, gas: 0 })).toBeNull();
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { PriceContext } from '../../../../domain/figures/priceFigures';
-import { formatPricedHours, getPricedDates } from '../../../../domain/figures/priceSeriesFigures';
+import { getPricedDates } from '../../../../domain/figures/priceSeriesFigures';
+import { formatPricedHours } from '../../../../domain/figures/priceSteps';
 import { formatPrice } from '../../../../domain/format/prices';
 import { formatDate, formatInstant } from '../../../../domain/format/times';
 import { YEAR_DAYS } from '../../../../domain/rules/daysOfSupply';
