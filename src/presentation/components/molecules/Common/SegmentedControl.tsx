@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { playSelectionHaptic } from '../../../haptics';
 import { AppText } from '../../atoms/Common/AppText';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -23,6 +29,20 @@ export interface ChoiceProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface Props<Value> extends ChoiceProps<Value> {
+  /** Set in a wrapping row: the control fills the rest of the line, or else takes the next. */
+  isInRow?: boolean;
+}
+
+/** The mean width of a character of a title. */
+const CHARACTER_WIDTH = 8.6;
+
+function estimateWidth(titles: readonly string[], fontScale: number): number {
+  return titles
+    .map((title) => title.length * CHARACTER_WIDTH * fontScale + 2 * spacing.sm)
+    .reduce((total, width) => total + Math.max(width, MIN_TOUCH_SIZE), 2 * spacing.xs);
+}
+
 /** A few exclusive options in one pill. It wraps when large text leaves no room. */
 export function SegmentedControl<Value>({
   label,
@@ -30,9 +50,15 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   style,
-}: ChoiceProps<Value>): ReactElement {
+  isInRow,
+}: Props<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const titles = options.map((option) => option.title);
+  // Yoga measures a box with growing children as wide as its parent, so the basis is explicit.
+  const rowStyle = isInRow && [styles.trackInRow, { flexBasis: estimateWidth(titles, fontScale) }];
+
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, rowStyle, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -70,10 +96,11 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: palette.band,
   },
+  trackInRow: { flexGrow: 1, maxWidth: '100%' },
   segment: { flexGrow: 1, paddingVertical: spacing.xs },
   // `overflow` keeps Android from flattening the unselected pill and losing its corners.
   pill: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.chip,

@@ -58,7 +58,8 @@ export function MixLegend({ slices, selectedSource, isDetailed }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  legend: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  // No `flexShrink`: Yoga never wraps a row's only flexible child if it can both grow and shrink.
+  legend: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,11 +26,11 @@ export function AreaRangeControls<Range>({
       <CountryPicker areaCodes={areaCodes} selectedCode={area} onSelect={setArea} />
       {areaCodes.includes(area) && (
         <SegmentedControl
+          isInRow
           label="Period"
           options={rangeOptions}
           value={range}
           onChange={onRangeChange}
-          style={styles.ranges}
         />
       )}
     </View>
@@ -39,5 +39,4 @@ export function AreaRangeControls<Range>({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  ranges: { flexGrow: 1, flexShrink: 1 },
 });

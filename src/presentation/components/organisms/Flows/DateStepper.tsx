@@ -20,12 +20,16 @@ interface Props {
 
 /** In a narrower window the weekday would push the stepper onto a line of its own. */
 const MIN_WIDTH_FOR_WEEKDAY = 360;
+/** Of the longest title. A fixed width keeps the arrows in place as the title changes. */
+const TITLE_WIDTHS = { withWeekday: 88, withoutWeekday: 52 };
 
 /** The day that is shown, with previous, next and a calendar. */
 export function DateStepper({ date, onChange }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateRange = getFlowDateRange(useDeviceTime().nowMs);
-  const hasWeekday = useWindowDimensions().width >= MIN_WIDTH_FOR_WEEKDAY;
+  const { width, fontScale } = useWindowDimensions();
+  const hasWeekday = width >= MIN_WIDTH_FOR_WEEKDAY;
+  const titleWidth = hasWeekday ? TITLE_WIDTHS.withWeekday : TITLE_WIDTHS.withoutWeekday;
   const baseDate = date ?? dateRange.to;
 
   function getTitle(): string {
@@ -41,7 +45,7 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, { flexBasis: 2 * MIN_TOUCH_SIZE + titleWidth * fontScale }]}>
       <IconButton
         icon="chevron-back"
         label="Previous day"
@@ -74,10 +78,9 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The minimum width keeps the arrows in place as the title changes.
   stepper: {
     flexDirection: 'row',
-    minWidth: '48%',
+    flexGrow: 1,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: palette.band,
   },

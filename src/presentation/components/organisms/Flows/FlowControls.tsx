@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FlowKind } from '../../../../domain/entities/Flow';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
@@ -17,7 +17,11 @@ const KIND_OPTIONS: ChoiceOption<FlowKind>[] = [
   { value: 'gas', title: 'Gas', label: 'Gas flows' },
 ];
 
+const KIND_CONTROL_WIDTH = 138;
+
 export function FlowControls({ kind, date, onKindChange, onDateChange }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.controls}>
       <SegmentedControl
@@ -25,7 +29,7 @@ export function FlowControls({ kind, date, onKindChange, onDateChange }: Props):
         options={KIND_OPTIONS}
         value={kind}
         onChange={onKindChange}
-        style={styles.kinds}
+        style={[styles.kinds, { flexBasis: KIND_CONTROL_WIDTH * Math.max(fontScale, 1) }]}
       />
       <DateStepper date={date} onChange={onDateChange} />
     </View>
@@ -33,6 +37,6 @@ export function FlowControls({ kind, date, onKindChange, onDateChange }: Props):
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  kinds: { flexGrow: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  kinds: { flexGrow: 1, maxWidth: '100%' },
 });
