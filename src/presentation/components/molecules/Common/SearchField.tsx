@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
         style={[textStyles.body, styles.input]}
       />
       {value !== '' && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
@@ -6,10 +6,8 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { textStyles } from '../../theme/typography';
 
-interface Props extends Pick<
-  TextInputProps,
-  'value' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'
-> {
+interface Props extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing'> {
+  ref?: Ref<TextInput>;
   label: string;
   unit: string;
   hint: string;

@@ -8,12 +8,5 @@ interface Props extends MapSheetProps {
 
 /** The details of a selection. Over a list the sheet is modal, so a screen reader moves into it. */
 export function DetailSheet({ isOverMap, ...sheetProps }: Props): ReactElement {
-  if (isOverMap) return <MapSheet {...sheetProps} />;
-  const { title, tags, children, onClose } = sheetProps;
-  return (
-    <Sheet title={title} onClose={onClose}>
-      {tags}
-      {children}
-    </Sheet>
-  );
+  return isOverMap ? <MapSheet {...sheetProps} /> : <Sheet {...sheetProps} />;
 }

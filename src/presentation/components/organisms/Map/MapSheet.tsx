@@ -3,20 +3,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { AppText } from '../../atoms/Common/AppText';
-import { Flag } from '../../atoms/Common/Flag';
-import { IconButton } from '../../atoms/Common/IconButton';
 import { SheetBackground, SheetHandle } from '../../atoms/Sheet/SheetParts';
+import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetHeader';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 
-export interface MapSheetProps {
-  title: string;
-  flagCode?: string;
-  /** Tags beside the title. */
-  tags?: ReactNode;
+export interface MapSheetProps extends SheetHeaderProps {
   children: ReactNode;
-  onClose(): void;
 }
 
 /** The fraction of the screen's body that the sheet covers until it is dragged up. */
@@ -25,13 +18,8 @@ export const MAP_SHEET_FRACTION = 0.52;
 const SNAP_POINTS = [`${MAP_SHEET_FRACTION * 100}%`];
 
 /** A bottom sheet with no scrim, so that the map and the controls above it stay in use. */
-export function MapSheet({
-  title,
-  flagCode,
-  tags,
-  children,
-  onClose,
-}: MapSheetProps): ReactElement {
+export function MapSheet({ children, ...headerProps }: MapSheetProps): ReactElement {
+  const { title, onClose } = headerProps;
   const bottomInset = useBottomInset();
 
   useFocusEffect(
@@ -64,16 +52,7 @@ export function MapSheet({
           aria-label={title}
           style={[layout.column, styles.content]}
         >
-          <View style={[layout.row, styles.header]}>
-            {flagCode !== undefined && <Flag code={flagCode} size={24} />}
-            <View style={[layout.fill, layout.spreadRow]}>
-              <AppText role="heading" variant="heading" style={layout.shrink}>
-                {title}
-              </AppText>
-              {tags}
-            </View>
-            <IconButton icon="close" label={`Close ${title}`} onPress={onClose} />
-          </View>
+          <SheetHeader {...headerProps} closeLabel={`Close ${title}`} />
           {children}
         </View>
       </BottomSheetScrollView>
@@ -83,5 +62,4 @@ export function MapSheet({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
 });

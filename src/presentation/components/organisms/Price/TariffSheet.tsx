@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import type { TariffField, TariffForm } from '../../../hooks/useTariffForm';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { DecimalField } from '../../molecules/Price/DecimalField';
@@ -13,6 +14,9 @@ interface Props {
 
 /** Opens at full height, so that both fields and Save stay above the keyboard. */
 export function TariffSheet({ form, focusedField, onClose }: Props): ReactElement {
+  // `autoFocus` would fire while the sheet is still off screen, and scroll its content away.
+  const inputRef = useRef<TextInput>(null);
+
   function saveAndClose(): void {
     if (form.saveTariff()) onClose();
   }
@@ -23,16 +27,21 @@ export function TariffSheet({ form, focusedField, onClose }: Props): ReactElemen
   }
 
   return (
-    <Sheet isFullHeight title="Your tariff" onClose={onClose}>
+    <Sheet
+      isFullHeight
+      title="Your tariff"
+      onOpen={() => inputRef.current?.focus()}
+      onClose={onClose}
+    >
       {TARIFF_FIELDS.map(({ field, label, unit, hint }) => (
         <DecimalField
           key={field}
+          ref={field === focusedField ? inputRef : undefined}
           label={label}
           unit={unit}
           hint={hint}
           error={form.errors[field]}
           value={form.getText(field)}
-          autoFocus={field === focusedField}
           onChangeText={(text) => form.setText(field, text)}
           onSubmitEditing={saveAndClose}
         />

@@ -4,21 +4,20 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, FootnoteColorContext } from '../../atoms/Common/AppText';
-import { IconButton } from '../../atoms/Common/IconButton';
+import { FootnoteColorContext } from '../../atoms/Common/AppText';
 import { SheetBackground, SheetHandle } from '../../atoms/Sheet/SheetParts';
+import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetHeader';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
-interface Props {
-  title: string;
+interface Props extends SheetHeaderProps {
   children: ReactNode;
-  /** The owner unmounts the sheet in response. */
-  onClose(): void;
+  /** Called once the sheet has slid into place. */
+  onOpen?(): void;
   /** Opens at full height, so that a text field at the top stays clear of the keyboard. */
   isFullHeight?: boolean;
 }
@@ -38,7 +37,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** A modal bottom sheet, open while mounted. Dragging down, the scrim and Back all close it. */
-export function Sheet({ title, children, onClose, isFullHeight }: Props): ReactElement {
+export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props): ReactElement {
+  const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -48,42 +48,39 @@ export function Sheet({ title, children, onClose, isFullHeight }: Props): ReactE
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableDynamicSizing={!isFullHeight}
-          snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-          topInset={insets.top + spacing.xl * 2}
-          backdropComponent={Backdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            automaticallyAdjustKeyboardInsets
-            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+      {/* An edge-to-edge window is not resized for the keyboard, on Android either. */}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill} onAccessibilityEscape={onClose}>
+        <GestureHandlerRootView>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+            topInset={insets.top + spacing.xl * 2}
+            backdropComponent={Backdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onChange={(index) => index === 0 && onOpen?.()}
+            onClose={onClose}
           >
-            <View testID="sheet" style={[layout.column, styles.content]}>
-              <View style={[layout.row, styles.header]}>
-                <AppText role="heading" variant="heading" style={layout.fill}>
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+            >
+              <View testID="sheet" style={[layout.column, styles.content]}>
+                <SheetHeader {...headerProps} closeLabel="Close" />
+                <FootnoteColorContext value={palette.textMuted}>{children}</FootnoteColorContext>
               </View>
-              <FootnoteColorContext value={palette.textMuted}>{children}</FootnoteColorContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  header: { marginRight: -spacing.md, marginBottom: -spacing.xs },
 });
