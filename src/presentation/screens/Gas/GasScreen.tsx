@@ -33,14 +33,17 @@ export function GasScreen(): ReactElement {
         {hasGasStorage(area) ? (
           <AreaGasCards area={area} />
         ) : (
-          <>
-            <EmptyState
-              icon="flame-outline"
-              title={NO_STORAGE_STATUS.label}
-              detail={getNoStorageMessage(area)}
+          <EmptyState
+            icon="flame-outline"
+            title={NO_STORAGE_STATUS.label}
+            detail={getNoStorageMessage(area)}
+          >
+            <ActionButton
+              isPrimary
+              title="Show the EU as a whole"
+              onPress={() => setArea(EU_AREA)}
             />
-            <ActionButton title="Show the EU as a whole" onPress={() => setArea(EU_AREA)} />
-          </>
+          </EmptyState>
         )}
         <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
       </ScreenScrollView>

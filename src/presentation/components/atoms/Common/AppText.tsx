@@ -7,7 +7,7 @@ import { textStyles, type TextVariant } from '../../theme/typography';
 export const FootnoteColorContext = createContext<string>(palette.textMuted);
 
 /** Text follows the system's text size to 200%, but grows no larger than this. */
-const MAX_SCALED_FONT_SIZE = 52;
+export const MAX_SCALED_FONT_SIZE = 52;
 const MAX_FONT_SCALE = 2;
 
 interface Props extends TextProps {

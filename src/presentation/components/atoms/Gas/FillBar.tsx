@@ -11,13 +11,15 @@ interface Props {
 }
 
 const MARKER_LABEL_WIDTH = 32;
+/** Moves the two labels apart, since they would touch on a narrow phone. */
+const LABEL_OFFSET = 3;
 
 /** A storage level with the 80% and 90% markers. */
 export function FillBar({ fullPct, hasMarkerLabels }: Props): ReactElement {
   return (
     <View style={[styles.bar, hasMarkerLabels && styles.labelledBar]}>
       <MeterBar fraction={fullPct === null ? null : fullPct / 100} height={12} />
-      {STORAGE_TARGETS.map((targetPct) => (
+      {STORAGE_TARGETS.map((targetPct, index) => (
         <View
           key={targetPct}
           testID={`target-marker-${targetPct}`}
@@ -29,7 +31,7 @@ export function FillBar({ fullPct, hasMarkerLabels }: Props): ReactElement {
               variant="footnote"
               aria-hidden
               allowFontScaling={false}
-              style={styles.markerLabel}
+              style={[styles.markerLabel, { left: index === 0 ? -LABEL_OFFSET : LABEL_OFFSET }]}
             >
               {targetPct}%
             </AppText>

@@ -11,10 +11,19 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Beyond this, a long word no longer fits beside two buttons on a narrow phone. */
+const MAX_FONT_SCALE = 1.8;
+
 export function CardHeader({ title, unit, children }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="overline" color={palette.textSoft} style={layout.fill}>
+      <AppText
+        role="heading"
+        variant="overline"
+        color={palette.textSoft}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={layout.fill}
+      >
         {title}
         {unit !== undefined && (
           <AppText
@@ -35,9 +44,9 @@ const styles = StyleSheet.create({
   // The buttons keep their touch size without making the header taller than its text.
   buttons: {
     flexDirection: 'row',
-    minWidth: 34,
+    minWidth: 26,
     marginVertical: -14,
-    marginLeft: -20,
+    marginLeft: -spacing.md,
     marginRight: -14,
   },
 });

@@ -35,5 +35,10 @@ export function EmptyState({ icon, title, detail, onRetry, children }: Props): R
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl * 2 },
+  state: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl * 2,
+  },
 });

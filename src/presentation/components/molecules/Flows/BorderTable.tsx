@@ -33,8 +33,8 @@ function getCoverageNote({ coverage, imports, exports }: BorderBalance): string 
 export function BorderTable({ borders }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const hasBars = width / fontScale >= MIN_WIDTH_FOR_BARS;
-  const cellStyle = [styles.cell, { minWidth: 48 * fontScale }];
-  const netCellStyle = [styles.cell, { minWidth: 58 * fontScale }];
+  const cellStyle = [styles.cell, { minWidth: 42 * fontScale }];
+  const netCellStyle = [styles.cell, { minWidth: 56 * fontScale }];
   const largestNet = getLargestNet(borders);
 
   function renderRow(border: BorderBalance): ReactElement {

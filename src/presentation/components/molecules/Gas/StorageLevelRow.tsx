@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinParts } from '../../../../domain/format/text';
 import { getAreaName, hasGasStorage } from '../../../../domain/places/areas';
 import { describeFillGap, formatFill, type GasFill } from '../../../../domain/rules/gasFill';
@@ -15,6 +15,9 @@ interface Props {
   hasMarkerLabels?: boolean;
 }
 
+/** The level moves to a line of its own when the name cannot have this width. */
+const MIN_NAME_WIDTH = 96;
+
 function getFillNote({ pointsVsYearAgo, estimated }: GasFill): string {
   return joinParts(
     pointsVsYearAgo !== null && describeFillGap(pointsVsYearAgo, 'last year'),
@@ -23,6 +26,7 @@ function getFillNote({ pointsVsYearAgo, estimated }: GasFill): string {
 }
 
 export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const name = <AppText variant="bodyStrong">{getAreaName(area)}</AppText>;
   if (!hasGasStorage(area)) {
     return (
@@ -35,8 +39,8 @@ export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactEl
   const fullPct = fill?.fullPct ?? null;
   return (
     <View accessible style={styles.level}>
-      <View style={layout.row}>
-        <View style={styles.caption}>
+      <View style={layout.spreadRow}>
+        <View style={[styles.caption, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           {name}
           {fill && <AppText variant="footnote">{getFillNote(fill)}</AppText>}
         </View>
@@ -50,7 +54,7 @@ export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactEl
 const styles = StyleSheet.create({
   level: { gap: 2 },
   caption: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -27,7 +27,7 @@ interface Props {
 export const RANKING_ROW_HEIGHT = 54;
 export const RANKING_VALUE_FONT_SIZE = 17;
 
-const RANK_WIDTH = 19;
+const RANK_WIDTH = 17;
 /** The value moves to a line of its own when the name cannot have this width. */
 const MIN_NAME_WIDTH = 90;
 /** A value in words, such as "over a year", wraps at this width. */

@@ -57,7 +57,7 @@ export function MixPie({ slices, isDetailed }: Props): ReactElement | null {
   const share = formatPercent(selected.sharePct);
   const power = formatQuantity(selected.mw, 'MW');
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, isDetailed && styles.detailedChart]}>
       <Touchable
         testID="mix-pie"
         label={`${name} ${share} ${power}. Show the next source`}
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
+  detailedChart: { marginVertical: spacing.sm },
   // Touches land on the button itself, so their coordinates are relative to the whole pie.
   pie: { pointerEvents: 'none' },
 });

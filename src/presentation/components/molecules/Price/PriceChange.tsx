@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatChange, MISSING } from '../../../../domain/format/numbers';
 import {
   convertPrice,
@@ -16,15 +16,20 @@ interface Props {
   unit: PriceUnit;
 }
 
+/** The least window width, in text-scaled points, with room beside a price in cents. */
+const MIN_WIDTH_BESIDE_PRICE = 360;
+
 /** The difference from the same hour yesterday. */
 export function PriceChange({ changeEurPerMWh, unit }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isBesidePrice = unit === 'ct' && width / fontScale >= MIN_WIDTH_BESIDE_PRICE;
   const change = convertPrice(changeEurPerMWh, unit);
   const text =
     change === null
       ? MISSING
       : `${formatChange(change, PRICE_DECIMALS)} ${PRICE_UNIT_SHORT_LABELS[unit]}`;
   return (
-    <View accessible style={styles.change}>
+    <View accessible style={[styles.change, !isBesidePrice && styles.ownLine]}>
       <Tag text={text} />
       <AppText variant="footnote">vs yesterday</AppText>
     </View>
@@ -32,5 +37,6 @@ export function PriceChange({ changeEurPerMWh, unit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  change: { alignItems: 'flex-end', gap: spacing.xs },
+  change: { alignItems: 'center', rowGap: spacing.xs, columnGap: spacing.sm },
+  ownLine: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', marginTop: spacing.sm },
 });

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { useScreenStatus } from '../../../hooks/useScreenStatus';
-import { AppText } from '../../atoms/Common/AppText';
+import { ScreenSubtitle } from '../../atoms/Common/ScreenSubtitle';
 import { Touchable } from '../../atoms/Common/Touchable';
-import { palette } from '../../theme/palette';
 
 /** When the screen's data was fetched. A tap refreshes, for those who cannot pull. */
 export function LastUpdatedButton(): ReactElement {
@@ -20,9 +19,7 @@ export function LastUpdatedButton(): ReactElement {
 
   return (
     <Touchable label={`${getText()}. Refresh`} onPress={refreshScreen} style={styles.button}>
-      <AppText variant="subtitle" color={palette.textSoft}>
-        {getText()}
-      </AppText>
+      <ScreenSubtitle text={getText()} />
     </Touchable>
   );
 }

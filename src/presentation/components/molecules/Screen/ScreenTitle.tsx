@@ -1,31 +1,39 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../atoms/Common/AppText';
+import { AppText, MAX_SCALED_FONT_SIZE } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { textStyles } from '../../theme/typography';
 
 interface Props {
   title: string;
   flagCode?: string;
+  /** The number of header buttons that share the title's row. */
+  buttonCount: number;
   /** Makes the title a button that changes the country. */
   onPress?(): void;
 }
 
-/** The header's padding and two buttons. */
-const HEADER_CHROME_WIDTH = 140;
-const FLAG_AND_CHEVRON_WIDTH = 64;
-/** The mean width of a bold letter, as a fraction of the font size. */
-const LETTER_WIDTH_EM = 0.62;
+const HEADER_PADDING = 36;
+const BUTTON_WIDTH = MIN_TOUCH_SIZE + spacing.sm;
+const CHEVRON_WIDTH = 24;
+/** The width of a mean bold letter and of the flag, as fractions of the font size. */
+const LETTER_WIDTH_EM = 0.63;
+const FLAG_WIDTH_EM = 1.4;
 
-export function ScreenTitle({ title, flagCode, onPress }: Props): ReactElement {
-  const { width } = useWindowDimensions();
-  const textWidth = width - HEADER_CHROME_WIDTH - (flagCode ? FLAG_AND_CHEVRON_WIDTH : 0);
-  const fittingFontSize = textWidth / (title.length * LETTER_WIDTH_EM);
-  const fontSize = Math.min(textStyles.screenTitle.fontSize, Math.floor(fittingFontSize));
+/** Follows the system's text size as far as the title fits on one line. */
+export function ScreenTitle({ title, flagCode, buttonCount, onPress }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const reservedWidth = HEADER_PADDING + buttonCount * BUTTON_WIDTH + (onPress ? CHEVRON_WIDTH : 0);
+  const titleWidthEm = title.length * LETTER_WIDTH_EM + (flagCode ? FLAG_WIDTH_EM : 0);
+  const fontSize = Math.min(
+    textStyles.screenTitle.fontSize * fontScale,
+    MAX_SCALED_FONT_SIZE,
+    Math.floor((Math.min(width, MAX_CONTENT_WIDTH) - reservedWidth) / titleWidthEm),
+  );
   const content = (
     <View style={styles.row}>
       {flagCode !== undefined && <Flag code={flagCode} size={fontSize * 0.85} />}
@@ -34,6 +42,7 @@ export function ScreenTitle({ title, flagCode, onPress }: Props): ReactElement {
         variant="screenTitle"
         numberOfLines={1}
         adjustsFontSizeToFit
+        allowFontScaling={false}
         style={[layout.shrink, { fontSize, letterSpacing: -fontSize / 30 }]}
       >
         {title}

@@ -43,7 +43,7 @@ export function PinnedCountryRow({ code, onDelete }: Props): ReactElement {
       onSwipeableOpen={onDelete}
       childrenContainerStyle={styles.row}
     >
-      <View style={layout.fill}>
+      <View style={styles.name}>
         <ListRow title={name} leading={<Flag code={code} />} />
       </View>
       <IconButton icon="trash-outline" label={`Unpin ${name}`} onPress={onDelete} />
@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     backgroundColor: palette.panel,
   },
+  // The button's own margin stands in for the row's right padding.
+  name: { flex: 1, marginRight: -spacing.lg },
   deleteBackground: {
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,

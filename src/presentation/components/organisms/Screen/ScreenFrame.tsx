@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { useScreenStatus } from '../../../hooks/useScreenStatus';
@@ -45,11 +45,13 @@ export function ScreenFrame({
       )}
       {controls !== undefined && <View style={[layout.column, styles.controls]}>{controls}</View>}
       {isEmpty && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={OFFLINE_EMPTY_MESSAGE}
-          onRetry={status.refreshScreen}
-        />
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState
+            icon="cloud-offline-outline"
+            title={OFFLINE_EMPTY_MESSAGE}
+            onRetry={status.refreshScreen}
+          />
+        </ScrollView>
       )}
       {/* Hidden rather than unmounted, so that its queries stay registered for Retry. */}
       <View style={isEmpty ? styles.hidden : layout.fill}>{children}</View>
@@ -60,5 +62,6 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  emptyContent: { flexGrow: 1 },
   hidden: { display: 'none' },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTabScreen } from '../../../hooks/useIsTabScreen';
 import { useServices } from '../../../hooks/useServices';
 import { AppText } from '../../atoms/Common/AppText';
 import { IconButton } from '../../atoms/Common/IconButton';
+import { ScreenSubtitle } from '../../atoms/Common/ScreenSubtitle';
 import { LastUpdatedButton } from '../../molecules/Screen/LastUpdatedButton';
 import { ScreenTitle } from '../../molecules/Screen/ScreenTitle';
 import { layout } from '../../theme/layout';
@@ -18,8 +19,6 @@ export interface ScreenHeaderProps {
   onTitlePress?(): void;
   /** Replaces the "Last updated" line. */
   subtitle?: string;
-  /** A stack screen's own buttons. Tab screens show Reserves and Settings. */
-  actions?: ReactNode;
 }
 
 export function ScreenHeader({
@@ -27,7 +26,6 @@ export function ScreenHeader({
   flagCode,
   onTitlePress,
   subtitle,
-  actions,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -50,16 +48,14 @@ export function ScreenHeader({
           />
         )}
         <View style={[layout.fill, styles.titles]}>
-          <ScreenTitle title={title} flagCode={flagCode} onPress={onTitlePress} />
-          {subtitle === undefined ? (
-            <LastUpdatedButton />
-          ) : (
-            <AppText variant="subtitle" color={palette.textSoft}>
-              {subtitle}
-            </AppText>
-          )}
+          <ScreenTitle
+            title={title}
+            flagCode={flagCode}
+            buttonCount={isTabScreen ? 2 : 1}
+            onPress={onTitlePress}
+          />
+          {subtitle === undefined ? <LastUpdatedButton /> : <ScreenSubtitle text={subtitle} />}
         </View>
-        {actions}
         {isTabScreen && (
           <>
             <IconButton

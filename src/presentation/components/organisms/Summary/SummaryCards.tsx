@@ -14,17 +14,21 @@ interface Props {
   country: Country;
 }
 
-/** The two small cards stack when each cannot have this width at the user's text size. */
-const MIN_HALF_CARD_WIDTH = 136;
+/** The two small cards stack when a title, at the user's text size, does not fit in half a row. */
+const HALF_CARD_TITLE_WIDTH = 92;
+/** A card's padding, border and chevron. */
+const HALF_CARD_INSETS = { compact: 44, regular: 60 };
 const NARROW_SCREEN_WIDTH = 360;
 
 /** A country's six cards, as on the Dashboard and in Country Detail. */
 export function SummaryCards({ country }: Props): ReactElement {
   const openScreen = useOpenScreen();
   const { fontScale, width } = useWindowDimensions();
+  const isCompact = width < NARROW_SCREEN_WIDTH && fontScale <= 1;
+  const insets = isCompact ? HALF_CARD_INSETS.compact : HALF_CARD_INSETS.regular;
   const halfCardProps = {
-    isCompact: width < NARROW_SCREEN_WIDTH && fontScale <= 1,
-    style: [styles.halfCard, { flexBasis: MIN_HALF_CARD_WIDTH * fontScale }],
+    isCompact,
+    style: [styles.halfCard, { flexBasis: insets + HALF_CARD_TITLE_WIDTH * fontScale }],
   };
   const { code } = country;
   return (
