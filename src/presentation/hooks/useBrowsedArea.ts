@@ -1,13 +1,5 @@
-import {
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-  type RouteProp,
-} from '@react-navigation/native';
-import type { AreaParams } from '../navigation/routes';
+import { useLinkedArea } from './useLinkedArea';
 import { useUserCountry } from './useUserCountry';
-
-type AreaRoutes = Record<string, AreaParams>;
 
 /**
  * The code of the area that this screen shows, and its setter. It lives in the route's `country`
@@ -15,11 +7,7 @@ type AreaRoutes = Record<string, AreaParams>;
  * follows the user's country.
  */
 export function useBrowsedArea(): [string, (code: string) => void] {
-  const { params } = useRoute<RouteProp<AreaRoutes>>();
-  const navigation = useNavigation<NavigationProp<AreaRoutes>>();
+  const [linkedArea, setLinkedArea] = useLinkedArea();
   const ownCode = useUserCountry().country.code;
-  return [
-    params?.country ?? ownCode,
-    (code) => navigation.setParams({ country: code === ownCode ? undefined : code }),
-  ];
+  return [linkedArea ?? ownCode, (code) => setLinkedArea(code === ownCode ? null : code)];
 }

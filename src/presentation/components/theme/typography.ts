@@ -6,6 +6,16 @@ export const FONT_ASSETS = { Inter_400Regular, Inter_700Bold };
 
 export const fontFamilies = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' } as const;
 
+/** How far text follows the system's text size. */
+export const MAX_FONT_SCALES = {
+  content: 2,
+  /** A header or footer does not scroll, so larger text would take the content's room. */
+  fixedBar: 1.3,
+} as const;
+
+/** Scaled text grows no larger than this. */
+export const MAX_SCALED_FONT_SIZE = 52;
+
 export const textStyles = StyleSheet.create({
   hero: { fontFamily: fontFamilies.bold, fontSize: 46, letterSpacing: -1.5 },
   screenTitle: { fontFamily: fontFamilies.bold, fontSize: 32 },

@@ -6,7 +6,6 @@ import { palette } from '../../theme/palette';
 
 interface Props {
   title: string;
-  unit?: string;
   /** Icon buttons. */
   children?: ReactNode;
 }
@@ -14,7 +13,7 @@ interface Props {
 /** Beyond this, a long word no longer fits beside two buttons on a narrow phone. */
 const MAX_FONT_SCALE = 1.8;
 
-export function CardHeader({ title, unit, children }: Props): ReactElement {
+export function CardHeader({ title, children }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <AppText
@@ -25,13 +24,6 @@ export function CardHeader({ title, unit, children }: Props): ReactElement {
         style={layout.fill}
       >
         {title}
-        {unit !== undefined && (
-          <AppText
-            variant="footnote"
-            color={palette.textSoft}
-            style={styles.unit}
-          >{`  ${unit}`}</AppText>
-        )}
       </AppText>
       <View style={styles.buttons}>{children}</View>
     </View>
@@ -40,7 +32,6 @@ export function CardHeader({ title, unit, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
-  unit: { textTransform: 'none', letterSpacing: 0 },
   // The buttons keep their touch size without making the header taller than its text.
   buttons: {
     flexDirection: 'row',

@@ -2,10 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
+import { Legend } from '../Common/Legend';
 import { ChartGrid } from './ChartGrid';
 import { getChartLayout } from './chartLayout';
-import { ChartLegend } from './ChartLegend';
 import { ChartScrubber } from './ChartScrubber';
+import { ChartSwatch } from './ChartSwatch';
 import type { ChartProps, ChartScales, LegendItem, ReadoutRow, ValueRange } from './chartTypes';
 
 interface Props extends ChartProps {
@@ -29,6 +30,10 @@ export function ChartFrame(props: Props): ReactElement {
   const cardWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - CARD_INSETS;
   const [width, setWidth] = useState(Math.floor(cardWidth));
   const chartLayout = getChartLayout(props, width, height);
+  const legendEntries = legend.map(({ name, color, pattern }) => ({
+    text: name,
+    symbol: <ChartSwatch color={color} pattern={pattern} />,
+  }));
 
   function updateWidth({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -42,7 +47,7 @@ export function ChartFrame(props: Props): ReactElement {
         summary={summary}
         chartLayout={chartLayout}
         rows={readoutRows}
-        legend={<ChartLegend items={legend} />}
+        legend={<Legend entries={legendEntries} />}
       >
         <View style={styles.drawing}>
           <Svg width={width} height={height}>

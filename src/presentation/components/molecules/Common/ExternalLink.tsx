@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
-import { AppText } from '../../atoms/Common/AppText';
-import { Icon } from '../../atoms/Common/Icon';
-import { Touchable } from '../../atoms/Common/Touchable';
-import { layout } from '../../theme/layout';
+import { TextButton } from '../../atoms/Common/TextButton';
 
 interface Props {
   title: string;
@@ -20,17 +17,5 @@ export function ExternalLink({ title, url }: Props): ReactElement {
     );
   }
 
-  return (
-    <Touchable role="link" label={title} onPress={openUrl} style={[layout.row, styles.link]}>
-      <AppText variant="control" style={[layout.shrink, styles.title]}>
-        {title}
-      </AppText>
-      <Icon name="open-outline" size={16} />
-    </Touchable>
-  );
+  return <TextButton role="link" title={title} icon="open-outline" onPress={openUrl} />;
 }
-
-const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%' },
-  title: { textDecorationLine: 'underline' },
-});

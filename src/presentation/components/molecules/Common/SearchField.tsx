@@ -5,7 +5,7 @@ import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { textStyles } from '../../theme/typography';
+import { MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 
 interface Props {
   label: string;
@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         style={[textStyles.body, styles.input]}
       />
       {value !== '' && (

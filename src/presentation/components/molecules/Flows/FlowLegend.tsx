@@ -6,7 +6,7 @@ import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
 import { Icon } from '../../atoms/Common/Icon';
 import { lineColors, MISSING_LINE_DASH } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
-import { MapLegend } from '../Map/MapLegend';
+import { Legend } from '../Common/Legend';
 
 interface Props {
   kind: FlowKind;
@@ -47,5 +47,5 @@ export function FlowLegend({ kind }: Props): ReactElement {
   if (kind === 'gas') {
     entries.push({ symbol: <Icon name="boat" size={12} color={palette.textMuted} />, text: 'LNG' });
   }
-  return <MapLegend entries={entries} />;
+  return <Legend isCompact testID="map-legend" entries={entries} />;
 }

@@ -6,7 +6,7 @@ import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { MAX_FOOTER_FONT_SCALE } from './MapLegend';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 
 interface Props {
   mode: MapMode;
@@ -24,7 +24,7 @@ export function MapFooter({ mode, legend, caption }: Props): ReactElement {
     <View style={[layout.column, layout.row, styles.footer, { marginBottom: bottomInset }]}>
       <View style={[layout.fill, styles.texts]}>
         {isMapShown && legend}
-        <AppText variant="footnote" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
+        <AppText variant="footnote" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedBar}>
           {caption || ' '}
         </AppText>
       </View>

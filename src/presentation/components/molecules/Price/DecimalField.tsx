@@ -4,7 +4,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { textStyles } from '../../theme/typography';
+import { MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 
 interface Props extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing'> {
   ref?: Ref<TextInput>;
@@ -32,7 +32,7 @@ export function DecimalField({ label, unit, hint, error, ...inputProps }: Props)
           keyboardAppearance="dark"
           autoCorrect={false}
           selectTextOnFocus
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           style={[textStyles.bodyStrong, styles.input]}
         />
         <AppText color={palette.textSoft}>{unit}</AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ReserveLayer } from '../../../../domain/entities/Reserve';
 import type { MarkerAppearance } from '../../../map/MapScene';
 import { MarkerSymbol } from '../../atoms/Map/MarkerSymbol';
-import { MapLegend } from '../Map/MapLegend';
+import { Legend } from '../Common/Legend';
 
 interface Props {
   layer: ReserveLayer;
@@ -22,5 +22,5 @@ export function ReserveLegend({ layer }: Props): ReactElement {
     text,
     symbol: <MarkerSymbol marker={marker} />,
   }));
-  return <MapLegend entries={entries} />;
+  return <Legend isCompact testID="map-legend" entries={entries} />;
 }

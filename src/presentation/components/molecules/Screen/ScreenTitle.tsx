@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, MAX_SCALED_FONT_SIZE } from '../../atoms/Common/AppText';
+import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
-import { textStyles } from '../../theme/typography';
+import { MAX_SCALED_FONT_SIZE, textStyles } from '../../theme/typography';
 
 interface Props {
   title: string;

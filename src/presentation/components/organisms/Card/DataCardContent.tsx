@@ -4,22 +4,19 @@ import { formatSourceNames } from '../../../../domain/figures/attribution';
 import type { DataTable, Figure } from '../../../../domain/figures/Figure';
 import { deferComponent } from '../../../deferred/deferComponent';
 import type { QueryResult } from '../../../hooks/useQuery';
+import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { IconButton } from '../../atoms/Common/IconButton';
-import { Tag } from '../../atoms/Common/Tag';
 import { CardFooter } from '../../molecules/Card/CardFooter';
 import { CardHeader } from '../../molecules/Card/CardHeader';
 import { CardPlaceholder } from '../../molecules/Card/CardPlaceholder';
 import { QueryFailure } from '../../molecules/Card/QueryFailure';
-import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
 
 const ExplainSheet = deferComponent((bundle) => bundle.ExplainSheet);
 const ExportSheet = deferComponent((bundle) => bundle.ExportSheet);
 
 export interface DataCardContentProps<Result> {
   title: string;
-  unit?: string;
   /** The queries that the card depends on. Their state and their sources become the card's. */
   queries: readonly QueryResult[];
   /**
@@ -81,7 +78,7 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
 
   return (
     <>
-      <CardHeader title={title} unit={props.unit}>
+      <CardHeader title={title}>
         {getTable && (
           <IconButton
             icon="share-outline"
@@ -95,11 +92,7 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
       {props.controls}
       <View style={styles.body}>
         {props.children(result)}
-        {queries.some((query) => query.isDelayed) && (
-          <View style={layout.row}>
-            <Tag icon="time-outline" text="Delayed" color={palette.amber} />
-          </View>
-        )}
+        {queries.some((query) => query.isDelayed) && <DelayedTag />}
         <QueryFailure subject={title} queries={queries} />
       </View>
       <CardFooter

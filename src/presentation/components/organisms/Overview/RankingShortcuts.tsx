@@ -6,7 +6,7 @@ import { getAreaName } from '../../../../domain/places/areas';
 import { findEntry, type Ranking } from '../../../../domain/rules/ranking';
 import { usePins } from '../../../hooks/usePins';
 import { AppText } from '../../atoms/Common/AppText';
-import { TextButton } from '../../molecules/Overview/TextButton';
+import { TextButton } from '../../atoms/Common/TextButton';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';

@@ -9,8 +9,8 @@ import { getFacilityFill, isReserveDelayed } from '../../../../domain/rules/rese
 import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import type { LayerData } from '../../../hooks/useReserves';
 import { AppText } from '../../atoms/Common/AppText';
+import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { MeterBar } from '../../atoms/Common/MeterBar';
-import { Tag } from '../../atoms/Common/Tag';
 import { QualifierTags } from '../../molecules/Common/QualifierTags';
 import { FactGrid } from '../../molecules/Reserves/FactGrid';
 import { layout } from '../../theme/layout';
@@ -43,11 +43,7 @@ export function ReserveDetail({ reserve, data }: Props): ReactElement {
         </View>
       ))}
       {fillPct !== null && <MeterBar fraction={fillPct / 100} height={8} color={mapPalette.gas} />}
-      {isReserveDelayed(reserve, nowMs) && (
-        <View style={layout.row}>
-          <Tag icon="time-outline" text="Delayed" color={palette.amber} />
-        </View>
-      )}
+      {isReserveDelayed(reserve, nowMs) && <DelayedTag />}
       {note !== null && (
         <AppText variant="label" color={palette.textSoft}>
           {note}

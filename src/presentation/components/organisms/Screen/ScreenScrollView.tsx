@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTabScreen } from '../../../hooks/useIsTabScreen';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useScreenStatus } from '../../../hooks/useScreenStatus';
 import { layout } from '../../theme/layout';
 import { CARD_GAP, spacing } from '../../theme/metrics';
@@ -15,8 +14,7 @@ interface Props {
 /** A screen's scrolling column of cards, with pull-to-refresh. */
 export function ScreenScrollView({ children, ref }: Props): ReactElement {
   const { isRefreshing, refreshScreen } = useScreenStatus();
-  const insets = useSafeAreaInsets();
-  const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   return (
     <ScrollView
       ref={ref}

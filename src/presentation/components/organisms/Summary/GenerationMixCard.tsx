@@ -1,6 +1,6 @@
 import { Suspense, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/entities/Country';
-import { describeMix, getCoverageNote, tabulateMix } from '../../../../domain/figures/mixFigures';
+import { describeMix, tabulateMix } from '../../../../domain/figures/mixFigures';
 import { formatQuantity } from '../../../../domain/format/numbers';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { listMixSlices, sumSources } from '../../../../domain/rules/generation';
@@ -8,8 +8,8 @@ import { deferComponent } from '../../../deferred/deferComponent';
 import { useCurrentGeneration } from '../../../hooks/useCurrentGeneration';
 import { useDeviceTime } from '../../../hooks/useDeviceTime';
 import { getNoGenerationMessage } from '../../../messages';
-import { AppText } from '../../atoms/Common/AppText';
 import { Skeleton } from '../../atoms/Common/Skeleton';
+import { CoverageNote } from '../../molecules/Power/CoverageNote';
 import { MIX_PIE_SIZE } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 
@@ -25,7 +25,7 @@ interface Props {
 export function GenerationMixCard({ country, isDetailed, onOpen }: Props): ReactElement {
   const { generation, getNewestInterval } = useCurrentGeneration(country);
   const time = useDeviceTime();
-  const coverageNote = getCoverageNote(country);
+
   return (
     <DataCard
       title={isDetailed ? 'Current mix' : 'Generation mix'}
@@ -47,9 +47,7 @@ export function GenerationMixCard({ country, isDetailed, onOpen }: Props): React
           <Suspense fallback={<Skeleton label="Loading the pie chart" height={MIX_PIE_SIZE} />}>
             <MixPie key={country.code} slices={listMixSlices(mix)} isDetailed={isDetailed} />
           </Suspense>
-          {coverageNote !== null && (
-            <AppText variant="footnote">Incomplete. {coverageNote}</AppText>
-          )}
+          <CoverageNote country={country} />
         </>
       )}
     </DataCard>

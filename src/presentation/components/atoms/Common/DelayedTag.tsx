@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../theme/layout';
+import { palette } from '../../theme/palette';
+import { Tag } from './Tag';
+
+export function DelayedTag(): ReactElement {
+  return (
+    <View style={layout.row}>
+      <Tag icon="time-outline" text="Delayed" color={palette.amber} />
+    </View>
+  );
+}
