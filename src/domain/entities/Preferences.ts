@@ -8,7 +8,7 @@ export const MAX_CHARGE_HOURS = 8;
 const countryCodeSchema = z.enum(COUNTRIES.map((country) => country.code));
 
 /** The user's own charges on top of the wholesale price. Null means not entered. */
-export const tariffSchema = z.object({
+const tariffSchema = z.object({
   feesCtPerKWh: z.number().nullable().catch(null),
   vatPct: z.number().min(0).max(100).nullable().catch(null),
 });

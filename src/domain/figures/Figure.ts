@@ -30,6 +30,8 @@ export interface DataTable {
   /** Each measure's name includes its unit. A qualifier of single rows gets a column. */
   columns: string[];
   rows: CsvCell[][];
+  /** For each row, the sources to credit among the table's. By default all of them. */
+  rowSourceIds?: (readonly string[])[];
   /** Those that hold for every row. */
   qualifiers: Qualifier[];
 }

@@ -12,7 +12,7 @@ import {
 } from '../rules/trendOverlay';
 import type { DataTable, Figure } from './Figure';
 import { formatAmount, groupNotes, type DisplayContext } from './rankingLabels';
-import { METRIC_DEFINITIONS } from './rankingMetrics';
+import { getFigureSources, METRIC_DEFINITIONS } from './rankingMetrics';
 import { listEntryCells, listEntryColumns } from './rankingTables';
 
 const LINE_QUALIFIERS = ['incomplete', 'partial', 'estimate'] as const;
@@ -36,6 +36,9 @@ export function tabulateComparison(
         METRIC_DEFINITIONS[metric].getCsvName(priceUnit),
         ...listEntryCells(entry, metric, priceUnit),
       ]),
+    ),
+    rowSourceIds: comparisons.flatMap(({ ranking, entries }) =>
+      entries.map((entry) => getFigureSources(entry, ranking.metric)),
     ),
     qualifiers: [],
   };
@@ -136,6 +139,7 @@ export function tabulateOverlay(overlay: TrendOverlay, priceUnit: PriceUnit): Da
         qualifiers.join('; '),
       ]),
     ),
+    rowSourceIds: overlay.lines.flatMap(({ days, sourceIds }) => days.map(() => sourceIds)),
     qualifiers: [],
   };
 }

@@ -1,9 +1,8 @@
-import { formatPriceWithUnit } from '../format/prices';
 import { capitalize } from '../format/text';
 import { getAreaPhrase } from '../places/areas';
 import { isRankedCheapestFirst, type Ranking, type RankingEntry } from '../rules/ranking';
 import type { Figure } from './Figure';
-import { getCoverageNote, getGenerationNoun } from './mixFigures';
+import { withCoverageNote } from './mixFigures';
 import { getPriceAreaName, getPriceAreaPhrase } from './priceFigures';
 import {
   formatAmount,
@@ -22,14 +21,13 @@ function explainRank({ rank, reason }: RankingEntry, { metric, rankedCount }: Ra
   return `${rank - 1} ${comparative} + 1 = ${formatOrdinal(rank)} of ${rankedCount} ranked states`;
 }
 
-function listSteps(entry: RankingEntry, ranking: Ranking, { priceUnit }: DisplayContext): string[] {
+function listRankSteps(
+  entry: RankingEntry,
+  ranking: Ranking,
+  { priceUnit }: DisplayContext,
+): string[] {
   const { metric, entries, rankedCount } = ranking;
-  const steps: string[] = [];
-  if (metric === 'price') {
-    const mean = formatPriceWithUnit(entry.value, 'eur_mwh');
-    steps.push(`The day's mean: ${mean} ÷ 10 = ${formatPriceWithUnit(entry.value, 'ct')}`);
-  }
-  steps.push(explainRank(entry, ranking));
+  const steps = [explainRank(entry, ranking)];
 
   const formatEnd = ({ country, value }: RankingEntry): string =>
     `${formatAmount(value, metric, priceUnit)} (${country.name})`;
@@ -56,21 +54,20 @@ export function describeEntry(
 ): Figure | null {
   const { country, zone, value } = entry;
   if (value === null || entry.period === null) return null;
-  const { title, meaning, periodKind, formatStatement } = METRIC_DEFINITIONS[ranking.metric];
+  const { title, meaning, periodKind, formatStatement, listSteps } =
+    METRIC_DEFINITIONS[ranking.metric];
   const amount = formatAmount(value, ranking.metric, context.priceUnit);
   const period = periodKind.formatFull(entry.period, context.time);
   const place = zone ? getPriceAreaPhrase({ country, zone }) : getAreaPhrase(country.code);
-  const generationNoun = getGenerationNoun(country);
   return {
     title,
     areaName: zone ? getPriceAreaName({ country, zone }) : country.name,
     headline: amount,
     period: capitalize(period),
-    meaning:
-      entry.reason === 'incomplete' ? [meaning, getCoverageNote(country)].join(' ') : meaning,
-    arithmetic: listSteps(entry, ranking, context),
+    meaning: entry.reason === 'incomplete' ? withCoverageNote(meaning, country) : meaning,
+    arithmetic: [...listSteps(value, entry), ...listRankSteps(entry, ranking, context)],
     statement:
-      formatStatement({ place, amount, period, generationNoun }) + formatRankClause(entry, ranking),
+      formatStatement({ country, place, amount, period }) + formatRankClause(entry, ranking),
     qualifiers: listEntryQualifiers(entry),
   };
 }

@@ -4,6 +4,7 @@ import type { PriceUnit } from '../format/prices';
 import { capitalize, joinParts } from '../format/text';
 import type { DeviceTime } from '../format/times';
 import { groupBy } from '../groupBy';
+import { isPartialDay } from '../rules/dayCoverage';
 import {
   isRankedCheapestFirst,
   type Ranking,
@@ -76,20 +77,30 @@ export function isRankingDelayed({ metric, period }: Ranking, nowMs: number): bo
   return period !== null && METRIC_DEFINITIONS[metric].periodKind.isDelayed(period, nowMs);
 }
 
-export function listEntryQualifiers({ estimate, reason }: RankingEntry): Qualifier[] {
-  const qualifiers: Qualifier[] = estimate ? ['estimate'] : [];
-  return reason === 'partial' || reason === 'incomplete' ? [...qualifiers, reason] : qualifiers;
+/** A figure has one `reason`, but an incomplete one can be for a partial day as well. */
+function listReasons({ reason, period, minutes }: RankingEntry): UnrankedReason[] {
+  if (reason === null) return [];
+  const isAlsoPartial =
+    reason === 'incomplete' && period && minutes && isPartialDay(period, minutes);
+  return isAlsoPartial ? [reason, 'partial'] : [reason];
+}
+
+export function listEntryQualifiers(entry: RankingEntry): Qualifier[] {
+  const qualifiers = listReasons(entry).filter(
+    (reason) => reason === 'partial' || reason === 'incomplete',
+  );
+  return entry.estimate ? ['estimate', ...qualifiers] : qualifiers;
 }
 
 /** What stands beside an entry's value: why it is unranked, and its own zone, period and basis. */
 export function listEntryNotes(
-  { country, zone, period, estimate, reason }: RankingEntry,
+  entry: RankingEntry,
   ranking: Ranking,
   time: DeviceTime,
   length: 'short' | 'long',
 ): string[] {
-  const notes: string[] = [];
-  if (reason) notes.push(REASON_LABELS[reason][length]);
+  const { country, zone, period, estimate } = entry;
+  const notes = listReasons(entry).map((reason) => REASON_LABELS[reason][length]);
   if (zone && country.zones.length > 1) notes.push(length === 'short' ? zone.code : zone.name);
   if (period !== null && period !== ranking.period) {
     notes.push(METRIC_DEFINITIONS[ranking.metric].periodKind.formatNote(period, time));

@@ -1,3 +1,5 @@
+import type { Country } from '../entities/Country';
+import type { OverviewFigure } from '../entities/OverviewRow';
 import type { ProviderId } from '../entities/Provider';
 import { formatNumber } from '../format/numbers';
 import { convertPrice, formatPrice, PRICE_UNIT_LABELS, type PriceUnit } from '../format/prices';
@@ -7,7 +9,10 @@ import { formatFill } from '../rules/gasFill';
 import { POWER_PROVIDERS } from '../rules/providerPreference';
 import type { RankingMetric } from '../rules/ranking';
 import { toCsvNumber } from './csvNumber';
-import { formatRenewableShare } from './mixFigures';
+import { explainFuelPrice } from './fuelFigures';
+import { explainDaysOfSupply, explainFill, formatFillStatement } from './gasFigures';
+import { explainRenewableShare, formatRenewableShare, formatShareStatement } from './mixFigures';
+import { explainMeanPrice, explainPriceConversion } from './priceSteps';
 import {
   createMarketDayPeriod,
   GAS_DAY_PERIOD,
@@ -17,10 +22,11 @@ import {
 } from './rankingPeriods';
 
 interface StatementParts {
+  country: Country;
+  /** The country, or the zone of a price. */
   place: string;
   amount: string;
   period: string;
-  generationNoun: string;
 }
 
 /** How one overview figure is named, formatted, credited and quoted. */
@@ -40,6 +46,8 @@ export interface MetricDefinition {
   /** The value of a full bar. Defaults to the largest value. */
   getBarMaximum?(largestValue: number): number;
   formatStatement(parts: StatementParts): string;
+  /** The arithmetic that gives `value`, as far as `figure` holds its inputs. */
+  listSteps(value: number, figure: OverviewFigure): string[];
 }
 
 function defineRenewableShare(periodKind: PeriodKind, spanName: string): MetricDefinition {
@@ -52,8 +60,11 @@ function defineRenewableShare(periodKind: PeriodKind, spanName: string): MetricD
     toCsvValue: toCsvNumber,
     formatValue: formatRenewableShare,
     getBarMaximum: () => 100,
-    formatStatement: ({ place, amount, period, generationNoun }) =>
-      `Renewables made up ${amount} of ${generationNoun} in ${place} on ${period}`,
+    formatStatement: ({ country, amount, period }) => formatShareStatement(country, amount, period),
+    listSteps: (sharePct, { dividend, divisor }) =>
+      dividend !== undefined && divisor
+        ? [`On average, ${explainRenewableShare(dividend, divisor, sharePct)}`]
+        : [],
   };
 }
 
@@ -70,6 +81,7 @@ function defineFuelPrice(fuelName: string, productName: string): MetricDefinitio
     getUnit: () => 'EUR/L',
     formatStatement: ({ place, amount, period }) =>
       `${fuelName} in ${place} cost ${amount}, with taxes, in the ${period}`,
+    listSteps: (eurPerL) => [explainFuelPrice(eurPerL)],
   };
 }
 
@@ -84,8 +96,11 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     toCsvValue: toCsvNumber,
     formatValue: formatFill,
     getBarMaximum: () => 100,
-    formatStatement: ({ place, amount, period }) =>
-      `Gas storage in ${place} was ${amount} full on ${period}`,
+    formatStatement: ({ country, amount, period }) =>
+      formatFillStatement(country.code, amount, period),
+    listSteps: (fullPct, { dividend = null, divisor = null }) => [
+      explainFill(dividend, divisor, fullPct),
+    ],
   },
   daysOfSupply: {
     title: 'Days of gas supply',
@@ -100,6 +115,8 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     getBarMaximum: (largestValue) => Math.min(largestValue, YEAR_DAYS),
     formatStatement: ({ place, amount, period }) =>
       `On ${period}, stored gas alone in ${place} equalled ${amount} of supply`,
+    listSteps: (days, { dividend, divisor }) =>
+      dividend !== undefined && divisor ? [explainDaysOfSupply(dividend, divisor, days)] : [],
   },
   renewableShare: defineRenewableShare(HOUR_PERIOD, 'one whole hour'),
   renewableShareYesterday: {
@@ -120,12 +137,26 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     getUnit: (priceUnit) => PRICE_UNIT_LABELS[priceUnit],
     formatStatement: ({ place, amount, period }) =>
       `Day-ahead electricity in ${place} averaged ${amount} wholesale, before taxes, on ${period}`,
+    listSteps: (eurPerMWh, { minutes }) => [
+      ...(minutes ? [explainMeanPrice({ eurPerMWh, coveredMinutes: minutes }, 'eur_mwh')] : []),
+      explainPriceConversion(eurPerMWh),
+    ],
   },
   petrol: defineFuelPrice('Petrol', 'Euro-super 95 petrol'),
   diesel: defineFuelPrice('Diesel', 'diesel'),
 };
 
-/** The metric's providers among those that a reply names. */
-export function listMetricSources(metric: RankingMetric, sourceIds: readonly string[]): string[] {
-  return METRIC_DEFINITIONS[metric].sourceIds.filter((id) => sourceIds.includes(id));
+/** A figure that names no provider can be from any of its metric's. */
+export function getFigureSources(figure: OverviewFigure, metric: RankingMetric): readonly string[] {
+  return figure.value === null ? [] : (figure.sources ?? METRIC_DEFINITIONS[metric].sourceIds);
+}
+
+/** The providers of `figures`, among all that their reply names. */
+export function listMetricSources(
+  metric: RankingMetric,
+  figures: readonly OverviewFigure[],
+  replySourceIds: readonly string[],
+): string[] {
+  const sourceIds = new Set(figures.flatMap((figure) => getFigureSources(figure, metric)));
+  return [...sourceIds].filter((id) => replySourceIds.includes(id));
 }

@@ -3,7 +3,7 @@ import type { PriceUnit } from '../format/prices';
 import type { Ranking, RankingEntry, RankingMetric } from '../rules/ranking';
 import type { DataTable } from './Figure';
 import { formatFullRankingPeriod, listEntryQualifiers, type DisplayContext } from './rankingLabels';
-import { METRIC_DEFINITIONS } from './rankingMetrics';
+import { getFigureSources, METRIC_DEFINITIONS } from './rankingMetrics';
 
 /** The names of the cells from `listEntryCells`. */
 export function listEntryColumns(valueColumn: string): string[] {
@@ -50,6 +50,7 @@ export function tabulateRanking(ranking: Ranking, { priceUnit, time }: DisplayCo
     period: formatFullRankingPeriod(ranking, time) ?? '',
     columns: listEntryColumns(getCsvName(priceUnit)),
     rows: entries.map((entry) => listEntryCells(entry, metric, priceUnit)),
+    rowSourceIds: entries.map((entry) => getFigureSources(entry, metric)),
     qualifiers: areAllEstimates(ranking) ? ['estimate'] : [],
   };
 }

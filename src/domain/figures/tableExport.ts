@@ -5,11 +5,14 @@ import type { Attribution, DataTable } from './Figure';
 
 /** Every row repeats the source and the notes, so they survive sorting, filtering and copying. */
 export function formatTableCsv(table: DataTable, { sourceIds, notice }: Attribution): string {
-  const credit = formatCredit(sourceIds);
+  function getCredit(rowIndex: number): string {
+    const rowSourceIds = table.rowSourceIds?.[rowIndex] ?? sourceIds;
+    return formatCredit(rowSourceIds.filter((id) => sourceIds.includes(id)));
+  }
   const note = [notice, ...table.qualifiers].filter(Boolean).join('; ');
   return formatCsv(
     [...table.columns, 'dataSource', 'note'],
-    table.rows.map((row) => [...row, credit, note]),
+    table.rows.map((row, index) => [...row, getCredit(index), note]),
   );
 }
 

@@ -6,19 +6,20 @@ import type { PricePoint } from '../entities/PricePoint';
 import { getCountry } from '../places/countries';
 import { addDays } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { getRenewableShare, groupIntervals } from './generation';
+import { groupIntervals } from './generation';
+import { getDailyGeneration } from './generationHistory';
 import { toPriceIntervals } from './prices';
 import { listDayAheadMeans } from './priceSeries';
 import {
   createAbsentFigure,
   createMissingFigure,
+  createShareFigure,
   findEntry,
   rankCountries,
   type Ranking,
   type RankingEntry,
   type RankingMetric,
 } from './ranking';
-import { getRenewableTrend } from './renewableTrend';
 import { resolveZone } from './userCountry';
 
 const COMPARED_METRICS: readonly RankingMetric[] = [
@@ -40,9 +41,11 @@ export interface ComparedCountry {
 /** A country's own rows, for the figures that the overview lacks. They are empty otherwise. */
 export interface CountryReadings extends ComparedCountry {
   prices: readonly PricePoint[];
+  priceSourceIds: readonly string[];
   isPriceWithheld: boolean;
   /** The hourly means of the `7d` range. */
   generation: readonly GenerationSample[];
+  generationSourceIds: readonly string[];
 }
 
 export interface MetricComparison {
@@ -66,30 +69,40 @@ export function needsOwnPrices({ country, zone }: ComparedCountry): boolean {
   return zone !== null && (!country.isEU || zone.code !== country.biddingZone);
 }
 
-function createFigure(value: number | null, period: string, isPartial = false): OverviewFigure {
-  if (value === null) return createMissingFigure('no-data');
-  return { value, period, estimate: false, reason: isPartial ? 'partial' : null };
-}
-
-function getDayPrice({ prices, isPriceWithheld }: CountryReadings, date: string): OverviewFigure {
-  if (isPriceWithheld) return createMissingFigure('withheld');
-  const [{ price }] = listDayAheadMeans(toPriceIntervals(prices), date);
-  return createFigure(price && price.eurPerMWh, date, price?.isPartial);
+function getDayPrice(readings: CountryReadings, date: string): OverviewFigure {
+  if (readings.isPriceWithheld) return createMissingFigure('withheld');
+  const [{ price }] = listDayAheadMeans(toPriceIntervals(readings.prices), date);
+  if (!price) return createMissingFigure('no-data');
+  return {
+    value: price.eurPerMWh,
+    period: date,
+    estimate: false,
+    reason: price.isPartial ? 'partial' : null,
+    sources: [...readings.priceSourceIds],
+    minutes: price.coveredMinutes,
+  };
 }
 
 /** The share in the hour that starts at `period`, or else in the newest whole hour. */
-function getHourShare({ generation }: CountryReadings, period: string | null): OverviewFigure {
-  const wholeHours = groupIntervals(generation)
+function getHourShare(readings: CountryReadings, period: string | null): OverviewFigure {
+  const wholeHours = groupIntervals(readings.generation)
     .filter(({ minutes }) => minutes === null || minutes * MINUTE_MS === HOUR_MS)
     .map(({ startMs, mix }) => ({ start: new Date(startMs).toISOString(), mix }));
   const hour = wholeHours.find(({ start }) => start === period) ?? wholeHours.at(-1);
   if (!hour) return createMissingFigure('no-data');
-  return createFigure(getRenewableShare(hour.mix), hour.start);
+  const sources = [...readings.generationSourceIds];
+  return createShareFigure(hour.mix, { period: hour.start, reason: null, sources });
 }
 
-function getDayShare({ generation }: CountryReadings, date: string, today: string): OverviewFigure {
-  const day = getRenewableTrend(generation, '7d', today)?.days.find((each) => each.date === date);
-  return createFigure(day?.sharePct ?? null, date, day?.qualifier === 'partial');
+function getDayShare(readings: CountryReadings, date: string, today: string): OverviewFigure {
+  const days = getDailyGeneration(readings.generation, '7d', today)?.slots;
+  const day = days?.find((each) => each.date === date);
+  if (!day?.mean) return createMissingFigure('no-data');
+  return createShareFigure(day.mean.mix, {
+    period: date,
+    reason: day.qualifier === 'partial' ? 'partial' : null,
+    sources: [...readings.generationSourceIds],
+  });
 }
 
 function getOwnFigure(readings: CountryReadings, ranking: Ranking, today: string): OverviewFigure {

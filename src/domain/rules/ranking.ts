@@ -1,6 +1,8 @@
 import type { BiddingZone, Country } from '../entities/Country';
 import type { OverviewFigure, OverviewRow, UnrankedReason } from '../entities/OverviewRow';
 import { EU_COUNTRIES } from '../places/countries';
+import { getRenewableShare, RENEWABLE_SOURCES, sumSources, type GenerationMix } from './generation';
+import { removeBinaryError } from './precision';
 import { findRankingPeriod } from './rankingPeriod';
 
 export type RankingMetric = keyof Pick<
@@ -37,6 +39,18 @@ export function isRankedCheapestFirst(metric: RankingMetric): boolean {
 
 export function createMissingFigure(reason: UnrankedReason): OverviewFigure {
   return { value: null, period: null, estimate: false, reason };
+}
+
+/** The renewable share of a mean mix. */
+export function createShareFigure(
+  mix: GenerationMix,
+  { period, reason, sources }: Pick<OverviewFigure, 'period' | 'reason' | 'sources'>,
+): OverviewFigure {
+  const value = getRenewableShare(mix);
+  if (value === null) return createMissingFigure('no-data');
+  const dividend = removeBinaryError(sumSources(mix, RENEWABLE_SOURCES)!);
+  const divisor = removeBinaryError(sumSources(mix)!);
+  return { value, period, estimate: false, reason, sources, dividend, divisor };
 }
 
 /** The figure of a country that has no overview row. */

@@ -1,7 +1,7 @@
 import type { OverviewRow } from '../entities/OverviewRow';
 import { getAreaName, hasGasStorage } from '../places/areas';
 import { findCountry } from '../places/countries';
-import { findRankingPeriod } from './rankingPeriod';
+import { rankCountries } from './ranking';
 import { getTargetStatus, NO_STORAGE_STATUS, type TargetStatus } from './storageTarget';
 
 export interface CountryStorage {
@@ -53,11 +53,7 @@ export function getStorageComparison(rows: readonly OverviewRow[]): StorageCompa
       isComparable: row.gasFill.reason === null,
       status: getRowStatus(row),
     }));
-  const gasDay = findRankingPeriod(
-    countries.flatMap(({ country, gasDay: period }) =>
-      period === null ? [] : { country, period },
-    ),
-  );
+  const gasDay = rankCountries(rows, 'gasFill').period;
   return gasDay === null ? null : { gasDay, countries };
 }
 

@@ -24,7 +24,7 @@ export interface TargetStatus {
 export const NO_STORAGE_STATUS: TargetStatus = { label: 'No storage', tone: 'neutral', note: null };
 
 /** 1 October to 1 December, if `gasDay` is inside it. */
-export function findTargetWindow(gasDay: string): DateRange | null {
+function findTargetWindow(gasDay: string): DateRange | null {
   const year = getYear(gasDay);
   const window = { from: `${year}-10-01`, to: `${year}-12-01` };
   return gasDay >= window.from && gasDay <= window.to ? window : null;

@@ -26,6 +26,7 @@ export interface DailyValue {
 /** `zone` is set for prices only. */
 export interface CountryTrend extends ComparedCountry {
   days: DailyValue[];
+  sourceIds: readonly string[];
 }
 
 export interface TrendOverlay {

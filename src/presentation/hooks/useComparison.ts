@@ -42,8 +42,10 @@ export function useComparison(countries: readonly ComparedCountry[]): Comparison
     const readings = countries.map((country, index) => ({
       ...country,
       prices: prices[index]!.rows,
+      priceSourceIds: prices[index]!.sourceIds,
       isPriceWithheld: prices[index]!.isWithheld,
       generation: generation[index]!.rows,
+      generationSourceIds: generation[index]!.sourceIds,
     }));
     return compareCountries(overview.rows, readings, getMarketDate(nowMs));
   }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildGasDays } from '../support/fixtures';
-import { getOverview } from '../support/overviewFixtures';
+import { buildOverview, getOverview } from '../support/overviewFixtures';
 import { getRow, listRowCodes, openOverview, renderOverview } from '../support/overviewScreen';
 import { getCard, pressControl, restartApp, waitForData } from '../support/renderApp';
 import { failRequest } from '../support/StandInEnergyApi';
@@ -114,6 +114,26 @@ test("the shared sentence gives the user's country, its rank and the metric's so
 
   expect(sharing.shareText).toHaveBeenCalledWith(
     'Gas storage in Germany was 61.8% full on gas day 5 January 2027, the 3rd highest of 4 ranked EU states. Source: GIE AGSI, via Wattvane.',
+  );
+});
+
+test("the shared sentence credits only the provider of that country's figure", async () => {
+  const rows = buildOverview({
+    renewableShare: {
+      DE: { value: 60, sources: ['entsoe'] },
+      FR: { value: 30, sources: ['energy-charts'] },
+    },
+  });
+  const { sharing } = await renderOverview({
+    handlers: { getOverview: () => ({ rows, sourceIds: ['energy-charts', 'entsoe'] }) },
+  });
+
+  await pressControl('Renewables');
+  await pressControl('Explain ranking');
+  await pressControl('Share sentence');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Source: ENTSO-E, via Wattvane.'),
   );
 });
 

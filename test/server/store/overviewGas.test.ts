@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import type { GasStorageReading } from '../../../server/src/store/batch';
 import { readGasStorage } from '../../../server/src/store/readGasStorage';
 import { getDaysOfSupply } from '../../../src/domain/rules/daysOfSupply';
+import { removeBinaryError } from '../../../src/domain/rules/precision';
 import { listDates } from '../../../src/domain/time/calendar';
 import { createGasDay } from './batches';
 import { readOverviewRow, setUpTestStore } from './testStore';
@@ -17,7 +18,12 @@ describe("readOverview's gas figures", () => {
   it('takes a state that is ahead at the gas day that most share', async () => {
     await writeDays(
       createGasDay('AT', '2026-11-08'),
-      createGasDay('DE', '2026-11-08', { fullPct: 84.2, estimated: true }),
+      createGasDay('DE', '2026-11-08', {
+        fullPct: 84.2,
+        gasInStorageTWh: 210.5,
+        workingGasVolumeTWh: 250,
+        estimated: true,
+      }),
       createGasDay('DE', '2026-11-09'),
     );
     assert.deepEqual((await readRow('DE')).gasFill, {
@@ -25,6 +31,8 @@ describe("readOverview's gas figures", () => {
       period: '2026-11-08',
       estimate: true,
       reason: null,
+      dividend: 210.5,
+      divisor: 250,
     });
   });
 
@@ -54,12 +62,21 @@ describe("readOverview's gas figures", () => {
       from: '2026-10-10',
       to: '2026-11-10',
     });
+    const supply = getDaysOfSupply(rows)!;
     assert.deepEqual((await readRow('DE')).daysOfSupply, {
-      value: getDaysOfSupply(rows)?.days,
+      value: supply.days,
       period: '2026-11-08',
       estimate: true,
       reason: null,
+      sources: ['gie', 'eurostat'],
+      dividend: supply.gasInStorageTWh,
+      divisor: removeBinaryError(supply.divisorTWhPerDay),
     });
+  });
+
+  it("does not credit Eurostat for days of supply from GIE's yearly figure", async () => {
+    await writeDays(createGasDay('DE', '2026-11-08'));
+    assert.deepEqual((await readRow('DE')).daysOfSupply.sources, ['gie']);
   });
 
   it('gives no days of supply for a divisor of zero', async () => {

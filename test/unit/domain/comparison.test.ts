@@ -2,8 +2,10 @@ import {
   describeOverlay,
   listLineRanges,
   listOverlayNotes,
+  tabulateOverlay,
 } from '../../../src/domain/figures/comparisonFigures';
 import type { Qualifier } from '../../../src/domain/figures/Figure';
+import { formatTableCsv } from '../../../src/domain/figures/tableExport';
 import { getCountry } from '../../../src/domain/places/countries';
 import {
   compareCountries,
@@ -35,7 +37,14 @@ describe('compareCountries', () => {
     today = '2027-01-07',
   ) {
     const [compared] = listComparedCountries([code], { DK: 'DK2' });
-    const country = { ...compared!, prices: [], isPriceWithheld: false, generation: [] };
+    const country = {
+      ...compared!,
+      prices: [],
+      priceSourceIds: ['entsoe'],
+      isPriceWithheld: false,
+      generation: [],
+      generationSourceIds: ['energy-charts'],
+    };
     const comparisons = compareCountries(rows, [{ ...country, ...readings }], today);
     return comparisons.find(({ ranking }) => ranking.metric === metric)?.entries[0];
   }
@@ -76,6 +85,16 @@ describe('compareCountries', () => {
     });
   });
 
+  test("gives a country outside the EU its own reply's source and the inputs of its share", () => {
+    const generation = buildGeneration('CH', { hydro: 600, nuclear: 400 });
+
+    expect(getEntry('CH', 'renewableShare', { generation })).toMatchObject({
+      sources: ['energy-charts'],
+      dividend: 600,
+      divisor: 1000,
+    });
+  });
+
   test('marks the day of a country outside the EU as partial when hours are missing', () => {
     const generation = buildGeneration('CH', { hydro: 300, nuclear: 700 }, '2027-01-06T10:00:00Z');
 
@@ -91,6 +110,7 @@ describe('overlayTrends', () => {
     return {
       country: getCountry(code),
       zone: null,
+      sourceIds: [code === 'DE' ? 'entsoe' : 'energy-charts'],
       days: days.map(([date, value, ...qualifiers]) => ({ date, value, qualifiers })),
     };
   }
@@ -133,6 +153,14 @@ describe('overlayTrends', () => {
     expect(describeOverlay(overlay, CONTEXT)?.statement).toBe(
       'Daily renewable share on 4 January 2027: Germany 50.0%, Netherlands 40.0% (incomplete)',
     );
+  });
+
+  test("credits each line's own source in the CSV", () => {
+    const csv = formatTableCsv(tabulateOverlay(overlay, 'ct'), {
+      sourceIds: ['entsoe', 'energy-charts'],
+    });
+
+    expect(csv).toContain('NL,,2027-01-04,40,incomplete,"Energy-Charts, via Wattvane"');
   });
 
   test('notes every qualifier under the chart', () => {

@@ -1,13 +1,14 @@
 import type { OverviewFigure } from '../../../../src/domain/entities/OverviewRow';
 import type { FuelPrice } from '../../../../src/domain/entities/FuelPrice';
 import type { Fuel } from '../../../../src/domain/rules/fuel';
+import { createMissingFigure } from '../../../../src/domain/rules/ranking';
 import {
   chooseObservations,
   RANKING_TOLERANCE_MS,
 } from '../../../../src/domain/rules/rankingPeriod';
 import type { Queryable } from '../../database/pool';
 import { readNewestFuelPrices } from '../fuel';
-import { createMissingFigure, EU_COUNTRY_CODES, type FigureGroup } from './figures';
+import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 /** How many of each state's newest bulletins are searched for a shared week. */
 const CANDIDATE_BULLETIN_COUNT = 8;

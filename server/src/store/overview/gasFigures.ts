@@ -4,6 +4,8 @@ import { groupBy } from '../../../../src/domain/groupBy';
 import { EU_COUNTRIES } from '../../../../src/domain/places/countries';
 import { getDaysOfSupply } from '../../../../src/domain/rules/daysOfSupply';
 import { getNewestFill } from '../../../../src/domain/rules/gasFill';
+import { removeBinaryError } from '../../../../src/domain/rules/precision';
+import { createMissingFigure } from '../../../../src/domain/rules/ranking';
 import {
   chooseObservations,
   RANKING_TOLERANCE_MS,
@@ -13,7 +15,7 @@ import { addDays } from '../../../../src/domain/time/calendar';
 import { getGasDay } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { readGasStorageAreas, type GasStorageQuery } from '../readGasStorage';
-import { createMissingFigure, type FigureGroup } from './figures';
+import type { FigureGroup } from './figures';
 
 /** How far before each state's newest gas day a shared one is searched for. */
 const CANDIDATE_DAYS = 14;
@@ -47,6 +49,24 @@ function createMissingGasFigures(reason: UnrankedReason): GasFigures {
   };
 }
 
+function getSupplyFigure(
+  days: readonly GasStorageDay[],
+  reason: UnrankedReason | null,
+): OverviewFigure {
+  const supply = getDaysOfSupply(days);
+  if (!supply || supply.days === null) return createMissingFigure('no-consumption');
+  const usesEurostat = supply.consumptionBases.some((basis) => basis !== 'annual');
+  return {
+    value: supply.days,
+    period: supply.gasDay,
+    estimate: supply.isEstimate,
+    reason,
+    sources: usesEurostat ? ['gie', 'eurostat'] : ['gie'],
+    dividend: supply.gasInStorageTWh,
+    divisor: removeBinaryError(supply.divisorTWhPerDay),
+  };
+}
+
 /** `days` are one state's, and end on the gas day to show. */
 function getGasFigures(days: readonly GasStorageDay[], isRanked: boolean): GasFigures {
   const fill = getNewestFill(days);
@@ -58,17 +78,17 @@ function getGasFigures(days: readonly GasStorageDay[], isRanked: boolean): GasFi
       ? { value, period: day.gasDay, estimate: day.estimated ?? false, reason }
       : createMissingFigure('no-data');
   const reachedDay = findTargetReachedDay(days, fill.gasDay);
-  const supply = getDaysOfSupply(days);
   return {
-    gasFill: toFigure(fill, fill.fullPct),
+    gasFill: {
+      ...toFigure(fill, fill.fullPct),
+      dividend: fill.gasInStorageTWh ?? undefined,
+      divisor: fill.workingGasVolumeTWh ?? undefined,
+    },
     gasInStorage: toFigure(fill, fill.gasInStorageTWh),
     gasFillVsYearAgo: toFigure(fill, fill.pointsVsYearAgo),
     gasYearlyUse: toFigure(fill, fill.yearlyUseTWh),
     gasTargetReached: toFigure(reachedDay, reachedDay?.fullPct),
-    daysOfSupply:
-      supply && supply.days !== null
-        ? { value: supply.days, period: supply.gasDay, estimate: supply.isEstimate, reason }
-        : createMissingFigure('no-consumption'),
+    daysOfSupply: getSupplyFigure(days, reason),
   };
 }
 

@@ -72,7 +72,7 @@ export function OverviewScreen(): ReactElement {
             <View>
               <RankingHeader
                 ranking={ranking}
-                sourceIds={listMetricSources(metric, overview.sourceIds)}
+                sourceIds={listMetricSources(metric, ranking.entries, overview.sourceIds)}
                 countryCode={countryCode}
               />
               <RankingShortcuts

@@ -33,7 +33,7 @@ export function ComparisonCard({ countries }: Props): ReactElement {
     return (
       <ExplainSheet
         figure={figure}
-        sourceIds={listMetricSources(metric, replySourceIds)}
+        sourceIds={listMetricSources(metric, [entry], replySourceIds)}
         onClose={() => setExplainedCell(null)}
       />
     );

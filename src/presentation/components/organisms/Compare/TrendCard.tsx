@@ -61,6 +61,7 @@ export function TrendCard({ countries }: Props): ReactElement {
       country,
       zone: metric === 'price' ? zone : null,
       days: listDays(queries[index]!.rows, today, country),
+      sourceIds: queries[index]!.sourceIds,
     }));
     return overlayTrends(metric, trends);
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../../domain/figures/attribution';
 import { describeEntry } from '../../../../domain/figures/rankingFigures';
 import { formatRankingPeriod, isRankingDelayed } from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
+import { listMetricSources, METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
 import { tabulateRanking } from '../../../../domain/figures/rankingTables';
 import { joinParts } from '../../../../domain/format/text';
 import { EU_AREA } from '../../../../domain/places/areas';
@@ -85,7 +85,11 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
         <Tag icon="time-outline" text="Delayed" color={palette.amber} />
       )}
       {openSheet === 'explain' && figure && (
-        <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
+        <ExplainSheet
+          figure={figure}
+          sourceIds={listMetricSources(metric, [explainedEntry], sourceIds)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'export' && (
         <ExportSheet
