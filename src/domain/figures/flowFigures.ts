@@ -5,6 +5,7 @@ import { formatDate, formatFullDate, formatRecentDate, type DeviceTime } from '.
 import { getAreaName, getAreaPhrase } from '../places/areas';
 import type { FlowBalance, FlowRanking } from '../rules/flowBalance';
 import type { FlowDay } from '../rules/flowDay';
+import { explainCalculation } from './calculation';
 import type { DataTable, Figure, Qualifier } from './Figure';
 import { findOmittedNeighbour, listBalanceNotes } from './flowNotes';
 
@@ -41,6 +42,17 @@ function formatSum(balance: FlowBalance, direction: 'imports' | 'exports'): stri
   return `${capitalize(direction)}: ${terms.length > 0 ? `${terms.join(' + ')} = ` : ''}${total}`;
 }
 
+function explainNet(balance: FlowBalance, net: number): string {
+  return explainCalculation({
+    operands: [balance.imports!, balance.exports!],
+    formatOperand: formatAmount,
+    formatExpression: (imported, exported) => `${imported} − ${exported}`,
+    compute: (imported, exported) => imported - exported,
+    result: net,
+    formatResult: (value) => `${formatSignedAmount(value)} ${balance.day.unit}`,
+  });
+}
+
 function formatStatement(balance: FlowBalance, net: number): string {
   const { area, day, verdict } = balance;
   const formatFlow = (value: number | null): string => appendUnit(formatAmount(value), day.unit);
@@ -69,7 +81,7 @@ export function describeFlowBalance(balance: FlowBalance): Figure | null {
     arithmetic: [
       formatSum(balance, 'imports'),
       formatSum(balance, 'exports'),
-      `Net: ${formatAmount(balance.imports)} − ${formatAmount(balance.exports)} = ${headline}`,
+      `Net: ${explainNet(balance, net)}`,
       'Each sum is worked out before rounding.',
     ],
     statement: formatStatement(balance, net),

@@ -26,6 +26,12 @@ test('the arithmetic adds the neighbours and subtracts the exports', () => {
   ]);
 });
 
+test('the net shows the decimals without which it would not add up', () => {
+  const flows = [buildGasFlow('NO', 'DE', 2735.524), buildGasFlow('DE', 'CZ', 320.444)];
+
+  expect(getFigure(flows, 'DE')?.arithmetic[2]).toBe('Net: 2,735.5 − 320.4 = +2,415 GWh/d');
+});
+
 test('the sentence of a partial balance says so and has no verdict', () => {
   const flows = [buildGasFlow('BG', 'RO', 87), buildGasFlow('MD', 'RO', null)];
 
