@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
 interface Props {

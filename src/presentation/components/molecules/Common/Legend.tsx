@@ -10,12 +10,11 @@ interface Props {
   entries: readonly { symbol: ReactNode; text: string }[];
   /** Set under a map, where a larger legend would take the map's room. */
   isCompact?: boolean;
-  testID?: string;
 }
 
-export function Legend({ entries, isCompact, testID }: Props): ReactElement {
+export function Legend({ entries, isCompact }: Props): ReactElement {
   return (
-    <View testID={testID} style={[styles.legend, isCompact && styles.compactLegend]}>
+    <View style={[styles.legend, isCompact && styles.compactLegend]}>
       {entries.map(({ symbol, text }) => (
         <View key={text} style={styles.entry}>
           <View aria-hidden>{symbol}</View>

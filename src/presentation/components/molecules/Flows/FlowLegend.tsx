@@ -47,5 +47,5 @@ export function FlowLegend({ kind }: Props): ReactElement {
   if (kind === 'gas') {
     entries.push({ symbol: <Icon name="boat" size={12} color={palette.textMuted} />, text: 'LNG' });
   }
-  return <Legend isCompact testID="map-legend" entries={entries} />;
+  return <Legend isCompact entries={entries} />;
 }

@@ -22,5 +22,5 @@ export function ReserveLegend({ layer }: Props): ReactElement {
     text,
     symbol: <MarkerSymbol marker={marker} />,
   }));
-  return <Legend isCompact testID="map-legend" entries={entries} />;
+  return <Legend isCompact entries={entries} />;
 }
