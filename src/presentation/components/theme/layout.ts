@@ -16,6 +16,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  /** An icon button keeps its touch size without making its row taller than the text. */
+  rowEndButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
   tightStack: { alignItems: 'flex-start', gap: spacing.xs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });

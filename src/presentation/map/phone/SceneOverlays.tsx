@@ -44,7 +44,8 @@ export const SceneOverlays = memo(function SceneOverlays({
         {selectedOutline && <Land isSelected outline={selectedOutline} />}
         {lines.map(({ id, path, tone, width }, index) => (
           <Polyline
-            key={id}
+            // Android never clears a dash pattern, so a change of tone needs a new line.
+            key={`${id} ${tone}`}
             coordinates={path.map(toLatLng)}
             strokeColor={lineColors[tone]}
             strokeWidth={width}

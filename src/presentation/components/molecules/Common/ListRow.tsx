@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon, type IconName } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -19,6 +19,9 @@ interface Props {
   isSelected?: boolean;
 }
 
+/** A long title wraps beside the value until it would be narrower than this. */
+const MIN_TITLE_WIDTH = 92;
+
 export function ListRow({
   title,
   detail,
@@ -29,13 +32,17 @@ export function ListRow({
   isDisabled,
   isSelected,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const trailingIcon = isSelected ? 'checkmark' : icon;
   const content = (
     <>
       {leading}
       <View style={[layout.fill, styles.texts]}>
         <View style={layout.spreadRow}>
-          <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={layout.shrink}>
+          <AppText
+            variant={isSelected ? 'bodyStrong' : 'body'}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             {title}
           </AppText>
           {value !== undefined && (
@@ -81,4 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { gap: 2 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -23,7 +23,7 @@ export function SheetHeader({ title, flagCode, tags, closeLabel, onClose }: Prop
   return (
     <View style={[layout.row, styles.header]}>
       {flagCode !== undefined && <Flag code={flagCode} size={24} />}
-      <View style={[layout.fill, layout.spreadRow]}>
+      <View style={[layout.spreadRow, styles.caption]}>
         <AppText role="heading" variant="heading" style={layout.shrink}>
           {title}
         </AppText>
@@ -36,4 +36,5 @@ export function SheetHeader({ title, flagCode, tags, closeLabel, onClose }: Prop
 
 const styles = StyleSheet.create({
   header: { marginRight: -spacing.md, marginBottom: -spacing.xs },
+  caption: { flex: 1, rowGap: spacing.xs, paddingVertical: spacing.xs },
 });

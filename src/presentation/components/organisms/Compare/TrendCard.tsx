@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { describeOverlay, tabulateOverlay } from '../../../../domain/figures/comparisonFigures';
 import { groupNotes, REASON_LABELS } from '../../../../domain/figures/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
@@ -19,6 +20,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryChips } from '../../molecules/Compare/CountryChips';
 import { TrendChart } from '../../molecules/Compare/TrendChart';
+import { spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { TREND_SOURCES } from './trendSources';
 
@@ -78,6 +80,7 @@ export function TrendCard({ countries }: Props): ReactElement {
             options={METRIC_OPTIONS}
             value={metric}
             onChange={setMetric}
+            style={styles.metrics}
           />
           {candidates.length > MAX_OVERLAID_COUNTRIES && (
             <>
@@ -112,3 +115,8 @@ export function TrendCard({ countries }: Props): ReactElement {
     </DataCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Clear of the header's buttons, whose touch targets reach below the title.
+  metrics: { marginTop: spacing.sm },
+});

@@ -16,7 +16,7 @@ import { BorderTable } from '../../molecules/Flows/BorderTable';
 import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { DetailSheet } from '../Map/DetailSheet';
-import { ExplainButton } from '../Map/ExplainButton';
+import { ExplainButton } from '../Sheet/ExplainButton';
 
 interface Props {
   area: string;

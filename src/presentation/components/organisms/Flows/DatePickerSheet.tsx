@@ -34,7 +34,7 @@ function listWeeks({ from, to }: DateRange): string[][] {
 export function DatePickerSheet({ dateRange, value, onSelect, onClose }: Props): ReactElement {
   function renderDay(date: string): ReactElement {
     if (date < dateRange.from || date > dateRange.to)
-      return <View key={date} style={layout.fill} />;
+      return <View key={date} style={styles.column} />;
     const isSelected = date === value;
     const startsMonth = date === dateRange.from || date.endsWith('-01');
     const color = isSelected ? palette.textOnSelected : undefined;
@@ -44,7 +44,12 @@ export function DatePickerSheet({ dateRange, value, onSelect, onClose }: Props):
         role="radio"
         label={formatDate(date, 'dddd D MMMM')}
         aria-checked={isSelected}
-        style={[styles.day, date === dateRange.to && styles.today, isSelected && styles.selected]}
+        style={[
+          styles.column,
+          styles.day,
+          date === dateRange.to && styles.today,
+          isSelected && styles.selected,
+        ]}
         onPress={() => onSelect(date)}
       >
         <AppText variant="bodyStrong" color={color}>
@@ -68,7 +73,7 @@ export function DatePickerSheet({ dateRange, value, onSelect, onClose }: Props):
               key={weekday}
               variant="footnote"
               maxFontSizeMultiplier={MAX_CAPTION_SCALE}
-              style={[layout.fill, layout.centeredText]}
+              style={[styles.column, layout.centeredText]}
             >
               {weekday.slice(0, 2)}
             </AppText>
@@ -88,7 +93,8 @@ const styles = StyleSheet.create({
   // Seven touch targets need more than the sheet's content width on a 320-point screen.
   calendar: { gap: spacing.xs, marginHorizontal: -14 },
   week: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', minHeight: 48, borderRadius: radii.row },
+  column: { width: `${100 / WEEKDAYS.length}%` },
+  day: { alignItems: 'center', minHeight: 48, borderRadius: radii.row },
   today: { borderWidth: 1, borderColor: palette.highlight },
   selected: { backgroundColor: palette.selected },
 });

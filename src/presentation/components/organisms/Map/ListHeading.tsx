@@ -1,47 +1,26 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DataTable } from '../../../../domain/figures/Figure';
 import { AppText } from '../../atoms/Common/AppText';
-import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
-import { ExportSheet } from '../Sheet/ExportSheet';
+import { ExportButton, type ExportButtonProps } from '../Sheet/ExportButton';
 
-interface Props {
+interface Props extends Omit<ExportButtonProps, 'subject'> {
   title: string;
-  sourceIds: readonly string[];
-  getTable(): DataTable;
-  renderImage(): ReactNode;
 }
 
 /** The heading of a map's list, with the button that exports the list. */
-export function ListHeading({ title, sourceIds, getTable, renderImage }: Props): ReactElement {
-  const [isExportOpen, setIsExportOpen] = useState(false);
+export function ListHeading({ title, ...exportProps }: Props): ReactElement {
   return (
     <View style={[layout.row, styles.heading]}>
-      <AppText role="heading" variant="labelStrong" color={palette.textSoft} style={layout.fill}>
+      <AppText role="heading" variant="bodyStrong" style={layout.fill}>
         {title}
       </AppText>
-      <IconButton icon="share-outline" label="Share list" onPress={() => setIsExportOpen(true)} />
-      {isExportOpen && (
-        <ExportSheet
-          table={getTable()}
-          sourceIds={sourceIds}
-          onClose={() => setIsExportOpen(false)}
-        >
-          {renderImage()}
-        </ExportSheet>
-      )}
+      <ExportButton subject="list" {...exportProps} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    zIndex: 1,
-    paddingLeft: spacing.xs,
-    marginTop: -spacing.md,
-    marginBottom: -spacing.lg,
-  },
+  heading: { zIndex: 1, paddingHorizontal: spacing.xs, marginBottom: -spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../../domain/figures/attribution';
 import { describeEntry } from '../../../../domain/figures/rankingFigures';
@@ -12,14 +12,13 @@ import { findEntry, type Ranking } from '../../../../domain/rules/ranking';
 import { useDisplayContext } from '../../../hooks/useDisplayContext';
 import { useRecentGas } from '../../../hooks/useRecentGas';
 import { AppText } from '../../atoms/Common/AppText';
-import { IconButton } from '../../atoms/Common/IconButton';
-import { Tag } from '../../atoms/Common/Tag';
+import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { RankingImage } from '../../molecules/Overview/RankingImage';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { ExplainSheet } from '../Sheet/ExplainSheet';
-import { ExportSheet } from '../Sheet/ExportSheet';
+import { ExplainButton } from '../Sheet/ExplainButton';
+import { ExportButton } from '../Sheet/ExportButton';
 
 interface Props {
   ranking: Ranking;
@@ -39,8 +38,6 @@ function useEuFillText({ metric, period }: Ranking): string | null {
 export function RankingHeader({ ranking, sourceIds, countryCode }: Props): ReactElement {
   const context = useDisplayContext();
   const euFillText = useEuFillText(ranking);
-  const [openSheet, setOpenSheet] = useState<'explain' | 'export' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
   const { metric, entries, rankedCount } = ranking;
   const { title, basis } = METRIC_DEFINITIONS[metric];
   const explainedEntry = [findEntry(ranking, countryCode), entries[0]].find(
@@ -58,20 +55,19 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
             {rankedCount} of {entries.length} ranked
           </AppText>
         </View>
-        <View style={styles.buttons}>
-          <IconButton
-            icon="share-outline"
-            label="Share ranking"
-            onPress={() => setOpenSheet('export')}
+        <ExportButton
+          subject="ranking"
+          sourceIds={sourceIds}
+          getTable={() => tabulateRanking(ranking, context)}
+          renderImage={() => <RankingImage ranking={ranking} />}
+        />
+        {figure && (
+          <ExplainButton
+            subject="ranking"
+            figure={figure}
+            sourceIds={listMetricSources(metric, [explainedEntry], sourceIds)}
           />
-          {figure && (
-            <IconButton
-              icon="information-circle-outline"
-              label="Explain ranking"
-              onPress={() => setOpenSheet('explain')}
-            />
-          )}
-        </View>
+        )}
       </View>
       <AppText variant="footnote">
         {joinParts(
@@ -81,33 +77,26 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
           formatSourceNames(sourceIds),
         )}
       </AppText>
-      {isRankingDelayed(ranking, context.time.nowMs) && (
-        <Tag icon="time-outline" text="Delayed" color={palette.amber} />
-      )}
-      {openSheet === 'explain' && figure && (
-        <ExplainSheet
-          figure={figure}
-          sourceIds={listMetricSources(metric, [explainedEntry], sourceIds)}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'export' && (
-        <ExportSheet
-          table={tabulateRanking(ranking, context)}
-          sourceIds={sourceIds}
-          onClose={closeSheet}
-        >
-          <RankingImage ranking={ranking} />
-        </ExportSheet>
-      )}
+      {isRankingDelayed(ranking, context.time.nowMs) && <DelayedTag />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', zIndex: 1 },
-  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  // The buttons keep their touch size without making the row taller than its text.
-  buttons: { flexDirection: 'row', margin: -spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    zIndex: 1,
+  },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    marginRight: -spacing.xl,
+  },
 });

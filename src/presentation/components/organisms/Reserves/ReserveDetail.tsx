@@ -16,7 +16,7 @@ import { FactGrid } from '../../molecules/Reserves/FactGrid';
 import { layout } from '../../theme/layout';
 import { mapPalette } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
-import { ExplainButton } from '../Map/ExplainButton';
+import { ExplainButton } from '../Sheet/ExplainButton';
 
 interface Props {
   reserve: Reserve;

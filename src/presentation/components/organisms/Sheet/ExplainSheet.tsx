@@ -36,6 +36,23 @@ export function ExplainSheet({ figure, sourceIds, onClose }: Props): ReactElemen
       <AppText variant="paragraph">{figure.meaning}</AppText>
       <View style={[styles.section, styles.box]}>
         <AppText role="heading" variant="overline" color={palette.textMuted}>
+          To quote
+        </AppText>
+        <AppText selectable testID="quote" variant="paragraph" color={palette.textSoft}>
+          {quote}
+        </AppText>
+      </View>
+      <View style={[styles.section, styles.share]}>
+        <ActionButton
+          isPrimary
+          icon="share-outline"
+          title="Share sentence"
+          onPress={() => runShare((port) => port.shareText(quote))}
+        />
+        <ShareStatus message={statusMessage} />
+      </View>
+      <View style={[styles.section, styles.box]}>
+        <AppText role="heading" variant="overline" color={palette.textMuted}>
           How it is worked out
         </AppText>
         {figure.arithmetic.map((step) => (
@@ -44,26 +61,12 @@ export function ExplainSheet({ figure, sourceIds, onClose }: Props): ReactElemen
           </AppText>
         ))}
       </View>
-      <View style={[styles.section, styles.box]}>
-        <AppText role="heading" variant="overline" color={palette.textMuted}>
-          To quote
-        </AppText>
-        <AppText selectable testID="quote" variant="paragraph" color={palette.textSoft}>
-          {quote}
-        </AppText>
-      </View>
-      <ActionButton
-        isPrimary
-        icon="share-outline"
-        title="Share sentence"
-        onPress={() => runShare((port) => port.shareText(quote))}
-      />
-      <ShareStatus message={statusMessage} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: 6 },
+  share: { marginBottom: -spacing.sm },
   box: { padding: spacing.md, borderRadius: radii.row, backgroundColor: palette.inset },
 });

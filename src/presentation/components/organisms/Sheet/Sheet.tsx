@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FootnoteColorContext } from '../../atoms/Common/AppText';
@@ -40,47 +40,58 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props): ReactElement {
   const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+  const sheet = (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+      topInset={insets.top + spacing.xl * 2}
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={(index) => index === 0 && onOpen?.()}
+      onClose={onClose}
     >
-      {/* An edge-to-edge window is not resized for the keyboard, on Android either. */}
-      <KeyboardAvoidingView behavior="padding" style={layout.fill} onAccessibilityEscape={onClose}>
-        <GestureHandlerRootView>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableDynamicSizing={!isFullHeight}
-            snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-            topInset={insets.top + spacing.xl * 2}
-            backdropComponent={Backdrop}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-            onChange={(index) => index === 0 && onOpen?.()}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
-            >
-              <View testID="sheet" style={[layout.column, styles.content]}>
-                <SheetHeader {...headerProps} closeLabel="Close" />
-                <FootnoteColorContext value={palette.textMuted}>{children}</FootnoteColorContext>
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-    </Modal>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+      >
+        <View testID="sheet" style={[layout.column, styles.content]}>
+          <SheetHeader {...headerProps} closeLabel="Close" />
+          <FootnoteColorContext value={palette.textMuted}>{children}</FootnoteColorContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+
+  // The Pressable keeps a press in the sheet from bubbling to the card that opened it. Inside the
+  // Modal it would become the responder above the scroll view, which stops scrolling on phones.
+  return (
+    <Pressable accessible={false} tabIndex={-1} style={styles.pressBoundary}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        onRequestClose={onClose}
+      >
+        {/* An edge-to-edge window is not resized for the keyboard, on Android either. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={layout.fill}
+          onAccessibilityEscape={onClose}
+        >
+          <GestureHandlerRootView>{sheet}</GestureHandlerRootView>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  pressBoundary: { position: 'absolute' },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
 });
