@@ -31,9 +31,7 @@ export async function buildApp({ logger, ...dependencies }: AppOptions): Promise
     trustProxy: settings.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
-    // A malformed path is rejected before any hook runs, CORS included.
-    frameworkErrors: (error, request, reply) =>
-      handleError(error, request, reply.header('access-control-allow-origin', '*')),
+    frameworkErrors: handleError,
     // Fastify's own 503 would skip CORS and the problem format. The request is answered instead.
     return503OnClosing: false,
   });

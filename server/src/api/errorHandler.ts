@@ -21,5 +21,5 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  sendPreparedReply(reply, prepareProblem(convertToProblem(error, request)));
+  sendPreparedReply(reply, prepareProblem(convertToProblem(error, request), reply.getHeaders()));
 }

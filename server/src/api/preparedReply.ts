@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { COMMON_HEADERS } from './commonHeaders';
 import { PROBLEM_CONTENT_TYPE, type HttpProblem } from './HttpProblem';
 
 /** Proxies may keep a reply for a minute. Phones and browsers revalidate every time. */
@@ -10,7 +11,7 @@ const CACHE_CONTROL = 'public, max-age=0, s-maxage=60';
 
 const RETRY_AFTER_SECONDS = 5;
 
-/** The default of 11 takes over a second on a month of generation. */
+/** The default of 11 saves a fifth of the bytes, and takes a hundred times as long. */
 const BROTLI_QUALITY = 5;
 
 const COMPRESSORS = {
@@ -25,20 +26,26 @@ export type ContentEncoding = keyof typeof COMPRESSORS;
 
 const CONTENT_ENCODINGS = Object.keys(COMPRESSORS) as ContentEncoding[];
 
+/** Names and values in turn, which is the form that Node writes fastest. */
+type HeaderList = string[];
+
 /** A serialised, compressed reply that can be sent any number of times. */
 export interface PreparedReply {
   statusCode: number;
-  /** Sent with a 304 too. */
-  headers: Record<string, string>;
-  /** Sent only with the body. */
-  bodyHeaders: Record<string, string>;
+  headers: HeaderList;
   body: Buffer;
+  /** The 304 for a request that names `entityTag`. An error has none. */
+  notModified?: { entityTag: string; headers: HeaderList };
 }
 
 export interface ReplyContent {
   text: string;
   contentType: string;
   sources: readonly string[];
+}
+
+function toHeaderList(headers: object): HeaderList {
+  return Object.entries(headers).flatMap(([name, value]) => [name, String(value)]);
 }
 
 /** Null means no compression. */
@@ -53,42 +60,60 @@ export async function prepareContent(
   const content = Buffer.from(text);
   const dataSource = sources.join(',');
   const digest = createHash('sha1').update(dataSource).update(content).digest('base64url');
+  const body = encoding ? await COMPRESSORS[encoding](content) : content;
+  const entityTag = `"${digest}"`;
+  const notModifiedHeaders = {
+    ...COMMON_HEADERS,
+    // Weak, because every encoding of the same content shares it.
+    etag: `W/${entityTag}`,
+    'cache-control': CACHE_CONTROL,
+    vary: 'Accept-Encoding',
+    'data-source': dataSource,
+  };
   return {
     statusCode: 200,
-    headers: {
-      // Weak, because every encoding of the same content shares it.
-      etag: `W/"${digest}"`,
-      'cache-control': CACHE_CONTROL,
-      vary: 'Accept-Encoding',
-      'data-source': dataSource,
-    },
-    bodyHeaders: { 'content-type': contentType, ...(encoding && { 'content-encoding': encoding }) },
-    body: encoding ? await COMPRESSORS[encoding](content) : content,
+    headers: toHeaderList({
+      ...notModifiedHeaders,
+      'content-type': contentType,
+      'content-length': body.length,
+      ...(encoding && { 'content-encoding': encoding }),
+    }),
+    body,
+    notModified: { entityTag, headers: toHeaderList(notModifiedHeaders) },
   };
 }
 
-export function prepareProblem(problem: HttpProblem): PreparedReply {
+/** `extraHeaders` are those that hooks have set, such as the rate limit's `Retry-After`. */
+export function prepareProblem(problem: HttpProblem, extraHeaders: object = {}): PreparedReply {
+  const body = Buffer.from(JSON.stringify(problem.toDocument()));
   return {
     statusCode: problem.statusCode,
-    headers: {
+    headers: toHeaderList({
+      ...extraHeaders,
+      ...COMMON_HEADERS,
       'cache-control': 'no-store',
-      ...(problem.statusCode === 503 && { 'retry-after': String(RETRY_AFTER_SECONDS) }),
-    },
-    bodyHeaders: { 'content-type': PROBLEM_CONTENT_TYPE },
-    body: Buffer.from(JSON.stringify(problem.toDocument())),
+      'content-type': PROBLEM_CONTENT_TYPE,
+      'content-length': body.length,
+      ...(problem.statusCode === 503 && { 'retry-after': RETRY_AFTER_SECONDS }),
+    }),
+    body,
   };
 }
 
 /** The weak comparison of RFC 9110, section 13.1.2. */
-function matchesEtag(ifNoneMatch: string | undefined, etag: string | undefined): boolean {
-  if (!ifNoneMatch || !etag) return false;
-  return ifNoneMatch === '*' || ifNoneMatch.includes(etag.slice('W/'.length));
+function matchesEntityTag(ifNoneMatch: string | undefined, entityTag: string): boolean {
+  if (!ifNoneMatch) return false;
+  return ifNoneMatch === '*' || ifNoneMatch.includes(entityTag);
 }
 
-export function sendPreparedReply(reply: FastifyReply, prepared: PreparedReply): FastifyReply {
-  reply.headers(prepared.headers);
-  if (matchesEtag(reply.request.headers['if-none-match'], prepared.headers.etag)) {
-    return reply.code(304).send();
+/** Writes to Node's response, because `reply.send` would copy each header on every request. */
+export function sendPreparedReply(reply: FastifyReply, prepared: PreparedReply): void {
+  const { notModified } = prepared;
+  const ifNoneMatch = reply.request.headers['if-none-match'];
+  reply.hijack();
+  if (notModified && matchesEntityTag(ifNoneMatch, notModified.entityTag)) {
+    reply.raw.writeHead(304, notModified.headers).end();
+  } else {
+    reply.raw.writeHead(prepared.statusCode, prepared.headers).end(prepared.body);
   }
-  return reply.code(prepared.statusCode).headers(prepared.bodyHeaders).send(prepared.body);
 }

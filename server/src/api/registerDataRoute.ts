@@ -36,7 +36,7 @@ function buildRouteSchema(route: DataRoute): FastifySchema {
     tags: ['Data'],
     summary: route.summary,
     description: route.description,
-    querystring: route.parameters.extend({ format: formatParameter }),
+    querystring: z.compile(route.parameters.extend({ format: formatParameter })),
     response: {
       200: {
         description: 'The rows',
@@ -65,6 +65,7 @@ export function registerDataRoute(
   route: DataRoute,
   { database, settings, clock, cache, buildQueue }: DataRouteDependencies,
 ): void {
+  const rowSchema = z.compile(route.rowSchema);
   app.get<{ Querystring: Pick<Representation, 'format'> }>(route.path, {
     schema: buildRouteSchema(route),
     async handler(request, reply) {
@@ -78,11 +79,7 @@ export function registerDataRoute(
         buildQueue.assertCapacity();
         const context = { database, settings, nowMs };
         const query = route.createQuery(request.query, context);
-        const representation = {
-          rowSchema: route.rowSchema,
-          format: request.query.format,
-          encoding,
-        };
+        const representation = { rowSchema, format: request.query.format, encoding };
         return {
           topics: query.topics === 'volatile' ? [] : query.topics,
           result: buildQueue

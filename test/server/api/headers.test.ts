@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { COMMON_HEADERS } from '../../../server/src/api/commonHeaders';
 import { DATA_PATHS } from './support/storedData';
 import { startSeededApi, startTestApi, type SeededApi } from './support/testApi';
 
@@ -120,4 +121,21 @@ describe('CORS and security headers', () => {
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.match(headers['content-security-policy'], /default-src 'none'/);
   });
+
+  for (const [description, request] of Object.entries({
+    'a data reply': { url: PATH },
+    'a 304': { url: PATH, headers: { 'If-None-Match': '*' } },
+    'an invalid parameter': { url: '/generation' },
+    'an unknown route': { url: '/unknown' },
+    'a malformed path': { url: '/%zz' },
+    'a probe': { url: '/health' },
+    'a preflight': { url: PATH, method: 'OPTIONS' },
+  })) {
+    it(`are all sent for ${description}`, async () => {
+      const { headers } = await api.request(request);
+      for (const [name, expected] of Object.entries(COMMON_HEADERS)) {
+        assert.equal(headers[name], expected);
+      }
+    });
+  }
 });

@@ -25,7 +25,7 @@ function createFixture(maxBytes?: number) {
   }: BuildOptions = {}) {
     const { reply } = await cache.getOrBuild(key, () => {
       const body = Buffer.alloc(byteCount, ++buildCount);
-      const result = { reply: { statusCode: 200, headers: {}, bodyHeaders: {}, body }, isVolatile };
+      const result = { reply: { statusCode: 200, headers: [], body }, isVolatile };
       return { topics: ['gas'], result: completion.then(() => result) };
     });
     await flushPromises();
