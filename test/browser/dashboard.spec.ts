@@ -1,3 +1,4 @@
+import { openSheet } from './support/sheet';
 import { APP_API_URL, expect, test } from './support/test';
 
 test("the price card shows the mean of the API's quarters for the current hour", async ({
@@ -41,6 +42,17 @@ test('days of supply average 30 gas days', async ({ page }) => {
   await page.getByLabel('Explain Gas supply').tap();
 
   await expect(page.getByTestId('sheet')).toContainText('on 30 of the last 30 days');
+});
+
+test("a tap inside a card's sheet does not open the card's screen", async ({ page }) => {
+  await page.goto('/');
+  await openSheet(page.getByLabel('Explain Electricity price'));
+
+  await page.getByTestId('quote').tap();
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await expect(page.getByTestId('screen-Dashboard')).toBeVisible();
+  await expect(page.getByTestId('screen-Prices')).toHaveCount(0);
 });
 
 test('tapping a slice selects it without leaving the Dashboard', async ({ page }) => {
@@ -93,20 +105,6 @@ test('a full local storage neither stops the app nor loses a preference', async 
   await page.reload();
 
   await expect(page.getByLabel('Country: Austria')).toBeVisible();
-});
-
-test.describe('in Spain', () => {
-  test.use({ locale: 'es-ES' });
-
-  test('a withheld price gives way to the household average', async ({ page, api }) => {
-    api.url = api.withholdingUrl;
-
-    await page.goto('/');
-
-    await expect(page.getByTestId('card-Electricity price')).toContainText(
-      /not licensed for publication.*household price.*ct\/kWh.*half of 20\d\d.*Eurostat/,
-    );
-  });
 });
 
 test.describe('when requests fail', () => {

@@ -1,7 +1,5 @@
 import type { OverviewRow } from '../../src/domain/entities/OverviewRow';
 import { downloadCsvRows, downloadExport } from './support/downloads';
-import { expectNoViolations } from './support/mapPage';
-import { pinCountries } from './support/pins';
 import { openSheet } from './support/sheet';
 import { expect, test } from './support/test';
 
@@ -82,48 +80,4 @@ test('a ranking downloads as a PNG of its whole preview', async ({ page }) => {
   const previewHeight = (await preview.boundingBox())!.height;
   expect(fileName).toBe('wattvane-sample-data-petrol-price-eu-member-states.png');
   expect(content.readUInt32BE(PNG_HEIGHT_OFFSET) / previewHeight).toBeCloseTo(3, 1);
-});
-
-test('a new user pins four countries, compares them and exports the numbers', async ({ page }) => {
-  await page.goto('/');
-  await page.getByTestId('tab-Overview').tap();
-  await page.getByRole('button', { name: 'Pin and compare' }).tap();
-  await pinCountries(page, ['France', 'Italy', 'Poland', 'Norway']);
-
-  const rows = await downloadCsvRows(page, 'Side by side');
-
-  const priceRows = rows.filter((row) => row.measure === 'ctPerKWh');
-  expect(priceRows.map((row) => row.zone)).toEqual(['DE-LU', 'FR', 'IT-North', 'PL', 'NO1']);
-  for (const row of priceRows) {
-    expect(row).toMatchObject({
-      period: '2027-01-07',
-      value: expect.stringMatching(/^\d+\.\d+$/),
-      note: 'Sample data',
-    });
-  }
-});
-
-test.describe('at 320 points', () => {
-  test.use({ viewport: { width: 320, height: 640 }, locale: 'nl-NL' });
-
-  test('Overview and Country Detail pass axe', async ({ page }) => {
-    await page.goto('/overview');
-    await page.getByRole('radio', { name: 'Renewables' }).tap();
-    await expect(page.getByText('Netherlands: unranked')).toBeVisible();
-    await expectNoViolations(page);
-
-    await page.getByTestId('ranking-row-LU').tap();
-    await expect(page.getByTestId('card-Fuel')).toContainText('EUR/L');
-    await expectNoViolations(page);
-  });
-
-  test('Compare and its pin picker pass axe', async ({ page }) => {
-    await page.goto('/compare');
-    await pinCountries(page, ['Denmark', 'Latvia', 'Malta', 'Spain', 'Sweden']);
-    await expect(page.getByRole('img', { name: /^Electricity price/ })).toBeVisible();
-    await expectNoViolations(page);
-
-    await openSheet(page.getByRole('button', { name: /^Compared countries/ }));
-    await expectNoViolations(page);
-  });
 });

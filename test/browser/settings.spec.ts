@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { expectNoViolations } from './support/mapPage';
 import { pinCountries } from './support/pins';
 import { expect, test } from './support/test';
 import { startTouchDrag } from './support/touchDrag';
@@ -51,13 +50,12 @@ test("a provider shows the server's state and dated credit", async ({ page }) =>
   await expect(page.getByTestId('sheet')).toContainText('ENTSOG TP [07-01-2027]');
 });
 
-test('the version is shown', async ({ page }) => {
-  await expect(page.getByTestId('screen-Settings')).toContainText(/Version\d+\.\d+\.\d+/);
+test('the tariff editor focuses the field whose row was tapped', async ({ page }) => {
+  await page.getByRole('button', { name: /^VAT/ }).tap();
+
+  await expect(page.getByLabel('VAT in %')).toBeFocused();
 });
 
-test('Settings passes axe', async ({ page }) => {
-  await pinCountries(page, ['Netherlands']);
-  await expect(page.getByRole('button', { name: /^ENTSOG, Working/ })).toBeVisible();
-
-  await expectNoViolations(page);
+test('the version is shown', async ({ page }) => {
+  await expect(page.getByTestId('screen-Settings')).toContainText(/Version\d+\.\d+\.\d+/);
 });

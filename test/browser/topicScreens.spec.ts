@@ -57,7 +57,7 @@ test.describe('Prices', () => {
     );
   });
 
-  test('finds the cheapest three hours in Copenhagen, with a typed tariff', async ({ page }) => {
+  test('adds a typed tariff to the cheapest hours of the chosen zone', async ({ page }) => {
     await page.goto('/prices/dk');
     await page.getByRole('button', { name: /^Price zone/ }).tap();
     await page.getByRole('radio', { name: /Copenhagen/ }).tap();
@@ -89,16 +89,6 @@ test.describe('Prices', () => {
       await page.getByRole('radio', { name: new RegExp(`^${range}`) }).tap();
       await expect(page.getByTestId('stat-Average')).toContainText(period);
     }
-  });
-
-  test('shows the household price where the exchange price is withheld', async ({ page, api }) => {
-    api.url = api.withholdingUrl;
-
-    await page.goto('/prices/es');
-
-    await expect(page.getByTestId('screen-Prices')).toContainText(
-      /not licensed for publication.*Average household price.*ct\/kWh/,
-    );
   });
 });
 

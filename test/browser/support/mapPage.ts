@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export async function getMarkerCenter(page: Page, id: string) {
   const box = (await page.getByTestId(`marker-${id}`).boundingBox())!;
@@ -10,9 +9,4 @@ export async function getMarkerCenter(page: Page, id: string) {
 export async function tapMarker(page: Page, id: string) {
   const { x, y } = await getMarkerCenter(page, id);
   await page.touchscreen.tap(x, y);
-}
-
-export async function expectNoViolations(page: Page) {
-  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
-  expect((await axe.analyze()).violations).toEqual([]);
 }

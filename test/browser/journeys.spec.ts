@@ -1,0 +1,91 @@
+// What a new user comes to do, each from the first screen.
+import { least, mean } from 'd3-array';
+import { downloadCsvRows } from './support/downloads';
+import { pinCountries } from './support/pins';
+import { openSheet } from './support/sheet';
+import { expect, test } from './support/test';
+
+const QUARTERS_IN_THREE_HOURS = 12;
+
+test.describe('in Copenhagen', () => {
+  const timeZone = 'Europe/Copenhagen';
+  test.use({ locale: 'da-DK', timezoneId: timeZone });
+
+  test('a user finds the cheapest three hours ahead', async ({ page, request, api }) => {
+    const response = await request.get(
+      `${api.url}/prices?country=DK&zone=DK2&from=2027-01-07T13:30:00Z&to=2027-01-08T23:00:00Z`,
+    );
+    const quarters: { start: string; eurPerMWh: number }[] = await response.json();
+    const windows = quarters
+      .map((_, index) => quarters.slice(index, index + QUARTERS_IN_THREE_HOURS))
+      .filter(({ length }) => length === QUARTERS_IN_THREE_HOURS);
+    const [firstQuarter] = least(windows, (rows) => mean(rows, (row) => row.eurPerMWh))!;
+    const expectedStart = new Date(firstQuarter!.start).toLocaleTimeString('en-GB', {
+      timeZone,
+      timeStyle: 'short',
+    });
+
+    await page.goto('/');
+    await openSheet(page.getByRole('button', { name: /^Price zone/ }));
+    await page.getByRole('radio', { name: /Copenhagen/ }).tap();
+    await page.getByRole('button', { name: 'Open Electricity price' }).tap();
+
+    await expect(page.getByRole('img', { name: /zone DK2/ })).toBeVisible();
+    await expect(page.getByTestId('card-Cheapest time ahead')).toContainText('For 3 hours');
+    await expect(page.getByTestId('cheapest-time')).toContainText(`${expectedStart}–`);
+  });
+});
+
+test.describe('in Spain', () => {
+  test.use({ locale: 'es-ES' });
+
+  test('a withheld price gives way to the household average', async ({ page, api }) => {
+    const expectedText =
+      /not licensed for publication.*household price.*ct\/kWh.*half of 20\d\d.*Eurostat/;
+    api.url = api.withholdingUrl;
+
+    await page.goto('/');
+    await expect(page.getByTestId('card-Electricity price')).toContainText(expectedText);
+
+    await page.getByRole('button', { name: 'Open Electricity price' }).tap();
+    await expect(page.getByTestId('screen-Prices')).toContainText(expectedText);
+    await expect(page.getByRole('link', { name: 'See it on Energy-Charts' })).toBeVisible();
+  });
+});
+
+test('a user checks German storage for the date and shares the sentence', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Open Gas storage' }).tap();
+  await expect(page.getByTestId('stat-Vs five-year average')).toBeInViewport();
+  await openSheet(page.getByRole('button', { name: 'Explain For the time of year' }));
+  await page.getByRole('button', { name: 'Share sentence' }).tap();
+
+  await expect(page.getByText('Copied to the clipboard.')).toBeInViewport();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Sample data: Gas storage in Germany was \d+\.\d% full on gas day 5 January 2027, [\d.]+ points (above|below) the five-year average .*Source: GIE AGSI, via Wattvane\.$/,
+  );
+});
+
+test('a user pins four countries, compares them and exports the numbers', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('tab-Overview').tap();
+  await page.getByRole('button', { name: 'Pin and compare' }).tap();
+  await pinCountries(page, ['France', 'Italy', 'Poland', 'Norway']);
+
+  const rows = await downloadCsvRows(page, 'Side by side');
+
+  const priceRows = rows.filter((row) => row.measure === 'ctPerKWh');
+  expect(priceRows.map((row) => row.zone)).toEqual(['DE-LU', 'FR', 'IT-North', 'PL', 'NO1']);
+  for (const row of priceRows) {
+    expect(row).toMatchObject({
+      period: '2027-01-07',
+      value: expect.stringMatching(/^\d+\.\d+$/),
+      note: 'Sample data',
+    });
+  }
+});
