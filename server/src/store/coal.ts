@@ -59,8 +59,11 @@ export async function readCoal(
   ]);
   const stocks = listCoalStocks(readings);
   const newestPeriods = new Map(stocks.map(({ country, period }) => [country, period]));
+  const firstPeriods = new Map(
+    [...newestPeriods].map(([country, period]) => [country, addMonths(period, 1 - monthCount)]),
+  );
   const rows = stocks.filter(
-    ({ country, period }) => addMonths(period, monthCount) > (newestPeriods.get(country) ?? period),
+    ({ country, period }) => period >= (firstPeriods.get(country) ?? period),
   );
   return toReadResult(rows, ['eurostat']);
 }

@@ -22,14 +22,19 @@ import { EMPTY_BATCH_RESULT, type BatchResult } from './results';
 /** How far one interval can affect another's completeness: a day as major, then until it retires. */
 const CONTEXT_DAYS = SERIES_RETIREMENT_DAYS + 1;
 
+function isSameReport(
+  before: readonly ReportedInterval[],
+  after: readonly ReportedInterval[],
+): boolean {
+  return before.length === after.length && serializeReport(before) === serializeReport(after);
+}
+
 function listChangedDates(
   before: ReadonlyMap<string, ReportedInterval[]>,
   after: ReadonlyMap<string, ReportedInterval[]>,
 ): string[] {
   return [...new Set([...before.keys(), ...after.keys()])]
-    .filter(
-      (date) => serializeReport(before.get(date) ?? []) !== serializeReport(after.get(date) ?? []),
-    )
+    .filter((date) => !isSameReport(before.get(date) ?? [], after.get(date) ?? []))
     .sort();
 }
 

@@ -19,14 +19,14 @@ export interface DailyPowerFlow {
   reportedUntilMs: number;
 }
 
+type ReportedPoint = SeriesPoint & { value: number };
+
 /** The mean over the reported part of each Central European day. */
 export function listDailyPowerFlows(points: readonly SeriesPoint[]): DailyPowerFlow[] {
-  const reported = points.flatMap(({ value, ...point }) =>
-    value === null ? [] : { ...point, mw: value },
-  );
+  const reported = points.filter((point): point is ReportedPoint => point.value !== null);
   return [...groupByMarketDate(reported)].map(([date, dayPoints]) => {
     const minutes = dayPoints.reduce((sum, point) => sum + point.minutes, 0);
-    const mwMinutes = dayPoints.reduce((sum, point) => sum + point.mw * point.minutes, 0);
+    const mwMinutes = dayPoints.reduce((sum, point) => sum + point.value * point.minutes, 0);
     return {
       date,
       meanMw: roundDecimal(mwMinutes / minutes, MW_DECIMALS),

@@ -2,7 +2,7 @@ import type { Flow, FlowKind } from '../entities/Flow';
 import { GAS_POINTS } from '../places/gasPoints';
 import { POWER_BORDERS } from '../places/powerBorders';
 import { toGasFlow, toPowerFlow } from './dailyFlows';
-import { isPartialDay } from './dayCoverage';
+import { getRequiredMinutes } from './dayCoverage';
 
 const COMPLETE_DAY_FRACTION = 0.9;
 
@@ -38,7 +38,8 @@ export function listMissingFlows(kind: FlowKind, date: string, flows: readonly F
 
 /** The fraction of the required flows that have a value. A partial power day does not count. */
 export function getFlowCoverage(kind: FlowKind, date: string, flows: readonly Flow[]): number {
-  const wholeDayFlows = flows.filter(({ minutes }) => !minutes || !isPartialDay(date, minutes));
+  const requiredMinutes = getRequiredMinutes(date);
+  const wholeDayFlows = flows.filter(({ minutes }) => !minutes || minutes >= requiredMinutes);
   const requiredCount = listRequiredFlows(kind, date).length;
   return (requiredCount - listMissingFlows(kind, date, wholeDayFlows).length) / requiredCount;
 }

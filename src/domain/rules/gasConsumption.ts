@@ -41,9 +41,11 @@ export function addDailyConsumption<Day extends { gasDay: string; yearlyUseTWh: 
   return [...groupBy(days, (day) => getMonth(day.gasDay))].flatMap(([month, monthDays]) => {
     const monthMean =
       getMonthMean(month, 'measured') ?? getMonthMean(addMonths(month, -12), 'last-year');
-    return monthDays.map((day) => ({
-      ...day,
-      ...(monthMean ?? getDailyMean(day.yearlyUseTWh, YEAR_DAYS, 'annual') ?? UNKNOWN_CONSUMPTION),
-    }));
+    return monthDays.map((day) => {
+      const consumption =
+        monthMean ?? getDailyMean(day.yearlyUseTWh, YEAR_DAYS, 'annual') ?? UNKNOWN_CONSUMPTION;
+      // In Node 20, a spread that adds fields takes eight times as long.
+      return Object.assign({}, day, consumption);
+    });
   });
 }

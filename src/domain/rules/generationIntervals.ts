@@ -1,6 +1,6 @@
 import type { GenerationSeries } from '../entities/Series';
 import { getEndMs, splitIntoSegments } from '../time/intervals';
-import { countMinutes, type TimeSpan } from '../time/marketTime';
+import { countMinutes } from '../time/marketTime';
 
 export type SeriesDescriptor = Omit<GenerationSeries, 'points'>;
 
@@ -19,24 +19,36 @@ export interface ReportedInterval {
 /** One value per series, the last one given, in order of name. */
 function deduplicateValues(values: readonly SeriesValue[]): SeriesValue[] {
   const valuesByName = new Map<string, SeriesValue>();
-  for (const { series, mw } of values) valuesByName.set(series.name, { series, mw });
+  for (const value of values) valuesByName.set(value.series.name, value);
   return [...valuesByName.values()].sort((a, b) => (a.series.name < b.series.name ? -1 : 1));
+}
+
+/** Joins the points of equal start and length. Intervals of different lengths still overlap. */
+function groupPoints(seriesList: readonly GenerationSeries[]): ReportedInterval[] {
+  const intervals: ReportedInterval[] = [];
+  const intervalsByStart = new Map<number, ReportedInterval>();
+  for (const { points, ...series } of seriesList) {
+    for (const { startMs, minutes, value: mw } of points) {
+      if (mw === null) continue;
+      let interval = intervalsByStart.get(startMs);
+      if (interval?.minutes !== minutes) {
+        interval = { startMs, minutes, values: [] };
+        intervals.push(interval);
+        intervalsByStart.set(startMs, interval);
+      }
+      interval.values.push({ series, mw });
+    }
+  }
+  return intervals;
 }
 
 /** Turns a reply's series into intervals, oldest first. Series of different steps take the finest. */
 export function alignSeries(seriesList: readonly GenerationSeries[]): ReportedInterval[] {
-  const values: (SeriesValue & TimeSpan)[] = [];
-  for (const { points, ...series } of seriesList) {
-    for (const point of points) {
-      if (point.value === null) continue;
-      values.push({ startMs: point.startMs, endMs: getEndMs(point), series, mw: point.value });
-    }
-  }
-  return splitIntoSegments(values).map((segment) => ({
-    startMs: segment.startMs,
-    minutes: countMinutes(segment),
-    values: deduplicateValues(segment.items),
+  const intervals = groupPoints(seriesList).map((interval) => ({
+    ...interval,
+    values: deduplicateValues(interval.values),
   }));
+  return mergeReportedIntervals([], intervals);
 }
 
 /** Revises `stored` series by series, so that a value which `incoming` lacks is kept. */

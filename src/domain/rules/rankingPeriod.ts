@@ -46,8 +46,8 @@ export function chooseObservations<Item extends Observation>(
   const rankingPeriod = findRankingPeriod(observations);
   if (rankingPeriod === null) return choices;
 
-  const getDistanceMs = ({ period }: Item): number =>
-    Math.abs(Date.parse(period) - Date.parse(rankingPeriod));
+  const rankingMs = Date.parse(rankingPeriod);
+  const getDistanceMs = ({ period }: Item): number => Math.abs(Date.parse(period) - rankingMs);
 
   for (const [country, group] of groupBy(observations, (item) => item.country)) {
     const newestFirst = group.sort((a, b) => Date.parse(b.period) - Date.parse(a.period));

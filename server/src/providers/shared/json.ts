@@ -79,10 +79,11 @@ export function parseShape<Shape>(
 
 /** As `z.array`, but stops at the first invalid item: an issue for each could exhaust the heap. */
 export function createArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  const compiledSchema = z.compile(itemSchema);
   return z.custom<unknown[]>(Array.isArray, 'Expected an array').transform((inputs, context) => {
     const items: Item[] = [];
     for (const input of inputs) {
-      const result = itemSchema.safeParse(input);
+      const result = compiledSchema.safeParse(input);
       if (!result.success) {
         for (const { message, path } of result.error.issues) {
           context.addIssue({ code: 'custom', message, path: [items.length, ...path] });

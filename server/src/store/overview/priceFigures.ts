@@ -2,7 +2,7 @@ import type { Country } from '../../../../src/domain/entities/Country';
 import type { OverviewFigure } from '../../../../src/domain/entities/OverviewRow';
 import type { ProviderId } from '../../../../src/domain/entities/Provider';
 import { EU_COUNTRIES } from '../../../../src/domain/places/countries';
-import { isPartialDay } from '../../../../src/domain/rules/dayCoverage';
+import { getRequiredMinutes } from '../../../../src/domain/rules/dayCoverage';
 import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { readNewestHouseholdPrices } from '../householdPrices';
@@ -32,6 +32,7 @@ export async function readPriceFigures(
     [DEFAULT_ZONES, new Date(getMarketDayStart(today))],
   );
   const servedMeans = means.filter((mean) => mean.includesRestricted === includeRestricted);
+  const requiredMinutes = getRequiredMinutes(today);
 
   function getPriceFigure({ biddingZone }: Country): OverviewFigure {
     if (biddingZone === null) return createMissingFigure('no-market');
@@ -40,7 +41,7 @@ export async function readPriceFigures(
       const isWithheld = means.some(({ zone }) => zone === biddingZone);
       return createMissingFigure(isWithheld ? 'withheld' : 'no-data');
     }
-    const reason = isPartialDay(today, mean.minutes) ? 'partial' : null;
+    const reason = mean.minutes < requiredMinutes ? 'partial' : null;
     return { value: mean.eurPerMWh, period: today, estimate: false, reason };
   }
 

@@ -1,6 +1,6 @@
 import type { Country } from '../../../../src/domain/entities/Country';
 import type { OverviewFigure, UnrankedReason } from '../../../../src/domain/entities/OverviewRow';
-import { isPartialDay } from '../../../../src/domain/rules/dayCoverage';
+import { getRequiredMinutes } from '../../../../src/domain/rules/dayCoverage';
 import { getRenewableShare } from '../../../../src/domain/rules/generation';
 import {
   chooseObservations,
@@ -29,7 +29,7 @@ async function readRankingHours(database: Queryable, nowMs: number): Promise<Cho
   });
   const wholeHours = (await readMixes(database, 'hour', selections))
     .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
-    .map((hour) => ({ ...hour, period: new Date(hour.startMs).toISOString() }));
+    .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
   return [...chooseObservations(wholeHours, RANKING_TOLERANCE_MS.hour).values()].map(
     ({ observation, isRanked }) => ({ ...observation, reason: isRanked ? null : 'other-period' }),
   );
@@ -39,12 +39,13 @@ async function readRankingHours(database: Queryable, nowMs: number): Promise<Cho
 async function readYesterday(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
   const yesterday = addDays(getMarketDate(nowMs), -1);
   const span = getMarketDaySpan(yesterday);
+  const requiredMinutes = getRequiredMinutes(yesterday);
   const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '7d', nowMs);
   const selections = providers.map((choice) => ({ ...choice, ...span }));
   return (await readMixes(database, 'day', selections)).map((day) => ({
     ...day,
     period: yesterday,
-    reason: isPartialDay(yesterday, day.minutes) ? 'partial' : null,
+    reason: day.minutes < requiredMinutes ? 'partial' : null,
   }));
 }
 
@@ -60,8 +61,10 @@ export async function readRenewableFigures(
   database: Queryable,
   nowMs: number,
 ): Promise<FigureGroup<'renewableShare' | 'renewableShareYesterday'>> {
-  const hours = await readRankingHours(database, nowMs);
-  const days = await readYesterday(database, nowMs);
+  const [hours, days] = await Promise.all([
+    readRankingHours(database, nowMs),
+    readYesterday(database, nowMs),
+  ]);
   return {
     sources: [...hours, ...days].map((mix) => mix.provider),
     getFigures: (country) => ({
