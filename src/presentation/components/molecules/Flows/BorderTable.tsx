@@ -33,8 +33,10 @@ function getCoverageNote({ coverage, imports, exports }: BorderBalance): string 
 export function BorderTable({ borders }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const hasBars = width / fontScale >= MIN_WIDTH_FOR_BARS;
-  const cellStyle = [styles.cell, { minWidth: 42 * fontScale }];
-  const netCellStyle = [styles.cell, { minWidth: 56 * fontScale }];
+  // With large text, the three columns share the whole row.
+  const rowWidth = width - 2 * spacing.xl;
+  const cellStyle = [styles.cell, { minWidth: Math.min(48 * fontScale, 0.3 * rowWidth) }];
+  const netCellStyle = [styles.cell, { minWidth: Math.min(58 * fontScale, 0.4 * rowWidth) }];
   const largestNet = getLargestNet(borders);
 
   function renderRow(border: BorderBalance): ReactElement {

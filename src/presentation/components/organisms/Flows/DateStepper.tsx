@@ -28,7 +28,7 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateRange = getFlowDateRange(useDeviceTime().nowMs);
   const { width, fontScale } = useWindowDimensions();
-  const hasWeekday = width >= MIN_WIDTH_FOR_WEEKDAY;
+  const hasWeekday = width / fontScale >= MIN_WIDTH_FOR_WEEKDAY;
   const titleWidth = hasWeekday ? TITLE_WIDTHS.withWeekday : TITLE_WIDTHS.withoutWeekday;
   const baseDate = date ?? dateRange.to;
 
