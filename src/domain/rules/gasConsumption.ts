@@ -1,8 +1,8 @@
 import type { ConsumptionBasis } from '../entities/GasStorageDay';
 import { groupBy } from '../groupBy';
 import { addMonths, countDaysInMonth, getMonth } from '../time/calendar';
+import { YEAR_DAYS } from './daysOfSupply';
 
-const YEAR_DAYS = 365;
 const SIGNIFICANT_DIGITS = 7;
 
 export interface DailyConsumption {

@@ -64,6 +64,14 @@ describe('format=csv', () => {
     assert.deepEqual(cells, ['84.2', YESTERDAY, 'false', '']);
   });
 
+  it("gives an overview figure's own source and inputs", async () => {
+    const germany = (await getCsvRecords('/overview?')).find(({ country }) => country === 'DE');
+    const cells = ['sources', 'dividend', 'divisor'].map(
+      (field) => germany?.[`renewableShare.${field}`],
+    );
+    assert.deepEqual(cells, ['energy-charts', '4000', '10000']);
+  });
+
   it('writes a list as one cell', async () => {
     const [record] = await getCsvRecords('/coal?country=DE');
     assert.equal(record?.fuels, 'hard brown');

@@ -48,6 +48,8 @@ describe('readOverview', () => {
       period: '2026-11-10',
       estimate: false,
       reason: null,
+      sources: ['energy-charts'],
+      minutes: 1440,
     });
   });
 
@@ -98,6 +100,9 @@ describe('readOverview', () => {
       period: '2026-11-10T08:00:00.000Z',
       estimate: false,
       reason: null,
+      sources: ['entsoe'],
+      dividend: 40,
+      divisor: 100,
     });
   });
 
@@ -110,6 +115,9 @@ describe('readOverview', () => {
       period: '2026-11-10T00:00:00.000Z',
       estimate: false,
       reason: 'other-period',
+      sources: ['entsoe'],
+      dividend: 40,
+      divisor: 100,
     });
   });
 
@@ -131,6 +139,10 @@ describe('readOverview', () => {
       period: '2026-11-09',
       estimate: false,
       reason: null,
+      sources: ['entsoe'],
+      dividend: 450,
+      divisor: 500,
+      minutes: 1440,
     });
   });
 

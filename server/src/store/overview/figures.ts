@@ -1,9 +1,5 @@
 import type { Country } from '../../../../src/domain/entities/Country';
-import type {
-  OverviewFigure,
-  OverviewRow,
-  UnrankedReason,
-} from '../../../../src/domain/entities/OverviewRow';
+import type { OverviewRow } from '../../../../src/domain/entities/OverviewRow';
 import type { DataSourceId } from '../../../../src/domain/entities/Provider';
 import { EU_COUNTRIES } from '../../../../src/domain/places/countries';
 
@@ -13,8 +9,4 @@ export const EU_COUNTRY_CODES: readonly string[] = EU_COUNTRIES.map(({ code }) =
 export interface FigureGroup<Name extends keyof OverviewRow> {
   getFigures(country: Country): Pick<OverviewRow, Name>;
   sources: DataSourceId[];
-}
-
-export function createMissingFigure(reason: UnrankedReason): OverviewFigure {
-  return { value: null, period: null, estimate: false, reason };
 }

@@ -3,10 +3,11 @@ import type { OverviewFigure } from '../../../../src/domain/entities/OverviewRow
 import type { ProviderId } from '../../../../src/domain/entities/Provider';
 import { EU_COUNTRIES } from '../../../../src/domain/places/countries';
 import { getRequiredMinutes } from '../../../../src/domain/rules/dayCoverage';
+import { createMissingFigure } from '../../../../src/domain/rules/ranking';
 import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { readNewestHouseholdPrices } from '../householdPrices';
-import { createMissingFigure, EU_COUNTRY_CODES, type FigureGroup } from './figures';
+import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 const DEFAULT_ZONES = EU_COUNTRIES.flatMap((country) => country.biddingZone ?? []);
 
@@ -42,7 +43,8 @@ export async function readPriceFigures(
       return createMissingFigure(isWithheld ? 'withheld' : 'no-data');
     }
     const reason = mean.minutes < requiredMinutes ? 'partial' : null;
-    return { value: mean.eurPerMWh, period: today, estimate: false, reason };
+    const { eurPerMWh: value, providers: sources, minutes } = mean;
+    return { value, period: today, estimate: false, reason, sources, minutes };
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { Country } from '../../../../src/domain/entities/Country';
 import type { OverviewFigure, UnrankedReason } from '../../../../src/domain/entities/OverviewRow';
 import { getRequiredMinutes } from '../../../../src/domain/rules/dayCoverage';
-import { getRenewableShare } from '../../../../src/domain/rules/generation';
+import { createMissingFigure, createShareFigure } from '../../../../src/domain/rules/ranking';
 import {
   chooseObservations,
   RANKING_TOLERANCE_MS,
@@ -12,7 +12,7 @@ import { getMarketDate, getMarketDaySpan } from '../../../../src/domain/time/mar
 import type { Queryable } from '../../database/pool';
 import { readMixes, type StoredMix } from '../generationMixes';
 import { chooseGenerationProviders } from '../readGeneration';
-import { createMissingFigure, EU_COUNTRY_CODES, type FigureGroup } from './figures';
+import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 /** The mix that a state's figure is taken from. */
 interface ChosenMix extends StoredMix {
@@ -51,10 +51,18 @@ async function readYesterday(database: Queryable, nowMs: number): Promise<Chosen
 
 function getShareFigure(mixes: readonly ChosenMix[], country: Country): OverviewFigure {
   const chosen = mixes.find((mix) => mix.country === country.code);
-  const value = chosen ? getRenewableShare(chosen.mix) : null;
-  if (!chosen || value === null) return createMissingFigure('no-data');
-  const reason = country.unreportedSource ? 'incomplete' : chosen.reason;
-  return { value, period: chosen.period, estimate: false, reason };
+  if (!chosen) return createMissingFigure('no-data');
+  return createShareFigure(chosen.mix, {
+    period: chosen.period,
+    reason: country.unreportedSource ? 'incomplete' : chosen.reason,
+    sources: [chosen.provider],
+  });
+}
+
+function getDayShareFigure(days: readonly ChosenMix[], country: Country): OverviewFigure {
+  const figure = getShareFigure(days, country);
+  const minutes = days.find((day) => day.country === country.code)?.minutes;
+  return figure.value === null ? figure : { ...figure, minutes };
 }
 
 export async function readRenewableFigures(
@@ -69,7 +77,7 @@ export async function readRenewableFigures(
     sources: [...hours, ...days].map((mix) => mix.provider),
     getFigures: (country) => ({
       renewableShare: getShareFigure(hours, country),
-      renewableShareYesterday: getShareFigure(days, country),
+      renewableShareYesterday: getDayShareFigure(days, country),
     }),
   };
 }
