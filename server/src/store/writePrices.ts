@@ -88,9 +88,11 @@ async function writeDailyMeans(
   prices: readonly LicensedPrice[],
 ): Promise<void> {
   const openPrices = prices.filter((price) => price.isOpen);
+  const means = listDailyMeanPrices(prices);
+  const openMeans = openPrices.length === prices.length ? means : listDailyMeanPrices(openPrices);
   await upsertRows(client, PRICE_DAYS, [
-    ...listDailyMeanPrices(prices).map((day) => ({ ...day, zone, includesRestricted: true })),
-    ...listDailyMeanPrices(openPrices).map((day) => ({ ...day, zone, includesRestricted: false })),
+    ...means.map((day) => ({ ...day, zone, includesRestricted: true })),
+    ...openMeans.map((day) => ({ ...day, zone, includesRestricted: false })),
   ]);
 }
 
