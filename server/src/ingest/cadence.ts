@@ -4,9 +4,8 @@ import {
   countMinutes,
   getMarketDate,
   getMarketDaySpan,
-  MARKET_TIME_ZONE,
+  getMarketInstant,
 } from '../../../src/domain/time/marketTime';
-import { moment } from '../../../src/domain/time/zonedMoment';
 import type { Batch } from '../store/batch';
 
 export interface DecodedReply {
@@ -27,7 +26,7 @@ export function pollEvery(intervalMs: number): Cadence {
 }
 
 function getAuctionResultTime(date: string): number {
-  return moment.tz(date, MARKET_TIME_ZONE).hour(AUCTION_RESULT_HOUR).valueOf();
+  return getMarketInstant(date, AUCTION_RESULT_HOUR);
 }
 
 function hasWholePriceDay(batches: Batch[], date: string): boolean {

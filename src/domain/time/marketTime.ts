@@ -1,6 +1,6 @@
 // Central European time, in which market days and gas days are defined.
 import { addDays } from './calendar';
-import { MINUTE_MS } from './durations';
+import { HOUR_MS, MINUTE_MS } from './durations';
 import { moment } from './zonedMoment';
 
 export const MARKET_TIME_ZONE = 'Europe/Brussels';
@@ -13,16 +13,32 @@ export interface TimeSpan {
   endMs: number;
 }
 
+// The zone's offsets are used directly, because building a moment per call is far slower.
+function getMarketZone(): moment.MomentZone {
+  return moment.tz.zone(MARKET_TIME_ZONE)!;
+}
+
+/** A date whose UTC fields read the Central European wall clock at the instant. */
+function toWallClock(instantMs: number): Date {
+  return new Date(instantMs - getMarketZone().utcOffset(instantMs) * MINUTE_MS);
+}
+
+/** The instant at which the Central European wall clock reads `hour` on `date`. */
+export function getMarketInstant(date: string, hour: number): number {
+  const wallClockMs = Date.parse(date) + hour * HOUR_MS;
+  return wallClockMs + getMarketZone().parse(wallClockMs) * MINUTE_MS;
+}
+
 export function getMarketDate(instantMs: number): string {
-  return moment.tz(instantMs, MARKET_TIME_ZONE).format('YYYY-MM-DD');
+  return toWallClock(instantMs).toISOString().slice(0, 10);
 }
 
 export function getMarketHour(instantMs: number): number {
-  return moment.tz(instantMs, MARKET_TIME_ZONE).hour();
+  return toWallClock(instantMs).getUTCHours();
 }
 
 export function getMarketDayStart(date: string): number {
-  return moment.tz(date, MARKET_TIME_ZONE).valueOf();
+  return getMarketInstant(date, 0);
 }
 
 /** 23, 24 or 25 hours long. */
@@ -35,7 +51,7 @@ export function countMinutes({ startMs, endMs }: TimeSpan): number {
 }
 
 export function getGasDayStart(gasDay: string): number {
-  return moment.tz(gasDay, MARKET_TIME_ZONE).hour(GAS_DAY_START_HOUR).valueOf();
+  return getMarketInstant(gasDay, GAS_DAY_START_HOUR);
 }
 
 /** The label of the gas day that is running at the instant. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   formatRecentDate,
   formatRecentInstant,
@@ -17,6 +18,7 @@ import {
   getMarketDate,
   getMarketDaySpan,
 } from '../../../src/domain/time/marketTime';
+import { moment } from '../../../src/domain/time/zonedMoment';
 
 const nowMs = Date.parse('2027-01-07T13:32Z');
 
@@ -81,3 +83,14 @@ test.each([
     expect([isDelayed(Date.parse(limit)), isDelayed(Date.parse(limit) + 1)]).toEqual([false, true]);
   },
 );
+
+test('market dates and their starts agree with moment-timezone', () => {
+  const instants = fc.integer({ min: Date.UTC(2022, 0), max: Date.UTC(2030, 0) });
+  fc.assert(
+    fc.property(fc.noBias(instants), (instantMs) => {
+      const expected = moment.tz(instantMs, 'Europe/Brussels').startOf('day');
+      expect(getMarketDaySpan(getMarketDate(instantMs)).startMs).toBe(expected.valueOf());
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

@@ -1,8 +1,9 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet } from 'react-native';
 
-export const FONT_ASSETS = { Inter_400Regular, Inter_700Bold };
+export const FONT_ASSETS = { Inter_400Regular, Inter_700Bold, ...Ionicons.font };
 
 export const fontFamilies = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' } as const;
 

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import { AreaGasCards } from '../../components/organisms/Gas/AreaGasCards';
 import { StorageComparisonCard } from '../../components/organisms/Gas/StorageComparisonCard';
 import { CountryPicker } from '../../components/organisms/Picker/CountryPicker';
+import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { useBrowsedArea } from '../../hooks/useBrowsedArea';
@@ -45,7 +46,9 @@ export function GasScreen(): ReactElement {
             />
           </EmptyState>
         )}
-        <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
+        <BelowFold>
+          <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
+        </BelowFold>
       </ScreenScrollView>
     </ScreenFrame>
   );

@@ -8,6 +8,7 @@ import { HISTORY_RANGE_OPTIONS } from '../../components/organisms/Chart/rangeOpt
 import { CurrentPowerCards } from '../../components/organisms/Power/CurrentPowerCards';
 import { GenerationHistoryCard } from '../../components/organisms/Power/GenerationHistoryCard';
 import { RenewableTrendCard } from '../../components/organisms/Power/RenewableTrendCard';
+import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { useBrowsedArea } from '../../hooks/useBrowsedArea';
@@ -49,7 +50,7 @@ export function PowerScreen(): ReactElement {
           <>
             <GenerationHistoryCard country={country} range={range} />
             <CurrentPowerCards country={country} />
-            {trendCard}
+            <BelowFold>{trendCard}</BelowFold>
           </>
         ) : (
           <EmptyState

@@ -62,7 +62,7 @@ export function createTimeAxis(
 
   const ticks = tickDates.flatMap((date) =>
     hours.flatMap((hour) => {
-      const time = moment.tz(date, timeZone).hour(hour);
+      const time = moment.utc(Date.parse(date)).hour(hour).tz(timeZone, true);
       const instantMs = time.valueOf();
       if (instantMs < startMs || instantMs >= endMs) return [];
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useGasHistory } from '../../../hooks/useGasHistory';
+import { BelowFold } from '../Screen/BelowFold';
 import { GasSupplyCard } from '../Summary/GasSupplyCard';
 import { OutlookCard } from './OutlookCard';
 import { SeasonalGapCard } from './SeasonalGapCard';
@@ -20,9 +21,11 @@ export function AreaGasCards({ area }: Props): ReactElement {
       <StorageLevelCard {...gas} />
       <SeasonalGapCard {...gas} />
       <YearOverYearCard {...gas} />
-      <OutlookCard {...gas} />
-      <GasSupplyCard area={area} />
-      <StorageRatesCard {...gas} />
+      <BelowFold>
+        <OutlookCard {...gas} />
+        <GasSupplyCard area={area} />
+        <StorageRatesCard {...gas} />
+      </BelowFold>
     </>
   );
 }

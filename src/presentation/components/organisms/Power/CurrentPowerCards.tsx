@@ -4,6 +4,7 @@ import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { Icon } from '../../atoms/Common/Icon';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
+import { BelowFold } from '../Screen/BelowFold';
 import { GenerationMixCard } from '../Summary/GenerationMixCard';
 import { SourceGroupCard } from './SourceGroupCard';
 
@@ -27,7 +28,9 @@ export const CurrentPowerCards = memo(function CurrentPowerCards({ country }: Pr
           onPress={() => openScreen('Prices', country.code)}
         />
       </RowGroup>
-      <GenerationMixCard country={country} isDetailed />
+      <BelowFold>
+        <GenerationMixCard country={country} isDetailed />
+      </BelowFold>
     </>
   );
 });

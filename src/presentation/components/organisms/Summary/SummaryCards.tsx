@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Country } from '../../../../domain/entities/Country';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { CARD_GAP } from '../../theme/metrics';
+import { BelowFold } from '../Screen/BelowFold';
 import { FuelCard } from './FuelCard';
 import { GasStorageCard } from './GasStorageCard';
 import { GasSupplyCard } from './GasSupplyCard';
@@ -43,8 +44,10 @@ export function SummaryCards({ country }: Props): ReactElement {
         <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
       </View>
       <GasStorageCard country={country} onOpen={() => openScreen('Gas', code)} />
-      <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
-      <FuelCard area={code} onOpen={() => openScreen('Fuel', code)} />
+      <BelowFold>
+        <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
+        <FuelCard area={code} onOpen={() => openScreen('Fuel', code)} />
+      </BelowFold>
     </>
   );
 }
