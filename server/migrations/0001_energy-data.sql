@@ -114,13 +114,16 @@ CREATE TABLE gas_consumption_months (
   PRIMARY KEY (area, period)
 );
 
--- As reported: a stock of 0 is interpreted when it is read, beside the deliveries.
+-- As reported: a stock of 0 is interpreted when it is read, beside the deliveries. Here and in
+-- oil_months, each measure has its own estimate flag, which is null while the measure is null.
 CREATE TABLE coal_months (
   country text NOT NULL,
   period text NOT NULL,
   fuel text NOT NULL CHECK (fuel IN ('hard', 'brown')),
   stock_thousand_tonnes double precision,
   deliveries_thousand_tonnes double precision,
+  is_stock_estimated boolean,
+  are_deliveries_estimated boolean,
   PRIMARY KEY (country, period, fuel)
 );
 
@@ -129,6 +132,8 @@ CREATE TABLE oil_months (
   period text NOT NULL,
   thousand_tonnes double precision,
   emergency_days double precision,
+  is_stock_estimated boolean,
+  is_cover_estimated boolean,
   PRIMARY KEY (country, period)
 );
 

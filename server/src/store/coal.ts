@@ -3,6 +3,7 @@ import { COVER_WINDOW_MONTHS, listCoalStocks } from '../../../src/domain/rules/c
 import { addMonths } from '../../../src/domain/time/calendar';
 import type { Queryable } from '../database/pool';
 import type { CoalBatch, CoalReading } from './batch';
+import { toEstimateFlag } from './estimateFlag';
 import { toLabelledResult, toReadResult, type BatchResult, type ReadResult } from './results';
 import { resolveStockQuery, type StockQuery } from './stockQuery';
 import { upsertRows, type Table } from './upsert';
@@ -17,6 +18,16 @@ const COAL_MONTHS: Table<CoalReading> = {
   valueColumns: [
     ['stock_thousand_tonnes', 'float8', (row) => row.stockThousandTonnes],
     ['deliveries_thousand_tonnes', 'float8', (row) => row.deliveriesThousandTonnes],
+    [
+      'is_stock_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.stockThousandTonnes, row.stockEstimated),
+    ],
+    [
+      'are_deliveries_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.deliveriesThousandTonnes, row.deliveriesEstimated),
+    ],
   ],
 };
 
@@ -32,7 +43,9 @@ const SELECT_READINGS = `
   ) AS newest
   CROSS JOIN LATERAL (
     SELECT country, period, fuel, stock_thousand_tonnes AS "stockThousandTonnes",
-           deliveries_thousand_tonnes AS "deliveriesThousandTonnes"
+           deliveries_thousand_tonnes AS "deliveriesThousandTonnes",
+           is_stock_estimated IS TRUE AS "stockEstimated",
+           are_deliveries_estimated IS TRUE AS "deliveriesEstimated"
     FROM coal_months
     WHERE country = requested.country AND period <= newest.period
       AND period > to_char(to_date(newest.period, 'YYYY-MM') - make_interval(months => $2), 'YYYY-MM')

@@ -2,6 +2,7 @@ import type { OilStock } from '../../../src/domain/entities/OilStock';
 import { selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
 import type { Queryable } from '../database/pool';
 import type { OilBatch } from './batch';
+import { toEstimateFlag } from './estimateFlag';
 import { toLabelledResult, toReadResult, type BatchResult, type ReadResult } from './results';
 import { resolveStockQuery, type StockQuery } from './stockQuery';
 import { upsertRows, type Table } from './upsert';
@@ -15,6 +16,16 @@ const OIL_MONTHS: Table<OilStock> = {
   valueColumns: [
     ['thousand_tonnes', 'float8', (row) => row.thousandTonnes],
     ['emergency_days', 'float8', (row) => row.emergencyDays],
+    [
+      'is_stock_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.thousandTonnes, row.stockEstimated),
+    ],
+    [
+      'is_cover_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.emergencyDays, row.coverEstimated),
+    ],
   ],
 };
 
@@ -34,7 +45,8 @@ export async function readOil(
      FROM unnest($1::text[]) AS requested (country)
      CROSS JOIN LATERAL (
        SELECT country, period, thousand_tonnes AS "thousandTonnes",
-              emergency_days AS "emergencyDays"
+              emergency_days AS "emergencyDays", is_stock_estimated IS TRUE AS "stockEstimated",
+              is_cover_estimated IS TRUE AS "coverEstimated"
        FROM oil_months
        WHERE country = requested.country
        ORDER BY period DESC

@@ -9,6 +9,8 @@ export const coalStockSchema = z.object({
   thousandTonnes: measureSchema,
   daysCover: measureSchema,
   fuels: z.array(coalFuelSchema).optional(),
+  stockEstimated: z.boolean().optional(),
+  coverEstimated: z.boolean().optional(),
 });
 
 export type CoalFuel = z.infer<typeof coalFuelSchema>;

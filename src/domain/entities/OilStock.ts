@@ -6,6 +6,8 @@ export const oilStockSchema = z.object({
   period: monthSchema,
   thousandTonnes: measureSchema,
   emergencyDays: measureSchema,
+  stockEstimated: z.boolean().optional(),
+  coverEstimated: z.boolean().optional(),
 });
 
 export type OilStock = z.infer<typeof oilStockSchema>;

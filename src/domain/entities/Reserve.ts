@@ -8,6 +8,7 @@ export interface MonthlyValue {
   value: number;
   /** `YYYY-MM`. */
   period: string;
+  estimated?: boolean;
 }
 
 /** Each measure at its own newest month. */

@@ -51,19 +51,23 @@ function describeHolding(
   country: string,
   month: string,
   holding: string,
+  isEstimated = false,
 ): Pick<Figure, 'areaName' | 'period' | 'statement' | 'qualifiers'> {
   return {
     areaName: getAreaName(country),
     period: formatMonth(month),
     statement: `At the end of ${formatMonth(month)}, ${getAreaPhrase(country)} held ${holding}`,
-    qualifiers: [],
+    qualifiers: isEstimated ? ['estimate'] : [],
   };
 }
 
-export function describeOilStock(country: string, { value, period }: MonthlyValue): Figure {
+export function describeOilStock(
+  country: string,
+  { value, period, estimated }: MonthlyValue,
+): Figure {
   const headline = formatTonnage(value);
   return {
-    ...describeHolding(country, period, `${headline} of oil`),
+    ...describeHolding(country, period, `${headline} of oil`, estimated),
     title: 'National oil stock',
     headline,
     meaning:
@@ -72,10 +76,13 @@ export function describeOilStock(country: string, { value, period }: MonthlyValu
   };
 }
 
-export function describeOilCover(country: string, { value, period }: MonthlyValue): Figure {
+export function describeOilCover(
+  country: string,
+  { value, period, estimated }: MonthlyValue,
+): Figure {
   const headline = formatEmergencyDays(value);
   return {
-    ...describeHolding(country, period, `emergency oil stocks for ${headline}`),
+    ...describeHolding(country, period, `emergency oil stocks for ${headline}`, estimated),
     title: 'National emergency cover',
     headline,
     meaning:
@@ -91,8 +98,9 @@ export function describeCoalStock(coal: CoalStock): Figure | null {
   const headline = formatTonnage(coal.thousandTonnes);
   const soleFuel = findSoleCoalFuel(coal);
   const meaning = 'The coal held anywhere in the country at the end of the month.';
+  const holding = `${headline} of ${soleFuel ?? 'coal'}`;
   return {
-    ...describeHolding(coal.country, coal.period, `${headline} of ${soleFuel ?? 'coal'}`),
+    ...describeHolding(coal.country, coal.period, holding, coal.stockEstimated),
     title: 'Coal stock',
     headline,
     meaning: soleFuel ? `${meaning} Only ${soleFuel} is reported.` : meaning,
@@ -105,7 +113,7 @@ export function describeCoalCover(coal: CoalStock): Figure | null {
   const headline = formatDays(coal.daysCover);
   const holding = `${findSoleCoalFuel(coal) ?? 'coal'} for ${headline} of average use`;
   return {
-    ...describeHolding(coal.country, coal.period, holding),
+    ...describeHolding(coal.country, coal.period, holding, coal.coverEstimated),
     title: 'Days of cover',
     headline,
     meaning:

@@ -19,6 +19,11 @@ function formatShortMonth(month: string): string {
   return formatDate(`${month}-01`, 'MMM YYYY');
 }
 
+/** A row with two measures marks each one on its own. */
+function markEstimate(text: string, isEstimated = false): string {
+  return isEstimated ? `${text} (estimate)` : text;
+}
+
 export function summarizeReserve(reserve: Reserve): ReserveSummary {
   switch (reserve.kind) {
     case 'gas_storage': {
@@ -40,20 +45,23 @@ export function summarizeReserve(reserve: Reserve): ReserveSummary {
       return {
         value: appendUnit(formatAmount(stock?.value ?? null), 'kt'),
         detail: joinParts(
-          stock && formatShortMonth(stock.period),
+          stock && markEstimate(formatShortMonth(stock.period), stock.estimated),
           cover &&
-            `${formatEmergencyDays(cover.value)} of cover, ${formatShortMonth(cover.period)}`,
+            markEstimate(
+              `${formatEmergencyDays(cover.value)} of cover, ${formatShortMonth(cover.period)}`,
+              cover.estimated,
+            ),
         ),
       };
     }
     case 'coal_stock': {
-      const { thousandTonnes, period, daysCover } = reserve.coal;
+      const { thousandTonnes, period, daysCover, stockEstimated, coverEstimated } = reserve.coal;
       const soleFuel = findSoleCoalFuel(reserve.coal);
       return {
         value: appendUnit(formatAmount(thousandTonnes), 'kt'),
         detail: joinParts(
-          formatShortMonth(period),
-          daysCover !== null && `${formatDays(daysCover)} of cover`,
+          markEstimate(formatShortMonth(period), stockEstimated),
+          daysCover !== null && markEstimate(`${formatDays(daysCover)} of cover`, coverEstimated),
           soleFuel && `${soleFuel} only`,
         ),
       };

@@ -38,9 +38,17 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
     };
   }
   if (reserve.kind === 'coal_stock') {
-    const { period, thousandTonnes, daysCover, fuels } = reserve.coal;
-    const fuelList = fuels?.join(' and ') ?? null;
-    return { name, country, month: period, thousandTonnes, daysCover, fuels: fuelList };
+    const { coal } = reserve;
+    return {
+      name,
+      country,
+      month: coal.period,
+      thousandTonnes: coal.thousandTonnes,
+      daysCover: coal.daysCover,
+      fuels: coal.fuels?.join(' and ') ?? null,
+      stockEstimate: coal.stockEstimated ?? null,
+      coverEstimate: coal.coverEstimated ?? null,
+    };
   }
   // A terminal's measures stay empty, or a sum of the column would count its country many times.
   const oil = reserve.kind === 'oil_stock' ? reserve.oil : null;
@@ -52,6 +60,8 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
     stockMonth: oil?.thousandTonnes?.period ?? null,
     emergencyDays: oil?.emergencyDays?.value ?? null,
     emergencyDaysMonth: oil?.emergencyDays?.period ?? null,
+    stockEstimate: oil?.thousandTonnes?.estimated ?? null,
+    coverEstimate: oil?.emergencyDays?.estimated ?? null,
   };
 }
 

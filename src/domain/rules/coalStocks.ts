@@ -14,6 +14,8 @@ export interface CoalReading {
   fuel: CoalFuel;
   stockThousandTonnes: number | null;
   deliveriesThousandTonnes: number | null;
+  stockEstimated?: boolean;
+  deliveriesEstimated?: boolean;
 }
 
 interface FuelStock {
@@ -21,6 +23,8 @@ interface FuelStock {
   stock: number;
   /** Null unless all twelve months are reported. */
   yearlyDeliveries: number | null;
+  stockEstimated: boolean;
+  deliveriesEstimated: boolean;
 }
 
 function sumValues(values: readonly number[]): number {
@@ -34,7 +38,8 @@ function findFuelStock(
   period: string,
 ): FuelStock | null {
   const fuelReadings = readings.filter((reading) => reading.fuel === fuel);
-  const stock = fuelReadings.find((each) => each.period === period)?.stockThousandTonnes ?? null;
+  const stockReading = fuelReadings.find((reading) => reading.period === period);
+  const stock = stockReading?.stockThousandTonnes ?? null;
   const deliveries = fuelReadings.flatMap((reading) => reading.deliveriesThousandTonnes ?? []);
 
   // Eurostat writes 0 for a stock that is not reported. It is real only where the fuel is unused.
@@ -42,7 +47,13 @@ function findFuelStock(
   if (stock === null || (stock === 0 && !isUnused)) return null;
 
   const hasWholeYear = deliveries.length === COVER_WINDOW_MONTHS;
-  return { fuel, stock, yearlyDeliveries: hasWholeYear ? sumValues(deliveries) : null };
+  return {
+    fuel,
+    stock,
+    yearlyDeliveries: hasWholeYear ? sumValues(deliveries) : null,
+    stockEstimated: stockReading?.stockEstimated ?? false,
+    deliveriesEstimated: fuelReadings.some((reading) => reading.deliveriesEstimated),
+  };
 }
 
 /** The 0 of an unused fuel is no total for a country that uses the other fuel and omits its stock. */
@@ -54,15 +65,21 @@ function listFuelStocks(readings: readonly CoalReading[], period: string): FuelS
   return usesCoal && fuelStocks.every(({ stock }) => stock === 0) ? [] : fuelStocks;
 }
 
-function getDaysCover(fuelStocks: readonly FuelStock[], dayCount: number): number | null {
+function getCover(
+  fuelStocks: readonly FuelStock[],
+  dayCount: number,
+): Pick<CoalStock, 'daysCover' | 'coverEstimated'> {
   let stock = 0;
   let deliveries = 0;
+  let coverEstimated = false;
   for (const fuelStock of fuelStocks) {
     if (fuelStock.yearlyDeliveries === null || fuelStock.yearlyDeliveries <= 0) continue;
     stock += fuelStock.stock;
     deliveries += fuelStock.yearlyDeliveries;
+    coverEstimated ||= fuelStock.stockEstimated || fuelStock.deliveriesEstimated;
   }
-  return deliveries > 0 ? roundDecimal((stock * dayCount) / deliveries, DECIMALS) : null;
+  const daysCover = deliveries > 0 ? roundDecimal((stock * dayCount) / deliveries, DECIMALS) : null;
+  return { daysCover, coverEstimated };
 }
 
 function getCoalStock(country: string, period: string, readings: CoalReading[]): CoalStock {
@@ -71,12 +88,15 @@ function getCoalStock(country: string, period: string, readings: CoalReading[]):
   const year = readings.filter((each) => each.period >= firstPeriod && each.period <= period);
   const fuelStocks = listFuelStocks(year, period);
   const stocks = fuelStocks.map(({ stock }) => stock);
+  const { daysCover, coverEstimated } = getCover(fuelStocks, dayCount);
   return {
     country,
     period,
     thousandTonnes: stocks.length > 0 ? roundDecimal(sumValues(stocks), DECIMALS) : null,
-    daysCover: getDaysCover(fuelStocks, dayCount),
+    daysCover,
     fuels: fuelStocks.map(({ fuel }) => fuel),
+    stockEstimated: fuelStocks.some(({ stockEstimated }) => stockEstimated),
+    coverEstimated,
   };
 }
 

@@ -51,13 +51,17 @@ function sortBySize<Item>(
 
 /** `rows` are one country's, oldest first. */
 function getNationalOil(rows: readonly OilStock[]): NationalOil {
-  function findNewest(measure: keyof NationalOil): MonthlyValue | null {
+  function findNewest(
+    measure: keyof NationalOil,
+    flag: 'stockEstimated' | 'coverEstimated',
+  ): MonthlyValue | null {
     const newest = rows.findLast((row) => row[measure] !== null);
-    return newest ? { value: newest[measure]!, period: newest.period } : null;
+    if (!newest) return null;
+    return { value: newest[measure]!, period: newest.period, estimated: newest[flag] };
   }
   return {
-    thousandTonnes: findNewest('thousandTonnes'),
-    emergencyDays: findNewest('emergencyDays'),
+    thousandTonnes: findNewest('thousandTonnes', 'stockEstimated'),
+    emergencyDays: findNewest('emergencyDays', 'coverEstimated'),
   };
 }
 

@@ -147,6 +147,8 @@ describe('/coal and /oil', () => {
         thousandTonnes: 1000,
         daysCover: null,
         fuels: ['hard', 'brown'],
+        stockEstimated: false,
+        coverEstimated: false,
       },
     ]);
   });
@@ -154,7 +156,14 @@ describe('/coal and /oil', () => {
   it("gives one country's oil", async () => {
     const { data } = await api.get('/oil?country=PL');
     assert.deepEqual(data, [
-      { country: 'PL', period: '2025-12', thousandTonnes: 3000, emergencyDays: null },
+      {
+        country: 'PL',
+        period: '2025-12',
+        thousandTonnes: 3000,
+        emergencyDays: null,
+        stockEstimated: true,
+        coverEstimated: false,
+      },
     ]);
   });
 

@@ -15,6 +15,7 @@ import {
 } from './support/eurostatFixtures';
 
 const GERMANY_IN_MAY = { country: 'DE', period: '2026-05' };
+const UNFLAGGED = { stockEstimated: false, coverEstimated: false };
 
 describe('Eurostat coal', () => {
   const { decodeOne } = createDecoder(eurostatCoal, 'coal');
@@ -22,8 +23,21 @@ describe('Eurostat coal', () => {
   it('gives a row per fuel, and keeps a reported 0 apart from an absent cell', async () => {
     const { rows } = await decodeOne(buildDataset(COAL_DIMENSIONS, { 0: 0, 2: 20, 3: 70 }));
     assert.deepEqual(rows, [
-      { ...GERMANY_IN_MAY, fuel: 'brown', stockThousandTonnes: null, deliveriesThousandTonnes: 70 },
-      { ...GERMANY_IN_MAY, fuel: 'hard', stockThousandTonnes: 0, deliveriesThousandTonnes: 20 },
+      {
+        ...GERMANY_IN_MAY,
+        fuel: 'brown',
+        stockThousandTonnes: null,
+        deliveriesThousandTonnes: 70,
+        deliveriesEstimated: false,
+      },
+      {
+        ...GERMANY_IN_MAY,
+        fuel: 'hard',
+        stockThousandTonnes: 0,
+        deliveriesThousandTonnes: 20,
+        stockEstimated: false,
+        deliveriesEstimated: false,
+      },
     ]);
   });
 
@@ -33,6 +47,21 @@ describe('Eurostat coal', () => {
     assert.deepEqual(
       rows.map((row) => row.deliveriesThousandTonnes),
       [70, 21],
+    );
+  });
+
+  it('flags stock and deliveries separately', async () => {
+    const reply = buildDataset(COAL_DIMENSIONS, { 0: 500, 2: 20 }, { status: { 0: 'p' } });
+    const [row] = (await decodeOne(reply)).rows;
+    assert.deepEqual([row?.stockEstimated, row?.deliveriesEstimated], [true, false]);
+  });
+
+  it('takes the flag of the deliveries that it uses', async () => {
+    const dimensions = { ...COAL_DIMENSIONS, nrg_bal: ['GID_CAL', 'GID_OBS'] };
+    const reply = buildDataset(dimensions, { 1: 70, 2: 21, 3: 71 }, { status: { 2: 'e', 3: 'e' } });
+    assert.deepEqual(
+      (await decodeOne(reply)).rows.map((row) => row.deliveriesEstimated),
+      [false, true],
     );
   });
 });
@@ -52,8 +81,21 @@ describe('Eurostat oil', () => {
 
   it('adds crude and products in decimal', async () => {
     const { rows } = await decodeOne(buildDataset(OIL_STOCK_DIMENSIONS, { 0: 0.1, 1: 0.2 }));
-    assert.deepEqual(rows, [{ ...GERMANY_IN_MAY, thousandTonnes: 0.3, emergencyDays: null }]);
+    assert.deepEqual(rows, [
+      { ...GERMANY_IN_MAY, thousandTonnes: 0.3, emergencyDays: null, ...UNFLAGGED },
+    ]);
   });
+
+  for (const [index, component] of ['crude', 'products'].entries()) {
+    it(`flags a total whose ${component} component is flagged`, async () => {
+      const reply = buildDataset(
+        OIL_STOCK_DIMENSIONS,
+        { 0: 50, 1: 80 },
+        { status: { [index]: 'p' } },
+      );
+      assert.equal((await decodeOne(reply)).rows[0]?.stockEstimated, true);
+    });
+  }
 
   it('gives a total for a state that holds no crude', async () => {
     const { rows } = await decodeOne(buildDataset(OIL_STOCK_DIMENSIONS, { 0: 0, 1: 80 }));
@@ -77,7 +119,14 @@ describe('Eurostat oil', () => {
       unit: ['NR', 'THS_T'],
     };
     const { rows } = await decodeOne(buildDataset(dimensions, { 0: 2, 2: 95.5, 3: 9000 }));
-    assert.deepEqual(rows, [{ ...GERMANY_IN_MAY, thousandTonnes: null, emergencyDays: 95.5 }]);
+    assert.deepEqual(rows, [
+      { ...GERMANY_IN_MAY, thousandTonnes: null, emergencyDays: 95.5, ...UNFLAGGED },
+    ]);
+  });
+
+  it('flags estimated emergency days', async () => {
+    const reply = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 }, { status: { 0: 'e' } });
+    assert.equal((await decodeOne(reply)).rows[0]?.coverEstimated, true);
   });
 
   it('reads 0 emergency days as not reported', async () => {

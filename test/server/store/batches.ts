@@ -151,6 +151,7 @@ export const SAMPLE_REPLIES: readonly { provider: ProviderId; batch: Batch }[] =
           fuel: 'hard',
           stockThousandTonnes: 9000,
           deliveriesThousandTonnes: 3000,
+          stockEstimated: true,
         },
       ],
     },
@@ -159,7 +160,16 @@ export const SAMPLE_REPLIES: readonly { provider: ProviderId; batch: Batch }[] =
     provider: 'eurostat',
     batch: {
       kind: 'oil',
-      rows: [{ country: 'FR', period: '2026-07', thousandTonnes: 20000, emergencyDays: 95.5 }],
+      rows: [
+        {
+          country: 'FR',
+          period: '2026-07',
+          thousandTonnes: 20000,
+          emergencyDays: 95.5,
+          stockEstimated: false,
+          coverEstimated: true,
+        },
+      ],
     },
   },
   {

@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import { readCoal } from '../../../server/src/store/coal';
 import { readOil } from '../../../server/src/store/oil';
 import type { OilStock } from '../../../src/domain/entities/OilStock';
+import type { CoalReading } from '../../../src/domain/rules/coalStocks';
 import { addMonths } from '../../../src/domain/time/calendar';
 import { setUpTestStore } from './testStore';
 
@@ -22,6 +23,7 @@ describe('coal', () => {
     months: string[],
     stock: number | null,
     deliveries: number | null,
+    flags: Pick<CoalReading, 'stockEstimated' | 'deliveriesEstimated'> = {},
   ) {
     const rows = months.map((period) => ({
       country,
@@ -29,6 +31,7 @@ describe('coal', () => {
       fuel: 'hard' as const,
       stockThousandTonnes: stock,
       deliveriesThousandTonnes: deliveries,
+      ...flags,
     }));
     return store.write('eurostat', { kind: 'coal', rows });
   }
@@ -58,6 +61,13 @@ describe('coal', () => {
       Array(12).fill(365),
     );
   });
+
+  it('keeps the flag of deliveries when a later reply holds only the stock', async () => {
+    await writeMonths('PL', listMonths('2026-07', 12), null, 10, { deliveriesEstimated: true });
+    await writeMonths('PL', ['2026-07'], 120, null);
+    const [row] = (await readCoal(store.pool, {})).rows;
+    assert.deepEqual([row?.stockEstimated, row?.coverEstimated], [false, true]);
+  });
 });
 
 describe('oil', () => {
@@ -77,10 +87,25 @@ describe('oil', () => {
   it('joins the two measures, which end in different months', async () => {
     await writeMonths('FR', ['2026-07', '2026-08'], { thousandTonnes: 20000 });
     await writeMonths('FR', ['2026-07'], { emergencyDays: 95 });
+    const flags = { stockEstimated: false, coverEstimated: false };
     assert.deepEqual((await readOil(store.pool, { country: 'FR' })).rows, [
-      { country: 'FR', period: '2026-07', thousandTonnes: 20000, emergencyDays: 95 },
-      { country: 'FR', period: '2026-08', thousandTonnes: 20000, emergencyDays: null },
+      { country: 'FR', period: '2026-07', thousandTonnes: 20000, emergencyDays: 95, ...flags },
+      { country: 'FR', period: '2026-08', thousandTonnes: 20000, emergencyDays: null, ...flags },
     ]);
+  });
+
+  it("keeps one measure's flag when the other measure arrives", async () => {
+    await writeMonths('FR', ['2026-07'], { thousandTonnes: 20000, stockEstimated: true });
+    await writeMonths('FR', ['2026-07'], { emergencyDays: 95, coverEstimated: false });
+    const [row] = (await readOil(store.pool, { country: 'FR' })).rows;
+    assert.deepEqual([row?.stockEstimated, row?.coverEstimated], [true, false]);
+  });
+
+  it('clears the flag when the same value becomes final', async () => {
+    await writeMonths('FR', ['2026-07'], { emergencyDays: 95, coverEstimated: true });
+    await writeMonths('FR', ['2026-07'], { emergencyDays: 95, coverEstimated: false });
+    const { rows } = await readOil(store.pool, { country: 'FR' });
+    assert.equal(rows[0]?.coverEstimated, false);
   });
 
   it('does not replace emergency days with a zero', async () => {

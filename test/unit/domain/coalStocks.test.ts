@@ -30,6 +30,8 @@ describe('listCoalStocks', () => {
         thousandTonnes: 600,
         daysCover: 182.5,
         fuels: ['hard', 'brown'],
+        stockEstimated: false,
+        coverEstimated: false,
       },
     ]);
   });
@@ -71,5 +73,29 @@ describe('listCoalStocks', () => {
 
   it('ignores deliveries from over twelve months before', () => {
     expect(listCoalStocks(createReadings('hard', 120, 10, 20))).toMatchObject([{ daysCover: 365 }]);
+  });
+
+  it('flags both stock and cover for an estimated stock', () => {
+    const readings = createReadings('hard', 120, 10);
+    readings[0]!.stockEstimated = true;
+    expect(listCoalStocks(readings)).toMatchObject([
+      { stockEstimated: true, coverEstimated: true },
+    ]);
+  });
+
+  it('flags only the cover for one month of estimated deliveries', () => {
+    const readings = createReadings('hard', 120, 10);
+    readings[5]!.deliveriesEstimated = true;
+    expect(listCoalStocks(readings)).toMatchObject([
+      { stockEstimated: false, coverEstimated: true },
+    ]);
+  });
+
+  it('ignores the flag of a fuel that is not counted', () => {
+    const readings = [...createReadings('hard', 0, 900), ...createReadings('brown', 120, 10)];
+    readings[0]!.stockEstimated = true;
+    expect(listCoalStocks(readings)).toMatchObject([
+      { stockEstimated: false, coverEstimated: false },
+    ]);
   });
 });

@@ -19,7 +19,7 @@ const READING_RULES: RowRules<CoalReading> = {
 /** Calculated deliveries exist for both fuels, so observed ones only fill in where they are absent. */
 function buildReadings(observations: Observation[]): CoalReading[] {
   const readingsByKey = new Map<string, CoalReading>();
-  for (const { area, period, codes, value } of observations) {
+  for (const { area, period, codes, value, isEstimated } of observations) {
     const key = `${period} ${area} ${codes.siec}`;
     const reading = readingsByKey.get(key) ?? {
       country: area,
@@ -28,9 +28,13 @@ function buildReadings(observations: Observation[]): CoalReading[] {
       stockThousandTonnes: null,
       deliveriesThousandTonnes: null,
     };
-    if (codes.nrg_bal === 'STKCL_NAT') reading.stockThousandTonnes = value;
-    if (codes.nrg_bal === 'GID_CAL') reading.deliveriesThousandTonnes = value;
-    if (codes.nrg_bal === 'GID_OBS') reading.deliveriesThousandTonnes ??= value;
+    if (codes.nrg_bal === 'STKCL_NAT') {
+      reading.stockThousandTonnes = value;
+      reading.stockEstimated = isEstimated;
+    } else if (codes.nrg_bal === 'GID_CAL' || reading.deliveriesThousandTonnes === null) {
+      reading.deliveriesThousandTonnes = value;
+      reading.deliveriesEstimated = isEstimated;
+    }
     readingsByKey.set(key, reading);
   }
   return [...readingsByKey.values()];

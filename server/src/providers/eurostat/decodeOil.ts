@@ -48,27 +48,35 @@ function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
   const crudeByKey = new Map(
     observations
       .filter(({ codes }) => codes.siec === CRUDE_OIL)
-      .map(({ area, period, value }) => [`${period} ${area}`, value]),
+      .map((crude) => [`${crude.period} ${crude.area}`, crude]),
   );
   return observations
     .filter(({ codes }) => codes.siec === OIL_PRODUCTS)
     .filter(isReported)
-    .flatMap(({ area, period, value }) => {
+    .flatMap(({ area, period, value, isEstimated }) => {
       const crude = crudeByKey.get(`${period} ${area}`);
       if (crude === undefined) return [];
-      const thousandTonnes = BigNumber.sum(crude, value).toNumber();
-      return [{ country: area, period, thousandTonnes, emergencyDays: null }];
+      return {
+        country: area,
+        period,
+        thousandTonnes: BigNumber.sum(crude.value, value).toNumber(),
+        emergencyDays: null,
+        stockEstimated: crude.isEstimated || isEstimated,
+        coverEstimated: false,
+      };
     });
 }
 
 function buildEmergencyRows(dataset: Dataset, context: DecodeContext): OilStock[] {
   return selectObservations(dataset, EMERGENCY_OIL_QUERY, context)
     .filter(isReported)
-    .map(({ area, period, value }) => ({
+    .map(({ area, period, value, isEstimated }) => ({
       country: area,
       period,
       thousandTonnes: null,
       emergencyDays: value,
+      stockEstimated: false,
+      coverEstimated: isEstimated,
     }));
 }
 

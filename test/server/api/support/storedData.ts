@@ -139,6 +139,7 @@ export async function storeEveryDataset(pool: pg.Pool) {
         period,
         thousandTonnes: 3000,
         emergencyDays: null,
+        stockEstimated: true,
       })),
     },
   ]);
