@@ -1,6 +1,7 @@
+import { sum } from 'd3-array';
 import type { Country } from '../../../src/domain/entities/Country';
 import { DAY_MS, floorInstant } from '../../../src/domain/time/durations';
-import { clamp, sumValues } from './math';
+import { clamp } from './math';
 import { createNoise } from './noise';
 import { getMeanOutput, type Technology } from './technologies';
 import { createWeatherModel, getWinterIndex } from './weather';
@@ -19,7 +20,7 @@ export function createDispatchModel(
   country: Country,
 ): (instantMs: number) => Dispatch {
   const mean = getMeanOutput(country.code);
-  const meanTotalMw = sumValues(Object.values(mean));
+  const meanTotalMw = sum(Object.values(mean));
   const meanFlexibleMw = mean.reservoir + mean.gas + mean.hardCoal + mean.lignite + mean.oil;
   const getWeather = createWeatherModel(seed, country);
   const getOutages = createNoise(seed, `outages/${country.code}`, 9 * DAY_MS);

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { EU_AREA } from '../../../src/domain/places/areas';
 import { EU_COUNTRIES } from '../../../src/domain/places/countries';
 import { addDays } from '../../../src/domain/time/calendar';
@@ -5,7 +6,7 @@ import { DAY_MS, HOUR_MS } from '../../../src/domain/time/durations';
 import { getMarketDate } from '../../../src/domain/time/marketTime';
 import { OVERFULL_STORAGE_COUNTRY } from './anomalies';
 import { YEARLY_GAS_USE_TWH } from './gasUse';
-import { interpolateSmoothly, sumValues } from './math';
+import { interpolateSmoothly } from './math';
 import { createNoise, createRandomSequence, getRandomConstant } from './noise';
 import type { SampleFacility } from './storageFacilities';
 
@@ -28,16 +29,16 @@ export function getNewestStorageDay(nowMs: number): string {
 
 /** In TWh, for a country or the EU. */
 export function getYearlyGasUse(area: string): number {
-  if (area === EU_AREA) return sumValues(EU_COUNTRIES.map(({ code }) => getYearlyGasUse(code)));
+  if (area === EU_AREA) return sum(EU_COUNTRIES.map(({ code }) => getYearlyGasUse(code)));
   return YEARLY_GAS_USE_TWH[area] ?? 0;
 }
 
 function sumStorageDays(days: SampleStorageDay[]): SampleStorageDay {
   return {
-    levelTWh: sumValues(days.map((day) => day.levelTWh)),
-    capacityTWh: sumValues(days.map((day) => day.capacityTWh)),
-    injectionTWh: sumValues(days.map((day) => day.injectionTWh)),
-    withdrawalTWh: sumValues(days.map((day) => day.withdrawalTWh)),
+    levelTWh: sum(days.map((day) => day.levelTWh)),
+    capacityTWh: sum(days.map((day) => day.capacityTWh)),
+    injectionTWh: sum(days.map((day) => day.injectionTWh)),
+    withdrawalTWh: sum(days.map((day) => day.withdrawalTWh)),
   };
 }
 

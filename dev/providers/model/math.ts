@@ -7,10 +7,6 @@ export function roundTo(value: number, decimals: number): number {
   return Math.round(value * factor) / factor;
 }
 
-export function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Eases from `start` to `end` as `progress` goes from 0 to 1. */
 export function interpolateSmoothly(start: number, end: number, progress: number): number {
   return start + (end - start) * progress * progress * (3 - 2 * progress);

@@ -1,9 +1,9 @@
+import { sum } from 'd3-array';
 import { EU_AREA } from '../../../src/domain/places/areas';
 import { EU_COUNTRIES } from '../../../src/domain/places/countries';
 import { DAY_MS } from '../../../src/domain/time/durations';
 import { ZERO_HARD_COAL_COUNTRY } from './anomalies';
 import { YEARLY_GAS_USE_TWH } from './gasUse';
-import { sumValues } from './math';
 import { createNoise } from './noise';
 import { getWinterIndex } from './weather';
 
@@ -74,9 +74,7 @@ export function getSampleStatistic(
 ): number | null {
   const { levels, seasonality, isAdditive }: Statistic = STATISTICS[name];
   if (area === EU_AREA && isAdditive) {
-    return sumValues(
-      EU_COUNTRIES.map(({ code }) => getSampleStatistic(name, code, month, seed) ?? 0),
-    );
+    return sum(EU_COUNTRIES.map(({ code }) => getSampleStatistic(name, code, month, seed) ?? 0));
   }
   const level = levels[area];
   if (level === undefined) return null;

@@ -1,11 +1,12 @@
 // Energy-Charts v2 replies. Each builder gives null when nothing is published for the span.
+import { sum } from 'd3-array';
 import type { Country } from '../../../src/domain/entities/Country';
 import { getAreaName } from '../../../src/domain/places/areas';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { MARKET_TIME_ZONE, type TimeSpan } from '../../../src/domain/time/marketTime';
 import { moment } from '../../../src/domain/time/zonedMoment';
 import { getSampleGeneration } from '../model/generation';
-import { roundTo, sumValues } from '../model/math';
+import { roundTo } from '../model/math';
 import { getSampleNetFlow, listReportedNeighbours, POWER_FLOW_STEP_MS } from '../model/powerFlows';
 import {
   getNewestPriceDate,
@@ -144,7 +145,7 @@ export function buildPublicPowerReply(
     context,
   );
   const sumOutputs = (technologies: Technology[], index: number): number =>
-    sumValues(technologies.map((technology) => outputs.get(technology)?.values[index] ?? 0));
+    sum(technologies.map((technology) => outputs.get(technology)?.values[index] ?? 0));
   const deriveFromLoad = (derive: (loadMw: number, index: number) => number): Column['values'] =>
     load.values.map((loadMw, index) => loadMw && roundTo(derive(loadMw, index), 1));
   const variable: Technology[] = ['solar', 'windOnshore', 'windOffshore'];
@@ -195,7 +196,7 @@ export function buildPhysicalFlowReply(
     };
   });
   const totals = startsMs.map((_, index) =>
-    roundTo(sumValues(columns.map(({ values }) => values[index] ?? 0)), 3),
+    roundTo(sum(columns.map(({ values }) => values[index] ?? 0)), 3),
   );
   columns.push({ name: 'sum', values: totals });
   const table: Table = { endpoint: 'cbpf', country, unit: 'GW', stepMs, startsMs, columns };

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { groupBy } from '../../../src/domain/groupBy';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
 import { fetchReply, type HttpReply } from '../ingest/fetchReply';
 import type { IngestContext } from '../ingest/IngestContext';
@@ -85,10 +86,9 @@ async function probeBucket(feeds: Feed[], context: ProbeContext): Promise<Probe[
 
 /** Requests and decodes current data for each feed, within the providers' rate limits. */
 export async function probeFeeds(feeds: readonly Feed[], context: ProbeContext): Promise<Probe[]> {
-  const buckets = [...new Set(feeds.map((feed) => feed.bucket))];
-  const feedsByBucket = buckets.map((bucket) => feeds.filter((feed) => feed.bucket === bucket));
+  const feedsByBucket = groupBy(feeds, (feed) => feed.bucket);
   const probesByBucket = await Promise.all(
-    feedsByBucket.map((bucketFeeds) => probeBucket(bucketFeeds, context)),
+    [...feedsByBucket.values()].map((bucketFeeds) => probeBucket(bucketFeeds, context)),
   );
   return probesByBucket.flat();
 }

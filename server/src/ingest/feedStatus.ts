@@ -1,5 +1,6 @@
 import type { FeedStatus } from '../../../src/domain/entities/FeedStatus';
 import type { DatasetId, ProviderId } from '../../../src/domain/entities/Provider';
+import type { FeedState } from '../../../src/domain/rules/providerState';
 import type { Queryable } from '../database/pool';
 import type { Settings } from '../settings';
 import { listMissingHistory } from './callRanges';
@@ -8,8 +9,6 @@ import { FEEDS } from './feeds';
 import { isHealthy, type TargetState } from './FeedTask';
 import { readTargetStates } from './taskStore';
 import { findLatest } from './taskTransitions';
-
-type FeedState = FeedStatus['state'];
 
 /** The datasets whose targets are single zones or countries. */
 const PER_AREA_DATASETS: readonly DatasetId[] = ['prices', 'generation', 'gas'];

@@ -76,8 +76,6 @@ export interface GasConsumptionBatch {
   rows: GasConsumptionReading[];
 }
 
-export type { CoalReading };
-
 export interface CoalBatch {
   kind: 'coal';
   rows: CoalReading[];

@@ -1,8 +1,12 @@
 import type { CoalStock } from '../../../src/domain/entities/CoalStock';
-import { COVER_WINDOW_MONTHS, listCoalStocks } from '../../../src/domain/rules/coalStocks';
+import {
+  COVER_WINDOW_MONTHS,
+  listCoalStocks,
+  type CoalReading,
+} from '../../../src/domain/rules/coalStocks';
 import { addMonths } from '../../../src/domain/time/calendar';
 import type { Queryable } from '../database/pool';
-import type { CoalBatch, CoalReading } from './batch';
+import type { CoalBatch } from './batch';
 import { toEstimateFlag } from './estimateFlag';
 import { toLabelledResult, toReadResult, type BatchResult, type ReadResult } from './results';
 import { resolveStockQuery, type StockQuery } from './stockQuery';

@@ -20,7 +20,6 @@ import { addDailyConsumption } from '../../../src/domain/rules/gasConsumption';
 import { selectCompleteIntervals } from '../../../src/domain/rules/generationCompleteness';
 import { alignSeries } from '../../../src/domain/rules/generationIntervals';
 import { toGenerationSamples, toMixInterval } from '../../../src/domain/rules/generationRollup';
-import { selectReportedOilStocks } from '../../../src/domain/rules/oilStocks';
 import type {
   Batch,
   GasConsumptionReading,
@@ -83,8 +82,6 @@ function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
       }));
     case 'coal':
       return listCoalStocks(batch.rows);
-    case 'oil':
-      return selectReportedOilStocks(batch.rows);
     default:
       return batch.rows;
   }

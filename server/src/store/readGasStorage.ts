@@ -1,4 +1,5 @@
-import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
+import type { ConsumptionBasis, GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
+import type { ProviderId } from '../../../src/domain/entities/Provider';
 import { groupBy } from '../../../src/domain/groupBy';
 import { SUPPLY_WINDOW_DAYS } from '../../../src/domain/rules/daysOfSupply';
 import { addDailyConsumption } from '../../../src/domain/rules/gasConsumption';
@@ -42,6 +43,11 @@ const SELECT_CONSUMPTION = `
     ORDER BY period
   ) AS consumption`;
 
+/** Monthly consumption is Eurostat's. Everything else, the yearly figure included, is GIE's. */
+export function listGasSources(consumptionBases: readonly ConsumptionBasis[]): ProviderId[] {
+  return consumptionBases.some((basis) => basis !== 'annual') ? ['gie', 'eurostat'] : ['gie'];
+}
+
 /** Reads distinct areas at once. Rows are grouped by area, and run oldest first in each. */
 export async function readGasStorageAreas(
   database: Queryable,
@@ -65,10 +71,7 @@ export async function readGasStorageAreas(
     const monthlyTWh = new Map(months.map((month) => [month.period, month.consumptionTWh]));
     return addDailyConsumption(records, monthlyTWh);
   });
-  const usesEurostat = rows.some(
-    ({ consumptionBasis }) => consumptionBasis === 'measured' || consumptionBasis === 'last-year',
-  );
-  return toReadResult(rows, usesEurostat ? ['gie', 'eurostat'] : ['gie']);
+  return toReadResult(rows, listGasSources(rows.flatMap((row) => row.consumptionBasis ?? [])));
 }
 
 export function readGasStorage(

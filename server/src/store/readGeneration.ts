@@ -12,16 +12,17 @@ import { chooseProvider, POWER_PROVIDERS } from '../../../src/domain/rules/provi
 import { addDays } from '../../../src/domain/time/calendar';
 import { DAY_MS, floorInstant, HOUR_MS } from '../../../src/domain/time/durations';
 import { getMarketDate, getMarketDayStart } from '../../../src/domain/time/marketTime';
+import { RANGE_DAY_COUNTS } from '../../../src/domain/time/ranges';
 import type { Queryable } from '../database/pool';
 import { readMixes, type MixStep } from './generationMixes';
 import type { GenerationKey } from './generationReports';
 import { toReadResult, type ReadResult } from './results';
 
-const RANGES: Record<GenerationRange, { step: MixStep; dayCount: number }> = {
-  '24h': { step: 'interval', dayCount: 1 },
-  '7d': { step: 'hour', dayCount: 7 },
-  '30d': { step: 'hour', dayCount: 30 },
-  '1y': { step: 'day', dayCount: 365 },
+const RANGE_STEPS: Record<GenerationRange, MixStep> = {
+  '24h': 'interval',
+  '7d': 'hour',
+  '30d': 'hour',
+  '1y': 'day',
 };
 
 export interface GenerationQuery {
@@ -73,7 +74,8 @@ export async function chooseGenerationProviders(
   range: GenerationRange,
   toMs: number,
 ): Promise<ProviderChoice[]> {
-  const { step, dayCount } = RANGES[range];
+  const step = RANGE_STEPS[range];
+  const dayCount = RANGE_DAY_COUNTS[range];
   const parameters = [countries, POWER_PROVIDERS, new Date(toMs), step, dayCount];
   const { rows } = await database.query<CoverageRecord>(SELECT_COVERAGE, parameters);
   const candidates = rows.map((row) => ({ ...row, reportedUntilMs: row.reportedUntil.getTime() }));
@@ -88,7 +90,8 @@ function getRollupStarts(
   range: GenerationRange,
   lastInstantMs: number,
 ): { firstMs: number; lastMs: number } {
-  const { step, dayCount } = RANGES[range];
+  const step = RANGE_STEPS[range];
+  const dayCount = RANGE_DAY_COUNTS[range];
   if (step === 'hour') {
     const lastMs = floorInstant(lastInstantMs, HOUR_MS);
     return { firstMs: lastMs + HOUR_MS - dayCount * DAY_MS, lastMs };
@@ -103,7 +106,8 @@ async function readRange(
   { reportedUntilMs: endMs, ...key }: ProviderChoice,
   range: GenerationRange,
 ): Promise<MixInterval[]> {
-  const { step, dayCount } = RANGES[range];
+  const step = RANGE_STEPS[range];
+  const dayCount = RANGE_DAY_COUNTS[range];
   if (step === 'interval') {
     return readMixes(database, step, [{ ...key, startMs: endMs - dayCount * DAY_MS, endMs }]);
   }

@@ -1,7 +1,5 @@
 import { addDays, listDates } from './calendar';
-import { DAY_MS, MINUTE_MS } from './durations';
-import { MARKET_TIME_ZONE, type TimeSpan } from './marketTime';
-import { moment } from './zonedMoment';
+import { getMarketDaySpan, type TimeSpan } from './marketTime';
 
 export interface MarketDay extends TimeSpan {
   date: string;
@@ -9,15 +7,8 @@ export interface MarketDay extends TimeSpan {
 
 /** The `dayCount` Central European days that end with `lastDate`, oldest first. */
 export function listMarketDays(lastDate: string, dayCount: number): MarketDay[] {
-  // Reading the zone's offsets is many times faster than building a moment per day. Clocks change
-  // at 01:00 UTC, so the offset at midnight UTC is also the offset at local midnight.
-  const zone = moment.tz.zone(MARKET_TIME_ZONE)!;
-  const toLocalMidnight = (utcMs: number): number => utcMs + zone.utcOffset(utcMs) * MINUTE_MS;
-
-  return listDates({ from: addDays(lastDate, 1 - dayCount), to: lastDate }).map((date) => {
-    const utcMs = Date.parse(date);
-    return { date, startMs: toLocalMidnight(utcMs), endMs: toLocalMidnight(utcMs + DAY_MS) };
-  });
+  const dates = listDates({ from: addDays(lastDate, 1 - dayCount), to: lastDate });
+  return dates.map((date) => ({ date, ...getMarketDaySpan(date) }));
 }
 
 /** For each slot, the items that overlap it. Both lists run oldest first. */

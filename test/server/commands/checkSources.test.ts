@@ -13,7 +13,7 @@ import {
   startFaultProxy,
   type Fault,
 } from '../ingest/support/faultProxy';
-import { IMMEDIATE_PACING } from '../ingest/support/immediatePacing';
+import { IMMEDIATE_WORKER_PACING } from '../ingest/support/immediatePacing';
 import { selectFeed } from '../ingest/support/selectFeed';
 import { runScript } from './runScript';
 
@@ -45,7 +45,7 @@ describe('the table', () => {
     if (options.fault) proxy.injectFault(/./, options.fault);
     const settings = parseSettings({ ...proxy.settings, ...options.environment });
     const feeds = feedNames.map((name) => selectFeed(name));
-    const probes = await probeFeeds(feeds, { settings, clock, pacing: IMMEDIATE_PACING });
+    const probes = await probeFeeds(feeds, { settings, clock, pacing: IMMEDIATE_WORKER_PACING });
     return { lines: parseTable(formatProbeTable(probes)), requestUrls: proxy.requestUrls };
   }
 

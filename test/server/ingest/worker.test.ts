@@ -10,7 +10,7 @@ import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { waitUntil } from '../api/support/waitUntil';
 import { createTestDatabase, TEST_SERVER_URL, type TestDatabase } from '../support/testDatabase';
 import { HANG, type Exchange } from './support/faultProxy';
-import { IMMEDIATE_PACING as pacing } from './support/immediatePacing';
+import { IMMEDIATE_WORKER_PACING as pacing } from './support/immediatePacing';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 

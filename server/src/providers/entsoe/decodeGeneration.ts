@@ -1,5 +1,6 @@
 import type { EnergySource } from '../../../../src/domain/entities/GenerationSample';
 import type { GenerationSeries } from '../../../../src/domain/entities/Series';
+import { groupBy } from '../../../../src/domain/groupBy';
 import type { GenerationBatch } from '../../store/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { parseCountryCode, resolveArea } from '../shared/areas';
@@ -49,13 +50,12 @@ export function decodeGeneration(reply: ProviderReply, context: DecodeContext): 
   assertField(seriesList, 'quantity_Measure_Unit.name', 'MAW');
 
   const generationSeries: GenerationSeries[] = [];
-  for (const psrType of new Set(seriesList.map(({ fields }) => fields.psrType ?? ''))) {
+  for (const [psrType, seriesOfType] of groupBy(seriesList, ({ fields }) => fields.psrType ?? '')) {
     const source = SOURCES_BY_PSR_TYPE.get(psrType);
     if (!source) {
       context.logWarning(`Skipped the unknown psrType ${quoteText(psrType)}`);
       continue;
     }
-    const seriesOfType = seriesList.filter(({ fields }) => fields.psrType === psrType);
     generationSeries.push({
       name: psrType,
       source,

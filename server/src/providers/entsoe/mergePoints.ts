@@ -1,4 +1,5 @@
 import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import { groupBy } from '../../../../src/domain/groupBy';
 import { HOUR_MS, MINUTE_MS, floorInstant } from '../../../../src/domain/time/durations';
 import type { DecodeContext } from '../endpoint';
 import type { TimeSeries } from './parseDocument';
@@ -13,17 +14,6 @@ function hasOverlap(sortedPoints: SeriesPoint[]): boolean {
     ({ startMs, minutes }, index) =>
       startMs + minutes * MINUTE_MS > (sortedPoints[index + 1]?.startMs ?? Infinity),
   );
-}
-
-function groupByHour(points: SeriesPoint[]): Map<number, SeriesPoint[]> {
-  const pointsByHour = new Map<number, SeriesPoint[]>();
-  for (const point of points) {
-    const hourStartMs = floorInstant(point.startMs, HOUR_MS);
-    const hourPoints = pointsByHour.get(hourStartMs) ?? [];
-    hourPoints.push(point);
-    pointsByHour.set(hourStartMs, hourPoints);
-  }
-  return pointsByHour;
 }
 
 /** Nothing says which of two different values for an interval is right, so it becomes missing. */
@@ -56,7 +46,8 @@ export function mergePoints(
     .sort((pointA, pointB) => pointA.startMs - pointB.startMs);
   if (!hasOverlap(points)) return points;
 
-  const pointsAtOneStep = [...groupByHour(points)].flatMap(([hourStartMs, hourPoints]) => {
+  const pointsByHour = groupBy(points, ({ startMs }) => floorInstant(startMs, HOUR_MS));
+  const pointsAtOneStep = [...pointsByHour].flatMap(([hourStartMs, hourPoints]) => {
     const step = selectStep([...new Set(hourPoints.map(({ minutes }) => minutes))], hourStartMs);
     return hourPoints.filter(({ minutes }) => minutes === step);
   });

@@ -1,5 +1,6 @@
 import BigNumber from 'bignumber.js';
 import type { OilStock } from '../../../../src/domain/entities/OilStock';
+import { selectReportedOilStocks } from '../../../../src/domain/rules/oilStocks';
 import type { OilBatch } from '../../store/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
@@ -26,9 +27,9 @@ const COMPONENT_RULES: RowRules<Observation> = {
   ranges: { value: VALUE_RANGES.stock },
 };
 
-/** Every state holds oil products and an emergency stock, so 0 stands for "not reported". */
-function isReported({ value }: Observation): boolean {
-  return value !== 0;
+/** Every state holds oil products, so 0 stands for "not reported". */
+function isReportedProductStock({ codes, value }: Observation): boolean {
+  return codes.siec === OIL_PRODUCTS && value !== 0;
 }
 
 /** The stock is crude plus products. A month with only one of them has no total. */
@@ -51,8 +52,7 @@ function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
       .map((crude) => [`${crude.period} ${crude.area}`, crude]),
   );
   return observations
-    .filter(({ codes }) => codes.siec === OIL_PRODUCTS)
-    .filter(isReported)
+    .filter(isReportedProductStock)
     .flatMap(({ area, period, value, isEstimated }) => {
       const crude = crudeByKey.get(`${period} ${area}`);
       if (crude === undefined) return [];
@@ -68,16 +68,16 @@ function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
 }
 
 function buildEmergencyRows(dataset: Dataset, context: DecodeContext): OilStock[] {
-  return selectObservations(dataset, EMERGENCY_OIL_QUERY, context)
-    .filter(isReported)
-    .map(({ area, period, value, isEstimated }) => ({
-      country: area,
-      period,
-      thousandTonnes: null,
-      emergencyDays: value,
-      stockEstimated: false,
-      coverEstimated: isEstimated,
-    }));
+  const observations = selectObservations(dataset, EMERGENCY_OIL_QUERY, context);
+  const rows = observations.map(({ area, period, value, isEstimated }) => ({
+    country: area,
+    period,
+    thousandTonnes: null,
+    emergencyDays: value,
+    stockEstimated: false,
+    coverEstimated: isEstimated,
+  }));
+  return selectReportedOilStocks(rows);
 }
 
 /** A saved reply has no target of ours, and is recognised by its content. */

@@ -14,7 +14,7 @@ import { findTargetReachedDay } from '../../../../src/domain/rules/storageTarget
 import { addDays } from '../../../../src/domain/time/calendar';
 import { getGasDay } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
-import { readGasStorageAreas, type GasStorageQuery } from '../readGasStorage';
+import { listGasSources, readGasStorageAreas, type GasStorageQuery } from '../readGasStorage';
 import type { FigureGroup } from './figures';
 
 /** How far before each state's newest gas day a shared one is searched for. */
@@ -55,13 +55,12 @@ function getSupplyFigure(
 ): OverviewFigure {
   const supply = getDaysOfSupply(days);
   if (!supply || supply.days === null) return createMissingFigure('no-consumption');
-  const usesEurostat = supply.consumptionBases.some((basis) => basis !== 'annual');
   return {
     value: supply.days,
     period: supply.gasDay,
     estimate: supply.isEstimate,
     reason,
-    sources: usesEurostat ? ['gie', 'eurostat'] : ['gie'],
+    sources: listGasSources(supply.consumptionBases),
     dividend: supply.gasInStorageTWh,
     divisor: removeBinaryError(supply.divisorTWhPerDay),
   };

@@ -6,7 +6,7 @@ import { startWorker } from '../../../../server/src/ingest/startWorker';
 import { createLogger } from '../../../../server/src/logger';
 import { parseSettings } from '../../../../server/src/settings';
 import { CRASH_FEEDS } from './crashFeeds';
-import { IMMEDIATE_PACING } from './immediatePacing';
+import { IMMEDIATE_WORKER_PACING } from './immediatePacing';
 
 const DATA_WRITE_PATTERN = /^\s*(INSERT INTO|DELETE FROM) (?!feed_tasks|rate_buckets)/;
 const STDIN_DESCRIPTOR = 0;
@@ -35,7 +35,7 @@ void startWorker({
   pool,
   settings,
   clock: { now: () => nowMs },
-  pacing: IMMEDIATE_PACING,
+  pacing: IMMEDIATE_WORKER_PACING,
   logger: createLogger(settings, { level: 'error' }),
   feeds: CRASH_FEEDS,
 });

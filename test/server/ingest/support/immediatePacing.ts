@@ -1,9 +1,5 @@
-import { PRODUCTION_PACING, type Pacing } from '../../../../server/src/ingest/pacing';
+import { IMMEDIATE_PACING } from '../../../../dev/launcher/runDueCalls';
+import type { Pacing } from '../../../../server/src/ingest/pacing';
 
-/** For the real worker on a clock that stands still. */
-export const IMMEDIATE_PACING: Pacing = {
-  ...PRODUCTION_PACING,
-  getCallSpacingMs: () => 0,
-  pollIntervalMs: 20,
-  tickIntervalMs: 100,
-};
+/** For the real worker on a frozen clock. */
+export const IMMEDIATE_WORKER_PACING: Pacing = { ...IMMEDIATE_PACING, tickIntervalMs: 100 };
