@@ -15,7 +15,7 @@ import {
   type StandInRequest,
 } from './wire/StandInProvider';
 
-export const DEFAULT_SAMPLE_SEED = 3;
+const DEFAULT_SAMPLE_SEED = 3;
 
 const STAND_INS: Record<ProviderId, StandInProvider> = {
   'energy-charts': energyChartsStandIn,
@@ -50,7 +50,7 @@ export type ProviderSettings = Required<
   >
 >;
 
-export interface CallCounts {
+interface CallCounts {
   /** Every call, refused or not. */
   calls: number;
   /** Calls refused for exceeding the rate limit. */

@@ -13,7 +13,7 @@ import type { SampleFacility } from './storageFacilities';
 /** A gas day is published at 19:30 on the next day. */
 const PUBLICATION_TIME_MS = 19.5 * HOUR_MS;
 
-export interface SampleStorageDay {
+interface SampleStorageDay {
   levelTWh: number;
   capacityTWh: number;
   injectionTWh: number;

@@ -22,7 +22,7 @@ export interface Weather {
 }
 
 /** 1 on `peakDayOfYear`, and -1 half a year later. */
-export function getSeasonalWave(instantMs: number, peakDayOfYear: number): number {
+function getSeasonalWave(instantMs: number, peakDayOfYear: number): number {
   return Math.cos((2 * Math.PI * (instantMs - peakDayOfYear * DAY_MS)) / YEAR_MS);
 }
 

@@ -4,7 +4,7 @@ import { getSampleStatistic, type StatisticName } from '../model/statistics';
 
 const TJ_PER_TWH = 3600;
 
-export interface Cell {
+interface Cell {
   /** The cell's code in each of the dataset's own dimensions. */
   codes: Record<string, string>;
   area: string;

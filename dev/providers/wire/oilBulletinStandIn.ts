@@ -37,7 +37,7 @@ function buildPriceCells({ petrolEurPerL, dieselEurPerL }: SampleFuelPrices): Ce
   return [petrolEurPerL, dieselEurPerL, heatingOilEurPerL].map((price) => roundTo(price * 1000, 2));
 }
 
-export function buildLatestWorkbook({ seed, nowMs }: SampleContext): Promise<Buffer> {
+function buildLatestWorkbook({ seed, nowMs }: SampleContext): Promise<Buffer> {
   const weekDate = getNewestBulletinDate(nowMs);
   const areas = [
     ...EU_COUNTRIES,

@@ -17,7 +17,7 @@ export interface BuildResult {
   isVolatile: boolean;
 }
 
-export interface ReplyBuild {
+interface ReplyBuild {
   /** The change topics that invalidate the result. */
   topics: readonly string[];
   result: Promise<BuildResult>;

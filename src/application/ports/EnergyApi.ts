@@ -18,7 +18,7 @@ export interface ApiReply<Row> {
   isWithheld?: boolean;
 }
 
-export interface PriceParameters extends DateRange {
+interface PriceParameters extends DateRange {
   country: string;
   zone: string;
   step?: 'day';

@@ -7,21 +7,19 @@ export const PROVIDER_IDS = [
   'oil-bulletin',
 ] as const;
 
-export const DATASET_IDS = [
-  'prices',
-  'generation',
-  'flows',
-  'gas',
-  'facilities',
-  'gas-consumption',
-  'coal',
-  'oil',
-  'household-prices',
-  'fuel',
-] as const;
-
 export type ProviderId = (typeof PROVIDER_IDS)[number];
-export type DatasetId = (typeof DATASET_IDS)[number];
+
+export type DatasetId =
+  | 'prices'
+  | 'generation'
+  | 'flows'
+  | 'gas'
+  | 'facilities'
+  | 'gas-consumption'
+  | 'coal'
+  | 'oil'
+  | 'household-prices'
+  | 'fuel';
 
 /** An entry of the `Data-Source` header: a provider, or the bundled table of oil ports. */
 export type DataSourceId = ProviderId | 'nga-wpi';

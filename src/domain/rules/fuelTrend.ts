@@ -23,7 +23,7 @@ export interface FuelReference extends WeeklyPrice {
   differenceEurPerL: number;
 }
 
-export interface FuelWeek {
+interface FuelWeek {
   weekDate: string;
   eurPerL: number | null;
   euEurPerL: number | null;

@@ -11,7 +11,7 @@ import {
 import { removeBinaryError } from './precision';
 
 /** One past year's change, added to the newest fill. */
-export interface ReplayedYear {
+interface ReplayedYear {
   yearOffset: number;
   start: PastFill;
   end: PastFill;

@@ -14,7 +14,7 @@ const DRAWN_YEAR_OFFSETS = [0, 1, 2];
 /** January to December, or October to September. */
 export type YearView = 'calendar' | 'gas-year';
 
-export interface FillYear {
+interface FillYear {
   /** "2027" or "2026/27". */
   name: string;
   fillsPct: (number | null)[];

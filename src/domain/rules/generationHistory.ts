@@ -11,7 +11,7 @@ import { groupIntervals } from './generation';
 import { rollUpIntervals, type MixInterval } from './generationRollup';
 import { splitSpan } from './prices';
 
-export interface GenerationSlot extends TimeSpan {
+interface GenerationSlot extends TimeSpan {
   /** The mean over the reported part of the slot. Null is a gap. */
   mean: MixInterval | null;
   qualifier: Extract<Qualifier, 'partial' | 'so far'> | null;

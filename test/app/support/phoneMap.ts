@@ -8,7 +8,7 @@ import { toCorners, toLatLng, toRegion } from '../../../src/presentation/map/pho
 import { getOpeningViewport } from '../../../src/presentation/map/viewport';
 import { pressControl, renderApp, waitForData } from './renderApp';
 
-export const MAP_SIZE = { width: 390, height: 560 };
+const MAP_SIZE = { width: 390, height: 560 };
 
 const getMapBoundaries = jest.spyOn(MapView.prototype, 'getMapBoundaries');
 

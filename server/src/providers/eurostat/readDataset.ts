@@ -13,7 +13,7 @@ import {
 import { createLimitError, createRateLimitError, isFetched } from '../shared/reply';
 import { quoteText } from '../shared/text';
 
-export interface Dimension {
+interface Dimension {
   name: string;
   /** In order of position. */
   codes: string[];

@@ -14,7 +14,7 @@ import type { TestDatabase } from '../../support/testDatabase';
 import { startFaultProxy } from './faultProxy';
 
 /** A Tuesday morning, before the day-ahead auction. */
-export const DEFAULT_START = '2026-11-10T08:00:00Z';
+const DEFAULT_START = '2026-11-10T08:00:00Z';
 
 export interface HarnessOptions {
   feeds: readonly Feed[];
