@@ -4,7 +4,7 @@ import { PRODUCTION_PACING, type Pacing } from '../../server/src/ingest/pacing';
 import type { RateBucket } from '../../server/src/ingest/rateBuckets';
 import { runCall } from '../../server/src/ingest/runCall';
 
-/** For loopback providers only. It also works on a clock that stands still. */
+/** For loopback providers only. It also works on a frozen clock. */
 export const IMMEDIATE_PACING: Pacing = {
   ...PRODUCTION_PACING,
   getCallSpacingMs: () => 0,

@@ -23,7 +23,7 @@ export interface ServerOptions {
 export interface RunningServer<Url = string> {
   /** The API's address. A worker alone has none. */
   url: Url;
-  /** Finishes the requests and writes in hand, then closes every connection. */
+  /** Finishes the in-flight requests and writes, then closes every connection. */
   stop(): Promise<void>;
 }
 

@@ -39,14 +39,14 @@ export interface Services extends Omit<AppEnvironment, 'api' | 'cacheLimitBytes'
 }
 
 export function createServices(environment: AppEnvironment): Services {
-  const { api, cacheLimitBytes = DEFAULT_CACHE_LIMIT_BYTES, ...handedIn } = environment;
-  const { clock } = handedIn;
+  const { api, cacheLimitBytes = DEFAULT_CACHE_LIMIT_BYTES, ...injectedServices } = environment;
+  const { clock } = injectedServices;
   const cache = new AsyncStorageCacheRepository(cacheLimitBytes);
   const preferencesRepository = new AsyncStoragePreferencesRepository();
   const toastStore = createToastStore();
 
   return {
-    ...handedIn,
+    ...injectedServices,
     cache,
     toastStore,
     deviceStore: createDeviceStore(clock),

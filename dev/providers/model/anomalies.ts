@@ -1,4 +1,4 @@
-// The awkward cases that the sample data always holds. None of them touches Germany. Two more need
+// The edge cases that the sample data always holds. None of them touches Germany. Two more need
 // no entry: most Dutch solar is filed as "other", and any zone's price falls below zero in a surplus.
 import { HOUR_MS } from '../../../src/domain/time/durations';
 
@@ -9,7 +9,7 @@ export const NEGATIVE_PRICES = { zone: 'FI', utcHour: 2 };
 export const LATE_GENERATION = { country: 'SE', lagMs: 10 * HOUR_MS };
 
 /** These series end earlier than the country's other series. */
-export const RAGGED_TAIL = {
+export const LAGGING_SERIES = {
   country: 'AT',
   technologies: ['runOfRiver', 'windOnshore', 'solar'],
   extraLagMs: HOUR_MS,

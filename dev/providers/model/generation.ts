@@ -1,7 +1,7 @@
 import type { Country } from '../../../src/domain/entities/Country';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
-import { GENERATION_GAP, LATE_GENERATION, RAGGED_TAIL } from './anomalies';
+import { GENERATION_GAP, LAGGING_SERIES, LATE_GENERATION } from './anomalies';
 import { createDispatchModel, type Dispatch } from './dispatch';
 import { roundTo } from './math';
 import type { SampleContext } from './SampleContext';
@@ -67,10 +67,10 @@ export function getSampleGeneration(
 
   function buildOutputSeries(technology: Technology): SampleSeries {
     const endsEarly =
-      country.code === RAGGED_TAIL.country && RAGGED_TAIL.technologies.includes(technology);
+      country.code === LAGGING_SERIES.country && LAGGING_SERIES.technologies.includes(technology);
     return buildSeries(
       (dispatch) => getReportedOutput(country, technology, dispatch),
-      endsEarly ? RAGGED_TAIL.extraLagMs : 0,
+      endsEarly ? LAGGING_SERIES.extraLagMs : 0,
     );
   }
 

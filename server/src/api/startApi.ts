@@ -19,7 +19,7 @@ export interface ApiOptions {
 
 export interface RunningApi {
   url: string;
-  /** Finishes the requests in hand. */
+  /** Finishes the in-flight requests. */
   stop(): Promise<void>;
 }
 

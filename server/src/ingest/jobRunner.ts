@@ -1,6 +1,6 @@
 // graphile-worker runs one job per call slot. Each job schedules its bucket's next job before it
-// calls the provider, and a cron entry restarts the chain after a worker dies. Jobs carry no state
-// and use no named queue, so the four-hour lock on a dead worker's job blocks nothing.
+// calls the provider, and a cron entry restarts the chain after a worker crashes. Jobs carry no state
+// and use no named queue, so the four-hour lock on a crashed worker's job blocks nothing.
 import {
   Logger as RunnerLogger,
   parseCronItems,
@@ -25,12 +25,12 @@ function createBucketTask(context: IngestContext, bucket: RateBucket, signal: Ab
   return async (_payload, { addJob }) => {
     try {
       const { call, waitMs } = await claimCall(context, bucket);
-      // The queue runs on real time, whatever the handed-in clock says.
+      // The queue runs on real time, regardless of `context.clock`.
       const runAt = new Date(Date.now() + Math.min(waitMs, context.pacing.tickIntervalMs));
       await addJob(bucket.id, {}, { ...getJobOptions(bucket), runAt });
       if (call) await runCall(context, call, signal);
     } catch (error) {
-      // A failed job would stay in the queue's table for good.
+      // A failed job would stay in the queue's table permanently.
       context.logger.error({ err: error, bucket: bucket.id }, 'Feed job failed');
     }
   };

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '../../../src/domain/time/durations';
 import type { RateBucket } from './rateBuckets';
 
-/** How fast the worker runs. Entry points hand one in. */
+/** How fast the worker runs. Entry points inject one. */
 export interface Pacing {
   /**
-   * The minimum time between two calls of a bucket. It is measured on the handed-in clock, so a
-   * clock that stands still needs 0.
+   * The minimum time between two calls of a bucket. It is measured on the injected clock, so a
+   * frozen clock needs 0.
    */
   getCallSpacingMs(bucket: RateBucket): number;
   /** How often the job queue is polled. */

@@ -13,7 +13,7 @@ import {
   describeMix,
   getGenerationNoun,
   listGenerationQualifiers,
-  withCoverageNote,
+  appendCoverageNote,
 } from './mixFigures';
 
 function formatHistoryPeriod(
@@ -41,7 +41,7 @@ export function describeGenerationHistory(
     ...mixFigure,
     title: 'Average generation',
     period,
-    meaning: withCoverageNote(
+    meaning: appendCoverageNote(
       'What each source fed into the public grid on average over the period. Time without a full report is a gap in the chart, and is left out of the average.',
       country,
     ),

@@ -39,7 +39,7 @@ export function getCoverageNote(country: Country): string | null {
   return `The official sources miss most ${sourceName} power in ${getAreaPhrase(country.code)}.`;
 }
 
-export function withCoverageNote(meaning: string, country: Country): string {
+export function appendCoverageNote(meaning: string, country: Country): string {
   return [meaning, getCoverageNote(country)].filter(Boolean).join(' ');
 }
 
@@ -126,7 +126,7 @@ export function describeMix(
     areaName: country.name,
     headline: total,
     period,
-    meaning: withCoverageNote(meaning, country),
+    meaning: appendCoverageNote(meaning, country),
     arithmetic: slices.map(
       (slice) => `${ENERGY_SOURCE_NAMES[slice.source]}: ${explainMixShare(slice, mix)}`,
     ),

@@ -30,7 +30,8 @@ export function getPricedDates({ mean }: PriceSeries): DateRange {
 
 export function describePriceSeries(series: PriceSeries, context: PriceContext): Figure {
   const { step, lowest, highest, mean } = series;
-  const format = (price: MeanPrice): string => formatPriceWithUnit(price.eurPerMWh, context.unit);
+  const formatMean = (price: MeanPrice): string =>
+    formatPriceWithUnit(price.eurPerMWh, context.unit);
   const formatSlot = (slot: TimeSpan): string =>
     step === 'day'
       ? formatFullDate(getMarketDate(slot.startMs))
@@ -41,16 +42,16 @@ export function describePriceSeries(series: PriceSeries, context: PriceContext):
   return {
     title: 'Average electricity price',
     areaName: getPriceAreaName(context),
-    headline: format(mean),
+    headline: formatMean(mean),
     period,
     meaning:
       'The mean day-ahead price on the power exchange, with every hour weighing the same, however much was used in it. Days run from midnight to midnight Central European time.',
     arithmetic: [
       `Average: ${explainMeanPrice(mean, context.unit)}`,
-      `Lowest ${stepName}: ${format(lowest)} on ${formatSlot(lowest)}`,
-      `Highest ${stepName}: ${format(highest)} on ${formatSlot(highest)}`,
+      `Lowest ${stepName}: ${formatMean(lowest)} on ${formatSlot(lowest)}`,
+      `Highest ${stepName}: ${formatMean(highest)} on ${formatSlot(highest)}`,
     ],
-    statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} for ${period} averaged ${format(mean)} wholesale, before taxes, with the cheapest ${stepName} at ${format(lowest)} and the dearest at ${format(highest)}`,
+    statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} for ${period} averaged ${formatMean(mean)} wholesale, before taxes, with the cheapest ${stepName} at ${formatMean(lowest)} and the dearest at ${formatMean(highest)}`,
     qualifiers: listPriceQualifiers(mean),
   };
 }

@@ -2,7 +2,7 @@ import { capitalize } from '../format/text';
 import { getAreaPhrase } from '../places/areas';
 import { isRankedCheapestFirst, type Ranking, type RankingEntry } from '../rules/ranking';
 import type { Figure } from './Figure';
-import { withCoverageNote } from './mixFigures';
+import { appendCoverageNote } from './mixFigures';
 import { getPriceAreaName, getPriceAreaPhrase } from './priceFigures';
 import {
   formatAmount,
@@ -46,7 +46,7 @@ function formatRankClause({ rank }: RankingEntry, ranking: Ranking): string {
   return `, the ${position} of ${ranking.rankedCount} ranked EU states`;
 }
 
-/** A country's figure and its place in `ranking`. Null if the entry has no value. */
+/** A country's figure and its rank in `ranking`. Null if the entry has no value. */
 export function describeEntry(
   entry: RankingEntry,
   ranking: Ranking,
@@ -58,16 +58,16 @@ export function describeEntry(
     METRIC_DEFINITIONS[ranking.metric];
   const amount = formatAmount(value, ranking.metric, context.priceUnit);
   const period = periodKind.formatFull(entry.period, context.time);
-  const place = zone ? getPriceAreaPhrase({ country, zone }) : getAreaPhrase(country.code);
+  const areaPhrase = zone ? getPriceAreaPhrase({ country, zone }) : getAreaPhrase(country.code);
   return {
     title,
     areaName: zone ? getPriceAreaName({ country, zone }) : country.name,
     headline: amount,
     period: capitalize(period),
-    meaning: entry.reason === 'incomplete' ? withCoverageNote(meaning, country) : meaning,
+    meaning: entry.reason === 'incomplete' ? appendCoverageNote(meaning, country) : meaning,
     arithmetic: [...listSteps(value, entry), ...listRankSteps(entry, ranking, context)],
     statement:
-      formatStatement({ country, place, amount, period }) + formatRankClause(entry, ranking),
+      formatStatement({ country, areaPhrase, amount, period }) + formatRankClause(entry, ranking),
     qualifiers: listEntryQualifiers(entry),
   };
 }

@@ -24,7 +24,7 @@ import {
 interface StatementParts {
   country: Country;
   /** The country, or the zone of a price. */
-  place: string;
+  areaPhrase: string;
   amount: string;
   period: string;
 }
@@ -79,8 +79,8 @@ function defineFuelPrice(fuelName: string, productName: string): MetricDefinitio
     toCsvValue: (eurPerL) => eurPerL,
     formatValue: (eurPerL) => formatNumber(eurPerL, FUEL_DECIMALS),
     getUnit: () => 'EUR/L',
-    formatStatement: ({ place, amount, period }) =>
-      `${fuelName} in ${place} cost ${amount}, with taxes, in the ${period}`,
+    formatStatement: ({ areaPhrase, amount, period }) =>
+      `${fuelName} in ${areaPhrase} cost ${amount}, with taxes, in the ${period}`,
     listSteps: (eurPerL) => [explainFuelPrice(eurPerL)],
   };
 }
@@ -113,8 +113,8 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     toCsvValue: toCsvNumber,
     formatValue: formatDaysOfSupply,
     getBarMaximum: (largestValue) => Math.min(largestValue, YEAR_DAYS),
-    formatStatement: ({ place, amount, period }) =>
-      `On ${period}, stored gas alone in ${place} equalled ${amount} of supply`,
+    formatStatement: ({ areaPhrase, amount, period }) =>
+      `On ${period}, stored gas alone in ${areaPhrase} equalled ${amount} of supply`,
     listSteps: (days, { dividend, divisor }) =>
       dividend !== undefined && divisor ? [explainDaysOfSupply(dividend, divisor, days)] : [],
   },
@@ -135,8 +135,8 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     toCsvValue: (eurPerMWh, priceUnit) => convertPrice(toCsvNumber(eurPerMWh), priceUnit),
     formatValue: formatPrice,
     getUnit: (priceUnit) => PRICE_UNIT_LABELS[priceUnit],
-    formatStatement: ({ place, amount, period }) =>
-      `Day-ahead electricity in ${place} averaged ${amount} wholesale, before taxes, on ${period}`,
+    formatStatement: ({ areaPhrase, amount, period }) =>
+      `Day-ahead electricity in ${areaPhrase} averaged ${amount} wholesale, before taxes, on ${period}`,
     listSteps: (eurPerMWh, { minutes }) => [
       ...(minutes ? [explainMeanPrice({ eurPerMWh, coveredMinutes: minutes }, 'eur_mwh')] : []),
       explainPriceConversion(eurPerMWh),

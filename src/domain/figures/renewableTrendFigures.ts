@@ -11,7 +11,7 @@ import {
   formatRenewableShare,
   formatShareStatement,
   listGenerationQualifiers,
-  withCoverageNote,
+  appendCoverageNote,
 } from './mixFigures';
 
 /** MW times minutes, in GWh. */
@@ -35,7 +35,7 @@ export function describeRenewableTrend(
     areaName: country.name,
     headline,
     period,
-    meaning: withCoverageNote(
+    meaning: appendCoverageNote(
       'Energy from solar, wind, hydro and biomass over all energy generated in a Central European day. The average divides the same sums over the whole period. A day with under 90% of its time reported is partial, and is never the lowest or the highest.',
       country,
     ),

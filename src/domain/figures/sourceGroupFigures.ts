@@ -12,7 +12,7 @@ import {
   getGenerationNoun,
   listGenerationQualifiers,
   tabulateMix,
-  withCoverageNote,
+  appendCoverageNote,
 } from './mixFigures';
 
 export function formatGroupShare({ name, sharePct }: GroupShare): string {
@@ -42,7 +42,7 @@ export function describeSourceGroups(
     areaName: country.name,
     headline: shares[0]!,
     period,
-    meaning: withCoverageNote(
+    meaning: appendCoverageNote(
       'Renewable is solar, wind, hydro and biomass. Fossil is gas, coal, lignite and oil. Nuclear is neither, but counts as low-carbon. "Other" holds pumped storage, batteries, waste and geothermal.',
       country,
     ),

@@ -118,7 +118,7 @@ export function getDayAheadSeries(
 }
 
 /** A reply of daily means without `minutes` has every point at the start of a day. */
-function withDayLengths(points: readonly PricePoint[]): readonly PricePoint[] {
+function addDayLengths(points: readonly PricePoint[]): readonly PricePoint[] {
   const isDailyMean = ({ start, minutes }: PricePoint): boolean =>
     minutes === undefined && getMarketHour(Date.parse(start)) === 0;
   if (!points.every(isDailyMean)) return points;
@@ -136,7 +136,7 @@ export function getPriceHistory(
   dayCount: number,
 ): PriceSeries | null {
   const isDaily = dayCount > WEEK_DAYS;
-  const intervals = toPriceIntervals(isDaily ? withDayLengths(points) : points);
+  const intervals = toPriceIntervals(isDaily ? addDayLengths(points) : points);
   const days = listMarketDays(limitToPricedDate(today, intervals), dayCount);
   return createPriceSeries(intervals, days, isDaily ? 'day' : HOUR_MS);
 }

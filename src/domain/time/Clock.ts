@@ -1,4 +1,4 @@
-/** The source of the current time. Entry points hand one in. */
+/** The source of the current time. Entry points inject one. */
 export interface Clock {
   /** Milliseconds since the epoch. */
   now(): number;

@@ -124,7 +124,7 @@ describe('card frame', () => {
     expect(getCard('Fuel').getByText('–')).toBeVisible();
   });
 
-  test('a slow source holds up only its own card', async () => {
+  test('a slow source delays only its own card', async () => {
     await startApp({ handlers: { getFuel: () => new Promise(() => {}) } });
 
     expect(await screen.findByText('8.54 ct/kWh')).toBeVisible();
@@ -142,7 +142,7 @@ describe('card frame', () => {
     expect(api.countCalls('getPrices')).toBe(1);
   });
 
-  test('a card that throws while drawing takes only itself down', async () => {
+  test('a card that throws while rendering does not affect the others', async () => {
     const spies = [
       jest.spyOn(console, 'error').mockImplementation(),
       jest.spyOn(fuelRules, 'getNewestBulletin').mockImplementation(failRequest),

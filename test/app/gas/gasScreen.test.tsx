@@ -99,7 +99,7 @@ test('Finland is told that it has no storage, and is offered the EU', async () =
   expect(getCard('Storage level').getByText('64.3%')).toBeVisible();
 });
 
-test('a failed history leaves the gauge standing', async () => {
+test('the gauge is still shown when the history request fails', async () => {
   await renderScreen('Gas', {
     handlers: { getGas: ({ area, from }) => (from ? failRequest() : buildGasDays(area)) },
   });

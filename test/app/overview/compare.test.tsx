@@ -23,7 +23,7 @@ async function showGasChart() {
   await waitForData();
 }
 
-test('without pins, countries are pinned on the spot', async () => {
+test('without pins, countries can be pinned from Compare', async () => {
   await renderCompare({});
   expect(screen.getByText('Nothing to compare yet')).toBeVisible();
 

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { createFacility, DATA_PATHS, storeBatches, YESTERDAY } from './support/storedData';
 import { startSeededApi, type SeededApi } from './support/testApi';
 
-const AWKWARD_FACILITY = createFacility({
+const UNSAFE_TEXT_FACILITY = createFacility({
   id: 'site-2',
   name: '=HYPERLINK("x", "y")\r\nSet-Cookie: a=b',
   operator: "'); DROP TABLE prices; --",
@@ -16,7 +16,7 @@ let api: SeededApi;
 before(async () => {
   api = await startSeededApi();
   await storeBatches(api.database.pool, 'gie', [
-    { kind: 'facilities', rows: [AWKWARD_FACILITY], closedIds: [] },
+    { kind: 'facilities', rows: [UNSAFE_TEXT_FACILITY], closedIds: [] },
   ]);
 });
 after(() => api.stop());
@@ -84,16 +84,16 @@ describe('provider text', () => {
   it('is unchanged in JSON', async () => {
     const { data } = await api.get<{ id: string }[]>(path);
     assert.deepEqual(
-      data.find(({ id }) => id === AWKWARD_FACILITY.id),
-      AWKWARD_FACILITY,
+      data.find(({ id }) => id === UNSAFE_TEXT_FACILITY.id),
+      UNSAFE_TEXT_FACILITY,
     );
   });
 
   it('stays in its CSV cell and cannot run as a formula', async () => {
-    const record = (await getCsvRecords(path)).find(({ id }) => id === AWKWARD_FACILITY.id);
+    const record = (await getCsvRecords(path)).find(({ id }) => id === UNSAFE_TEXT_FACILITY.id);
     assert.deepEqual(
       [record?.name, record?.operator, record?.lon],
-      [`'${AWKWARD_FACILITY.name}`, AWKWARD_FACILITY.operator, '-3.5'],
+      [`'${UNSAFE_TEXT_FACILITY.name}`, UNSAFE_TEXT_FACILITY.operator, '-3.5'],
     );
   });
 

@@ -182,7 +182,7 @@ describe('a cached reply', () => {
     assert.equal(query.mock.callCount(), 0);
   });
 
-  it('gives way at Central European midnight', async (context) => {
+  it('expires at Central European midnight', async (context) => {
     let nowMs = Date.parse('2026-03-20T22:59:59Z');
     const clockedApi = await startTestApi(api.database.url, {}, { now: () => nowMs });
     context.after(clockedApi.stop);

@@ -60,7 +60,7 @@ describe('revalidation', () => {
     }
   });
 
-  it('lets a proxy keep a reply for a minute while phones revalidate', async () => {
+  it('allows 60 seconds in a shared cache and none in a private one', async () => {
     const { headers } = await api.get(PATH);
     assert.equal(headers['cache-control'], 'public, max-age=0, s-maxage=60');
     assert.equal(headers.vary, 'Accept-Encoding');

@@ -41,7 +41,7 @@ function createFixture(maxBytes?: number) {
 }
 
 describe('the reply cache', () => {
-  it('builds once under a stampede', async () => {
+  it('builds once for concurrent requests', async () => {
     const { getBuildNumber } = createFixture();
     const buildNumbers = await Promise.all(Array.from({ length: 100 }, () => getBuildNumber()));
     assert.deepEqual(new Set(buildNumbers), new Set([1]));

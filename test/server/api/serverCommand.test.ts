@@ -108,7 +108,7 @@ describe('--role worker', () => {
   });
 });
 
-describe('SIGTERM finishes the request in hand', () => {
+describe('SIGTERM finishes the in-flight request', () => {
   const cases = [
     { target: 'the server', command: API_COMMAND, isGroup: false },
     { target: 'npm', command: NPM_COMMAND, isGroup: false },

@@ -36,7 +36,7 @@ function parseTable(table: string): string[][] {
 describe('the table', () => {
   const clock = { now: () => Date.parse('2026-11-10T08:00:00Z') };
 
-  async function probe(
+  async function runProbes(
     t: TestContext,
     feedNames: string[],
     options: { fault?: Fault; environment?: object } = {},
@@ -50,7 +50,7 @@ describe('the table', () => {
   }
 
   test('a working feed shows its row count and newest time', async (t) => {
-    const { lines } = await probe(t, ['entsoe prices']);
+    const { lines } = await runProbes(t, ['entsoe prices']);
 
     assert.deepEqual(lines, [
       ['entsoe', 'prices', 'DE-LU', 'yes', 'yes', '192', '2026-11-10T22:45:00.000Z', 'ok'],
@@ -60,7 +60,7 @@ describe('the table', () => {
   test('a rejected key shows as reachable but not accepted', async (t) => {
     const environment = { GIE_KEY: 'wrong-key', ENTSOE_TOKEN: 'wrong-token' };
 
-    const { lines } = await probe(t, ['gie gas', 'entsoe prices'], { environment });
+    const { lines } = await runProbes(t, ['gie gas', 'entsoe prices'], { environment });
 
     assert.deepEqual(
       lines.map((cells) => cells.slice(3, 5).join()),
@@ -69,7 +69,9 @@ describe('the table', () => {
   });
 
   test('a reset connection shows as not reachable', async (t) => {
-    const { lines } = await probe(t, ['gie gas'], { fault: ({ response }) => response.destroy() });
+    const { lines } = await runProbes(t, ['gie gas'], {
+      fault: ({ response }) => response.destroy(),
+    });
 
     assert.deepEqual(lines[0].slice(3), [
       'no',
@@ -81,7 +83,9 @@ describe('the table', () => {
   });
 
   test('a reply without data is a failure', async (t) => {
-    const { lines } = await probe(t, ['energy-charts prices'], { fault: ENERGY_CHARTS_NO_DATA });
+    const { lines } = await runProbes(t, ['energy-charts prices'], {
+      fault: ENERGY_CHARTS_NO_DATA,
+    });
 
     assert.equal(lines[0].at(-1), 'failed: The reply holds no data');
   });
@@ -89,7 +93,7 @@ describe('the table', () => {
   test('a provider that asks for a pause is not called again', async (t) => {
     const fault = replyWith(429, '', { 'retry-after': '60' });
 
-    const { requestUrls } = await probe(t, ['gie gas', 'gie facilities'], { fault });
+    const { requestUrls } = await runProbes(t, ['gie gas', 'gie facilities'], { fault });
 
     assert.equal(requestUrls.length, 1);
   });

@@ -52,7 +52,7 @@ describe('backfill', () => {
     assert.equal(calls.map((call) => call.kind[0]).join(''), 'ccccchccchccch');
   });
 
-  test('refills the hole after downtime, with the days that were unfinished before it', async (t) => {
+  test('refills the gap after downtime, with the days that were unfinished before it', async (t) => {
     const { simulateWorker, clock } = await startHarness(t, database, { feeds });
     await simulateWorker(10 * MINUTE_MS);
 

@@ -130,7 +130,7 @@ for (const { feedName, target, contentFaults } of FEED_CASES) {
     ...TRANSPORT_FAULTS,
     ...contentFaults,
   ]) {
-    test(`${feedName}: ${name} is reported, changes no data and passes by itself`, async (t) => {
+    test(`${feedName}: ${name} is reported, changes no data and recovers on retry`, async (t) => {
       const feeds = [selectFeed(feedName, [target], { cadence })];
       const { simulateWorker, readStatus, proxy, context } = await startHarness(t, database, {
         feeds,

@@ -24,7 +24,7 @@ test('of many simultaneous claims, one gets the slot', async (t) => {
   assert.equal(claims.filter((claim) => claim.call).length, 1);
 });
 
-test('a bucket hands out different targets, up to its limit of concurrent calls', async (t) => {
+test('a bucket leases different targets, up to its limit of concurrent calls', async (t) => {
   const options = { feeds: [selectFeed('gie gas')], pacing: { getCallSpacingMs: () => 0 } };
   const { context } = await startHarness(t, database, options);
 

@@ -31,7 +31,7 @@ test('the first pass starts with Germany and ends with zones that are no default
   );
 });
 
-test('prices are polled from 13:00 CET until tomorrow is whole, then left alone', async (t) => {
+test('prices are polled from 13:00 CET until tomorrow is whole, and no longer', async (t) => {
   const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
   const dropLastInterval: Fault = ({ response, body }) => {
     const reply = JSON.parse(body.toString());

@@ -6,7 +6,7 @@ import { replyWith, startFaultProxy, type Fault } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
-// The worker uses the handed-in pool, so nothing connects to this DATABASE_URL.
+// The worker uses the injected pool, so nothing connects to this DATABASE_URL.
 const environment = {
   GIE_KEY: 'classified-gie',
   ENTSOE_TOKEN: 'classified-entsoe',

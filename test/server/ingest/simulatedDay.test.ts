@@ -104,7 +104,7 @@ function describeDashboardTimes(calls: RecordedCall[], pricesFeed: string) {
   return `Germany ${getSeconds(getCountry('DE'))} s, the last country ${lastSeconds} s`;
 }
 
-test('the first pass over every target draws no refusal and leaves every country current', async (t) => {
+test('the first pass over every target has no refused call and leaves every country current', async (t) => {
   const feeds = FEEDS.map((feed) => ({ ...feed, history: undefined }));
   const harness = await startHarness(t, database, { feeds, start: START, enforceLimits: true });
 
@@ -119,7 +119,7 @@ const TOKEN_CASES = [
 ];
 
 for (const { name, environment } of TOKEN_CASES) {
-  test(`a day ${name} draws no refusal and leaves the countries current`, async (t) => {
+  test(`a day ${name} has no refused call and leaves the countries current`, async (t) => {
     const { feeds, countries } = DAY_SCOPE;
     const options = { feeds, environment, start: START, enforceLimits: true };
     const harness = await startHarness(t, database, options);

@@ -63,7 +63,7 @@ test('three workers share one rate limit and fetch each target once', async (t) 
   assert.deepEqual(await listSucceededTargets(), zones);
 });
 
-test('a hanging country and a hanging provider hold up no other target', async (t) => {
+test('a hanging country and a hanging provider block no other target', async (t) => {
   const feeds = [
     selectFeed('entsoe flows'),
     selectFeed('energy-charts prices', ['DE-LU', 'AT', 'FR']),

@@ -21,7 +21,7 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-async function emptyTables(pool: pg.Pool): Promise<void> {
+async function clearTables(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ name: string }>(
     `SELECT quote_ident(tablename) AS name FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> 'migrations'`,
@@ -37,7 +37,7 @@ export async function createEmptyTestDatabase(): Promise<TestDatabase> {
   return {
     url,
     pool,
-    clear: () => emptyTables(pool),
+    clear: () => clearTables(pool),
     async drop() {
       await pool.end();
       await dropDatabase(TEST_SERVER_URL, name);

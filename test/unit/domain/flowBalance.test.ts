@@ -80,7 +80,7 @@ test.each([
   });
 });
 
-test('binary rounding error does not tip an even balance', () => {
+test('binary rounding error does not make a zero net balance non-zero', () => {
   const flows = [
     buildPowerFlow('FR', 'DE', 0.1),
     buildPowerFlow('PL', 'DE', 0.2),

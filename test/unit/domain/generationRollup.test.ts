@@ -17,7 +17,7 @@ function createIntervals(start: string, minutes: number, mixes: GenerationMix[])
 }
 
 describe('toMixInterval', () => {
-  it('adds up the series of a source without binary noise', () => {
+  it('adds up the series of a source without binary rounding error', () => {
     const values = [0.1, 0.2].map((mw, index) => ({
       series: { name: `plant ${index}`, source: 'hydro' as const, isStorage: false },
       mw,

@@ -1,5 +1,5 @@
 /**
- * Points that carried gas when `GAS_POINTS` was drawn up and are left out of it on purpose: a copy
+ * Points that carried gas when `GAS_POINTS` was compiled and are left out of it on purpose: a copy
  * of a listed point, a pipe inside a virtual point, or a link that is no border of an EU state.
  */
 export const UNCOUNTED_POINT_IDS: ReadonlySet<string> = new Set([
