@@ -35,7 +35,8 @@ export interface ReplyCacheOptions {
 }
 
 interface Entry extends ReplyBuild {
-  state: 'building' | 'volatile' | 'stable';
+  /** False until the build says otherwise. */
+  isVolatile: boolean;
   startedAtMs: number;
   /** `changeCount` when the build started. */
   version: number;
@@ -60,9 +61,9 @@ export function createReplyCache({
     const hasChanged = entry.topics.some(
       (topic) => (topicVersions.get(topic) ?? 0) > entry.version,
     );
-    // Joining the outdated build keeps a burst of writes from starting one build per write.
-    if (hasChanged) return isRecent && entry.state === 'building';
-    return isRecent || (entry.state !== 'volatile' && confirmedAtMs > oldestAllowedMs);
+    // Keeping a recent reply stops a burst of writes from starting one build per write.
+    if (hasChanged) return isRecent;
+    return isRecent || (!entry.isVolatile && confirmedAtMs > oldestAllowedMs);
   }
 
   async function settleEntry(key: string, entry: Entry): Promise<void> {
@@ -75,7 +76,7 @@ export function createReplyCache({
     }
     // A small body is a view of a larger allocation, all of which stays in memory.
     const size = ENTRY_OVERHEAD_BYTES + result.reply.body.buffer.byteLength;
-    entries.set(key, { ...entry, state: result.isVolatile ? 'volatile' : 'stable' }, { size });
+    entries.set(key, { ...entry, isVolatile: result.isVolatile }, { size });
   }
 
   return {
@@ -84,7 +85,7 @@ export function createReplyCache({
       if (cachedEntry && isUsable(cachedEntry)) return cachedEntry.result;
 
       const entry: Entry = {
-        state: 'building',
+        isVolatile: false,
         startedAtMs: monotonicClock.now(),
         version: changeCount,
         ...startBuild(),

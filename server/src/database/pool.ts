@@ -36,6 +36,8 @@ export function createPool(databaseUrl: string, options: PoolOptions = {}): pg.P
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
+    // With long history PostgreSQL compiles some queries, which takes longer than running them.
+    onConnect: (client) => client.query('SET jit = off'),
   });
   // The pool attaches the client, with its connection settings, to the error. Keep that out of logs.
   pool.on('error', (error) => options.onError?.(new Error(error.message)));

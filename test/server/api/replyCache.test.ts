@@ -62,10 +62,21 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 2);
   });
 
-  it('rebuilds at once after a change to its topic', async () => {
-    const { cache, getBuildNumber } = createFixture();
+  it('rebuilds an older reply at once after a change to its topic', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
     await getBuildNumber();
+    cache.confirmDelivery(advanceClock(MAX_STALENESS_MS));
     cache.invalidateTopic('gas');
+    assert.equal(await getBuildNumber(), 2);
+  });
+
+  it('rebuilds once in a burst of changes that lasts two seconds', async () => {
+    const { cache, getBuildNumber, advanceClock } = createFixture();
+    for (let changeIndex = 0; changeIndex < 20; changeIndex += 1) {
+      await getBuildNumber();
+      cache.invalidateTopic('gas');
+      cache.confirmDelivery(advanceClock(100));
+    }
     assert.equal(await getBuildNumber(), 2);
   });
 
@@ -77,10 +88,11 @@ describe('the reply cache', () => {
   });
 
   it('does not keep a reply whose topic changed during the build', async () => {
-    const { cache, getBuildNumber } = createFixture();
+    const { cache, getBuildNumber, advanceClock } = createFixture();
     const firstRequest = getBuildNumber();
     cache.invalidateTopic('gas');
     await firstRequest;
+    cache.confirmDelivery(advanceClock(MAX_STALENESS_MS));
     assert.equal(await getBuildNumber(), 2);
   });
 
