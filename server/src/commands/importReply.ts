@@ -16,7 +16,7 @@ async function readReplyFile(filePath: string): Promise<Buffer> {
   return readFile(filePath);
 }
 
-/** Loads a saved provider reply through the worker's own decoder. `args` is the command line. */
+/** Decodes a saved reply as the worker would, and stores or prints it. `args` is the command line. */
 export async function importReply(args: string[], nowMs: number): Promise<ImportReport> {
   const { endpoint, file, target, isDryRun } = parseImportArguments(args);
   // npm runs scripts in the project root, and names the user's directory in INIT_CWD.

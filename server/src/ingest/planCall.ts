@@ -42,8 +42,8 @@ function planHistoryCall(states: TargetState[], nowMs: number): Call | undefined
 }
 
 /**
- * Current data comes first. Once every target has been tried, every fourth call goes to history,
- * as does any call that current data does not need.
+ * Prefers current data. After each target's first attempt, backfill gets one call in four, and any
+ * call that current data does not need.
  */
 export function planCall(
   states: TargetState[],
