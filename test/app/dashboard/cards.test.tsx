@@ -128,7 +128,7 @@ describe('card frame', () => {
     await startApp({ handlers: { getFuel: () => new Promise(() => {}) } });
 
     expect(await screen.findByText('8.54 ct/kWh')).toBeVisible();
-    expect(screen.getByLabelText('Loading Fuel')).toBeVisible();
+    expect(await screen.findByLabelText('Loading Fuel')).toBeVisible();
   });
 
   test('Retry fills a failed card and requests nothing else', async () => {
