@@ -41,7 +41,8 @@ export function RootNavigator({ onReady }: Props): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      {/* Swipe-back starts only at the edge, so that it does not compete with charts and maps. */}
+      <RootStack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <RootStack.Screen name="Tabs" component={TabBarNavigator} />
         {STACK_SCREENS.map(({ name, component }) => (
           <RootStack.Screen
