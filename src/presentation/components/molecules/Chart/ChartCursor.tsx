@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/metrics';
@@ -11,6 +12,8 @@ import type { ReadoutRow } from './chartTypes';
 interface Props {
   chartLayout: ChartLayout;
   index: number;
+  /** Follows the finger without a React render. `index` catches up with it. */
+  cursorX: SharedValue<number>;
   title: string;
   mainRow: ReadoutRow | undefined;
 }
@@ -22,40 +25,45 @@ const MAX_FONT_SCALE = 1.5;
 export function ChartCursor({
   chartLayout: { plot, scales, width, height },
   index,
+  cursorX,
   title,
   mainRow,
 }: Props): ReactElement {
-  const x = scales.x(index);
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateX: cursorX.get() }],
+  }));
+  // Shifting the pill by this share of its own width keeps it inside the chart.
+  const pillShift = `${(-100 * scales.x(index)) / width}%` as const;
 
   return (
     <View style={[styles.cursor, { width, height }]}>
-      <View
-        style={[styles.line, { height: plot.bottom - spacing.md, transform: [{ translateX: x }] }]}
-      />
-      {/* The spacers move the pill with the line, and keep it inside the chart. */}
-      <View style={{ flexGrow: x - plot.left }} />
-      <View testID="chart-cursor" style={styles.pill}>
-        <AppText
-          variant="footnote"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[layout.shrink, styles.text]}
+      <Animated.View style={[styles.mover, position]}>
+        <View style={[styles.line, { height: plot.bottom - spacing.md }]} />
+        <View
+          testID="chart-cursor"
+          style={[styles.pill, { transform: [{ translateX: pillShift }] }]}
         >
-          {title}
-        </AppText>
-        {mainRow && (
-          <View style={styles.value}>
-            <ChartSwatch color={mainRow.color} />
-            <AppText
-              variant="labelStrong"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.text}
-            >
-              {mainRow.getText(index)}
-            </AppText>
-          </View>
-        )}
-      </View>
-      <View style={{ flexGrow: plot.right - x }} />
+          <AppText
+            variant="footnote"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[layout.shrink, styles.text]}
+          >
+            {title}
+          </AppText>
+          {mainRow && (
+            <View style={styles.value}>
+              <ChartSwatch color={mainRow.color} />
+              <AppText
+                variant="labelStrong"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.text}
+              >
+                {mainRow.getText(index)}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </Animated.View>
     </View>
   );
 }
@@ -67,10 +75,9 @@ const styles = StyleSheet.create({
     top: -2,
     left: 0,
     overflow: 'hidden',
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     pointerEvents: 'none',
   },
+  mover: { flex: 1, alignItems: 'flex-start' },
   line: {
     position: 'absolute',
     top: spacing.md,
@@ -80,7 +87,7 @@ const styles = StyleSheet.create({
   },
   pill: {
     flexDirection: 'row',
-    flexShrink: 1,
+    maxWidth: '100%',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,

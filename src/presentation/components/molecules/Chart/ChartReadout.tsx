@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useThrottledValue } from '../../../hooks/useThrottledValue';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -18,9 +17,6 @@ interface Props {
 const MAX_SINGLE_COLUMN_ROWS = 5;
 const MIN_COLUMN_WIDTH = 146;
 
-/** Laying out a dozen numbers on every frame would slow the cursor, and they could not be read. */
-const UPDATE_INTERVAL_MS = 120;
-
 const RowName = memo(function RowName({ name, color, pattern }: LegendItem): ReactElement {
   return (
     <>
@@ -32,7 +28,8 @@ const RowName = memo(function RowName({ name, color, pattern }: LegendItem): Rea
   );
 });
 
-const ValueList = memo(function ValueList({ rows, index }: Props): ReactElement {
+/** Every series' value at the touched point. It takes the legend's place, and hides no data. */
+export function ChartReadout({ rows, index }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const flexBasis = rows.length > MAX_SINGLE_COLUMN_ROWS ? MIN_COLUMN_WIDTH * fontScale : '100%';
 
@@ -48,11 +45,6 @@ const ValueList = memo(function ValueList({ rows, index }: Props): ReactElement 
       <View style={[styles.row, { flexBasis }]} />
     </View>
   );
-});
-
-/** Every series' value at the touched point. It takes the legend's place, and hides no data. */
-export function ChartReadout({ rows, index }: Props): ReactElement {
-  return <ValueList rows={rows} index={useThrottledValue(index, UPDATE_INTERVAL_MS)} />;
 }
 
 const styles = StyleSheet.create({
