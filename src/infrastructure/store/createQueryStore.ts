@@ -111,7 +111,9 @@ export function createQueryStore({
 
       async refreshQueries(queries, options): Promise<boolean> {
         await Promise.all(queries.map(restoreFromCache));
-        const dueQueries = options?.ignoreFreshness ? queries : queries.filter(isDue);
+        // Only a request can show that the network is back.
+        const requestsAll = options?.ignoreFreshness || get().isOffline;
+        const dueQueries = requestsAll ? queries : queries.filter(isDue);
         if (dueQueries.length === 0) return true;
 
         const outcomes = await Promise.all(dueQueries.map(requestOnce));

@@ -103,6 +103,21 @@ describe('offline', () => {
     expect(screen.queryByText(/^Offline/)).toBeNull();
   });
 
+  test('fresh data is requested again until the network is found to be back', async () => {
+    const { api } = await renderApp();
+    await pressControl(/^Country:/);
+    api.isOffline = true;
+    await pressControl('France');
+    await screen.findByText(/^Offline/);
+
+    api.isOffline = false;
+    await pressControl(/^Country:/);
+    await pressControl('Germany');
+
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+    expect(api.calls.at(-1)).toEqual({ method: 'getFuel', parameters: { country: 'DE' } });
+  });
+
   test('one unreachable route is not offline, even when it is retried alone', async () => {
     await renderApp({ handlers: { getFuel: () => Promise.reject(new NetworkError()) } });
 
