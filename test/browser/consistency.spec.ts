@@ -132,7 +132,7 @@ test("yesterday's renewable share is the same on Power, Overview, Compare and in
 }) => {
   await page.goto('/power');
   const figure = await readFigure(
-    page.getByTestId('card-Renewable share per day'),
+    page.getByTestId('card-Renewables per day'),
     /(\d+\.\d%)\s*yesterday/,
   );
 

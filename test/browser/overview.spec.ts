@@ -19,10 +19,11 @@ test("the gas ranking follows the API's fills, with the unranked states last", a
   await page.goto('/overview');
 
   await expect(page.getByText('18 of 27 ranked')).toBeVisible();
-  const rowIds = await page
-    .getByTestId(/^ranking-row-/)
-    .evaluateAll((elements) => elements.map((element) => element.dataset.testid));
-  expect(rowIds).toHaveLength(27);
+  const rankingRows = page.getByTestId(/^ranking-row-/);
+  await expect(rankingRows).toHaveCount(27);
+  const rowIds = await rankingRows.evaluateAll((elements) =>
+    elements.map((element) => element.dataset.testid),
+  );
   expect(rowIds.slice(0, 18)).toEqual(expectedIds);
 });
 
