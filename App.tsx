@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createServices, type AppEnvironment } from './src/di/createServices';
 import { Toast } from './src/presentation/components/molecules/Screen/Toast';
-import { useAppStartup } from './src/presentation/hooks/useAppStartup';
-import { ServicesContext } from './src/presentation/hooks/useServices';
+import { useAppStartup } from './src/presentation/hooks/App/useAppStartup';
+import { ServicesContext } from './src/presentation/hooks/App/useServices';
 import { RootNavigator } from './src/presentation/navigation/RootNavigator';
 
 void SplashScreen.preventAutoHideAsync();

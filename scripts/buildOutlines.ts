@@ -8,7 +8,7 @@ import { merge } from 'topojson-client';
 import { planarTriangleArea, presimplify, simplify } from 'topojson-simplify';
 import type * as TopoJSON from 'topojson-specification';
 import { roundDecimal } from '../src/domain/format/numbers';
-import { groupBy } from '../src/domain/groupBy';
+import { groupBy } from '../src/domain/shared/groupBy';
 import { MAP_EXTENT } from '../src/presentation/map/mercator';
 
 type Position = [lon: number, lat: number];

@@ -1,5 +1,5 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { PROVIDER_IDS, type ProviderId } from '../../src/domain/entities/Provider';
+import { PROVIDER_IDS, type ProviderId } from '../../src/domain/sources/Provider';
 import type { Clock } from '../../src/domain/time/Clock';
 import type { Settings } from '../../server/src/settings';
 import { energyChartsStandIn } from './wire/energyChartsStandIn';

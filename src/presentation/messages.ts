@@ -1,6 +1,6 @@
 // Wording that several screens and cards share.
-import type { Country } from '../domain/entities/Country';
-import { MAX_PINNED_COUNTRIES } from '../domain/entities/Preferences';
+import type { Country } from '../domain/places/Country';
+import { MAX_PINNED_COUNTRIES } from '../domain/preferences/Preferences';
 import { getAreaName, getAreaPhrase, hasFuelPrices, hasGasStorage } from '../domain/places/areas';
 
 export const OFFLINE_EMPTY_MESSAGE = 'No data yet, connect to load';

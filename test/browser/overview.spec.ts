@@ -1,4 +1,4 @@
-import type { OverviewRow } from '../../src/domain/entities/OverviewRow';
+import type { OverviewRow } from '../../src/domain/ranking/OverviewRow';
 import { downloadCsvRows, downloadExport } from './support/downloads';
 import { openSheet } from './support/sheet';
 import { expect, test } from './support/test';

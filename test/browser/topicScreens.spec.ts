@@ -1,5 +1,5 @@
-import type { OverviewRow } from '../../src/domain/entities/OverviewRow';
-import { formatRenewableShare } from '../../src/domain/figures/mixFigures';
+import type { OverviewRow } from '../../src/domain/ranking/OverviewRow';
+import { formatRenewableShare } from '../../src/presentation/presenters/Generation/mixFigures';
 import { formatQuantity } from '../../src/domain/format/numbers';
 import { formatPriceWithUnit } from '../../src/domain/format/prices';
 import { expect, test, type Api } from './support/test';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import type { Coordinates } from '../../../src/domain/entities/Country';
+import type { Coordinates } from '../../../src/domain/places/Country';
 import {
   getLandColors,
   lineColors,

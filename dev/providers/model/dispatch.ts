@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { DAY_MS, floorInstant } from '../../../src/domain/time/durations';
 import { clamp } from './math';
 import { createNoise } from './noise';

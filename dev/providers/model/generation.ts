@@ -1,4 +1,4 @@
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
 import { GENERATION_GAP, LAGGING_SERIES, LATE_GENERATION } from './anomalies';

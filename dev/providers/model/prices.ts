@@ -1,4 +1,4 @@
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { findZone } from '../../../src/domain/places/areas';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 import { addDays, listDates } from '../../../src/domain/time/calendar';

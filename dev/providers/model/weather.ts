@@ -1,4 +1,4 @@
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/durations';
 import { clamp } from './math';
 import { createNoise } from './noise';

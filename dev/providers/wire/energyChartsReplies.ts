@@ -1,6 +1,6 @@
 // Energy-Charts v2 replies. Each builder gives null when nothing is published for the span.
 import { sum } from 'd3-array';
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { getAreaName } from '../../../src/domain/places/areas';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { MARKET_TIME_ZONE, type TimeSpan } from '../../../src/domain/time/marketTime';

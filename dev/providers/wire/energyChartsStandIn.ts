@@ -1,4 +1,4 @@
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { COUNTRIES } from '../../../src/domain/places/countries';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';

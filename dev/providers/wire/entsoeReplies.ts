@@ -1,5 +1,5 @@
 // ENTSO-E market documents. Each builder gives null when nothing is published for the span.
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
 import { getEic } from '../../../server/src/providers/entsoe/eics';

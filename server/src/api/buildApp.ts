@@ -1,7 +1,7 @@
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { DATA_ROUTES } from '../routes/dataRoutes';
-import { registerProbes } from '../routes/probes';
+import { DATA_ROUTES } from './dataRoutes';
+import { registerProbes } from './probes';
 import { createBuildQueue } from './buildQueue';
 import { registerDocumentation } from './documentation';
 import { handleError } from './errorHandler';

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { readAvailability } from '../ingest/feedStatus';
-import type { DataQuery, QueryContext } from '../routes/DataRoute';
+import type { DataQuery, QueryContext } from './DataRoute';
 import { formatRowsAsCsv } from './csvTable';
 import { HttpProblem } from './HttpProblem';
 import { prepareContent, type ContentEncoding } from './preparedReply';

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { CONNECTION_TIMEOUT_MS } from '../database/connection';
 import type { Logger } from '../logger';
-import { CHANGE_CHANNEL } from '../store/changes';
+import { CHANGE_CHANNEL } from '../datasets/changes';
 
 const HEARTBEAT_INTERVAL_MS = 400;
 const HEARTBEAT_TIMEOUT_MS = 5000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatCsv, type CsvCell } from '../../../src/domain/format/csv';
+import { formatCsv, type CsvCell } from '../../../src/domain/shared/csv';
 
 type FieldPath = string[];
 

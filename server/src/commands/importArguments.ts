@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { PROVIDER_IDS } from '../../../src/domain/entities/Provider';
+import { PROVIDER_IDS } from '../../../src/domain/sources/Provider';
 import { FEEDS } from '../ingest/feeds';
 import type { Endpoint } from '../providers/endpoint';
 

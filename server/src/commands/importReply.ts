@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_REPLY_BYTES } from '../providers/limits';
-import { previewBatches } from '../store/previewBatches';
+import { previewBatches } from '../datasets/previewBatches';
 import { parseImportArguments } from './importArguments';
 
 export interface ImportReport {

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { groupBy } from '../../../src/domain/groupBy';
+import { groupBy } from '../../../src/domain/shared/groupBy';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
 import { fetchReply, type HttpReply } from '../ingest/fetchReply';
 import type { IngestContext } from '../ingest/IngestContext';
 import { getPauseMs } from '../ingest/retryAfter';
 import { redactSecrets } from '../secrets';
-import { previewBatches, type PreviewRow } from '../store/previewBatches';
+import { previewBatches, type PreviewRow } from '../datasets/previewBatches';
 
 /** Germany has data in every feed, so an empty reply for it is a failure. */
 const PROBE_AREAS = ['DE', 'DE-LU', 'DE>FR'];

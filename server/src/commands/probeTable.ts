@@ -1,4 +1,4 @@
-import type { PreviewRow } from '../store/previewBatches';
+import type { PreviewRow } from '../datasets/previewBatches';
 import type { Probe } from './probeFeeds';
 
 const UNKNOWN = '-';

@@ -1,11 +1,11 @@
-import type { ProviderId } from '../../../src/domain/entities/Provider';
+import type { ProviderId } from '../../../src/domain/sources/Provider';
 import { resolveDatabaseUrl } from '../database/databases';
 import { migrateDatabase } from '../database/migrate';
 import { createPool } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
 import { loadSettings } from '../settings';
-import type { Batch } from '../store/batch';
-import { writeBatches, type WriteSummary } from '../store/writeBatches';
+import type { Batch } from '../datasets/batch';
+import { writeBatches, type WriteSummary } from '../datasets/writeBatches';
 
 /** Migrates the configured database and writes the batches in one transaction. */
 export async function storeImport(

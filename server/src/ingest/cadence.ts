@@ -6,7 +6,7 @@ import {
   getMarketDaySpan,
   getMarketInstant,
 } from '../../../src/domain/time/marketTime';
-import type { Batch } from '../store/batch';
+import type { Batch } from '../datasets/batch';
 
 export interface DecodedReply {
   target: string;

@@ -1,6 +1,6 @@
-import type { FeedStatus } from '../../../src/domain/entities/FeedStatus';
-import type { DatasetId, ProviderId } from '../../../src/domain/entities/Provider';
-import type { FeedState } from '../../../src/domain/rules/providerState';
+import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
+import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
+import type { FeedState } from '../../../src/domain/sources/providerState';
 import type { Queryable } from '../database/pool';
 import type { Settings } from '../settings';
 import { listMissingHistory } from './callRanges';

@@ -2,7 +2,7 @@
 import { addDays, type DateRange } from '../../../src/domain/time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { ProviderError } from '../providers/ProviderError';
-import type { Batch } from '../store/batch';
+import type { Batch } from '../datasets/batch';
 import { mergeRanges } from './coverage';
 import type { Call, FeedTask, TaskKind } from './FeedTask';
 import type { Pacing } from './pacing';

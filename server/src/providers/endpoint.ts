@@ -1,7 +1,7 @@
-import type { DatasetId, ProviderId } from '../../../src/domain/entities/Provider';
+import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
 import type { DateRange } from '../../../src/domain/time/calendar';
 import type { Settings } from '../settings';
-import type { Batch } from '../store/batch';
+import type { Batch } from '../datasets/batch';
 
 /** The only target of an endpoint whose reply covers every area. */
 export const ALL_AREAS = 'all';

@@ -1,4 +1,4 @@
-import type { CacheEntry } from '../../domain/entities/CacheEntry';
+import type { CacheEntry } from '../../domain/shared/CacheEntry';
 
 /** A size-limited store of API replies. The oldest entries are evicted first. */
 export interface CacheRepository {

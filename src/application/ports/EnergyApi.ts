@@ -1,13 +1,13 @@
-import type { CoalStock } from '../../domain/entities/CoalStock';
-import type { Facility, FacilityKind } from '../../domain/entities/Facility';
-import type { FeedStatus } from '../../domain/entities/FeedStatus';
-import type { Flow, FlowKind } from '../../domain/entities/Flow';
-import type { FuelPrice } from '../../domain/entities/FuelPrice';
-import type { GasStorageDay } from '../../domain/entities/GasStorageDay';
-import type { GenerationRange, GenerationSample } from '../../domain/entities/GenerationSample';
-import type { OilStock } from '../../domain/entities/OilStock';
-import type { OverviewRow } from '../../domain/entities/OverviewRow';
-import type { PricePoint } from '../../domain/entities/PricePoint';
+import type { CoalStock } from '../../domain/reserves/CoalStock';
+import type { Facility, FacilityKind } from '../../domain/reserves/Facility';
+import type { FeedStatus } from '../../domain/sources/FeedStatus';
+import type { Flow, FlowKind } from '../../domain/flows/Flow';
+import type { FuelPrice } from '../../domain/fuel/FuelPrice';
+import type { GasStorageDay } from '../../domain/gas/GasStorageDay';
+import type { GenerationRange, GenerationSample } from '../../domain/generation/GenerationSample';
+import type { OilStock } from '../../domain/reserves/OilStock';
+import type { OverviewRow } from '../../domain/ranking/OverviewRow';
+import type { PricePoint } from '../../domain/prices/PricePoint';
 import type { DateRange } from '../../domain/time/calendar';
 
 export interface ApiReply<Row> {

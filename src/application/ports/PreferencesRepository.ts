@@ -1,4 +1,4 @@
-import type { Preferences } from '../../domain/entities/Preferences';
+import type { Preferences } from '../../domain/preferences/Preferences';
 
 export interface PreferencesRepository {
   /** A preference that is absent or unreadable takes its default. */

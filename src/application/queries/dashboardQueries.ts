@@ -1,4 +1,4 @@
-import type { BiddingZone, Country } from '../../domain/entities/Country';
+import type { BiddingZone, Country } from '../../domain/places/Country';
 import { EU_AREA, hasFuelPrices } from '../../domain/places/areas';
 import {
   createFuelQuery,

@@ -1,19 +1,19 @@
-import { coalStockSchema, type CoalStock } from '../../domain/entities/CoalStock';
-import { facilitySchema, type Facility, type FacilityKind } from '../../domain/entities/Facility';
-import { feedStatusSchema, type FeedStatus } from '../../domain/entities/FeedStatus';
-import { flowSchema, type Flow, type FlowKind } from '../../domain/entities/Flow';
-import { fuelPriceSchema, type FuelPrice } from '../../domain/entities/FuelPrice';
-import type { GasStorageDay } from '../../domain/entities/GasStorageDay';
-import type { GenerationRange, GenerationSample } from '../../domain/entities/GenerationSample';
-import { oilStockSchema, type OilStock } from '../../domain/entities/OilStock';
-import { overviewRowSchema, type OverviewRow } from '../../domain/entities/OverviewRow';
-import { pricePointSchema, type PricePoint } from '../../domain/entities/PricePoint';
+import { coalStockSchema, type CoalStock } from '../../domain/reserves/CoalStock';
+import { facilitySchema, type Facility, type FacilityKind } from '../../domain/reserves/Facility';
+import { feedStatusSchema, type FeedStatus } from '../../domain/sources/FeedStatus';
+import { flowSchema, type Flow, type FlowKind } from '../../domain/flows/Flow';
+import { fuelPriceSchema, type FuelPrice } from '../../domain/fuel/FuelPrice';
+import type { GasStorageDay } from '../../domain/gas/GasStorageDay';
+import type { GenerationRange, GenerationSample } from '../../domain/generation/GenerationSample';
+import { oilStockSchema, type OilStock } from '../../domain/reserves/OilStock';
+import { overviewRowSchema, type OverviewRow } from '../../domain/ranking/OverviewRow';
+import { pricePointSchema, type PricePoint } from '../../domain/prices/PricePoint';
 import {
   isFuelWeekDelayed,
   isGasDayDelayed,
   isGenerationDelayed,
   isStockMonthDelayed,
-} from '../../domain/rules/delay';
+} from '../../domain/sources/delay';
 import { addDays, addYears } from '../../domain/time/calendar';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { getMarketDate } from '../../domain/time/marketTime';

@@ -1,8 +1,8 @@
 // A newer server may send enum values that this release does not know. These schemas read them as
 // the nearest safe value, so that one new value does not fail the whole reply.
 import { z } from 'zod';
-import { consumptionBasisSchema, gasStorageDaySchema } from '../../domain/entities/GasStorageDay';
-import { generationSampleSchema } from '../../domain/entities/GenerationSample';
+import { consumptionBasisSchema, gasStorageDaySchema } from '../../domain/gas/GasStorageDay';
+import { generationSampleSchema } from '../../domain/generation/GenerationSample';
 
 function readUnknownAs<Value extends string>(
   knownValueSchema: z.ZodType<Value>,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseDataSourceIds } from '../../domain/entities/Provider';
+import { parseDataSourceIds } from '../../domain/sources/Provider';
 import type { CacheRepository } from '../ports/CacheRepository';
 import type { Query, QueryData } from '../queries/Query';
 

@@ -1,4 +1,4 @@
-import type { Preferences } from '../../domain/entities/Preferences';
+import type { Preferences } from '../../domain/preferences/Preferences';
 import type { CacheRepository } from '../ports/CacheRepository';
 import type { PreferencesRepository } from '../ports/PreferencesRepository';
 

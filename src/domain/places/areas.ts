@@ -1,4 +1,4 @@
-import type { BiddingZone, Country } from '../entities/Country';
+import type { BiddingZone, Country } from './Country';
 import { COUNTRIES, getCountry } from './countries';
 
 /** The area code of the European Union's own rows. */

@@ -1,4 +1,4 @@
-import type { Country } from '../entities/Country';
+import type { Country } from './Country';
 
 type CountryRow = Pick<Country, 'code' | 'name' | 'centroid'> &
   Partial<Omit<Country, 'biddingZone'>>;

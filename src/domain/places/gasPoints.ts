@@ -1,4 +1,4 @@
-import type { Coordinates } from '../entities/Country';
+import type { Coordinates } from './Country';
 import gasPointRows from './gasPointRows.json';
 
 /**

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../shared/groupBy';
 import { MINUTE_MS } from './durations';
 import { getMarketDate, getMarketDaySpan, type TimeSpan } from './marketTime';
 

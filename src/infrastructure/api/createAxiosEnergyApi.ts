@@ -1,6 +1,6 @@
 import axios, { AxiosError, HttpStatusCode } from 'axios';
 import { NetworkError, type ApiReply, type EnergyApi } from '../../application/ports/EnergyApi';
-import { parseDataSourceIds } from '../../domain/entities/Provider';
+import { parseDataSourceIds } from '../../domain/sources/Provider';
 import { SECOND_MS } from '../../domain/time/durations';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;

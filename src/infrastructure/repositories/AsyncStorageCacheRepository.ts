@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import type { CacheRepository } from '../../application/ports/CacheRepository';
-import { cacheEntrySchema, type CacheEntry } from '../../domain/entities/CacheEntry';
+import { cacheEntrySchema, type CacheEntry } from '../../domain/shared/CacheEntry';
 import { readStoredJson } from './readStoredJson';
 
 /** Android cannot read back a value of 2 MiB or more. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PreferencesRepository } from '../../application/ports/PreferencesRepository';
-import { preferencesSchema, type Preferences } from '../../domain/entities/Preferences';
+import { preferencesSchema, type Preferences } from '../../domain/preferences/Preferences';
 import { readStoredJson } from './readStoredJson';
 
 const KEY_PREFIX = 'preferences/';

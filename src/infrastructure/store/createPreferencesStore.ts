@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 import type { PreferencesRepository } from '../../application/ports/PreferencesRepository';
 import type { SavePreferencesUseCase } from '../../application/use-cases/SavePreferencesUseCase';
-import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/entities/Preferences';
+import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/preferences/Preferences';
 
 interface PreferencesState {
   preferences: Preferences;

@@ -2,7 +2,7 @@
 // and the other screens. It is one bundle because Expo moves whatever two lazy bundles share back
 // into the start-up script.
 export { GestureHandlerRootView } from 'react-native-gesture-handler';
-export { MixPie } from '../components/molecules/Power/MixPie';
+export { MixPie } from '../components/molecules/Generation/MixPie';
 export { UserCountrySheet } from '../components/organisms/Sheet/UserCountrySheet';
 export { ExplainSheet } from '../components/organisms/Sheet/ExplainSheet';
 export { ExportSheet } from '../components/organisms/Sheet/ExportSheet';

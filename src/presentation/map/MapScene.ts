@@ -1,4 +1,4 @@
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 
 /** `import` and `export` are relative to the selected area, and `dimmed` lines do not touch it. */
 export type LineTone = 'plain' | 'dimmed' | 'import' | 'export' | 'missing';

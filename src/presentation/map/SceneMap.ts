@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import type { AreaOutline, MapScene, MarkerAppearance } from './MapScene';
 import type { Size, Viewport } from './viewport';
 

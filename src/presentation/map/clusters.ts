@@ -1,5 +1,5 @@
 import { mean } from 'd3-array';
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import { getDistance, projectPosition, type Point } from './mercator';
 
 export interface Cluster<Item> {

@@ -1,9 +1,9 @@
-import type { Coordinates } from '../../domain/entities/Country';
-import type { Flow, FlowKind } from '../../domain/entities/Flow';
-import { groupBy } from '../../domain/groupBy';
+import type { Coordinates } from '../../domain/places/Country';
+import type { Flow, FlowKind } from '../../domain/flows/Flow';
+import { groupBy } from '../../domain/shared/groupBy';
 import { findArea, LNG_AREA, NEIGHBOURS } from '../../domain/places/areas';
 import { COUNTRIES } from '../../domain/places/countries';
-import { listNetFlows, type NetFlow } from '../../domain/rules/netFlows';
+import { listNetFlows, type NetFlow } from '../../domain/flows/netFlows';
 import { MIN_TOUCH_SIZE } from '../components/theme/metrics';
 import { getLngApproach } from './lngApproaches';
 import type { LineTone, MapScene, SceneLine, SceneMarker } from './MapScene';

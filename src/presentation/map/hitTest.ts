@@ -1,5 +1,5 @@
 import { least } from 'd3-array';
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import { findArea } from '../../domain/places/areas';
 import type { MapScene } from './MapScene';
 import { getDistance, projectPosition } from './mercator';

@@ -1,5 +1,5 @@
 import { least } from 'd3-array';
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import { getDistance, projectPosition } from './mercator';
 
 /** Spots in open water, from which the lines to nearby LNG terminals are drawn. */

@@ -1,5 +1,5 @@
 // Web Mercator, as Apple Maps and Google Maps use it. One map unit is one degree of longitude.
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 
 /** `y` grows southwards. */
 export interface Point {

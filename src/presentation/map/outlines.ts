@@ -1,5 +1,5 @@
 import { polygonContains } from 'd3-polygon';
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import { findCountry } from '../../domain/places/countries';
 import type { AreaOutline } from './MapScene';
 import outlineRings from './outlineRings.json';

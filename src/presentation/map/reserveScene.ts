@@ -1,9 +1,9 @@
 import { sum } from 'd3-array';
-import type { Facility } from '../../domain/entities/Facility';
-import type { Reserve } from '../../domain/entities/Reserve';
+import type { Facility } from '../../domain/reserves/Facility';
+import type { Reserve } from '../../domain/reserves/Reserve';
 import { formatAmount } from '../../domain/format/amounts';
-import { groupBy } from '../../domain/groupBy';
-import { getFacilityFill } from '../../domain/rules/reserves';
+import { groupBy } from '../../domain/shared/groupBy';
+import { getFacilityFill } from '../../domain/reserves/reserves';
 import { MIN_TOUCH_SIZE } from '../components/theme/metrics';
 import { clusterItems, type Cluster } from './clusters';
 import type { MapScene, MarkerShape, SceneMarker } from './MapScene';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../../domain/entities/Country';
+import type { Coordinates } from '../../domain/places/Country';
 import { MAX_SCALE, projectPosition, unprojectPoint, type Point } from './mercator';
 
 export interface Size {

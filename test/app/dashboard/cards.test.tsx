@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as fuelRules from '../../../src/domain/rules/fuel';
+import * as fuelRules from '../../../src/domain/fuel/fuel';
 import {
   buildFuelPrices,
   buildGasDays,

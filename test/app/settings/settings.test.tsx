@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { FeedStatus } from '../../../src/domain/entities/FeedStatus';
+import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
 import { TEN_PINS } from '../support/overviewFixtures';
 import { getCard, pressControl, renderApp, restartApp, waitForData } from '../support/renderApp';
 

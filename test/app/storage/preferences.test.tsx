@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { DEFAULT_PREFERENCES } from '../../../src/domain/entities/Preferences';
+import { DEFAULT_PREFERENCES } from '../../../src/domain/preferences/Preferences';
 import { AsyncStoragePreferencesRepository } from '../../../src/infrastructure/repositories/AsyncStoragePreferencesRepository';
 import formatVersion1 from '../../fixtures/preferences-v1.json';
 import { pressControl, renderApp, restartApp } from '../support/renderApp';

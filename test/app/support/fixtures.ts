@@ -1,14 +1,17 @@
 // Row builders. By default rows carry only the fields that every server must send.
-import type { FuelPrice } from '../../../src/domain/entities/FuelPrice';
-import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
-import type { EnergySource, GenerationSample } from '../../../src/domain/entities/GenerationSample';
+import type { FuelPrice } from '../../../src/domain/fuel/FuelPrice';
+import type { GasStorageDay } from '../../../src/domain/gas/GasStorageDay';
+import type {
+  EnergySource,
+  GenerationSample,
+} from '../../../src/domain/generation/GenerationSample';
 import {
   overviewRowSchema,
   type OverviewFigure,
   type OverviewRow,
-} from '../../../src/domain/entities/OverviewRow';
-import type { PricePoint } from '../../../src/domain/entities/PricePoint';
-import type { GenerationMix } from '../../../src/domain/rules/generation';
+} from '../../../src/domain/ranking/OverviewRow';
+import type { PricePoint } from '../../../src/domain/prices/PricePoint';
+import type { GenerationMix } from '../../../src/domain/generation/generation';
 import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 

@@ -1,8 +1,8 @@
 // By default rows carry only the fields that every server must send.
-import type { CoalStock } from '../../../src/domain/entities/CoalStock';
-import type { Facility } from '../../../src/domain/entities/Facility';
-import type { Flow } from '../../../src/domain/entities/Flow';
-import type { OilStock } from '../../../src/domain/entities/OilStock';
+import type { CoalStock } from '../../../src/domain/reserves/CoalStock';
+import type { Facility } from '../../../src/domain/reserves/Facility';
+import type { Flow } from '../../../src/domain/flows/Flow';
+import type { OilStock } from '../../../src/domain/reserves/OilStock';
 
 export const LATEST_FLOW_DATE = '2027-01-05';
 

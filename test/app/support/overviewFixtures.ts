@@ -1,5 +1,5 @@
-import type { OverviewFigure } from '../../../src/domain/entities/OverviewRow';
-import type { RankingMetric } from '../../../src/domain/rules/ranking';
+import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
+import type { RankingMetric } from '../../../src/domain/ranking/ranking';
 import { buildOverviewRow, NEWEST_GAS_DAY } from './fixtures';
 
 export const RANKING_PERIODS: Record<RankingMetric, string> = {

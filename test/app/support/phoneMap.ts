@@ -1,7 +1,7 @@
 // Drives the real PhoneSceneMap and react-native-maps components by sending the native view's events.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import MapView, { type BoundingBox } from 'react-native-maps';
-import type { Coordinates } from '../../../src/domain/entities/Country';
+import type { Coordinates } from '../../../src/domain/places/Country';
 import { getCountry } from '../../../src/domain/places/countries';
 import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
 import { toCorners, toLatLng, toRegion } from '../../../src/presentation/map/phone/regions';

@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { App } from '../../../App';
 import type { AppEnvironment } from '../../../src/di/createServices';
-import type { Preferences } from '../../../src/domain/entities/Preferences';
+import type { Preferences } from '../../../src/domain/preferences/Preferences';
 import { AsyncStoragePreferencesRepository } from '../../../src/infrastructure/repositories/AsyncStoragePreferencesRepository';
 // Loaded ahead, so that compiling it does not count against a test's timeout.
 import '../../../src/presentation/deferred/deferredBundle';

@@ -1,5 +1,5 @@
-import type { GasStorageDay } from '../../../src/domain/entities/GasStorageDay';
-import type { GenerationMix } from '../../../src/domain/rules/generation';
+import type { GasStorageDay } from '../../../src/domain/gas/GasStorageDay';
+import type { GenerationMix } from '../../../src/domain/generation/generation';
 import { addDays } from '../../../src/domain/time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { getMarketDayStart } from '../../../src/domain/time/marketTime';

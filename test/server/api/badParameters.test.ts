@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import fc from 'fast-check';
-import { DATA_ROUTES } from '../../../server/src/routes/dataRoutes';
+import { DATA_ROUTES } from '../../../server/src/api/dataRoutes';
 import { DATA_PATHS } from './support/storedData';
 import { startSeededApi, type SeededApi } from './support/testApi';
 

@@ -4,9 +4,9 @@ import { buildApp } from '../../../server/src/api/buildApp';
 import { createReplyCache } from '../../../server/src/api/replyCache';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
-import type { Batch } from '../../../server/src/store/batch';
-import type { OverviewRow } from '../../../src/domain/entities/OverviewRow';
-import type { ProviderId } from '../../../src/domain/entities/Provider';
+import type { Batch } from '../../../server/src/datasets/batch';
+import type { OverviewRow } from '../../../src/domain/ranking/OverviewRow';
+import type { ProviderId } from '../../../src/domain/sources/Provider';
 import {
   createFacility,
   createGasStorage,

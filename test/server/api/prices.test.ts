@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import type { OverviewRow } from '../../../src/domain/entities/OverviewRow';
+import type { OverviewRow } from '../../../src/domain/ranking/OverviewRow';
 import {
   createPrices,
   DATA_PATHS,

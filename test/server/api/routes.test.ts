@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import type { Facility } from '../../../src/domain/entities/Facility';
-import type { FeedStatus } from '../../../src/domain/entities/FeedStatus';
-import type { Flow } from '../../../src/domain/entities/Flow';
-import type { GenerationSample } from '../../../src/domain/entities/GenerationSample';
-import type { OverviewRow } from '../../../src/domain/entities/OverviewRow';
+import type { Facility } from '../../../src/domain/reserves/Facility';
+import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
+import type { Flow } from '../../../src/domain/flows/Flow';
+import type { GenerationSample } from '../../../src/domain/generation/GenerationSample';
+import type { OverviewRow } from '../../../src/domain/ranking/OverviewRow';
 import { createFacility, TODAY, YESTERDAY } from './support/storedData';
 import { startSeededApi, type SeededApi } from './support/testApi';
 

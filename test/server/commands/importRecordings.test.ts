@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { importReply } from '../../../server/src/commands/importReply';
-import { PROVIDER_IDS, type DatasetId } from '../../../src/domain/entities/Provider';
+import { PROVIDER_IDS, type DatasetId } from '../../../src/domain/sources/Provider';
 import type { Recording } from '../providers/support/recordings';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 

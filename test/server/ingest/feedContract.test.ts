@@ -4,7 +4,7 @@ import { after, before, describe, test, type TestContext } from 'node:test';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import { getFeedName } from '../../../server/src/ingest/Feed';
 import { FEEDS } from '../../../server/src/ingest/feeds';
-import type { Batch } from '../../../server/src/store/batch';
+import type { Batch } from '../../../server/src/datasets/batch';
 import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';

@@ -7,7 +7,7 @@ import { LATE_GENERATION } from '../../../dev/providers/model/anomalies';
 import type { Feed } from '../../../server/src/ingest/Feed';
 import { FEEDS } from '../../../server/src/ingest/feeds';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
-import type { Country } from '../../../src/domain/entities/Country';
+import type { Country } from '../../../src/domain/places/Country';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 import { addDays } from '../../../src/domain/time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';

@@ -6,7 +6,7 @@ import {
   energyChartsPrices,
 } from '../../../server/src/providers/energy-charts/endpoints';
 import { gieGas } from '../../../server/src/providers/gie/endpoints';
-import { previewBatches } from '../../../server/src/store/previewBatches';
+import { previewBatches } from '../../../server/src/datasets/previewBatches';
 import { listDates } from '../../../src/domain/time/calendar';
 import { createDecoder, listValues, matchError } from './support/decode';
 import {

@@ -1,7 +1,7 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { shiftDecimal } from '../../../../src/domain/format/numbers';
 import { DAY_MS } from '../../../../src/domain/time/durations';
-import type { PowerFlowBatch } from '../../store/batch';
+import type { PowerFlowBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { findCountryCodeByName, parseCountryCode, resolveArea } from '../shared/areas';

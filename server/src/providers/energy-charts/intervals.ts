@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { MINUTE_MS } from '../../../../src/domain/time/durations';
 import { ProviderError } from '../ProviderError';
 import { STEP_MINUTES, assertPossibleInstant } from '../shared/values';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { ProviderError } from '../ProviderError';

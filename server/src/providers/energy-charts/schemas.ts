@@ -1,6 +1,6 @@
 // Both API versions, each mapped to the same columns.
 import { z } from 'zod';
-import { instantSchema, measureSchema } from '../../../../src/domain/entities/fields';
+import { instantSchema, measureSchema } from '../../../../src/domain/shared/fields';
 import { SECOND_MS } from '../../../../src/domain/time/durations';
 import { createArraySchema, measuresByKeySchema } from '../shared/json';
 

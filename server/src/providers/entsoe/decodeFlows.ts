@@ -1,4 +1,4 @@
-import type { PowerFlowBatch } from '../../store/batch';
+import type { PowerFlowBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { createWrongAreaError, findCountryCodeOfArea } from '../shared/areas';

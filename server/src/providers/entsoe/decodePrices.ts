@@ -1,4 +1,4 @@
-import type { PriceBatch } from '../../store/batch';
+import type { PriceBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

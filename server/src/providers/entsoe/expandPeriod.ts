@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { DAY_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import { MAX_PERIOD_DAYS } from '../limits';
 import { ProviderError } from '../ProviderError';

@@ -1,5 +1,5 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
-import { groupBy } from '../../../../src/domain/groupBy';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
+import { groupBy } from '../../../../src/domain/shared/groupBy';
 import { HOUR_MS, MINUTE_MS, floorInstant } from '../../../../src/domain/time/durations';
 import type { DecodeContext } from '../endpoint';
 import type { TimeSeries } from './parseDocument';

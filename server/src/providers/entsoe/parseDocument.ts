@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { createLimitError } from '../shared/reply';
 import { createXmlReader } from '../shared/xml';

@@ -1,7 +1,7 @@
 import { shiftDecimal } from '../../../../src/domain/format/numbers';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { HOUR_MS } from '../../../../src/domain/time/durations';
-import type { GasFlowBatch, GasFlowReading } from '../../store/batch';
+import type { GasFlowBatch, GasFlowReading } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../../../../src/domain/entities/fields';
+import { instantSchema } from '../../../../src/domain/shared/fields';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { ProviderError } from '../ProviderError';
 import { createArraySchema, matchErrorBody, parseShape, readJson } from '../shared/json';

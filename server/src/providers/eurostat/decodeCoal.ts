@@ -1,5 +1,5 @@
-import type { CoalReading } from '../../../../src/domain/rules/coalStocks';
-import type { CoalBatch } from '../../store/batch';
+import type { CoalReading } from '../../../../src/domain/reserves/coalStocks';
+import type { CoalBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';

@@ -1,5 +1,5 @@
 import { findCountry } from '../../../../src/domain/places/countries';
-import type { GasConsumptionBatch, GasConsumptionReading } from '../../store/batch';
+import type { GasConsumptionBatch, GasConsumptionReading } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';

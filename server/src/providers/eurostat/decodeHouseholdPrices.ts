@@ -1,5 +1,5 @@
-import type { HouseholdPrice } from '../../../../src/domain/entities/HouseholdPrice';
-import type { HouseholdPriceBatch } from '../../store/batch';
+import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPrice';
+import type { HouseholdPriceBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';

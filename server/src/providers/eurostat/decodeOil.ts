@@ -1,7 +1,7 @@
 import BigNumber from 'bignumber.js';
-import type { OilStock } from '../../../../src/domain/entities/OilStock';
-import { selectReportedOilStocks } from '../../../../src/domain/rules/oilStocks';
-import type { OilBatch } from '../../store/batch';
+import type { OilStock } from '../../../../src/domain/reserves/OilStock';
+import { selectReportedOilStocks } from '../../../../src/domain/reserves/oilStocks';
+import type { OilBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

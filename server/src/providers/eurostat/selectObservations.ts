@@ -1,4 +1,4 @@
-import { halfYearSchema, monthSchema } from '../../../../src/domain/entities/fields';
+import { halfYearSchema, monthSchema } from '../../../../src/domain/shared/fields';
 import type { DecodeContext } from '../endpoint';
 import { ProviderError } from '../ProviderError';
 import { quoteText } from '../shared/text';

@@ -1,6 +1,6 @@
-import type { Coordinates } from '../../../../src/domain/entities/Country';
-import type { Facility } from '../../../../src/domain/entities/Facility';
-import type { FacilityBatch } from '../../store/batch';
+import type { Coordinates } from '../../../../src/domain/places/Country';
+import type { Facility } from '../../../../src/domain/reserves/Facility';
+import type { FacilityBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

@@ -1,6 +1,6 @@
 import { shiftDecimal } from '../../../../src/domain/format/numbers';
 import { EU_AREA } from '../../../../src/domain/places/areas';
-import type { GasStorageBatch, GasStorageReading } from '../../store/batch';
+import type { GasStorageBatch, GasStorageReading } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

@@ -1,6 +1,6 @@
 // GIE repeats the caller's key in error replies, so no message in this directory quotes free text.
 import { z } from 'zod';
-import { dateSchema } from '../../../../src/domain/entities/fields';
+import { dateSchema } from '../../../../src/domain/shared/fields';
 import { findArea } from '../../../../src/domain/places/areas';
 import type { ProviderReply } from '../endpoint';
 import { ProviderError } from '../ProviderError';

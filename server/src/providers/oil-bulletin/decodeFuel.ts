@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { FuelPrice } from '../../../../src/domain/entities/FuelPrice';
-import type { FuelBatch } from '../../store/batch';
+import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
+import type { FuelBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';

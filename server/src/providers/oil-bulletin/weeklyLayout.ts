@@ -1,4 +1,4 @@
-import type { FuelPrice } from '../../../../src/domain/entities/FuelPrice';
+import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
 import { EU_AREA } from '../../../../src/domain/places/areas';
 import { findCountry } from '../../../../src/domain/places/countries';
 import type { DecodeContext } from '../endpoint';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { facilitySchema, type Facility } from '../../../../src/domain/entities/Facility';
+import { facilitySchema, type Facility } from '../../../../src/domain/reserves/Facility';
 import { loadBundledTable } from '../shared/bundledTable';
 
 const portSchema = facilitySchema.pick({

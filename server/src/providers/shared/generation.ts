@@ -1,5 +1,5 @@
-import type { GenerationSeries } from '../../../../src/domain/entities/Series';
-import type { GenerationBatch } from '../../store/batch';
+import type { GenerationSeries } from '../../../../src/domain/shared/Series';
+import type { GenerationBatch } from '../../datasets/batch';
 import type { DecodeContext } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { clearImpossiblePoints, hasValues } from './values';

@@ -1,4 +1,4 @@
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import type { DecodeContext } from '../endpoint';
 import { MAX_IMPOSSIBLE_SHARE, VALUE_RANGES, type ValueRange } from '../limits';
 import { ProviderError } from '../ProviderError';

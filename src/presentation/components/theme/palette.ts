@@ -1,4 +1,4 @@
-import type { EnergySource } from '../../../domain/entities/GenerationSample';
+import type { EnergySource } from '../../../domain/generation/GenerationSample';
 
 export const palette = {
   canvas: '#180b23',

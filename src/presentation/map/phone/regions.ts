@@ -1,5 +1,5 @@
 import type { BoundingBox, LatLng, Region } from 'react-native-maps';
-import type { Coordinates } from '../../../domain/entities/Country';
+import type { Coordinates } from '../../../domain/places/Country';
 import { projectPosition } from '../mercator';
 import { toPosition, type Size, type Viewport } from '../viewport';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_PINNED_COUNTRIES } from '../../../domain/entities/Preferences';
+import { MAX_PINNED_COUNTRIES } from '../../../domain/preferences/Preferences';
 import { getAreaPhrase } from '../../../domain/places/areas';
-import { listComparedCountries } from '../../../domain/rules/comparison';
+import { listComparedCountries } from '../../../domain/ranking/comparison';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Icon } from '../../components/atoms/Common/Icon';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
@@ -12,10 +12,10 @@ import { TrendCard } from '../../components/organisms/Compare/TrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { palette } from '../../components/theme/palette';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
-import { usePins } from '../../hooks/usePins';
-import { usePreference } from '../../hooks/usePreference';
-import { useUserCountry } from '../../hooks/useUserCountry';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
+import { usePins } from '../../hooks/Preferences/usePins';
+import { usePreference } from '../../hooks/Preferences/usePreference';
+import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 
 /** Compares the user's country with their pins, and with the country that the route names. */
 export function CompareScreen(): ReactElement {

@@ -9,8 +9,8 @@ import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScroll
 import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
 import { spacing } from '../../components/theme/metrics';
 import { playSelectionHaptic } from '../../haptics';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
-import { usePins } from '../../hooks/usePins';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
+import { usePins } from '../../hooks/Preferences/usePins';
 import { PIN_LIMIT_MESSAGE } from '../../messages';
 
 export function CountryDetailScreen(): ReactElement {

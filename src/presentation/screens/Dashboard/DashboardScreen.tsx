@@ -4,7 +4,7 @@ import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
 import { deferComponent } from '../../deferred/deferComponent';
-import { useUserCountry } from '../../hooks/useUserCountry';
+import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 
 const UserCountrySheet = deferComponent((bundle) => bundle.UserCountrySheet);
 

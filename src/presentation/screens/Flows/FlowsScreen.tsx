@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { FlowKind } from '../../../domain/entities/Flow';
-import { formatSourceNames } from '../../../domain/figures/attribution';
-import { formatFlowPeriod } from '../../../domain/figures/flowFigures';
+import type { FlowKind } from '../../../domain/flows/Flow';
+import { formatSourceNames } from '../../presenters/Common/attribution';
+import { formatFlowPeriod } from '../../presenters/Flows/flowFigures';
 import { joinParts } from '../../../domain/format/text';
 import { FlowLegend } from '../../components/molecules/Flows/FlowLegend';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
@@ -13,10 +13,10 @@ import { FlowStatus } from '../../components/organisms/Flows/FlowStatus';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { playSelectionHaptic } from '../../haptics';
-import { useDeviceTime } from '../../hooks/useDeviceTime';
-import { useFlowDay } from '../../hooks/useFlowDay';
-import { useLinkedArea } from '../../hooks/useLinkedArea';
-import { useMapMode } from '../../hooks/useMapMode';
+import { useDeviceTime } from '../../hooks/App/useDeviceTime';
+import { useFlowDay } from '../../hooks/Flows/useFlowDay';
+import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
+import { useMapMode } from '../../hooks/Map/useMapMode';
 
 export function FlowsScreen(): ReactElement {
   const [kind, setKind] = useState<FlowKind>('power');

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { EU_AREA, hasFuelPrices } from '../../../domain/places/areas';
 import { COUNTRIES } from '../../../domain/places/countries';
-import { FUELS } from '../../../domain/rules/fuel';
-import type { FuelRange } from '../../../domain/rules/fuelTrend';
+import { FUELS } from '../../../domain/fuel/fuel';
+import type { FuelRange } from '../../../domain/fuel/fuelTrend';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
 import { FuelTrendCard } from '../../components/organisms/Fuel/FuelTrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoFuelMessage } from '../../messages';
 
 const AREA_CODES = [EU_AREA, ...COUNTRIES.map(({ code }) => code)].filter(hasFuelPrices);

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { EU_AREA, hasGasStorage } from '../../../domain/places/areas';
 import { EU_COUNTRIES } from '../../../domain/places/countries';
-import { NO_STORAGE_STATUS } from '../../../domain/rules/storageTarget';
+import { NO_STORAGE_STATUS } from '../../../domain/gas/storageTarget';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import { AreaGasCards } from '../../components/organisms/Gas/AreaGasCards';
@@ -11,7 +11,7 @@ import { CountryPicker } from '../../components/organisms/Picker/CountryPicker';
 import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoStorageMessage } from '../../messages';
 
 const AREA_CODES = [EU_AREA, ...EU_COUNTRIES.map(({ code }) => code)];

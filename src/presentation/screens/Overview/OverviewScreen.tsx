@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../application/queries/energyQueries';
-import { listMetricSources } from '../../../domain/figures/rankingMetrics';
-import { rankCountries, type RankingMetric } from '../../../domain/rules/ranking';
+import { listMetricSources } from '../../presenters/Ranking/rankingMetrics';
+import { rankCountries, type RankingMetric } from '../../../domain/ranking/ranking';
 import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import {
@@ -16,9 +16,9 @@ import { RankingShortcuts } from '../../components/organisms/Overview/RankingSho
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { spacing } from '../../components/theme/metrics';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
-import { useQuery } from '../../hooks/useQuery';
-import { useUserCountry } from '../../hooks/useUserCountry';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
+import { useQuery } from '../../hooks/Query/useQuery';
+import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 
 /** A row that is scrolled to stays this far from the top, so that those above it show too. */
 const SCROLL_MARGIN = 120;

@@ -1,17 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import type { GenerationRange } from '../../../domain/entities/GenerationSample';
+import type { GenerationRange } from '../../../domain/generation/GenerationSample';
 import { COUNTRIES, getCountry } from '../../../domain/places/countries';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
 import { HISTORY_RANGE_OPTIONS } from '../../components/organisms/Chart/rangeOptions';
-import { CurrentPowerCards } from '../../components/organisms/Power/CurrentPowerCards';
-import { GenerationHistoryCard } from '../../components/organisms/Power/GenerationHistoryCard';
-import { RenewableTrendCard } from '../../components/organisms/Power/RenewableTrendCard';
+import { CurrentPowerCards } from '../../components/organisms/Generation/CurrentPowerCards';
+import { GenerationHistoryCard } from '../../components/organisms/Generation/GenerationHistoryCard';
+import { RenewableTrendCard } from '../../components/organisms/Generation/RenewableTrendCard';
 import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoGenerationMessage } from '../../messages';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.hasGeneration).map(({ code }) => code);

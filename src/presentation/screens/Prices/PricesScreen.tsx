@@ -7,14 +7,14 @@ import type { ChoiceOption } from '../../components/molecules/Common/SegmentedCo
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
 import { HISTORY_RANGE_OPTIONS } from '../../components/organisms/Chart/rangeOptions';
 import { ZonePicker } from '../../components/organisms/Picker/ZonePicker';
-import { HouseholdPriceCard } from '../../components/organisms/Price/HouseholdPriceCard';
-import { ZonePriceCards } from '../../components/organisms/Price/ZonePriceCards';
+import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
+import { ZonePriceCards } from '../../components/organisms/Prices/ZonePriceCards';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { spacing } from '../../components/theme/metrics';
-import { useBrowsedArea } from '../../hooks/useBrowsedArea';
-import { useScreenStatus } from '../../hooks/useScreenStatus';
-import { useZone } from '../../hooks/useZone';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
+import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
+import { useZone } from '../../hooks/Prices/useZone';
 import { getNoPriceMessage } from '../../messages';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { ReserveLayer } from '../../../domain/entities/Reserve';
-import { formatSourceNames } from '../../../domain/figures/attribution';
-import { formatReservePeriod } from '../../../domain/figures/reserveSummary';
+import type { ReserveLayer } from '../../../domain/reserves/Reserve';
+import { formatSourceNames } from '../../presenters/Common/attribution';
+import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
 import { joinParts } from '../../../domain/format/text';
 import { getAreaName } from '../../../domain/places/areas';
 import { ChipBar } from '../../components/molecules/Common/ChipBar';
@@ -14,10 +14,10 @@ import { ReserveMap } from '../../components/organisms/Reserves/ReserveMap';
 import { ReserveSheet } from '../../components/organisms/Reserves/ReserveSheet';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
-import { useLinkedArea } from '../../hooks/useLinkedArea';
-import { useMapMode } from '../../hooks/useMapMode';
-import { useReserves } from '../../hooks/useReserves';
-import { useReserveSelection } from '../../hooks/useReserveSelection';
+import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
+import { useMapMode } from '../../hooks/Map/useMapMode';
+import { useReserves } from '../../hooks/Reserves/useReserves';
+import { useReserveSelection } from '../../hooks/Reserves/useReserveSelection';
 
 const LAYER_OPTIONS: ChoiceOption<ReserveLayer>[] = [
   { value: 'gas', title: 'Gas storage' },

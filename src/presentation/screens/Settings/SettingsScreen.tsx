@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MISSING } from '../../../domain/format/numbers';
 import { ListRow } from '../../components/molecules/Common/ListRow';
 import { RowGroup } from '../../components/molecules/Common/RowGroup';
-import { TariffRows } from '../../components/organisms/Price/TariffRows';
+import { TariffRows } from '../../components/organisms/Prices/TariffRows';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
 import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
@@ -11,7 +11,7 @@ import { CountrySettings } from '../../components/organisms/Settings/CountrySett
 import { PinSettings } from '../../components/organisms/Settings/PinSettings';
 import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
-import { useUserCountry } from '../../hooks/useUserCountry';
+import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 
 const PRIVACY_STATEMENT =
   'No account, no ads and no tracking.\nYour settings are stored only on this device.';

@@ -1,9 +1,9 @@
 import type pg from 'pg';
 import { runInTransaction } from '../../../../server/src/database/transaction';
-import type { Batch } from '../../../../server/src/store/batch';
-import { writeBatches } from '../../../../server/src/store/writeBatches';
-import type { Facility } from '../../../../src/domain/entities/Facility';
-import type { ProviderId } from '../../../../src/domain/entities/Provider';
+import type { Batch } from '../../../../server/src/datasets/batch';
+import { writeBatches } from '../../../../server/src/datasets/writeBatches';
+import type { Facility } from '../../../../src/domain/reserves/Facility';
+import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import { listDates } from '../../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../../src/domain/time/durations';
 import { getMarketDaySpan } from '../../../../src/domain/time/marketTime';

@@ -4,7 +4,7 @@ import {
   energyChartsGeneration,
   energyChartsPrices,
 } from '../../../../server/src/providers/energy-charts/endpoints';
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { createDecoder, listValues } from '../support/decode';
 import {
   assertExtent,

@@ -4,7 +4,7 @@ import {
   entsoeGeneration,
   entsoePrices,
 } from '../../../../server/src/providers/entsoe/endpoints';
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { createDecoder, listValues, matchError } from '../support/decode';
 import {
   assertExtent,

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import type { Endpoint } from '../../../../server/src/providers/endpoint';
 import type { ProviderErrorKind } from '../../../../server/src/providers/ProviderError';
 import { parseSettings } from '../../../../server/src/settings';
-import type { Batch } from '../../../../server/src/store/batch';
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { Batch } from '../../../../server/src/datasets/batch';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 
 export interface DecodeOptions {
   /** Omitted for a saved file. */

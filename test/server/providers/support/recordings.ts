@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import type { ProviderId } from '../../../../src/domain/entities/Provider';
-import type { SeriesPoint } from '../../../../src/domain/entities/Series';
+import type { ProviderId } from '../../../../src/domain/sources/Provider';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 
 /** An entry of a provider's index.json, with the recorded body. */
 export interface Recording {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STORAGE_TARGETS } from '../../../../domain/rules/gasFill';
+import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
 import { palette } from '../../theme/palette';
 import { AppText } from '../Common/AppText';
 import { MeterBar } from '../Common/MeterBar';

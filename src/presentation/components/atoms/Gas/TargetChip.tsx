@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TargetStatus } from '../../../../domain/rules/storageTarget';
+import type { TargetStatus } from '../../../../domain/gas/storageTarget';
 import { palette } from '../../theme/palette';
 import type { IconName } from '../Common/Icon';
 import { Tag } from '../Common/Tag';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MISSING } from '../../../../domain/format/numbers';
-import type { QueryResult } from '../../../hooks/useQuery';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { AppText } from '../../atoms/Common/AppText';
 import { Skeleton } from '../../atoms/Common/Skeleton';
 import { palette } from '../../theme/palette';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { QueryResult } from '../../../hooks/useQuery';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { OFFLINE_EMPTY_MESSAGE, SOURCE_UNAVAILABLE_MESSAGE } from '../../../messages';
 import { CardFailure } from './CardFailure';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks/App/useServices';
 import { TextButton } from '../../atoms/Common/TextButton';
 
 interface Props {

@@ -4,9 +4,9 @@ import {
   formatAmount,
   listEntryNotes,
   type DisplayContext,
-} from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
-import type { Ranking, RankingEntry } from '../../../../domain/rules/ranking';
+} from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
+import type { Ranking, RankingEntry } from '../../../../domain/ranking/ranking';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Touchable } from '../../atoms/Common/Touchable';

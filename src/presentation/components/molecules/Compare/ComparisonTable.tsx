@@ -4,12 +4,12 @@ import {
   formatBasis,
   formatRankingPeriod,
   isRankingDelayed,
-} from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
+} from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { joinParts } from '../../../../domain/format/text';
-import type { MetricComparison } from '../../../../domain/rules/comparison';
-import type { RankingMetric } from '../../../../domain/rules/ranking';
-import { useDisplayContext } from '../../../hooks/useDisplayContext';
+import type { MetricComparison } from '../../../../domain/ranking/comparison';
+import type { RankingMetric } from '../../../../domain/ranking/ranking';
+import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Country } from '../../../../domain/entities/Country';
+import type { Country } from '../../../../domain/places/Country';
 import { Chip } from '../../atoms/Common/Chip';
 import { Flag } from '../../atoms/Common/Flag';
 

@@ -5,13 +5,13 @@ import {
   getLineName,
   listLineRanges,
   listOverlayNotes,
-} from '../../../../domain/figures/comparisonFigures';
-import { groupNotes } from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
+} from '../../../presenters/Ranking/comparisonFigures';
+import { groupNotes } from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { convertPrice } from '../../../../domain/format/prices';
 import { capitalize, joinParts } from '../../../../domain/format/text';
-import type { TrendOverlay } from '../../../../domain/rules/trendOverlay';
-import { useDisplayContext } from '../../../hooks/useDisplayContext';
+import type { TrendOverlay } from '../../../../domain/ranking/trendOverlay';
+import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';

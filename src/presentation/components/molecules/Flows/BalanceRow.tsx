@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBalanceStatus } from '../../../../domain/figures/flowNotes';
+import { getBalanceStatus } from '../../../presenters/Flows/flowNotes';
 import { appendUnit, formatSignedAmount } from '../../../../domain/format/amounts';
 import { joinParts } from '../../../../domain/format/text';
 import { getAreaName } from '../../../../domain/places/areas';
-import type { FlowBalance } from '../../../../domain/rules/flowBalance';
+import type { FlowBalance } from '../../../../domain/flows/flowBalance';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { layout } from '../../theme/layout';

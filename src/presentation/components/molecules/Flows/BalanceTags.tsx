@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listFlowQualifiers } from '../../../../domain/figures/flowFigures';
-import type { FlowBalance, FlowVerdict } from '../../../../domain/rules/flowBalance';
+import { listFlowQualifiers } from '../../../presenters/Flows/flowFigures';
+import type { FlowBalance, FlowVerdict } from '../../../../domain/flows/flowBalance';
 import { Tag } from '../../atoms/Common/Tag';
 import { mapPalette } from '../../theme/mapPalette';
 import { spacing } from '../../theme/metrics';

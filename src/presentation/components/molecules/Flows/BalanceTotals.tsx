@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatAmount, formatSignedAmount } from '../../../../domain/format/amounts';
-import type { FlowBalance } from '../../../../domain/rules/flowBalance';
+import type { FlowBalance } from '../../../../domain/flows/flowBalance';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
 import { layout } from '../../theme/layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Line } from 'react-native-svg';
-import type { FlowKind } from '../../../../domain/entities/Flow';
+import type { FlowKind } from '../../../../domain/flows/Flow';
 import { formatAmount } from '../../../../domain/format/amounts';
 import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
 import { Icon } from '../../atoms/Common/Icon';

@@ -1,14 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import {
-  describeFuelTrend,
-  getTrendChangePeriod,
-} from '../../../../domain/figures/fuelTrendFigures';
+import { describeFuelTrend, getTrendChangePeriod } from '../../../presenters/Fuel/fuelTrendFigures';
 import { formatQuantity, formatSigned } from '../../../../domain/format/numbers';
 import { capitalize } from '../../../../domain/format/text';
 import { formatFullDate } from '../../../../domain/format/times';
 import { EU_AREA, getAreaName } from '../../../../domain/places/areas';
-import { FUEL_DECIMALS } from '../../../../domain/rules/fuel';
-import type { FuelReference, FuelTrend } from '../../../../domain/rules/fuelTrend';
+import { FUEL_DECIMALS } from '../../../../domain/fuel/fuel';
+import type { FuelReference, FuelTrend } from '../../../../domain/fuel/fuelTrend';
 import { createDateAxis } from '../Chart/chartAxes';
 import { LineChart, type LineSeries } from '../Chart/LineChart';
 import { LINE_STYLES } from '../Chart/linePatterns';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getAreaName, hasGasStorage } from '../../../../domain/places/areas';
-import type { StorageComparison } from '../../../../domain/rules/storageComparison';
-import { NO_STORAGE_STATUS } from '../../../../domain/rules/storageTarget';
+import type { StorageComparison } from '../../../../domain/gas/storageComparison';
+import { NO_STORAGE_STATUS } from '../../../../domain/gas/storageTarget';
 import { AppText } from '../../atoms/Common/AppText';
 import { palette } from '../../theme/palette';
 import { CountryStorageRow } from './CountryStorageRow';

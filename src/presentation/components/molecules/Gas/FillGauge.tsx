@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
-import { formatFill, STORAGE_TARGETS } from '../../../../domain/rules/gasFill';
+import { formatFill, STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { AppText } from '../../atoms/Common/AppText';
 import { palette } from '../../theme/palette';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { describeStorageRates, formatNetTWh } from '../../../../domain/figures/storageFigures';
+import { describeStorageRates, formatNetTWh } from '../../../presenters/Gas/storageFigures';
 import { formatTWh } from '../../../../domain/format/numbers';
-import type { StorageRates } from '../../../../domain/rules/storageRates';
+import type { StorageRates } from '../../../../domain/gas/storageRates';
 import { chartColors } from '../../theme/palette';
 import { BarChart } from '../Chart/BarChart';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { describeGasFill } from '../../../../domain/figures/gasFigures';
-import { getPastRangeName } from '../../../../domain/figures/gasHistoryFigures';
+import { describeGasFill } from '../../../presenters/Gas/gasFigures';
+import { getPastRangeName } from '../../../presenters/Gas/gasHistoryFigures';
 import { joinParts } from '../../../../domain/format/text';
 import { formatDate } from '../../../../domain/format/times';
-import { formatFill, STORAGE_TARGETS } from '../../../../domain/rules/gasFill';
-import type { FillRange } from '../../../../domain/rules/gasHistory';
-import type { YearOverYear } from '../../../../domain/rules/gasYears';
+import { formatFill, STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
+import type { FillRange } from '../../../../domain/gas/gasHistory';
+import type { YearOverYear } from '../../../../domain/gas/gasYears';
 import { chartColors } from '../../theme/palette';
 import type { ChartAxis } from '../Chart/chartTypes';
 import { LineChart, type ChartBand } from '../Chart/LineChart';

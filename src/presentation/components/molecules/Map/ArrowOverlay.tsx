@@ -10,7 +10,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { groupBy } from '../../../../domain/groupBy';
+import { groupBy } from '../../../../domain/shared/groupBy';
 import { buildArrowTracks } from '../../../map/arrows';
 import type { SceneLine } from '../../../map/MapScene';
 import type { Size, Viewport } from '../../../map/viewport';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { QueryResult } from '../../../hooks/useQuery';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/metrics';

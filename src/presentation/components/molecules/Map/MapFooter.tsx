@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBottomInset } from '../../../hooks/useBottomInset';
-import type { MapMode } from '../../../hooks/useMapMode';
+import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
+import type { MapMode } from '../../../hooks/Map/useMapMode';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { OverviewRow } from '../../../../domain/entities/OverviewRow';
-import { formatRankingPeriod, isRankingDelayed } from '../../../../domain/figures/rankingLabels';
+import type { OverviewRow } from '../../../../domain/ranking/OverviewRow';
+import { formatRankingPeriod, isRankingDelayed } from '../../../presenters/Ranking/rankingLabels';
 import type { DeviceTime } from '../../../../domain/format/times';
-import { rankCountries, type RankingMetric } from '../../../../domain/rules/ranking';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { rankCountries, type RankingMetric } from '../../../../domain/ranking/ranking';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { ChipBar } from '../Common/ChipBar';
 import { SegmentedControl, type ChoiceOption } from '../Common/SegmentedControl';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBasis, groupNotes } from '../../../../domain/figures/rankingLabels';
-import { areAllEstimates } from '../../../../domain/figures/rankingTables';
+import { formatBasis, groupNotes } from '../../../presenters/Ranking/rankingLabels';
+import { areAllEstimates } from '../../../presenters/Ranking/rankingTables';
 import { joinParts } from '../../../../domain/format/text';
-import type { Ranking } from '../../../../domain/rules/ranking';
-import { useDisplayContext } from '../../../hooks/useDisplayContext';
+import type { Ranking } from '../../../../domain/ranking/ranking';
+import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';
 import { MeterBar } from '../../atoms/Common/MeterBar';
 import { layout } from '../../theme/layout';

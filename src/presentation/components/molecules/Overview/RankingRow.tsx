@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '../../../../domain/figures/rankingLabels';
+import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
 import { joinParts } from '../../../../domain/format/text';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';

@@ -1,6 +1,6 @@
-import { listEntryNotes, type DisplayContext } from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
-import type { Ranking, RankingEntry } from '../../../../domain/rules/ranking';
+import { listEntryNotes, type DisplayContext } from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
+import type { Ranking, RankingEntry } from '../../../../domain/ranking/ranking';
 
 /** An entry as the list and the exported image draw it. */
 export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank' | 'value'> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ReserveDetails } from '../../../../domain/figures/reserveDetails';
+import type { ReserveDetails } from '../../../presenters/Reserves/reserveDetails';
 import { AppText } from '../../atoms/Common/AppText';
 import { radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ReserveLayer } from '../../../../domain/entities/Reserve';
+import type { ReserveLayer } from '../../../../domain/reserves/Reserve';
 import type { MarkerAppearance } from '../../../map/MapScene';
 import { MarkerSymbol } from '../../atoms/Map/MarkerSymbol';
 import { Legend } from '../Common/Legend';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Reserve } from '../../../../domain/entities/Reserve';
-import { summarizeReserve } from '../../../../domain/figures/reserveSummary';
+import type { Reserve } from '../../../../domain/reserves/Reserve';
+import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
 import { Flag } from '../../atoms/Common/Flag';
 import { ListRow } from '../Common/ListRow';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatRecentInstant } from '../../../../domain/format/times';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { ScreenSubtitle } from '../../atoms/Common/ScreenSubtitle';
 import { Touchable } from '../../atoms/Common/Touchable';
 

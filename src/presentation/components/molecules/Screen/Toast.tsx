@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks/App/useServices';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { radii, spacing, TAB_BAR_HEIGHT } from '../../theme/metrics';

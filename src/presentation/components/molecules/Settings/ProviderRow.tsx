@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDataSourceName, type ProviderId } from '../../../../domain/entities/Provider';
-import { PROVIDER_CREDITS } from '../../../../domain/figures/sourceCredits';
+import { getDataSourceName, type ProviderId } from '../../../../domain/sources/Provider';
+import { PROVIDER_CREDITS } from '../../../presenters/Sources/sourceCredits';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';

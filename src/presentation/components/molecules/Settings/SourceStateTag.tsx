@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FeedState } from '../../../../domain/rules/providerState';
+import type { FeedState } from '../../../../domain/sources/providerState';
 import type { IconName } from '../../atoms/Common/Icon';
 import { Tag } from '../../atoms/Common/Tag';
 import { palette } from '../../theme/palette';

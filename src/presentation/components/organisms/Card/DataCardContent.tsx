@@ -1,9 +1,9 @@
 import { Suspense, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSourceNames } from '../../../../domain/figures/attribution';
-import type { DataTable, Figure } from '../../../../domain/figures/Figure';
+import { formatSourceNames } from '../../../presenters/Common/attribution';
+import type { DataTable, Figure } from '../../../presenters/Common/Figure';
 import { deferComponent } from '../../../deferred/deferComponent';
-import type { QueryResult } from '../../../hooks/useQuery';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { CardFooter } from '../../molecules/Card/CardFooter';

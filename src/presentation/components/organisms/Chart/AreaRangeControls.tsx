@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBrowsedArea } from '../../../hooks/useBrowsedArea';
+import { useBrowsedArea } from '../../../hooks/Navigation/useBrowsedArea';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
 import { CountryPicker } from '../Picker/CountryPicker';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MAX_PINNED_COUNTRIES } from '../../../../domain/entities/Preferences';
+import { MAX_PINNED_COUNTRIES } from '../../../../domain/preferences/Preferences';
 import { COUNTRIES } from '../../../../domain/places/countries';
-import { usePins } from '../../../hooks/usePins';
+import { usePins } from '../../../hooks/Preferences/usePins';
 import { PIN_LIMIT_MESSAGE } from '../../../messages';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeOverlay, tabulateOverlay } from '../../../../domain/figures/comparisonFigures';
-import { groupNotes, REASON_LABELS } from '../../../../domain/figures/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../../domain/figures/rankingMetrics';
+import { describeOverlay, tabulateOverlay } from '../../../presenters/Ranking/comparisonFigures';
+import { groupNotes, REASON_LABELS } from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { formatRecentDate } from '../../../../domain/format/times';
-import type { ComparedCountry } from '../../../../domain/rules/comparison';
+import type { ComparedCountry } from '../../../../domain/ranking/comparison';
 import {
   MAX_OVERLAID_COUNTRIES,
   OVERLAY_DAY_COUNT,
   overlayTrends,
   type TrendMetric,
   type TrendOverlay,
-} from '../../../../domain/rules/trendOverlay';
+} from '../../../../domain/ranking/trendOverlay';
 import { getMarketDate } from '../../../../domain/time/marketTime';
-import { useDisplayContext } from '../../../hooks/useDisplayContext';
-import { useLimitedSelection } from '../../../hooks/useLimitedSelection';
-import { useQueries } from '../../../hooks/useQuery';
+import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
+import { useLimitedSelection } from '../../../hooks/Ranking/useLimitedSelection';
+import { useQueries } from '../../../hooks/Query/useQuery';
 import { AppText } from '../../atoms/Common/AppText';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryChips } from '../../molecules/Compare/CountryChips';

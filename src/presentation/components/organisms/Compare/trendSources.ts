@@ -4,19 +4,19 @@ import {
   createRecentGasQuery,
 } from '../../../../application/queries/energyQueries';
 import type { Query } from '../../../../application/queries/Query';
-import type { Country } from '../../../../domain/entities/Country';
-import type { GasStorageDay } from '../../../../domain/entities/GasStorageDay';
-import type { GenerationSample } from '../../../../domain/entities/GenerationSample';
-import type { UnrankedReason } from '../../../../domain/entities/OverviewRow';
-import type { PricePoint } from '../../../../domain/entities/PricePoint';
-import type { ComparedCountry } from '../../../../domain/rules/comparison';
+import type { Country } from '../../../../domain/places/Country';
+import type { GasStorageDay } from '../../../../domain/gas/GasStorageDay';
+import type { GenerationSample } from '../../../../domain/generation/GenerationSample';
+import type { UnrankedReason } from '../../../../domain/ranking/OverviewRow';
+import type { PricePoint } from '../../../../domain/prices/PricePoint';
+import type { ComparedCountry } from '../../../../domain/ranking/comparison';
 import {
   listDailyFills,
   listDailyPrices,
   listDailyShares,
   type DailyValue,
   type TrendMetric,
-} from '../../../../domain/rules/trendOverlay';
+} from '../../../../domain/ranking/trendOverlay';
 
 /** Where the chart gets one metric's daily values. */
 interface TrendSource<Row = unknown> {

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { tabulateFlowRanking } from '../../../../domain/figures/flowFigures';
-import { getBalanceStatus } from '../../../../domain/figures/flowNotes';
+import { tabulateFlowRanking } from '../../../presenters/Flows/flowFigures';
+import { getBalanceStatus } from '../../../presenters/Flows/flowNotes';
 import { appendUnit, formatSignedAmount } from '../../../../domain/format/amounts';
 import { getAreaName } from '../../../../domain/places/areas';
-import { rankFlowBalances, type FlowBalance } from '../../../../domain/rules/flowBalance';
-import type { FlowDay } from '../../../../domain/rules/flowDay';
-import { useUserCountry } from '../../../hooks/useUserCountry';
+import { rankFlowBalances, type FlowBalance } from '../../../../domain/flows/flowBalance';
+import type { FlowDay } from '../../../../domain/flows/flowDay';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { BalanceRow } from '../../molecules/Flows/BalanceRow';
 import { ImageRows } from '../../molecules/Map/ImageRows';

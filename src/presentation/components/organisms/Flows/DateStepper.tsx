@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../../../../domain/format/times';
-import { getFlowDateRange } from '../../../../domain/rules/flowDay';
+import { getFlowDateRange } from '../../../../domain/flows/flowDay';
 import { addDays } from '../../../../domain/time/calendar';
 import { playSelectionHaptic } from '../../../haptics';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { AppText } from '../../atoms/Common/AppText';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { Touchable } from '../../atoms/Common/Touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { FlowKind } from '../../../../domain/entities/Flow';
+import type { FlowKind } from '../../../../domain/flows/Flow';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
 import { DateStepper } from './DateStepper';

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import type { Flow, FlowKind } from '../../../../domain/entities/Flow';
-import { FLOW_KIND_NAMES } from '../../../../domain/figures/flowFigures';
+import type { Flow, FlowKind } from '../../../../domain/flows/Flow';
+import { FLOW_KIND_NAMES } from '../../../presenters/Flows/flowFigures';
 import { findArea } from '../../../../domain/places/areas';
 import { buildFlowScene } from '../../../map/flowScene';
 import type { SceneMapComponent } from '../../../map/SceneMap';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { FlowKind } from '../../../../domain/entities/Flow';
-import { FLOW_KIND_NAMES } from '../../../../domain/figures/flowFigures';
+import type { FlowKind } from '../../../../domain/flows/Flow';
+import { FLOW_KIND_NAMES } from '../../../presenters/Flows/flowFigures';
 import { formatDate } from '../../../../domain/format/times';
-import { isFlowDayRunning } from '../../../../domain/rules/flowDay';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { QueryResult } from '../../../hooks/useQuery';
+import { isFlowDayRunning } from '../../../../domain/flows/flowDay';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { DataStatus } from '../../molecules/Map/DataStatus';
 

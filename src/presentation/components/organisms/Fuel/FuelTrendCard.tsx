@@ -1,13 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 import { createFuelQuery } from '../../../../application/queries/energyQueries';
-import { describeFuelTrend, tabulateFuelTrend } from '../../../../domain/figures/fuelTrendFigures';
+import { describeFuelTrend, tabulateFuelTrend } from '../../../presenters/Fuel/fuelTrendFigures';
 import { formatNumber } from '../../../../domain/format/numbers';
 import { formatRecentDate } from '../../../../domain/format/times';
 import { EU_AREA } from '../../../../domain/places/areas';
-import { FUEL_DECIMALS, type Fuel } from '../../../../domain/rules/fuel';
-import { getFuelTrend, type FuelRange } from '../../../../domain/rules/fuelTrend';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useQuery } from '../../../hooks/useQuery';
+import { FUEL_DECIMALS, type Fuel } from '../../../../domain/fuel/fuel';
+import { getFuelTrend, type FuelRange } from '../../../../domain/fuel/fuelTrend';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useQuery } from '../../../hooks/Query/useQuery';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { FuelChart } from '../../molecules/Fuel/FuelChart';
 import { DataCard } from '../Card/DataCard';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useGasHistory } from '../../../hooks/useGasHistory';
+import { useGasHistory } from '../../../hooks/Gas/useGasHistory';
 import { BelowFold } from '../Screen/BelowFold';
 import { GasSupplyCard } from '../Summary/GasSupplyCard';
 import { OutlookCard } from './OutlookCard';

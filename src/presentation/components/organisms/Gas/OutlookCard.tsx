@@ -3,11 +3,11 @@ import {
   describeGasOutlook,
   formatFillRange,
   getOutlookYearsPhrase,
-} from '../../../../domain/figures/gasHistoryFigures';
+} from '../../../presenters/Gas/gasHistoryFigures';
 import { formatDate } from '../../../../domain/format/times';
-import { getGasOutlook } from '../../../../domain/rules/gasOutlook';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { AreaGas } from '../../../hooks/useGasHistory';
+import { getGasOutlook } from '../../../../domain/gas/gasOutlook';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { AppText } from '../../atoms/Common/AppText';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { DataCard } from '../Card/DataCard';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { describeSeasonalGap, getMeanName } from '../../../../domain/figures/gasHistoryFigures';
+import { describeSeasonalGap, getMeanName } from '../../../presenters/Gas/gasHistoryFigures';
 import { formatSigned, MISSING } from '../../../../domain/format/numbers';
-import { getSeasonalGap } from '../../../../domain/rules/gasHistory';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { AreaGas } from '../../../hooks/useGasHistory';
+import { getSeasonalGap } from '../../../../domain/gas/gasHistory';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { StatRow, type Stat } from '../../molecules/Chart/StatRow';
 import { DataCard } from '../Card/DataCard';
 import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';

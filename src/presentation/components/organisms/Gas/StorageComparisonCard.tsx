@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
-import { tabulateStorageComparison } from '../../../../domain/figures/storageFigures';
+import { tabulateStorageComparison } from '../../../presenters/Gas/storageFigures';
 import { EU_AREA } from '../../../../domain/places/areas';
-import { isGasDayDelayed } from '../../../../domain/rules/delay';
+import { isGasDayDelayed } from '../../../../domain/sources/delay';
 import {
   getStorageComparison,
   sortCountryStorage,
   type StorageSortKey,
-} from '../../../../domain/rules/storageComparison';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useQuery } from '../../../hooks/useQuery';
+} from '../../../../domain/gas/storageComparison';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useQuery } from '../../../hooks/Query/useQuery';
 import { getNoStorageMessage } from '../../../messages';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryStorageList } from '../../molecules/Gas/CountryStorageList';

@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeGasFill } from '../../../../domain/figures/gasFigures';
-import { tabulateGasFill } from '../../../../domain/figures/storageFigures';
+import { describeGasFill } from '../../../presenters/Gas/gasFigures';
+import { tabulateGasFill } from '../../../presenters/Gas/storageFigures';
 import { formatTWh } from '../../../../domain/format/numbers';
-import { getNewestFill } from '../../../../domain/rules/gasFill';
-import { getFillStatus } from '../../../../domain/rules/gasHistory';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { AreaGas } from '../../../hooks/useGasHistory';
+import { getNewestFill } from '../../../../domain/gas/gasFill';
+import { getFillStatus } from '../../../../domain/gas/gasHistory';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { getNoStorageMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { TargetChip } from '../../atoms/Gas/TargetChip';

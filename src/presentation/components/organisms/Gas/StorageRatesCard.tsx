@@ -1,11 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
-import {
-  describeStorageRates,
-  tabulateStorageRates,
-} from '../../../../domain/figures/storageFigures';
-import { getStorageRates } from '../../../../domain/rules/storageRates';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { AreaGas } from '../../../hooks/useGasHistory';
+import { describeStorageRates, tabulateStorageRates } from '../../../presenters/Gas/storageFigures';
+import { getStorageRates } from '../../../../domain/gas/storageRates';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { StorageRatesChart } from '../../molecules/Gas/StorageRatesChart';
 import { DataCard } from '../Card/DataCard';
 import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { tabulateYearOverYear } from '../../../../domain/figures/gasHistoryFigures';
+import { tabulateYearOverYear } from '../../../presenters/Gas/gasHistoryFigures';
 import { formatRecentDate } from '../../../../domain/format/times';
-import { getYearOverYear, type YearView } from '../../../../domain/rules/gasYears';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import type { AreaGas } from '../../../hooks/useGasHistory';
+import { getYearOverYear, type YearView } from '../../../../domain/gas/gasYears';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { getNoStorageMessage } from '../../../messages';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { YearOverYearChart } from '../../molecules/Gas/YearOverYearChart';

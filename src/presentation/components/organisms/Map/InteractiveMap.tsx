@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMapCamera } from '../../../hooks/useMapCamera';
+import { useMapCamera } from '../../../hooks/Map/useMapCamera';
 import { getMapHit, type MapHit } from '../../../map/hitTest';
 import type { MapScene } from '../../../map/MapScene';
 import { OUTLINES } from '../../../map/outlines';

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
 import { SheetBackground, SheetHandle } from '../../atoms/Sheet/SheetParts';
 import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetHeader';
 import { layout } from '../../theme/layout';

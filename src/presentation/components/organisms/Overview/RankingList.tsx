@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Ranking } from '../../../../domain/rules/ranking';
-import { useDisplayContext } from '../../../hooks/useDisplayContext';
-import { usePins } from '../../../hooks/usePins';
-import { useUserCountry } from '../../../hooks/useUserCountry';
+import type { Ranking } from '../../../../domain/ranking/ranking';
+import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
+import { usePins } from '../../../hooks/Preferences/usePins';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { AppText } from '../../atoms/Common/AppText';
 import { getValueColumnWidth, listRankingItems } from '../../molecules/Overview/rankingItems';
 import {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '../../../../domain/figures/rankingLabels';
+import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
 import { getAreaName } from '../../../../domain/places/areas';
-import { findEntry, type Ranking } from '../../../../domain/rules/ranking';
-import { usePins } from '../../../hooks/usePins';
+import { findEntry, type Ranking } from '../../../../domain/ranking/ranking';
+import { usePins } from '../../../hooks/Preferences/usePins';
 import { AppText } from '../../atoms/Common/AppText';
 import { TextButton } from '../../atoms/Common/TextButton';
 import { layout } from '../../theme/layout';

@@ -1,8 +1,8 @@
 import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Country } from '../../../../domain/entities/Country';
+import type { Country } from '../../../../domain/places/Country';
 import { deferComponent } from '../../../deferred/deferComponent';
-import { useZone } from '../../../hooks/useZone';
+import { useZone } from '../../../hooks/Prices/useZone';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { PickerButton } from '../../molecules/Common/PickerButton';

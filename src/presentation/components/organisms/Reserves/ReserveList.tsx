@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import type { Reserve, ReserveLayer } from '../../../../domain/entities/Reserve';
-import { summarizeReserve } from '../../../../domain/figures/reserveSummary';
-import { tabulateReserves } from '../../../../domain/figures/reserveTables';
+import type { Reserve, ReserveLayer } from '../../../../domain/reserves/Reserve';
+import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
+import { tabulateReserves } from '../../../presenters/Reserves/reserveTables';
 import { matchesSearch } from '../../../../domain/format/text';
-import { groupBy } from '../../../../domain/groupBy';
+import { groupBy } from '../../../../domain/shared/groupBy';
 import { getAreaName } from '../../../../domain/places/areas';
-import type { LayerData } from '../../../hooks/useReserves';
+import type { LayerData } from '../../../hooks/Reserves/useReserves';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { EmptyState } from '../../molecules/Common/EmptyState';

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import type { Reserve } from '../../../../domain/entities/Reserve';
-import type { ReserveSelection } from '../../../hooks/useReserveSelection';
+import type { Reserve } from '../../../../domain/reserves/Reserve';
+import type { ReserveSelection } from '../../../hooks/Reserves/useReserveSelection';
 import type { MapHit } from '../../../map/hitTest';
 import { OUTLINES } from '../../../map/outlines';
 import { buildReserveScene } from '../../../map/reserveScene';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reserve } from '../../../../domain/entities/Reserve';
-import type { LayerData } from '../../../hooks/useReserves';
-import type { ReserveSelection } from '../../../hooks/useReserveSelection';
+import type { Reserve } from '../../../../domain/reserves/Reserve';
+import type { LayerData } from '../../../hooks/Reserves/useReserves';
+import type { ReserveSelection } from '../../../hooks/Reserves/useReserveSelection';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { ReserveRow } from '../../molecules/Reserves/ReserveRow';

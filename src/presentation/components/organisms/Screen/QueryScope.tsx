@@ -10,10 +10,10 @@ import {
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Query } from '../../../../application/queries/Query';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { RegisterQueryContext } from '../../../hooks/useQuery';
-import { ScreenStatusContext, type ScreenStatus } from '../../../hooks/useScreenStatus';
-import { useServices } from '../../../hooks/useServices';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { RegisterQueryContext } from '../../../hooks/Query/useQuery';
+import { ScreenStatusContext, type ScreenStatus } from '../../../hooks/Query/useScreenStatus';
+import { useServices } from '../../../hooks/App/useServices';
 
 interface Props {
   children: ReactNode;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { layout } from '../../theme/layout';
 import { CARD_GAP, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';

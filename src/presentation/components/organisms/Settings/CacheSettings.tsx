@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { formatQuantity } from '../../../../domain/format/numbers';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
-import { useServices } from '../../../hooks/useServices';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
+import { useServices } from '../../../hooks/App/useServices';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 

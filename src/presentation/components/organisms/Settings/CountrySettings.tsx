@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { findCountry } from '../../../../domain/places/countries';
-import { usePreference } from '../../../hooks/usePreference';
-import { useServices } from '../../../hooks/useServices';
-import { useUserCountry } from '../../../hooks/useUserCountry';
-import { useZone } from '../../../hooks/useZone';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
+import { useServices } from '../../../hooks/App/useServices';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
+import { useZone } from '../../../hooks/Prices/useZone';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { UserCountrySheet } from '../Sheet/UserCountrySheet';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { MAX_PINNED_COUNTRIES } from '../../../../domain/entities/Preferences';
+import { MAX_PINNED_COUNTRIES } from '../../../../domain/preferences/Preferences';
 import { getAreaName } from '../../../../domain/places/areas';
 import { playSelectionHaptic } from '../../../haptics';
-import { usePins } from '../../../hooks/usePins';
-import { useServices } from '../../../hooks/useServices';
+import { usePins } from '../../../hooks/Preferences/usePins';
+import { useServices } from '../../../hooks/App/useServices';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { PinnedCountryRow } from '../../molecules/Settings/PinnedCountryRow';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PRICE_UNIT_LABELS, PRICE_UNITS, type PriceUnit } from '../../../../domain/format/prices';
 import { playSelectionHaptic } from '../../../haptics';
-import { usePreference } from '../../../hooks/usePreference';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FeedStatus } from '../../../../domain/entities/FeedStatus';
-import { getDataSourceName, type ProviderId } from '../../../../domain/entities/Provider';
-import { getDatasetName, PROVIDER_CREDITS } from '../../../../domain/figures/sourceCredits';
+import type { FeedStatus } from '../../../../domain/sources/FeedStatus';
+import { getDataSourceName, type ProviderId } from '../../../../domain/sources/Provider';
+import { getDatasetName, PROVIDER_CREDITS } from '../../../presenters/Sources/sourceCredits';
 import { formatRecentInstant } from '../../../../domain/format/times';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { AppText } from '../../atoms/Common/AppText';
 import { ExternalLink } from '../../molecules/Common/ExternalLink';
 import { SourceStateTag } from '../../molecules/Settings/SourceStateTag';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { SOURCES_QUERY } from '../../../../application/queries/energyQueries';
-import type { FeedStatus } from '../../../../domain/entities/FeedStatus';
-import { PROVIDER_IDS, type ProviderId } from '../../../../domain/entities/Provider';
-import { BUNDLED_DATA_CREDITS } from '../../../../domain/figures/sourceCredits';
-import { getProviderState } from '../../../../domain/rules/providerState';
-import { useQuery } from '../../../hooks/useQuery';
-import { useScreenStatus } from '../../../hooks/useScreenStatus';
+import type { FeedStatus } from '../../../../domain/sources/FeedStatus';
+import { PROVIDER_IDS, type ProviderId } from '../../../../domain/sources/Provider';
+import { BUNDLED_DATA_CREDITS } from '../../../presenters/Sources/sourceCredits';
+import { getProviderState } from '../../../../domain/sources/providerState';
+import { useQuery } from '../../../hooks/Query/useQuery';
+import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { ProviderRow } from '../../molecules/Settings/ProviderRow';

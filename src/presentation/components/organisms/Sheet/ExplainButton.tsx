@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Figure } from '../../../../domain/figures/Figure';
+import type { Figure } from '../../../presenters/Common/Figure';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { ExplainSheet } from './ExplainSheet';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatQuote, formatSourceNames } from '../../../../domain/figures/attribution';
-import type { Figure } from '../../../../domain/figures/Figure';
+import { formatQuote, formatSourceNames } from '../../../presenters/Common/attribution';
+import type { Figure } from '../../../presenters/Common/Figure';
 import { joinParts } from '../../../../domain/format/text';
-import { useServices } from '../../../hooks/useServices';
-import { useSharing } from '../../../hooks/useSharing';
+import { useServices } from '../../../hooks/App/useServices';
+import { useSharing } from '../../../hooks/App/useSharing';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { ShareStatus } from '../../atoms/Sheet/ShareStatus';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DataTable } from '../../../../domain/figures/Figure';
+import type { DataTable } from '../../../presenters/Common/Figure';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { ExportSheet } from './ExportSheet';

@@ -1,11 +1,11 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCredit } from '../../../../domain/figures/attribution';
-import type { DataTable } from '../../../../domain/figures/Figure';
-import { formatTableCsv, getTableFileName } from '../../../../domain/figures/tableExport';
+import { formatCredit } from '../../../presenters/Common/attribution';
+import type { DataTable } from '../../../presenters/Common/Figure';
+import { formatTableCsv, getTableFileName } from '../../../presenters/Common/tableExport';
 import { joinParts } from '../../../../domain/format/text';
-import { useServices } from '../../../hooks/useServices';
-import { useSharing } from '../../../hooks/useSharing';
+import { useServices } from '../../../hooks/App/useServices';
+import { useSharing } from '../../../hooks/App/useSharing';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { CardSurface } from '../../atoms/Common/CardSurface';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { COUNTRIES } from '../../../../domain/places/countries';
-import { usePreference } from '../../../hooks/usePreference';
-import { useUserCountry } from '../../../hooks/useUserCountry';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { CountryPickerSheet } from './CountryPickerSheet';
 
 interface Props {

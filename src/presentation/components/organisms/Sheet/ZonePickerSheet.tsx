@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Country } from '../../../../domain/entities/Country';
-import { useZone } from '../../../hooks/useZone';
+import type { Country } from '../../../../domain/places/Country';
+import { useZone } from '../../../hooks/Prices/useZone';
 import { AppText } from '../../atoms/Common/AppText';
 import { OptionList } from '../../molecules/Common/OptionList';
 import { palette } from '../../theme/palette';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createFuelQuery } from '../../../../application/queries/energyQueries';
-import { describeFuelPrices, getChangePeriod } from '../../../../domain/figures/fuelFigures';
+import { describeFuelPrices, getChangePeriod } from '../../../presenters/Fuel/fuelFigures';
 import { formatChange, formatNumber } from '../../../../domain/format/numbers';
 import { formatRecentDate } from '../../../../domain/format/times';
 import { hasFuelPrices } from '../../../../domain/places/areas';
-import { FUEL_DECIMALS, getNewestBulletin } from '../../../../domain/rules/fuel';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useQuery } from '../../../hooks/useQuery';
+import { FUEL_DECIMALS, getNewestBulletin } from '../../../../domain/fuel/fuel';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useQuery } from '../../../hooks/Query/useQuery';
 import { getNoFuelMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';

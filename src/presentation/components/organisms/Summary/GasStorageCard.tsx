@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Country } from '../../../../domain/entities/Country';
-import { describeGasFill } from '../../../../domain/figures/gasFigures';
+import type { Country } from '../../../../domain/places/Country';
+import { describeGasFill } from '../../../presenters/Gas/gasFigures';
 import { formatRecentDate } from '../../../../domain/format/times';
 import { EU_AREA } from '../../../../domain/places/areas';
-import { getNewestFill } from '../../../../domain/rules/gasFill';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useRecentGas } from '../../../hooks/useRecentGas';
+import { getNewestFill } from '../../../../domain/gas/gasFill';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useRecentGas } from '../../../hooks/Gas/useRecentGas';
 import { getNoStorageMessage } from '../../../messages';
 import { StorageLevelRow } from '../../molecules/Gas/StorageLevelRow';
 import { DataCard } from '../Card/DataCard';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { describeDaysOfSupply } from '../../../../domain/figures/gasFigures';
+import { describeDaysOfSupply } from '../../../presenters/Gas/gasFigures';
 import { formatNumber } from '../../../../domain/format/numbers';
 import { formatRecentDate } from '../../../../domain/format/times';
 import {
@@ -8,9 +8,9 @@ import {
   getDaysOfSupply,
   getDayUnit,
   isOverAYear,
-} from '../../../../domain/rules/daysOfSupply';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
-import { useRecentGas } from '../../../hooks/useRecentGas';
+} from '../../../../domain/gas/daysOfSupply';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useRecentGas } from '../../../hooks/Gas/useRecentGas';
 import { getNoStorageMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';

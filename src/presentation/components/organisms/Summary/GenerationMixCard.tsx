@@ -1,15 +1,15 @@
 import { Suspense, type ReactElement } from 'react';
-import type { Country } from '../../../../domain/entities/Country';
-import { describeMix, tabulateMix } from '../../../../domain/figures/mixFigures';
+import type { Country } from '../../../../domain/places/Country';
+import { describeMix, tabulateMix } from '../../../presenters/Generation/mixFigures';
 import { formatQuantity } from '../../../../domain/format/numbers';
 import { formatRecentInstant } from '../../../../domain/format/times';
-import { listMixSlices, sumSources } from '../../../../domain/rules/generation';
+import { listMixSlices, sumSources } from '../../../../domain/generation/generation';
 import { deferComponent } from '../../../deferred/deferComponent';
-import { useCurrentGeneration } from '../../../hooks/useCurrentGeneration';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { getNoGenerationMessage } from '../../../messages';
 import { Skeleton } from '../../atoms/Common/Skeleton';
-import { CoverageNote } from '../../molecules/Power/CoverageNote';
+import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { MIX_PIE_SIZE } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 

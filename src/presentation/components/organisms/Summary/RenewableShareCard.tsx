@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Country } from '../../../../domain/entities/Country';
+import type { Country } from '../../../../domain/places/Country';
 import {
   describeRenewableShare,
   formatRenewableShare,
-} from '../../../../domain/figures/mixFigures';
+} from '../../../presenters/Generation/mixFigures';
 import { formatRecentInstant } from '../../../../domain/format/times';
-import { getRenewableShare, getTrafficLight } from '../../../../domain/rules/generation';
-import { useCurrentGeneration } from '../../../hooks/useCurrentGeneration';
-import { useDeviceTime } from '../../../hooks/useDeviceTime';
+import { getRenewableShare, getTrafficLight } from '../../../../domain/generation/generation';
+import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { getNoGenerationMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
-import { TrafficLightSignal } from '../../atoms/Power/TrafficLightSignal';
+import { TrafficLightSignal } from '../../atoms/Generation/TrafficLightSignal';
 import { layout } from '../../theme/layout';
 import { DataCard } from '../Card/DataCard';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Country } from '../../../../domain/entities/Country';
-import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import type { Country } from '../../../../domain/places/Country';
+import { useOpenScreen } from '../../../hooks/Navigation/useOpenScreen';
 import { CARD_GAP } from '../../theme/metrics';
 import { BelowFold } from '../Screen/BelowFold';
 import { FuelCard } from './FuelCard';

@@ -1,20 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
-import type { Country } from '../../../../domain/entities/Country';
+import type { Country } from '../../../../domain/places/Country';
 import {
   describeHouseholdPrice,
   getHouseholdEurPerMWh,
-} from '../../../../domain/figures/priceFigures';
+} from '../../../presenters/Prices/priceFigures';
 import { capitalize, joinParts } from '../../../../domain/format/text';
 import { formatHalfYear } from '../../../../domain/format/times';
-import { findHouseholdPrice } from '../../../../domain/rules/householdPrice';
-import { usePreference } from '../../../hooks/usePreference';
-import { useQuery } from '../../../hooks/useQuery';
+import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
+import { useQuery } from '../../../hooks/Query/useQuery';
 import { WITHHELD_PRICE_MESSAGE } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { ExternalLink } from '../../molecules/Common/ExternalLink';
-import { PriceInBothUnits } from '../../molecules/Price/PriceInBothUnits';
+import { PriceInBothUnits } from '../../molecules/Prices/PriceInBothUnits';
 import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 

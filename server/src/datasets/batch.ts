@@ -1,0 +1,111 @@
+// What decoders produce and the store writes. A batch holds what one reply said, in our units and
+// area codes, oldest first and without duplicates. Rules that drop, merge or average intervals run
+// in the store.
+import type { Facility } from '../../../src/domain/reserves/Facility';
+import type { FuelPrice } from '../../../src/domain/fuel/FuelPrice';
+import type { GasStorageDay } from '../../../src/domain/gas/GasStorageDay';
+import type { HouseholdPrice } from '../../../src/domain/prices/HouseholdPrice';
+import type { OilStock } from '../../../src/domain/reserves/OilStock';
+import type { GenerationSeries, SeriesPoint } from '../../../src/domain/shared/Series';
+import type { CoalReading } from '../../../src/domain/reserves/coalStocks';
+
+export interface PriceBatch {
+  kind: 'prices';
+  zone: string;
+  /** The licence as the reply stated it. */
+  licence: string;
+  /** Whether that licence is CC BY. */
+  isOpen: boolean;
+  /** EUR/MWh. */
+  points: SeriesPoint[];
+}
+
+export interface GenerationBatch {
+  kind: 'generation';
+  country: string;
+  series: GenerationSeries[];
+}
+
+/** One direction of one border, between countries. */
+export interface PowerFlowBatch {
+  kind: 'power-flows';
+  fromArea: string;
+  toArea: string;
+  /** MW, never negative. */
+  points: SeriesPoint[];
+}
+
+export interface GasFlowReading {
+  pointId: string;
+  fromArea: string;
+  toArea: string;
+  gasDay: string;
+  gwhPerDay: number;
+}
+
+/** Only the readings that count under the one-reporter rule. */
+export interface GasFlowBatch {
+  kind: 'gas-flows';
+  rows: GasFlowReading[];
+}
+
+export type GasStorageReading = Required<
+  Omit<GasStorageDay, 'consumptionTWhPerDay' | 'consumptionBasis' | 'fullPctYearAgo'>
+>;
+
+export interface GasStorageBatch {
+  kind: 'gas-storage';
+  rows: GasStorageReading[];
+}
+
+export interface FacilityBatch {
+  kind: 'facilities';
+  rows: Facility[];
+  /** Sites that the reply lists as closed or as having no capacity. */
+  closedIds: string[];
+}
+
+export interface GasConsumptionReading {
+  area: string;
+  period: string;
+  consumptionTWh: number;
+}
+
+export interface GasConsumptionBatch {
+  kind: 'gas-consumption';
+  rows: GasConsumptionReading[];
+}
+
+export interface CoalBatch {
+  kind: 'coal';
+  rows: CoalReading[];
+}
+
+/** The two measures come in separate replies, so one of them is null in each row. */
+export interface OilBatch {
+  kind: 'oil';
+  rows: OilStock[];
+}
+
+export interface HouseholdPriceBatch {
+  kind: 'household-prices';
+  rows: HouseholdPrice[];
+}
+
+export interface FuelBatch {
+  kind: 'fuel';
+  rows: FuelPrice[];
+}
+
+export type Batch =
+  | PriceBatch
+  | GenerationBatch
+  | PowerFlowBatch
+  | GasFlowBatch
+  | GasStorageBatch
+  | FacilityBatch
+  | GasConsumptionBatch
+  | CoalBatch
+  | OilBatch
+  | HouseholdPriceBatch
+  | FuelBatch;

@@ -1,0 +1,91 @@
+import type { CoalStock } from '../../../../src/domain/reserves/CoalStock';
+import {
+  COVER_WINDOW_MONTHS,
+  listCoalStocks,
+  type CoalReading,
+} from '../../../../src/domain/reserves/coalStocks';
+import { addMonths } from '../../../../src/domain/time/calendar';
+import type { Queryable } from '../../database/pool';
+import type { CoalBatch } from '../batch';
+import { toEstimateFlag } from '../shared/estimateFlag';
+import {
+  toLabelledResult,
+  toReadResult,
+  type BatchResult,
+  type ReadResult,
+} from '../shared/results';
+import { resolveStockQuery, type StockQuery } from '../shared/stockQuery';
+import { upsertRows, type Table } from '../shared/upsert';
+
+const COAL_MONTHS: Table<CoalReading> = {
+  name: 'coal_months',
+  keyColumns: [
+    ['country', 'text', (row) => row.country],
+    ['period', 'text', (row) => row.period],
+    ['fuel', 'text', (row) => row.fuel],
+  ],
+  valueColumns: [
+    ['stock_thousand_tonnes', 'float8', (row) => row.stockThousandTonnes],
+    ['deliveries_thousand_tonnes', 'float8', (row) => row.deliveriesThousandTonnes],
+    [
+      'is_stock_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.stockThousandTonnes, row.stockEstimated),
+    ],
+    [
+      'are_deliveries_estimated',
+      'boolean',
+      (row) => toEstimateFlag(row.deliveriesThousandTonnes, row.deliveriesEstimated),
+    ],
+  ],
+};
+
+/** Each country's readings in the $2 months that end with its newest stock. */
+const SELECT_READINGS = `
+  SELECT reading.*
+  FROM unnest($1::text[]) AS requested (country)
+  CROSS JOIN LATERAL (
+    SELECT period FROM coal_months
+    WHERE country = requested.country AND stock_thousand_tonnes IS NOT NULL
+    ORDER BY period DESC
+    LIMIT 1
+  ) AS newest
+  CROSS JOIN LATERAL (
+    SELECT country, period, fuel, stock_thousand_tonnes AS "stockThousandTonnes",
+           deliveries_thousand_tonnes AS "deliveriesThousandTonnes",
+           is_stock_estimated IS TRUE AS "stockEstimated",
+           are_deliveries_estimated IS TRUE AS "deliveriesEstimated"
+    FROM coal_months
+    WHERE country = requested.country AND period <= newest.period
+      AND period > to_char(to_date(newest.period, 'YYYY-MM') - make_interval(months => $2), 'YYYY-MM')
+    ORDER BY period
+  ) AS reading`;
+
+export async function writeCoal(client: Queryable, batch: CoalBatch): Promise<BatchResult> {
+  const rows = batch.rows.filter(
+    (row) => row.stockThousandTonnes !== null || row.deliveriesThousandTonnes !== null,
+  );
+  const months = rows.map((row) => row.period);
+  return toLabelledResult(months, await upsertRows(client, COAL_MONTHS, rows));
+}
+
+export async function readCoal(
+  database: Queryable,
+  query: StockQuery,
+): Promise<ReadResult<CoalStock>> {
+  const { countries, monthCount } = resolveStockQuery(query);
+  // The oldest month's cover needs the deliveries of the year before it.
+  const { rows: readings } = await database.query<CoalReading>(SELECT_READINGS, [
+    countries,
+    monthCount + COVER_WINDOW_MONTHS - 1,
+  ]);
+  const stocks = listCoalStocks(readings);
+  const newestPeriods = new Map(stocks.map(({ country, period }) => [country, period]));
+  const firstPeriods = new Map(
+    [...newestPeriods].map(([country, period]) => [country, addMonths(period, 1 - monthCount)]),
+  );
+  const rows = stocks.filter(
+    ({ country, period }) => period >= (firstPeriods.get(country) ?? period),
+  );
+  return toReadResult(rows, ['eurostat']);
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { facilityKindSchema, facilitySchema } from '../../../../src/domain/reserves/Facility';
+import { OIL_TERMINALS } from '../../providers/oil-terminals/oilTerminals';
+import { readFacilities } from './facilityStore';
+import { defineDataRoute } from '../../api/DataRoute';
+import { createChoiceParameter } from '../../api/parameters';
+
+export const facilitiesRoute = defineDataRoute({
+  path: '/facilities',
+  summary: 'Gas storage sites and oil terminals',
+  description:
+    '`level` is in `capacityUnit`, and positions are approximate. No official source gives the stock of an oil terminal, so its level is null; see /oil for national stocks.',
+  parameters: z.object({ kind: createChoiceParameter(facilityKindSchema.options) }),
+  rowSchema: facilitySchema,
+  createQuery({ kind }, { database }) {
+    if (kind === 'oil_terminal') {
+      return { topics: [], read: () => ({ rows: OIL_TERMINALS, sources: ['nga-wpi'] }) };
+    }
+    return {
+      topics: ['facilities'],
+      feed: { dataset: 'facilities' },
+      read: () => readFacilities(database),
+    };
+  },
+});

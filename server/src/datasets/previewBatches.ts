@@ -1,0 +1,99 @@
+import type { CoalStock } from '../../../src/domain/reserves/CoalStock';
+import type { Facility } from '../../../src/domain/reserves/Facility';
+import type { Flow } from '../../../src/domain/flows/Flow';
+import type { FuelPrice } from '../../../src/domain/fuel/FuelPrice';
+import type { GasStorageDay } from '../../../src/domain/gas/GasStorageDay';
+import type { GenerationSample } from '../../../src/domain/generation/GenerationSample';
+import type { HouseholdPrice } from '../../../src/domain/prices/HouseholdPrice';
+import type { OilStock } from '../../../src/domain/reserves/OilStock';
+import type { PricePoint } from '../../../src/domain/prices/PricePoint';
+import { findZone } from '../../../src/domain/places/areas';
+import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
+import { listCoalStocks } from '../../../src/domain/reserves/coalStocks';
+import {
+  listDailyPowerFlows,
+  selectEndedGasDays,
+  toGasFlow,
+  toPowerFlow,
+} from '../../../src/domain/flows/dailyFlows';
+import { addDailyConsumption } from '../../../src/domain/gas/gasConsumption';
+import { selectCompleteIntervals } from '../../../src/domain/generation/generationCompleteness';
+import { alignSeries } from '../../../src/domain/generation/generationIntervals';
+import {
+  toGenerationSamples,
+  toMixInterval,
+} from '../../../src/domain/generation/generationRollup';
+import type {
+  Batch,
+  GasConsumptionReading,
+  GenerationBatch,
+  PowerFlowBatch,
+  PriceBatch,
+} from './batch';
+
+export type PreviewRow =
+  | PricePoint
+  | GenerationSample
+  | Flow
+  | GasStorageDay
+  | GasConsumptionReading
+  | Facility
+  | CoalStock
+  | OilStock
+  | HouseholdPrice
+  | FuelPrice;
+
+/** A zone that two countries share is listed under the first by name. */
+function previewPrices({ zone, points }: PriceBatch): PricePoint[] {
+  const country = COUNTRIES.find((candidate) => findZone(candidate, zone))?.code;
+  if (!country) throw new Error(`Unsupported bidding zone: ${zone}`);
+  return points
+    .filter((point) => point.value !== null)
+    .map(({ startMs, minutes, value }) => ({
+      country,
+      start: new Date(startMs).toISOString(),
+      eurPerMWh: value,
+      zone,
+      minutes,
+    }));
+}
+
+function previewGeneration({ country, series }: GenerationBatch): GenerationSample[] {
+  const { centroid } = getCountry(country);
+  const intervals = selectCompleteIntervals(alignSeries(series), { centroid });
+  return toGenerationSamples(country, intervals.map(toMixInterval));
+}
+
+function previewPowerFlows({ fromArea, toArea, points }: PowerFlowBatch): Flow[] {
+  return listDailyPowerFlows(points).map((day) => toPowerFlow({ ...day, fromArea, toArea }));
+}
+
+function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
+  switch (batch.kind) {
+    case 'prices':
+      return previewPrices(batch);
+    case 'generation':
+      return previewGeneration(batch);
+    case 'power-flows':
+      return previewPowerFlows(batch);
+    case 'gas-flows':
+      return selectEndedGasDays(batch.rows, nowMs).map(toGasFlow);
+    case 'gas-storage':
+      return addDailyConsumption(batch.rows, new Map()).map((row) => ({
+        ...row,
+        fullPctYearAgo: null,
+      }));
+    case 'coal':
+      return listCoalStocks(batch.rows);
+    default:
+      return batch.rows;
+  }
+}
+
+/**
+ * One reply's rows after the rules, with the API's field names. It needs no database, so a figure
+ * that depends on another reply is null.
+ */
+export function previewBatches(batches: readonly Batch[], nowMs: number): PreviewRow[] {
+  return batches.flatMap((batch) => previewBatch(batch, nowMs));
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import type { Country } from '../../../../src/domain/places/Country';
+import { pricePointSchema } from '../../../../src/domain/prices/PricePoint';
+import { findZone } from '../../../../src/domain/places/areas';
+import { getCountry } from '../../../../src/domain/places/countries';
+import { addDays } from '../../../../src/domain/time/calendar';
+import { DAY_MS, HOUR_MS } from '../../../../src/domain/time/durations';
+import { getMarketDate, type TimeSpan } from '../../../../src/domain/time/marketTime';
+import { createParameterProblem, HttpProblem } from '../../api/HttpProblem';
+import { getPricesTopic } from '../changes';
+import { readPrices } from './readPrices';
+import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
+import {
+  countryParameter,
+  createChoiceParameter,
+  dateOrInstantParameter,
+  parseEnd,
+  parseStart,
+} from '../../api/parameters';
+
+const DAY_COUNTS = {
+  interval: { default: 3, max: 35 },
+  day: { default: 31, max: 400 },
+};
+
+const parameters = z.object({
+  country: countryParameter,
+  zone: z
+    .string()
+    .toUpperCase()
+    .optional()
+    .describe("A bidding zone of the country, such as DK2. Defaults to the country's main zone"),
+  from: dateOrInstantParameter
+    .optional()
+    .describe(
+      'An instant or a Central European date. By default the range has 3 days, or 31 with step=day',
+    ),
+  to: dateOrInstantParameter
+    .optional()
+    .describe('An instant (excluded) or a Central European date (included). Defaults to tomorrow'),
+  step: createChoiceParameter(['interval', 'day'])
+    .default('interval')
+    .describe("The auction's own intervals, or daily means"),
+});
+
+function resolveZone(country: Country, zoneCode: string | undefined): string | null {
+  if (zoneCode === undefined) return country.biddingZone;
+  const zone = findZone(country, zoneCode);
+  if (zone) return zone.code;
+  const zoneCodes = country.zones.map(({ code }) => code).join(', ');
+  throw createParameterProblem(
+    'zone',
+    zoneCodes ? `expected one of ${zoneCodes}` : `${country.name} has no bidding zone`,
+  );
+}
+
+function resolveSpan({ from, to, step }: z.output<typeof parameters>, nowMs: number): TimeSpan {
+  const dayCounts = DAY_COUNTS[step];
+  const endMs = parseEnd(to ?? addDays(getMarketDate(nowMs), 1));
+  const startMs = parseStart(from ?? addDays(getMarketDate(endMs), -dayCounts.default));
+  if (startMs >= endMs) throw createParameterProblem('from', 'expected a time before "to"');
+  // The autumn clock change adds an hour.
+  if (endMs - startMs > dayCounts.max * DAY_MS + HOUR_MS) {
+    throw createParameterProblem(
+      'from',
+      `expected at most ${dayCounts.max} days up to "to" with step=${step}`,
+    );
+  }
+  return { startMs, endMs };
+}
+
+export const pricesRoute = defineDataRoute({
+  path: '/prices',
+  summary: 'Day-ahead electricity prices',
+  description: `Wholesale prices in EUR/MWh, before taxes. At most ${DAY_COUNTS.interval.max} days, or ${DAY_COUNTS.day.max} with step=day.`,
+  parameters,
+  rowSchema: pricePointSchema,
+  problems: { 403: 'The range has only prices that are not licensed for publication' },
+  createQuery(query, { database, settings, nowMs }) {
+    const { country, step } = query;
+    const zone = resolveZone(getCountry(country), query.zone);
+    const span = resolveSpan(query, nowMs);
+    if (zone === null) return EMPTY_QUERY;
+    const includeRestricted = settings.RESTRICTED_PRICES === 'serve';
+    return {
+      topics: [getPricesTopic(zone)],
+      feed: { dataset: 'prices', area: zone, date: getMarketDate(span.endMs - 1) },
+      async read() {
+        const result = await readPrices(database, { country, zone, span, step, includeRestricted });
+        if (result.isWithheld) {
+          throw new HttpProblem(403, `Prices for zone ${zone} are not licensed for publication.`);
+        }
+        return result;
+      },
+    };
+  },
+});

@@ -1,0 +1,69 @@
+import type { Country } from '../../../src/domain/places/Country';
+import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
+import type { ProviderId } from '../../../src/domain/sources/Provider';
+import { EU_COUNTRIES } from '../../../src/domain/places/countries';
+import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
+import { createMissingFigure } from '../../../src/domain/ranking/ranking';
+import { getMarketDate, getMarketDayStart } from '../../../src/domain/time/marketTime';
+import type { Queryable } from '../database/pool';
+import { readNewestHouseholdPrices } from '../datasets/household-prices/householdPriceStore';
+import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
+
+const DEFAULT_ZONES = EU_COUNTRIES.flatMap((country) => country.biddingZone ?? []);
+
+interface DailyMeanRecord {
+  zone: string;
+  includesRestricted: boolean;
+  minutes: number;
+  eurPerMWh: number;
+  providers: ProviderId[];
+}
+
+export async function readPriceFigures(
+  database: Queryable,
+  nowMs: number,
+  includeRestricted: boolean,
+): Promise<FigureGroup<'price'>> {
+  const today = getMarketDate(nowMs);
+  const { rows: means } = await database.query<DailyMeanRecord>(
+    `SELECT zone, includes_restricted AS "includesRestricted", minutes,
+            eur_per_mwh AS "eurPerMWh", providers
+     FROM price_days
+     WHERE zone = ANY($1) AND start_at = $2`,
+    [DEFAULT_ZONES, new Date(getMarketDayStart(today))],
+  );
+  const servedMeans = means.filter((mean) => mean.includesRestricted === includeRestricted);
+  const requiredMinutes = getRequiredMinutes(today);
+
+  function getPriceFigure({ biddingZone }: Country): OverviewFigure {
+    if (biddingZone === null) return createMissingFigure('no-market');
+    const mean = servedMeans.find(({ zone }) => zone === biddingZone);
+    if (!mean) {
+      const isWithheld = means.some(({ zone }) => zone === biddingZone);
+      return createMissingFigure(isWithheld ? 'withheld' : 'no-data');
+    }
+    const reason = mean.minutes < requiredMinutes ? 'partial' : null;
+    const { eurPerMWh: value, providers: sources, minutes } = mean;
+    return { value, period: today, estimate: false, reason, sources, minutes };
+  }
+
+  return {
+    sources: servedMeans.flatMap((mean) => mean.providers),
+    getFigures: (country) => ({ price: getPriceFigure(country) }),
+  };
+}
+
+export async function readHouseholdPriceFigures(
+  database: Queryable,
+): Promise<FigureGroup<'householdPrice'>> {
+  const prices = await readNewestHouseholdPrices(database, EU_COUNTRY_CODES);
+  return {
+    sources: prices.length > 0 ? ['eurostat'] : [],
+    getFigures({ code }) {
+      const price = prices.find(({ country }) => country === code);
+      if (!price) return { householdPrice: createMissingFigure('no-data') };
+      const { eurPerKWh: value, period, estimated: estimate } = price;
+      return { householdPrice: { value, period, estimate, reason: null } };
+    },
+  };
+}

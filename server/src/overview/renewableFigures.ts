@@ -1,0 +1,83 @@
+import type { Country } from '../../../src/domain/places/Country';
+import type { OverviewFigure, UnrankedReason } from '../../../src/domain/ranking/OverviewRow';
+import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
+import { createMissingFigure, createShareFigure } from '../../../src/domain/ranking/ranking';
+import {
+  chooseObservations,
+  RANKING_TOLERANCE_MS,
+} from '../../../src/domain/ranking/rankingPeriod';
+import { addDays } from '../../../src/domain/time/calendar';
+import { DAY_MS, floorInstant, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
+import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
+import type { Queryable } from '../database/pool';
+import { readMixes, type StoredMix } from '../datasets/generation/generationMixes';
+import { chooseGenerationProviders } from '../datasets/generation/readGeneration';
+import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
+
+/** The mix that a state's figure is taken from. */
+interface ChosenMix extends StoredMix {
+  period: string;
+  reason: UnrankedReason | null;
+}
+
+/** Each state's whole hour nearest to the ranking hour, from the provider of its 24h range. */
+async function readRankingHours(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
+  const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '24h', nowMs);
+  const selections = providers.map((choice) => {
+    const endMs = floorInstant(choice.reportedUntilMs, HOUR_MS);
+    return { ...choice, startMs: endMs - DAY_MS, endMs };
+  });
+  const wholeHours = (await readMixes(database, 'hour', selections))
+    .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
+    .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
+  return [...chooseObservations(wholeHours, RANKING_TOLERANCE_MS.hour).values()].map(
+    ({ observation, isRanked }) => ({ ...observation, reason: isRanked ? null : 'other-period' }),
+  );
+}
+
+/** Each state's mean of yesterday, from the provider of its 7d range. */
+async function readYesterday(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
+  const yesterday = addDays(getMarketDate(nowMs), -1);
+  const span = getMarketDaySpan(yesterday);
+  const requiredMinutes = getRequiredMinutes(yesterday);
+  const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '7d', nowMs);
+  const selections = providers.map((choice) => ({ ...choice, ...span }));
+  return (await readMixes(database, 'day', selections)).map((day) => ({
+    ...day,
+    period: yesterday,
+    reason: day.minutes < requiredMinutes ? 'partial' : null,
+  }));
+}
+
+function getShareFigure(mixes: readonly ChosenMix[], country: Country): OverviewFigure {
+  const chosen = mixes.find((mix) => mix.country === country.code);
+  if (!chosen) return createMissingFigure('no-data');
+  return createShareFigure(chosen.mix, {
+    period: chosen.period,
+    reason: country.unreportedSource ? 'incomplete' : chosen.reason,
+    sources: [chosen.provider],
+  });
+}
+
+function getDayShareFigure(days: readonly ChosenMix[], country: Country): OverviewFigure {
+  const figure = getShareFigure(days, country);
+  const minutes = days.find((day) => day.country === country.code)?.minutes;
+  return figure.value === null ? figure : { ...figure, minutes };
+}
+
+export async function readRenewableFigures(
+  database: Queryable,
+  nowMs: number,
+): Promise<FigureGroup<'renewableShare' | 'renewableShareYesterday'>> {
+  const [hours, days] = await Promise.all([
+    readRankingHours(database, nowMs),
+    readYesterday(database, nowMs),
+  ]);
+  return {
+    sources: [...hours, ...days].map((mix) => mix.provider),
+    getFigures: (country) => ({
+      renewableShare: getShareFigure(hours, country),
+      renewableShareYesterday: getDayShareFigure(days, country),
+    }),
+  };
+}

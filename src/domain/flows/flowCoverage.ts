@@ -1,0 +1,58 @@
+import type { Flow, FlowKind } from './Flow';
+import { GAS_POINTS } from '../places/gasPoints';
+import { POWER_BORDERS } from '../places/powerBorders';
+import { toGasFlow, toPowerFlow } from './dailyFlows';
+import { getRequiredMinutes } from '../time/dayCoverage';
+
+const COMPLETE_DAY_FRACTION = 0.9;
+
+export interface FlowDayCoverage {
+  date: string;
+  /** From `getFlowCoverage`. */
+  coverage: number;
+}
+
+/** A null row for each direction of every power border, or for each required gas point. */
+function listRequiredFlows(kind: FlowKind, date: string): Flow[] {
+  if (kind === 'gas') {
+    return GAS_POINTS.filter((point) => point.isRequired).map(({ id, areaA, areaB }) =>
+      toGasFlow({ pointId: id, fromArea: areaB, toArea: areaA, gasDay: date, gwhPerDay: null }),
+    );
+  }
+  return POWER_BORDERS.flatMap(({ areaA, areaB }) => [
+    toPowerFlow({ fromArea: areaA, toArea: areaB, date, meanMw: null, minutes: null }),
+    toPowerFlow({ fromArea: areaB, toArea: areaA, date, meanMw: null, minutes: null }),
+  ]);
+}
+
+/** A gas point needs a value in one direction only, and a power border in both. */
+function getRequirementKey(flow: Flow): string {
+  return flow.pointId ?? `${flow.fromArea}>${flow.toArea}`;
+}
+
+/** The null rows for what is required on `date` and has no value in `flows`. */
+export function listMissingFlows(kind: FlowKind, date: string, flows: readonly Flow[]): Flow[] {
+  const reportedKeys = new Set(flows.filter((flow) => flow.value !== null).map(getRequirementKey));
+  return listRequiredFlows(kind, date).filter((flow) => !reportedKeys.has(getRequirementKey(flow)));
+}
+
+/** The fraction of the required flows that have a value. A partial power day does not count. */
+export function getFlowCoverage(kind: FlowKind, date: string, flows: readonly Flow[]): number {
+  const requiredMinutes = getRequiredMinutes(date);
+  const wholeDayFlows = flows.filter(({ minutes }) => !minutes || minutes >= requiredMinutes);
+  const requiredCount = listRequiredFlows(kind, date).length;
+  return (requiredCount - listMissingFlows(kind, date, wholeDayFlows).length) / requiredCount;
+}
+
+/** Whether an ended day has 90% of its required flows. */
+export function isCompleteFlowDay({ coverage }: FlowDayCoverage): boolean {
+  return coverage >= COMPLETE_DAY_FRACTION;
+}
+
+/** For when no day is complete: the first of `days` with 90% of the best day's coverage. */
+export function findBestCoveredDay<Day extends FlowDayCoverage>(
+  days: readonly Day[],
+): Day | undefined {
+  const bestCoverage = Math.max(...days.map((day) => day.coverage));
+  return days.find((day) => day.coverage >= COMPLETE_DAY_FRACTION * bestCoverage);
+}

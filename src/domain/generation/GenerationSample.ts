@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { instantSchema, measureSchema } from '../shared/fields';
+
+export const ENERGY_SOURCES = [
+  'solar',
+  'wind_onshore',
+  'wind_offshore',
+  'hydro',
+  'biomass',
+  'nuclear',
+  'gas',
+  'coal',
+  'lignite',
+  'oil',
+  'other',
+] as const;
+
+export const generationSampleSchema = z.object({
+  country: z.string(),
+  timestamp: instantSchema,
+  source: z.enum(ENERGY_SOURCES),
+  mw: measureSchema,
+  minutes: z.number().positive().optional(),
+});
+
+export const GENERATION_RANGES = ['24h', '7d', '30d', '1y'] as const;
+
+export type EnergySource = (typeof ENERGY_SOURCES)[number];
+export type GenerationRange = (typeof GENERATION_RANGES)[number];
+export type GenerationSample = z.infer<typeof generationSampleSchema>;
+
+export const ENERGY_SOURCE_NAMES: Record<EnergySource, string> = {
+  solar: 'Solar',
+  wind_onshore: 'Wind onshore',
+  wind_offshore: 'Wind offshore',
+  hydro: 'Hydro',
+  biomass: 'Biomass',
+  nuclear: 'Nuclear',
+  gas: 'Gas',
+  coal: 'Coal',
+  lignite: 'Lignite',
+  oil: 'Oil',
+  other: 'Other',
+};

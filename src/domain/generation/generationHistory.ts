@@ -1,0 +1,121 @@
+import { least, pairs } from 'd3-array';
+import type { GenerationRange, GenerationSample } from './GenerationSample';
+import type { Qualifier } from '../../presentation/presenters/Common/Figure';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { getEndMs } from '../time/intervals';
+import { countMinutes, getMarketDate, getMarketDaySpan, type TimeSpan } from '../time/marketTime';
+import { RANGE_DAY_COUNTS } from '../time/ranges';
+import { groupIntoSlots, listMarketDays, type MarketDay } from '../time/slots';
+import { isPartialDay } from '../time/dayCoverage';
+import { groupIntervals } from './generation';
+import { rollUpIntervals, type MixInterval } from './generationRollup';
+import { splitSpan } from '../prices/prices';
+
+interface GenerationSlot extends TimeSpan {
+  /** The mean over the reported part of the slot. Null is a gap. */
+  mean: MixInterval | null;
+  qualifier: Extract<Qualifier, 'partial' | 'so far'> | null;
+}
+
+export interface GenerationDay extends GenerationSlot, MarketDay {}
+
+/** Generation up to the newest report, cut into the slots of a chart. */
+export interface GenerationHistory<Slot extends GenerationSlot = GenerationSlot | GenerationDay> {
+  slots: Slot[];
+  reportedUntilMs: number;
+  /** The mean over all reported time, so that its shares are energy over energy. */
+  mean: MixInterval;
+}
+
+type TimedMix = MixInterval & TimeSpan;
+
+/** An interval without `minutes` lasts as long as the shortest step in the reply. */
+function listTimedMixes(samples: readonly GenerationSample[], range: GenerationRange): TimedMix[] {
+  const intervals = groupIntervals(samples);
+  const stepsMs = pairs(intervals, (previous, next) => next.startMs - previous.startMs);
+  const shortestStepMs = Math.min(least(stepsMs) ?? Infinity, range === '1y' ? DAY_MS : HOUR_MS);
+  const getDefaultMinutes = (startMs: number): number =>
+    shortestStepMs > HOUR_MS
+      ? countMinutes({ ...getMarketDaySpan(getMarketDate(startMs)), startMs })
+      : shortestStepMs / MINUTE_MS;
+
+  return intervals.map(({ startMs, mix, minutes: statedMinutes }) => {
+    const minutes = statedMinutes ?? getDefaultMinutes(startMs);
+    return { startMs, endMs: getEndMs({ startMs, minutes }), minutes, mix };
+  });
+}
+
+function toSlot<Span extends TimeSpan>(
+  span: Span,
+  mixes: readonly TimedMix[],
+): Span & GenerationSlot {
+  if (mixes.length === 0) return { ...span, mean: null, qualifier: null };
+
+  const slotMinutes = countMinutes(span);
+  const { mix, minutes } = mixes.length === 1 ? mixes[0]! : rollUpIntervals(span.startMs, mixes);
+  return {
+    ...span,
+    mean: { startMs: span.startMs, minutes: Math.min(minutes, slotMinutes), mix },
+    qualifier: minutes < slotMinutes ? 'partial' : null,
+  };
+}
+
+function createHistory<Span extends TimeSpan>(
+  spans: readonly Span[],
+  mixes: readonly TimedMix[],
+): GenerationHistory<Span & GenerationSlot> {
+  const slots = groupIntoSlots(spans, mixes).map((group, index) => toSlot(spans[index]!, group));
+  const means = slots.flatMap((slot) => slot.mean ?? []);
+  return {
+    slots,
+    reportedUntilMs: mixes.at(-1)!.endMs,
+    mean: rollUpIntervals(means[0]!.startMs, means),
+  };
+}
+
+function getDayQualifier(
+  { date, mean, qualifier }: GenerationDay,
+  today: string,
+): GenerationDay['qualifier'] {
+  if (!mean) return null;
+  if (date === today) return 'so far';
+  return qualifier && isPartialDay(date, mean.minutes) ? 'partial' : null;
+}
+
+/** One slot per Central European day. A day that the start of the range cuts is left out. */
+export function getDailyGeneration(
+  samples: readonly GenerationSample[],
+  range: GenerationRange,
+  today: string,
+): GenerationHistory<GenerationDay> | null {
+  const mixes = listTimedMixes(samples, range);
+  const newest = mixes.at(-1);
+  if (!newest) return null;
+
+  const history = createHistory(
+    listMarketDays(getMarketDate(newest.startMs), RANGE_DAY_COUNTS[range]),
+    mixes,
+  );
+  return {
+    ...history,
+    slots: history.slots.map((day) => ({ ...day, qualifier: getDayQualifier(day, today) })),
+  };
+}
+
+/** 24h is at the provider's step, 7d and 30d by hour, and 1y by day. */
+export function getGenerationHistory(
+  samples: readonly GenerationSample[],
+  range: GenerationRange,
+  today: string,
+): GenerationHistory | null {
+  if (range === '1y') return getDailyGeneration(samples, range, today);
+
+  const mixes = listTimedMixes(samples, range);
+  const shortest = least(mixes, (mix) => mix.minutes);
+  if (!shortest) return null;
+
+  const stepMs = range === '24h' ? shortest.minutes * MINUTE_MS : HOUR_MS;
+  const endMs = Math.ceil(mixes.at(-1)!.endMs / stepMs) * stepMs;
+  const startMs = endMs - RANGE_DAY_COUNTS[range] * DAY_MS;
+  return createHistory(splitSpan({ startMs, endMs }, stepMs), mixes);
+}

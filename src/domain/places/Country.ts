@@ -1,0 +1,28 @@
+import type { EnergySource } from '../generation/GenerationSample';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+export interface BiddingZone {
+  code: string;
+  name: string;
+}
+
+export interface Country {
+  /** ISO 3166-1 alpha-2. */
+  code: string;
+  name: string;
+  isEU: boolean;
+  /** The default zone's code, or null where there is no day-ahead market. */
+  biddingZone: string | null;
+  /** Every bidding zone, the default first. */
+  zones: BiddingZone[];
+  hasGeneration: boolean;
+  /** Whether the country has underground gas storage. */
+  hasStorage: boolean;
+  /** A major energy source that the providers mostly miss. */
+  unreportedSource: EnergySource | null;
+  centroid: Coordinates;
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { dateSchema, halfYearSchema, instantSchema, measureSchema } from '../shared/fields';
+
+/** Why a figure is missing, or present but not ranked. */
+const unrankedReasonSchema = z.enum([
+  'no-data',
+  'no-storage',
+  'no-market',
+  'no-consumption',
+  'withheld',
+  'incomplete',
+  'partial',
+  'other-period',
+]);
+
+const dailyFigureSchema = z.object({
+  value: measureSchema,
+  period: dateSchema.nullable(),
+  estimate: z.boolean(),
+  // A reason that this release does not know still keeps the figure out of the ranking.
+  reason: unrankedReasonSchema.nullable().catch('no-data'),
+});
+
+// A figure has these only where it has a value.
+const SOURCE_FIELDS = {
+  sources: z.array(z.string()).optional().describe('The providers of this one figure'),
+};
+const QUOTIENT_FIELDS = { dividend: z.number().optional(), divisor: z.number().optional() };
+const COVERAGE_FIELDS = {
+  minutes: z.number().positive().optional().describe('The part of the day that is covered'),
+};
+
+const detailedFigureSchema = dailyFigureSchema.extend({
+  ...SOURCE_FIELDS,
+  ...QUOTIENT_FIELDS,
+  ...COVERAGE_FIELDS,
+});
+
+export const overviewRowSchema = z.object({
+  country: z.string(),
+  gasFill: dailyFigureSchema
+    .extend(QUOTIENT_FIELDS)
+    .describe('Storage fill in %, on a gas day: TWh stored over TWh of capacity'),
+  gasInStorage: dailyFigureSchema.describe('Gas in storage in TWh'),
+  gasFillVsYearAgo: dailyFigureSchema.describe('Fill minus the fill a year earlier, in points'),
+  gasYearlyUse: dailyFigureSchema.describe('Yearly gas consumption in TWh'),
+  gasTargetReached: dailyFigureSchema.describe(
+    'Fill in % on the first gas day at or above 90% in the running target window',
+  ),
+  daysOfSupply: dailyFigureSchema
+    .extend({ ...SOURCE_FIELDS, ...QUOTIENT_FIELDS })
+    .describe('Days that stored gas would last: TWh stored over TWh used a day'),
+  renewableShare: dailyFigureSchema
+    .extend({ period: instantSchema.nullable(), ...SOURCE_FIELDS, ...QUOTIENT_FIELDS })
+    .describe(
+      'Renewable share of generation in %, in the hour that starts at period: renewable over total mean MW',
+    ),
+  renewableShareYesterday: detailedFigureSchema.describe(
+    'Renewable share of generation in %, on a Central European day: renewable over total mean MW',
+  ),
+  price: dailyFigureSchema
+    .extend({ ...SOURCE_FIELDS, ...COVERAGE_FIELDS })
+    .describe("The day's mean price in the default zone, in EUR/MWh"),
+  householdPrice: dailyFigureSchema
+    .extend({ period: halfYearSchema.nullable() })
+    .describe('Average household electricity price with taxes, in EUR/kWh'),
+  petrol: dailyFigureSchema.describe('Petrol price with taxes in EUR/L, in a bulletin week'),
+  diesel: dailyFigureSchema.describe('Diesel price with taxes in EUR/L, in a bulletin week'),
+});
+
+export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;
+export type OverviewFigure = z.infer<typeof detailedFigureSchema>;
+export type OverviewRow = z.infer<typeof overviewRowSchema>;

@@ -1,0 +1,102 @@
+import type { BiddingZone, Country } from '../places/Country';
+import type { OverviewFigure, OverviewRow, UnrankedReason } from './OverviewRow';
+import { EU_COUNTRIES } from '../places/countries';
+import {
+  getRenewableShare,
+  RENEWABLE_SOURCES,
+  sumSources,
+  type GenerationMix,
+} from '../generation/generation';
+import { removeBinaryError } from '../shared/precision';
+import { findRankingPeriod } from './rankingPeriod';
+
+export type RankingMetric = keyof Pick<
+  OverviewRow,
+  | 'gasFill'
+  | 'daysOfSupply'
+  | 'renewableShare'
+  | 'renewableShareYesterday'
+  | 'price'
+  | 'petrol'
+  | 'diesel'
+>;
+
+export interface RankingEntry extends OverviewFigure {
+  country: Country;
+  /** The zone of a price. Null for the other metrics. */
+  zone: BiddingZone | null;
+  /** Equal values share a rank. Null if the entry is not ranked. */
+  rank: number | null;
+}
+
+export interface Ranking {
+  metric: RankingMetric;
+  /** The period that most entries share, or null if none has a value. */
+  period: string | null;
+  /** Every member state: the ranked ones in order, then the others. */
+  entries: RankingEntry[];
+  rankedCount: number;
+}
+
+export function isRankedCheapestFirst(metric: RankingMetric): boolean {
+  return metric === 'price' || metric === 'petrol' || metric === 'diesel';
+}
+
+export function createMissingFigure(reason: UnrankedReason): OverviewFigure {
+  return { value: null, period: null, estimate: false, reason };
+}
+
+/** The renewable share of a mean mix. */
+export function createShareFigure(
+  mix: GenerationMix,
+  { period, reason, sources }: Pick<OverviewFigure, 'period' | 'reason' | 'sources'>,
+): OverviewFigure {
+  const value = getRenewableShare(mix);
+  if (value === null) return createMissingFigure('no-data');
+  const dividend = removeBinaryError(sumSources(mix, RENEWABLE_SOURCES)!);
+  const divisor = removeBinaryError(sumSources(mix)!);
+  return { value, period, estimate: false, reason, sources, dividend, divisor };
+}
+
+/** The figure of a country that has no overview row. */
+export function createAbsentFigure(country: Country, metric: RankingMetric): OverviewFigure {
+  const needsStorage = metric === 'gasFill' || metric === 'daysOfSupply';
+  return createMissingFigure(needsStorage && !country.hasStorage ? 'no-storage' : 'no-data');
+}
+
+function isRankable(entry: RankingEntry): entry is RankingEntry & { value: number } {
+  return entry.value !== null && entry.reason === null;
+}
+
+/** Ranks the member states on unrounded values. Ties and unranked states keep the order of name. */
+export function rankCountries(rows: readonly OverviewRow[], metric: RankingMetric): Ranking {
+  const entries = EU_COUNTRIES.map((country): RankingEntry => {
+    const row = rows.find((candidate) => candidate.country === country.code);
+    const zone = metric === 'price' ? (country.zones[0] ?? null) : null;
+    return { ...(row?.[metric] ?? createAbsentFigure(country, metric)), country, zone, rank: null };
+  });
+
+  const direction = isRankedCheapestFirst(metric) ? 1 : -1;
+  const sortedEntries = entries.filter(isRankable).sort((a, b) => direction * (a.value - b.value));
+  const rankedEntries = sortedEntries.map((entry) => ({
+    ...entry,
+    rank: sortedEntries.findIndex(({ value }) => value === entry.value) + 1,
+  }));
+  const observations = entries.flatMap(({ country, period, reason }) =>
+    period === null || reason === 'other-period' ? [] : { country: country.code, period },
+  );
+  return {
+    metric,
+    period: findRankingPeriod(observations),
+    entries: [
+      ...rankedEntries,
+      ...entries.filter(({ value, reason }) => value !== null && reason !== null),
+      ...entries.filter(({ value }) => value === null),
+    ],
+    rankedCount: rankedEntries.length,
+  };
+}
+
+export function findEntry(ranking: Ranking, countryCode: string): RankingEntry | undefined {
+  return ranking.entries.find((entry) => entry.country.code === countryCode);
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TrafficLight } from '../../../../domain/generation/generation';
+import { radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { AppText } from '../Common/AppText';
+import { ColorDot } from '../Common/ColorDot';
+
+interface Props {
+  light: TrafficLight | 'incomplete';
+}
+
+const LAMPS = ['red', 'amber', 'green'] as const;
+
+const CAPTIONS = {
+  red: { text: 'Red', color: palette.textDanger },
+  amber: { text: 'Amber', color: palette.amber },
+  green: { text: 'Green', color: palette.green },
+  incomplete: { text: 'Incomplete', color: palette.grey },
+};
+
+export function TrafficLightSignal({ light }: Props): ReactElement {
+  const caption = CAPTIONS[light];
+  return (
+    <View style={styles.signal}>
+      <View style={styles.housing}>
+        {light === 'incomplete' ? (
+          <ColorDot color={palette.grey} />
+        ) : (
+          LAMPS.map((lamp) => (
+            <ColorDot key={lamp} color={palette[lamp]} opacity={lamp === light ? 1 : 0.22} />
+          ))
+        )}
+      </View>
+      <AppText variant="labelStrong" color={caption.color}>
+        {caption.text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  signal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    minHeight: 24,
+  },
+  housing: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: palette.inset,
+  },
+});

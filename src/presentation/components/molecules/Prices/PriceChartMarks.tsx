@@ -1,0 +1,50 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { Rect } from 'react-native-svg';
+import type { PriceSlot } from '../../../../domain/prices/priceSeries';
+import type { TimeSpan } from '../../../../domain/time/marketTime';
+import { joinSlots } from '../../../../domain/time/slots';
+import { chartColors, palette } from '../../theme/palette';
+import { ChartDot } from '../Chart/ChartDot';
+import type { ChartScales } from '../Chart/chartTypes';
+
+interface Props {
+  scales: ChartScales;
+  slots: readonly PriceSlot[];
+  /** The index of the running slot, or -1. */
+  nowIndex: number;
+  cheapest: TimeSpan | null;
+}
+
+/** A frame around the cheapest time and a dot on the running slot, so neither rests on colour. */
+export function PriceChartMarks({
+  scales: { x, y },
+  slots,
+  nowIndex,
+  cheapest,
+}: Props): ReactElement {
+  const { startMs, endMs } = joinSlots(slots);
+  const getX = scaleLinear([startMs, endMs], x.range());
+  const [bottom = 0, top = 0] = y.range();
+  const nowPrice = slots[nowIndex]?.price;
+
+  return (
+    <>
+      {cheapest && (
+        <Rect
+          testID="cheapest-window"
+          x={getX(cheapest.startMs)}
+          y={top}
+          width={getX(cheapest.endMs) - getX(cheapest.startMs)}
+          height={bottom - top}
+          rx={3}
+          fill={chartColors.cheapestWindow}
+          stroke={palette.favourable}
+          strokeWidth={0.75}
+          strokeDasharray="3 3"
+        />
+      )}
+      {nowPrice && <ChartDot x={x(nowIndex)} y={y(nowPrice.eurPerMWh)} color={palette.highlight} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { listDashboardQueries } from '../../../application/queries/dashboardQueries';
+import type { Services } from '../../../di/createServices';
+import { resolveUserCountry, resolveZone } from '../../../domain/preferences/userCountry';
+import { MINUTE_MS } from '../../../domain/time/durations';
+import { FONT_ASSETS } from '../../components/theme/typography';
+
+/** Syncs the device state on each minute boundary and on return to the foreground. */
+function startDeviceSync({ deviceStore, clock }: Services): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleSync(): void {
+    timer = setTimeout(syncDevice, MINUTE_MS - (clock.now() % MINUTE_MS));
+  }
+
+  function syncDevice(): void {
+    deviceStore.getState().syncDevice();
+    scheduleSync();
+  }
+
+  scheduleSync();
+  const subscription = AppState.addEventListener('change', (appState) => {
+    clearTimeout(timer);
+    if (appState === 'active') syncDevice();
+  });
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/** Loads the preferences, then the Dashboard's data, while the fonts load. */
+async function loadStartupData({
+  preferencesStore,
+  deviceStore,
+  queryStore,
+}: Services): Promise<void> {
+  await preferencesStore.getState().loadPreferences();
+  const { countryOverride, zones } = preferencesStore.getState().preferences;
+  const { country } = resolveUserCountry(countryOverride, deviceStore.getState().regionCode);
+  const { zone } = resolveZone(country, zones);
+  await queryStore.getState().refreshQueries(listDashboardQueries(country, zone));
+}
+
+/** Loads fonts and preferences and starts the clock. Returns whether the first screen can render. */
+export function useAppStartup(services: Services): boolean {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const arePreferencesLoaded = useStore(services.preferencesStore, (state) => state.isLoaded);
+
+  useEffect(() => {
+    void loadStartupData(services);
+    return startDeviceSync(services);
+  }, [services]);
+
+  return arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+}

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import type { DeviceTime } from '../../../domain/format/times';
+import { useServices } from './useServices';
+
+/** The time and time zone, updated every minute and on return to the foreground. */
+export function useDeviceTime(): DeviceTime {
+  return useStore(useServices().deviceStore, (state) => state.time);
+}

@@ -1,0 +1,7 @@
+import { getMarketDate } from '../../../domain/time/marketTime';
+import { useDeviceTime } from './useDeviceTime';
+
+/** Today's Central European date. It changes once a day, so costly work can depend on it. */
+export function useMarketDate(): string {
+  return getMarketDate(useDeviceTime().nowMs);
+}

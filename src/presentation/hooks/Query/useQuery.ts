@@ -1,0 +1,78 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isDataDelayed, type Query } from '../../../application/queries/Query';
+import { useDeviceTime } from '../App/useDeviceTime';
+import { useServices } from '../App/useServices';
+
+export interface QueryResult<Row = unknown> {
+  /** Empty until there is a reply. The array keeps its identity until the next reply. */
+  rows: Row[];
+  sourceIds: string[];
+  /** Whether a reply, fresh or cached, is at hand. */
+  hasReply: boolean;
+  /** Whether there is neither a reply nor a failure yet. */
+  isLoading: boolean;
+  isRetrying: boolean;
+  /** Whether the last request failed. `rows` then holds the cached reply, if any. */
+  hasFailed: boolean;
+  isDelayed: boolean;
+  isWithheld: boolean;
+}
+
+/** Adds a query to the screen's `QueryScope`, and returns the function that removes it. */
+export const RegisterQueryContext = createContext<((query: Query) => () => void) | null>(null);
+
+const NO_ITEMS: never[] = [];
+
+function joinKeys(queries: readonly (Query | null)[]): string {
+  return queries.map((query) => query?.key).join();
+}
+
+/** A query is identified by its key, so the list keeps its identity until a key changes. */
+function useStableQueries(queries: readonly (Query | null)[]): readonly (Query | null)[] {
+  const [stableQueries, setStableQueries] = useState(queries);
+  if (joinKeys(stableQueries) !== joinKeys(queries)) setStableQueries(queries);
+  return stableQueries;
+}
+
+/** As `useQuery`, for a list whose length can change. */
+export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryResult<Row>[] {
+  const registerQuery = use(RegisterQueryContext);
+  if (!registerQuery) throw new Error('useQuery requires a QueryScope');
+  const { nowMs } = useDeviceTime();
+  const entries = useStore(
+    useServices().queryStore,
+    useShallow((state) => queries.map((query) => query && state.entries.get(query.key))),
+  );
+
+  const stableQueries = useStableQueries(queries);
+  useEffect(() => {
+    const removers = stableQueries.map((query) => query && registerQuery(query));
+    return () => removers.forEach((removeQuery) => removeQuery?.());
+  }, [stableQueries, registerQuery]);
+
+  return queries.map((query, index) => {
+    const { data, hasFailed = false, isRetrying = false } = entries[index] ?? {};
+    // The rows under this key have passed the query's own `rowSchema`.
+    const rows = (data?.rows ?? NO_ITEMS) as Row[];
+    return {
+      rows,
+      sourceIds: data?.sourceIds ?? NO_ITEMS,
+      hasReply: data !== undefined,
+      isLoading: query !== null && !data && !hasFailed,
+      isRetrying,
+      hasFailed,
+      isDelayed: query !== null && isDataDelayed(query, rows, nowMs),
+      isWithheld: data?.isWithheld ?? false,
+    };
+  });
+}
+
+/**
+ * A query's rows, loaded and kept fresh while its screen is in front. Pass null where no such data
+ * exists, which gives an empty result and sends no request.
+ */
+export function useQuery<Row>(query: Query<Row> | null): QueryResult<Row> {
+  return useQueries([query])[0]!;
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import type { Reserve } from '../../../domain/reserves/Reserve';
+import { playSelectionHaptic } from '../../haptics';
+
+export interface ReserveSelection {
+  /** Those of the pressed marker or row. */
+  members: Reserve[];
+  /** The only member, or the one chosen among several. */
+  opened: Reserve | undefined;
+  /** An empty list clears the selection. */
+  selectMembers(ids: readonly string[]): void;
+  /** Null returns to the list of members. */
+  openMember(id: string | null): void;
+}
+
+/** The selection is kept by id, so an open sheet follows a refresh. */
+export function useReserveSelection(reserves: readonly Reserve[]): ReserveSelection {
+  const [memberIds, setMemberIds] = useState<readonly string[]>([]);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const members = reserves.filter(({ id }) => memberIds.includes(id));
+  return {
+    members,
+    opened: members.length === 1 ? members[0] : members.find(({ id }) => id === openedId),
+    selectMembers(ids): void {
+      if (ids.length > 0) playSelectionHaptic();
+      setMemberIds(ids);
+      setOpenedId(null);
+    },
+    openMember: setOpenedId,
+  };
+}

@@ -1,0 +1,44 @@
+import type { CsvCell } from '../../../domain/shared/csv';
+
+/** What limits a figure. It travels with the figure into charts, sentences and CSV. */
+export type Qualifier = 'estimate' | 'partial' | 'incomplete' | 'so far';
+
+/** A displayed result, put into words for the explanation sheet and for quoting. */
+export interface Figure {
+  /** "Gas supply". */
+  title: string;
+  /** "Germany". */
+  areaName: string;
+  /** The value as its card shows it: "39 days". */
+  headline: string;
+  /** "Gas day 5 January 2027". */
+  period: string;
+  /** What the figure is, in plain words. */
+  meaning: string;
+  /** The steps that give the headline, with the real numbers. */
+  arithmetic: string[];
+  /** One clause with place, value and period. Qualifiers and the source are added to it. */
+  statement: string;
+  qualifiers: Qualifier[];
+}
+
+/** The numbers behind a chart or a ranking, for export as CSV or as an image. */
+export interface DataTable {
+  title: string;
+  areaName: string;
+  period: string;
+  /** Each measure's name includes its unit. A qualifier of single rows gets a column. */
+  columns: string[];
+  rows: CsvCell[][];
+  /** For each row, the sources to credit among the table's. By default all of them. */
+  rowSourceIds?: (readonly string[])[];
+  /** Those that hold for every row. */
+  qualifiers: Qualifier[];
+}
+
+/** Where shared content came from. */
+export interface Attribution {
+  sourceIds: readonly string[];
+  /** The entry point's label for its data, such as "Sample data". */
+  notice?: string;
+}

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { readFacilities } from '../../../server/src/datasets/facilities/facilityStore';
+import type { Facility } from '../../../src/domain/reserves/Facility';
+import { createFacility } from './batches';
+import { setUpTestStore } from './testStore';
+
+describe('facilities', () => {
+  const store = setUpTestStore();
+  const site = createFacility();
+
+  const writeSites = (rows: Facility[], closedIds: string[] = []) =>
+    store.write('gie', { kind: 'facilities', rows, closedIds });
+  const readSites = async () => (await readFacilities(store.pool)).rows;
+
+  it("keeps a provider's text as text", async () => {
+    const oddSite = createFacility({
+      name: `O'Neill "Süd", {1}\\'); DROP TABLE prices; --`,
+      operator: 'NULL',
+    });
+    await writeSites([oddSite]);
+    assert.deepEqual(await readSites(), [oddSite]);
+  });
+
+  it('keeps the newer level when an older reply is loaded', async () => {
+    await writeSites([site]);
+    await writeSites([createFacility({ level: 5, levelDate: '2026-04-01' })]);
+    assert.deepEqual(await readSites(), [site]);
+  });
+
+  it('keeps a level with its own date when a newer reply has none', async () => {
+    await writeSites([site]);
+    await writeSites([createFacility({ level: null, levelDate: '2026-11-09' })]);
+    assert.deepEqual(await readSites(), [site]);
+  });
+
+  it('leaves out a closed site', async () => {
+    await writeSites([site]);
+    await writeSites([], [site.id]);
+    assert.deepEqual(await readSites(), []);
+  });
+
+  it('shows a closed site again when it reports', async () => {
+    await writeSites([site]);
+    await writeSites([], [site.id]);
+    await writeSites([site]);
+    assert.deepEqual(await readSites(), [site]);
+  });
+
+  it('keeps a site that one reply lists as both closed and open', async () => {
+    await writeSites([site]);
+    await writeSites([site], [site.id]);
+    assert.deepEqual(await readSites(), [site]);
+  });
+
+  it('keeps a site that a reply omits', async () => {
+    await writeSites([site]);
+    await writeSites([createFacility({ id: 'site-2', levelDate: '2026-11-09' })]);
+    assert.equal((await readSites()).length, 2);
+  });
+
+  it('leaves out a site that has been unlisted for over 30 days', async () => {
+    await writeSites([createFacility({ id: 'former-code', levelDate: '2026-10-08' })]);
+    await writeSites([site]);
+    assert.deepEqual(await readSites(), [site]);
+  });
+});

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach } from 'node:test';
+import type pg from 'pg';
+import type { Queryable } from '../../../server/src/database/pool';
+import { runInTransaction } from '../../../server/src/database/transaction';
+import type { Batch } from '../../../server/src/datasets/batch';
+import { readOverview } from '../../../server/src/overview/readOverview';
+import { writeBatches } from '../../../server/src/datasets/writeBatches';
+import type { ProviderId } from '../../../src/domain/sources/Provider';
+import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
+import { SAMPLE_REPLIES } from './batches';
+
+export const NOW_MS = Date.parse('2026-11-10T12:00Z');
+
+export function writeReply(pool: pg.Pool, provider: ProviderId, batches: Batch[]) {
+  return runInTransaction(pool, (client) => writeBatches(client, provider, batches, NOW_MS));
+}
+
+export async function writeSampleReplies(pool: pg.Pool) {
+  const summaries = [];
+  for (const { provider, batch } of SAMPLE_REPLIES) {
+    summaries.push(await writeReply(pool, provider, [batch]));
+  }
+  return summaries;
+}
+
+/** Registers the hooks that give each test of the calling file an empty store. */
+export function setUpTestStore() {
+  let database: TestDatabase;
+  before(async () => {
+    database = await createTestDatabase();
+  });
+  beforeEach(() => database.clear());
+  after(() => database.drop());
+
+  return {
+    get pool() {
+      return database.pool;
+    },
+    clear: () => database.clear(),
+    write: (provider: ProviderId, ...batches: Batch[]) =>
+      writeReply(database.pool, provider, batches),
+  };
+}
+
+export async function readOverviewRow(
+  database: Queryable,
+  country: string,
+  includeRestricted = false,
+) {
+  const { rows } = await readOverview(database, { nowMs: NOW_MS, includeRestricted });
+  const row = rows.find((candidate) => candidate.country === country);
+  assert.ok(row, `The overview has no row for ${country}`);
+  return row;
+}

@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import {
+  formatRecentDate,
+  formatRecentInstant,
+  formatSpan,
+} from '../../../../src/domain/format/times';
+import {
+  isFuelWeekDelayed,
+  isGasDayDelayed,
+  isGenerationDelayed,
+  isStockMonthDelayed,
+} from '../../../../src/domain/sources/delay';
+import { getHourSpan } from '../../../../src/domain/prices/prices';
+import { addYears, countDaysInMonth } from '../../../../src/domain/time/calendar';
+import {
+  countMinutes,
+  getGasDay,
+  getMarketDate,
+  getMarketDaySpan,
+} from '../../../../src/domain/time/marketTime';
+import { moment } from '../../../../src/domain/time/zonedMoment';
+
+const nowMs = Date.parse('2027-01-07T13:32Z');
+
+test.each([
+  ['2026-03-29', 23],
+  ['2026-10-25', 25],
+  ['2026-10-26', 24],
+])('the market day %s has %d hours', (date, hourCount) => {
+  expect(countMinutes(getMarketDaySpan(date))).toBe(hourCount * 60);
+});
+
+test('the market date changes at Central European midnight', () => {
+  expect(getMarketDate(Date.parse('2026-07-01T22:00Z'))).toBe('2026-07-02');
+});
+
+test.each([
+  ['2027-01-07T04:59Z', '2027-01-06'],
+  ['2027-01-07T05:00Z', '2027-01-07'],
+  ['2026-03-29T03:59Z', '2026-03-28'],
+  ['2026-03-29T04:00Z', '2026-03-29'],
+])('at %s the gas day is %s', (instant, gasDay) => {
+  expect(getGasDay(Date.parse(instant))).toBe(gasDay);
+});
+
+test('calendar arithmetic handles a leap day', () => {
+  expect([addYears('2028-02-29', -1), countDaysInMonth('2028-02')]).toEqual(['2027-02-28', 29]);
+});
+
+test.each([
+  ['Europe/Lisbon', '06:00'],
+  ['Europe/Helsinki', '08:00'],
+  ['America/Los_Angeles', '6 Jan 22:00'],
+])('an instant shows in the device zone %s as %s', (timeZone, expected) => {
+  expect(formatRecentInstant(Date.parse('2027-01-07T06:00Z'), { nowMs, timeZone })).toBe(expected);
+});
+
+test('an hour across the autumn clock change names both zones', () => {
+  const hour = getHourSpan(Date.parse('2026-10-25T00:30Z'));
+  expect(formatSpan(hour, 'Europe/Berlin')).toBe('02:00 CEST–02:00 CET');
+});
+
+test('a date label does not shift with the device zone', () => {
+  expect(formatRecentDate('2027-01-05', { nowMs, timeZone: 'America/Los_Angeles' })).toBe('5 Jan');
+});
+
+test('an old date label shows its year', () => {
+  expect(formatRecentDate('2026-01-05', { nowMs, timeZone: 'UTC' })).toBe('5 Jan 2026');
+});
+
+test.each([
+  [
+    'generation',
+    (atMs) => isGenerationDelayed(Date.parse('2027-01-07T06:00Z'), atMs),
+    '2027-01-07T12:00Z',
+  ],
+  ['gas', (atMs) => isGasDayDelayed('2027-01-05', atMs), '2027-01-08T05:00Z'],
+  ['fuel', (atMs) => isFuelWeekDelayed('2027-01-04', atMs), '2027-01-17T23:00Z'],
+  ['stocks', (atMs) => isStockMonthDelayed('2026-06', atMs), '2026-12-31T23:00Z'],
+] as [string, (atMs: number) => boolean, string][])(
+  '%s data is delayed only past its limit',
+  (_name, isDelayed, limit) => {
+    expect([isDelayed(Date.parse(limit)), isDelayed(Date.parse(limit) + 1)]).toEqual([false, true]);
+  },
+);
+
+test('market dates and their starts agree with moment-timezone', () => {
+  const instants = fc.integer({ min: Date.UTC(2022, 0), max: Date.UTC(2030, 0) });
+  fc.assert(
+    fc.property(fc.noBias(instants), (instantMs) => {
+      const expected = moment.tz(instantMs, 'Europe/Brussels').startOf('day');
+      expect(getMarketDaySpan(getMarketDate(instantMs)).startMs).toBe(expected.valueOf());
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});

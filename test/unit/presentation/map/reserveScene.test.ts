@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import type { Facility } from '../../../../src/domain/reserves/Facility';
+import {
+  listCoalReserves,
+  listGasReserves,
+  listOilReserves,
+} from '../../../../src/domain/reserves/reserves';
+import { getDistance, MAX_SCALE, projectPosition } from '../../../../src/presentation/map/mercator';
+import { buildReserveScene } from '../../../../src/presentation/map/reserveScene';
+import {
+  buildCoalStock,
+  buildOilStocks,
+  buildOilTerminal,
+  buildStorageSite,
+} from '../../../app/support/mapFixtures';
+
+const listMarkers = (sites: Facility[], scale: number) =>
+  buildReserveScene(listGasReserves(sites), scale, { area: null }).markers;
+
+describe('for any sites at any zoom', () => {
+  const OPTIONS = { seed: 20270107 };
+  const scales = fc.integer({ min: 4, max: MAX_SCALE });
+  const siteLists = fc
+    .array(fc.tuple(fc.nat(100), fc.nat(100), fc.nat(200)), { maxLength: 40, size: 'max' })
+    .map((tuples) =>
+      tuples.map(([north, east, capacity], index) =>
+        buildStorageSite({ id: `site-${index}`, lat: 45 + north / 10, lon: east / 10, capacity }),
+      ),
+    );
+
+  test('each site is in exactly one marker', () => {
+    fc.assert(
+      fc.property(siteLists, scales, (sites, scale) => {
+        const targetIds = listMarkers(sites, scale).flatMap((marker) => marker.targetIds);
+        expect(targetIds.sort()).toEqual(sites.map(({ id }) => id).sort());
+      }),
+      OPTIONS,
+    );
+  });
+
+  test('no two markers overlap', () => {
+    fc.assert(
+      fc.property(siteLists, scales, (sites, scale) => {
+        const markers = listMarkers(sites, scale);
+        const gaps = markers.flatMap((a, index) =>
+          markers.slice(0, index).map((b) => {
+            const distance = getDistance(projectPosition(a.position), projectPosition(b.position));
+            return distance * scale - a.radius - b.radius;
+          }),
+        );
+        expect(Math.min(...gaps)).toBeGreaterThan(-1e-6);
+      }),
+      OPTIONS,
+    );
+  });
+});
+
+test('near sites part as the map zooms in', () => {
+  const sites = [buildStorageSite(), buildStorageSite({ id: 'near', lon: 9 })];
+
+  expect([9, 90].map((scale) => listMarkers(sites, scale).length)).toEqual([1, 2]);
+});
+
+test('a storage marker shows capacity by its size, and its fill', () => {
+  const sites = [
+    buildStorageSite(),
+    buildStorageSite({ id: 'small', lon: 20, capacity: 1, level: 0.2 }),
+  ];
+  const [large, small] = listMarkers(sites, 9);
+
+  expect(large!.radius).toBeGreaterThan(small!.radius);
+  expect([large?.fillPct, small?.fillPct]).toEqual([75, 20]);
+});
+
+test('only a state with no terminal gets a marker for its national oil stock', () => {
+  const stocks = [...buildOilStocks('DE', 33_700), ...buildOilStocks('AT', 3000)];
+  const { markers } = buildReserveScene(listOilReserves([buildOilTerminal()], stocks), 9, {
+    area: null,
+  });
+
+  expect(markers.map(({ id, shape }) => `${id} ${shape}`)).toEqual([
+    'AT oil-stock',
+    'hamburg terminal',
+  ]);
+});
+
+test('a cluster of coal stocks names its countries and shows no number', () => {
+  const reserves = listCoalReserves(
+    ['NL', 'BE', 'PL'].map((country) => buildCoalStock({ country })),
+  );
+  const { markers } = buildReserveScene(reserves, 9, { area: null });
+
+  expect(markers.map(({ text }) => text)).toEqual(['NL\nBE', 'PL\n11,697']);
+});
