@@ -1,6 +1,6 @@
 import type { Flow } from './Flow';
 import type { SeriesPoint } from '../shared/Series';
-import { roundDecimal } from '../format/numbers';
+import { roundDecimal } from '../shared/decimal';
 import { getEndMs, groupByMarketDate } from '../time/intervals';
 import { getGasDay } from '../time/marketTime';
 

@@ -1,5 +1,5 @@
 import type { Flow } from './Flow';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 import { groupBy } from '../shared/groupBy';
 import { removeBinaryError } from '../shared/precision';
 

@@ -1,25 +1,10 @@
 import BigNumber from 'bignumber.js';
+import { roundDecimal } from '../shared/decimal';
 
 /** What a missing value looks like. */
 export const MISSING = '–';
 
 const MINUS_SIGN = '−';
-
-/** Rounds half away from zero, in decimal. */
-export function roundDecimal(value: number, decimals: number): number {
-  return new BigNumber(value).decimalPlaces(decimals, BigNumber.ROUND_HALF_UP).toNumber();
-}
-
-/** `minuend - subtrahend` without binary rounding error, or null if either is missing. */
-export function subtractDecimal(minuend: number | null, subtrahend: number | null): number | null {
-  if (minuend === null || subtrahend === null) return null;
-  return new BigNumber(minuend).minus(subtrahend).toNumber();
-}
-
-/** `value * 10^exponent` without binary rounding error, for unit conversions. */
-export function shiftDecimal(value: number, exponent: number): number {
-  return new BigNumber(value).shiftedBy(exponent).toNumber();
-}
 
 /** "2,000", "8.54", "−0.01" or "–". A value that rounds to zero has no sign. */
 export function formatNumber(value: number | null, decimals = 0): string {

@@ -1,4 +1,5 @@
-import { formatNumber, formatQuantity, shiftDecimal } from './numbers';
+import { formatNumber, formatQuantity } from './numbers';
+import { shiftDecimal } from '../shared/decimal';
 
 export const PRICE_UNITS = ['ct', 'eur_mwh'] as const;
 

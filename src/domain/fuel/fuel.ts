@@ -1,5 +1,5 @@
 import type { FuelPrice } from './FuelPrice';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 
 export const FUEL_DECIMALS = 3;
 

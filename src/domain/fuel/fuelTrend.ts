@@ -1,5 +1,5 @@
 import type { FuelPrice } from './FuelPrice';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 import { addDays } from '../time/calendar';
 import { DAY_MS } from '../time/durations';
 import type { Fuel } from './fuel';

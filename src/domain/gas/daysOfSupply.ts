@@ -1,6 +1,6 @@
 import type { ConsumptionBasis, GasStorageDay } from './GasStorageDay';
 import { formatDays } from '../format/amounts';
-import { roundDecimal } from '../format/numbers';
+import { roundDecimal } from '../shared/decimal';
 import { addDays } from '../time/calendar';
 
 export const SUPPLY_WINDOW_DAYS = 30;

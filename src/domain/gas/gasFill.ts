@@ -1,5 +1,6 @@
 import type { GasStorageDay } from './GasStorageDay';
-import { formatNumber, formatPercent, roundDecimal, subtractDecimal } from '../format/numbers';
+import { formatNumber, formatPercent } from '../format/numbers';
+import { roundDecimal, subtractDecimal } from '../shared/decimal';
 
 export const LOWER_TARGET_PCT = 80;
 export const UPPER_TARGET_PCT = 90;

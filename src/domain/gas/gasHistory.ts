@@ -1,6 +1,6 @@
 import BigNumber from 'bignumber.js';
 import type { GasStorageDay } from './GasStorageDay';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 import { EU_AREA } from '../places/areas';
 import { addYears, getYear } from '../time/calendar';
 import { getNewestFill, type GasFill } from './gasFill';

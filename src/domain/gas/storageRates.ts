@@ -1,5 +1,5 @@
 import type { GasStorageDay } from './GasStorageDay';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 import { addDays, listDates } from '../time/calendar';
 
 const RATE_DAY_COUNT = 30;

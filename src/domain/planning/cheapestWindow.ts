@@ -1,4 +1,4 @@
-import { roundDecimal, subtractDecimal } from '../format/numbers';
+import { roundDecimal, subtractDecimal } from '../shared/decimal';
 import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../format/prices';
 import { floorInstant, HOUR_MS } from '../time/durations';
 import { countMinutes, type TimeSpan } from '../time/marketTime';

@@ -1,7 +1,7 @@
 import BigNumber from 'bignumber.js';
 import { z } from 'zod';
 import type { Tariff } from '../preferences/Preferences';
-import { shiftDecimal } from '../format/numbers';
+import { shiftDecimal } from '../shared/decimal';
 
 export const TARIFF_DECIMALS = 2;
 

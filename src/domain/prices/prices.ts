@@ -1,6 +1,6 @@
 import BigNumber from 'bignumber.js';
 import type { PricePoint } from './PricePoint';
-import { subtractDecimal } from '../format/numbers';
+import { subtractDecimal } from '../shared/decimal';
 import { floorInstant, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { countMinutes, getSameTimeYesterday, type TimeSpan } from '../time/marketTime';
 

@@ -1,5 +1,5 @@
 import { coalFuelSchema, type CoalFuel, type CoalStock } from './CoalStock';
-import { roundDecimal } from '../format/numbers';
+import { roundDecimal } from '../shared/decimal';
 import { groupBy } from '../shared/groupBy';
 import { addMonths, countDaysBetween } from '../time/calendar';
 

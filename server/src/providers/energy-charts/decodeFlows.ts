@@ -1,5 +1,5 @@
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
-import { shiftDecimal } from '../../../../src/domain/format/numbers';
+import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { DAY_MS } from '../../../../src/domain/time/durations';
 import type { PowerFlowBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';

@@ -1,4 +1,4 @@
-import { shiftDecimal } from '../../../../src/domain/format/numbers';
+import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { HOUR_MS } from '../../../../src/domain/time/durations';
 import type { GasFlowBatch, GasFlowReading } from '../../datasets/batch';

@@ -1,4 +1,4 @@
-import { shiftDecimal } from '../../../../src/domain/format/numbers';
+import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { EU_AREA } from '../../../../src/domain/places/areas';
 import type { GasStorageBatch, GasStorageReading } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';

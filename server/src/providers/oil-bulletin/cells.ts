@@ -1,4 +1,4 @@
-import { shiftDecimal } from '../../../../src/domain/format/numbers';
+import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { normalizeLabel, quoteText, sanitizeText } from '../shared/text';

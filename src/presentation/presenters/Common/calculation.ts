@@ -1,4 +1,5 @@
-import { formatNumber, roundDecimal } from '../../../domain/format/numbers';
+import { formatNumber } from '../../../domain/format/numbers';
+import { roundDecimal } from '../../../domain/shared/decimal';
 import { removeBinaryError } from '../../../domain/shared/precision';
 
 const EXTRA_DECIMAL_COUNTS = [0, 1, 2, 3];

@@ -1,4 +1,4 @@
-import { roundDecimal } from '../../../domain/format/numbers';
+import { roundDecimal } from '../../../domain/shared/decimal';
 
 const CSV_DECIMALS = 4;
 

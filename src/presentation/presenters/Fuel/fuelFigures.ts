@@ -1,9 +1,5 @@
-import {
-  formatNumber,
-  formatQuantity,
-  formatSigned,
-  shiftDecimal,
-} from '../../../domain/format/numbers';
+import { formatNumber, formatQuantity, formatSigned } from '../../../domain/format/numbers';
+import { shiftDecimal } from '../../../domain/shared/decimal';
 import { formatDate, formatFullDate } from '../../../domain/format/times';
 import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
 import { FUEL_DECIMALS, type FuelBulletin } from '../../../domain/fuel/fuel';

@@ -1,9 +1,5 @@
-import {
-  formatNumber,
-  formatQuantity,
-  formatSigned,
-  shiftDecimal,
-} from '../../../domain/format/numbers';
+import { formatNumber, formatQuantity, formatSigned } from '../../../domain/format/numbers';
+import { shiftDecimal } from '../../../domain/shared/decimal';
 import { formatDateRange } from '../../../domain/format/periods';
 import { formatDate, formatFullDate } from '../../../domain/format/times';
 import { EU_AREA, getAreaName, getAreaPhrase } from '../../../domain/places/areas';

@@ -1,6 +1,7 @@
 import type { BiddingZone, Country } from '../../../domain/places/Country';
 import type { HouseholdPrice } from '../../../domain/prices/HouseholdPrice';
-import { formatNumber, shiftDecimal } from '../../../domain/format/numbers';
+import { formatNumber } from '../../../domain/format/numbers';
+import { shiftDecimal } from '../../../domain/shared/decimal';
 import {
   formatPriceWithUnit,
   getOtherPriceUnit,

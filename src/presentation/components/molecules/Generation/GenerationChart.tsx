@@ -5,7 +5,8 @@ import {
   ENERGY_SOURCES,
 } from '../../../../domain/generation/GenerationSample';
 import { describeGenerationHistory } from '../../../presenters/Generation/generationFigures';
-import { formatNumber, shiftDecimal } from '../../../../domain/format/numbers';
+import { formatNumber } from '../../../../domain/format/numbers';
+import { shiftDecimal } from '../../../../domain/shared/decimal';
 import { sumSources } from '../../../../domain/generation/generation';
 import type { GenerationHistory } from '../../../../domain/generation/generationHistory';
 import { joinSlots } from '../../../../domain/time/slots';
