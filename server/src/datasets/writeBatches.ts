@@ -19,6 +19,9 @@ export interface WriteSummary {
   rowCount: number;
   /** The start of the newest of them, as an ISO 8601 instant. A date or month is midnight UTC. */
   newestAt: string | null;
+  /** The days that any batch delivered whole. */
+  deliveredDates: string[];
+  problems: string[];
 }
 
 function writeBatch(
@@ -87,5 +90,7 @@ export async function writeBatches(
   return {
     rowCount: results.reduce((sum, result) => sum + result.rowCount, 0),
     newestAt: newestStarts.length > 0 ? toTimestamp(Math.max(...newestStarts)) : null,
+    deliveredDates: [...new Set(results.flatMap((result) => result.deliveredDates ?? []))],
+    problems: results.flatMap((result) => result.problems ?? []),
   };
 }

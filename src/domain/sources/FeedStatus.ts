@@ -10,6 +10,11 @@ export const feedStatusSchema = z.object({
   lastSuccessAt: instantSchema.nullable(),
   newestAt: instantSchema.nullable(),
   problem: z.string().nullable(),
+  /**
+   * The countries, bidding zones or borders whose newest data is older than the provider's schedule
+   * explains, or `all` for a feed that is not read by area. Servers before 2.0.0 omit it.
+   */
+  overdueAreas: z.array(z.string()).optional(),
 });
 
 export type FeedStatus = z.infer<typeof feedStatusSchema>;
