@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { createParameterProblem, HttpProblem } from './HttpProblem';
-import { prepareProblem, sendPreparedReply } from './preparedReply';
+import { prepareProblem, sendPreparedReply } from './preparedResponse';
 
 function convertToProblem(error: FastifyError, request: FastifyRequest): HttpProblem {
   if (error instanceof HttpProblem) return error;

@@ -7,10 +7,10 @@ import type { DataRoute } from './DataRoute';
 import { createChoiceParameter } from './parameters';
 import type { Settings } from '../settings';
 import type { BuildQueue } from './buildQueue';
-import { buildReply, type Representation } from './buildReply';
+import { buildReply, type Representation } from './buildResponse';
 import { describeProblems, HttpProblem } from './HttpProblem';
-import { chooseEncoding, prepareProblem, sendPreparedReply } from './preparedReply';
-import type { BuildResult, ReplyCache } from './replyCache';
+import { chooseEncoding, prepareProblem, sendPreparedReply } from './preparedResponse';
+import type { BuildResult, ReplyCache } from './responseCache';
 
 /** Intervals, market days and gas days all start on a quarter hour. */
 const CLOCK_STEP_MS = 15 * MINUTE_MS;

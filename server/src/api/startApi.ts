@@ -4,7 +4,7 @@ import type { Logger } from '../logger';
 import type { Settings } from '../settings';
 import { buildApp } from './buildApp';
 import { startChangeListener } from './changeListener';
-import { createReplyCache } from './replyCache';
+import { createReplyCache } from './responseCache';
 
 const STATEMENT_TIMEOUT_MS = 5000;
 const CONNECTION_BACKLOG = 4096;

@@ -1,5 +1,5 @@
 import { runCommand } from '../runCommand';
-import { importReply } from './importReply';
+import { importReply } from './importResponse';
 
 void runCommand(async () => {
   const { output, warnings } = await importReply(process.argv.slice(2), Date.now());

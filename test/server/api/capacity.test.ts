@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { setImmediate as nextIteration } from 'node:timers/promises';
 import { buildApp } from '../../../server/src/api/buildApp';
 import { MAX_CONCURRENT_BUILDS, MAX_WAITING_BUILDS } from '../../../server/src/api/buildQueue';
-import { createReplyCache } from '../../../server/src/api/replyCache';
+import { createReplyCache } from '../../../server/src/api/responseCache';
 import {
   createRequestScheduler,
   MAX_DEFERRED_REQUESTS,

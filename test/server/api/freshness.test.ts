@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { buildApp } from '../../../server/src/api/buildApp';
-import { createReplyCache } from '../../../server/src/api/replyCache';
+import { createReplyCache } from '../../../server/src/api/responseCache';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
 import type { Batch } from '../../../server/src/datasets/batch';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { after, before, describe, it, type TestContext } from 'node:test';
-import { DEFAULT_MAX_BYTES } from '../../../server/src/api/replyCache';
+import { DEFAULT_MAX_BYTES } from '../../../server/src/api/responseCache';
 import { COUNTRIES } from '../../../src/domain/places/countries';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { createHttpClient } from './support/httpClient';

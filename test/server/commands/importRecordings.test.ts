@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { importReply } from '../../../server/src/commands/importReply';
+import { importReply } from '../../../server/src/commands/importResponse';
 import { PROVIDER_IDS, type DatasetId } from '../../../src/domain/sources/Provider';
 import type { Recording } from '../providers/support/recordings';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';

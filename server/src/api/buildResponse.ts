@@ -3,8 +3,8 @@ import { readAvailability } from '../ingest/feedStatus';
 import type { DataQuery, QueryContext } from './DataRoute';
 import { formatRowsAsCsv } from './csvTable';
 import { HttpProblem } from './HttpProblem';
-import { prepareContent, type ContentEncoding } from './preparedReply';
-import type { BuildResult } from './replyCache';
+import { prepareContent, type ContentEncoding } from './preparedResponse';
+import type { BuildResult } from './responseCache';
 
 const CONTENT_TYPES = {
   json: 'application/json; charset=utf-8',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { createReplyCache, MAX_STALENESS_MS } from '../../../server/src/api/replyCache';
+import { createReplyCache, MAX_STALENESS_MS } from '../../../server/src/api/responseCache';
 
 interface BuildOptions {
   key?: string;

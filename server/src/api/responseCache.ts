@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../../src/domain/time/Clock';
 import type { ChangeSubscriber } from './changeListener';
-import type { PreparedReply } from './preparedReply';
+import type { PreparedReply } from './preparedResponse';
 
 /** The longest that a reply is served without proof that the database still agrees with it. */
 export const MAX_STALENESS_MS = 1500;
