@@ -34,7 +34,7 @@ function getReportedOutput(
   technology: Technology,
   { outputMw }: Dispatch,
 ): number {
-  if (country.unreportedSource === 'solar') {
+  if (country.unreportedWhen === 'always') {
     if (technology === 'solar') return outputMw.solar * MISFILED_SOLAR_SHARES.solar;
     if (technology === 'other')
       return outputMw.other + outputMw.solar * MISFILED_SOLAR_SHARES.other;

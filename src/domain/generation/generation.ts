@@ -1,5 +1,11 @@
-import { ENERGY_SOURCES, type EnergySource, type GenerationSample } from './GenerationSample';
+import {
+  ENERGY_SOURCES,
+  type EnergySource,
+  type GenerationSample,
+  type IncompleteReason,
+} from './GenerationSample';
 import { removeBinaryError } from '../shared/precision';
+import { HOUR_MS } from '../time/durations';
 
 /** MW by energy source. A source that was not reported has no key. */
 export type GenerationMix = Partial<Record<EnergySource, number>>;
@@ -9,6 +15,10 @@ export interface GenerationInterval {
   /** The time covered, where the API states it. */
   minutes: number | null;
   mix: GenerationMix;
+  /** Absent if the interval is complete. */
+  incompleteReason?: IncompleteReason;
+  /** The part of `minutes` that is incomplete. A complete mean can have up to 10%. */
+  incompleteMinutes?: number;
 }
 
 export interface MixSlice {
@@ -27,24 +37,61 @@ export const RENEWABLE_SOURCES: readonly EnergySource[] = [
   'biomass',
 ];
 
+const MAX_CURRENT_AGE_MS = 6 * HOUR_MS;
+
 const AMBER_FROM_PCT = 30;
 const GREEN_FROM_PCT = 50;
 
 export const RENEWABLE_THRESHOLDS = [AMBER_FROM_PCT, GREEN_FROM_PCT] as const;
 
+function createEmptyInterval(sample: GenerationSample): GenerationInterval {
+  const { timestamp, minutes, incomplete, incompleteReason, incompleteMinutes } = sample;
+  return {
+    startMs: Date.parse(timestamp),
+    minutes: minutes ?? null,
+    mix: {},
+    ...(incomplete && { incompleteReason: incompleteReason ?? 'missing-series' }),
+    ...(incompleteMinutes !== undefined && { incompleteMinutes }),
+  };
+}
+
 /** The intervals that have at least one value, oldest first. */
 export function groupIntervals(samples: readonly GenerationSample[]): GenerationInterval[] {
   const intervalsByTimestamp = new Map<string, GenerationInterval>();
-  for (const { timestamp, source, mw, minutes } of samples) {
+  for (const sample of samples) {
+    const { timestamp, source, mw } = sample;
     if (mw === null) continue;
     let interval = intervalsByTimestamp.get(timestamp);
     if (!interval) {
-      interval = { startMs: Date.parse(timestamp), minutes: minutes ?? null, mix: {} };
+      interval = createEmptyInterval(sample);
       intervalsByTimestamp.set(timestamp, interval);
     }
     interval.mix[source] = (interval.mix[source] ?? 0) + mw;
   }
   return [...intervalsByTimestamp.values()].sort((a, b) => a.startMs - b.startMs);
+}
+
+/** An incomplete interval or mean is "of reported generation", and has no traffic light or rank. */
+export function isIncomplete({ incompleteReason }: GenerationInterval): boolean {
+  return incompleteReason !== undefined;
+}
+
+/** Whether the interval is complete, or incomplete only by the country table's mark. */
+export function isRepresentative({ incompleteReason }: GenerationInterval): boolean {
+  return incompleteReason === undefined || incompleteReason === 'unreported-source';
+}
+
+/**
+ * The newest representative interval within six hours of the newest one, or else the newest one.
+ * `intervals` run oldest first.
+ */
+export function findCurrentInterval<Interval extends GenerationInterval>(
+  intervals: readonly Interval[],
+): Interval | null {
+  const newest = intervals.at(-1);
+  if (!newest) return null;
+  const recent = intervals.filter(({ startMs }) => newest.startMs - startMs <= MAX_CURRENT_AGE_MS);
+  return recent.filter(isRepresentative).at(-1) ?? newest;
 }
 
 /** The sum over `sources`, or null if none of them was reported. */

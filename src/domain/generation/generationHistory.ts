@@ -39,9 +39,10 @@ function listTimedMixes(samples: readonly GenerationSample[], range: GenerationR
       ? countMinutes({ ...getMarketDaySpan(getMarketDate(startMs)), startMs })
       : shortestStepMs / MINUTE_MS;
 
-  return intervals.map(({ startMs, mix, minutes: statedMinutes }) => {
-    const minutes = statedMinutes ?? getDefaultMinutes(startMs);
-    return { startMs, endMs: getEndMs({ startMs, minutes }), minutes, mix };
+  return intervals.map((interval) => {
+    const { startMs } = interval;
+    const minutes = interval.minutes ?? getDefaultMinutes(startMs);
+    return { ...interval, endMs: getEndMs({ startMs, minutes }), minutes };
   });
 }
 
@@ -52,10 +53,17 @@ function toSlot<Span extends TimeSpan>(
   if (mixes.length === 0) return { ...span, mean: null, qualifier: null };
 
   const slotMinutes = countMinutes(span);
-  const { mix, minutes } = mixes.length === 1 ? mixes[0]! : rollUpIntervals(span.startMs, mixes);
+  const { mix, minutes, incompleteReason, incompleteMinutes } =
+    mixes.length === 1 ? mixes[0]! : rollUpIntervals(span.startMs, mixes);
   return {
     ...span,
-    mean: { startMs: span.startMs, minutes: Math.min(minutes, slotMinutes), mix },
+    mean: {
+      startMs: span.startMs,
+      minutes: Math.min(minutes, slotMinutes),
+      mix,
+      incompleteReason,
+      incompleteMinutes,
+    },
     qualifier: minutes < slotMinutes ? 'partial' : null,
   };
 }

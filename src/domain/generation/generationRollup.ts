@@ -1,12 +1,24 @@
-import { ENERGY_SOURCES, type GenerationSample } from './GenerationSample';
+import { greatest, sum } from 'd3-array';
+import {
+  ENERGY_SOURCES,
+  type EnergySource,
+  type GenerationSample,
+  type IncompleteReason,
+} from './GenerationSample';
 import { groupBy } from '../shared/groupBy';
-import { floorInstant, HOUR_MS } from '../time/durations';
+import { floorInstant, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { groupByMarketDate } from '../time/intervals';
 import { getMarketDayStart } from '../time/marketTime';
-import type { GenerationInterval, GenerationMix } from './generation';
+import {
+  isIncomplete,
+  isRepresentative,
+  type GenerationInterval,
+  type GenerationMix,
+} from './generation';
 import type { ReportedInterval } from './generationIntervals';
 
 const KW_PER_MW = 1000;
+const MAX_INCOMPLETE_FRACTION = 0.1;
 
 /** Mean MW by source over `minutes` of reported time. */
 export interface MixInterval extends GenerationInterval {
@@ -22,32 +34,74 @@ function roundToKilowatts(mix: GenerationMix): GenerationMix {
   return rounded;
 }
 
-/** Adds up a provider's series by energy source. */
+/** Adds up a provider's known series by energy source. */
 export function toMixInterval({ startMs, minutes, values }: ReportedInterval): MixInterval {
   const mix: GenerationMix = {};
-  for (const { series, mw } of values) mix[series.source] = (mix[series.source] ?? 0) + mw;
-  return { startMs, minutes, mix: roundToKilowatts(mix) };
-}
-
-/**
- * Each source's energy over the time that `intervals` cover. The divisor is the same for every
- * source, so a share of the result is energy over energy.
- */
-export function rollUpIntervals(startMs: number, intervals: readonly MixInterval[]): MixInterval {
-  const minutes = intervals.reduce((sum, interval) => sum + interval.minutes, 0);
-  const mix: GenerationMix = {};
-  for (const interval of intervals) {
-    for (const source of ENERGY_SOURCES) {
-      const mw = interval.mix[source];
-      if (mw !== undefined) mix[source] = (mix[source] ?? 0) + (mw * interval.minutes) / minutes;
-    }
+  for (const { series, mw } of values) {
+    if (series.source) mix[series.source] = (mix[series.source] ?? 0) + mw;
   }
   return { startMs, minutes, mix: roundToKilowatts(mix) };
 }
 
+function sumMinutes(intervals: readonly MixInterval[]): number {
+  return sum(intervals, (interval) => interval.minutes);
+}
+
+function getIncompleteMinutes(interval: MixInterval): number {
+  return interval.incompleteMinutes ?? (isIncomplete(interval) ? interval.minutes : 0);
+}
+
+/** Why the mean of `parts` is incomplete, if over 10% of their time is. */
+function findIncompleteReason(parts: readonly MixInterval[]): IncompleteReason | undefined {
+  const maxMinutes = MAX_INCOMPLETE_FRACTION * sumMinutes(parts);
+  if (sum(parts, getIncompleteMinutes) <= maxMinutes) return undefined;
+
+  const faultyParts = parts.filter((part) => !isRepresentative(part));
+  const hasTableMark = parts.some((part) => part.incompleteReason === 'unreported-source');
+  if (hasTableMark && sum(faultyParts, getIncompleteMinutes) <= maxMinutes) {
+    return 'unreported-source';
+  }
+  return greatest(faultyParts, getIncompleteMinutes)?.incompleteReason;
+}
+
+/** Each source's energy in `parts`, divided by the minutes that `getDivisor` gives for it. */
+function averageParts(
+  startMs: number,
+  parts: readonly MixInterval[],
+  getDivisor: (source: EnergySource) => number,
+): MixInterval {
+  const mix: GenerationMix = {};
+  for (const source of ENERGY_SOURCES) {
+    if (!parts.some((part) => source in part.mix)) continue;
+    mix[source] = sum(parts, (part) => (part.mix[source] ?? 0) * part.minutes) / getDivisor(source);
+  }
+  const incompleteReason = findIncompleteReason(parts);
+  const incompleteMinutes = sum(parts, getIncompleteMinutes);
+  return {
+    startMs,
+    minutes: sumMinutes(parts),
+    mix: roundToKilowatts(mix),
+    ...(incompleteReason && { incompleteReason }),
+    ...(incompleteMinutes > 0 && { incompleteMinutes }),
+  };
+}
+
+/** One mean per hour. Each source's mean is over its own reported time. */
 export function rollUpHours(intervals: readonly MixInterval[]): MixInterval[] {
   const intervalsByHour = groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS));
-  return [...intervalsByHour].map(([startMs, group]) => rollUpIntervals(startMs, group));
+  return [...intervalsByHour].map(([startMs, parts]) =>
+    averageParts(startMs, parts, (source) => sumMinutes(parts.filter(({ mix }) => source in mix))),
+  );
+}
+
+/**
+ * The mean of the hours of `intervals`. The divisor is the same for every source, so a share of the
+ * result is energy over energy.
+ */
+export function rollUpIntervals(startMs: number, intervals: readonly MixInterval[]): MixInterval {
+  const hasPartialHours = intervals.some(({ minutes }) => minutes * MINUTE_MS < HOUR_MS);
+  const minutes = sumMinutes(intervals);
+  return averageParts(startMs, hasPartialHours ? rollUpHours(intervals) : intervals, () => minutes);
 }
 
 /** One mean per Central European day. */
@@ -62,11 +116,18 @@ export function toGenerationSamples(
   country: string,
   intervals: readonly MixInterval[],
 ): GenerationSample[] {
-  return intervals.flatMap(({ startMs, minutes, mix }) => {
+  return intervals.flatMap((interval) => {
+    const { startMs, minutes, mix, incompleteReason } = interval;
     const timestamp = new Date(startMs).toISOString();
+    const incompleteMinutes = getIncompleteMinutes(interval);
+    const flags = {
+      incomplete: isIncomplete(interval),
+      ...(incompleteReason && { incompleteReason }),
+      ...(incompleteMinutes > 0 && { incompleteMinutes }),
+    };
     return ENERGY_SOURCES.flatMap((source) => {
       const mw = mix[source];
-      return mw === undefined ? [] : { country, timestamp, source, mw, minutes };
+      return mw === undefined ? [] : { country, timestamp, source, mw, minutes, ...flags };
     });
   });
 }

@@ -1,6 +1,6 @@
 import { greatest, least } from 'd3-array';
 import type { GenerationRange, GenerationSample } from './GenerationSample';
-import { getRenewableShare } from './generation';
+import { getRenewableShare, isRepresentative } from './generation';
 import { getDailyGeneration, type GenerationDay } from './generationHistory';
 
 export interface DailyShare extends GenerationDay {
@@ -9,9 +9,9 @@ export interface DailyShare extends GenerationDay {
 
 export interface RenewableTrend {
   days: DailyShare[];
-  /** The newest whole day, or else the newest with a share. */
+  /** The newest whole, representative day, or else the newest with a share. */
   headlineDay: DailyShare;
-  /** Among whole days. */
+  /** Among whole, representative days. */
   lowestDay: DailyShare | undefined;
   highestDay: DailyShare | undefined;
   /** Renewable energy over total energy, across `reportedDayCount` days. */
@@ -32,7 +32,9 @@ export function getRenewableTrend(
     sharePct: day.mean && getRenewableShare(day.mean.mix),
   }));
   const reportedDays = days.filter((day) => day.sharePct !== null);
-  const wholeDays = reportedDays.filter((day) => day.qualifier === null);
+  const wholeDays = reportedDays.filter(
+    (day) => day.qualifier === null && day.mean !== null && isRepresentative(day.mean),
+  );
   const headlineDay = wholeDays.at(-1) ?? reportedDays.at(-1);
   if (!headlineDay) return null;
 

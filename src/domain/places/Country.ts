@@ -24,5 +24,7 @@ export interface Country {
   hasStorage: boolean;
   /** A major energy source that the providers mostly miss. */
   unreportedSource: EnergySource | null;
+  /** When `unreportedSource` marks an interval: always, or while the sun is up and it is 0 or absent. */
+  unreportedWhen: 'always' | 'absent-in-daylight' | null;
   centroid: Coordinates;
 }

@@ -37,6 +37,8 @@ const COUNTRY_ROWS: CountryRow[] = [
     centroid: { lat: 53.2, lon: -8.1 },
     hasStorage: false,
     zones: [{ code: 'IE(SEM)', name: 'Island of Ireland' }],
+    unreportedSource: 'solar',
+    unreportedWhen: 'absent-in-daylight',
   },
   {
     code: 'IT',
@@ -74,6 +76,7 @@ const COUNTRY_ROWS: CountryRow[] = [
     name: 'Netherlands',
     centroid: { lat: 52.25, lon: 5.6 },
     unreportedSource: 'solar',
+    unreportedWhen: 'always',
   },
   {
     code: 'NO',
@@ -122,6 +125,7 @@ function applyDefaults(row: CountryRow): Country {
     hasGeneration: true,
     hasStorage: true,
     unreportedSource: null,
+    unreportedWhen: null,
     ...row,
     zones,
     biddingZone: zones[0]?.code ?? null,

@@ -10,7 +10,8 @@ export interface SeriesPoint {
 /** A provider's own generation series in MW, before it is merged into an energy source. */
 export interface GenerationSeries {
   name: string;
-  source: EnergySource;
+  /** Null for a series that the decoder does not know. It is never added to a total. */
+  source: EnergySource | null;
   /** Pumped storage or a battery. */
   isStorage: boolean;
   points: SeriesPoint[];
