@@ -15,6 +15,8 @@ export interface Table<Row> {
   valueColumns: readonly Column<Row>[];
   /** An SQL condition on `stored` and `excluded`, without which a stored row is not updated. */
   updateCondition?: string;
+  /** An SQL condition on the same rows, with which nulls replace stored values too. */
+  replaceCondition?: string;
 }
 
 function buildUpsertSql<Row>(table: Table<Row>): string {
@@ -23,7 +25,10 @@ function buildUpsertSql<Row>(table: Table<Row>): string {
   const keyNames = table.keyColumns.map(([name]) => name);
   const valueNames = table.valueColumns.map(([name]) => name);
   const storedValues = valueNames.map((name) => `stored.${name}`);
-  const newValues = valueNames.map((name) => `coalesce(excluded.${name}, stored.${name})`);
+  const newValues = valueNames.map(
+    (name) => `CASE WHEN ${table.replaceCondition ?? 'false'} THEN excluded.${name}
+                    ELSE coalesce(excluded.${name}, stored.${name}) END`,
+  );
   return `
     INSERT INTO ${table.name} AS stored (${keyNames.join()}, ${valueNames.join()})
     SELECT * FROM unnest(${arrays.join()})
@@ -34,8 +39,8 @@ function buildUpsertSql<Row>(table: Table<Row>): string {
 }
 
 /**
- * Inserts or updates `rows` in one statement, and returns whether anything changed. A null never
- * replaces a stored value.
+ * Inserts or updates `rows` in one statement, and returns whether anything changed. A null keeps
+ * the stored value, unless the table's `replaceCondition` holds.
  */
 export async function upsertRows<Row>(
   client: Queryable,

@@ -1,0 +1,32 @@
+import { toTimestamp, type Table } from './upsert';
+
+export interface Revised {
+  /** When the provider last changed the data. Undefined if it does not say. */
+  revisedAtMs?: number;
+}
+
+/** Stores each row's revision time in `columnName`, and lets no older revision update the row. */
+export function trackRevisions<Row extends Revised>(
+  table: Table<Row>,
+  columnName = 'revised_at',
+): Table<Row> {
+  const getRevisionTime = ({ revisedAtMs }: Row): string | null =>
+    revisedAtMs === undefined ? null : toTimestamp(revisedAtMs);
+  return {
+    ...table,
+    valueColumns: [...table.valueColumns, [columnName, 'timestamptz', getRevisionTime]],
+    updateCondition: `(excluded.${columnName} < stored.${columnName}) IS NOT TRUE
+      AND (${table.updateCondition ?? 'true'})`,
+  };
+}
+
+/** The rows of a batch that is dated as a whole, each with the batch's revision time. */
+export function listRevisedRows<Row>(batch: Revised & { rows: readonly Row[] }): (Row & Revised)[] {
+  return batch.rows.map((row) => ({ ...row, revisedAtMs: batch.revisedAtMs }));
+}
+
+export function omitRevision<Row extends Revised>(row: Row): Omit<Row, 'revisedAtMs'> {
+  const fields = { ...row };
+  delete fields.revisedAtMs;
+  return fields;
+}
