@@ -8,6 +8,7 @@ import type { HouseholdPrice } from '../../../src/domain/prices/HouseholdPrice';
 import type { OilStock } from '../../../src/domain/reserves/OilStock';
 import type { GenerationSeries, SeriesPoint } from '../../../src/domain/shared/Series';
 import type { CoalReading } from '../../../src/domain/reserves/coalStocks';
+import type { Revised } from './shared/revision';
 
 export interface PriceBatch {
   kind: 'prices';
@@ -35,7 +36,7 @@ export interface PowerFlowBatch {
   points: SeriesPoint[];
 }
 
-export interface GasFlowReading {
+export interface GasFlowReading extends Revised {
   pointId: string;
   fromArea: string;
   toArea: string;
@@ -51,7 +52,8 @@ export interface GasFlowBatch {
 
 export type GasStorageReading = Required<
   Omit<GasStorageDay, 'consumptionTWhPerDay' | 'consumptionBasis' | 'fullPctYearAgo'>
->;
+> &
+  Revised;
 
 export interface GasStorageBatch {
   kind: 'gas-storage';
@@ -60,9 +62,13 @@ export interface GasStorageBatch {
 
 export interface FacilityBatch {
   kind: 'facilities';
-  rows: Facility[];
-  /** Sites that the reply lists as closed or as having no capacity. */
+  rows: (Facility & Revised)[];
+  /** Sites that report a capacity of 0. */
   closedIds: string[];
+  /** Sites that are listed without a level. */
+  unreportedIds?: string[];
+  /** The gas day that `closedIds` and `unreportedIds` describe. */
+  gasDay?: string;
 }
 
 export interface GasConsumptionReading {
@@ -71,23 +77,23 @@ export interface GasConsumptionReading {
   consumptionTWh: number;
 }
 
-export interface GasConsumptionBatch {
+export interface GasConsumptionBatch extends Revised {
   kind: 'gas-consumption';
   rows: GasConsumptionReading[];
 }
 
-export interface CoalBatch {
+export interface CoalBatch extends Revised {
   kind: 'coal';
   rows: CoalReading[];
 }
 
 /** The two measures come in separate replies, so one of them is null in each row. */
-export interface OilBatch {
+export interface OilBatch extends Revised {
   kind: 'oil';
   rows: OilStock[];
 }
 
-export interface HouseholdPriceBatch {
+export interface HouseholdPriceBatch extends Revised {
   kind: 'household-prices';
   rows: HouseholdPrice[];
 }
