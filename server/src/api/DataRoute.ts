@@ -4,17 +4,20 @@ import type { AvailabilityQuery } from '../ingest/feedStatus';
 import type { Settings } from '../settings';
 import type { ChangeTopic } from '../datasets/changes';
 import type { ReadResult } from '../datasets/shared/results';
+import type { Expiry } from './expiry';
 
 export interface QueryContext {
   database: Queryable;
   settings: Settings;
-  /** The start of the running quarter hour. A reply may depend on the time only through this. */
+  /** The start of the running quarter hour. A response may depend on the time only through this. */
   nowMs: number;
 }
 
 export interface DataQuery<Row> {
   /** The topics that change the rows, or `volatile` if their changes are not announced. */
   topics: readonly ChangeTopic[] | 'volatile';
+  /** Follows from how the rows depend on `nowMs`. Defaults to `quarter-hour`, which is always safe. */
+  expiry?: Expiry;
   /** The feed whose state decides between 200 and 503 for an empty result. Without one, 200. */
   feed?: AvailabilityQuery;
   /** May throw an `HttpProblem`. */
@@ -45,6 +48,7 @@ export interface DataRoute<
 /** For data that does not exist, such as prices for Malta. */
 export const EMPTY_QUERY: DataQuery<never> = {
   topics: [],
+  expiry: 'never',
   read: () => ({ rows: [], sources: [] }),
 };
 

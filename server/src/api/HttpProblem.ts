@@ -9,7 +9,7 @@ const problemSchema = z.object({
   title: z.string(),
   status: z.number(),
   detail: z.string(),
-  parameter: z.string().optional().describe('The first invalid query parameter'),
+  parameter: z.string().optional().describe('The first invalid or unknown query parameter'),
 });
 
 export type ProblemDocument = z.infer<typeof problemSchema>;

@@ -2,26 +2,37 @@ import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { DATA_ROUTES } from './dataRoutes';
 import { registerProbes } from './probes';
-import { createBuildQueue } from './buildQueue';
+import { BUILD_TIMEOUT_MS, createBuildQueue, type BuildQueue } from './buildQueue';
 import { registerDocumentation } from './documentation';
 import { handleError } from './errorHandler';
 import { HttpProblem } from './HttpProblem';
 import { registerProtection } from './protection';
 import { registerDataRoute, type DataRouteDependencies } from './registerDataRoute';
 import { createRequestScheduler } from './requestScheduler';
+import { rejectUnknownParameters } from './unknownParameters';
 
 const MAX_CONNECTIONS = 10_000;
 const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Closes a connection whose client does not read. It outlasts the longest wait for a build. */
+const INACTIVITY_TIMEOUT_MS = BUILD_TIMEOUT_MS + 5000;
 
 /** No route reads a body. */
 const MAX_BODY_BYTES = 1024;
 
 export interface AppOptions extends Omit<DataRouteDependencies, 'buildQueue'> {
   logger: FastifyBaseLogger;
+  buildQueue?: BuildQueue;
+  inactivityTimeoutMs?: number;
 }
 
 /** Assembles the API. The caller owns `database`, and keeps `cache` informed of changes. */
-export async function buildApp({ logger, ...dependencies }: AppOptions): Promise<FastifyInstance> {
+export async function buildApp({
+  logger,
+  buildQueue = createBuildQueue(),
+  inactivityTimeoutMs = INACTIVITY_TIMEOUT_MS,
+  ...dependencies
+}: AppOptions): Promise<FastifyInstance> {
   const { database, settings } = dependencies;
   const app = fastify({
     loggerInstance: logger,
@@ -30,6 +41,7 @@ export async function buildApp({ logger, ...dependencies }: AppOptions): Promise
     childLoggerFactory: () => logger,
     trustProxy: settings.TRUST_PROXY ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: inactivityTimeoutMs,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: handleError,
     // Fastify's own 503 would skip CORS and the problem format. The request is answered instead.
@@ -42,10 +54,10 @@ export async function buildApp({ logger, ...dependencies }: AppOptions): Promise
 
   const scheduleRequest = createRequestScheduler();
   app.addHook('onRequest', (_request, _reply, done) => scheduleRequest(done));
+  rejectUnknownParameters(app);
   await registerProtection(app, settings);
   await registerDocumentation(app);
 
-  const buildQueue = createBuildQueue();
   for (const route of DATA_ROUTES) registerDataRoute(app, route, { ...dependencies, buildQueue });
   registerProbes(app, database);
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {

@@ -24,7 +24,7 @@ export interface Representation {
 }
 
 /** Reads, checks, serialises and compresses the rows. Throws a 503 if their feed has yet to deliver. */
-export async function buildReply(
+export async function buildResponse(
   query: DataQuery<object>,
   { rowSchema, format, encoding }: Representation,
   { database, settings, nowMs }: QueryContext,
@@ -45,7 +45,7 @@ export async function buildReply(
   const text = format === 'csv' ? formatRowsAsCsv(rowSchema, rows) : JSON.stringify(rows);
   const content = { text, contentType: CONTENT_TYPES[format], sources: result.sources };
   return {
-    reply: await prepareContent(content, encoding),
+    response: await prepareContent(content, encoding),
     isVolatile: query.topics === 'volatile' || (isEmpty && query.feed !== undefined),
   };
 }

@@ -1,6 +1,6 @@
 /**
- * The security and CORS headers of every reply. Those that only concern documents or obsolete
- * browsers are left out, since they would outweigh a small reply.
+ * The security and CORS headers of every response. Those that only concern documents or obsolete
+ * browsers are left out, since they would outweigh a small response.
  */
 export const COMMON_HEADERS = {
   'content-security-policy': "default-src 'none';frame-ancestors 'none'",

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { createParameterProblem, HttpProblem } from './HttpProblem';
-import { prepareProblem, sendPreparedReply } from './preparedResponse';
+import { prepareProblem, sendPreparedResponse } from './preparedResponse';
 
 function convertToProblem(error: FastifyError, request: FastifyRequest): HttpProblem {
   if (error instanceof HttpProblem) return error;
@@ -21,5 +21,5 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  sendPreparedReply(reply, prepareProblem(convertToProblem(error, request), reply.getHeaders()));
+  sendPreparedResponse(reply, prepareProblem(convertToProblem(error, request), reply.getHeaders()));
 }

@@ -3,13 +3,14 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { COMMON_HEADERS } from './commonHeaders';
 import { PROBLEM_CONTENT_TYPE, type HttpProblem } from './HttpProblem';
 
-/** Proxies may keep a reply for a minute. Phones and browsers revalidate every time. */
-const CACHE_CONTROL = 'public, max-age=0, s-maxage=60';
+const MAX_PROXY_LIFETIME_MS = MINUTE_MS;
 
 const RETRY_AFTER_SECONDS = 5;
+const RETRYABLE_STATUS_CODES = [429, 503];
 
 /** The default of 11 saves a fifth of the bytes, and takes a hundred times as long. */
 const BROTLI_QUALITY = 5;
@@ -29,8 +30,8 @@ const CONTENT_ENCODINGS = Object.keys(COMPRESSORS) as ContentEncoding[];
 /** Names and values in turn, which is the form that Node writes fastest. */
 type HeaderList = string[];
 
-/** A serialised, compressed reply that can be sent any number of times. */
-export interface PreparedReply {
+/** A serialised, compressed response that can be sent any number of times. */
+export interface PreparedResponse {
   statusCode: number;
   headers: HeaderList;
   body: Buffer;
@@ -38,7 +39,7 @@ export interface PreparedReply {
   notModified?: { entityTag: string; headers: HeaderList };
 }
 
-export interface ReplyContent {
+export interface ResponseContent {
   text: string;
   contentType: string;
   sources: readonly string[];
@@ -48,15 +49,20 @@ function toHeaderList(headers: object): HeaderList {
   return Object.entries(headers).flatMap(([name, value]) => [name, String(value)]);
 }
 
+/** Phones and browsers revalidate every time. */
+function formatCacheControl(proxyLifetimeMs: number): string {
+  return `public, max-age=0, s-maxage=${Math.ceil(proxyLifetimeMs / SECOND_MS)}`;
+}
+
 /** Null means no compression. */
 export function chooseEncoding(request: FastifyRequest): ContentEncoding | null {
   return negotiate(request.headers['accept-encoding'] ?? '', CONTENT_ENCODINGS);
 }
 
 export async function prepareContent(
-  { text, contentType, sources }: ReplyContent,
+  { text, contentType, sources }: ResponseContent,
   encoding: ContentEncoding | null,
-): Promise<PreparedReply> {
+): Promise<PreparedResponse> {
   const content = Buffer.from(text);
   const dataSource = sources.join(',');
   const digest = createHash('sha1').update(dataSource).update(content).digest('base64url');
@@ -66,7 +72,7 @@ export async function prepareContent(
     ...COMMON_HEADERS,
     // Weak, because every encoding of the same content shares it.
     etag: `W/${entityTag}`,
-    'cache-control': CACHE_CONTROL,
+    'cache-control': formatCacheControl(MAX_PROXY_LIFETIME_MS),
     vary: 'Accept-Encoding',
     'data-source': dataSource,
   };
@@ -84,19 +90,36 @@ export async function prepareContent(
 }
 
 /** `extraHeaders` are those that hooks have set, such as the rate limit's `Retry-After`. */
-export function prepareProblem(problem: HttpProblem, extraHeaders: object = {}): PreparedReply {
+export function prepareProblem(problem: HttpProblem, extraHeaders: object = {}): PreparedResponse {
   const body = Buffer.from(JSON.stringify(problem.toDocument()));
+  const isRetryable = RETRYABLE_STATUS_CODES.includes(problem.statusCode);
   return {
     statusCode: problem.statusCode,
     headers: toHeaderList({
+      ...(isRetryable && { 'retry-after': RETRY_AFTER_SECONDS }),
       ...extraHeaders,
       ...COMMON_HEADERS,
       'cache-control': 'no-store',
       'content-type': PROBLEM_CONTENT_TYPE,
       'content-length': body.length,
-      ...(problem.statusCode === 503 && { 'retry-after': RETRY_AFTER_SECONDS }),
     }),
     body,
+  };
+}
+
+/** Keeps a proxy from serving `prepared` after it expires, which is in `remainingMs`. */
+export function limitProxyLifetime(
+  prepared: PreparedResponse,
+  remainingMs: number,
+): PreparedResponse {
+  const { notModified } = prepared;
+  if (!notModified || remainingMs >= MAX_PROXY_LIFETIME_MS) return prepared;
+  const replaceCacheControl = (headers: HeaderList): HeaderList =>
+    headers.with(headers.indexOf('cache-control') + 1, formatCacheControl(remainingMs));
+  return {
+    ...prepared,
+    headers: replaceCacheControl(prepared.headers),
+    notModified: { ...notModified, headers: replaceCacheControl(notModified.headers) },
   };
 }
 
@@ -107,7 +130,7 @@ function matchesEntityTag(ifNoneMatch: string | undefined, entityTag: string): b
 }
 
 /** Writes to Node's response, because `reply.send` would copy each header on every request. */
-export function sendPreparedReply(reply: FastifyReply, prepared: PreparedReply): void {
+export function sendPreparedResponse(reply: FastifyReply, prepared: PreparedResponse): void {
   const { notModified } = prepared;
   const ifNoneMatch = reply.request.headers['if-none-match'];
   reply.hijack();

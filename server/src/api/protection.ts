@@ -21,7 +21,7 @@ async function registerPreflight(scope: FastifyInstance): Promise<void> {
 
 /** Adds security headers, CORS and the rate limit to every route that is registered afterwards. */
 export async function registerProtection(app: FastifyInstance, settings: Settings): Promise<void> {
-  // A `PreparedReply` skips this hook, and has the headers already.
+  // A `PreparedResponse` skips this hook, and has the headers already.
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.headers(COMMON_HEADERS);
     done();

@@ -1,23 +1,27 @@
-import type { FastifyBaseLogger, FastifyInstance, FastifySchema } from 'fastify';
+import { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyBaseLogger, FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Clock } from '../../../src/domain/time/Clock';
-import { floorInstant, MINUTE_MS } from '../../../src/domain/time/durations';
+import { floorInstant } from '../../../src/domain/time/durations';
 import type { Queryable } from '../database/pool';
 import type { DataRoute } from './DataRoute';
 import { createChoiceParameter } from './parameters';
 import type { Settings } from '../settings';
 import type { BuildQueue } from './buildQueue';
-import { buildReply, type Representation } from './buildResponse';
+import { buildResponse, type Representation } from './buildResponse';
+import { CLOCK_STEP_MS, getValiditySpan } from './expiry';
 import { describeProblems, HttpProblem } from './HttpProblem';
-import { chooseEncoding, prepareProblem, sendPreparedReply } from './preparedResponse';
-import type { BuildResult, ReplyCache } from './responseCache';
-
-/** Intervals, market days and gas days all start on a quarter hour. */
-const CLOCK_STEP_MS = 15 * MINUTE_MS;
+import {
+  chooseEncoding,
+  limitProxyLifetime,
+  prepareProblem,
+  sendPreparedResponse,
+} from './preparedResponse';
+import type { BuildResult, ResponseCache } from './responseCache';
 
 const COMMON_PROBLEMS = {
-  400: 'A parameter is invalid',
-  429: 'The rate limit is exceeded; see Retry-After',
+  400: 'A parameter is missing, invalid or unknown',
+  429: 'The address has sent too many requests, in a minute or at once; see Retry-After',
   503: 'Nothing is stored and the feed is loading, failing or not configured, or the server cannot read its data now',
 };
 
@@ -27,7 +31,7 @@ export interface DataRouteDependencies {
   database: Queryable;
   settings: Settings;
   clock: Clock;
-  cache: ReplyCache;
+  cache: ResponseCache;
   buildQueue: BuildQueue;
 }
 
@@ -53,11 +57,16 @@ function buildRouteSchema(route: DataRoute): FastifySchema {
 /** A failure is a result too, so that repeating the request repeats neither the query nor the log line. */
 function convertFailure(error: unknown, logger: FastifyBaseLogger): BuildResult {
   if (error instanceof HttpProblem) {
-    return { reply: prepareProblem(error), isVolatile: error.statusCode === 503 };
+    return { response: prepareProblem(error), isVolatile: error.statusCode === 503 };
   }
   logger.error({ err: error }, 'Cannot read the data');
   const problem = new HttpProblem(503, 'The data cannot be read at the moment.');
-  return { reply: prepareProblem(problem), isVolatile: true };
+  return { response: prepareProblem(problem), isVolatile: true };
+}
+
+/** The key that the rate limit uses. A connection that has already closed has no address. */
+function getClientId(request: FastifyRequest): string {
+  return normalizeIP(request.ip ?? '');
 }
 
 export function registerDataRoute(
@@ -70,24 +79,30 @@ export function registerDataRoute(
     schema: buildRouteSchema(route),
     async handler(request, reply) {
       const encoding = chooseEncoding(request);
-      const nowMs = floorInstant(clock.now(), CLOCK_STEP_MS);
-      // Validation has ordered and normalised the parameters, and dropped unknown ones.
-      const key = `${route.path} ${JSON.stringify(request.query)} ${encoding} ${nowMs}`;
+      // Validation has ordered and normalised the parameters.
+      const key = `${route.path} ${JSON.stringify(request.query)} ${encoding}`;
+      const nowMs = clock.now();
 
-      const result = await cache.getOrBuild(key, () => {
-        // Thrown before an entry exists, so that refusals cannot evict replies.
-        buildQueue.assertCapacity();
-        const context = { database, settings, nowMs };
+      const { result, validity } = cache.getOrBuild(key, nowMs, () => {
+        const context = { database, settings, nowMs: floorInstant(nowMs, CLOCK_STEP_MS) };
+        const clientId = getClientId(request);
+        // Thrown before an entry exists, so that refusals cannot evict responses.
+        buildQueue.assertCapacity(clientId);
         const query = route.createQuery(request.query, context);
         const representation = { rowSchema, format: request.query.format, encoding };
         return {
           topics: query.topics === 'volatile' ? [] : query.topics,
+          validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
           result: buildQueue
-            .addBuild(() => buildReply(query, representation, context))
+            .addBuild(key, clientId, () => buildResponse(query, representation, context))
             .catch((error) => convertFailure(error, app.log)),
         };
       });
-      sendPreparedReply(reply, result.reply);
+      // Otherwise this request could wait at the end of another client's queue.
+      if (buildQueue.hasBuild(key)) buildQueue.joinBuild(key, getClientId(request));
+
+      const { response } = await result;
+      sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));
     },
   });
 }

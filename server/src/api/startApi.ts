@@ -4,7 +4,7 @@ import type { Logger } from '../logger';
 import type { Settings } from '../settings';
 import { buildApp } from './buildApp';
 import { startChangeListener } from './changeListener';
-import { createReplyCache } from './responseCache';
+import { createResponseCache } from './responseCache';
 
 const STATEMENT_TIMEOUT_MS = 5000;
 const CONNECTION_BACKLOG = 4096;
@@ -39,12 +39,12 @@ export async function startApi({
     statementTimeoutMs: STATEMENT_TIMEOUT_MS,
     onError: (error) => logger.warn({ err: error }, 'The API lost a PostgreSQL connection'),
   });
-  const cache = createReplyCache();
+  const cache = createResponseCache();
   const app = await buildApp({ database: pool, settings, clock, cache, logger });
   const listener = startChangeListener(databaseUrl, cache, logger);
 
   async function stop(): Promise<void> {
-    // Node closes idle connections only once, so one that was busy would outlive its last reply.
+    // Node closes idle connections only once, so one that was busy would outlive its last response.
     const idleSweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
     await app.close();
     clearInterval(idleSweep);

@@ -1,8 +1,8 @@
 import { runCommand } from '../runCommand';
-import { importReply } from './importResponse';
+import { importResponse } from './importResponse';
 
 void runCommand(async () => {
-  const { output, warnings } = await importReply(process.argv.slice(2), Date.now());
+  const { output, warnings } = await importResponse(process.argv.slice(2), Date.now());
   for (const warning of warnings) console.error(`Warning: ${warning}`);
   console.log(output);
 });

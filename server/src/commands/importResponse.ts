@@ -10,17 +10,17 @@ export interface ImportReport {
   warnings: string[];
 }
 
-async function readReplyFile(filePath: string): Promise<Buffer> {
+async function readResponseFile(filePath: string): Promise<Buffer> {
   const { size } = await stat(filePath);
   if (size > MAX_REPLY_BYTES) throw new Error(`${filePath} exceeds ${MAX_REPLY_BYTES} bytes`);
   return readFile(filePath);
 }
 
-/** Decodes a saved reply as the worker would, and stores or prints it. `args` is the command line. */
-export async function importReply(args: string[], nowMs: number): Promise<ImportReport> {
+/** Decodes a saved response as the worker would, and stores or prints it. `args` is the command line. */
+export async function importResponse(args: string[], nowMs: number): Promise<ImportReport> {
   const { endpoint, file, target, isDryRun } = parseImportArguments(args);
   // npm runs scripts in the project root, and names the user's directory in INIT_CWD.
-  const body = await readReplyFile(path.resolve(process.env.INIT_CWD ?? '.', file));
+  const body = await readResponseFile(path.resolve(process.env.INIT_CWD ?? '.', file));
   const warnings: string[] = [];
   const batches = await endpoint.decodeReply(
     { status: null, body },
@@ -30,7 +30,14 @@ export async function importReply(args: string[], nowMs: number): Promise<Import
 
   // Loaded here so that a dry run does not wait for the database modules.
   const { storeImport } = await import('./storeImport');
-  const { rowCount, newestAt } = await storeImport(endpoint.provider, batches, nowMs);
-  const newestClause = newestAt ? `, the newest at ${newestAt}` : '';
-  return { output: `Imported ${rowCount} rows${newestClause}.`, warnings };
+  const { rowCount, newestAt, problems, destination } = await storeImport(
+    endpoint.provider,
+    batches,
+    nowMs,
+  );
+  const newestSentence = newestAt ? ` The newest is at ${newestAt}.` : '';
+  return {
+    output: `Imported ${rowCount} rows into ${destination}.${newestSentence}`,
+    warnings: [...new Set([...warnings, ...problems])],
+  };
 }

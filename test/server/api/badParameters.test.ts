@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import fc from 'fast-check';
 import { DATA_ROUTES } from '../../../server/src/api/dataRoutes';
-import { DATA_PATHS } from './support/storedData';
+import { DATA_PATHS, storeBatches } from './support/storedData';
 import { startSeededApi, type SeededApi } from './support/testApi';
 
 const FUZZ_OPTIONS = {
@@ -150,4 +150,37 @@ describe('missing or conflicting parameters', () => {
   for (const [path, name] of Object.entries(expectedParameters)) {
     it(`${path} names "${name}"`, () => assertRejected(path, name));
   }
+});
+
+describe('an unknown parameter', () => {
+  for (const path of [...DATA_PATHS, '/health', '/ready', '/openapi.json', '/docs']) {
+    it(`on ${path} gives a 400 that names it`, () =>
+      assertRejected(replaceParameter(path, 'limit', ['10']), 'limit'));
+  }
+
+  for (const name of ['Area', 'area[]', '__proto__', 'constructor']) {
+    it(`named "${name}" is rejected`, () => assertRejected(`/gas?area=DE&${name}=FR`, name));
+  }
+
+  it('without a value is rejected', () => assertRejected('/coal?csv', 'csv'));
+
+  it('is reported before a missing one, with the known names', async () => {
+    const { data } = await api.get('/gas?country=DE');
+    assert.equal(
+      data.detail,
+      'Unknown parameter "country": this route takes area, from, to, format.',
+    );
+  });
+
+  it('on an unknown route is still a 404', async () => {
+    assert.equal((await api.get('/unknown?country=DE')).status, 404);
+  });
+});
+
+describe('a known parameter', () => {
+  it('"from" on /fuel also applies before the default five years', async () => {
+    const week = { country: 'AT', weekDate: '2015-01-05', petrolEurPerL: 1.2, dieselEurPerL: 1.1 };
+    await storeBatches(api.database.pool, 'oil-bulletin', [{ kind: 'fuel', rows: [week] }]);
+    assert.deepEqual((await api.get('/fuel?country=AT&from=2015-01-01')).data, [week]);
+  });
 });

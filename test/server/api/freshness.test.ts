@@ -1,9 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { buildApp } from '../../../server/src/api/buildApp';
-import { createReplyCache } from '../../../server/src/api/responseCache';
-import { createLogger } from '../../../server/src/logger';
-import { parseSettings } from '../../../server/src/settings';
 import type { Batch } from '../../../server/src/datasets/batch';
 import type { OverviewRow } from '../../../src/domain/ranking/OverviewRow';
 import type { ProviderId } from '../../../src/domain/sources/Provider';
@@ -12,7 +8,6 @@ import {
   createGasStorage,
   createGeneration,
   createPrices,
-  NOW_MS,
   storeBatches,
   TODAY,
   TOMORROW,
@@ -20,6 +15,7 @@ import {
 } from './support/storedData';
 import { lockTable } from './support/tableLock';
 import { startSeededApi, startTestApi, type SeededApi, type TestApi } from './support/testApi';
+import { buildTestApp } from './support/testApp';
 import { waitUntil } from './support/waitUntil';
 
 interface Change {
@@ -132,21 +128,21 @@ describe('a write', () => {
       const requests = [api, secondApi].flatMap((server) =>
         affectedPaths.map((path) => () => server.get(path)),
       );
-      const oldReplies = await Promise.all(requests.map((sendRequest) => sendRequest()));
+      const oldResponses = await Promise.all(requests.map((sendRequest) => sendRequest()));
 
       await storeBatches(api.database.pool, provider, [batch]);
 
       for (const [index, sendRequest] of requests.entries()) {
         await waitUntil(
           'the ETag changes',
-          async () => (await sendRequest()).headers.etag !== oldReplies[index]?.headers.etag,
+          async () => (await sendRequest()).headers.etag !== oldResponses[index]?.headers.etag,
         );
         assert.equal((await sendRequest()).status, 200);
       }
     });
   }
 
-  it('that commits while a reply is being built is served afterwards', async () => {
+  it('that commits while a response is being built is served afterwards', async () => {
     const getFill = async () => (await api.get('/gas?area=EU')).data[0].fullPct;
     // The reader selects storage first, and then blocks on consumption.
     const lock = await lockTable(api.database.pool, 'gas_consumption_months');
@@ -160,25 +156,15 @@ describe('a write', () => {
   });
 });
 
-describe('a cached reply', () => {
+describe('a cached response', () => {
   it('is served without a query, however its parameters are spelt', async (context) => {
     const database = api.database.pool;
-    const settings = parseSettings({});
-    const clock = { now: () => NOW_MS };
-    const cache = createReplyCache({ monotonicClock: clock });
-    const app = await buildApp({
-      database,
-      settings,
-      clock,
-      cache,
-      logger: createLogger(settings),
-    });
-    context.after(() => app.close());
+    const app = await buildTestApp(context, { database });
     const expected = await app.inject('/gas?area=DE&from=2026-03-01');
 
     const query = context.mock.method(database, 'query');
-    const reply = await app.inject('/gas?from=2026-03-01&unknown=1&format=JSON&area=de');
-    assert.deepEqual([reply.statusCode, reply.body], [200, expected.body]);
+    const response = await app.inject('/gas?from=2026-03-01&format=JSON&area=de');
+    assert.deepEqual([response.statusCode, response.body], [200, expected.body]);
     assert.equal(query.mock.callCount(), 0);
   });
 

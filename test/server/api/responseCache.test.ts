@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { createReplyCache, MAX_STALENESS_MS } from '../../../server/src/api/responseCache';
+import { getValiditySpan } from '../../../server/src/api/expiry';
+import { createResponseCache, MAX_STALENESS_MS } from '../../../server/src/api/responseCache';
 
 interface BuildOptions {
   key?: string;
@@ -14,7 +15,7 @@ interface BuildOptions {
 function createFixture(maxBytes?: number) {
   let nowMs = 0;
   let buildCount = 0;
-  const cache = createReplyCache({ maxBytes, monotonicClock: { now: () => nowMs } });
+  const cache = createResponseCache({ maxBytes, monotonicClock: { now: () => nowMs } });
 
   /** Resolves to the sequence number of the build that answered. */
   async function getBuildNumber({
@@ -23,13 +24,17 @@ function createFixture(maxBytes?: number) {
     byteCount = 1,
     completion = Promise.resolve(),
   }: BuildOptions = {}) {
-    const { reply } = await cache.getOrBuild(key, () => {
+    const { response } = await cache.getOrBuild(key, nowMs, () => {
       const body = Buffer.alloc(byteCount, ++buildCount);
-      const result = { reply: { statusCode: 200, headers: [], body }, isVolatile };
-      return { topics: ['gas'], result: completion.then(() => result) };
-    });
+      const result = { response: { statusCode: 200, headers: [], body }, isVolatile };
+      return {
+        topics: ['gas'],
+        validity: getValiditySpan('never', nowMs),
+        result: completion.then(() => result),
+      };
+    }).result;
     await flushPromises();
-    return reply.body[0];
+    return response.body[0];
   }
 
   function advanceClock(durationMs: number) {
@@ -40,14 +45,14 @@ function createFixture(maxBytes?: number) {
   return { cache, getBuildNumber, advanceClock };
 }
 
-describe('the reply cache', () => {
+describe('the response cache', () => {
   it('builds once for concurrent requests', async () => {
     const { getBuildNumber } = createFixture();
     const buildNumbers = await Promise.all(Array.from({ length: 100 }, () => getBuildNumber()));
     assert.deepEqual(new Set(buildNumbers), new Set([1]));
   });
 
-  it('keeps a reply while delivery is confirmed', async () => {
+  it('keeps a response while delivery is confirmed', async () => {
     const { cache, getBuildNumber, advanceClock } = createFixture();
     await getBuildNumber();
     cache.confirmDelivery(advanceClock(100 * MAX_STALENESS_MS));
@@ -62,7 +67,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 2);
   });
 
-  it('rebuilds an older reply at once after a change to its topic', async () => {
+  it('rebuilds an older response at once after a change to its topic', async () => {
     const { cache, getBuildNumber, advanceClock } = createFixture();
     await getBuildNumber();
     cache.confirmDelivery(advanceClock(MAX_STALENESS_MS));
@@ -87,7 +92,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 1);
   });
 
-  it('does not keep a reply whose topic changed during the build', async () => {
+  it('does not keep a response whose topic changed during the build', async () => {
     const { cache, getBuildNumber, advanceClock } = createFixture();
     const firstRequest = getBuildNumber();
     cache.invalidateTopic('gas');
@@ -96,7 +101,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 2);
   });
 
-  it('does not keep a reply that was being built when the listener reconnected', async () => {
+  it('does not keep a response that was being built when the listener reconnected', async () => {
     const { cache, getBuildNumber } = createFixture();
     const firstRequest = getBuildNumber();
     cache.invalidateAll();
@@ -118,7 +123,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 2);
   });
 
-  it('rebuilds a volatile reply although delivery is confirmed', async () => {
+  it('rebuilds a volatile response although delivery is confirmed', async () => {
     const { cache, getBuildNumber, advanceClock } = createFixture();
     await getBuildNumber({ isVolatile: true });
     cache.confirmDelivery(advanceClock(MAX_STALENESS_MS));
@@ -132,7 +137,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber(), 2);
   });
 
-  it('evicts the least recently used reply beyond maxBytes', async () => {
+  it('evicts the least recently used response beyond maxBytes', async () => {
     const { getBuildNumber } = createFixture(250_000);
     for (const key of ['first', 'second', 'third'])
       await getBuildNumber({ key, byteCount: 100_000 });
@@ -140,7 +145,7 @@ describe('the reply cache', () => {
     assert.equal(await getBuildNumber({ key: 'first' }), 4);
   });
 
-  it('serves but does not keep a reply larger than maxBytes', async () => {
+  it('serves but does not keep a response larger than maxBytes', async () => {
     const { getBuildNumber } = createFixture(10_000);
     assert.equal(await getBuildNumber({ byteCount: 20_000 }), 1);
     assert.equal(await getBuildNumber(), 2);

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
+import pg from 'pg';
 import { parseImportArguments } from '../../../server/src/commands/importArguments';
 import { gieGas } from '../../../server/src/providers/gie/endpoints';
 import { buildV1Prices } from '../providers/support/energyChartsFixtures';
@@ -11,7 +12,7 @@ import { runScript } from './runScript';
 
 const LARGE_ROW_COUNT = 20_000;
 
-const REPLY_FILES = {
+const RESPONSE_FILES = {
   'prices.json': JSON.stringify(buildV1Prices([85.4, null, 0])),
   'large.json': JSON.stringify(buildV1Prices(Array(LARGE_ROW_COUNT).fill(50))),
   'no-data.txt': 'no content available',
@@ -19,7 +20,7 @@ const REPLY_FILES = {
 };
 
 const workingDirectory = mkdtempSync(path.join(tmpdir(), 'wattvane-import-'));
-for (const [name, body] of Object.entries(REPLY_FILES)) {
+for (const [name, body] of Object.entries(RESPONSE_FILES)) {
   writeFileSync(path.join(workingDirectory, name), body);
 }
 after(() => rmSync(workingDirectory, { recursive: true }));
@@ -37,7 +38,7 @@ function importPrices(file: string, flags: string[], databaseUrl = UNREACHABLE_D
 
 describe('arguments', () => {
   test('provider and dataset names match in either letter case', () => {
-    assert.equal(parseImportArguments(['GIE', 'Gas', 'reply.json']).endpoint, gieGas);
+    assert.equal(parseImportArguments(['GIE', 'Gas', 'response.json']).endpoint, gieGas);
   });
 
   const INVALID_CASES: [string[], RegExp][] = [
@@ -96,10 +97,27 @@ describe('npm run import', { concurrency: 2 }, () => {
     ]);
   });
 
+  test('an import names the database, without its password', async (t) => {
+    const database = await createEmptyTestDatabase();
+    t.after(() => database.drop());
+    const { database: name, host, port, password } = new pg.Client(database.url);
+    const separator = database.url.includes('?') ? '&' : '?';
+    const url = password ? database.url : `${database.url}${separator}password=unused-secret`;
+
+    const { stdout } = await importPrices('no-data.txt', ['--area', 'DE'], url);
+
+    assert.equal(stdout, `Imported 0 rows into database "${name}" on ${host}, port ${port}.\n`);
+  });
+
   const FAILURE_CASES = [
     { name: 'an error page', file: 'maintenance.html', flags: DRY_RUN, cause: /HTML/ },
     { name: 'a missing file', file: 'absent.json', flags: DRY_RUN, cause: /absent\.json/ },
-    { name: 'a reply without an area', file: 'prices.json', flags: ['--dry-run'], cause: /--area/ },
+    {
+      name: 'a response without an area',
+      file: 'prices.json',
+      flags: ['--dry-run'],
+      cause: /--area/,
+    },
     {
       name: 'an unreachable database',
       file: 'prices.json',

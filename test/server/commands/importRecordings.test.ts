@@ -1,9 +1,9 @@
-// Loads each real reply under RECORDINGS_DIR into PostgreSQL. The decoders' tests check the values.
+// Loads each real response under RECORDINGS_DIR into PostgreSQL. The decoders' tests check the values.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { importReply } from '../../../server/src/commands/importResponse';
+import { importResponse } from '../../../server/src/commands/importResponse';
 import { PROVIDER_IDS, type DatasetId } from '../../../src/domain/sources/Provider';
 import type { Recording } from '../providers/support/recordings';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
@@ -63,7 +63,7 @@ describe('the import command on recordings', { skip }, () => {
         const areaFlags = provider === 'energy-charts' && area ? ['--area', area] : [];
         const args = [provider, dataset, path.join(directory, file), ...areaFlags];
 
-        const result = await importReply(args, Date.now()).then(({ output }) => output, String);
+        const result = await importResponse(args, Date.now()).then(({ output }) => output, String);
 
         assert.match(result, OUTCOME_PATTERNS[outcome]);
       });

@@ -21,6 +21,7 @@ export const coalRoute = defineDataRoute({
   rowSchema: coalStockSchema,
   createQuery: ({ country }, { database }) => ({
     topics: ['coal'],
+    expiry: 'never',
     feed: { dataset: 'coal' },
     read: () => readCoal(database, { country }),
   }),
@@ -35,6 +36,7 @@ export const oilRoute = defineDataRoute({
   rowSchema: oilStockSchema,
   createQuery: ({ country }, { database }) => ({
     topics: ['oil'],
+    expiry: 'never',
     feed: { dataset: 'oil' },
     read: () => readOil(database, { country }),
   }),

@@ -14,10 +14,15 @@ export const facilitiesRoute = defineDataRoute({
   rowSchema: facilitySchema,
   createQuery({ kind }, { database }) {
     if (kind === 'oil_terminal') {
-      return { topics: [], read: () => ({ rows: OIL_TERMINALS, sources: ['nga-wpi'] }) };
+      return {
+        topics: [],
+        expiry: 'never',
+        read: () => ({ rows: OIL_TERMINALS, sources: ['nga-wpi'] }),
+      };
     }
     return {
       topics: ['facilities'],
+      expiry: 'never',
       feed: { dataset: 'facilities' },
       read: () => readFacilities(database),
     };

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { flowKindSchema, flowSchema } from '../../../../src/domain/flows/Flow';
 import { POWER_PROVIDERS } from '../../../../src/domain/sources/providerPreference';
+import { getGasDay } from '../../../../src/domain/time/marketTime';
 import { getFlowsTopic } from '../changes';
 import { readFlows } from './readFlows';
 import { defineDataRoute } from '../../api/DataRoute';
 import { createChoiceParameter, dateParameter } from '../../api/parameters';
+
+const DAY_EXPIRIES = { power: 'market-day', gas: 'gas-day' } as const;
 
 export const flowsRoute = defineDataRoute({
   path: '/flows',
@@ -22,6 +25,8 @@ export const flowsRoute = defineDataRoute({
   rowSchema: flowSchema,
   createQuery: ({ kind, date }, { database, nowMs }) => ({
     topics: [getFlowsTopic(kind)],
+    // A date before the running gas day has also ended as a market day.
+    expiry: date && date < getGasDay(nowMs) ? 'never' : DAY_EXPIRIES[kind],
     feed: { dataset: 'flows', providers: kind === 'power' ? POWER_PROVIDERS : ['entsog'], date },
     read: () => readFlows(database, { kind, date, nowMs }),
   }),

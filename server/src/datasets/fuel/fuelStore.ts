@@ -33,6 +33,8 @@ const SELECT_FUEL_PRICES = `
 export interface FuelQuery {
   /** A country code, or `EU`. */
   country: string;
+  /** Defaults to `HISTORY_YEARS` before `nowMs`. */
+  from?: string;
   nowMs: number;
 }
 
@@ -42,14 +44,13 @@ export async function writeFuel(client: Queryable, batch: FuelBatch): Promise<Ba
   return toLabelledResult(weekDates, await upsertRows(client, FUEL_PRICES, rows));
 }
 
-/** The bulletins of the last five years. */
 export async function readFuel(
   database: Queryable,
-  { country, nowMs }: FuelQuery,
+  { country, from, nowMs }: FuelQuery,
 ): Promise<ReadResult<FuelPrice>> {
   const { rows } = await database.query<FuelPrice>(
     `${SELECT_FUEL_PRICES} WHERE country = $1 AND week_date >= $2 ORDER BY week_date`,
-    [country, addYears(getMarketDate(nowMs), -HISTORY_YEARS)],
+    [country, from ?? addYears(getMarketDate(nowMs), -HISTORY_YEARS)],
   );
   return toReadResult(rows, ['oil-bulletin']);
 }

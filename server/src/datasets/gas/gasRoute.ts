@@ -36,6 +36,7 @@ export const gasRoute = defineDataRoute({
     if (!hasGasStorage(area)) return EMPTY_QUERY;
     return {
       topics: ['gas'],
+      expiry: requestedTo ? 'never' : 'market-day',
       feed: { dataset: 'gas', area, date: to },
       read: () =>
         from
