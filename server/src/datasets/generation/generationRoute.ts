@@ -42,6 +42,7 @@ export const generationRoute = defineDataRoute({
     const toMs = to === undefined ? nowMs : parseLastInstant(to);
     return {
       topics: [getGenerationTopic(country)],
+      expiry: to ? 'never' : 'staggered',
       feed: { dataset: 'generation', area: country, date: getMarketDate(toMs) },
       read: () => readGeneration(database, { country, range, toMs }),
     };
