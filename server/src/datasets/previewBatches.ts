@@ -10,12 +10,7 @@ import type { PricePoint } from '../../../src/domain/prices/PricePoint';
 import { findZone } from '../../../src/domain/places/areas';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 import { listCoalStocks } from '../../../src/domain/reserves/coalStocks';
-import {
-  listDailyPowerFlows,
-  selectEndedGasDays,
-  toGasFlow,
-  toPowerFlow,
-} from '../../../src/domain/flows/dailyFlows';
+import { listDailyPowerFlows, toGasFlow, toPowerFlow } from '../../../src/domain/flows/dailyFlows';
 import { addDailyConsumption } from '../../../src/domain/gas/gasConsumption';
 import { selectCompleteIntervals } from '../../../src/domain/generation/generationCompleteness';
 import { alignSeries } from '../../../src/domain/generation/generationIntervals';
@@ -30,6 +25,8 @@ import type {
   PowerFlowBatch,
   PriceBatch,
 } from './batch';
+import { dropFutureData } from './shared/futureData';
+import { omitRevision } from './shared/revision';
 
 export type PreviewRow =
   | PricePoint
@@ -77,12 +74,14 @@ function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
     case 'power-flows':
       return previewPowerFlows(batch);
     case 'gas-flows':
-      return selectEndedGasDays(batch.rows, nowMs).map(toGasFlow);
+      return batch.rows.map(toGasFlow);
     case 'gas-storage':
-      return addDailyConsumption(batch.rows, new Map()).map((row) => ({
+      return addDailyConsumption(batch.rows.map(omitRevision), new Map()).map((row) => ({
         ...row,
         fullPctYearAgo: null,
       }));
+    case 'facilities':
+      return batch.rows.map(omitRevision);
     case 'coal':
       return listCoalStocks(batch.rows);
     default:
@@ -95,5 +94,5 @@ function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
  * that depends on another reply is null.
  */
 export function previewBatches(batches: readonly Batch[], nowMs: number): PreviewRow[] {
-  return batches.flatMap((batch) => previewBatch(batch, nowMs));
+  return batches.flatMap((batch) => previewBatch(dropFutureData(batch, nowMs), nowMs));
 }
