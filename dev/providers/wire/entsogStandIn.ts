@@ -8,6 +8,7 @@ import {
 } from '../../../src/domain/time/calendar';
 import { getGasDayStart, MARKET_TIME_ZONE } from '../../../src/domain/time/marketTime';
 import { moment } from '../../../src/domain/time/zonedMoment';
+import { MOFFAT_ID, TWYNHOLM } from '../../../server/src/providers/entsog/irishTransit';
 import { createGasFlowModel, type SampleGasFlow } from '../model/gasFlows';
 import type { SampleContext } from '../model/SampleContext';
 import {
@@ -19,6 +20,9 @@ import {
 
 const MAX_DAY_COUNT = 31;
 const KWH_PER_GWH = 1_000_000;
+
+/** Gas for Northern Ireland, which passes the meters of both Moffat and Twynholm. */
+const IRISH_TRANSIT_GWH = 50;
 
 const NO_RESULT_REPLY = createJsonReply(404, { message: 'No result found' });
 
@@ -39,6 +43,7 @@ const CO_OWNERS: Record<string, string> = {
 const OPERATORS_BY_AREA = new Map(GAS_POINTS.map((point) => [point.areaA, point.reporter]));
 
 interface Report {
+  pointKey?: string;
   operatorKey: string;
   directionKey: 'entry' | 'exit';
   flowGWh: number | null;
@@ -61,6 +66,19 @@ function listReports(point: GasPoint, { entryGWh, exitGWh }: SampleGasFlow): Rep
   );
 }
 
+function listMoffatReports(moffat: GasPoint, { entryGWh, exitGWh }: SampleGasFlow): Report[] {
+  const grossEntryGWh = entryGWh === null ? null : entryGWh + IRISH_TRANSIT_GWH;
+  return [
+    ...listReports(moffat, { entryGWh: grossEntryGWh, exitGWh }),
+    {
+      pointKey: TWYNHOLM.id,
+      operatorKey: TWYNHOLM.reporter,
+      directionKey: 'entry',
+      flowGWh: IRISH_TRANSIT_GWH,
+    },
+  ];
+}
+
 export function buildGasFlowRows(range: DateRange, context: SampleContext): object[] {
   const days = listDates(range).map((gasDay) => {
     const span = { startMs: getGasDayStart(gasDay), endMs: getGasDayStart(addDays(gasDay, 1)) };
@@ -75,14 +93,16 @@ export function buildGasFlowRows(range: DateRange, context: SampleContext): obje
     return days.flatMap(({ span, periodFrom, periodTo }) => {
       const flow = getFlow(span);
       if (!flow) return [];
-      return listReports(point, flow).map(({ operatorKey, directionKey, flowGWh }) => ({
+      const reports =
+        point.id === MOFFAT_ID ? listMoffatReports(point, flow) : listReports(point, flow);
+      return reports.map(({ pointKey = point.id, operatorKey, directionKey, flowGWh }) => ({
         indicator: 'Physical Flow',
         periodType: 'day',
         periodFrom,
         periodTo,
         operatorKey,
-        pointKey: point.id,
-        pointLabel: point.name,
+        pointKey,
+        pointLabel: pointKey === TWYNHOLM.id ? 'Twynholm' : point.name,
         directionKey,
         unit: 'kWh/d',
         value: flowGWh === null ? '' : Math.round(flowGWh * KWH_PER_GWH),

@@ -1,6 +1,8 @@
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
+import { canBorderBeIdle } from '../../../../src/domain/places/powerBorders';
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { DAY_MS } from '../../../../src/domain/time/durations';
+import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { PowerFlowBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
@@ -11,7 +13,7 @@ import { clearImpossiblePoints, hasValues } from '../shared/values';
 import { listReportedNeighbours } from './borderReporters';
 import { readChart, readPoints, type Chart } from './readChart';
 
-/** After this long every border has reported, so a zero is a real zero. */
+/** After this long a zero no longer stands for a late report. */
 const MAX_REPORTING_LAG_MS = 2 * DAY_MS;
 
 /** One border's net import in GW. */
@@ -70,6 +72,17 @@ function clearTrailingZeros(netImports: NetImport[], chart: Chart): NetImport[] 
   });
 }
 
+/** A day of nothing but zeros is unreported, unless the border's link can be idle. */
+function clearZeroDays(netImport: NetImport, country: string): NetImport {
+  if (canBorderBeIdle(country, netImport.neighbour)) return netImport;
+  const points = [...groupByMarketDate(netImport.points).values()].flatMap((dayPoints) =>
+    findLastFlowIndex(dayPoints) === -1
+      ? dayPoints.map((point) => ({ ...point, value: null }))
+      : dayPoints,
+  );
+  return { ...netImport, points };
+}
+
 /** `sign` is 1 for the imports and -1 for the exports. */
 function buildDirection(
   fromArea: string,
@@ -85,7 +98,7 @@ function buildDirection(
   return { kind: 'power-flows', fromArea, toArea, points };
 }
 
-/** A fetched reply gives the borders that its country reports. A saved one gives all. */
+/** A fetched response gives the borders that its country reports. A saved one gives all. */
 export function decodeFlows(reply: ProviderReply, context: DecodeContext): PowerFlowBatch[] {
   const chart = readChart(reply, 'cbpf', context);
   if (!chart) return [];
@@ -94,6 +107,7 @@ export function decodeFlows(reply: ProviderReply, context: DecodeContext): Power
   const reportedNeighbours = listReportedNeighbours(country);
   return clearTrailingZeros(readNetImports(chart, country, context), chart)
     .filter(({ neighbour }) => !isFetched(reply) || reportedNeighbours.includes(neighbour))
+    .map((netImport) => clearZeroDays(netImport, country))
     .flatMap(({ neighbour, points }) => [
       buildDirection(neighbour, country, points, 1),
       buildDirection(country, neighbour, points, -1),

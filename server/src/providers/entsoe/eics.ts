@@ -69,8 +69,14 @@ const ZONE_EICS = {
   SE4: '10Y1001A1001A47J',
 };
 
+/** Read, but never requested. */
+const UKRAINE_COUNTRY_EIC = '10Y1001C--00003F';
+
 const EICS_BY_AREA = new Map(Object.entries({ ...COUNTRY_EICS, ...ZONE_EICS }));
-const AREAS_BY_EIC = new Map([...EICS_BY_AREA].map(([area, eic]) => [eic, area]));
+const AREAS_BY_EIC = new Map([...EICS_BY_AREA].map(([area, eic]) => [eic, area])).set(
+  UKRAINE_COUNTRY_EIC,
+  'UA',
+);
 
 /** `area` is a country code or a bidding zone code. */
 export function getEic(area: string): string {

@@ -7,6 +7,7 @@ import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { quoteText } from '../shared/text';
 import { normalizeRows, type RowRules } from '../shared/values';
+import { subtractIrishTransit, TWYNHOLM } from './irishTransit';
 import { readFlowRows, type FlowRow } from './readFlowRows';
 import { UNCOUNTED_POINT_IDS } from './uncountedPoints';
 
@@ -33,13 +34,9 @@ function isPartOfDay({ periodFrom, periodTo }: FlowRow): boolean {
   return Date.parse(periodTo) - Date.parse(periodFrom) < SHORTEST_GAS_DAY_MS;
 }
 
-function getUpdateTime(row: FlowRow): number {
-  return Date.parse(row.lastUpdateDateTime ?? '') || 0;
-}
-
 /** One flow can be published four times, so only the point's one reporter counts. */
 function buildReading(row: FlowRow): GasFlowReading | null {
-  const point = findGasPoint(row.pointKey);
+  const point = row.pointKey === TWYNHOLM.id ? TWYNHOLM : findGasPoint(row.pointKey);
   if (point?.reporter !== row.operatorKey) return null;
   if (row.value === null || row.isNA === 1 || isPartOfDay(row)) return null;
   if (row.unit !== 'kWh/d') {
@@ -57,16 +54,18 @@ function buildReading(row: FlowRow): GasFlowReading | null {
     toArea: isEntry ? point.areaA : point.areaB,
     gasDay: row.periodFrom.slice(0, 10),
     gwhPerDay: shiftDecimal(row.value, -6),
+    revisedAtMs: Date.parse(row.lastUpdateDateTime ?? '') || undefined,
   };
 }
 
 export function decodeFlows(reply: ProviderReply, context: DecodeContext): GasFlowBatch[] {
   const flowRows = readFlowRows(reply, context);
   const readings = flowRows
-    .map((row) => ({ row, updatedAtMs: getUpdateTime(row) }))
-    .sort((entryA, entryB) => entryA.updatedAtMs - entryB.updatedAtMs)
-    .flatMap(({ row }) => buildReading(row) ?? []);
-  const rows = normalizeRows(readings, READING_RULES, context);
+    .flatMap((row) => buildReading(row) ?? [])
+    .sort((readingA, readingB) => (readingA.revisedAtMs ?? 0) - (readingB.revisedAtMs ?? 0));
+  const rows = subtractIrishTransit(normalizeRows(readings, READING_RULES, context)).sort(
+    (rowA, rowB) => (READING_RULES.getKey(rowA) < READING_RULES.getKey(rowB) ? -1 : 1),
+  );
   warnAboutUnknownPoints(flowRows, context);
   return rows.length > 0 ? [{ kind: 'gas-flows', rows }] : [];
 }

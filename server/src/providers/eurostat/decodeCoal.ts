@@ -47,5 +47,5 @@ export function decodeCoal(reply: ProviderReply, context: DecodeContext): CoalBa
 
   const readings = buildReadings(selectObservations(dataset, COAL_QUERY, context));
   const rows = normalizeRows(readings, READING_RULES, context);
-  return rows.length > 0 ? [{ kind: 'coal', rows }] : [];
+  return rows.length > 0 ? [{ kind: 'coal', rows, revisedAtMs: dataset.revisedAtMs }] : [];
 }

@@ -34,5 +34,7 @@ export function decodeGasConsumption(
       consumptionTWh: value / TERAJOULES_PER_TWH,
     }));
   const rows = normalizeRows(readings, READING_RULES, context);
-  return rows.length > 0 ? [{ kind: 'gas-consumption', rows }] : [];
+  return rows.length > 0
+    ? [{ kind: 'gas-consumption', rows, revisedAtMs: dataset.revisedAtMs }]
+    : [];
 }

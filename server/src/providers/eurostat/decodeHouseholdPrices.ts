@@ -29,5 +29,7 @@ export function decodeHouseholdPrices(
       estimated: isEstimated,
     }));
   const rows = normalizeRows(prices, PRICE_RULES, context);
-  return rows.length > 0 ? [{ kind: 'household-prices', rows }] : [];
+  return rows.length > 0
+    ? [{ kind: 'household-prices', rows, revisedAtMs: dataset.revisedAtMs }]
+    : [];
 }

@@ -92,5 +92,5 @@ export function decodeOil(reply: ProviderReply, context: DecodeContext): OilBatc
 
   const buildRows = isEmergencyReply(dataset, context.target) ? buildEmergencyRows : buildStockRows;
   const rows = normalizeRows(buildRows(dataset, context), STOCK_RULES, context);
-  return rows.length > 0 ? [{ kind: 'oil', rows }] : [];
+  return rows.length > 0 ? [{ kind: 'oil', rows, revisedAtMs: dataset.revisedAtMs }] : [];
 }

@@ -26,6 +26,8 @@ export interface Dataset {
   /** Lower case. Undefined when the reply has no `extension`. */
   code: string | undefined;
   isFetched: boolean;
+  /** Eurostat dates the whole dataset, not its figures. */
+  revisedAtMs: number | undefined;
   dimensions: Dimension[];
   values: Record<string, number | null>;
   flags: Record<string, unknown>;
@@ -49,6 +51,7 @@ const datasetSchema = z.object({
   dimension: recordSchema,
   value: measuresByKeySchema,
   status: recordSchema.nullish(),
+  updated: z.string().nullish(),
   extension: z.object({ id: z.string().optional() }).nullish(),
 });
 
@@ -101,6 +104,7 @@ export function readDataset(reply: ProviderReply): Dataset | null {
     })),
     values: json.value,
     isFetched: isFetched(reply),
+    revisedAtMs: Date.parse(json.updated ?? '') || undefined,
     flags: json.status ?? {},
   };
 }

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../../../../src/domain/places/Country';
 import type { Facility } from '../../../../src/domain/reserves/Facility';
 import type { FacilityBatch } from '../../datasets/batch';
+import type { Revised } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -52,6 +53,20 @@ function isOpen(row: ReportRow): boolean {
   return row.status !== 'N' && row.workingGasVolume !== null && row.workingGasVolume !== 0;
 }
 
+/** Status N and "-" mean "no data", which says nothing about whether the site operates. */
+function isClosed(row: ReportRow): boolean {
+  return row.status !== 'N' && row.workingGasVolume === 0;
+}
+
+function isUnreported(row: ReportRow): boolean {
+  return row.status === 'N' || row.gasInStorage === null;
+}
+
+/** The median, so that one mistyped date does not date the whole listing. */
+function findListingDay(rows: ReportRow[]): string | undefined {
+  return rows.map((row) => row.gasDayStart).sort()[Math.floor(rows.length / 2)];
+}
+
 /** One EIC can appear on several days, or under both its former and its present operator. */
 function selectCurrentRows(rows: FacilityRow[]): FacilityRow[] {
   const sortedRows = rows.toSorted(
@@ -69,7 +84,7 @@ function findStatedPosition({ latitude: lat, longitude: lon }: ReportRow): Coord
   return isInEurope ? { lat, lon } : undefined;
 }
 
-function buildFacility(row: FacilityRow, context: DecodeContext): Facility | null {
+function buildFacility(row: FacilityRow, context: DecodeContext): (Facility & Revised) | null {
   const site = findStorageSite(row.code);
   const position = findStatedPosition(row) ?? site;
   if (!position || !row.country) {
@@ -91,6 +106,7 @@ function buildFacility(row: FacilityRow, context: DecodeContext): Facility | nul
     levelDate: row.gasInStorage === null ? null : row.gasDayStart,
     pooled: site?.pooled ?? POOL_NAME_PATTERN.test(name),
     estimated: row.status === 'E',
+    revisedAtMs: row.updatedAt,
   };
 }
 
@@ -113,7 +129,9 @@ export function decodeFacilities(reply: ProviderReply, context: DecodeContext): 
     {
       kind: 'facilities',
       rows: normalizeRows(facilities, FACILITY_RULES, context),
-      closedIds: currentRows.filter((row) => !isOpen(row)).map((row) => row.code),
+      closedIds: currentRows.filter(isClosed).map((row) => row.code),
+      unreportedIds: currentRows.filter(isUnreported).map((row) => row.code),
+      gasDay: findListingDay(currentRows),
     },
   ];
 }

@@ -44,6 +44,7 @@ function buildReading(area: string, row: ReportRow): GasStorageReading {
     estimated: row.status === 'E',
     // An area with storage uses gas, so a yearly use of 0 stands for "unknown".
     yearlyUseTWh: measures?.consumption || null,
+    revisedAtMs: row.updatedAt,
   };
 }
 

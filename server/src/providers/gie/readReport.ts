@@ -17,11 +17,23 @@ const textMeasureSchema = z
   .transform((text) => (MISSING_MARKERS.has(text) ? null : parseDecimal(text)))
   .pipe(z.number().nullable());
 
+/** GIE states no time zone. UTC keeps the order, which is all that revisions need. */
+const updateTimeSchema = z
+  .string()
+  .transform((text) => Date.parse(`${text.replace(' ', 'T')}Z`))
+  .pipe(z.number())
+  .optional()
+  .catch(undefined);
+
+/** A third root beside `eu` and `ne`, which repeats countries with other figures. */
+const ADDITIONAL_ROOT_CODE = 'ai';
+
 const rowFieldsSchema = z.object({
   code: z.string(),
   name: z.string().nullish(),
   url: z.string().nullish(),
   gasDayStart: dateSchema,
+  updatedAt: updateTimeSchema,
   /** `C` confirmed, `E` estimated or `N` no data. */
   status: z.string().nullish(),
   gasInStorage: textMeasureSchema,
@@ -79,10 +91,14 @@ export function readReport(reply: ProviderReply): Report {
     assertStorageDataset(json);
   }
   const report = parseShape(json, reportSchema, 'an AGSI storage report');
-  return { pageCount: report.last_page ?? 1, rows: report.data };
+  const rows = report.data.filter(({ code }) => code.toLowerCase() !== ADDITIONAL_ROOT_CODE);
+  return { pageCount: report.last_page ?? 1, rows };
 }
 
-/** Maps GIE's country code to ours. Britain is `GB` before Brexit and `GB*` since. */
+/**
+ * Maps GIE's country code to ours. Britain is `GB` before Brexit and `GB*` since. No other starred
+ * code is a country's total.
+ */
 export function findCountryCode(gieCode: string): string | undefined {
-  return findArea(gieCode.toUpperCase().replace('*', ''))?.code;
+  return findArea(gieCode.toUpperCase().replace('GB*', 'GB'))?.code;
 }
