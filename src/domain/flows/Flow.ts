@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, measureSchema } from '../shared/fields';
+import { dateSchema, instantSchema, measureSchema } from '../shared/fields';
 
 export const flowKindSchema = z.enum(['power', 'gas']);
 
@@ -12,6 +12,8 @@ export const flowSchema = z.object({
   unit: z.enum(['MW', 'GWh/d']),
   pointId: z.string().nullable(),
   minutes: measureSchema.optional(),
+  /** The cut-off of a running power day: the instant at which all its values end. */
+  until: instantSchema.optional(),
 });
 
 export type FlowKind = z.infer<typeof flowKindSchema>;

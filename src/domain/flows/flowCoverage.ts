@@ -36,12 +36,31 @@ export function listMissingFlows(kind: FlowKind, date: string, flows: readonly F
   return listRequiredFlows(kind, date).filter((flow) => !reportedKeys.has(getRequirementKey(flow)));
 }
 
-/** The fraction of the required flows that have a value. A partial power day does not count. */
-export function getFlowCoverage(kind: FlowKind, date: string, flows: readonly Flow[]): number {
-  const requiredMinutes = getRequiredMinutes(date);
-  const wholeDayFlows = flows.filter(({ minutes }) => !minutes || minutes >= requiredMinutes);
-  const requiredCount = listRequiredFlows(kind, date).length;
-  return (requiredCount - listMissingFlows(kind, date, wholeDayFlows).length) / requiredCount;
+/** One day's rows as the API gives them: `flows`, then a null row for each missing one. */
+export function addMissingFlows(kind: FlowKind, date: string, flows: readonly Flow[]): Flow[] {
+  return [...flows, ...listMissingFlows(kind, date, flows)];
+}
+
+/** Whether a power flow is reported for less than `requiredMinutes`. */
+export function isShortFlow({ value, minutes }: Flow, requiredMinutes: number): boolean {
+  return value !== null && (minutes ?? requiredMinutes) < requiredMinutes;
+}
+
+/**
+ * The fraction of the required flows that are neither null nor short. `flows` must include the null
+ * rows of `addMissingFlows`.
+ */
+export function getFlowCoverage(
+  kind: FlowKind,
+  date: string,
+  flows: readonly Flow[],
+  requiredMinutes = getRequiredMinutes(date),
+): number {
+  const requiredKeys = new Set(listRequiredFlows(kind, date).map(getRequirementKey));
+  const incompleteFlows = flows
+    .filter((flow) => flow.value === null || isShortFlow(flow, requiredMinutes))
+    .filter((flow) => requiredKeys.has(getRequirementKey(flow)));
+  return (requiredKeys.size - incompleteFlows.length) / requiredKeys.size;
 }
 
 /** Whether an ended day has 90% of its required flows. */

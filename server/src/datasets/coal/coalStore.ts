@@ -7,7 +7,6 @@ import {
 import { addMonths } from '../../../../src/domain/time/calendar';
 import type { Queryable } from '../../database/pool';
 import type { CoalBatch } from '../batch';
-import { toEstimateFlag } from '../shared/estimateFlag';
 import {
   toLabelledResult,
   toReadResult,
@@ -15,28 +14,30 @@ import {
   type ReadResult,
 } from '../shared/results';
 import { resolveStockQuery, type StockQuery } from '../shared/stockQuery';
-import { upsertRows, type Table } from '../shared/upsert';
+import { upsertMeasures, type MeasureTable } from '../shared/upsertMeasures';
 
-const COAL_MONTHS: Table<CoalReading> = {
+const COAL_MONTHS: MeasureTable<CoalReading> = {
   name: 'coal_months',
   keyColumns: [
     ['country', 'text', (row) => row.country],
     ['period', 'text', (row) => row.period],
     ['fuel', 'text', (row) => row.fuel],
   ],
-  valueColumns: [
-    ['stock_thousand_tonnes', 'float8', (row) => row.stockThousandTonnes],
-    ['deliveries_thousand_tonnes', 'float8', (row) => row.deliveriesThousandTonnes],
-    [
-      'is_stock_estimated',
-      'boolean',
-      (row) => toEstimateFlag(row.stockThousandTonnes, row.stockEstimated),
-    ],
-    [
-      'are_deliveries_estimated',
-      'boolean',
-      (row) => toEstimateFlag(row.deliveriesThousandTonnes, row.deliveriesEstimated),
-    ],
+  measures: [
+    {
+      valueColumn: 'stock_thousand_tonnes',
+      flagColumn: 'is_stock_estimated',
+      revisionColumn: 'stock_revised_at',
+      getValue: (row) => row.stockThousandTonnes,
+      isEstimated: (row) => row.stockEstimated,
+    },
+    {
+      valueColumn: 'deliveries_thousand_tonnes',
+      flagColumn: 'are_deliveries_estimated',
+      revisionColumn: 'deliveries_revised_at',
+      getValue: (row) => row.deliveriesThousandTonnes,
+      isEstimated: (row) => row.deliveriesEstimated,
+    },
   ],
 };
 
@@ -66,7 +67,7 @@ export async function writeCoal(client: Queryable, batch: CoalBatch): Promise<Ba
     (row) => row.stockThousandTonnes !== null || row.deliveriesThousandTonnes !== null,
   );
   const months = rows.map((row) => row.period);
-  return toLabelledResult(months, await upsertRows(client, COAL_MONTHS, rows));
+  return toLabelledResult(months, await upsertMeasures(client, COAL_MONTHS, { ...batch, rows }));
 }
 
 export async function readCoal(

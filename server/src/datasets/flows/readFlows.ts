@@ -8,12 +8,13 @@ import {
   type FlowDirection,
 } from '../../../../src/domain/flows/dailyFlows';
 import {
+  addMissingFlows,
   findBestCoveredDay,
   getFlowCoverage,
   isCompleteFlowDay,
-  listMissingFlows,
   type FlowDayCoverage,
 } from '../../../../src/domain/flows/flowCoverage';
+import { listFlowsUntilCutOff, type RunningMeans } from '../../../../src/domain/flows/flowCutOff';
 import { chooseProvider } from '../../../../src/domain/sources/providerPreference';
 import {
   getGasDay,
@@ -39,12 +40,17 @@ interface PowerFlowRecord extends FlowDirection {
   meanMw: number;
   minutes: number;
   reportedUntil: Date;
+  runningMeans: RunningMeans;
 }
 
-async function readPowerFlows(database: Queryable, date: string): Promise<ReadResult<Flow>> {
+async function readPowerFlows(
+  database: Queryable,
+  date: string,
+  nowMs: number,
+): Promise<ReadResult<Flow>> {
   const { rows } = await database.query<PowerFlowRecord>(
     `SELECT provider, from_area AS "fromArea", to_area AS "toArea", mean_mw AS "meanMw", minutes,
-            reported_until AS "reportedUntil"
+            reported_until AS "reportedUntil", running_means AS "runningMeans"
      FROM power_flow_days
      WHERE market_date = $1
      ORDER BY provider, from_area, to_area`,
@@ -58,7 +64,10 @@ async function readPowerFlows(database: Queryable, date: string): Promise<ReadRe
   }));
   const choice = chooseProvider(candidates, getMarketDayStart(date));
   if (!choice) return { rows: [], sources: [] };
-  const flows = choice.records.map((record) => toPowerFlow({ ...record, date }));
+  const flows =
+    date < getMarketDate(nowMs)
+      ? choice.records.map((record) => toPowerFlow({ ...record, date }))
+      : listFlowsUntilCutOff(date, choice.records);
   return toReadResult(flows, [choice.provider]);
 }
 
@@ -84,10 +93,9 @@ async function readFlowDay(
 ): Promise<ReadResult<Flow>> {
   const { rows, sources } =
     kind === 'power'
-      ? await readPowerFlows(database, date)
+      ? await readPowerFlows(database, date, nowMs)
       : await readGasFlows(database, date, nowMs);
-  const missingRows = rows.length > 0 ? listMissingFlows(kind, date, rows) : [];
-  return { rows: [...rows, ...missingRows], sources };
+  return { rows: rows.length > 0 ? addMissingFlows(kind, date, rows) : [], sources };
 }
 
 async function findStoredDateBefore(
@@ -126,7 +134,8 @@ async function readNewestCompleteDay(
 
 /**
  * One day's flows from one provider, with a null row for each required flow that is missing. A day
- * with nothing reported has no rows, nor has a running gas day.
+ * with nothing reported has no rows, nor has a running gas day. A running power day ends at its
+ * cut-off.
  */
 export function readFlows(database: Queryable, query: FlowQuery): Promise<ReadResult<Flow>> {
   const { date } = query;

@@ -1,16 +1,33 @@
 import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import {
   listDailyPowerFlows,
-  selectEndedGasDays,
+  toGasFlow,
   type DailyPowerFlow,
   type FlowDirection,
 } from '../../../../src/domain/flows/dailyFlows';
+import {
+  addMissingFlows,
+  getFlowCoverage,
+  isCompleteFlowDay,
+} from '../../../../src/domain/flows/flowCoverage';
+import { listRunningMeans, type RunningMeans } from '../../../../src/domain/flows/flowCutOff';
+import { groupBy } from '../../../../src/domain/shared/groupBy';
+import { getMarketDaySpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import type { GasFlowBatch, GasFlowReading, PowerFlowBatch } from '../batch';
-import { toLabelledResult, type BatchResult } from '../shared/results';
+import { listDeliveredDates, toLabelledResult, type BatchResult } from '../shared/results';
+import { trackRevisions } from '../shared/revision';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';
 
-const POWER_FLOW_DAYS: Table<DailyPowerFlow & FlowDirection & { provider: ProviderId }> = {
+/** A correction can lack a few intervals. A response with less of the stored time is ignored. */
+const MIN_PERCENT_OF_STORED_MINUTES = 90;
+
+interface PowerFlowRow extends DailyPowerFlow, FlowDirection {
+  provider: ProviderId;
+  runningMeans: RunningMeans;
+}
+
+const POWER_FLOW_DAYS: Table<PowerFlowRow> = {
   name: 'power_flow_days',
   keyColumns: [
     ['market_date', 'date', (row) => row.date],
@@ -22,11 +39,12 @@ const POWER_FLOW_DAYS: Table<DailyPowerFlow & FlowDirection & { provider: Provid
     ['mean_mw', 'float8', (row) => row.meanMw],
     ['minutes', 'integer', (row) => row.minutes],
     ['reported_until', 'timestamptz', (row) => toTimestamp(row.reportedUntilMs)],
+    ['running_means', 'jsonb', (row) => JSON.stringify(row.runningMeans)],
   ],
-  updateCondition: 'excluded.minutes >= stored.minutes',
+  updateCondition: `100 * excluded.minutes >= ${MIN_PERCENT_OF_STORED_MINUTES} * stored.minutes`,
 };
 
-const GAS_FLOW_DAYS: Table<GasFlowReading> = {
+const GAS_FLOW_DAYS = trackRevisions<GasFlowReading>({
   name: 'gas_flow_days',
   keyColumns: [
     ['gas_day', 'date', (row) => row.gasDay],
@@ -35,27 +53,41 @@ const GAS_FLOW_DAYS: Table<GasFlowReading> = {
     ['to_area', 'text', (row) => row.toArea],
   ],
   valueColumns: [['gwh_per_day', 'float8', (row) => row.gwhPerDay]],
-};
+});
 
 export async function writePowerFlows(
   client: Queryable,
   provider: ProviderId,
   { fromArea, toArea, points }: PowerFlowBatch,
 ): Promise<BatchResult> {
-  const rows = listDailyPowerFlows(points).map((day) => ({ ...day, provider, fromArea, toArea }));
+  const rows = listDailyPowerFlows(points).map((day) => {
+    const isFinished = day.reportedUntilMs >= getMarketDaySpan(day.date).endMs;
+    const runningMeans = isFinished ? [] : listRunningMeans(day, points);
+    return { ...day, provider, fromArea, toArea, runningMeans };
+  });
   return {
     rowCount: rows.length,
     newestMs: points.findLast((point) => point.value !== null)?.startMs ?? null,
     hasChanged: await upsertRows(client, POWER_FLOW_DAYS, rows),
+    deliveredDates: listDeliveredDates(rows),
   };
+}
+
+function listCompleteGasDays(rows: readonly GasFlowReading[]): string[] {
+  return [...groupBy(rows.map(toGasFlow), (flow) => flow.date)]
+    .map(([date, flows]) => ({
+      date,
+      coverage: getFlowCoverage('gas', date, addMissingFlows('gas', date, flows)),
+    }))
+    .filter(isCompleteFlowDay)
+    .map(({ date }) => date);
 }
 
 export async function writeGasFlows(
   client: Queryable,
-  batch: GasFlowBatch,
-  nowMs: number,
+  { rows }: GasFlowBatch,
 ): Promise<BatchResult> {
-  const rows = selectEndedGasDays(batch.rows, nowMs);
   const gasDays = rows.map((row) => row.gasDay);
-  return toLabelledResult(gasDays, await upsertRows(client, GAS_FLOW_DAYS, rows));
+  const hasChanged = await upsertRows(client, GAS_FLOW_DAYS, rows);
+  return { ...toLabelledResult(gasDays, hasChanged), deliveredDates: listCompleteGasDays(rows) };
 }

@@ -29,6 +29,7 @@ const SELECT_STORAGE = `
            ) AS "fullPctYearAgo"
     FROM gas_storage_days AS stored
     WHERE area = selection.area AND gas_day BETWEEN selection.first_day AND selection.last_day
+      AND num_nonnulls(gas_in_storage_twh, full_pct, injection_twh, withdrawal_twh) > 0
     ORDER BY gas_day
   ) AS storage
   ORDER BY storage."gasDay"`;

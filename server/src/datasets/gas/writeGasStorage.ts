@@ -6,9 +6,23 @@ import type {
   GasStorageReading,
 } from '../batch';
 import { toLabelledResult, type BatchResult } from '../shared/results';
-import { upsertRows, type Table } from '../shared/upsert';
+import { listRevisedRows, trackRevisions, type Revised } from '../shared/revision';
+import { upsertRows } from '../shared/upsert';
 
-const GAS_STORAGE_DAYS: Table<GasStorageReading> = {
+const DAILY_MEASURES = ['gas_in_storage_twh', 'full_pct', 'injection_twh', 'withdrawal_twh'];
+
+const HAS_MEASURE = DAILY_MEASURES.map((name) => `excluded.${name} IS NOT NULL`).join(' OR ');
+
+const LACKS_STORED_MEASURE = DAILY_MEASURES.map(
+  (name) => `(excluded.${name} IS NULL AND stored.${name} IS NOT NULL)`,
+).join(' OR ');
+
+/**
+ * GIE's "-" withdraws only an estimate. A stored estimate is replaced whole, and stays as a row of
+ * nulls if withdrawn, so that an older revision cannot restore it. A confirmed day keeps the values
+ * that a new row lacks, and therefore ignores a thinner estimate, whose flag would not fit them.
+ */
+const GAS_STORAGE_DAYS = trackRevisions<GasStorageReading>({
   name: 'gas_storage_days',
   keyColumns: [
     ['area', 'text', (row) => row.area],
@@ -23,16 +37,19 @@ const GAS_STORAGE_DAYS: Table<GasStorageReading> = {
     ['yearly_use_twh', 'float8', (row) => row.yearlyUseTWh],
     ['is_estimated', 'boolean', (row) => row.estimated],
   ],
-};
+  replaceCondition: 'stored.is_estimated',
+  updateCondition: `stored.is_estimated OR NOT (${LACKS_STORED_MEASURE})
+    OR (NOT excluded.is_estimated AND (${HAS_MEASURE}))`,
+});
 
-const GAS_CONSUMPTION_MONTHS: Table<GasConsumptionReading> = {
+const GAS_CONSUMPTION_MONTHS = trackRevisions<GasConsumptionReading & Revised>({
   name: 'gas_consumption_months',
   keyColumns: [
     ['area', 'text', (row) => row.area],
     ['period', 'text', (row) => row.period],
   ],
   valueColumns: [['consumption_twh', 'float8', (row) => row.consumptionTWh]],
-};
+});
 
 function hasDailyMeasure(row: GasStorageReading): boolean {
   const measures = [row.gasInStorageTWh, row.fullPct, row.injectionTWh, row.withdrawalTWh];
@@ -41,17 +58,21 @@ function hasDailyMeasure(row: GasStorageReading): boolean {
 
 export async function writeGasStorage(
   client: Queryable,
-  batch: GasStorageBatch,
+  { rows }: GasStorageBatch,
 ): Promise<BatchResult> {
-  const rows = batch.rows.filter(hasDailyMeasure);
-  const gasDays = rows.map((row) => row.gasDay);
-  return toLabelledResult(gasDays, await upsertRows(client, GAS_STORAGE_DAYS, rows));
+  const hasChanged = await upsertRows(client, GAS_STORAGE_DAYS, rows);
+  const reportedDays = rows.filter(hasDailyMeasure).map((row) => row.gasDay);
+  const confirmedDays = rows
+    .filter((row) => row.fullPct !== null && !row.estimated)
+    .map((row) => row.gasDay);
+  return { ...toLabelledResult(reportedDays, hasChanged), deliveredDates: confirmedDays };
 }
 
 export async function writeGasConsumption(
   client: Queryable,
-  { rows }: GasConsumptionBatch,
+  batch: GasConsumptionBatch,
 ): Promise<BatchResult> {
+  const rows = listRevisedRows(batch);
   const months = rows.map((row) => row.period);
   return toLabelledResult(months, await upsertRows(client, GAS_CONSUMPTION_MONTHS, rows));
 }

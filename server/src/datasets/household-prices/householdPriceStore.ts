@@ -2,9 +2,10 @@ import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPric
 import type { Queryable } from '../../database/pool';
 import type { HouseholdPriceBatch } from '../batch';
 import { toLabelledResult, type BatchResult } from '../shared/results';
-import { upsertRows, type Table } from '../shared/upsert';
+import { listRevisedRows, trackRevisions, type Revised } from '../shared/revision';
+import { upsertRows } from '../shared/upsert';
 
-const HOUSEHOLD_PRICES: Table<HouseholdPrice> = {
+const HOUSEHOLD_PRICES = trackRevisions<HouseholdPrice & Revised>({
   name: 'household_prices',
   keyColumns: [
     ['country', 'text', (row) => row.country],
@@ -14,7 +15,7 @@ const HOUSEHOLD_PRICES: Table<HouseholdPrice> = {
     ['eur_per_kwh', 'float8', (row) => row.eurPerKWh],
     ['is_estimated', 'boolean', (row) => row.estimated],
   ],
-};
+});
 
 function getFirstMonth(halfYear: string): string {
   return halfYear.replace('S1', '01').replace('S2', '07');
@@ -22,8 +23,9 @@ function getFirstMonth(halfYear: string): string {
 
 export async function writeHouseholdPrices(
   client: Queryable,
-  { rows }: HouseholdPriceBatch,
+  batch: HouseholdPriceBatch,
 ): Promise<BatchResult> {
+  const rows = listRevisedRows(batch);
   const months = rows.map((row) => getFirstMonth(row.period));
   return toLabelledResult(months, await upsertRows(client, HOUSEHOLD_PRICES, rows));
 }

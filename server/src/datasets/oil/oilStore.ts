@@ -2,7 +2,6 @@ import type { OilStock } from '../../../../src/domain/reserves/OilStock';
 import { selectReportedOilStocks } from '../../../../src/domain/reserves/oilStocks';
 import type { Queryable } from '../../database/pool';
 import type { OilBatch } from '../batch';
-import { toEstimateFlag } from '../shared/estimateFlag';
 import {
   toLabelledResult,
   toReadResult,
@@ -10,34 +9,36 @@ import {
   type ReadResult,
 } from '../shared/results';
 import { resolveStockQuery, type StockQuery } from '../shared/stockQuery';
-import { upsertRows, type Table } from '../shared/upsert';
+import { upsertMeasures, type MeasureTable } from '../shared/upsertMeasures';
 
-const OIL_MONTHS: Table<OilStock> = {
+const OIL_MONTHS: MeasureTable<OilStock> = {
   name: 'oil_months',
   keyColumns: [
     ['country', 'text', (row) => row.country],
     ['period', 'text', (row) => row.period],
   ],
-  valueColumns: [
-    ['thousand_tonnes', 'float8', (row) => row.thousandTonnes],
-    ['emergency_days', 'float8', (row) => row.emergencyDays],
-    [
-      'is_stock_estimated',
-      'boolean',
-      (row) => toEstimateFlag(row.thousandTonnes, row.stockEstimated),
-    ],
-    [
-      'is_cover_estimated',
-      'boolean',
-      (row) => toEstimateFlag(row.emergencyDays, row.coverEstimated),
-    ],
+  measures: [
+    {
+      valueColumn: 'thousand_tonnes',
+      flagColumn: 'is_stock_estimated',
+      revisionColumn: 'stock_revised_at',
+      getValue: (row) => row.thousandTonnes,
+      isEstimated: (row) => row.stockEstimated,
+    },
+    {
+      valueColumn: 'emergency_days',
+      flagColumn: 'is_cover_estimated',
+      revisionColumn: 'cover_revised_at',
+      getValue: (row) => row.emergencyDays,
+      isEstimated: (row) => row.coverEstimated,
+    },
   ],
 };
 
 export async function writeOil(client: Queryable, batch: OilBatch): Promise<BatchResult> {
   const rows = selectReportedOilStocks(batch.rows);
   const months = rows.map((row) => row.period);
-  return toLabelledResult(months, await upsertRows(client, OIL_MONTHS, rows));
+  return toLabelledResult(months, await upsertMeasures(client, OIL_MONTHS, { ...batch, rows }));
 }
 
 export async function readOil(

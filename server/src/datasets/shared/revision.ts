@@ -1,8 +1,16 @@
-import { toTimestamp, type Table } from './upsert';
+import { toTimestamp, type Column, type Table } from './upsert';
 
 export interface Revised {
   /** When the provider last changed the data. Undefined if it does not say. */
   revisedAtMs?: number;
+}
+
+function getRevisionTime({ revisedAtMs }: Revised): string | null {
+  return revisedAtMs === undefined ? null : toTimestamp(revisedAtMs);
+}
+
+export function createRevisionColumn(columnName: string): Column<Revised> {
+  return [columnName, 'timestamptz', getRevisionTime];
 }
 
 /** Stores each row's revision time in `columnName`, and lets no older revision update the row. */
@@ -10,11 +18,9 @@ export function trackRevisions<Row extends Revised>(
   table: Table<Row>,
   columnName = 'revised_at',
 ): Table<Row> {
-  const getRevisionTime = ({ revisedAtMs }: Row): string | null =>
-    revisedAtMs === undefined ? null : toTimestamp(revisedAtMs);
   return {
     ...table,
-    valueColumns: [...table.valueColumns, [columnName, 'timestamptz', getRevisionTime]],
+    valueColumns: [...table.valueColumns, createRevisionColumn(columnName)],
     updateCondition: `(excluded.${columnName} < stored.${columnName}) IS NOT TRUE
       AND (${table.updateCondition ?? 'true'})`,
   };
