@@ -1,21 +1,22 @@
 import type { Flow, FlowKind } from './Flow';
-import { groupBy } from '../shared/groupBy';
 import { addDays, type DateRange } from '../time/calendar';
-import { getGasDay, getMarketDate } from '../time/marketTime';
-import { isPartialDay } from '../time/dayCoverage';
-import { isCompleteFlowDay, listMissingFlows } from './flowCoverage';
+import { countMinutes, getGasDay, getMarketDate, getMarketDayStart } from '../time/marketTime';
+import { getRequiredMinutes, MIN_REPORTED_FRACTION } from '../time/dayCoverage';
+import { getFlowCoverage, isCompleteFlowDay, isShortFlow } from './flowCoverage';
 
 const HISTORY_DAYS = 30;
 
-/** One reply's flows, with what qualifies them. */
+/** One response's flows, with what qualifies them. */
 export interface FlowDay {
   kind: FlowKind;
   date: string;
   unit: Flow['unit'];
   flows: readonly Flow[];
-  /** Whether the day has not ended yet. */
+  /** Whether the day has not ended, or had not when the response was built. */
   isRunning: boolean;
-  /** The flows of an ended day that cover under 90% of its time. */
+  /** The cut-off of a running power day, at which all its flows end. */
+  untilMs: number | null;
+  /** The flows that cover under 90% of an ended day, or of the time up to the cut-off. */
   shortFlows: ReadonlySet<Flow>;
   /** Whether over a tenth of the required flows are null or short. */
   isPartial: boolean;
@@ -31,18 +32,23 @@ export function isFlowDayRunning(kind: FlowKind, date: string, nowMs: number): b
   return date >= (kind === 'gas' ? getGasDay(nowMs) : getMarketDate(nowMs));
 }
 
-/** The date is the rows' own, so a cached reply never passes for a later day. */
+function getRequiredMinutesUntil(date: string, untilMs: number | null): number {
+  if (untilMs === null) return 0;
+  return MIN_REPORTED_FRACTION * countMinutes({ startMs: getMarketDayStart(date), endMs: untilMs });
+}
+
+/** The date is the rows' own, so a cached response never passes for a later day. */
 export function getFlowDay(flows: readonly Flow[], nowMs: number): FlowDay | null {
   if (!flows[0]) return null;
   const { kind, date, unit } = flows[0];
-  const isRunning = isFlowDayRunning(kind, date, nowMs);
-  const reportedFlows = flows.filter((flow) => flow.value !== null);
-  const shortFlows = [...groupBy(reportedFlows, (flow) => flow.minutes ?? null)].flatMap(
-    ([minutes, group]) =>
-      !isRunning && minutes !== null && isPartialDay(date, minutes) ? group : [],
-  );
-  const requiredCount = listMissingFlows(kind, date, []).length;
-  const incompleteCount = flows.length - reportedFlows.length + shortFlows.length;
-  const isPartial = !isCompleteFlowDay({ date, coverage: 1 - incompleteCount / requiredCount });
-  return { kind, date, unit, flows, isRunning, shortFlows: new Set(shortFlows), isPartial };
+  const until = flows.find((flow) => flow.until)?.until;
+  const untilMs = until ? Date.parse(until) : null;
+  const isRunning = untilMs !== null || isFlowDayRunning(kind, date, nowMs);
+  const requiredMinutes = isRunning
+    ? getRequiredMinutesUntil(date, untilMs)
+    : getRequiredMinutes(date);
+  const shortFlows = new Set(flows.filter((flow) => isShortFlow(flow, requiredMinutes)));
+  const coverage = getFlowCoverage(kind, date, flows, requiredMinutes);
+  const isPartial = !isCompleteFlowDay({ date, coverage });
+  return { kind, date, unit, flows, isRunning, untilMs, shortFlows, isPartial };
 }

@@ -1,6 +1,6 @@
 import { countMinutes, getMarketDaySpan } from './marketTime';
 
-const MIN_REPORTED_FRACTION = 0.9;
+export const MIN_REPORTED_FRACTION = 0.9;
 
 /** The least reported time with which the Central European day is not partial. */
 export function getRequiredMinutes(date: string): number {
