@@ -1,11 +1,13 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createServices, type AppEnvironment } from './src/di/createServices';
 import { Toast } from './src/presentation/components/molecules/Screen/Toast';
 import { useAppStartup } from './src/presentation/hooks/App/useAppStartup';
 import { ServicesContext } from './src/presentation/hooks/App/useServices';
+import { LocaleProvider } from './src/presentation/i18n/LocaleProvider';
 import { RootNavigator } from './src/presentation/navigation/RootNavigator';
 
 void SplashScreen.preventAutoHideAsync();
@@ -15,11 +17,17 @@ export function App(environment: AppEnvironment): ReactElement {
   const isReady = useAppStartup(services);
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="light" />
-        {isReady && <RootNavigator onReady={SplashScreen.hide} />}
-        <Toast />
-      </SafeAreaProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="light" />
+          {isReady && (
+            <LocaleProvider>
+              <RootNavigator onReady={SplashScreen.hide} />
+              <Toast />
+            </LocaleProvider>
+          )}
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

@@ -1,5 +1,4 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Metro handles `import()` itself; Jest needs it compiled to `require`.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  plugins: ['@lingui/babel-plugin-lingui-macro'],
 };

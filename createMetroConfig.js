@@ -5,6 +5,8 @@ module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   // The dev entries import from outside their own directory.
   config.watchFolders = [__dirname];
+  config.resolver.sourceExts.push('po');
+  config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
   // Inline requires evaluate a module when it is first used, not at start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

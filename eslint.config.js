@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
 
 const forbidImports = (target, from) => ({ target, from });
 
@@ -48,6 +49,43 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/presentation/**/*.{ts,tsx}'],
+    ignores: ['src/presentation/components/theme/**', 'src/presentation/i18n/languages.ts'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-expression-in-message': 'error',
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          ignore: [
+            // Codes, keys and icon names: one token that starts in lower case.
+            '^[a-z/:-][\\w/:.-]*$',
+            // Unit symbols, which every language shares.
+            '^[^a-zA-Z]*(([kMGT]Wh?|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
+          ],
+          ignoreNames: [
+            'name',
+            'pattern',
+            'testID',
+            'columns',
+            'initialRouteName',
+            { regex: { pattern: '^CSV_|_CODES?$' } },
+          ],
+          ignoreFunctions: ['Error', 'openScreen', 'navigation.*', 'StyleSheet.create'],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/[a-z]{2}/], JSXAttribute[name.name=/^(aria-label|label|title|text|detail|caption|message|placeholder|unit)$/] > Literal[value=/^[a-z]{2,}$/]',
+          message: 'Displayed text must be a message. Use the t macro.',
+        },
+      ],
     },
   },
   {

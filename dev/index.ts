@@ -4,9 +4,11 @@ import { createElement } from 'react';
 import { App } from '../App';
 import type { AppEnvironment } from '../src/di/createServices';
 import { createAxiosEnergyApi } from '../src/infrastructure/api/createAxiosEnergyApi';
+import { LANGUAGES } from '../src/presentation/i18n/languages';
 import { browserSharing } from './browser/browserSharing';
 import { BrowserSceneMap } from './browser/map/BrowserSceneMap';
 import { DATA_NOTICE } from './dataNotice';
+import { PSEUDO_LANGUAGE } from './pseudoLanguage';
 
 /** Browsers cap local storage at about 5 MB. */
 const BROWSER_CACHE_LIMIT_BYTES = 4_500_000;
@@ -16,6 +18,7 @@ const environment: AppEnvironment = {
   SceneMap: BrowserSceneMap,
   sharing: browserSharing,
   clock: Date,
+  languages: [...LANGUAGES, PSEUDO_LANGUAGE],
   cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,
   notice: DATA_NOTICE,
 };

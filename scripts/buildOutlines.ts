@@ -7,7 +7,7 @@ import type { MultiPolygon } from 'geojson';
 import { merge } from 'topojson-client';
 import { planarTriangleArea, presimplify, simplify } from 'topojson-simplify';
 import type * as TopoJSON from 'topojson-specification';
-import { roundDecimal } from '../src/domain/format/numbers';
+import { roundDecimal } from '../src/domain/shared/decimal';
 import { groupBy } from '../src/domain/shared/groupBy';
 import { MAP_EXTENT } from '../src/presentation/map/mercator';
 

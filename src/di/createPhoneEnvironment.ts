@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createAxiosEnergyApi } from '../infrastructure/api/createAxiosEnergyApi';
 import { systemSharing } from '../infrastructure/sharing/systemSharing';
+import { LANGUAGES } from '../presentation/i18n/languages';
 import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
 import type { AppEnvironment } from './createServices';
 
@@ -19,5 +20,6 @@ export function createPhoneEnvironment(): AppEnvironment {
     SceneMap: canMountMap() ? PhoneSceneMap : null,
     sharing: systemSharing,
     clock: Date,
+    languages: LANGUAGES,
   };
 }

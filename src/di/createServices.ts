@@ -14,6 +14,7 @@ import {
 } from '../infrastructure/store/createPreferencesStore';
 import { createQueryStore, type QueryStore } from '../infrastructure/store/createQueryStore';
 import { createToastStore, type ToastStore } from '../infrastructure/store/createToastStore';
+import type { LanguageList } from '../presentation/i18n/Language';
 import type { SceneMapComponent } from '../presentation/map/SceneMap';
 
 const DEFAULT_CACHE_LIMIT_BYTES = 20_000_000;
@@ -25,6 +26,7 @@ export interface AppEnvironment {
   SceneMap: SceneMapComponent | null;
   sharing: SharingPort;
   clock: Clock;
+  languages: LanguageList;
   cacheLimitBytes?: number;
   /** Labels every screen and everything shared, such as "Sample data". */
   notice?: string;

@@ -56,10 +56,10 @@ test('gas fill is the same on Dashboard, Gas, Overview, Compare and in the CSV',
   page,
 }) => {
   await page.goto('/');
-  const figure = await readFigure(page.getByTestId('card-Gas storage'), /France.*?(\d+\.\d%)/);
+  const figure = await readFigure(page.getByTestId('card-gas-storage'), /France.*?(\d+\.\d%)/);
 
   await page.getByRole('button', { name: 'Open Gas storage' }).tap();
-  await expect(page.getByTestId('card-Storage level')).toContainText(figure);
+  await expect(page.getByTestId('card-storage-level')).toContainText(figure);
   const [levelRow] = await downloadCsvRows(page, 'Storage level');
   expectCsvValue(levelRow?.fullPct, figure);
 
@@ -78,10 +78,10 @@ test('days of supply are the same on Dashboard, Gas, Overview, Compare and in th
   page,
 }) => {
   await page.goto('/');
-  const figure = await readFigure(page.getByTestId('card-Gas supply'), /(\d+ days)/);
+  const figure = await readFigure(page.getByTestId('card-gas-supply'), /(\d+ days)/);
 
   await page.goto('/gas');
-  await expect(page.getByTestId('card-Gas supply')).toContainText(figure);
+  await expect(page.getByTestId('card-gas-supply')).toContainText(figure);
 
   await expectInOverviewAndCompare(page, {
     figure,
@@ -96,10 +96,10 @@ test('diesel is the same on Dashboard, Fuel, Overview, Compare and in the CSV', 
   page,
 }) => {
   await page.goto('/');
-  const figure = await readFigure(page.getByTestId('card-Fuel'), /Diesel(\d\.\d{3})/);
+  const figure = await readFigure(page.getByTestId('card-fuel'), /Diesel(\d\.\d{3})/);
 
   await page.getByRole('button', { name: 'Open Fuel' }).tap();
-  await expect(page.getByTestId('card-Diesel')).toContainText(`${figure} EUR/L`);
+  await expect(page.getByTestId('card-diesel')).toContainText(`${figure} EUR/L`);
 
   await expectInOverviewAndCompare(page, {
     figure,
@@ -132,7 +132,7 @@ test("yesterday's renewable share is the same on Power, Overview, Compare and in
 }) => {
   await page.goto('/power');
   const figure = await readFigure(
-    page.getByTestId('card-Renewables per day'),
+    page.getByTestId('card-renewables-per-day'),
     /(\d+\.\d%)\s*yesterday/,
   );
 

@@ -18,7 +18,7 @@ test("the price card shows the mean of the API's quarters for the current hour",
   await page.goto('/');
 
   expect(quarters).toHaveLength(4);
-  await expect(page.getByTestId('card-Electricity price')).toContainText(
+  await expect(page.getByTestId('card-electricity-price')).toContainText(
     `${(Math.round(totalCents / 4) / 100).toFixed(2)} EUR/MWh`,
   );
 });
@@ -27,13 +27,13 @@ test('every card shows a figure and its source, under the sample label', async (
   await page.goto('/');
 
   await expect(page.getByText('Sample data')).toBeVisible();
-  await expect(page.getByTestId('card-Renewables')).toContainText(/\d\.\d%.*ENTSO-E/);
-  await expect(page.getByTestId('card-Gas supply')).toContainText(/\d+ days.*GIE AGSI, Eurostat/);
-  await expect(page.getByTestId('card-Gas storage')).toContainText(
+  await expect(page.getByTestId('card-renewables')).toContainText(/\d\.\d%.*ENTSO-E/);
+  await expect(page.getByTestId('card-gas-supply')).toContainText(/\d+ days.*GIE AGSI, Eurostat/);
+  await expect(page.getByTestId('card-gas-storage')).toContainText(
     /Germany.*\d%.*EU.*\d%.*GIE AGSI/,
   );
-  await expect(page.getByTestId('card-Generation mix')).toContainText(/\d MW at .*ENTSO-E/);
-  await expect(page.getByTestId('card-Fuel')).toContainText(/\d\.\d{3} EUR\/L.*EU Oil Bulletin/);
+  await expect(page.getByTestId('card-generation-mix')).toContainText(/\d MW at .*ENTSO-E/);
+  await expect(page.getByTestId('card-fuel')).toContainText(/\d\.\d{3} EUR\/L.*EU Oil Bulletin/);
 });
 
 test('days of supply average 30 gas days', async ({ page }) => {
@@ -80,11 +80,11 @@ test('a country found by search is still shown after a reload', async ({ page })
 
 test('the price moves on to the next hour while the screen stays open', async ({ page }) => {
   await page.goto('/');
-  await expect(page.getByTestId('card-Electricity price')).toContainText('14:00–15:00');
+  await expect(page.getByTestId('card-electricity-price')).toContainText('14:00–15:00');
 
   await page.clock.fastForward('30:00');
 
-  await expect(page.getByTestId('card-Electricity price')).toContainText('15:00–16:00');
+  await expect(page.getByTestId('card-electricity-price')).toContainText('15:00–16:00');
   await expect(page.getByText(/^Last updated 15:0/)).toBeVisible();
 });
 
@@ -101,7 +101,7 @@ test('a full local storage neither stops the app nor loses a preference', async 
 
   await page.getByLabel('Country: Germany').tap();
   await page.getByRole('radio', { name: 'Austria' }).tap();
-  await expect(page.getByTestId('card-Fuel')).toContainText('EUR/L');
+  await expect(page.getByTestId('card-fuel')).toContainText('EUR/L');
   await page.reload();
 
   await expect(page.getByLabel('Country: Austria')).toBeVisible();
@@ -119,7 +119,7 @@ test.describe('when requests fail', () => {
 
     await expect(page.getByRole('alert')).toContainText('Refresh failed');
     await expect(page.getByText(/^Offline – data from 14:3/)).toBeVisible();
-    await expect(page.getByTestId('card-Electricity price')).toContainText('EUR/MWh');
+    await expect(page.getByTestId('card-electricity-price')).toContainText('EUR/MWh');
   });
 
   test('opening offline a week later shows dated figures and no current price', async ({
@@ -133,8 +133,8 @@ test.describe('when requests fail', () => {
     await page.reload();
 
     await expect(page.getByText(/^Offline – data from 7 Jan/)).toBeVisible();
-    await expect(page.getByTestId('card-Renewables')).toContainText(/Delayed.*7 Jan/);
-    await expect(page.getByTestId('card-Electricity price')).toContainText(
+    await expect(page.getByTestId('card-renewables')).toContainText(/Delayed.*7 Jan/);
+    await expect(page.getByTestId('card-electricity-price')).toContainText(
       'No price for this hour',
     );
   });
@@ -144,8 +144,8 @@ test.describe('when requests fail', () => {
 
     await page.goto('/');
 
-    await expect(page.getByTestId('card-Fuel')).toContainText('Source unavailable');
-    await expect(page.getByTestId('card-Electricity price')).toContainText('EUR/MWh');
+    await expect(page.getByTestId('card-fuel')).toContainText('Source unavailable');
+    await expect(page.getByTestId('card-electricity-price')).toContainText('EUR/MWh');
     await expect(page.getByText(/^Offline/)).toBeHidden();
   });
 });

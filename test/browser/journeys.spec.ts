@@ -31,7 +31,7 @@ test.describe('in Copenhagen', () => {
     await page.getByRole('button', { name: 'Open Electricity price' }).tap();
 
     await expect(page.getByRole('img', { name: /zone DK2/ })).toBeVisible();
-    await expect(page.getByTestId('card-Cheapest time ahead')).toContainText('For 3 hours');
+    await expect(page.getByTestId('card-cheapest-time-ahead')).toContainText('For 3 hours');
     await expect(page.getByTestId('cheapest-time')).toContainText(`${expectedStart}–`);
   });
 });
@@ -45,7 +45,7 @@ test.describe('in Spain', () => {
     api.url = api.withholdingUrl;
 
     await page.goto('/');
-    await expect(page.getByTestId('card-Electricity price')).toContainText(expectedText);
+    await expect(page.getByTestId('card-electricity-price')).toContainText(expectedText);
 
     await page.getByRole('button', { name: 'Open Electricity price' }).tap();
     await expect(page.getByTestId('screen-Prices')).toContainText(expectedText);

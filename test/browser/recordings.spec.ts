@@ -20,8 +20,8 @@ test.describe('German generation on 2026-03-20', () => {
       readyPath: '/generation?country=DE&range=24h',
     });
     await page.goto('/');
-    await expect(page.getByTestId('card-Renewables')).toContainText('65.1%');
-    await expect(page.getByTestId('card-Renewables')).toContainText('09:15');
+    await expect(page.getByTestId('card-renewables')).toContainText('65.1%');
+    await expect(page.getByTestId('card-renewables')).toContainText('09:15');
   });
 });
 
@@ -35,8 +35,8 @@ test.describe('French prices at 00:30 UTC on 2026-10-09', () => {
       readyPath: '/prices?country=FR&from=2026-10-09&to=2026-10-09',
     });
     await page.goto('/');
-    await expect(page.getByTestId('card-Electricity price')).toContainText('7.03 ct/kWh');
-    await expect(page.getByTestId('card-Electricity price')).toContainText('70.29 EUR/MWh');
+    await expect(page.getByTestId('card-electricity-price')).toContainText('7.03 ct/kWh');
+    await expect(page.getByTestId('card-electricity-price')).toContainText('70.29 EUR/MWh');
   });
 });
 
@@ -50,7 +50,7 @@ test.describe("Austria's gas day 2022-02-15", () => {
       readyPath: '/gas?area=AT&from=2022-02-15&to=2022-02-15',
     });
     await page.goto('/');
-    await expect(page.getByTestId('card-Gas storage')).toContainText('18.5%');
+    await expect(page.getByTestId('card-gas-storage')).toContainText('18.5%');
   });
 });
 
@@ -64,7 +64,7 @@ test.describe('the Oil Bulletin of 2026-08-03', () => {
       readyPath: '/fuel?country=DE',
     });
     await page.goto('/');
-    await expect(page.getByTestId('card-Fuel')).toContainText('2.184 EUR/L');
+    await expect(page.getByTestId('card-fuel')).toContainText('2.184 EUR/L');
   });
 });
 

@@ -12,7 +12,7 @@ async function fetchOverviewRow(api: Api, country: string) {
 test.describe('Power', () => {
   test('draws every range', async ({ page }) => {
     await page.goto('/power/fr');
-    const chart = page.getByTestId('card-Generation by source').getByRole('img').first();
+    const chart = page.getByTestId('card-generation-by-source').getByRole('img').first();
 
     for (const [range, firstDate] of [
       ['24h', '6 January 2027'],
@@ -106,7 +106,7 @@ test.describe('Gas', () => {
   test("exports the overview's fill in the year-over-year CSV", async ({ page, api }) => {
     const { gasFill } = await fetchOverviewRow(api, 'DE');
     await page.goto('/gas');
-    await expect(page.getByTestId('card-Outlook')).toContainText(/% to .*%on 31 March/);
+    await expect(page.getByTestId('card-outlook')).toContainText(/% to .*%on 31 March/);
 
     await page.getByRole('button', { name: 'Share Year over year' }).tap();
     const download = page.waitForEvent('download');
@@ -127,7 +127,7 @@ test("Fuel opens from the Dashboard with the overview's price, and draws five ye
   await page.getByRole('button', { name: 'Open Fuel' }).tap();
   await page.getByRole('radio', { name: /^5y/ }).tap();
 
-  const card = page.getByTestId('card-Petrol');
+  const card = page.getByTestId('card-petrol');
   await expect(card.getByTestId('headline')).toHaveText(formatQuantity(petrol.value, 'EUR/L', 3));
   await expect(
     card.getByRole('img', { name: /^Weekly prices since 10 January 2022/ }),

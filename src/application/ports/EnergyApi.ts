@@ -10,7 +10,7 @@ import type { OverviewRow } from '../../domain/ranking/OverviewRow';
 import type { PricePoint } from '../../domain/prices/PricePoint';
 import type { DateRange } from '../../domain/time/calendar';
 
-export interface ApiReply<Row> {
+export interface ApiResponse<Row> {
   rows: Row[];
   /** The providers that the rows came from. */
   sourceIds: string[];
@@ -31,17 +31,17 @@ export class NetworkError extends Error {
 
 /** The Wattvane server. Rows run oldest first. */
 export interface EnergyApi {
-  getPrices(parameters: PriceParameters): Promise<ApiReply<PricePoint>>;
+  getPrices(parameters: PriceParameters): Promise<ApiResponse<PricePoint>>;
   getGeneration(parameters: {
     country: string;
     range: GenerationRange;
-  }): Promise<ApiReply<GenerationSample>>;
-  getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiReply<GasStorageDay>>;
-  getFlows(parameters: { kind: FlowKind; date?: string }): Promise<ApiReply<Flow>>;
-  getFacilities(parameters: { kind: FacilityKind }): Promise<ApiReply<Facility>>;
-  getCoal(parameters: { country?: string }): Promise<ApiReply<CoalStock>>;
-  getOil(parameters: { country?: string }): Promise<ApiReply<OilStock>>;
-  getFuel(parameters: { country: string; from?: string }): Promise<ApiReply<FuelPrice>>;
-  getOverview(): Promise<ApiReply<OverviewRow>>;
-  getSources(): Promise<ApiReply<FeedStatus>>;
+  }): Promise<ApiResponse<GenerationSample>>;
+  getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiResponse<GasStorageDay>>;
+  getFlows(parameters: { kind: FlowKind; date?: string }): Promise<ApiResponse<Flow>>;
+  getFacilities(parameters: { kind: FacilityKind }): Promise<ApiResponse<Facility>>;
+  getCoal(parameters: { country?: string }): Promise<ApiResponse<CoalStock>>;
+  getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;
+  getFuel(parameters: { country: string; from?: string }): Promise<ApiResponse<FuelPrice>>;
+  getOverview(): Promise<ApiResponse<OverviewRow>>;
+  getSources(): Promise<ApiResponse<FeedStatus>>;
 }

@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
-import type { ApiReply, EnergyApi } from '../ports/EnergyApi';
+import type { ApiResponse, EnergyApi } from '../ports/EnergyApi';
 
 /** How long a cached reply is used without asking the server again. */
 export const FRESHNESS_MS = {
@@ -10,18 +10,21 @@ export const FRESHNESS_MS = {
   weekly: 7 * DAY_MS,
 } as const;
 
-/** One piece of server data. Caching, refresh, offline and errors are handled alike for all. */
+/**
+ * One piece of server data. Caching, refresh, offline and errors are handled alike for all. A query's
+ * factory returns null for an area that can never have the data.
+ */
 export interface Query<Row = unknown> {
   /** Names the data by its meaning, with no moving date, so that it outlives midnight offline. */
   key: string;
   freshForMs: number;
   rowSchema: ZodType<Row>;
-  fetchRows(api: EnergyApi, nowMs: number): Promise<ApiReply<Row>>;
+  fetchRows(api: EnergyApi, nowMs: number): Promise<ApiResponse<Row>>;
   /** Whether the newest row is older than the provider's usual lag. */
   isDelayed?(newestRow: Row, nowMs: number): boolean;
 }
 
-export interface QueryData<Row = unknown> extends ApiReply<Row> {
+export interface QueryData<Row = unknown> extends ApiResponse<Row> {
   fetchedAtMs: number;
 }
 

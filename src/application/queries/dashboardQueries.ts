@@ -1,21 +1,19 @@
 import type { BiddingZone, Country } from '../../domain/places/Country';
-import { EU_AREA, hasFuelPrices } from '../../domain/places/areas';
-import {
-  createFuelQuery,
-  createGenerationQuery,
-  createPriceQuery,
-  createRecentGasQuery,
-} from './energyQueries';
+import { EU_AREA } from '../../domain/places/areas';
+import { createFuelQuery } from './fuel';
+import { createRecentGasQuery } from './gas';
+import { createGenerationQuery } from './generation';
+import { createPriceQuery } from './prices';
 import type { Query } from './Query';
 
 /** What the Dashboard's cards will ask for, so that start-up can request it before they render. */
 export function listDashboardQueries(country: Country, zone: BiddingZone | null): Query[] {
   const { code } = country;
   return [
-    zone && createPriceQuery(code, zone.code, 'current'),
-    country.hasGeneration ? createGenerationQuery(code, '24h') : null,
-    country.hasStorage ? createRecentGasQuery(code) : null,
+    createPriceQuery(code, zone, 'current'),
+    createGenerationQuery(code, '24h'),
+    createRecentGasQuery(code),
     createRecentGasQuery(EU_AREA),
-    hasFuelPrices(code) ? createFuelQuery(code) : null,
+    createFuelQuery(code),
   ].filter((query) => query !== null);
 }

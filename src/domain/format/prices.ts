@@ -1,24 +1,10 @@
 import { formatNumber, formatQuantity } from './numbers';
-import { shiftDecimal } from '../shared/decimal';
-
-export const PRICE_UNITS = ['ct', 'eur_mwh'] as const;
-
-export type PriceUnit = (typeof PRICE_UNITS)[number];
+import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../prices/priceUnit';
 
 export const PRICE_UNIT_LABELS: Record<PriceUnit, string> = { ct: 'ct/kWh', eur_mwh: 'EUR/MWh' };
 
 /** For differences, beside a price that already carries the full unit. */
 export const PRICE_UNIT_SHORT_LABELS: Record<PriceUnit, string> = { ct: 'ct', eur_mwh: 'EUR' };
-
-export const PRICE_DECIMALS = 2;
-
-export function getOtherPriceUnit(unit: PriceUnit): PriceUnit {
-  return unit === 'ct' ? 'eur_mwh' : 'ct';
-}
-
-export function convertPrice(eurPerMWh: number | null, unit: PriceUnit): number | null {
-  return eurPerMWh !== null && unit === 'ct' ? shiftDecimal(eurPerMWh, -1) : eurPerMWh;
-}
 
 /** "8.54". */
 export function formatPrice(eurPerMWh: number | null, unit: PriceUnit): string {

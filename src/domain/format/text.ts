@@ -1,24 +1,3 @@
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-/** Joins the parts that are present with " · ". */
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Lower case without accents, for searching and file names. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Whether every word of `search` occurs in one of `fields`, ignoring case and accents. */
-export function matchesSearch(search: string, fields: readonly (string | null)[]): boolean {
-  const searchedText = foldText(fields.join(' '));
-  return foldText(search)
-    .split(/\s+/)
-    .every((word) => searchedText.includes(word));
-}

@@ -1,13 +1,8 @@
 import { countDaysBetween } from '../time/calendar';
+import type { DeviceTime } from '../time/DeviceTime';
 import { DAY_MS } from '../time/durations';
 import type { TimeSpan } from '../time/marketTime';
 import { moment } from '../time/zonedMoment';
-
-/** The device's current time and IANA time zone. */
-export interface DeviceTime {
-  nowMs: number;
-  timeZone: string;
-}
 
 const YEARLESS_DATE_MAX_AGE_MS = 180 * DAY_MS;
 

@@ -1,6 +1,6 @@
 import { least, pairs } from 'd3-array';
 import type { GenerationRange, GenerationSample } from './GenerationSample';
-import type { Qualifier } from '../../presentation/presenters/Common/Figure';
+import type { Qualifier } from '../shared/Qualifier';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { getEndMs } from '../time/intervals';
 import { countMinutes, getMarketDate, getMarketDaySpan, type TimeSpan } from '../time/marketTime';
@@ -14,7 +14,7 @@ import { splitSpan } from '../prices/prices';
 interface GenerationSlot extends TimeSpan {
   /** The mean over the reported part of the slot. Null is a gap. */
   mean: MixInterval | null;
-  qualifier: Extract<Qualifier, 'partial' | 'so far'> | null;
+  qualifier: Extract<Qualifier, 'partial' | 'running'> | null;
 }
 
 export interface GenerationDay extends GenerationSlot, MarketDay {}
@@ -86,7 +86,7 @@ function getDayQualifier(
   today: string,
 ): GenerationDay['qualifier'] {
   if (!mean) return null;
-  if (date === today) return 'so far';
+  if (date === today) return 'running';
   return qualifier && isPartialDay(date, mean.minutes) ? 'partial' : null;
 }
 

@@ -1,5 +1,5 @@
 import { roundDecimal, subtractDecimal } from '../shared/decimal';
-import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../format/prices';
+import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../prices/priceUnit';
 import { floorInstant, HOUR_MS } from '../time/durations';
 import { countMinutes, type TimeSpan } from '../time/marketTime';
 import { groupIntoSlots } from '../time/slots';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PRICE_UNITS } from '../format/prices';
+import { PRICE_UNITS } from '../prices/priceUnit';
 import { COUNTRIES } from '../places/countries';
 
 export const MAX_PINNED_COUNTRIES = 10;

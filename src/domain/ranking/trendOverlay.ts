@@ -3,7 +3,7 @@ import type { Country } from '../places/Country';
 import type { GasStorageDay } from '../gas/GasStorageDay';
 import type { GenerationSample } from '../generation/GenerationSample';
 import type { PricePoint } from '../prices/PricePoint';
-import type { Qualifier } from '../../presentation/presenters/Common/Figure';
+import type { Qualifier } from '../shared/Qualifier';
 import { listGenerationQualifiers } from '../../presentation/presenters/Generation/mixFigures';
 import { addDays, listDates } from '../time/calendar';
 import type { ComparedCountry } from './comparison';
@@ -72,7 +72,7 @@ export function listReportedDays({ days }: CountryTrend): DailyValue[] {
 }
 
 export function isWholeDay({ value, qualifiers }: DailyValue): boolean {
-  return value !== null && !qualifiers.includes('so far') && !qualifiers.includes('partial');
+  return value !== null && !qualifiers.includes('running') && !qualifiers.includes('partial');
 }
 
 /** Aligns trends by date, on the 30 days up to the newest value. Null if none has a value. */

@@ -1,5 +1,5 @@
 import axios, { AxiosError, HttpStatusCode } from 'axios';
-import { NetworkError, type ApiReply, type EnergyApi } from '../../application/ports/EnergyApi';
+import { NetworkError, type ApiResponse, type EnergyApi } from '../../application/ports/EnergyApi';
 import { parseDataSourceIds } from '../../domain/sources/Provider';
 import { SECOND_MS } from '../../domain/time/durations';
 
@@ -20,7 +20,7 @@ function isWithheldPrice({ response }: AxiosError): boolean {
 export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
   const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 
-  async function getRows<Row>(path: string, params?: object): Promise<ApiReply<Row>> {
+  async function getRows<Row>(path: string, params?: object): Promise<ApiResponse<Row>> {
     try {
       const { data, headers } = await client.get<Row[]>(path, { params });
       return { rows: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };

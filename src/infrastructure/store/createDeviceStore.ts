@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { createStore, type StoreApi } from 'zustand';
-import type { DeviceTime } from '../../domain/format/times';
+import type { DeviceTime } from '../../domain/time/DeviceTime';
 import type { Clock } from '../../domain/time/Clock';
 import { moment } from '../../domain/time/zonedMoment';
 
@@ -8,10 +8,12 @@ interface DeviceSnapshot {
   time: DeviceTime;
   /** From the locale, so no location permission is needed. */
   regionCode: string | null;
+  /** In the user's order of preference. */
+  languageCodes: (string | null)[];
 }
 
 interface DeviceState extends DeviceSnapshot {
-  /** Reads the clock, time zone and region again. */
+  /** Reads the clock, time zone, region and languages again. */
   syncDevice(): void;
 }
 
@@ -27,6 +29,7 @@ export function createDeviceStore(clock: Clock): DeviceStore {
   const readDevice = (): DeviceSnapshot => ({
     time: { nowMs: clock.now(), timeZone: getDeviceTimeZone() },
     regionCode: getLocales()[0].regionCode,
+    languageCodes: getLocales().map((locale) => locale.languageCode),
   });
   return createStore<DeviceState>((set) => ({
     ...readDevice(),

@@ -2,7 +2,12 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { palette } from '../components/theme/palette';
-import { deferScreen } from '../deferred/deferComponent';
+import { CompareScreen } from '../screens/Compare/CompareScreen';
+import { CountryDetailScreen } from '../screens/CountryDetail/CountryDetailScreen';
+import { FuelScreen } from '../screens/Fuel/FuelScreen';
+import { PricesScreen } from '../screens/Prices/PricesScreen';
+import { ReservesScreen } from '../screens/Reserves/ReservesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { LINKING_OPTIONS } from './linking';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { StackRoutes } from './routes';
@@ -10,13 +15,14 @@ import { TabBarNavigator } from './TabBarNavigator';
 
 const RootStack = createNativeStackNavigator<StackRoutes>();
 
+/** With inline requires, a screen's modules are evaluated when `getComponent` first runs. */
 const STACK_SCREENS = [
-  { name: 'Prices', component: deferScreen((bundle) => bundle.PricesScreen) },
-  { name: 'Fuel', component: deferScreen((bundle) => bundle.FuelScreen) },
-  { name: 'Reserves', component: deferScreen((bundle) => bundle.ReservesScreen) },
-  { name: 'CountryDetail', component: deferScreen((bundle) => bundle.CountryDetailScreen) },
-  { name: 'Compare', component: deferScreen((bundle) => bundle.CompareScreen) },
-  { name: 'Settings', component: deferScreen((bundle) => bundle.SettingsScreen) },
+  { name: 'Prices', getComponent: () => PricesScreen },
+  { name: 'Fuel', getComponent: () => FuelScreen },
+  { name: 'Reserves', getComponent: () => ReservesScreen },
+  { name: 'CountryDetail', getComponent: () => CountryDetailScreen },
+  { name: 'Compare', getComponent: () => CompareScreen },
+  { name: 'Settings', getComponent: () => SettingsScreen },
 ] as const;
 
 const NAVIGATION_THEME: Theme = {
@@ -44,11 +50,11 @@ export function RootNavigator({ onReady }: Props): ReactElement {
       {/* Swipe-back starts only at the edge, so that it does not compete with charts and maps. */}
       <RootStack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <RootStack.Screen name="Tabs" component={TabBarNavigator} />
-        {STACK_SCREENS.map(({ name, component }) => (
+        {STACK_SCREENS.map(({ name, getComponent }) => (
           <RootStack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             layout={renderRouteLayout}
           />
         ))}

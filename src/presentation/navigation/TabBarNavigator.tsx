@@ -6,23 +6,26 @@ import { AppText } from '../components/atoms/Common/AppText';
 import { Icon } from '../components/atoms/Common/Icon';
 import { TAB_BAR_HEIGHT } from '../components/theme/metrics';
 import { palette } from '../components/theme/palette';
-import { deferScreen } from '../deferred/deferComponent';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { FlowsScreen } from '../screens/Flows/FlowsScreen';
+import { GasScreen } from '../screens/Gas/GasScreen';
+import { OverviewScreen } from '../screens/Overview/OverviewScreen';
+import { PowerScreen } from '../screens/Power/PowerScreen';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { name: 'Dashboard', icon: 'speedometer', component: DashboardScreen },
-  { name: 'Power', icon: 'flash', component: deferScreen((bundle) => bundle.PowerScreen) },
-  { name: 'Gas', icon: 'flame', component: deferScreen((bundle) => bundle.GasScreen) },
+  { name: 'Dashboard', icon: 'speedometer', getComponent: () => DashboardScreen },
+  { name: 'Power', icon: 'flash', getComponent: () => PowerScreen },
+  { name: 'Gas', icon: 'flame', getComponent: () => GasScreen },
   {
     name: 'Flows',
     icon: 'swap-horizontal',
-    component: deferScreen((bundle) => bundle.FlowsScreen),
+    getComponent: () => FlowsScreen,
   },
-  { name: 'Overview', icon: 'podium', component: deferScreen((bundle) => bundle.OverviewScreen) },
+  { name: 'Overview', icon: 'podium', getComponent: () => OverviewScreen },
 ] as const;
 
 export function TabBarNavigator(): ReactElement {
@@ -38,11 +41,11 @@ export function TabBarNavigator(): ReactElement {
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {TABS.map(({ name, icon, component }) => (
+      {TABS.map(({ name, icon, getComponent }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarButtonTestID: `tab-${name}`,

@@ -1,10 +1,7 @@
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../components/molecules/Common/EmptyState';
 import { QueryScope } from '../components/organisms/Screen/QueryScope';
-import { layout } from '../components/theme/layout';
-import { palette } from '../components/theme/palette';
 
 /** Wraps every screen, so that each loads, refreshes and fails on its own. */
 export function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
@@ -19,13 +16,7 @@ export function renderRouteLayout({ children }: { children: ReactElement }): Rea
           />
         )}
       >
-        <Suspense
-          fallback={
-            <ActivityIndicator aria-label="Loading" color={palette.accent} style={layout.fill} />
-          }
-        >
-          {children}
-        </Suspense>
+        {children}
       </ErrorBoundary>
     </QueryScope>
   );

@@ -12,24 +12,24 @@ test('2. Fallback country', async () => {
 test('3. Price units', async () => {
   await renderApp({ handlers: { getPrices: () => buildPrices('DE', CURRENT_HOUR, [85.4]) } });
 
-  expect(getCard('Electricity price').getByText('8.54 ct/kWh')).toBeVisible();
-  expect(getCard('Electricity price').getByText('85.40 EUR/MWh')).toBeVisible();
+  expect(getCard('electricity-price').getByText('8.54 ct/kWh')).toBeVisible();
+  expect(getCard('electricity-price').getByText('85.40 EUR/MWh')).toBeVisible();
 });
 
 test('4. Traffic light', async () => {
   const mix = { solar: 1500, wind_onshore: 2500, coal: 6000 };
   await renderApp({ handlers: { getGeneration: () => buildGeneration('DE', mix) } });
 
-  expect(getCard('Renewables').getByText('40.0%')).toBeVisible();
-  expect(getCard('Renewables').getByText('Amber')).toBeVisible();
+  expect(getCard('renewables').getByText('40.0%')).toBeVisible();
+  expect(getCard('renewables').getByText('Amber')).toBeVisible();
 });
 
 test('6. Days of supply', async () => {
   const storage = { gasInStorageTWh: 100, consumptionTWhPerDay: 2 };
   await renderApp({ handlers: { getGas: ({ area }) => buildGasDays(area, storage) } });
 
-  expect(getCard('Gas supply').getByText('50 days')).toBeVisible();
-  expect(getCard('Gas supply').queryByText('estimate')).toBeNull();
+  expect(getCard('gas-supply').getByText('50 days')).toBeVisible();
+  expect(getCard('gas-supply').queryByText('estimate')).toBeNull();
 });
 
 test('7. Offline with cache', async () => {
@@ -40,7 +40,7 @@ test('7. Offline with cache', async () => {
 
   expect(screen.getByText(/^Refresh failed/)).toBeVisible();
   expect(screen.getByText('Offline – data from 14:32')).toBeVisible();
-  expect(getCard('Electricity price').getByText('8.54 ct/kWh')).toBeVisible();
+  expect(getCard('electricity-price').getByText('8.54 ct/kWh')).toBeVisible();
   expect(screen.queryByText('Source unavailable')).toBeNull();
 });
 

@@ -7,7 +7,7 @@ test('5. Target status', async () => {
     handlers: { getGas: ({ area }) => buildGasDays(area, { fullPct: 84.2 }) },
   });
 
-  const card = getCard('Storage level');
+  const card = getCard('storage-level');
   expect(card.getByText('84.2%')).toBeVisible();
   expect(card.getByText('Met 80%')).toBeVisible();
   expect(card.getByTestId('target-marker-80')).toBeVisible();

@@ -26,7 +26,7 @@ describe('price card', () => {
     ];
     await renderApp({ handlers: { getPrices }, preferences: { priceUnitFirst: 'eur_mwh' } });
 
-    expect(getCard('Electricity price').getByText('↓ 11.20 EUR')).toBeVisible();
+    expect(getCard('electricity-price').getByText('↓ 11.20 EUR')).toBeVisible();
   });
 
   test('asks for the zone until one is chosen', async () => {
@@ -44,7 +44,7 @@ describe('price card', () => {
   test('shows the household average and no Retry where the price is withheld', async () => {
     await renderApp({ regionCode: 'ES', handlers: withheldHandlers });
 
-    const card = getCard('Electricity price');
+    const card = getCard('electricity-price');
     expect(card.getByText(/not licensed for publication/)).toBeVisible();
     expect(card.getByText('26.08 ct/kWh')).toBeVisible();
     expect(card.getByText('First half of 2026')).toBeVisible();
@@ -58,15 +58,15 @@ describe('generation cards', () => {
       handlers: { getGeneration: () => buildGeneration('DE', { solar: 4996, gas: 5004 }) },
     });
 
-    expect(getCard('Renewables').getByText('49.9%')).toBeVisible();
-    expect(getCard('Renewables').getByText('Amber')).toBeVisible();
+    expect(getCard('renewables').getByText('49.9%')).toBeVisible();
+    expect(getCard('renewables').getByText('Amber')).toBeVisible();
   });
 
   test('the Dutch share gives no verdict', async () => {
     await renderApp({ regionCode: 'NL' });
 
-    expect(getCard('Renewables').getByText('Incomplete')).toBeVisible();
-    expect(getCard('Renewables').getByText('of reported generation')).toBeVisible();
+    expect(getCard('renewables').getByText('Incomplete')).toBeVisible();
+    expect(getCard('renewables').getByText('of reported generation')).toBeVisible();
   });
 
   test('generation over six hours old is marked as delayed', async () => {
@@ -76,7 +76,7 @@ describe('generation cards', () => {
       },
     });
 
-    expect(getCard('Renewables').getByText('Delayed')).toBeVisible();
+    expect(getCard('renewables').getByText('Delayed')).toBeVisible();
   });
 
   test('tapping a slice shows its name, MW and share', async () => {
@@ -94,15 +94,15 @@ describe('gas cards', () => {
   test('a country without storage shows "No storage" beside the EU level', async () => {
     await renderApp({ regionCode: 'FI' });
 
-    expect(getCard('Gas storage').getByText('No storage')).toBeVisible();
-    expect(getCard('Gas storage').getByText('64.3%')).toBeVisible();
+    expect(getCard('gas-storage').getByText('No storage')).toBeVisible();
+    expect(getCard('gas-storage').getByText('64.3%')).toBeVisible();
   });
 
   test('a failed request does not read as "No storage"', async () => {
     await renderApp({ handlers: { getGas: failRequest } });
 
     expect(screen.queryByText('No storage')).toBeNull();
-    expect(getCard('Gas storage').getByText('Source unavailable')).toBeVisible();
+    expect(getCard('gas-storage').getByText('Source unavailable')).toBeVisible();
   });
 
   test('days of supply are hidden when the divisor is 0', async () => {
@@ -112,7 +112,7 @@ describe('gas cards', () => {
       },
     });
 
-    expect(screen.queryByTestId('card-Gas supply')).toBeNull();
+    expect(screen.queryByTestId('card-gas-supply')).toBeNull();
   });
 });
 
@@ -121,7 +121,7 @@ describe('card frame', () => {
     const getFuel = () => [{ ...buildFuelPrices('DE')[1], dieselEurPerL: null }];
     await renderApp({ handlers: { getFuel } });
 
-    expect(getCard('Fuel').getByText('–')).toBeVisible();
+    expect(getCard('fuel').getByText('–')).toBeVisible();
   });
 
   test('a slow source delays only its own card', async () => {
@@ -150,7 +150,7 @@ describe('card frame', () => {
     await renderApp();
     spies.forEach((spy) => spy.mockRestore());
 
-    expect(getCard('Fuel').getByText('This card could not be shown')).toBeVisible();
+    expect(getCard('fuel').getByText('This card could not be shown')).toBeVisible();
     expect(screen.getByText('8.54 ct/kWh')).toBeVisible();
   });
 

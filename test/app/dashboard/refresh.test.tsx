@@ -87,8 +87,8 @@ describe('offline', () => {
       await restartApp({ isOffline: true, now });
 
       expect(await screen.findByText('Offline – data from 7 Jan 14:32')).toBeVisible();
-      expect(getCard('Renewables').getByText('7 Jan 13:15')).toBeVisible();
-      expect(getCard('Electricity price').getByText('–')).toBeVisible();
+      expect(getCard('renewables').getByText('7 Jan 13:15')).toBeVisible();
+      expect(getCard('electricity-price').getByText('–')).toBeVisible();
       expect(screen.queryByText(/8\.54/)).toBeNull();
     },
   );
@@ -123,7 +123,7 @@ describe('offline', () => {
 
     await pressControl('Retry Fuel');
 
-    expect(getCard('Fuel').getByText('Source unavailable')).toBeVisible();
+    expect(getCard('fuel').getByText('Source unavailable')).toBeVisible();
     expect(screen.queryByText(/^Offline/)).toBeNull();
   });
 });
@@ -144,8 +144,8 @@ describe('bad replies', () => {
       api.handlers.getFuel = getFuel as never;
       await pullToRefresh();
 
-      expect(getCard('Fuel').getByText('1.742 EUR/L')).toBeVisible();
-      expect(getCard('Fuel').getByText('Source unavailable')).toBeVisible();
+      expect(getCard('fuel').getByText('1.742 EUR/L')).toBeVisible();
+      expect(getCard('fuel').getByText('Source unavailable')).toBeVisible();
     },
   );
 
@@ -154,13 +154,13 @@ describe('bad replies', () => {
       handlers: { getFuel: () => buildFuelPrices('DE').map((row) => ({ ...row, lpgEurPerL: 1 })) },
     });
 
-    expect(getCard('Fuel').getByText('1.742 EUR/L')).toBeVisible();
+    expect(getCard('fuel').getByText('1.742 EUR/L')).toBeVisible();
   });
 
   test('an unknown source counts towards the total as "other"', async () => {
     const mix = { solar: 25, other: 25, fusion: 50 };
     await renderApp({ handlers: { getGeneration: () => buildGeneration('DE', mix) } });
 
-    expect(getCard('Renewables').getByText('25.0%')).toBeVisible();
+    expect(getCard('renewables').getByText('25.0%')).toBeVisible();
   });
 });

@@ -15,7 +15,7 @@ const getFuel: Handlers['getFuel'] = ({ country }) =>
 test('shows the change in a week and a year, and the gap to the EU average', async () => {
   await renderScreen('Fuel', { handlers: { getFuel } });
 
-  const card = getCard('Petrol');
+  const card = getCard('petrol');
   expect(card.getByText('1.742 EUR/L')).toBeVisible();
   expect(card.getByTestId('stat-In a week')).toHaveTextContent(/\+0\.012/);
   expect(card.getByTestId('stat-In a year')).toHaveTextContent(/−0\.058/);
@@ -25,7 +25,7 @@ test('shows the change in a week and a year, and the gap to the EU average', asy
 test('a missing price a year ago gives no change', async () => {
   await renderScreen('Fuel', { handlers: { getFuel } });
 
-  expect(getCard('Diesel').getByTestId('stat-In a year')).toHaveTextContent('In a year–');
+  expect(getCard('diesel').getByTestId('stat-In a year')).toHaveTextContent('In a year–');
 });
 
 test('the export follows the range', async () => {
@@ -46,7 +46,7 @@ test('pulling down loads a newer bulletin', async () => {
 
   await pullToRefresh();
 
-  expect(getCard('Petrol').getByText('1.900 EUR/L')).toBeVisible();
+  expect(getCard('petrol').getByText('1.900 EUR/L')).toBeVisible();
 });
 
 test('Norway is told that the bulletin covers member states only', async () => {

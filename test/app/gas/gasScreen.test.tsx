@@ -30,8 +30,8 @@ test('a fill over 100% keeps its number', async () => {
     handlers: { getGas: ({ area }) => buildGasDays(area, { fullPct: 104.3 }) },
   });
 
-  expect(getCard('Storage level').getByText('104.3%')).toBeVisible();
-  expect(getCard('Storage level').getByText('Met 90%')).toBeVisible();
+  expect(getCard('storage-level').getByText('104.3%')).toBeVisible();
+  expect(getCard('storage-level').getByText('Met 90%')).toBeVisible();
 });
 
 test('says whether storage is low for the date, in a sentence to share', async () => {
@@ -52,8 +52,8 @@ test('says whether storage is low for the date, in a sentence to share', async (
 test('shows the outlook as replayed history', async () => {
   await renderScreen('Gas', { handlers: { getGas: getFiveWinters } });
 
-  expect(getCard('Outlook').getByText('21.8% to 41.8%')).toBeVisible();
-  expect(getCard('Outlook').getByText(/not a forecast/)).toBeVisible();
+  expect(getCard('outlook').getByText('21.8% to 41.8%')).toBeVisible();
+  expect(getCard('outlook').getByText(/not a forecast/)).toBeVisible();
 });
 
 test('the year-over-year chart switches to gas years, and exports them', async () => {
@@ -96,7 +96,7 @@ test('Finland is told that it has no storage, and is offered the EU', async () =
 
   await pressAndWait('Show the EU as a whole');
 
-  expect(getCard('Storage level').getByText('64.3%')).toBeVisible();
+  expect(getCard('storage-level').getByText('64.3%')).toBeVisible();
 });
 
 test('the gauge is still shown when the history request fails', async () => {
@@ -104,12 +104,12 @@ test('the gauge is still shown when the history request fails', async () => {
     handlers: { getGas: ({ area, from }) => (from ? failRequest() : buildGasDays(area)) },
   });
 
-  expect(getCard('Year over year').getByText('Source unavailable')).toBeVisible();
-  expect(getCard('Storage level').getByText('84.2%')).toBeVisible();
+  expect(getCard('year-over-year').getByText('Source unavailable')).toBeVisible();
+  expect(getCard('storage-level').getByText('84.2%')).toBeVisible();
 });
 
 test('the gas day keeps its label in Los Angeles', async () => {
   await renderScreen('Gas', { timeZone: 'America/Los_Angeles' });
 
-  expect(getCard('Storage level').getByText(/^Gas day 5 Jan/)).toBeVisible();
+  expect(getCard('storage-level').getByText(/^Gas day 5 Jan/)).toBeVisible();
 });

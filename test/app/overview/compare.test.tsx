@@ -86,8 +86,8 @@ test('the chart draws four countries at most, which the user can swap', async ()
   await pressControl('FR, France');
   await pressControl('BE, Belgium');
 
-  expect(await getCard('Day by day').findByText('Belgium')).toBeVisible();
-  expect(getCard('Day by day').queryByText('France')).toBeNull();
+  expect(await getCard('day-by-day').findByText('Belgium')).toBeVisible();
+  expect(getCard('day-by-day').queryByText('France')).toBeNull();
 });
 
 test('the chart says that a country has no storage', async () => {
@@ -95,7 +95,7 @@ test('the chart says that a country has no storage', async () => {
 
   await showGasChart();
 
-  expect(getCard('Day by day').getByText('Finland: No storage')).toBeVisible();
+  expect(getCard('day-by-day').getByText('Finland: No storage')).toBeVisible();
 });
 
 test('the chart says that a price is withheld', async () => {
@@ -109,7 +109,7 @@ test('the chart says that a price is withheld', async () => {
     },
   });
 
-  expect(getCard('Day by day').getByText('Poland: Not licensed for publication')).toBeVisible();
+  expect(getCard('day-by-day').getByText('Poland: Not licensed for publication')).toBeVisible();
 });
 
 test("one country's failure leaves the other lines drawn", async () => {
@@ -120,6 +120,6 @@ test("one country's failure leaves the other lines drawn", async () => {
 
   await showGasChart();
 
-  expect(getCard('Day by day').getByText('Germany')).toBeVisible();
-  expect(getCard('Day by day').getByText('Source unavailable')).toBeVisible();
+  expect(getCard('day-by-day').getByText('Germany')).toBeVisible();
+  expect(getCard('day-by-day').getByText('Source unavailable')).toBeVisible();
 });

@@ -146,7 +146,7 @@ test("a row opens the Dashboard's cards for its country", async () => {
   await screen.findByTestId('screen-CountryDetail');
   await waitForData();
 
-  expect(getCard('Gas storage').getByText('55.7%')).toBeVisible();
+  expect(getCard('gas-storage').getByText('55.7%')).toBeVisible();
 });
 
 test('a pin from Country Detail is still starred after a restart', async () => {

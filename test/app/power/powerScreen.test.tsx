@@ -35,7 +35,7 @@ test('the chart has a summary for screen readers', async () => {
   await renderScreen('Power', { handlers: { getGeneration } });
 
   expect(
-    getCard('Generation by source').getByRole('img', {
+    getCard('generation-by-source').getByRole('img', {
       name: /averaged 10,000 MW, led by nuclear with 70\.0%/,
     }),
   ).toBeVisible();
@@ -64,8 +64,8 @@ test('generation cached days ago shows its dates', async () => {
   await resumeAt('2027-01-12T09:00:00Z');
 
   expect(screen.getByTestId('headline')).toHaveTextContent('20.0%on Wed 6 Jan');
-  expect(getCard('Renewables per day').getByText(/^To 7 Jan · partial/)).toBeVisible();
-  expect(getCard('Generation by source').getByText(/^To 7 Jan 13:00/)).toBeVisible();
+  expect(getCard('renewables-per-day').getByText(/^To 7 Jan · partial/)).toBeVisible();
+  expect(getCard('generation-by-source').getByText(/^To 7 Jan 13:00/)).toBeVisible();
 });
 
 test('offline, an uncached country leaves the way back open', async () => {
@@ -85,7 +85,7 @@ test('a failed range recovers with Retry', async () => {
   const { api } = await renderScreen('Power', { handlers: { getGeneration } });
   api.handlers.getGeneration = failRequest;
   await pressAndWait(/^7d/);
-  expect(getCard('Generation by source').getByText('Source unavailable')).toBeVisible();
+  expect(getCard('generation-by-source').getByText('Source unavailable')).toBeVisible();
 
   api.handlers.getGeneration = getGeneration;
   await pressAndWait('Retry Generation by source');

@@ -11,7 +11,7 @@ const getPrices = () =>
 test('shows now, lowest, average and highest', async () => {
   await renderScreen('Prices', { handlers: { getPrices } });
 
-  expect(getCard('Day-ahead price').getByTestId('headline')).toHaveTextContent(
+  expect(getCard('day-ahead-price').getByTestId('headline')).toHaveTextContent(
     /10\.00 ct\/kWh.*now, 14:00–15:00/,
   );
   expect(screen.getByTestId('stat-Lowest')).toHaveTextContent(/4\.00.*Fri 02:00/);
@@ -93,8 +93,8 @@ test("prices cached days ago show their date and never read as today's", async (
   await pressAndWait('Open Electricity price');
 
   expect(await screen.findByText(/^8 Jan · wholesale/)).toBeVisible();
-  expect(getCard('Day-ahead price').getByText(/^No price for this hour/)).toBeVisible();
-  expect(getCard('Day-ahead price').queryByText(/today|tomorrow|now,/i)).toBeNull();
+  expect(getCard('day-ahead-price').getByText(/^No price for this hour/)).toBeVisible();
+  expect(getCard('day-ahead-price').queryByText(/today|tomorrow|now,/i)).toBeNull();
   expect(screen.queryByTestId('cheapest-time')).toBeNull();
 });
 
@@ -110,7 +110,7 @@ test('the Dashboard follows the zone chosen here', async () => {
   await pressAndWait(/^East Denmark/);
   await pressControl('Back');
 
-  expect(getCard('Electricity price').getByText('12.00 ct/kWh')).toBeVisible();
+  expect(getCard('electricity-price').getByText('12.00 ct/kWh')).toBeVisible();
 });
 
 describe('without an exchange price', () => {
@@ -134,6 +134,6 @@ describe('without an exchange price', () => {
     await renderScreen('Prices', { regionCode: 'MT', handlers: { getOverview } });
 
     expect(screen.getByText('No day-ahead exchange price is published for Malta.')).toBeVisible();
-    expect(getCard('Average household price').getByText('24.31 ct/kWh')).toBeVisible();
+    expect(getCard('average-household-price').getByText('24.31 ct/kWh')).toBeVisible();
   });
 });

@@ -95,7 +95,7 @@ test('the Dashboard loads again after the cache is cleared', async () => {
   await waitForData();
 
   expect(api.countCalls('getPrices')).toBe(2);
-  expect(getCard('Electricity price').getByText('8.54 ct/kWh')).toBeVisible();
+  expect(getCard('electricity-price').getByText('8.54 ct/kWh')).toBeVisible();
 });
 
 test('each provider shows its live state', async () => {

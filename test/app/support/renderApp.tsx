@@ -5,8 +5,7 @@ import { App } from '../../../App';
 import type { AppEnvironment } from '../../../src/di/createServices';
 import type { Preferences } from '../../../src/domain/preferences/Preferences';
 import { AsyncStoragePreferencesRepository } from '../../../src/infrastructure/repositories/AsyncStoragePreferencesRepository';
-// Loaded ahead, so that compiling it does not count against a test's timeout.
-import '../../../src/presentation/deferred/deferredBundle';
+import { LANGUAGES } from '../../../src/presentation/i18n/languages';
 import { NOW } from './fixtures';
 import { StandInEnergyApi, type Handlers } from './StandInEnergyApi';
 
@@ -49,6 +48,7 @@ export async function startApp(options: Options = {}) {
       api={api}
       SceneMap={null}
       sharing={sharing}
+      languages={LANGUAGES}
       clock={{ now: () => nowMs }}
       {...environment}
     />,
@@ -94,6 +94,6 @@ export async function pullToRefresh() {
   await act(async () => refreshControl.props.onRefresh());
 }
 
-export function getCard(title: string) {
-  return within(screen.getByTestId(`card-${title}`));
+export function getCard(id: string) {
+  return within(screen.getByTestId(`card-${id}`));
 }

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { DeviceTime } from '../../../domain/format/times';
+import type { DeviceTime } from '../../../domain/time/DeviceTime';
 import { useServices } from './useServices';
 
 /** The time and time zone, updated every minute and on return to the foreground. */

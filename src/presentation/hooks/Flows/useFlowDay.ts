@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createFlowQuery } from '../../../application/queries/energyQueries';
+import { createFlowQuery } from '../../../application/queries/flows';
 import type { Flow, FlowKind } from '../../../domain/flows/Flow';
 import { getFlowDay, type FlowDay } from '../../../domain/flows/flowDay';
 import { useDeviceTime } from '../App/useDeviceTime';

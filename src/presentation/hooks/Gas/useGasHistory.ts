@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createGasHistoryQuery } from '../../../application/queries/energyQueries';
+import { createGasHistoryQuery } from '../../../application/queries/gas';
 import type { GasStorageDay } from '../../../domain/gas/GasStorageDay';
 import { getGasHistory, type GasHistory } from '../../../domain/gas/gasHistory';
 import { useQuery, type QueryResult } from '../Query/useQuery';

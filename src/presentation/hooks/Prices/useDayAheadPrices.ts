@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createPriceQuery } from '../../../application/queries/energyQueries';
+import { createPriceQuery } from '../../../application/queries/prices';
 import type { Tariff } from '../../../domain/preferences/Preferences';
 import type { PricePoint } from '../../../domain/prices/PricePoint';
 import type { PriceContext } from '../../presenters/Prices/priceFigures';
@@ -28,7 +28,7 @@ export interface DayAheadPrices {
 
 /** The Dashboard's prices, with what follows from them. It changes once a quarter hour at most. */
 export function useDayAheadPrices({ country, zone }: PriceContext): DayAheadPrices {
-  const prices = useQuery(createPriceQuery(country.code, zone.code, 'current'));
+  const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
   const [chargeHours] = usePreference('chargeHours');
   const [tariffs] = usePreference('tariffs');
   const quarterStartMs = floorInstant(useDeviceTime().nowMs, QUARTER_HOUR_MS);

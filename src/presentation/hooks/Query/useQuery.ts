@@ -10,7 +10,7 @@ export interface QueryResult<Row = unknown> {
   rows: Row[];
   sourceIds: string[];
   /** Whether a reply, fresh or cached, is at hand. */
-  hasReply: boolean;
+  hasResponse: boolean;
   /** Whether there is neither a reply nor a failure yet. */
   isLoading: boolean;
   isRetrying: boolean;
@@ -59,7 +59,7 @@ export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryR
     return {
       rows,
       sourceIds: data?.sourceIds ?? NO_ITEMS,
-      hasReply: data !== undefined,
+      hasResponse: data !== undefined,
       isLoading: query !== null && !data && !hasFailed,
       isRetrying,
       hasFailed,

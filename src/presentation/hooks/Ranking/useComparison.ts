@@ -1,8 +1,6 @@
-import {
-  createGenerationQuery,
-  createPriceQuery,
-  OVERVIEW_QUERY,
-} from '../../../application/queries/energyQueries';
+import { OVERVIEW_QUERY } from '../../../application/queries/ranking';
+import { createGenerationQuery } from '../../../application/queries/generation';
+import { createPriceQuery } from '../../../application/queries/prices';
 import {
   compareCountries,
   needsOwnPrices,
@@ -26,7 +24,7 @@ export function useComparison(countries: readonly ComparedCountry[]): Comparison
   const prices = useQueries(
     countries.map(({ country, zone }) =>
       zone && needsOwnPrices({ country, zone })
-        ? createPriceQuery(country.code, zone.code, 'current')
+        ? createPriceQuery(country.code, zone, 'current')
         : null,
     ),
   );

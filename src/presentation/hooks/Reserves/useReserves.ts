@@ -1,9 +1,5 @@
 import { useMemo } from 'react';
-import {
-  COAL_QUERY,
-  createFacilityQuery,
-  OIL_QUERY,
-} from '../../../application/queries/energyQueries';
+import { COAL_QUERY, createFacilityQuery, OIL_QUERY } from '../../../application/queries/reserves';
 import type { Reserve, ReserveLayer } from '../../../domain/reserves/Reserve';
 import {
   listCoalReserves,

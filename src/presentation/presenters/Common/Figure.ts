@@ -1,7 +1,5 @@
 import type { CsvCell } from '../../../domain/shared/csv';
-
-/** What limits a figure. It travels with the figure into charts, sentences and CSV. */
-export type Qualifier = 'estimate' | 'partial' | 'incomplete' | 'so far';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 
 /** A displayed result, put into words for the explanation sheet and for quoting. */
 export interface Figure {

@@ -1,14 +1,14 @@
-import { formatNumber } from '../../../domain/format/numbers';
 import { roundDecimal } from '../../../domain/shared/decimal';
 import { removeBinaryError } from '../../../domain/shared/precision';
+import type { NumberFormatter } from '../../i18n/numberFormatter';
 
 const EXTRA_DECIMAL_COUNTS = [0, 1, 2, 3];
 
 /** One step of an explanation. */
 interface Calculation {
   operands: readonly [number, number];
-  /** Formats an operand as the rest of the app does, without a unit. */
-  formatOperand(value: number): string;
+  /** The decimals with which the rest of the app shows this operand. */
+  countDecimals(operand: number): number;
   formatExpression(first: string, second: string): string;
   compute(first: number, second: number): number;
   /** The value that the card shows. */
@@ -24,17 +24,20 @@ export function computePercent(part: number, total: number): number {
  * "17.63 ÷ 95.5 = 18.5%". The operands get as many more decimals as a reader needs to arrive at the
  * result, which 17.6 would not give. Where none do, as with a source's own rounding, the sign is "≈".
  */
-export function explainCalculation(calculation: Calculation): string {
-  const { operands, formatOperand, formatExpression, compute, formatResult } = calculation;
+export function explainCalculation(
+  calculation: Calculation,
+  { formatNumber }: NumberFormatter,
+): string {
+  const { operands, countDecimals, formatExpression, compute, formatResult } = calculation;
   const resultText = formatResult(calculation.result);
+  const formatOperand = (operand: number): string => formatNumber(operand, countDecimals(operand));
 
   function roundOperand(operand: number, extraDecimals: number): { value: number; text: string } {
-    const usualText = formatOperand(operand);
-    const usualDecimals = usualText.split('.')[1]?.length ?? 0;
+    const usualDecimals = countDecimals(operand);
     const decimals = usualDecimals + extraDecimals;
     const value = roundDecimal(operand, decimals);
     const isUnchanged = value === roundDecimal(operand, usualDecimals);
-    return { value, text: isUnchanged ? usualText : formatNumber(value, decimals) };
+    return { value, text: isUnchanged ? formatOperand(operand) : formatNumber(value, decimals) };
   }
 
   for (const extraDecimals of EXTRA_DECIMAL_COUNTS) {

@@ -1,5 +1,5 @@
 import { formatCsv } from '../../../domain/shared/csv';
-import { foldText } from '../../../domain/format/text';
+import { foldText } from '../../../domain/shared/textSearch';
 import { formatCredit } from './attribution';
 import type { Attribution, DataTable } from './Figure';
 

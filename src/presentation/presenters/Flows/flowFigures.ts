@@ -1,17 +1,15 @@
 import type { FlowKind } from '../../../domain/flows/Flow';
-import { appendUnit, formatAmount, formatSignedAmount } from '../../../domain/format/amounts';
+import { formatAmount, formatSignedAmount } from '../../../domain/format/amounts';
+import { appendUnit } from '../../i18n/numberFormatter';
 import { capitalize } from '../../../domain/format/text';
-import {
-  formatDate,
-  formatFullDate,
-  formatRecentDate,
-  type DeviceTime,
-} from '../../../domain/format/times';
+import { formatDate, formatFullDate, formatRecentDate } from '../../../domain/format/times';
+import { type DeviceTime } from '../../../domain/time/DeviceTime';
 import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
 import type { FlowBalance, FlowRanking } from '../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../domain/flows/flowDay';
 import { explainCalculation } from '../Common/calculation';
-import type { DataTable, Figure, Qualifier } from '../Common/Figure';
+import type { DataTable, Figure } from '../Common/Figure';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { findOmittedNeighbour, listBalanceNotes } from './flowNotes';
 
 export const FLOW_KIND_NAMES: Record<FlowKind, string> = { power: 'electricity', gas: 'gas' };
@@ -24,7 +22,7 @@ const MEANINGS: Record<FlowKind, string> = {
 
 /** `isPartial` is the whole day's, or one balance's. */
 export function listFlowQualifiers(day: FlowDay, isPartial: boolean): Qualifier[] {
-  const qualifiers: Qualifier[] = day.isRunning ? ['so far'] : [];
+  const qualifiers: Qualifier[] = day.isRunning ? ['running'] : [];
   return isPartial ? [...qualifiers, 'partial'] : qualifiers;
 }
 

@@ -15,7 +15,8 @@ import {
 } from '../../../domain/generation/generation';
 import { computePercent, explainCalculation } from '../Common/calculation';
 import { toCsvNumber } from '../Common/csvNumber';
-import type { DataTable, Figure, Qualifier } from '../Common/Figure';
+import type { DataTable, Figure } from '../Common/Figure';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 
 const QUOTED_SOURCE_COUNT = 3;
 

@@ -2,16 +2,14 @@ import type { BiddingZone, Country } from '../../../domain/places/Country';
 import type { HouseholdPrice } from '../../../domain/prices/HouseholdPrice';
 import { formatNumber } from '../../../domain/format/numbers';
 import { shiftDecimal } from '../../../domain/shared/decimal';
-import {
-  formatPriceWithUnit,
-  getOtherPriceUnit,
-  type PriceUnit,
-} from '../../../domain/format/prices';
+import { formatPriceWithUnit } from '../../../domain/format/prices';
+import { getOtherPriceUnit, type PriceUnit } from '../../../domain/prices/priceUnit';
 import { capitalize } from '../../../domain/format/text';
 import { formatFullSpan, formatHalfYear } from '../../../domain/format/times';
 import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
 import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
-import type { Figure, Qualifier } from '../Common/Figure';
+import type { Figure } from '../Common/Figure';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { explainPriceChange, listHourSteps } from './priceSteps';
 
 /** Where a price applies and how the user reads it. */

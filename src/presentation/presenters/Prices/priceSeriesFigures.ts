@@ -1,5 +1,6 @@
 import { formatDateRange } from '../../../domain/format/periods';
-import { convertPrice, formatPriceWithUnit } from '../../../domain/format/prices';
+import { formatPriceWithUnit } from '../../../domain/format/prices';
+import { convertPrice } from '../../../domain/prices/priceUnit';
 import { formatFullDate, formatFullSpan } from '../../../domain/format/times';
 import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
 import { QUARTER_HOUR_MS, type PriceSeries } from '../../../domain/prices/priceSeries';

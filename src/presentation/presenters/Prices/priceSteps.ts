@@ -1,13 +1,7 @@
 // The arithmetic in the explanations of electricity prices.
 import { formatNumber, formatQuantity, formatSigned } from '../../../domain/format/numbers';
-import {
-  convertPrice,
-  formatPrice,
-  formatPriceWithUnit,
-  PRICE_DECIMALS,
-  PRICE_UNIT_LABELS,
-  type PriceUnit,
-} from '../../../domain/format/prices';
+import { formatPrice, formatPriceWithUnit, PRICE_UNIT_LABELS } from '../../../domain/format/prices';
+import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../../../domain/prices/priceUnit';
 import { splitSpan, type MeanPrice } from '../../../domain/prices/prices';
 import { QUARTER_HOUR_MS } from '../../../domain/prices/priceSeries';
 import type { OwnPrice } from '../../../domain/planning/tariff';

@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 import { formatDateRange } from '../../../domain/format/periods';
-import type { PriceUnit } from '../../../domain/format/prices';
+import type { PriceUnit } from '../../../domain/prices/priceUnit';
 import { capitalize } from '../../../domain/format/text';
 import { formatDate } from '../../../domain/format/times';
 import type { ComparedCountry, MetricComparison } from '../../../domain/ranking/comparison';
@@ -70,7 +70,7 @@ export function listOverlayNotes({ lines }: TrendOverlay): string[] {
   );
   const runningDay = lines
     .flatMap((line) => line.days)
-    .find((day) => day.qualifiers.includes('so far'));
+    .find((day) => day.qualifiers.includes('running'));
   return runningDay ? [...notes, `${formatDate(runningDay.date)}: so far`] : notes;
 }
 

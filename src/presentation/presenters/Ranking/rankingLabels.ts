@@ -1,8 +1,9 @@
 import moment from 'moment';
 import type { UnrankedReason } from '../../../domain/ranking/OverviewRow';
-import type { PriceUnit } from '../../../domain/format/prices';
-import { capitalize, joinParts } from '../../../domain/format/text';
-import type { DeviceTime } from '../../../domain/format/times';
+import type { PriceUnit } from '../../../domain/prices/priceUnit';
+import { capitalize } from '../../../domain/format/text';
+import { joinParts } from '../../i18n/joinParts';
+import type { DeviceTime } from '../../../domain/time/DeviceTime';
 import { groupBy } from '../../../domain/shared/groupBy';
 import { isPartialDay } from '../../../domain/time/dayCoverage';
 import {
@@ -11,7 +12,7 @@ import {
   type RankingEntry,
   type RankingMetric,
 } from '../../../domain/ranking/ranking';
-import type { Qualifier } from '../Common/Figure';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
 
 /** How the user reads prices and times. */

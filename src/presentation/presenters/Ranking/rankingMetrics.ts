@@ -2,12 +2,8 @@ import type { Country } from '../../../domain/places/Country';
 import type { OverviewFigure } from '../../../domain/ranking/OverviewRow';
 import type { ProviderId } from '../../../domain/sources/Provider';
 import { formatNumber } from '../../../domain/format/numbers';
-import {
-  convertPrice,
-  formatPrice,
-  PRICE_UNIT_LABELS,
-  type PriceUnit,
-} from '../../../domain/format/prices';
+import { formatPrice, PRICE_UNIT_LABELS } from '../../../domain/format/prices';
+import { convertPrice, type PriceUnit } from '../../../domain/prices/priceUnit';
 import { formatDaysOfSupply, YEAR_DAYS } from '../../../domain/gas/daysOfSupply';
 import { FUEL_DECIMALS } from '../../../domain/fuel/fuel';
 import { formatFill } from '../../../domain/gas/gasFill';

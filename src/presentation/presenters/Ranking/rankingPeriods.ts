@@ -5,8 +5,8 @@ import {
   formatRecentInstant,
   formatRelativeDay,
   formatSpan,
-  type DeviceTime,
 } from '../../../domain/format/times';
+import { type DeviceTime } from '../../../domain/time/DeviceTime';
 import {
   isFuelWeekDelayed,
   isGasDayDelayed,

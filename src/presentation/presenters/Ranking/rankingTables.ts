@@ -1,5 +1,5 @@
 import type { CsvCell } from '../../../domain/shared/csv';
-import type { PriceUnit } from '../../../domain/format/prices';
+import type { PriceUnit } from '../../../domain/prices/priceUnit';
 import type { Ranking, RankingEntry, RankingMetric } from '../../../domain/ranking/ranking';
 import type { DataTable } from '../Common/Figure';
 import { formatFullRankingPeriod, listEntryQualifiers, type DisplayContext } from './rankingLabels';

@@ -1,7 +1,7 @@
 import type { Facility } from '../../../domain/reserves/Facility';
 import type { NationalOil, Reserve } from '../../../domain/reserves/Reserve';
 import { formatVolume } from '../../../domain/format/amounts';
-import { MISSING } from '../../../domain/format/numbers';
+import { MISSING } from '../../i18n/numberFormatter';
 import { formatFullDate } from '../../../domain/format/times';
 import { getAreaName } from '../../../domain/places/areas';
 import type { Figure } from '../Common/Figure';

@@ -1,7 +1,9 @@
 import type { Reserve } from '../../../domain/reserves/Reserve';
-import { appendUnit, formatAmount, formatDays, formatVolume } from '../../../domain/format/amounts';
-import { MISSING } from '../../../domain/format/numbers';
-import { capitalize, joinParts } from '../../../domain/format/text';
+import { formatAmount, formatDays, formatVolume } from '../../../domain/format/amounts';
+import { appendUnit } from '../../i18n/numberFormatter';
+import { MISSING } from '../../i18n/numberFormatter';
+import { capitalize } from '../../../domain/format/text';
+import { joinParts } from '../../i18n/joinParts';
 import { formatDate } from '../../../domain/format/times';
 import { getAreaPhrase } from '../../../domain/places/areas';
 import { formatFill } from '../../../domain/gas/gasFill';

@@ -10,7 +10,7 @@ import { ComparisonCard } from '../../components/organisms/Compare/ComparisonCar
 import { PinPickerSheet } from '../../components/organisms/Compare/PinPickerSheet';
 import { TrendCard } from '../../components/organisms/Compare/TrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { palette } from '../../components/theme/palette';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { usePins } from '../../hooks/Preferences/usePins';
@@ -30,7 +30,7 @@ export function CompareScreen(): ReactElement {
   return (
     <>
       <ScreenFrame title="Compare" subtitle={hasOthers ? undefined : 'Your country and your pins'}>
-        <ScreenScrollView>
+        <ScreenCardList>
           {hasOthers ? (
             <>
               <PickerButton
@@ -51,7 +51,7 @@ export function CompareScreen(): ReactElement {
               <ActionButton isPrimary icon="add" title="Pin countries" onPress={openPicker} />
             </EmptyState>
           )}
-        </ScreenScrollView>
+        </ScreenCardList>
       </ScreenFrame>
       {isPickerOpen && <PinPickerSheet onClose={() => setIsPickerOpen(false)} />}
     </>

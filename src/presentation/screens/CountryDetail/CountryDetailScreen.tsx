@@ -5,7 +5,7 @@ import { getCountry } from '../../../domain/places/countries';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Banner } from '../../components/molecules/Screen/Banner';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
 import { spacing } from '../../components/theme/metrics';
 import { playSelectionHaptic } from '../../haptics';
@@ -47,7 +47,7 @@ export function CountryDetailScreen(): ReactElement {
         </View>
       }
     >
-      <ScreenScrollView>
+      <ScreenCardList>
         {isPinDisabled && (
           <Banner
             icon="star"
@@ -56,7 +56,7 @@ export function CountryDetailScreen(): ReactElement {
           />
         )}
         <SummaryCards country={country} />
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

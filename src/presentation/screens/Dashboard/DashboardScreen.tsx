@@ -1,12 +1,10 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/molecules/Screen/Banner';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
-import { deferComponent } from '../../deferred/deferComponent';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
-
-const UserCountrySheet = deferComponent((bundle) => bundle.UserCountrySheet);
+import { UserCountrySheet } from '../../components/organisms/Sheet/UserCountrySheet';
 
 export function DashboardScreen(): ReactElement {
   const { country, isFallback } = useUserCountry();
@@ -15,7 +13,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <>
       <ScreenFrame title={country.name} flagCode={country.code} onTitlePress={openPicker}>
-        <ScreenScrollView>
+        <ScreenCardList>
           {isFallback && (
             <Banner
               icon="flag-outline"
@@ -24,11 +22,9 @@ export function DashboardScreen(): ReactElement {
             />
           )}
           <SummaryCards country={country} />
-        </ScreenScrollView>
+        </ScreenCardList>
       </ScreenFrame>
-      <Suspense>
-        {isPickerOpen && <UserCountrySheet onClose={() => setIsPickerOpen(false)} />}
-      </Suspense>
+      {isPickerOpen && <UserCountrySheet onClose={() => setIsPickerOpen(false)} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { FlowKind } from '../../../domain/flows/Flow';
 import { formatSourceNames } from '../../presenters/Common/attribution';
 import { formatFlowPeriod } from '../../presenters/Flows/flowFigures';
-import { joinParts } from '../../../domain/format/text';
+import { joinParts } from '../../i18n/joinParts';
 import { FlowLegend } from '../../components/molecules/Flows/FlowLegend';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
 import { BalanceRanking } from '../../components/organisms/Flows/BalanceRanking';
@@ -11,7 +11,7 @@ import { FlowControls } from '../../components/organisms/Flows/FlowControls';
 import { FlowMap } from '../../components/organisms/Flows/FlowMap';
 import { FlowStatus } from '../../components/organisms/Flows/FlowStatus';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { playSelectionHaptic } from '../../haptics';
 import { useDeviceTime } from '../../hooks/App/useDeviceTime';
 import { useFlowDay } from '../../hooks/Flows/useFlowDay';
@@ -64,10 +64,10 @@ export function FlowsScreen(): ReactElement {
           {status}
         </FlowMap>
       ) : (
-        <ScreenScrollView>
+        <ScreenCardList>
           {status}
           {day && <BalanceRanking day={day} sourceIds={sourceIds} onSelect={selectArea} />}
-        </ScreenScrollView>
+        </ScreenCardList>
       )}
       <MapFooter
         mode={mode}

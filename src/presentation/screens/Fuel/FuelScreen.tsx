@@ -8,7 +8,7 @@ import type { ChoiceOption } from '../../components/molecules/Common/SegmentedCo
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
 import { FuelTrendCard } from '../../components/organisms/Fuel/FuelTrendCard';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoFuelMessage } from '../../messages';
 
@@ -37,7 +37,7 @@ export function FuelScreen(): ReactElement {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenCardList>
         {hasFuelPrices(area) ? (
           FUELS.map((fuel) => (
             <FuelTrendCard key={fuel.name} area={area} fuel={fuel} range={range} />
@@ -49,7 +49,7 @@ export function FuelScreen(): ReactElement {
             detail={`${getNoFuelMessage(area)} Choose one above.`}
           />
         )}
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { FlatList } from 'react-native';
 import { EU_AREA, hasGasStorage } from '../../../domain/places/areas';
 import { EU_COUNTRIES } from '../../../domain/places/countries';
 import { NO_STORAGE_STATUS } from '../../../domain/gas/storageTarget';
@@ -8,9 +8,8 @@ import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import { AreaGasCards } from '../../components/organisms/Gas/AreaGasCards';
 import { StorageComparisonCard } from '../../components/organisms/Gas/StorageComparisonCard';
 import { CountryPicker } from '../../components/organisms/Picker/CountryPicker';
-import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoStorageMessage } from '../../messages';
 
@@ -18,11 +17,11 @@ const AREA_CODES = [EU_AREA, ...EU_COUNTRIES.map(({ code }) => code)];
 
 export function GasScreen(): ReactElement {
   const [area, setArea] = useBrowsedArea();
-  const scrollView = useRef<ScrollView>(null);
+  const cardList = useRef<FlatList>(null);
 
   function showCountry(code: string): void {
     setArea(code);
-    scrollView.current?.scrollTo({ y: 0, animated: false });
+    cardList.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -30,7 +29,7 @@ export function GasScreen(): ReactElement {
       title="Gas"
       controls={<CountryPicker areaCodes={AREA_CODES} selectedCode={area} onSelect={setArea} />}
     >
-      <ScreenScrollView ref={scrollView}>
+      <ScreenCardList ref={cardList}>
         {hasGasStorage(area) ? (
           <AreaGasCards area={area} />
         ) : (
@@ -46,10 +45,8 @@ export function GasScreen(): ReactElement {
             />
           </EmptyState>
         )}
-        <BelowFold>
-          <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
-        </BelowFold>
-      </ScreenScrollView>
+        <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

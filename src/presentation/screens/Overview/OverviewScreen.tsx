@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { OVERVIEW_QUERY } from '../../../application/queries/energyQueries';
+import { OVERVIEW_QUERY } from '../../../application/queries/ranking';
 import { listMetricSources } from '../../presenters/Ranking/rankingMetrics';
 import { rankCountries, type RankingMetric } from '../../../domain/ranking/ranking';
 import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
@@ -14,7 +14,7 @@ import { RankingHeader } from '../../components/organisms/Overview/RankingHeader
 import { RankingList } from '../../components/organisms/Overview/RankingList';
 import { RankingShortcuts } from '../../components/organisms/Overview/RankingShortcuts';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { spacing } from '../../components/theme/metrics';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useQuery } from '../../hooks/Query/useQuery';
@@ -56,10 +56,10 @@ export function OverviewScreen(): ReactElement {
       title="Overview"
       controls={<MetricTopicPicker value={metric} onChange={changeMetric} />}
     >
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenCardList ref={scrollViewRef}>
         <QueryFailure subject="ranking" queries={[overview]} />
         {overview.isLoading && <RankingSkeleton />}
-        {overview.hasReply && !hasRows && (
+        {overview.hasResponse && !hasRows && (
           <EmptyState
             icon="podium-outline"
             title="Nothing to rank yet"
@@ -88,7 +88,7 @@ export function OverviewScreen(): ReactElement {
             </View>
           </View>
         )}
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

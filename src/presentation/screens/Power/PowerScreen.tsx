@@ -8,9 +8,8 @@ import { HISTORY_RANGE_OPTIONS } from '../../components/organisms/Chart/rangeOpt
 import { CurrentPowerCards } from '../../components/organisms/Generation/CurrentPowerCards';
 import { GenerationHistoryCard } from '../../components/organisms/Generation/GenerationHistoryCard';
 import { RenewableTrendCard } from '../../components/organisms/Generation/RenewableTrendCard';
-import { BelowFold } from '../../components/organisms/Screen/BelowFold';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { getNoGenerationMessage } from '../../messages';
 
@@ -45,12 +44,12 @@ export function PowerScreen(): ReactElement {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenCardList>
         {country.hasGeneration ? (
           <>
             <GenerationHistoryCard country={country} range={range} />
             <CurrentPowerCards country={country} />
-            <BelowFold>{trendCard}</BelowFold>
+            {trendCard}
           </>
         ) : (
           <EmptyState
@@ -59,7 +58,7 @@ export function PowerScreen(): ReactElement {
             detail={`${getNoGenerationMessage(country)} Choose another country above.`}
           />
         )}
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PriceRange } from '../../../application/queries/energyQueries';
+import type { PriceRange } from '../../../application/queries/prices';
 import { COUNTRIES, getCountry } from '../../../domain/places/countries';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
@@ -10,7 +10,7 @@ import { ZonePicker } from '../../components/organisms/Picker/ZonePicker';
 import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
 import { ZonePriceCards } from '../../components/organisms/Prices/ZonePriceCards';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { spacing } from '../../components/theme/metrics';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
@@ -49,7 +49,7 @@ export function PricesScreen(): ReactElement {
         </View>
       }
     >
-      <ScreenScrollView>
+      <ScreenCardList>
         {!isOffline && <ZonePicker country={country} />}
         {zone ? (
           <ZonePriceCards country={country} zone={zone} range={range} />
@@ -63,7 +63,7 @@ export function PricesScreen(): ReactElement {
             <HouseholdPriceCard country={country} />
           </>
         )}
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { ReserveLayer } from '../../../domain/reserves/Reserve';
 import { formatSourceNames } from '../../presenters/Common/attribution';
 import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
-import { joinParts } from '../../../domain/format/text';
+import { joinParts } from '../../i18n/joinParts';
 import { getAreaName } from '../../../domain/places/areas';
 import { ChipBar } from '../../components/molecules/Common/ChipBar';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
@@ -13,7 +13,7 @@ import { ReserveList } from '../../components/organisms/Reserves/ReserveList';
 import { ReserveMap } from '../../components/organisms/Reserves/ReserveMap';
 import { ReserveSheet } from '../../components/organisms/Reserves/ReserveSheet';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
 import { useMapMode } from '../../hooks/Map/useMapMode';
 import { useReserves } from '../../hooks/Reserves/useReserves';
@@ -73,7 +73,7 @@ export function ReservesScreen(): ReactElement {
           {status}
         </ReserveMap>
       ) : (
-        <ScreenScrollView key={linkedArea}>
+        <ScreenCardList key={linkedArea}>
           {status}
           {hasReserves && (
             <ReserveList
@@ -84,7 +84,7 @@ export function ReservesScreen(): ReactElement {
               onSelect={(id) => selection.selectMembers([id])}
             />
           )}
-        </ScreenScrollView>
+        </ScreenCardList>
       )}
       <MapFooter
         mode={mode}

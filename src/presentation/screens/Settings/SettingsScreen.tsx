@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { MISSING } from '../../../domain/format/numbers';
+import { MISSING } from '../../i18n/numberFormatter';
 import { ListRow } from '../../components/molecules/Common/ListRow';
 import { RowGroup } from '../../components/molecules/Common/RowGroup';
 import { TariffRows } from '../../components/organisms/Prices/TariffRows';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenScrollView } from '../../components/organisms/Screen/ScreenScrollView';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
 import { CountrySettings } from '../../components/organisms/Settings/CountrySettings';
 import { PinSettings } from '../../components/organisms/Settings/PinSettings';
@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactElement {
   const { country } = useUserCountry();
   return (
     <ScreenFrame worksOffline title="Settings" subtitle="Saved on this device">
-      <ScreenScrollView>
+      <ScreenCardList>
         <CountrySettings />
         <PriceUnitSettings />
         {country.biddingZone !== null && <TariffRows country={country} />}
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow title="Version" value={Constants.expoConfig?.version ?? MISSING} />
           <ListRow title="Privacy" detail={PRIVACY_STATEMENT} />
         </RowGroup>
-      </ScreenScrollView>
+      </ScreenCardList>
     </ScreenFrame>
   );
 }

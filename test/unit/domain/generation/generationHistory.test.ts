@@ -108,7 +108,7 @@ describe('getRenewableTrend', () => {
 
     expect(days.slice(-2)).toMatchObject([
       { date, sharePct: 50, qualifier: null },
-      { sharePct: 0, qualifier: 'so far' },
+      { sharePct: 0, qualifier: 'running' },
     ]);
   });
 

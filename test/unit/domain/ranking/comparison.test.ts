@@ -4,7 +4,7 @@ import {
   listOverlayNotes,
   tabulateOverlay,
 } from '../../../../src/presentation/presenters/Ranking/comparisonFigures';
-import type { Qualifier } from '../../../../src/presentation/presenters/Common/Figure';
+import type { Qualifier } from '../../../../src/domain/shared/Qualifier';
 import { formatTableCsv } from '../../../../src/presentation/presenters/Common/tableExport';
 import { getCountry } from '../../../../src/domain/places/countries';
 import {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MISSING } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
 import { palette } from '../../theme/palette';
 import type { TextVariant } from '../../theme/typography';
 import { AppText } from './AppText';

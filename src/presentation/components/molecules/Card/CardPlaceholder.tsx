@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MISSING } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
 import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { AppText } from '../../atoms/Common/AppText';
 import { Skeleton } from '../../atoms/Common/Skeleton';
@@ -24,7 +24,7 @@ export function CardPlaceholder({
   if (queries.some((query) => query.isLoading)) {
     return <Skeleton label={`Loading ${subject}`} height={skeletonHeight} />;
   }
-  const isUnanswered = queries.some((query) => query.hasFailed && !query.hasReply);
+  const isUnanswered = queries.some((query) => query.hasFailed && !query.hasResponse);
   return (
     <>
       {!isUnanswered && (

@@ -13,7 +13,7 @@ interface Props {
 export function QueryFailure({ subject, queries }: Props): ReactElement | null {
   const { isOffline, retryFailed } = useScreenStatus();
   const failedQueries = queries.filter(
-    (query) => query.hasFailed && (!isOffline || !query.hasReply),
+    (query) => query.hasFailed && (!isOffline || !query.hasResponse),
   );
   if (failedQueries.length === 0) return null;
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
-import { MISSING } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { ChartArea } from './ChartArea';
 import { ChartDot } from './ChartDot';

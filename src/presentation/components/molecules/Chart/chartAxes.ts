@@ -1,4 +1,4 @@
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatDate, formatInstant, formatSpan } from '../../../../domain/format/times';
 import { addDays, countDaysBetween, listDates } from '../../../../domain/time/calendar';
 import { DAY_MS } from '../../../../domain/time/durations';

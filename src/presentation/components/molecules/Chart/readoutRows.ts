@@ -1,4 +1,4 @@
-import { MISSING } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
 import type { ChartSeries, ReadoutRow } from './chartTypes';
 
 export type ValueFormatter = (value: number) => string;

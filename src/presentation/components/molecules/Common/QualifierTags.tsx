@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Qualifier } from '../../../presenters/Common/Figure';
+import type { Qualifier } from '../../../../domain/shared/Qualifier';
 import { Tag } from '../../atoms/Common/Tag';
 import { layout } from '../../theme/layout';
 

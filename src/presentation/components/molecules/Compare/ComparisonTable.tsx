@@ -6,7 +6,7 @@ import {
   isRankingDelayed,
 } from '../../../presenters/Ranking/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import type { MetricComparison } from '../../../../domain/ranking/comparison';
 import type { RankingMetric } from '../../../../domain/ranking/ranking';
 import { useDisplayContext } from '../../../hooks/App/useDisplayContext';

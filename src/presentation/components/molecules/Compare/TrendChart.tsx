@@ -8,8 +8,9 @@ import {
 } from '../../../presenters/Ranking/comparisonFigures';
 import { groupNotes } from '../../../presenters/Ranking/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { convertPrice } from '../../../../domain/format/prices';
-import { capitalize, joinParts } from '../../../../domain/format/text';
+import { convertPrice } from '../../../../domain/prices/priceUnit';
+import { capitalize } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import type { TrendOverlay } from '../../../../domain/ranking/trendOverlay';
 import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBalanceStatus } from '../../../presenters/Flows/flowNotes';
-import { appendUnit, formatSignedAmount } from '../../../../domain/format/amounts';
-import { joinParts } from '../../../../domain/format/text';
+import { formatSignedAmount } from '../../../../domain/format/amounts';
+import { appendUnit } from '../../../i18n/numberFormatter';
+import { joinParts } from '../../../i18n/joinParts';
 import { getAreaName } from '../../../../domain/places/areas';
 import type { FlowBalance } from '../../../../domain/flows/flowBalance';
 import { AppText } from '../../atoms/Common/AppText';

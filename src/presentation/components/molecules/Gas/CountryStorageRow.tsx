@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSigned, formatTWh } from '../../../../domain/format/numbers';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatDate } from '../../../../domain/format/times';
 import { getAreaName, getFlag } from '../../../../domain/places/areas';
 import { formatFill } from '../../../../domain/gas/gasFill';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { getAreaName, hasGasStorage } from '../../../../domain/places/areas';
 import { describeFillGap, formatFill, type GasFill } from '../../../../domain/gas/gasFill';
 import { NO_STORAGE_STATUS } from '../../../../domain/gas/storageTarget';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { describeGasFill } from '../../../presenters/Gas/gasFigures';
 import { getPastRangeName } from '../../../presenters/Gas/gasHistoryFigures';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatDate } from '../../../../domain/format/times';
 import { formatFill, STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
 import type { FillRange } from '../../../../domain/gas/gasHistory';

@@ -35,7 +35,7 @@ export function DataStatus({
     );
   }
   // Offline, the screen's banner covers cached data.
-  if (queries.some(({ hasFailed, hasReply }) => hasFailed && !(isOffline && hasReply))) {
+  if (queries.some(({ hasFailed, hasResponse }) => hasFailed && !(isOffline && hasResponse))) {
     return (
       <View style={styles.panel}>
         <QueryFailure subject={subject} queries={queries} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { OverviewRow } from '../../../../domain/ranking/OverviewRow';
 import { formatRankingPeriod, isRankingDelayed } from '../../../presenters/Ranking/rankingLabels';
-import type { DeviceTime } from '../../../../domain/format/times';
+import type { DeviceTime } from '../../../../domain/time/DeviceTime';
 import { rankCountries, type RankingMetric } from '../../../../domain/ranking/ranking';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { ChipBar } from '../Common/ChipBar';

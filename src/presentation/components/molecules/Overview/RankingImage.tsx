@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBasis, groupNotes } from '../../../presenters/Ranking/rankingLabels';
 import { areAllEstimates } from '../../../presenters/Ranking/rankingTables';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import type { Ranking } from '../../../../domain/ranking/ranking';
 import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
 import { AppText } from '../../atoms/Common/AppText';

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Icon } from '../../atoms/Common/Icon';

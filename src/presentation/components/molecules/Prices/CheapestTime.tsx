@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '../../../../domain/format/numbers';
-import {
-  formatPriceWithUnit,
-  PRICE_DECIMALS,
-  PRICE_UNIT_SHORT_LABELS,
-  type PriceUnit,
-} from '../../../../domain/format/prices';
-import { formatRelativeDay, formatSpan, type DeviceTime } from '../../../../domain/format/times';
+import { formatPriceWithUnit, PRICE_UNIT_SHORT_LABELS } from '../../../../domain/format/prices';
+import { PRICE_DECIMALS, type PriceUnit } from '../../../../domain/prices/priceUnit';
+import { formatRelativeDay, formatSpan } from '../../../../domain/format/times';
+import { type DeviceTime } from '../../../../domain/time/DeviceTime';
 import { getWindowSaving, type CheapestWindow } from '../../../../domain/planning/cheapestWindow';
 import type { OwnPrice } from '../../../../domain/planning/tariff';
 import { AppText } from '../../atoms/Common/AppText';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDayPhrase } from '../../../../domain/format/periods';
-import { formatPriceWithUnit, type PriceUnit } from '../../../../domain/format/prices';
-import { capitalize, joinParts } from '../../../../domain/format/text';
+import { formatPriceWithUnit } from '../../../../domain/format/prices';
+import { type PriceUnit } from '../../../../domain/prices/priceUnit';
+import { capitalize } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import type { DayMeanPrice } from '../../../../domain/prices/priceSeries';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';

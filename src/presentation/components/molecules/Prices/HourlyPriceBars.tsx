@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPrice, formatPriceWithUnit, type PriceUnit } from '../../../../domain/format/prices';
-import type { DeviceTime } from '../../../../domain/format/times';
+import { formatPrice, formatPriceWithUnit } from '../../../../domain/format/prices';
+import { type PriceUnit } from '../../../../domain/prices/priceUnit';
+import type { DeviceTime } from '../../../../domain/time/DeviceTime';
 import { getMeanPrice, splitSpan, type PriceInterval } from '../../../../domain/prices/prices';
 import { HOUR_MS } from '../../../../domain/time/durations';
 import { getMarketDate, getMarketDaySpan } from '../../../../domain/time/marketTime';

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatChange, MISSING } from '../../../../domain/format/numbers';
-import {
-  convertPrice,
-  PRICE_DECIMALS,
-  PRICE_UNIT_SHORT_LABELS,
-  type PriceUnit,
-} from '../../../../domain/format/prices';
+import { formatChange } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
+import { PRICE_UNIT_SHORT_LABELS } from '../../../../domain/format/prices';
+import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../../../../domain/prices/priceUnit';
 import { AppText } from '../../atoms/Common/AppText';
 import { Tag } from '../../atoms/Common/Tag';
 import { spacing } from '../../theme/metrics';

@@ -2,12 +2,8 @@ import { memo, type ReactElement } from 'react';
 import type { Tariff } from '../../../../domain/preferences/Preferences';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import { describePriceSeries } from '../../../presenters/Prices/priceSeriesFigures';
-import {
-  convertPrice,
-  formatPriceWithUnit,
-  PRICE_UNIT_LABELS,
-  type PriceUnit,
-} from '../../../../domain/format/prices';
+import { formatPriceWithUnit, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
+import { convertPrice, type PriceUnit } from '../../../../domain/prices/priceUnit';
 import { formatRelativeDay } from '../../../../domain/format/times';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';

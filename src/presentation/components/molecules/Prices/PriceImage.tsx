@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatInstant } from '../../../../domain/format/times';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { AppText } from '../../atoms/Common/AppText';

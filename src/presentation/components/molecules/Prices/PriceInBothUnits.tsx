@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import {
   formatPrice,
   formatPriceWithUnit,
-  getOtherPriceUnit,
   PRICE_UNIT_LABELS,
-  type PriceUnit,
 } from '../../../../domain/format/prices';
+import { getOtherPriceUnit, type PriceUnit } from '../../../../domain/prices/priceUnit';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
 import { layout } from '../../theme/layout';

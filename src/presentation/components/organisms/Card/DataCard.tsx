@@ -8,6 +8,8 @@ import { spacing } from '../../theme/metrics';
 import { DataCardContent, type DataCardContentProps } from './DataCardContent';
 
 interface Props<Result> extends DataCardContentProps<Result> {
+  /** Names the card in any language, as `card-<id>` for tests. */
+  id: string;
   isLead?: boolean;
   /** Narrower padding, for a card that shares its row. */
   isCompact?: boolean;
@@ -19,6 +21,7 @@ interface Props<Result> extends DataCardContentProps<Result> {
  * the explanation and the export, and it keeps an error inside the card.
  */
 export function DataCard<Result>({
+  id,
   isLead,
   isCompact,
   style,
@@ -47,7 +50,7 @@ export function DataCard<Result>({
 
   if (!onOpen) {
     return (
-      <View testID={`card-${title}`} style={style}>
+      <View testID={`card-${id}`} style={style}>
         {card}
       </View>
     );
@@ -55,7 +58,7 @@ export function DataCard<Result>({
   // Screen readers and keyboards use the header's button, so that they can also reach the content.
   return (
     <Pressable
-      testID={`card-${title}`}
+      testID={`card-${id}`}
       accessible={false}
       tabIndex={-1}
       onPress={onOpen}

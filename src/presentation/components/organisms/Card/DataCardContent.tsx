@@ -1,8 +1,7 @@
-import { Suspense, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../presenters/Common/attribution';
 import type { DataTable, Figure } from '../../../presenters/Common/Figure';
-import { deferComponent } from '../../../deferred/deferComponent';
 import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { IconButton } from '../../atoms/Common/IconButton';
@@ -11,9 +10,8 @@ import { CardHeader } from '../../molecules/Card/CardHeader';
 import { CardPlaceholder } from '../../molecules/Card/CardPlaceholder';
 import { QueryFailure } from '../../molecules/Card/QueryFailure';
 import { spacing } from '../../theme/metrics';
-
-const ExplainSheet = deferComponent((bundle) => bundle.ExplainSheet);
-const ExportSheet = deferComponent((bundle) => bundle.ExportSheet);
+import { ExplainSheet } from '../Sheet/ExplainSheet';
+import { ExportSheet } from '../Sheet/ExportSheet';
 
 export interface DataCardContentProps<Result> {
   title: string;
@@ -100,16 +98,14 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
         sourceNames={formatSourceNames(sourceIds)}
         explanation={onOpen && explanation}
       />
-      <Suspense>
-        {openSheet === 'explain' && figure && (
-          <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
-        )}
-        {openSheet === 'export' && getTable && (
-          <ExportSheet table={getTable(result)} sourceIds={sourceIds} onClose={closeSheet}>
-            {renderImage(result)}
-          </ExportSheet>
-        )}
-      </Suspense>
+      {openSheet === 'explain' && figure && (
+        <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
+      )}
+      {openSheet === 'export' && getTable && (
+        <ExportSheet table={getTable(result)} sourceIds={sourceIds} onClose={closeSheet}>
+          {renderImage(result)}
+        </ExportSheet>
+      )}
     </>
   );
 }

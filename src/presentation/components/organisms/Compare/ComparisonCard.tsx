@@ -41,6 +41,7 @@ export function ComparisonCard({ countries }: Props): ReactElement {
 
   return (
     <DataCard
+      id="side-by-side"
       title="Side by side"
       queries={queries}
       emptyMessage="No figures have been reported yet. Pull down to try again."

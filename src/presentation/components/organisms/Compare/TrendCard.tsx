@@ -50,10 +50,10 @@ export function TrendCard({ countries }: Props): ReactElement {
   );
 
   const missingLineNotes = countries.flatMap(({ country }, index) => {
-    const { hasReply, rows, isWithheld } = queries[index]!;
+    const { hasResponse, rows, isWithheld } = queries[index]!;
     const { name } = country;
     if (!candidates.includes(country)) return { name, note: REASON_LABELS[absentReason].long };
-    if (!hasReply || rows.length > 0) return [];
+    if (!hasResponse || rows.length > 0) return [];
     return { name, note: REASON_LABELS[isWithheld ? 'withheld' : 'no-data'].long };
   });
 
@@ -70,6 +70,7 @@ export function TrendCard({ countries }: Props): ReactElement {
 
   return (
     <DataCard
+      id="day-by-day"
       title="Day by day"
       queries={queries}
       usedSourceIds={METRIC_DEFINITIONS[metric].sourceIds}

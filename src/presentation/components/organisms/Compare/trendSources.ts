@@ -1,8 +1,6 @@
-import {
-  createGenerationQuery,
-  createPriceQuery,
-  createRecentGasQuery,
-} from '../../../../application/queries/energyQueries';
+import { createRecentGasQuery } from '../../../../application/queries/gas';
+import { createGenerationQuery } from '../../../../application/queries/generation';
+import { createPriceQuery } from '../../../../application/queries/prices';
 import type { Query } from '../../../../application/queries/Query';
 import type { Country } from '../../../../domain/places/Country';
 import type { GasStorageDay } from '../../../../domain/gas/GasStorageDay';
@@ -29,18 +27,17 @@ interface TrendSource<Row = unknown> {
 
 export const TREND_SOURCES: Record<TrendMetric, TrendSource> = {
   price: {
-    createQuery: ({ country, zone }) => zone && createPriceQuery(country.code, zone.code, '30d'),
+    createQuery: ({ country, zone }) => createPriceQuery(country.code, zone, '30d'),
     absentReason: 'no-market',
     listDays: listDailyPrices,
   } satisfies TrendSource<PricePoint>,
   renewableShareYesterday: {
-    createQuery: ({ country }) =>
-      country.hasGeneration ? createGenerationQuery(country.code, '30d') : null,
+    createQuery: ({ country }) => createGenerationQuery(country.code, '30d'),
     absentReason: 'no-data',
     listDays: listDailyShares,
   } satisfies TrendSource<GenerationSample>,
   gasFill: {
-    createQuery: ({ country }) => (country.hasStorage ? createRecentGasQuery(country.code) : null),
+    createQuery: ({ country }) => createRecentGasQuery(country.code),
     absentReason: 'no-storage',
     listDays: listDailyFills,
   } satisfies TrendSource<GasStorageDay>,

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { tabulateFlowRanking } from '../../../presenters/Flows/flowFigures';
 import { getBalanceStatus } from '../../../presenters/Flows/flowNotes';
-import { appendUnit, formatSignedAmount } from '../../../../domain/format/amounts';
+import { formatSignedAmount } from '../../../../domain/format/amounts';
+import { appendUnit } from '../../../i18n/numberFormatter';
 import { getAreaName } from '../../../../domain/places/areas';
 import { rankFlowBalances, type FlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';

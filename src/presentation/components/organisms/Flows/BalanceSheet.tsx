@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatSourceNames } from '../../../presenters/Common/attribution';
 import { describeFlowBalance, formatFlowPeriod } from '../../../presenters/Flows/flowFigures';
 import { listBalanceNotes } from '../../../presenters/Flows/flowNotes';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { getAreaName } from '../../../../domain/places/areas';
 import { getFlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';

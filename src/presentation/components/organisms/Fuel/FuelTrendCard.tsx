@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { createFuelQuery } from '../../../../application/queries/energyQueries';
+import { createFuelQuery } from '../../../../application/queries/fuel';
 import { describeFuelTrend, tabulateFuelTrend } from '../../../presenters/Fuel/fuelTrendFigures';
 import { formatNumber } from '../../../../domain/format/numbers';
 import { formatRecentDate } from '../../../../domain/format/times';
@@ -30,6 +30,7 @@ export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
 
   return (
     <DataCard
+      id={fuel.name.toLowerCase()}
       title={fuel.name}
       queries={[prices, euPrices]}
       emptyMessage={`No ${fuel.name.toLowerCase()} price has been reported.`}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useGasHistory } from '../../../hooks/Gas/useGasHistory';
-import { BelowFold } from '../Screen/BelowFold';
 import { GasSupplyCard } from '../Summary/GasSupplyCard';
 import { OutlookCard } from './OutlookCard';
 import { SeasonalGapCard } from './SeasonalGapCard';
@@ -21,11 +20,9 @@ export function AreaGasCards({ area }: Props): ReactElement {
       <StorageLevelCard {...gas} />
       <SeasonalGapCard {...gas} />
       <YearOverYearCard {...gas} />
-      <BelowFold>
-        <OutlookCard {...gas} />
-        <GasSupplyCard area={area} />
-        <StorageRatesCard {...gas} />
-      </BelowFold>
+      <OutlookCard {...gas} />
+      <GasSupplyCard area={area} />
+      <StorageRatesCard {...gas} />
     </>
   );
 }

@@ -18,6 +18,7 @@ export function OutlookCard({ past, history }: AreaGas): ReactElement {
 
   return (
     <DataCard
+      id="outlook"
       title="Outlook"
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}

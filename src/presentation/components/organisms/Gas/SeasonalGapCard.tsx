@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeSeasonalGap, getMeanName } from '../../../presenters/Gas/gasHistoryFigures';
-import { formatSigned, MISSING } from '../../../../domain/format/numbers';
+import { formatSigned } from '../../../../domain/format/numbers';
+import { MISSING } from '../../../i18n/numberFormatter';
 import { getSeasonalGap } from '../../../../domain/gas/gasHistory';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
@@ -20,6 +21,7 @@ export function SeasonalGapCard({ past, history }: AreaGas): ReactElement {
 
   return (
     <DataCard
+      id="for-the-time-of-year"
       title="For the time of year"
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}

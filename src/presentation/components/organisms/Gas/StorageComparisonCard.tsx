@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
+import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import { tabulateStorageComparison } from '../../../presenters/Gas/storageFigures';
 import { EU_AREA } from '../../../../domain/places/areas';
 import { isGasDayDelayed } from '../../../../domain/sources/delay';
@@ -39,6 +39,7 @@ export function StorageComparisonCard({ selectedArea, onSelect }: Props): ReactE
 
   return (
     <DataCard
+      id="storage-by-country"
       title="Storage by country"
       queries={[{ ...overview, isDelayed }]}
       usedSourceIds={STORAGE_SOURCE_IDS}

@@ -27,6 +27,7 @@ export function StorageLevelCard({ area, recent, history }: AreaGas): ReactEleme
 
   return (
     <DataCard
+      id="storage-level"
       isLead
       title="Storage level"
       queries={[recent]}

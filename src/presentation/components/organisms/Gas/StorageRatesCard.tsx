@@ -14,6 +14,7 @@ export function StorageRatesCard({ area, recent }: AreaGas): ReactElement {
 
   return (
     <DataCard
+      id="injection-and-withdrawal"
       title="Injection and withdrawal"
       queries={[recent]}
       usedSourceIds={STORAGE_SOURCE_IDS}

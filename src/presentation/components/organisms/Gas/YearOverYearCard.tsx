@@ -24,6 +24,7 @@ export function YearOverYearCard({ area, past, history }: AreaGas): ReactElement
 
   return (
     <DataCard
+      id="year-over-year"
       title="Year over year"
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}

@@ -1,5 +1,6 @@
-import { joinParts } from '../../../../domain/format/text';
-import { formatRecentDate, type DeviceTime } from '../../../../domain/format/times';
+import { joinParts } from '../../../i18n/joinParts';
+import { formatRecentDate } from '../../../../domain/format/times';
+import { type DeviceTime } from '../../../../domain/time/DeviceTime';
 
 /** A gas reply also credits Eurostat, for the consumption that these cards do not use. */
 export const STORAGE_SOURCE_IDS = ['gie'] as const;

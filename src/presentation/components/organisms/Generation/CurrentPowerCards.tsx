@@ -4,7 +4,6 @@ import { useOpenScreen } from '../../../hooks/Navigation/useOpenScreen';
 import { Icon } from '../../atoms/Common/Icon';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
-import { BelowFold } from '../Screen/BelowFold';
 import { GenerationMixCard } from '../Summary/GenerationMixCard';
 import { SourceGroupCard } from './SourceGroupCard';
 
@@ -28,9 +27,7 @@ export const CurrentPowerCards = memo(function CurrentPowerCards({ country }: Pr
           onPress={() => openScreen('Prices', country.code)}
         />
       </RowGroup>
-      <BelowFold>
-        <GenerationMixCard country={country} isDetailed />
-      </BelowFold>
+      <GenerationMixCard country={country} isDetailed />
     </>
   );
 });

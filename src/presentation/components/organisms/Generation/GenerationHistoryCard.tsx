@@ -1,17 +1,14 @@
 import { useCallback, type ReactElement } from 'react';
-import { createGenerationQuery } from '../../../../application/queries/energyQueries';
+import { createGenerationQuery } from '../../../../application/queries/generation';
 import type { Country } from '../../../../domain/places/Country';
 import type { GenerationRange } from '../../../../domain/generation/GenerationSample';
 import {
   describeGenerationHistory,
   tabulateGenerationHistory,
 } from '../../../presenters/Generation/generationFigures';
-import { joinParts } from '../../../../domain/format/text';
-import {
-  formatRecentDate,
-  formatRecentInstant,
-  type DeviceTime,
-} from '../../../../domain/format/times';
+import { joinParts } from '../../../i18n/joinParts';
+import { formatRecentDate, formatRecentInstant } from '../../../../domain/format/times';
+import { type DeviceTime } from '../../../../domain/time/DeviceTime';
 import {
   getGenerationHistory,
   type GenerationHistory,
@@ -56,6 +53,7 @@ export function GenerationHistoryCard({ country, range }: Props): ReactElement {
 
   return (
     <DataCard
+      id="generation-by-source"
       title="Generation by source"
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}

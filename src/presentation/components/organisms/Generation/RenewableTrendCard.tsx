@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { createGenerationQuery } from '../../../../application/queries/energyQueries';
+import { createGenerationQuery } from '../../../../application/queries/generation';
 import type { Country } from '../../../../domain/places/Country';
 import { formatRenewableShare } from '../../../presenters/Generation/mixFigures';
 import {
@@ -7,7 +7,7 @@ import {
   tabulateRenewableTrend,
 } from '../../../presenters/Generation/renewableTrendFigures';
 import { formatDayPhrase } from '../../../../domain/format/periods';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatRecentDate } from '../../../../domain/format/times';
 import { getRenewableTrend } from '../../../../domain/generation/renewableTrend';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -33,6 +33,7 @@ export function RenewableTrendCard({ country, range }: Props): ReactElement {
 
   return (
     <DataCard
+      id="renewables-per-day"
       title="Renewables per day"
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}

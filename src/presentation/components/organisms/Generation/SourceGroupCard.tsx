@@ -25,6 +25,7 @@ export function SourceGroupCard({ country }: Props): ReactElement {
 
   return (
     <DataCard
+      id="renewable-vs-fossil"
       title="Renewable vs fossil"
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}

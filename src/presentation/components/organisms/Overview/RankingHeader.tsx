@@ -5,7 +5,7 @@ import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
 import { formatRankingPeriod, isRankingDelayed } from '../../../presenters/Ranking/rankingLabels';
 import { listMetricSources, METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { tabulateRanking } from '../../../presenters/Ranking/rankingTables';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { EU_AREA } from '../../../../domain/places/areas';
 import { formatFill } from '../../../../domain/gas/gasFill';
 import { findEntry, type Ranking } from '../../../../domain/ranking/ranking';

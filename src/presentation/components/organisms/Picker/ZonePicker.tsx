@@ -1,13 +1,11 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Country } from '../../../../domain/places/Country';
-import { deferComponent } from '../../../deferred/deferComponent';
 import { useZone } from '../../../hooks/Prices/useZone';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { PickerButton } from '../../molecules/Common/PickerButton';
-
-const ZonePickerSheet = deferComponent((bundle) => bundle.ZonePickerSheet);
+import { ZonePickerSheet } from '../Sheet/ZonePickerSheet';
 
 interface Props {
   country: Country;
@@ -27,9 +25,7 @@ export function ZonePicker({ country }: Props): ReactElement | null {
         leading={<Icon name="location-outline" size={16} />}
         onPress={() => setIsOpen(true)}
       />
-      <Suspense>
-        {isOpen && <ZonePickerSheet country={country} onClose={() => setIsOpen(false)} />}
-      </Suspense>
+      {isOpen && <ZonePickerSheet country={country} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }

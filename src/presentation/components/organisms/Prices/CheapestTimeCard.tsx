@@ -26,6 +26,7 @@ export function CheapestTimeCard({
 
   return (
     <DataCard
+      id="cheapest-time-ahead"
       isLead
       title="Cheapest time ahead"
       queries={[prices]}

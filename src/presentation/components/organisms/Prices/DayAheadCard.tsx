@@ -5,7 +5,7 @@ import {
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
 import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatRecentInstant, formatSpan } from '../../../../domain/format/times';
 import {
   getDayAheadSeries,
@@ -59,6 +59,7 @@ export function DayAheadCard({ context }: Props): ReactElement {
 
   return (
     <DataCard
+      id="day-ahead-price"
       title="Day-ahead price"
       queries={[prices]}
       emptyMessage={getNoPriceMessage(context.country)}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
+import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
 import {
   describeHouseholdPrice,
   getHouseholdEurPerMWh,
 } from '../../../presenters/Prices/priceFigures';
 import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
-import { capitalize, joinParts } from '../../../../domain/format/text';
+import { capitalize } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatHalfYear } from '../../../../domain/format/times';
 import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
@@ -25,6 +26,7 @@ export function HouseholdPriceCard({ country }: Props): ReactElement {
 
   return (
     <DataCard
+      id="average-household-price"
       title="Average household price"
       queries={[overview]}
       usedSourceIds={['eurostat']}

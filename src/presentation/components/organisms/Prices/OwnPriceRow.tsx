@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { describeOwnPrice } from '../../../presenters/Prices/consumerPriceFigures';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { MISSING } from '../../../../domain/format/numbers';
-import { joinParts } from '../../../../domain/format/text';
+import { MISSING } from '../../../i18n/numberFormatter';
+import { joinParts } from '../../../i18n/joinParts';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';
 import type { DayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
 import { ListRow } from '../../molecules/Common/ListRow';

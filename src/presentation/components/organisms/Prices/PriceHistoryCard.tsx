@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react';
-import { createPriceQuery, type PriceRange } from '../../../../application/queries/energyQueries';
+import { createPriceQuery, type PriceRange } from '../../../../application/queries/prices';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import {
   describePriceSeries,
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
 import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { getPriceHistory } from '../../../../domain/prices/priceSeries';
 import { RANGE_DAY_COUNTS } from '../../../../domain/time/ranges';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -27,7 +27,7 @@ interface Props {
 
 export function PriceHistoryCard({ range, context }: Props): ReactElement {
   const { country, zone, unit } = context;
-  const prices = useQuery(createPriceQuery(country.code, zone.code, range));
+  const prices = useQuery(createPriceQuery(country.code, zone, range));
   const time = useDeviceTime();
   const today = useMarketDate();
   const { rows } = prices;
@@ -40,6 +40,7 @@ export function PriceHistoryCard({ range, context }: Props): ReactElement {
 
   return (
     <DataCard
+      id="price-history"
       title="Price history"
       queries={[prices]}
       emptyMessage={getNoPriceMessage(country)}

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import type { PriceRange } from '../../../../application/queries/energyQueries';
+import type { PriceRange } from '../../../../application/queries/prices';
 import type { BiddingZone, Country } from '../../../../domain/places/Country';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { usePreference } from '../../../hooks/Preferences/usePreference';

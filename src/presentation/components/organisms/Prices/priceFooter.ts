@@ -1,6 +1,7 @@
 import { getPricedDates } from '../../../presenters/Prices/priceSeriesFigures';
-import { joinParts } from '../../../../domain/format/text';
-import { formatInstant, formatRecentDate, type DeviceTime } from '../../../../domain/format/times';
+import { joinParts } from '../../../i18n/joinParts';
+import { formatInstant, formatRecentDate } from '../../../../domain/format/times';
+import { type DeviceTime } from '../../../../domain/time/DeviceTime';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { getMarketDayStart } from '../../../../domain/time/marketTime';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Reserve, ReserveLayer } from '../../../../domain/reserves/Reserve';
 import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
 import { tabulateReserves } from '../../../presenters/Reserves/reserveTables';
-import { matchesSearch } from '../../../../domain/format/text';
+import { matchesSearch } from '../../../../domain/shared/textSearch';
 import { groupBy } from '../../../../domain/shared/groupBy';
 import { getAreaName } from '../../../../domain/places/areas';
 import type { LayerData } from '../../../hooks/Reserves/useReserves';

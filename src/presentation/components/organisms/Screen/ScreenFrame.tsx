@@ -12,7 +12,7 @@ import { spacing } from '../../theme/metrics';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
-  /** Usually one `ScreenScrollView`. */
+  /** Usually one `ScreenCardList`. */
   children: ReactNode;
   /** Pickers that stay under the header, so that the user can always return to cached data. */
   controls?: ReactNode;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PRICE_UNIT_LABELS, PRICE_UNITS, type PriceUnit } from '../../../../domain/format/prices';
+import { PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
+import { PRICE_UNITS, type PriceUnit } from '../../../../domain/prices/priceUnit';
 import { playSelectionHaptic } from '../../../haptics';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { ListRow } from '../../molecules/Common/ListRow';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { SOURCES_QUERY } from '../../../../application/queries/energyQueries';
+import { SOURCES_QUERY } from '../../../../application/queries/sources';
 import type { FeedStatus } from '../../../../domain/sources/FeedStatus';
 import { PROVIDER_IDS, type ProviderId } from '../../../../domain/sources/Provider';
 import { BUNDLED_DATA_CREDITS } from '../../../presenters/Sources/sourceCredits';

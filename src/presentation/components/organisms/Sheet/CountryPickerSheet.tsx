@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { matchesSearch } from '../../../../domain/format/text';
+import { matchesSearch } from '../../../../domain/shared/textSearch';
 import { getAreaName } from '../../../../domain/places/areas';
 import { Flag } from '../../atoms/Common/Flag';
 import { EmptyState } from '../../molecules/Common/EmptyState';

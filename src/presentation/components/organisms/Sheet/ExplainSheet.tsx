@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatQuote, formatSourceNames } from '../../../presenters/Common/attribution';
 import type { Figure } from '../../../presenters/Common/Figure';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { useServices } from '../../../hooks/App/useServices';
 import { useSharing } from '../../../hooks/App/useSharing';
 import { ActionButton } from '../../atoms/Common/ActionButton';

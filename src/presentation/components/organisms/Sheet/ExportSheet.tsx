@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCredit } from '../../../presenters/Common/attribution';
 import type { DataTable } from '../../../presenters/Common/Figure';
 import { formatTableCsv, getTableFileName } from '../../../presenters/Common/tableExport';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { useServices } from '../../../hooks/App/useServices';
 import { useSharing } from '../../../hooks/App/useSharing';
 import { ActionButton } from '../../atoms/Common/ActionButton';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createFuelQuery } from '../../../../application/queries/energyQueries';
+import { createFuelQuery } from '../../../../application/queries/fuel';
 import { describeFuelPrices, getChangePeriod } from '../../../presenters/Fuel/fuelFigures';
 import { formatChange, formatNumber } from '../../../../domain/format/numbers';
 import { formatRecentDate } from '../../../../domain/format/times';
-import { hasFuelPrices } from '../../../../domain/places/areas';
 import { FUEL_DECIMALS, getNewestBulletin } from '../../../../domain/fuel/fuel';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useQuery } from '../../../hooks/Query/useQuery';
@@ -21,10 +20,11 @@ interface Props {
 }
 
 export function FuelCard({ area, onOpen }: Props): ReactElement {
-  const fuelPrices = useQuery(hasFuelPrices(area) ? createFuelQuery(area) : null);
+  const fuelPrices = useQuery(createFuelQuery(area));
   const time = useDeviceTime();
   return (
     <DataCard
+      id="fuel"
       title="Fuel"
       queries={[fuelPrices]}
       onOpen={onOpen}

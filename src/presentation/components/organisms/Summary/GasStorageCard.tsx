@@ -21,6 +21,7 @@ export function GasStorageCard({ country, onOpen }: Props): ReactElement {
   const time = useDeviceTime();
   return (
     <DataCard
+      id="gas-storage"
       title="Gas storage"
       queries={[countryGas, euGas]}
       usedSourceIds={['gie']}

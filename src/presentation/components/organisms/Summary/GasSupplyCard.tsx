@@ -34,6 +34,7 @@ export function GasSupplyCard({ area, ...cardProps }: Props): ReactElement | nul
   if (supply?.days === null) return null;
   return (
     <DataCard
+      id="gas-supply"
       title="Gas supply"
       queries={[gas]}
       {...cardProps}

@@ -1,19 +1,16 @@
-import { Suspense, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
 import { describeMix, tabulateMix } from '../../../presenters/Generation/mixFigures';
 import { formatQuantity } from '../../../../domain/format/numbers';
 import { formatRecentInstant } from '../../../../domain/format/times';
 import { listMixSlices, sumSources } from '../../../../domain/generation/generation';
-import { deferComponent } from '../../../deferred/deferComponent';
 import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { getNoGenerationMessage } from '../../../messages';
-import { Skeleton } from '../../atoms/Common/Skeleton';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { MIX_PIE_SIZE } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
-
-const MixPie = deferComponent((bundle) => bundle.MixPie);
+import { MixPie } from '../../molecules/Generation/MixPie';
 
 interface Props {
   country: Country;
@@ -28,6 +25,7 @@ export function GenerationMixCard({ country, isDetailed, onOpen }: Props): React
 
   return (
     <DataCard
+      id={isDetailed ? 'current-mix' : 'generation-mix'}
       title={isDetailed ? 'Current mix' : 'Generation mix'}
       queries={[generation]}
       onOpen={onOpen}
@@ -44,9 +42,7 @@ export function GenerationMixCard({ country, isDetailed, onOpen }: Props): React
     >
       {({ mix }) => (
         <>
-          <Suspense fallback={<Skeleton label="Loading the pie chart" height={MIX_PIE_SIZE} />}>
-            <MixPie key={country.code} slices={listMixSlices(mix)} isDetailed={isDetailed} />
-          </Suspense>
+          <MixPie key={country.code} slices={listMixSlices(mix)} isDetailed={isDetailed} />
           <CoverageNote country={country} />
         </>
       )}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createPriceQuery } from '../../../../application/queries/energyQueries';
+import { createPriceQuery } from '../../../../application/queries/prices';
 import type { Country } from '../../../../domain/places/Country';
 import { describeCurrentPrice } from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatRecentInstant, formatSpan } from '../../../../domain/format/times';
 import { getCurrentPrice, toPriceIntervals } from '../../../../domain/prices/prices';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -30,13 +30,14 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
   const { zone } = useZone(country);
   const [unit] = usePreference('priceUnitFirst');
   const time = useDeviceTime();
-  const prices = useQuery(zone && createPriceQuery(country.code, zone.code, 'current'));
+  const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
   const zonePicker = <ZonePicker country={country} />;
 
   if (prices.isWithheld)
     return <WithheldPriceCard country={country} controls={zonePicker} onOpen={onOpen} />;
   return (
     <DataCard
+      id="electricity-price"
       isLead
       title="Electricity price"
       queries={[prices]}

@@ -28,6 +28,7 @@ export function RenewableShareCard({ country, ...cardProps }: Props): ReactEleme
   const isIncomplete = country.unreportedSource !== null;
   return (
     <DataCard
+      id="renewables"
       title="Renewables"
       queries={[generation]}
       {...cardProps}

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Country } from '../../../../domain/places/Country';
 import { useOpenScreen } from '../../../hooks/Navigation/useOpenScreen';
 import { CARD_GAP } from '../../theme/metrics';
-import { BelowFold } from '../Screen/BelowFold';
 import { FuelCard } from './FuelCard';
 import { GasStorageCard } from './GasStorageCard';
 import { GasSupplyCard } from './GasSupplyCard';
@@ -44,10 +43,8 @@ export function SummaryCards({ country }: Props): ReactElement {
         <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
       </View>
       <GasStorageCard country={country} onOpen={() => openScreen('Gas', code)} />
-      <BelowFold>
-        <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
-        <FuelCard area={code} onOpen={() => openScreen('Fuel', code)} />
-      </BelowFold>
+      <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
+      <FuelCard area={code} onOpen={() => openScreen('Fuel', code)} />
     </>
   );
 }

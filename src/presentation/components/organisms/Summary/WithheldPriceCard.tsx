@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { OVERVIEW_QUERY } from '../../../../application/queries/energyQueries';
+import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
 import {
   describeHouseholdPrice,
   getHouseholdEurPerMWh,
 } from '../../../presenters/Prices/priceFigures';
-import { capitalize, joinParts } from '../../../../domain/format/text';
+import { capitalize } from '../../../../domain/format/text';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatHalfYear } from '../../../../domain/format/times';
 import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
@@ -32,6 +33,7 @@ export function WithheldPriceCard({ country, controls, onOpen }: Props): ReactEl
   const overview = useQuery(country.isEU ? OVERVIEW_QUERY : null);
   return (
     <DataCard
+      id="electricity-price"
       isLead
       title="Electricity price"
       queries={[overview]}

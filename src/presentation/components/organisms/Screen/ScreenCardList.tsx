@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { layout } from '../../theme/layout';
@@ -7,16 +7,24 @@ import { CARD_GAP, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
 interface Props {
+  /** Each direct child, or element of an array, is one item. A fragment is a single item. */
   children: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<FlatList>;
 }
 
-/** A screen's scrolling column of cards, with pull-to-refresh. */
-export function ScreenScrollView({ children, ref }: Props): ReactElement {
+const FIRST_SCREENFUL_CARD_COUNT = 3;
+
+/** A screen's scrolling cards, with pull-to-refresh. Those that start off screen mount later. */
+export function ScreenCardList({ children, ref }: Props): ReactElement {
   const { isRefreshing, refreshScreen } = useScreenStatus();
   const bottomInset = useBottomInset();
   return (
-    <ScrollView
+    <FlatList
+      data={Children.toArray(children) as ReactElement[]}
+      renderItem={({ item }) => item}
+      initialNumToRender={FIRST_SCREENFUL_CARD_COUNT}
+      // A card can hold an open sheet, which Android dismisses when the card is detached.
+      removeClippedSubviews={false}
       ref={ref}
       testID="screen-scroll-view"
       keyboardShouldPersistTaps="handled"
@@ -35,9 +43,7 @@ export function ScreenScrollView({ children, ref }: Props): ReactElement {
           progressBackgroundColor={palette.band}
         />
       }
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 

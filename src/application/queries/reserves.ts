@@ -1,0 +1,30 @@
+import { coalStockSchema, type CoalStock } from '../../domain/reserves/CoalStock';
+import { facilitySchema, type Facility, type FacilityKind } from '../../domain/reserves/Facility';
+import { oilStockSchema, type OilStock } from '../../domain/reserves/OilStock';
+import { isStockMonthDelayed } from '../../domain/sources/delay';
+import { FRESHNESS_MS, type Query } from './Query';
+
+export function createFacilityQuery(kind: FacilityKind): Query<Facility> {
+  return {
+    key: `facilities/${kind}`,
+    freshForMs: kind === 'gas_storage' ? FRESHNESS_MS.daily : FRESHNESS_MS.weekly,
+    rowSchema: facilitySchema,
+    fetchRows: (api) => api.getFacilities({ kind }),
+  };
+}
+
+export const COAL_QUERY: Query<CoalStock> = {
+  key: 'coal',
+  freshForMs: FRESHNESS_MS.weekly,
+  rowSchema: coalStockSchema,
+  fetchRows: (api) => api.getCoal({}),
+  isDelayed: (row, nowMs) => isStockMonthDelayed(row.period, nowMs),
+};
+
+export const OIL_QUERY: Query<OilStock> = {
+  key: 'oil',
+  freshForMs: FRESHNESS_MS.weekly,
+  rowSchema: oilStockSchema,
+  fetchRows: (api) => api.getOil({}),
+  isDelayed: (row, nowMs) => isStockMonthDelayed(row.period, nowMs),
+};

@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { FormatterContext } from '../hooks/App/useFormatter';
+import { useServices } from '../hooks/App/useServices';
+import { usePreference } from '../hooks/Preferences/usePreference';
+import { activateLanguage } from './activeLanguage';
+import { createFormatter } from './Formatter';
+import { resolveLanguage, resolveLocale } from './Language';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Activates the user's language, and provides the formatter that goes with it. */
+export function LocaleProvider({ children }: Props): ReactElement {
+  const { deviceStore, languages } = useServices();
+  const language = useStore(deviceStore, (state) =>
+    resolveLanguage(languages, state.languageCodes),
+  );
+  const locale = useStore(deviceStore, (state) => resolveLocale(language, state.regionCode));
+  const timeZone = useStore(deviceStore, (state) => state.time.timeZone);
+  const [priceUnit] = usePreference('priceUnitFirst');
+
+  const formatter = useMemo(() => {
+    // Messages are read while the children render, so an effect would run too late.
+    activateLanguage(language, locale);
+    return createFormatter({ locale, timeZone, currency: 'EUR', priceUnit });
+  }, [language, locale, timeZone, priceUnit]);
+
+  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+}

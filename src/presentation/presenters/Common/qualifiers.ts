@@ -1,0 +1,15 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
+import { translate } from '../../i18n/translate';
+
+const QUALIFIER_LABELS: Record<Qualifier, MessageDescriptor> = {
+  estimate: msg({ message: 'estimate', comment: 'Tag on a figure; a noun' }),
+  partial: msg({ message: 'partial', comment: 'Tag on a figure: hours or borders are missing' }),
+  incomplete: msg({ message: 'incomplete', comment: 'Tag on a figure: some output is unreported' }),
+  running: msg({ message: 'so far', comment: 'Tag on a figure: its period has not ended' }),
+};
+
+export function getQualifierLabel(qualifier: Qualifier): string {
+  return translate(QUALIFIER_LABELS[qualifier]);
+}
