@@ -35,14 +35,8 @@ async function startPooledWorker(
   const pool = createPool(databaseUrl, {
     onError: (error) => logger.warn({ err: error }, 'The worker lost a PostgreSQL connection'),
   });
-  try {
-    const worker = await startWorker({ pool, settings, clock, pacing, logger });
-    logger.info('Worker started');
-    return { stop: () => worker.stop().finally(() => pool.end()) };
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
+  const worker = await startWorker({ pool, settings, clock, pacing, logger });
+  return { stop: () => worker.stop().finally(() => pool.end()) };
 }
 
 /** Migrates the database, then starts the roles. A failure's message says what to set. */
@@ -64,16 +58,11 @@ export async function startServer(
 
   const api =
     role === 'worker' ? undefined : await startApi({ databaseUrl, settings, clock, logger });
-  try {
-    const worker = role === 'api' ? undefined : await startPooledWorker(databaseUrl, options);
-    return {
-      url: api?.url,
-      async stop() {
-        await Promise.all([api?.stop(), worker?.stop()]);
-      },
-    };
-  } catch (error) {
-    await api?.stop();
-    throw error;
-  }
+  const worker = role === 'api' ? undefined : await startPooledWorker(databaseUrl, options);
+  return {
+    url: api?.url,
+    async stop() {
+      await Promise.all([api?.stop(), worker?.stop()]);
+    },
+  };
 }

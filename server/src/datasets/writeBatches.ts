@@ -19,7 +19,7 @@ export interface WriteSummary {
   rowCount: number;
   /** The start of the newest of them, as an ISO 8601 instant. A date or month is midnight UTC. */
   newestAt: string | null;
-  /** The days that any batch delivered whole. */
+  /** The days that every batch delivered whole, so that one late border keeps its day missing. */
   deliveredDates: string[];
   problems: string[];
 }
@@ -32,9 +32,9 @@ function writeBatch(
 ): Promise<BatchResult> {
   switch (batch.kind) {
     case 'prices':
-      return writePrices(client, provider, batch);
+      return writePrices(client, provider, batch, nowMs);
     case 'generation':
-      return writeGeneration(client, provider, batch);
+      return writeGeneration(client, provider, batch, nowMs);
     case 'power-flows':
       return writePowerFlows(client, provider, batch);
     case 'gas-flows':
@@ -56,15 +56,22 @@ function writeBatch(
   }
 }
 
+function intersectDeliveredDates(results: readonly BatchResult[]): string[] {
+  const [firstDates = [], ...otherDates] = results.flatMap(({ deliveredDates }) =>
+    deliveredDates ? [new Set(deliveredDates)] : [],
+  );
+  return [...firstDates].filter((date) => otherDates.every((dates) => dates.has(date)));
+}
+
 /** Serialises the writers of a topic until commit. The fixed order prevents deadlocks. */
-async function lockTopics(client: Queryable, topics: readonly ChangeTopic[]): Promise<void> {
+export async function lockTopics(client: Queryable, topics: readonly ChangeTopic[]): Promise<void> {
   for (const topic of [...new Set(topics)].sort()) {
     await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [topic]);
   }
 }
 
 /**
- * Stores one reply's batches with their rollups, and notifies the topics whose rows changed.
+ * Stores one response's batches with their rollups, and notifies the topics whose rows changed.
  * `client` must be inside a transaction.
  */
 export async function writeBatches(
@@ -90,7 +97,7 @@ export async function writeBatches(
   return {
     rowCount: results.reduce((sum, result) => sum + result.rowCount, 0),
     newestAt: newestStarts.length > 0 ? toTimestamp(Math.max(...newestStarts)) : null,
-    deliveredDates: [...new Set(results.flatMap((result) => result.deliveredDates ?? []))],
+    deliveredDates: intersectDeliveredDates(results),
     problems: results.flatMap((result) => result.problems ?? []),
   };
 }

@@ -2,6 +2,7 @@ import { addDays, type DateRange } from '../../../src/domain/time/calendar';
 import type { Endpoint } from '../providers/endpoint';
 import type { Settings } from '../settings';
 import type { Cadence } from './cadence';
+import type { Freshness } from './overdue';
 import type { RateBucket } from './rateBuckets';
 
 /** When to call one endpoint, and for which days. Every day count ends on `getLastDay`. */
@@ -11,11 +12,13 @@ export interface Feed {
   /** Without this setting the feed is "not configured" and is never called. */
   requiredSetting?: 'GIE_KEY' | 'ENTSOE_TOKEN';
   cadence: Cadence;
+  /** Decides when /sources reports a target as overdue. */
+  freshness: Freshness;
   /** The newest day that the provider can have. */
   getLastDay(nowMs: number): string;
   /** The days that a current call asks for. */
   currentDays: number;
-  /** The days that the first current call of each day asks for, to pick up revisions. */
+  /** The days that the provider may still revise, which are read once a day. Defaults to `currentDays`. */
   revisionDays?: number;
   /** The days to backfill, and the most that one call asks for. */
   history?: { days: number; chunkDays: number };
@@ -36,4 +39,8 @@ export function isConfigured({ requiredSetting }: Feed, settings: Settings): boo
 export function getRecentRange(feed: Feed, dayCount: number, nowMs: number): DateRange {
   const to = feed.getLastDay(nowMs);
   return { from: addDays(to, 1 - dayCount), to };
+}
+
+export function getRevisionWindow(feed: Feed, nowMs: number): DateRange {
+  return getRecentRange(feed, feed.revisionDays ?? feed.currentDays, nowMs);
 }

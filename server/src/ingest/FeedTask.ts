@@ -1,5 +1,6 @@
 import type { DateRange } from '../../../src/domain/time/calendar';
 import type { Feed } from './Feed';
+import type { Gap } from './gaps';
 
 export type TaskKind = 'current' | 'history';
 
@@ -12,14 +13,16 @@ export interface FeedTask {
   newestMs: number | null;
   /** Consecutive failures. */
   failureCount: number;
-  /** Consecutive replies without data. */
+  /** Consecutive responses without data. */
   emptyCount: number;
-  /** Why the last call failed. */
+  /** Why the last call failed, or what was wrong with a response that was stored. */
   problem: string | null;
-  /** Whether to send the endpoint's fallback request, if it has one. An empty reply switches it. */
-  usesFallback: boolean;
-  /** Days that backfill can skip. */
+  /** Days delivered whole after they had left the revision window. They are not requested again. */
   coveredRanges: DateRange[];
+  /** Days delivered whole inside the revision window. */
+  provisionalRanges: DateRange[];
+  /** Only a history task has any. */
+  gaps: Gap[];
 }
 
 /** A task that has never been claimed, and so is due before all others. */
@@ -31,8 +34,9 @@ export const NEW_TASK: FeedTask = {
   failureCount: 0,
   emptyCount: 0,
   problem: null,
-  usesFallback: false,
   coveredRanges: [],
+  provisionalRanges: [],
+  gaps: [],
 };
 
 export interface TargetState extends Record<TaskKind, FeedTask> {
@@ -52,6 +56,20 @@ export function isLeased({ leasedUntilMs }: FeedTask, nowMs: number): boolean {
 }
 
 /** Whether the task's last call succeeded, with or without data. */
-export function isHealthy(task: FeedTask): boolean {
+export function isHealthy(task: FeedTask): task is FeedTask & { succeededMs: number } {
   return task.succeededMs !== null && task.failureCount === 0;
+}
+
+export function hasBeenClaimed({ dueMs }: FeedTask): boolean {
+  return dueMs !== NEW_TASK.dueMs;
+}
+
+export function findLatest(instantsMs: (number | null)[]): number | null {
+  const knownMs = instantsMs.filter((instantMs) => instantMs !== null);
+  return knownMs.length > 0 ? Math.max(...knownMs) : null;
+}
+
+/** The time of the newest row that either of the target's tasks has stored. */
+export function getNewestMs({ current, history }: TargetState): number | null {
+  return findLatest([current.newestMs, history.newestMs]);
 }

@@ -1,5 +1,5 @@
 import { addDays } from '../../../src/domain/time/calendar';
-import { MINUTE_MS } from '../../../src/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import {
   countMinutes,
   getMarketDate,
@@ -8,25 +8,24 @@ import {
 } from '../../../src/domain/time/marketTime';
 import type { Batch } from '../datasets/batch';
 
-export interface DecodedReply {
+export interface DecodedResponse {
   target: string;
   batches: Batch[];
   nowMs: number;
 }
 
 /** Gives the time at which the target's next current call is due. */
-export type Cadence = (reply: DecodedReply) => number;
+export type Cadence = (response: DecodedResponse) => number;
 
 /** The day-ahead auction publishes shortly before this hour, Central European time. */
 const AUCTION_RESULT_HOUR = 13;
 const PRICE_POLL_INTERVAL_MS = 15 * MINUTE_MS;
+const PRICE_CORRECTION_INTERVAL_MS = 3 * HOUR_MS;
+/** Long enough for the slowest provider to be asked for every zone before midnight. */
+const LAST_PRICE_READ_LEAD_MS = 45 * MINUTE_MS;
 
 export function pollEvery(intervalMs: number): Cadence {
   return ({ nowMs }) => nowMs + intervalMs;
-}
-
-function getAuctionResultTime(date: string): number {
-  return getMarketInstant(date, AUCTION_RESULT_HOUR);
 }
 
 function hasWholePriceDay(batches: Batch[], date: string): boolean {
@@ -38,12 +37,18 @@ function hasWholePriceDay(batches: Batch[], date: string): boolean {
   return pricedMinutes >= countMinutes(day);
 }
 
-/** Polls from the time of the auction's result until tomorrow is whole, then waits for the next. */
-export function pollDayAheadPrices({ batches, nowMs }: DecodedReply): number {
+/**
+ * Polls from the time of the auction's result until tomorrow is whole. Whole days are read again
+ * every few hours and shortly before midnight, for corrections.
+ */
+export function pollDayAheadPrices({ batches, nowMs }: DecodedResponse): number {
   const today = getMarketDate(nowMs);
-  const tomorrow = addDays(today, 1);
-  const nextPollMs = nowMs + PRICE_POLL_INTERVAL_MS;
-  if (!hasWholePriceDay(batches, today)) return nextPollMs;
-  if (hasWholePriceDay(batches, tomorrow)) return getAuctionResultTime(tomorrow);
-  return nowMs < getAuctionResultTime(today) ? getAuctionResultTime(today) : nextPollMs;
+  const auctionResultMs = getMarketInstant(today, AUCTION_RESULT_HOUR);
+  const expectedDates = nowMs < auctionResultMs ? [today] : [today, addDays(today, 1)];
+  if (!expectedDates.every((date) => hasWholePriceDay(batches, date))) {
+    return nowMs + PRICE_POLL_INTERVAL_MS;
+  }
+  const lastReadMs = getMarketDaySpan(today).endMs - LAST_PRICE_READ_LEAD_MS;
+  const readTimesMs = [auctionResultMs, lastReadMs, nowMs + PRICE_CORRECTION_INTERVAL_MS];
+  return Math.min(...readTimesMs.filter((readMs) => readMs > nowMs));
 }

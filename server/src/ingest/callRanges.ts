@@ -1,40 +1,81 @@
 import { addDays, type DateRange } from '../../../src/domain/time/calendar';
-import { getMarketDate } from '../../../src/domain/time/marketTime';
-import { listMissingChunks } from './coverage';
-import { getRecentRange } from './Feed';
-import type { TargetState } from './FeedTask';
+import { clipRanges, groupIntoChunks, mergeRanges, subtractRanges } from './coverage';
+import { getRecentRange, getRevisionWindow } from './Feed';
+import { isHealthy, type TargetState } from './FeedTask';
+import { getRetryTime } from './gaps';
+import { isDataOverdue } from './overdue';
 
 /**
- * The days that the target's next current call asks for. The first call of a day reaches further
- * back for revisions. A retry does not, so that a fault in the older days cannot block the newest.
+ * The days that the target's next current call asks for. The first call of a day reads the revision
+ * window, and for the last time the day that has just left it. A retry does not, so that a fault in
+ * the older days cannot block the newest.
  */
 export function getCurrentRange({ feed, current }: TargetState, nowMs: number): DateRange {
-  const { currentDays, revisionDays = currentDays } = feed;
-  const isRevisionDue =
-    current.failureCount === 0 &&
-    current.succeededMs !== null &&
-    getMarketDate(current.succeededMs) < getMarketDate(nowMs);
-  return getRecentRange(feed, isRevisionDue ? revisionDays : currentDays, nowMs);
+  const { from, to } = getRevisionWindow(feed, nowMs);
+  const isRevisionDue = isHealthy(current) && feed.getLastDay(current.succeededMs) < to;
+  return isRevisionDue
+    ? { from: addDays(from, -1), to }
+    : getRecentRange(feed, feed.currentDays, nowMs);
 }
 
-/** The ranges that backfill still has to fetch for the target, newest first. */
+/**
+ * The days before those of a current call that the target lacks, oldest first. A day that was last
+ * read inside the revision window is missing again once it has left the window.
+ */
 export function listMissingHistory(state: TargetState, nowMs: number): DateRange[] {
   const { feed, current, history } = state;
   if (!feed.history) return [];
-  const { from, to } = getRecentRange(feed, feed.history.days, nowMs);
-  return listMissingChunks(
-    { from, to: addDays(to, -feed.currentDays) },
-    [...current.coveredRanges, ...history.coveredRanges],
-    feed.history.chunkDays,
+  const provisionalRanges = [...current.provisionalRanges, ...history.provisionalRanges];
+  return subtractRanges(
+    [getRecentRange(feed, feed.history.days, nowMs)],
+    [
+      getRecentRange(feed, feed.currentDays, nowMs),
+      ...clipRanges(provisionalRanges, getRevisionWindow(feed, nowMs)),
+      ...current.coveredRanges,
+      ...history.coveredRanges,
+    ],
   );
 }
 
+/** Whether the provider answers the target's current calls with no data, or with old data only. */
+export function isDuringOutage(state: TargetState, nowMs: number): boolean {
+  return state.current.emptyCount > 0 || isDataOverdue(state, nowMs);
+}
+
+/** The first day of the chunk before the oldest day that the provider has delivered. */
+function getProbeStart({ feed, current, history }: TargetState, nowMs: number): string {
+  const [oldestRange = getRecentRange(feed, feed.currentDays, nowMs)] = mergeRanges(
+    [current, history].flatMap((task) => [...task.coveredRanges, ...task.provisionalRanges]),
+  );
+  return addDays(oldestRange.from, -(feed.history?.chunkDays ?? 0));
+}
+
+/** The target's gaps whose retry is not due yet. */
+export function listDeferredRanges(
+  state: TargetState,
+  nowMs: number,
+): (DateRange & { dueMs: number })[] {
+  const { gaps } = state.history;
+  if (gaps.length === 0) return [];
+  const context = {
+    isDuringOutage: isDuringOutage(state, nowMs),
+    probeFrom: getProbeStart(state, nowMs),
+  };
+  return gaps
+    .map((gap) => ({ from: gap.from, to: gap.to, dueMs: getRetryTime(gap, context) }))
+    .filter(({ dueMs }) => dueMs > nowMs);
+}
+
 /**
- * The newest missing range. Each failed or empty call moves on to the next one, so that a range
- * which the provider cannot supply does not block those before it.
+ * The ranges of the backfill calls that are due, newest first. A target is backfilled only while its
+ * current calls succeed, and as of the last one, since the next one can cover days too.
  */
-export function findHistoryRange(state: TargetState, nowMs: number): DateRange | undefined {
-  const chunks = listMissingHistory(state, nowMs);
-  if (chunks.length === 0) return undefined;
-  return chunks[(state.history.failureCount + state.history.emptyCount) % chunks.length];
+export function listHistoryRanges(state: TargetState, nowMs: number): DateRange[] {
+  const { feed, current } = state;
+  if (!feed.history || !isHealthy(current)) return [];
+  const dueRanges = subtractRanges(
+    listMissingHistory(state, current.succeededMs),
+    listDeferredRanges(state, nowMs),
+  );
+  return groupIntoChunks(dueRanges, feed.history.chunkDays);
 }

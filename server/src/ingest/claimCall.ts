@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../../src/domain/time/durations';
 import { runInTransaction } from '../database/transaction';
 import { lockBucket, saveBucket } from './bucketStore';
+import { listDeferredRanges } from './callRanges';
 import { isConfigured } from './Feed';
 import { isLeased, type Call } from './FeedTask';
 import type { IngestContext } from './IngestContext';
@@ -8,7 +9,7 @@ import { planCall } from './planCall';
 import type { RateBucket } from './rateBuckets';
 import { readTargetStates, saveTask } from './taskStore';
 
-/** A lease lasts for the request's deadline, plus this long for decoding and writing. */
+/** A lease lasts for the requests' deadlines, plus this long for decoding and writing. */
 const LEASE_MARGIN_MS = 90 * SECOND_MS;
 
 export interface Claim {
@@ -41,11 +42,15 @@ export function claimCall(context: IngestContext, bucket: RateBucket): Promise<C
     if (!call) {
       // The end of a running call can make more work due.
       if (runningCount > 0) return { waitMs: pacing.pollIntervalMs };
-      const delaysMs = tasks.map((task) => task.dueMs - nowMs).filter((delayMs) => delayMs > 0);
+      const retries = states.flatMap((state) => listDeferredRanges(state, nowMs));
+      const delaysMs = [...tasks, ...retries]
+        .map(({ dueMs }) => dueMs - nowMs)
+        .filter((delayMs) => delayMs > 0);
       return { waitMs: Math.min(...delaysMs) };
     }
 
-    const leasedUntilMs = nowMs + pacing.requestTimeoutMs + LEASE_MARGIN_MS;
+    const roundCount = call.state.feed.endpoint.buildFallbackRequests ? 2 : 1;
+    const leasedUntilMs = nowMs + roundCount * pacing.requestTimeoutMs + LEASE_MARGIN_MS;
     await saveTask(client, call, { ...call.state[call.kind], dueMs: nowMs, leasedUntilMs });
     await saveBucket(client, bucket, {
       nextSlotMs: nowMs + spacingMs,

@@ -11,35 +11,47 @@ export function mergeRanges(ranges: DateRange[]): DateRange[] {
   return merged;
 }
 
-/** The parts of `window` outside every covered range, oldest first. */
-function listGaps(window: DateRange, coveredRanges: DateRange[]): DateRange[] {
-  const gaps: DateRange[] = [];
-  let from = window.from;
-  for (const range of mergeRanges(coveredRanges)) {
-    if (range.to < from || range.from > window.to) continue;
-    if (range.from > from) gaps.push({ from, to: addDays(range.from, -1) });
-    from = addDays(range.to, 1);
-  }
-  if (from <= window.to) gaps.push({ from, to: window.to });
-  return gaps;
+/** The parts of `ranges` inside `window`. Each part keeps its range's other fields. */
+export function clipRanges<Range extends DateRange>(ranges: Range[], window: DateRange): Range[] {
+  return ranges
+    .filter(({ from, to }) => from <= window.to && to >= window.from)
+    .map((range) => ({
+      ...range,
+      from: range.from > window.from ? range.from : window.from,
+      to: range.to < window.to ? range.to : window.to,
+    }));
 }
 
-function splitNewestFirst(range: DateRange, chunkDays: number): DateRange[] {
+/** The parts of `ranges` outside `excludedRanges`. Each part keeps its range's other fields. */
+export function subtractRanges<Range extends DateRange>(
+  ranges: Range[],
+  excludedRanges: DateRange[],
+): Range[] {
+  const exclusions = mergeRanges(excludedRanges);
+  return ranges.flatMap((range) => {
+    const parts: Range[] = [];
+    let { from } = range;
+    for (const exclusion of clipRanges(exclusions, range)) {
+      if (exclusion.from > from) parts.push({ ...range, from, to: addDays(exclusion.from, -1) });
+      from = addDays(exclusion.to, 1);
+    }
+    if (from <= range.to) parts.push({ ...range, from });
+    return parts;
+  });
+}
+
+/**
+ * The fewest ranges of at most `chunkDays` that hold every day of `ranges`, newest first. A chunk
+ * includes the days between its ranges, so that scattered holes share one call.
+ */
+export function groupIntoChunks(ranges: DateRange[], chunkDays: number): DateRange[] {
   const chunks: DateRange[] = [];
-  for (let to = range.to; to >= range.from; to = addDays(to, -chunkDays)) {
-    const from = addDays(to, 1 - chunkDays);
-    chunks.push({ from: from > range.from ? from : range.from, to });
+  let remainingRanges = mergeRanges(ranges);
+  while (remainingRanges.length > 0) {
+    const { to } = remainingRanges.at(-1)!;
+    const { from } = clipRanges(remainingRanges, { from: addDays(to, 1 - chunkDays), to })[0]!;
+    chunks.push({ from, to });
+    remainingRanges = subtractRanges(remainingRanges, [{ from, to }]);
   }
   return chunks;
-}
-
-/** The uncovered days of `window`, newest first, in ranges of at most `chunkDays`. */
-export function listMissingChunks(
-  window: DateRange,
-  coveredRanges: DateRange[],
-  chunkDays: number,
-): DateRange[] {
-  return listGaps(window, coveredRanges)
-    .reverse()
-    .flatMap((gap) => splitNewestFirst(gap, chunkDays));
 }

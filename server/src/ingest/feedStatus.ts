@@ -2,13 +2,16 @@ import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
 import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
 import type { FeedState } from '../../../src/domain/sources/providerState';
 import type { Queryable } from '../database/pool';
+import { ALL_AREAS } from '../providers/endpoint';
 import type { Settings } from '../settings';
 import { listMissingHistory } from './callRanges';
+import { clipRanges } from './coverage';
 import { isConfigured, type Feed } from './Feed';
+import { describeFeedProblem } from './feedProblems';
 import { FEEDS } from './feeds';
-import { isHealthy, type TargetState } from './FeedTask';
+import { findLatest, type TargetState } from './FeedTask';
+import { isCallOverdue, isDataOverdue } from './overdue';
 import { readTargetStates } from './taskStore';
-import { findLatest } from './taskTransitions';
 
 /** The datasets whose targets are single zones or countries. */
 const PER_AREA_DATASETS: readonly DatasetId[] = ['prices', 'generation', 'gas'];
@@ -17,8 +20,9 @@ function formatInstant(instantMs: number | null): string | null {
   return instantMs === null ? null : new Date(instantMs).toISOString();
 }
 
-function getCurrentState({ current }: TargetState): FeedState {
-  if (current.failureCount > 0) return 'failing';
+function getCurrentState(state: TargetState, nowMs: number): FeedState {
+  const { current } = state;
+  if (current.failureCount > 0 || isCallOverdue(state, nowMs)) return 'failing';
   return current.succeededMs === null ? 'loading' : 'ok';
 }
 
@@ -27,22 +31,36 @@ function getWorstState(states: FeedState[]): FeedState {
   return states.includes('loading') ? 'loading' : 'ok';
 }
 
-/** Names the first failing target, current calls before backfill, and counts the others. */
-function describeProblems(states: TargetState[]): string | null {
-  // Not a failure, but more likely a wrong address or a changed query than a lack of data.
-  if (states.every(({ current }) => isHealthy(current) && current.emptyCount > 0)) {
-    return 'The provider answers every request with "no data"';
+function listOverdueAreas(feed: Feed, overdueTargets: string[]): string[] {
+  const { dataset, targets } = feed.endpoint;
+  if (dataset === 'flows' || PER_AREA_DATASETS.includes(dataset)) return overdueTargets;
+  return overdueTargets.length === targets.length ? [ALL_AREAS] : [];
+}
+
+function assessFeed(
+  feed: Feed,
+  states: TargetState[],
+  settings: Settings,
+  nowMs: number,
+): Pick<FeedStatus, 'state' | 'problem' | 'overdueAreas'> {
+  if (!isConfigured(feed, settings)) {
+    return {
+      state: 'not-configured',
+      problem: `${feed.requiredSetting} is not set`,
+      overdueAreas: [],
+    };
   }
-  const [firstProblem, ...otherProblems] = [
-    ...states.map(({ target, current }) => ({ label: target, problem: current.problem })),
-    ...states.map(({ target, history }) => ({
-      label: `${target} backfill`,
-      problem: history.problem,
-    })),
-  ].filter(({ problem }) => problem !== null);
-  if (!firstProblem) return null;
-  const suffix = otherProblems.length > 0 ? ` (and ${otherProblems.length} more failing)` : '';
-  return `${firstProblem.label}: ${firstProblem.problem}${suffix}`;
+  const overdueTargets = states
+    .filter((state) => isDataOverdue(state, nowMs) || isCallOverdue(state, nowMs))
+    .map(({ target }) => target);
+  const isOverdueEverywhere = overdueTargets.length === states.length;
+  return {
+    state: isOverdueEverywhere
+      ? 'failing'
+      : getWorstState(states.map((state) => getCurrentState(state, nowMs))),
+    problem: describeFeedProblem(states, nowMs),
+    overdueAreas: listOverdueAreas(feed, overdueTargets),
+  };
 }
 
 function buildStatus(
@@ -53,22 +71,21 @@ function buildStatus(
 ): FeedStatus {
   const tasks = states.flatMap((state) => [state.current, state.history]);
   const lastSuccessMs = findLatest(tasks.map((task) => task.succeededMs));
-  const hasSetting = isConfigured(feed, settings);
   return {
     provider: feed.endpoint.provider,
     dataset: feed.endpoint.dataset,
     credit: typeof feed.credit === 'string' ? feed.credit : feed.credit(lastSuccessMs ?? nowMs),
     licence: feed.licence,
-    state: hasSetting ? getWorstState(states.map(getCurrentState)) : 'not-configured',
     lastSuccessAt: formatInstant(lastSuccessMs),
     newestAt: formatInstant(findLatest(tasks.map((task) => task.newestMs))),
-    problem: hasSetting ? describeProblems(states) : `${feed.requiredSetting} is not set`,
+    ...assessFeed(feed, states, settings, nowMs),
   };
 }
 
 /**
- * A feed is `failing` while the last current call of any target has failed, and `loading` until
- * every target has answered once. A failing backfill shows only in `problem`.
+ * A feed is `failing` while the last current call of any target has failed, while no worker makes
+ * its calls, or while every target is overdue. It is `loading` until every target has answered
+ * once. A failing backfill shows only in `problem`.
  */
 export async function readFeedStatuses(
   database: Queryable,
@@ -94,14 +111,13 @@ export interface AvailabilityQuery {
 }
 
 function getStateOnDate(state: TargetState, date: string | undefined, nowMs: number): FeedState {
-  const currentState = getCurrentState(state);
+  const currentState = getCurrentState(state, nowMs);
   if (currentState !== 'ok' || date === undefined) return currentState;
-  const isMissing = listMissingHistory(state, nowMs).some(
-    ({ from, to }) => from <= date && date <= to,
-  );
-  if (!isMissing) return 'ok';
-  if (state.history.failureCount > 0) return 'failing';
-  return state.history.emptyCount > 0 ? 'ok' : 'loading';
+  const day = { from: date, to: date };
+  if (clipRanges(listMissingHistory(state, nowMs), day).length === 0) return 'ok';
+  const [gap] = clipRanges(state.history.gaps, day);
+  if (gap) return gap.problem === null ? 'ok' : 'failing';
+  return state.history.failureCount > 0 ? 'failing' : 'loading';
 }
 
 /**

@@ -19,9 +19,11 @@ import { HISTORY_TARGET } from '../providers/oil-bulletin/decodeFuel';
 import { oilBulletinFuel } from '../providers/oil-bulletin/endpoints';
 import { pollDayAheadPrices, pollEvery } from './cadence';
 import type { Feed } from './Feed';
+import { expectDayAheadPrices, expectWithin } from './overdue';
 import { RATE_BUCKETS } from './rateBuckets';
 
 const YEAR_DAYS = 366;
+const MONTH_MS = 31 * DAY_MS;
 const CC_BY = 'CC BY 4.0';
 
 const getTomorrow = (nowMs: number): string => addDays(getMarketDate(nowMs), 1);
@@ -29,6 +31,7 @@ const getLastEndedGasDay = (nowMs: number): string => addDays(getGasDay(nowMs), 
 
 const PRICE_SCHEDULE = {
   cadence: pollDayAheadPrices,
+  freshness: expectDayAheadPrices,
   getLastDay: getTomorrow,
   currentDays: 3,
   revisionDays: 7,
@@ -36,6 +39,7 @@ const PRICE_SCHEDULE = {
 };
 
 const GENERATION_SCHEDULE = {
+  freshness: expectWithin(18 * HOUR_MS),
   getLastDay: getMarketDate,
   currentDays: 3,
   revisionDays: 7,
@@ -44,6 +48,7 @@ const GENERATION_SCHEDULE = {
 
 const POWER_FLOW_SCHEDULE = {
   cadence: pollEvery(2 * HOUR_MS),
+  freshness: expectWithin(DAY_MS),
   getLastDay: getMarketDate,
   currentDays: 2,
   revisionDays: 7,
@@ -63,6 +68,7 @@ const GIE = {
   bucket: RATE_BUCKETS.gie,
   requiredSetting: 'GIE_KEY',
   cadence: pollEvery(2 * HOUR_MS),
+  freshness: expectWithin(4 * DAY_MS),
   getLastDay: getLastEndedGasDay,
   credit: 'Source: GIE AGSI+',
   licence: 'Free to use and repackage if GIE is named as the source',
@@ -74,6 +80,7 @@ function declareEurostatFeed(endpoint: Feed['endpoint'], credit: string): Feed {
     endpoint,
     bucket: RATE_BUCKETS.eurostat,
     cadence: pollEvery(DAY_MS),
+    freshness: expectWithin(7 * MONTH_MS),
     getLastDay: getMarketDate,
     currentDays: 1,
     credit,
@@ -144,6 +151,7 @@ export const FEEDS: readonly Feed[] = [
     endpoint: entsogFlows,
     bucket: RATE_BUCKETS.entsog,
     cadence: pollEvery(3 * HOUR_MS),
+    freshness: expectWithin(4 * DAY_MS),
     getLastDay: getLastEndedGasDay,
     currentDays: 4,
     revisionDays: 31,
@@ -155,7 +163,13 @@ export const FEEDS: readonly Feed[] = [
     eurostatGasConsumption,
     'Source: Eurostat (nrg_cb_gasm). Units converted and days of supply computed by this app.',
   ),
-  declareEurostatFeed(eurostatHouseholdPrices, 'Source: Eurostat (nrg_pc_204). Units converted.'),
+  {
+    ...declareEurostatFeed(
+      eurostatHouseholdPrices,
+      'Source: Eurostat (nrg_pc_204). Units converted.',
+    ),
+    freshness: expectWithin(18 * MONTH_MS),
+  },
   declareEurostatFeed(
     eurostatCoal,
     'Source: Eurostat (nrg_cb_sffm). Fuels added up and days of cover computed by this app.',
@@ -169,6 +183,8 @@ export const FEEDS: readonly Feed[] = [
     bucket: RATE_BUCKETS.oilBulletin,
     // The history workbook holds every week, so reading it weekly refills any missed bulletin.
     cadence: ({ target, nowMs }) => nowMs + (target === HISTORY_TARGET ? 7 * DAY_MS : 6 * HOUR_MS),
+    // The bulletin skips a week around holidays.
+    freshness: (nowMs, target) => nowMs - (target === HISTORY_TARGET ? 28 : 21) * DAY_MS,
     getLastDay: getMarketDate,
     currentDays: 1,
     credit: 'Source: European Commission, Weekly Oil Bulletin. Converted to EUR per litre.',

@@ -1,13 +1,6 @@
 // Decides, without I/O, which call a rate bucket makes next.
-import { findHistoryRange, getCurrentRange } from './callRanges';
-import {
-  isHealthy,
-  isLeased,
-  NEW_TASK,
-  type Call,
-  type TargetState,
-  type TaskKind,
-} from './FeedTask';
+import { getCurrentRange, listHistoryRanges } from './callRanges';
+import { hasBeenClaimed, isLeased, type Call, type TargetState, type TaskKind } from './FeedTask';
 import { getTargetRank } from './targetRank';
 
 const CURRENT_CALLS_PER_HISTORY_CALL = 3;
@@ -32,10 +25,9 @@ function planCurrentCall(states: TargetState[], nowMs: number): Call | undefined
   return state && { state, kind: 'current', range: getCurrentRange(state, nowMs) };
 }
 
-/** A target is backfilled only while its current calls succeed. */
 function planHistoryCall(states: TargetState[], nowMs: number): Call | undefined {
   for (const state of listDueStates(states, 'history', nowMs)) {
-    const range = isHealthy(state.current) && findHistoryRange(state, nowMs);
+    const [range] = listHistoryRanges(state, nowMs);
     if (range) return { state, kind: 'history', range };
   }
   return undefined;
@@ -50,7 +42,7 @@ export function planCall(
   callsSinceHistory: number,
   nowMs: number,
 ): Call | undefined {
-  const isEveryTargetTried = states.every(({ current }) => current.dueMs !== NEW_TASK.dueMs);
+  const isEveryTargetTried = states.every(({ current }) => hasBeenClaimed(current));
   const isHistoryTurn = isEveryTargetTried && callsSinceHistory >= CURRENT_CALLS_PER_HISTORY_CALL;
   return isHistoryTurn
     ? (planHistoryCall(states, nowMs) ?? planCurrentCall(states, nowMs))

@@ -7,29 +7,32 @@ import type { Settings } from '../settings';
 import type { Batch } from '../datasets/batch';
 import { writeBatches } from '../datasets/writeBatches';
 import { pauseBucket } from './bucketStore';
-import { listMissingHistory } from './callRanges';
+import { listHistoryRanges } from './callRanges';
 import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
+import { fetchBatches } from './fetchBatches';
 import { fetchReply, type HttpReply } from './fetchReply';
 import type { IngestContext } from './IngestContext';
 import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';
 import { applyFailure, applySuccess } from './taskTransitions';
 
-/** Commits a reply's rows together with its task's new state. */
+/** Commits a response's rows together with its task's new state. */
 async function recordSuccess(context: IngestContext, call: Call, batches: Batch[]): Promise<void> {
-  const { pool, clock, logger } = context;
+  const { pool, settings, clock, logger } = context;
   const nowMs = clock.now();
   const { rowCount, task } = await runInTransaction(pool, async (client) => {
     const written = await writeBatches(client, call.state.feed.endpoint.provider, batches, nowMs);
     const newestMs = written.newestAt === null ? null : Date.parse(written.newestAt);
-    const nextTask = applySuccess(call, { batches, rowCount: written.rowCount, newestMs }, nowMs);
+    const problem = redactSecrets(written.problems.join('; '), settings) || null;
+    const nextTask = applySuccess(call, { ...written, batches, newestMs, problem }, nowMs);
     await saveTask(client, call, nextTask);
     return { rowCount: written.rowCount, task: nextTask };
   });
 
+  if (task.problem) logger.warn({ problem: task.problem }, 'Stored a response that has a problem');
   if (call.kind === 'history') {
-    const remainingCallCount = listMissingHistory({ ...call.state, history: task }, nowMs).length;
+    const remainingCallCount = listHistoryRanges({ ...call.state, history: task }, nowMs).length;
     logger.info({ rowCount, remainingCallCount }, 'Backfill progress');
   } else {
     logger.debug({ rowCount }, 'Stored current data');
@@ -42,31 +45,23 @@ function toPublicError({ settings, logger }: IngestContext, error: unknown): Pro
     return new ProviderError(error.kind, redactSecrets(error.message, settings));
   }
   logger.error({ err: error }, 'Unexpected error in a feed call');
-  return new ProviderError('transient', 'The reply could not be processed; see the server log');
+  return new ProviderError('transient', 'The response could not be processed; see the server log');
 }
 
 async function recordFailure(
   context: IngestContext,
   call: Call,
   error: ProviderError,
-  reply: HttpReply | undefined,
+  response: HttpReply | undefined,
 ): Promise<void> {
   const { pool, clock, pacing, logger } = context;
   const { bucket } = call.state.feed;
   const nowMs = clock.now();
-  logger.warn({ problem: error.message, status: reply?.status }, 'Feed call failed');
+  logger.warn({ problem: error.message, status: response?.status }, 'Feed call failed');
 
-  const pauseMs = getPauseMs(bucket, error, reply, nowMs);
+  const pauseMs = getPauseMs(bucket, error, response, nowMs);
   if (pauseMs > 0) await pauseBucket(pool, bucket, nowMs + pauseMs);
   await saveTask(pool, call, applyFailure(call, error, pacing, nowMs));
-}
-
-/** Backfill sends whichever request the target's current calls have settled on. */
-function buildCallRequest({ state, range }: Call, settings: Settings): ProviderRequest {
-  const { feed, target, current } = state;
-  const fallbackRequest =
-    current.usesFallback && feed.endpoint.buildFallbackRequest?.(target, range, settings);
-  return fallbackRequest || feed.endpoint.buildRequest(target, range, settings);
 }
 
 function createCallLogger(logger: Logger, { state, kind, range }: Call): Logger {
@@ -83,19 +78,21 @@ export async function runCall(
   signal?: AbortSignal,
 ): Promise<void> {
   const context = { ...workerContext, logger: createCallLogger(workerContext.logger, call) };
-  const { pool, settings, pacing, logger } = context;
-  const { feed, target } = call.state;
-  let reply: HttpReply | undefined;
+  const { pool, pacing } = context;
+  const responses: HttpReply[] = [];
+  async function sendRequest(request: ProviderRequest): Promise<HttpReply> {
+    const response = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs, signal });
+    responses.push(response);
+    return response;
+  }
+
   try {
-    const request = buildCallRequest(call, settings);
-    reply = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs, signal });
-    const batches = await feed.endpoint.decodeReply(reply, {
-      target,
-      logWarning: (message) => logger.warn(message),
-    });
-    await recordSuccess(context, call, batches);
+    await recordSuccess(context, call, await fetchBatches(context, call, sendRequest));
   } catch (error) {
-    if (signal?.aborted && !reply) await saveTask(pool, call, call.state[call.kind]);
-    else await recordFailure(context, call, toPublicError(context, error), reply);
+    const refusal =
+      responses.find(({ retryAfter }) => retryAfter) ??
+      responses.find(({ status }) => status >= 400);
+    if (signal?.aborted && !refusal) await saveTask(pool, call, call.state[call.kind]);
+    else await recordFailure(context, call, toPublicError(context, error), refusal);
   }
 }

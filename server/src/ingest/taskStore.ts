@@ -18,7 +18,7 @@ export async function readTargetStates(
        ${selectMs('succeeded_at')} AS "succeededMs",
        ${selectMs('newest_at')} AS "newestMs",
        failure_count AS "failureCount", empty_count AS "emptyCount", problem,
-       uses_fallback AS "usesFallback", covered_ranges AS "coveredRanges"
+       covered_ranges AS "coveredRanges", provisional_ranges AS "provisionalRanges", gaps
      FROM feed_tasks
      WHERE concat_ws(' ', provider, dataset) = ANY($1)`,
     [feeds.map(getFeedName)],
@@ -39,11 +39,11 @@ export async function saveTask(database: Queryable, call: Call, task: FeedTask):
   const { feed, target } = call.state;
   await database.query(
     `INSERT INTO feed_tasks (provider, dataset, target, kind, due_at, leased_until, succeeded_at,
-       newest_at, failure_count, empty_count, problem, uses_fallback, covered_ranges)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+       newest_at, failure_count, empty_count, problem, covered_ranges, provisional_ranges, gaps)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      ON CONFLICT (provider, dataset, target, kind) DO UPDATE SET
        due_at = $5, leased_until = $6, succeeded_at = $7, newest_at = $8, failure_count = $9,
-       empty_count = $10, problem = $11, uses_fallback = $12, covered_ranges = $13`,
+       empty_count = $10, problem = $11, covered_ranges = $12, provisional_ranges = $13, gaps = $14`,
     [
       feed.endpoint.provider,
       feed.endpoint.dataset,
@@ -56,8 +56,9 @@ export async function saveTask(database: Queryable, call: Call, task: FeedTask):
       task.failureCount,
       task.emptyCount,
       task.problem,
-      task.usesFallback,
       JSON.stringify(task.coveredRanges),
+      JSON.stringify(task.provisionalRanges),
+      JSON.stringify(task.gaps),
     ],
   );
 }

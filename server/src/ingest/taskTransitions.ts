@@ -1,15 +1,17 @@
 // The state of a task after a call. No I/O.
-import { addDays, type DateRange } from '../../../src/domain/time/calendar';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { ProviderError } from '../providers/ProviderError';
 import type { Batch } from '../datasets/batch';
-import { mergeRanges } from './coverage';
-import type { Call, FeedTask, TaskKind } from './FeedTask';
+import { isDuringOutage, listMissingHistory } from './callRanges';
+import { clipRanges, mergeRanges, subtractRanges } from './coverage';
+import { getRevisionWindow } from './Feed';
+import { findLatest, type Call, type FeedTask, type TaskKind } from './FeedTask';
+import { recordAttempt } from './gaps';
 import type { Pacing } from './pacing';
 
 const FIRST_EMPTY_DELAY_MS = 15 * MINUTE_MS;
 const PERMANENT_FAILURE_DELAY_MS = HOUR_MS;
-const MAX_EMPTY_DELAY_MS: Record<TaskKind, number> = { current: 6 * HOUR_MS, history: DAY_MS };
+const MAX_EMPTY_DELAY_MS = 6 * HOUR_MS;
 const MAX_RETRY_DELAY_MS: Record<TaskKind, number> = {
   current: 30 * MINUTE_MS,
   history: 6 * HOUR_MS,
@@ -20,56 +22,74 @@ export interface CallResult {
   rowCount: number;
   /** The time of the newest row that was stored. */
   newestMs: number | null;
+  /** The days that the response delivered whole. */
+  deliveredDates: string[];
+  /** What was wrong with the response, although it was stored. */
+  problem: string | null;
 }
 
 function getBackoffMs(firstDelayMs: number, attemptCount: number, maxDelayMs: number): number {
   return Math.min(firstDelayMs * 2 ** (attemptCount - 1), maxDelayMs);
 }
 
-export function findLatest(instantsMs: (number | null)[]): number | null {
-  const knownMs = instantsMs.filter((instantMs) => instantMs !== null);
-  return knownMs.length > 0 ? Math.max(...knownMs) : null;
+/** Adds the requested days that were delivered. The rest of the call's range stays missing. */
+function extendCoverage(
+  { state, kind, range }: Call,
+  deliveredDates: string[],
+  nowMs: number,
+): Pick<FeedTask, 'coveredRanges' | 'provisionalRanges'> {
+  const { coveredRanges, provisionalRanges } = state[kind];
+  const revisionWindow = getRevisionWindow(state.feed, nowMs);
+  const deliveredRanges = clipRanges(
+    deliveredDates.map((date) => ({ from: date, to: date })),
+    range,
+  );
+  return {
+    coveredRanges: mergeRanges([
+      ...coveredRanges,
+      ...subtractRanges(deliveredRanges, [revisionWindow]),
+    ]),
+    provisionalRanges: mergeRanges(
+      clipRanges([...provisionalRanges, ...deliveredRanges], revisionWindow),
+    ),
+  };
 }
 
-/**
- * The newer days of a current call are unfinished or open to revision. Only days that tomorrow's
- * current calls no longer include count as covered, so after downtime backfill reads the rest again.
- */
-function getSettledRange({ state, kind, range }: Call): DateRange {
-  if (kind === 'history') return range;
-  return { from: range.from, to: addDays(range.to, 1 - state.feed.currentDays) };
+/** Records the days of a backfill call that `history`, its task's new state, still lacks. */
+function updateGaps({ state, range }: Call, history: FeedTask, nowMs: number): FeedTask {
+  const attempt = {
+    ...range,
+    attemptedMs: nowMs,
+    isDuringOutage: isDuringOutage(state, nowMs),
+    problem: history.failureCount > 0 ? history.problem : null,
+  };
+  // The same reference time as in planning, so that no planned day is left without a gap.
+  const missingRanges = listMissingHistory(
+    { ...state, history },
+    state.current.succeededMs ?? nowMs,
+  );
+  return { ...history, gaps: recordAttempt(history.gaps, attempt, missingRanges) };
 }
 
 export function applySuccess(call: Call, result: CallResult, nowMs: number): FeedTask {
   const { feed, target, [call.kind]: task } = call.state;
-  const { batches, rowCount, newestMs } = result;
-  const dueMs = call.kind === 'current' ? feed.cadence({ target, batches, nowMs }) : nowMs;
+  const { batches, rowCount, newestMs, deliveredDates, problem } = result;
   const answeredTask = {
     ...task,
+    ...extendCoverage(call, deliveredDates, nowMs),
     leasedUntilMs: null,
     succeededMs: nowMs,
-    failureCount: 0,
-    problem: null,
-  };
-
-  // Providers also answer "no data" during outages, so an empty range is never marked as covered.
-  if (rowCount === 0) {
-    const emptyCount = task.emptyCount + 1;
-    const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, emptyCount, MAX_EMPTY_DELAY_MS[call.kind]);
-    return {
-      ...answeredTask,
-      emptyCount,
-      usesFallback: !task.usesFallback,
-      dueMs: Math.max(dueMs, nowMs + delayMs),
-    };
-  }
-  return {
-    ...answeredTask,
-    dueMs,
-    emptyCount: 0,
     newestMs: findLatest([task.newestMs, newestMs]),
-    coveredRanges: mergeRanges([...task.coveredRanges, getSettledRange(call)]),
+    failureCount: 0,
+    emptyCount: rowCount === 0 ? task.emptyCount + 1 : 0,
+    problem,
   };
+  if (call.kind === 'history') return updateGaps(call, { ...answeredTask, dueMs: nowMs }, nowMs);
+
+  const dueMs = feed.cadence({ target, batches, nowMs });
+  if (rowCount > 0) return { ...answeredTask, dueMs };
+  const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, answeredTask.emptyCount, MAX_EMPTY_DELAY_MS);
+  return { ...answeredTask, dueMs: Math.max(dueMs, nowMs + delayMs) };
 }
 
 /** A permanent failure is retried too, since the fault can be the provider's and be repaired. */
@@ -85,11 +105,12 @@ export function applyFailure(
     getBackoffMs(pacing.retryDelayMs, failureCount, MAX_RETRY_DELAY_MS[call.kind]),
     error.kind === 'permanent' ? PERMANENT_FAILURE_DELAY_MS : 0,
   );
-  return {
+  const failedTask = {
     ...task,
     dueMs: nowMs + delayMs,
     leasedUntilMs: null,
     failureCount,
     problem: error.message,
   };
+  return call.kind === 'history' ? updateGaps(call, failedTask, nowMs) : failedTask;
 }

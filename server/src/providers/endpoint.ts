@@ -3,7 +3,7 @@ import type { DateRange } from '../../../src/domain/time/calendar';
 import type { Settings } from '../settings';
 import type { Batch } from '../datasets/batch';
 
-/** The only target of an endpoint whose reply covers every area. */
+/** The only target of an endpoint whose response covers every area. */
 export const ALL_AREAS = 'all';
 
 /** An HTTP GET. Secrets go in `headers`, never in `url`. */
@@ -25,7 +25,7 @@ export interface DecodeContext {
   logWarning(message: string): void;
 }
 
-/** How to ask one provider for one dataset, and how to read the reply. It performs no I/O. */
+/** How to ask one provider for one dataset, and how to read the response. It performs no I/O. */
 export interface Endpoint {
   provider: ProviderId;
   dataset: DatasetId;
@@ -34,14 +34,12 @@ export interface Endpoint {
   /** `range` is in whole Central European days, or in gas days. */
   buildRequest(target: string, range: DateRange, settings: Settings): ProviderRequest;
   /**
-   * A second way to ask for the same data, to send when the reply to `buildRequest` gave no batches.
-   * Null where the target has none.
+   * A second way to ask for the same data, sent when the response to `buildRequest` gave no batches.
+   * Empty where the target has none.
    */
-  buildFallbackRequest?(
-    target: string,
-    range: DateRange,
-    settings: Settings,
-  ): ProviderRequest | null;
+  buildFallbackRequests?(target: string, range: DateRange, settings: Settings): ProviderRequest[];
+  /** Decodes their responses together, in the order of the requests. By default each is decoded alone. */
+  decodeFallbackResponses?(responses: readonly ProviderReply[], context: DecodeContext): Batch[];
   /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
-  decodeReply(reply: ProviderReply, context: DecodeContext): Batch[] | Promise<Batch[]>;
+  decodeReply(response: ProviderReply, context: DecodeContext): Batch[] | Promise<Batch[]>;
 }

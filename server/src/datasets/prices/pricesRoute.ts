@@ -9,6 +9,7 @@ import { getMarketDate, type TimeSpan } from '../../../../src/domain/time/market
 import { createParameterProblem, HttpProblem } from '../../api/HttpProblem';
 import { getPricesTopic } from '../changes';
 import { readPrices } from './readPrices';
+import { readNormallyOpenSources } from './zoneLicences';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
 import {
   countryParameter,
@@ -87,10 +88,14 @@ export const pricesRoute = defineDataRoute({
       feed: { dataset: 'prices', area: zone, date: getMarketDate(span.endMs - 1) },
       async read() {
         const result = await readPrices(database, { country, zone, span, step, includeRestricted });
-        if (result.isWithheld) {
-          throw new HttpProblem(403, `Prices for zone ${zone} are not licensed for publication.`);
-        }
-        return result;
+        if (!result.isWithheld) return result;
+        const openSources = await readNormallyOpenSources(database, [zone], span);
+        throw openSources.length > 0
+          ? new HttpProblem(
+              503,
+              `The open source of prices for zone ${zone} has not delivered this range. See /sources.`,
+            )
+          : new HttpProblem(403, `Prices for zone ${zone} are not licensed for publication.`);
       },
     };
   },

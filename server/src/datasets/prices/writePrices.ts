@@ -5,7 +5,8 @@ import {
   type DailyMeanPrice,
   type LicensedPrice,
 } from '../../../../src/domain/prices/priceMerge';
-import { getEndMs } from '../../../../src/domain/time/intervals';
+import { selectPricesUpToTomorrow } from '../../../../src/domain/prices/priceHorizon';
+import { getEndMs, groupByMarketDate } from '../../../../src/domain/time/intervals';
 import {
   countMinutes,
   getMarketDate,
@@ -13,9 +14,11 @@ import {
   type TimeSpan,
 } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
+import { quoteText } from '../../providers/shared/text';
 import type { PriceBatch } from '../batch';
-import { EMPTY_BATCH_RESULT, type BatchResult } from '../shared/results';
+import { EMPTY_BATCH_RESULT, listDeliveredDates, type BatchResult } from '../shared/results';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';
+import { readNormallyOpenSources } from './zoneLicences';
 
 const PRICES: Table<LicensedPrice & { zone: string }> = {
   name: 'prices',
@@ -96,23 +99,58 @@ async function writeDailyMeans(
   ]);
 }
 
+function listWholeDates(prices: readonly LicensedPrice[]): string[] {
+  return listDeliveredDates(
+    [...groupByMarketDate(prices)].map(([date, dayPrices]) => ({
+      date,
+      minutes: dayPrices.reduce((sum, price) => sum + countMinutes(price), 0),
+    })),
+  );
+}
+
+/** Whether `batch` is restricted where its provider is normally open, or opens restricted prices. */
+async function hasLicenceChanged(
+  client: Queryable,
+  provider: ProviderId,
+  { zone, isOpen }: PriceBatch,
+  span: TimeSpan,
+  stored: readonly LicensedPrice[],
+): Promise<boolean> {
+  if (isOpen) return stored.some((price) => price.provider === provider && !price.isOpen);
+  const openSources = await readNormallyOpenSources(client, [zone], span);
+  return openSources.some((source) => source.provider === provider);
+}
+
 export async function writePrices(
   client: Queryable,
   provider: ProviderId,
-  { zone, licence, isOpen, points }: PriceBatch,
+  batch: PriceBatch,
+  nowMs: number,
 ): Promise<BatchResult> {
-  const incoming = points.flatMap((point): LicensedPrice[] => {
+  const { zone, licence, isOpen, points } = batch;
+  const reported = points.flatMap((point): LicensedPrice[] => {
     const { startMs, value: eurPerMWh } = point;
     if (eurPerMWh === null) return [];
     return [{ startMs, endMs: getEndMs(point), eurPerMWh, provider, licence, isOpen }];
   });
+  const incoming = selectPricesUpToTomorrow(reported, nowMs);
+  const problems =
+    incoming.length < reported.length ? ['Prices dated after tomorrow were dropped'] : [];
   const [oldest, newest] = [incoming.at(0), incoming.at(-1)];
-  if (!oldest || !newest) return EMPTY_BATCH_RESULT;
+  if (!oldest || !newest) return { ...EMPTY_BATCH_RESULT, problems };
 
-  const stored = await readStoredPrices(client, zone, {
+  const span = {
     startMs: getMarketDaySpan(getMarketDate(oldest.startMs)).startMs,
     endMs: getMarketDaySpan(getMarketDate(newest.startMs)).endMs,
-  });
+  };
+  const stored = await readStoredPrices(client, zone, span);
+  const isNewLicence = await hasLicenceChanged(client, provider, batch, span, stored);
+  if (isNewLicence) {
+    problems.push(
+      `The licence changed to ${isOpen ? 'an open' : 'a restricted'} one: ${quoteText(licence)}`,
+    );
+  }
+
   const merged = mergePrices(stored, incoming);
   const rows = merged.map((price) => ({ zone, ...price }));
   const hasChanged = await upsertRows(client, PRICES, rows);
@@ -120,5 +158,13 @@ export async function writePrices(
     await deleteReplacedPrices(client, zone, stored, merged);
     await writeDailyMeans(client, zone, merged);
   }
-  return { rowCount: incoming.length, newestMs: newest.startMs, hasChanged };
+  // Unexpectedly restricted days are requested again, in case the open licence returns.
+  const deliveredDates = isNewLicence && !isOpen ? [] : listWholeDates(incoming);
+  return {
+    rowCount: incoming.length,
+    newestMs: newest.startMs,
+    hasChanged,
+    deliveredDates,
+    problems,
+  };
 }

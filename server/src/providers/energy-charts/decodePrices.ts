@@ -8,17 +8,21 @@ import { assertPossiblePoints, hasValues } from '../shared/values';
 import { readChart, readPoints } from './readChart';
 import { PRICE_SERIES_ID } from './schemas';
 
+/** "CC BY 4.0" or "CC-BY-4.0", but no variant such as CC BY-NC. */
+const CC_BY_PATTERN = /^\s*CC[\s-]*BY[\s-]*4\.0/i;
+
 function isOpenLicence(licence: string): boolean {
-  return licence.startsWith('CC BY 4.0') && !/private and internal use/i.test(licence);
+  return CC_BY_PATTERN.test(licence) && !/private and internal use/i.test(licence);
 }
 
-export function decodePrices(reply: ProviderReply, context: DecodeContext): PriceBatch[] {
-  const chart = readChart(reply, 'price', context);
+export function decodePrices(response: ProviderReply, context: DecodeContext): PriceBatch[] {
+  const chart = readChart(response, 'price', context);
   if (!chart) return [];
 
   const zone = resolveArea(chart.zone, context.target, parseZoneCode);
   const column = chart.columns.find(({ id }) => id === PRICE_SERIES_ID);
-  if (!column) throw new ProviderError('permanent', `The reply has no ${PRICE_SERIES_ID} series`);
+  if (!column)
+    throw new ProviderError('permanent', `The response has no ${PRICE_SERIES_ID} series`);
   const points = readPoints(chart, column, 'EUR/MWh');
   assertPossiblePoints(points, VALUE_RANGES.price, `the ${zone} price`);
 
