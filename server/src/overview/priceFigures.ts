@@ -4,9 +4,10 @@ import type { ProviderId } from '../../../src/domain/sources/Provider';
 import { EU_COUNTRIES } from '../../../src/domain/places/countries';
 import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
 import { createMissingFigure } from '../../../src/domain/ranking/ranking';
-import { getMarketDate, getMarketDayStart } from '../../../src/domain/time/marketTime';
+import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import type { Queryable } from '../database/pool';
 import { readNewestHouseholdPrices } from '../datasets/household-prices/householdPriceStore';
+import { readNormallyOpenSources } from '../datasets/prices/zoneLicences';
 import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 const DEFAULT_ZONES = EU_COUNTRIES.flatMap((country) => country.biddingZone ?? []);
@@ -25,13 +26,15 @@ export async function readPriceFigures(
   includeRestricted: boolean,
 ): Promise<FigureGroup<'price'>> {
   const today = getMarketDate(nowMs);
+  const span = getMarketDaySpan(today);
   const { rows: means } = await database.query<DailyMeanRecord>(
     `SELECT zone, includes_restricted AS "includesRestricted", minutes,
             eur_per_mwh AS "eurPerMWh", providers
      FROM price_days
      WHERE zone = ANY($1) AND start_at = $2`,
-    [DEFAULT_ZONES, new Date(getMarketDayStart(today))],
+    [DEFAULT_ZONES, new Date(span.startMs)],
   );
+  const openSources = await readNormallyOpenSources(database, DEFAULT_ZONES, span);
   const servedMeans = means.filter((mean) => mean.includesRestricted === includeRestricted);
   const requiredMinutes = getRequiredMinutes(today);
 
@@ -39,7 +42,9 @@ export async function readPriceFigures(
     if (biddingZone === null) return createMissingFigure('no-market');
     const mean = servedMeans.find(({ zone }) => zone === biddingZone);
     if (!mean) {
-      const isWithheld = means.some(({ zone }) => zone === biddingZone);
+      const isWithheld =
+        means.some(({ zone }) => zone === biddingZone) &&
+        !openSources.some(({ zone }) => zone === biddingZone);
       return createMissingFigure(isWithheld ? 'withheld' : 'no-data');
     }
     const reason = mean.minutes < requiredMinutes ? 'partial' : null;

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { runDueCalls } from '../../../dev/launcher/runDueCalls';
+import { MISSING_POWER_BORDER } from '../../../dev/providers/model/anomalies';
 import { startStandInProviders } from '../../../dev/providers/startStandInProviders';
 import { getDatabaseUrl } from '../../../server/src/database/address';
 import { runWithConnection } from '../../../server/src/database/connection';
@@ -60,6 +61,11 @@ function keepLongHistoryTargets(feed: Feed): Feed {
   return { ...feed, endpoint: { ...feed.endpoint, targets } };
 }
 
+/** The sample data lacks one border on purpose. */
+function isExpectedProblem(problem: string | null): boolean {
+  return problem === null || problem.startsWith(MISSING_POWER_BORDER.join('>'));
+}
+
 /** Runs the real feeds against the stand-in providers until nothing is due at the sample time. */
 async function fillDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
@@ -76,7 +82,9 @@ async function fillDatabase(databaseUrl: string): Promise<void> {
       feeds: feeds.filter(hasLongHistory).map(keepLongHistoryTargets),
     });
     const statuses = await readFeedStatuses(pool, settings, sampleClock.now());
-    const failure = statuses.find(({ state, problem }) => state !== 'ok' || problem !== null);
+    const failure = statuses.find(
+      ({ state, problem }) => state !== 'ok' || !isExpectedProblem(problem),
+    );
     if (failure) throw new Error(`A sample feed did not load: ${JSON.stringify(failure)}`);
   } finally {
     await pool.end();

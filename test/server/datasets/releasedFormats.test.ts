@@ -72,11 +72,13 @@ describe('released database formats (written by test/fixtures/dumpDatabase.ts)',
       assert.equal((await writeReply(pool, 'energy-charts', [withoutSolar])).rowCount, 0);
     });
 
-    it(`${fixtureName} keeps the progress of the backfill`, async (context) => {
+    it(`${fixtureName} keeps its feed tasks, and reads their history again`, async (context) => {
       const states = await readTargetStates(await openFixture(context, fixtureName), FEEDS);
       assert.deepEqual(
-        states.flatMap((state) => state.history.coveredRanges),
-        [{ from: '2026-10-01', to: '2026-10-31' }],
+        states
+          .filter(({ history }) => history.succeededMs !== null)
+          .map(({ target, history }) => [target, history.coveredRanges]),
+        [['FR', []]],
       );
     });
   }

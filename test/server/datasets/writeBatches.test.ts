@@ -107,7 +107,12 @@ describe('writeBatches', () => {
   });
 
   it('reports no rows for an empty reply', async () => {
-    assert.deepEqual(await store.write('gie'), { rowCount: 0, newestAt: null });
+    assert.deepEqual(await store.write('gie'), {
+      rowCount: 0,
+      newestAt: null,
+      deliveredDates: [],
+      problems: [],
+    });
   });
 
   it('does not deadlock when workers write the same topics in opposite orders', async () => {
