@@ -11,6 +11,7 @@ import {
   placeLabels,
 } from '../../../src/presentation/components/molecules/Chart/chartGeometry';
 import { getChartLayout } from '../../../src/presentation/components/molecules/Chart/chartLayout';
+import { createTestFormatter, formatter } from '../../support/englishFormatter';
 
 const createScales = (pointCount: number, width: number) => ({
   x: scaleLinear([0, pointCount], [0, width]),
@@ -23,7 +24,11 @@ describe('createTimeAxis', () => {
     ['Europe/Helsinki', 23, 'Thu 7 Jan, 01:00–02:00'],
     ['America/Los_Angeles', 9, 'Wed 6 Jan, 15:00–16:00'],
   ])('labels a market day in %s', (timeZone, midnightIndex, firstLabel) => {
-    const axis = createTimeAxis(getMarketDaySpan('2027-01-07'), HOUR_MS, timeZone);
+    const axis = createTimeAxis(
+      getMarketDaySpan('2027-01-07'),
+      HOUR_MS,
+      createTestFormatter({ timeZone }),
+    );
 
     expect(axis.ticks.find((tick) => tick.hasRule)?.index).toBe(midnightIndex);
     expect(axis.getPointLabel(0)).toBe(firstLabel);
@@ -33,7 +38,7 @@ describe('createTimeAxis', () => {
     ['2027-03-28', 11],
     ['2026-10-25', 13],
   ])('puts noon of %s at hour %i', (date, expectedIndex) => {
-    const { ticks } = createTimeAxis(getMarketDaySpan(date), HOUR_MS, 'Europe/Berlin');
+    const { ticks } = createTimeAxis(getMarketDaySpan(date), HOUR_MS, formatter);
 
     expect(ticks).toContainEqual({ index: expectedIndex, label: '12:00' });
   });
@@ -67,12 +72,12 @@ test('placeLabels drops hours before the names of days', () => {
 });
 
 test('the y axis contains every value, and has at least two distinct labels', () => {
-  const axis = createDateAxis(['2027-01-07']);
+  const axis = createDateAxis(['2027-01-07'], formatter);
   const thousandths = fc.integer({ min: -500_000, max: 90_000_000 });
   const property = fc.property(thousandths, fc.nat(5_000_000), (first, spread) => {
     const valueRange = [first / 1000, (first + spread) / 1000] as const;
 
-    const { scales, plot, yLabels } = getChartLayout({ axis, valueRange }, 300, 200);
+    const { scales, plot, yLabels } = getChartLayout({ axis, valueRange }, 300, 200, formatter);
 
     expect(scales.y(valueRange[0])).toBeLessThanOrEqual(plot.bottom + 0.01);
     expect(scales.y(valueRange[1])).toBeGreaterThanOrEqual(plot.top - 0.01);

@@ -8,6 +8,7 @@ import { getChartLayout } from './chartLayout';
 import { ChartScrubber } from './ChartScrubber';
 import { ChartSwatch } from './ChartSwatch';
 import type { ChartProps, ChartScales, LegendItem, ReadoutRow, ValueRange } from './chartTypes';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props extends ChartProps {
   valueRange: ValueRange;
@@ -29,7 +30,8 @@ export function ChartFrame(props: Props): ReactElement {
   // Starting from a card's width lets the first render draw the chart at its final size.
   const cardWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - CARD_INSETS;
   const [width, setWidth] = useState(Math.floor(cardWidth));
-  const chartLayout = getChartLayout(props, width, height);
+  const formatter = useFormatter();
+  const chartLayout = getChartLayout(props, width, height, formatter);
   const legendEntries = legend.map(({ name, color, pattern }) => ({
     text: name,
     symbol: <ChartSwatch color={color} pattern={pattern} />,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { palette } from '../../theme/palette';
 import { ChartArea } from './ChartArea';
@@ -41,7 +42,7 @@ export function StackedAreaChart({
   ...frameProps
 }: Props): ReactElement {
   const layers = stackSeries(series, totals);
-  const totalSeries = { name: 'Total', color: palette.textStrong, values: totals };
+  const totalSeries = { name: t`Total`, color: palette.textStrong, values: totals };
   const edgeColor = totals.length <= MAX_OUTLINED_POINT_COUNT ? palette.canvas : undefined;
 
   return (

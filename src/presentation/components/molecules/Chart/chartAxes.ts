@@ -1,12 +1,17 @@
 import { joinParts } from '../../../i18n/joinParts';
-import { formatDate, formatInstant, formatSpan } from '../../../../domain/format/times';
 import { addDays, countDaysBetween, listDates } from '../../../../domain/time/calendar';
 import { DAY_MS } from '../../../../domain/time/durations';
 import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { moment } from '../../../../domain/time/zonedMoment';
 import type { ChartAxis } from './chartTypes';
+import { getZonedDate } from '../../../../domain/time/DeviceTime';
+import type { DateStyle } from '../../../i18n/dateStyles';
+import type { Formatter } from '../../../i18n/Formatter';
 
 const MAX_TICK_COUNT = 5;
+
+/** Within `YYYY-MM-DD`. */
+const DATE_PREFIX_LENGTHS = { year: 4, month: 7, day: 10 };
 
 /** Keeps the last item and every n-th before it, so that at most `MAX_TICK_COUNT` remain. */
 function thinTicks<Item>(items: readonly Item[]): Item[] {
@@ -15,16 +20,16 @@ function thinTicks<Item>(items: readonly Item[]): Item[] {
 }
 
 /** A tick can stand wherever the first `prefixLength` characters of the date change. */
-function getDateTickFormat(dayCount: number): { prefixLength: number; pattern: string } {
-  if (dayCount > 800) return { prefixLength: 'YYYY'.length, pattern: 'YYYY' };
-  if (dayCount > 120) return { prefixLength: 'YYYY-MM'.length, pattern: 'MMM' };
-  return { prefixLength: 'YYYY-MM-DD'.length, pattern: 'D MMM' };
+function getDateTickFormat(dayCount: number): { prefixLength: number; style: DateStyle } {
+  if (dayCount > 800) return { prefixLength: DATE_PREFIX_LENGTHS.year, style: 'year' };
+  if (dayCount > 120) return { prefixLength: DATE_PREFIX_LENGTHS.month, style: 'shortMonth' };
+  return { prefixLength: DATE_PREFIX_LENGTHS.day, style: 'shortDay' };
 }
 
 /** An axis of evenly spaced `YYYY-MM-DD` labels, such as days or weeks. */
-export function createDateAxis(dates: readonly string[]): ChartAxis {
+export function createDateAxis(dates: readonly string[], { formatDate }: Formatter): ChartAxis {
   const dayCount = dates.length > 0 ? countDaysBetween(dates[0]!, dates.at(-1)!) : 0;
-  const { prefixLength, pattern } = getDateTickFormat(dayCount);
+  const { prefixLength, style } = getDateTickFormat(dayCount);
   const candidates = dates.flatMap((date, index) => {
     const previousDate = dates[index - 1] ?? addDays(date, -1);
     return previousDate.startsWith(date.slice(0, prefixLength)) ? [] : { date, index };
@@ -34,42 +39,41 @@ export function createDateAxis(dates: readonly string[]): ChartAxis {
     pointCount: dates.length,
     ticks: thinTicks(candidates).map(({ date, index }) => ({
       index,
-      label: formatDate(date, pattern),
+      label: formatDate(date, style),
     })),
-    getPointLabel: (index) => formatDate(dates[index]!, 'ddd D MMM YYYY'),
+    getPointLabel: (index) => formatDate(dates[index]!, 'weekdayDate'),
   };
 }
 
-function getTimeTickFormat(durationMs: number): { hours: number[]; dayPattern: string } {
-  if (durationMs > 8 * DAY_MS) return { hours: [0], dayPattern: 'D MMM' };
-  if (durationMs > 3 * DAY_MS) return { hours: [0], dayPattern: 'ddd' };
-  return { hours: durationMs > 1.5 * DAY_MS ? [0, 12] : [0, 6, 12, 18], dayPattern: 'ddd' };
+function getTimeTickFormat(durationMs: number): { hours: number[]; dayStyle: DateStyle } {
+  if (durationMs > 8 * DAY_MS) return { hours: [0], dayStyle: 'shortDay' };
+  if (durationMs > 3 * DAY_MS) return { hours: [0], dayStyle: 'weekday' };
+  return { hours: durationMs > 1.5 * DAY_MS ? [0, 12] : [0, 6, 12, 18], dayStyle: 'weekday' };
 }
 
-/** An axis with a point at the start of each `stepMs` of `span`, labelled in `timeZone`. */
+/** An axis with a point at the start of each `stepMs` of `span`, in the device's time zone. */
 export function createTimeAxis(
   { startMs, endMs }: TimeSpan,
   stepMs: number,
-  timeZone: string,
+  { timeZone, formatInstant, formatSpan }: Formatter,
   formatMidnight?: (instantMs: number) => string,
 ): ChartAxis {
-  const { hours, dayPattern } = getTimeTickFormat(endMs - startMs);
+  const { hours, dayStyle } = getTimeTickFormat(endMs - startMs);
   const dates = listDates({
-    from: formatInstant(startMs, timeZone, 'YYYY-MM-DD'),
-    to: formatInstant(endMs - 1, timeZone, 'YYYY-MM-DD'),
+    from: getZonedDate(startMs, timeZone),
+    to: getZonedDate(endMs - 1, timeZone),
   });
-  const tickDates = dayPattern === 'ddd' ? dates : thinTicks(dates);
+  const tickDates = dayStyle === 'weekday' ? dates : thinTicks(dates);
 
   const ticks = tickDates.flatMap((date) =>
     hours.flatMap((hour) => {
-      const time = moment.utc(Date.parse(date)).hour(hour).tz(timeZone, true);
-      const instantMs = time.valueOf();
+      const instantMs = moment.utc(Date.parse(date)).hour(hour).tz(timeZone, true).valueOf();
       if (instantMs < startMs || instantMs >= endMs) return [];
 
       const index = (instantMs - startMs) / stepMs;
-      if (hour > 0) return { index, label: time.format('HH:mm') };
-      const label = formatMidnight?.(instantMs) ?? time.format(dayPattern);
-      return { index, label, hasRule: index > 0 && dayPattern === 'ddd' };
+      if (hour > 0) return { index, label: formatInstant(instantMs) };
+      const label = formatMidnight?.(instantMs) ?? formatInstant(instantMs, dayStyle);
+      return { index, label, hasRule: index > 0 && dayStyle === 'weekday' };
     }),
   );
 
@@ -78,7 +82,7 @@ export function createTimeAxis(
     ticks,
     getPointLabel(index): string {
       const point = { startMs: startMs + index * stepMs, endMs: startMs + (index + 1) * stepMs };
-      return `${formatInstant(point.startMs, timeZone, 'ddd D MMM')}, ${formatSpan(point, timeZone)}`;
+      return `${formatInstant(point.startMs, 'weekdayDay')}, ${formatSpan(point, timeZone)}`;
     },
   };
 }

@@ -1,7 +1,8 @@
+import BigNumber from 'bignumber.js';
 import { scaleLinear } from 'd3-scale';
-import { formatNumber } from '../../../../domain/format/numbers';
 import { estimateLabelWidth, getValueRange } from './chartGeometry';
 import type { ChartProps, ChartScales, ValueRange } from './chartTypes';
+import type { NumberFormatter } from '../../../i18n/numberFormatter';
 
 /** Room for the unit above the plot, and for the x labels below it. */
 const PLOT_INSETS = { top: 24, bottom: 22, right: 5 } as const;
@@ -22,7 +23,7 @@ interface Options extends Pick<ChartProps, 'axis' | 'yTicks' | 'toAxisValue'> {
 }
 
 function countDecimals(value: number): number {
-  return String(value).split('.')[1]?.length ?? 0;
+  return new BigNumber(value).decimalPlaces() ?? 0;
 }
 
 /** Each point of the axis gets an equal slot, and stands at its centre. */
@@ -30,6 +31,7 @@ export function getChartLayout(
   { axis, valueRange, yTicks, toAxisValue = Number }: Options,
   width: number,
   height: number,
+  { formatNumber }: NumberFormatter,
 ): ChartLayout {
   const bottom = height - PLOT_INSETS.bottom;
   const y = scaleLinear(getValueRange([valueRange, yTicks ?? []]), [bottom, PLOT_INSETS.top]);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBrowsedArea } from '../../../hooks/Navigation/useBrowsedArea';
@@ -27,7 +28,7 @@ export function AreaRangeControls<Range>({
       {areaCodes.includes(area) && (
         <SegmentedControl
           isInRow
-          label="Period"
+          label={t`Period`}
           options={rangeOptions}
           value={range}
           onChange={onRangeChange}
