@@ -7,6 +7,7 @@ import { writeFacilities } from './facilities/facilityStore';
 import { writeFuel } from './fuel/fuelStore';
 import { writeHouseholdPrices } from './household-prices/householdPriceStore';
 import { writeOil } from './oil/oilStore';
+import { dropFutureData } from './shared/futureData';
 import type { BatchResult } from './shared/results';
 import { toTimestamp } from './shared/upsert';
 import { writeGasFlows, writePowerFlows } from './flows/writeFlows';
@@ -38,7 +39,7 @@ function writeBatch(
     case 'power-flows':
       return writePowerFlows(client, provider, batch);
     case 'gas-flows':
-      return writeGasFlows(client, batch, nowMs);
+      return writeGasFlows(client, batch);
     case 'gas-storage':
       return writeGasStorage(client, batch);
     case 'gas-consumption':
@@ -85,7 +86,7 @@ export async function writeBatches(
   const results: BatchResult[] = [];
   const changedTopics = new Set<ChangeTopic>();
   for (const batch of batches) {
-    const result = await writeBatch(client, provider, batch, nowMs);
+    const result = await writeBatch(client, provider, dropFutureData(batch, nowMs), nowMs);
     results.push(result);
     if (result.hasChanged) changedTopics.add(getBatchTopic(batch));
   }
