@@ -18,6 +18,9 @@ export const LAGGING_SERIES = {
 /** This country reports no generation on Thursdays from 01:00 to 05:00 UTC. */
 export const GENERATION_GAP = { country: 'HU', utcWeekday: 4, utcHours: [1, 2, 3, 4] };
 
+/** Most of this country's zones are missing from its generation each day from 02:00 to 04:00 UTC. */
+export const PARTIAL_GENERATION = { country: 'IT', utcHours: [2, 3], reportedShare: 0.25 };
+
 /** Neither provider has this electricity border, so Croatia's balance is partial. */
 export const MISSING_POWER_BORDER = ['BA', 'HR'];
 

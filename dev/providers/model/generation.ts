@@ -1,7 +1,7 @@
 import type { Country } from '../../../src/domain/places/Country';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
-import { GENERATION_GAP, LAGGING_SERIES, LATE_GENERATION } from './anomalies';
+import { GENERATION_GAP, LAGGING_SERIES, LATE_GENERATION, PARTIAL_GENERATION } from './anomalies';
 import { createDispatchModel, type Dispatch } from './dispatch';
 import { roundTo } from './math';
 import type { SampleContext } from './SampleContext';
@@ -27,6 +27,13 @@ function isInGap(country: Country, instantMs: number): boolean {
     instant.getUTCDay() === GENERATION_GAP.utcWeekday &&
     GENERATION_GAP.utcHours.includes(instant.getUTCHours())
   );
+}
+
+function getReportedShare(country: Country, instantMs: number): number {
+  const isPartial =
+    country.code === PARTIAL_GENERATION.country &&
+    PARTIAL_GENERATION.utcHours.includes(new Date(instantMs).getUTCHours());
+  return isPartial ? PARTIAL_GENERATION.reportedShare : 1;
 }
 
 function getReportedOutput(
@@ -55,12 +62,15 @@ export function getSampleGeneration(
   const getDispatch = createDispatchModel(seed, country);
   const intervals = startsMs.map((startMs) => ({
     endMs: startMs + stepMs,
+    reportedShare: getReportedShare(country, startMs),
     dispatch: isInGap(country, startMs) ? null : getDispatch(startMs + stepMs / 2),
   }));
 
   function buildSeries(selectValue: (dispatch: Dispatch) => number, extraLagMs = 0): SampleSeries {
-    const values = intervals.map(({ endMs, dispatch }) =>
-      dispatch && endMs <= nowMs - lagMs - extraLagMs ? roundTo(selectValue(dispatch), 1) : null,
+    const values = intervals.map(({ endMs, reportedShare, dispatch }) =>
+      dispatch && endMs <= nowMs - lagMs - extraLagMs
+        ? roundTo(selectValue(dispatch) * reportedShare, 1)
+        : null,
     );
     return { stepMs, startsMs, values };
   }

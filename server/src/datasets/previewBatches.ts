@@ -12,12 +12,10 @@ import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 import { listCoalStocks } from '../../../src/domain/reserves/coalStocks';
 import { listDailyPowerFlows, toGasFlow, toPowerFlow } from '../../../src/domain/flows/dailyFlows';
 import { addDailyConsumption } from '../../../src/domain/gas/gasConsumption';
-import { selectCompleteIntervals } from '../../../src/domain/generation/generationCompleteness';
-import { alignSeries } from '../../../src/domain/generation/generationIntervals';
-import {
-  toGenerationSamples,
-  toMixInterval,
-} from '../../../src/domain/generation/generationRollup';
+import { removeFuturePoints } from '../../../src/domain/generation/generationIntervals';
+import { toGenerationSamples } from '../../../src/domain/generation/generationRollup';
+import { listAcceptedMixes } from '../../../src/domain/generation/generationVerdict';
+import { judgeSeries } from '../../../src/domain/generation/judgeGeneration';
 import type {
   Batch,
   GasConsumptionReading,
@@ -55,10 +53,12 @@ function previewPrices({ zone, points }: PriceBatch): PricePoint[] {
     }));
 }
 
-function previewGeneration({ country, series }: GenerationBatch): GenerationSample[] {
-  const { centroid } = getCountry(country);
-  const intervals = selectCompleteIntervals(alignSeries(series), { centroid });
-  return toGenerationSamples(country, intervals.map(toMixInterval));
+function previewGeneration(
+  { country, series }: GenerationBatch,
+  nowMs: number,
+): GenerationSample[] {
+  const intervals = judgeSeries(removeFuturePoints(series, nowMs), getCountry(country));
+  return toGenerationSamples(country, listAcceptedMixes(intervals));
 }
 
 function previewPowerFlows({ fromArea, toArea, points }: PowerFlowBatch): Flow[] {
@@ -70,7 +70,7 @@ function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
     case 'prices':
       return previewPrices(batch);
     case 'generation':
-      return previewGeneration(batch);
+      return previewGeneration(batch, nowMs);
     case 'power-flows':
       return previewPowerFlows(batch);
     case 'gas-flows':

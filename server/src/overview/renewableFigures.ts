@@ -1,3 +1,8 @@
+import {
+  findCurrentInterval,
+  isIncomplete,
+  isRepresentative,
+} from '../../../src/domain/generation/generation';
 import type { Country } from '../../../src/domain/places/Country';
 import type { OverviewFigure, UnrankedReason } from '../../../src/domain/ranking/OverviewRow';
 import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
@@ -6,6 +11,7 @@ import {
   chooseObservations,
   RANKING_TOLERANCE_MS,
 } from '../../../src/domain/ranking/rankingPeriod';
+import { groupBy } from '../../../src/domain/shared/groupBy';
 import { addDays } from '../../../src/domain/time/calendar';
 import { DAY_MS, floorInstant, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
@@ -20,6 +26,14 @@ interface ChosenMix extends StoredMix {
   reason: UnrankedReason | null;
 }
 
+/** Each state's representative hours, or all its hours if none of them is recent enough to be current. */
+function selectCandidateHours<Hour extends StoredMix>(hours: readonly Hour[]): Hour[] {
+  return [...groupBy(hours, (hour) => hour.country).values()].flatMap((stateHours) => {
+    const currentHour = findCurrentInterval(stateHours)!;
+    return isRepresentative(currentHour) ? stateHours.filter(isRepresentative) : stateHours;
+  });
+}
+
 /** Each state's whole hour nearest to the ranking hour, from the provider of its 24h range. */
 async function readRankingHours(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
   const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '24h', nowMs);
@@ -30,9 +44,12 @@ async function readRankingHours(database: Queryable, nowMs: number): Promise<Cho
   const wholeHours = (await readMixes(database, 'hour', selections))
     .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
     .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
-  return [...chooseObservations(wholeHours, RANKING_TOLERANCE_MS.hour).values()].map(
-    ({ observation, isRanked }) => ({ ...observation, reason: isRanked ? null : 'other-period' }),
-  );
+  return [
+    ...chooseObservations(selectCandidateHours(wholeHours), RANKING_TOLERANCE_MS.hour).values(),
+  ].map(({ observation, isRanked }) => ({
+    ...observation,
+    reason: isRanked ? null : 'other-period',
+  }));
 }
 
 /** Each state's mean of yesterday, from the provider of its 7d range. */
@@ -54,7 +71,7 @@ function getShareFigure(mixes: readonly ChosenMix[], country: Country): Overview
   if (!chosen) return createMissingFigure('no-data');
   return createShareFigure(chosen.mix, {
     period: chosen.period,
-    reason: country.unreportedSource ? 'incomplete' : chosen.reason,
+    reason: isIncomplete(chosen) ? 'incomplete' : chosen.reason,
     sources: [chosen.provider],
   });
 }

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+import type { EnergySource } from './GenerationSample';
 import type { GenerationSeries } from '../shared/Series';
 import { getEndMs, splitIntoSegments } from '../time/intervals';
 import { countMinutes } from '../time/marketTime';
@@ -14,6 +16,44 @@ export interface ReportedInterval {
   startMs: number;
   minutes: number;
   values: SeriesValue[];
+  /** Set if the interval lacks a major series, but kept the total of the complete one it replaced. */
+  isTotalConfirmed?: true;
+}
+
+/** The sum over the known series. */
+export function getTotalMw({ values }: ReportedInterval): number {
+  return sum(values, ({ series, mw }) => (series.source === null ? 0 : mw));
+}
+
+export function getSourceMw({ values }: ReportedInterval, source: EnergySource): number {
+  return sum(values, ({ series, mw }) => (series.source === source ? mw : 0));
+}
+
+/** Cuts time at every interval's start and end. Each piece lists the intervals that cover it. */
+export function splitOverlaps<Interval extends { startMs: number; minutes: number }>(
+  intervals: readonly Interval[],
+): { startMs: number; minutes: number; items: Interval[] }[] {
+  const spans = intervals.map((interval) => ({
+    startMs: interval.startMs,
+    endMs: getEndMs(interval),
+    interval,
+  }));
+  return splitIntoSegments(spans).map((segment) => ({
+    startMs: segment.startMs,
+    minutes: countMinutes(segment),
+    items: segment.items.map((span) => span.interval),
+  }));
+}
+
+/** Nothing measured lies in the future, so a point that starts at or after `nowMs` is a placeholder. */
+export function removeFuturePoints(
+  seriesList: readonly GenerationSeries[],
+  nowMs: number,
+): GenerationSeries[] {
+  return seriesList.map((series) => ({
+    ...series,
+    points: series.points.filter(({ startMs }) => startMs < nowMs),
+  }));
 }
 
 /** One value per series, the last one given, in order of name. */
@@ -42,30 +82,11 @@ function groupPoints(seriesList: readonly GenerationSeries[]): ReportedInterval[
   return intervals;
 }
 
-/** Turns a reply's series into intervals, oldest first. Series of different steps take the finest. */
+/** Turns a response's series into intervals, oldest first. Series of different steps take the finest. */
 export function alignSeries(seriesList: readonly GenerationSeries[]): ReportedInterval[] {
-  const intervals = groupPoints(seriesList).map((interval) => ({
-    ...interval,
-    values: deduplicateValues(interval.values),
-  }));
-  return mergeReportedIntervals([], intervals);
-}
-
-/** Revises `stored` series by series, so that a value which `incoming` lacks is kept. */
-export function mergeReportedIntervals(
-  stored: readonly ReportedInterval[],
-  incoming: readonly ReportedInterval[],
-): ReportedInterval[] {
-  const spans = [...stored, ...incoming].map((interval) => ({
-    startMs: interval.startMs,
-    endMs: getEndMs(interval),
-    values: interval.values,
-  }));
-  return splitIntoSegments(spans).map((segment) => ({
-    startMs: segment.startMs,
-    minutes: countMinutes(segment),
-    values: segment.items
-      .map((span) => span.values)
-      .reduce((older, newer) => deduplicateValues([...older, ...newer])),
+  return splitOverlaps(groupPoints(seriesList)).map(({ startMs, minutes, items }) => ({
+    startMs,
+    minutes,
+    values: deduplicateValues(items.flatMap((interval) => interval.values)),
   }));
 }

@@ -47,7 +47,7 @@ function sumMinutes(intervals: readonly MixInterval[]): number {
   return sum(intervals, (interval) => interval.minutes);
 }
 
-function getIncompleteMinutes(interval: MixInterval): number {
+export function getIncompleteMinutes(interval: MixInterval): number {
   return interval.incompleteMinutes ?? (isIncomplete(interval) ? interval.minutes : 0);
 }
 
@@ -121,8 +121,7 @@ export function toGenerationSamples(
     const timestamp = new Date(startMs).toISOString();
     const incompleteMinutes = getIncompleteMinutes(interval);
     const flags = {
-      incomplete: isIncomplete(interval),
-      ...(incompleteReason && { incompleteReason }),
+      ...(incompleteReason && { incomplete: true, incompleteReason }),
       ...(incompleteMinutes > 0 && { incompleteMinutes }),
     };
     return ENERGY_SOURCES.flatMap((source) => {

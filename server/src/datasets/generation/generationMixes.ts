@@ -1,9 +1,11 @@
 import {
   ENERGY_SOURCES,
   type EnergySource,
+  type IncompleteReason,
 } from '../../../../src/domain/generation/GenerationSample';
 import type { GenerationMix } from '../../../../src/domain/generation/generation';
 import {
+  getIncompleteMinutes,
   rollUpDays,
   rollUpHours,
   type MixInterval,
@@ -23,10 +25,12 @@ interface MixRow {
   interval: MixInterval;
 }
 
-type MixRecord = GenerationKey & { startAt: Date; minutes: number } & Record<
-    EnergySource,
-    number | null
-  >;
+interface MixRecord extends GenerationKey, Record<EnergySource, number | null> {
+  startAt: Date;
+  minutes: number;
+  incompleteReason: IncompleteReason | null;
+  incompleteMinutes: number;
+}
 
 const GENERATION_MIXES: Table<MixRow> = {
   name: 'generation_mixes',
@@ -38,6 +42,8 @@ const GENERATION_MIXES: Table<MixRow> = {
   ],
   valueColumns: [
     ['minutes', 'integer', (row) => row.interval.minutes],
+    ['incomplete_reason', 'text', (row) => row.interval.incompleteReason ?? null],
+    ['incomplete_minutes', 'integer', (row) => getIncompleteMinutes(row.interval)],
     ...ENERGY_SOURCES.map((source): Column<MixRow> => [
       source,
       'float8',
@@ -77,8 +83,16 @@ function toStoredMix(record: MixRecord): StoredMix {
     const mw = record[source];
     if (mw !== null) mix[source] = mw;
   }
-  const { country, provider, startAt, minutes } = record;
-  return { country, provider, startMs: startAt.getTime(), minutes, mix };
+  const { country, provider, startAt, minutes, incompleteReason, incompleteMinutes } = record;
+  return {
+    country,
+    provider,
+    startMs: startAt.getTime(),
+    minutes,
+    mix,
+    ...(incompleteReason && { incompleteReason }),
+    ...(incompleteMinutes > 0 && { incompleteMinutes }),
+  };
 }
 
 /** The mixes that start inside each selection's span, oldest first. */
@@ -92,7 +106,8 @@ export async function readMixes(
      FROM unnest($2::text[], $3::text[], $4::timestamptz[], $5::timestamptz[])
        AS selection (country, provider, start_at, end_at)
      CROSS JOIN LATERAL (
-       SELECT country, provider, start_at AS "startAt", minutes, ${ENERGY_SOURCES.join()}
+       SELECT country, provider, start_at AS "startAt", minutes, ${ENERGY_SOURCES.join()},
+              incomplete_reason AS "incompleteReason", incomplete_minutes AS "incompleteMinutes"
        FROM generation_mixes
        WHERE country = selection.country AND provider = selection.provider AND step = $1
          AND start_at >= selection.start_at AND start_at < selection.end_at

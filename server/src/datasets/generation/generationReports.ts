@@ -1,10 +1,12 @@
 import type { ProviderId } from '../../../../src/domain/sources/Provider';
+import type { SeriesDescriptor } from '../../../../src/domain/generation/generationIntervals';
 import type {
-  ReportedInterval,
-  SeriesDescriptor,
-} from '../../../../src/domain/generation/generationIntervals';
+  Baseline,
+  JudgedInterval,
+  Verdict,
+} from '../../../../src/domain/generation/generationVerdict';
+import type { JudgedDay } from '../../../../src/domain/generation/judgeGeneration';
 import type { DateRange } from '../../../../src/domain/time/calendar';
-import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { Queryable } from '../../database/pool';
 import { upsertRows, type Table } from '../shared/upsert';
 
@@ -13,24 +15,39 @@ export interface GenerationKey {
   provider: ProviderId;
 }
 
-/** One day's intervals as stored. Each `mw` list runs parallel to `series`. */
-interface DayReport {
-  series: SeriesDescriptor[];
-  intervals: { startMs: number; minutes: number; mw: (number | null)[] }[];
+export interface StoredDay extends Omit<JudgedDay, 'baseline'> {
+  /** Null until the day is judged. */
+  baseline: Baseline | null;
 }
 
-const GENERATION_REPORTS: Table<GenerationKey & { date: string; reportJson: string }> = {
+/** One day's intervals as stored, rejected ones included. Each `mw` list runs parallel to `series`. */
+interface DayReport {
+  series: SeriesDescriptor[];
+  intervals: {
+    startMs: number;
+    minutes: number;
+    mw: (number | null)[];
+    /** Omitted for 'complete'. */
+    verdict?: Verdict;
+    isTotalConfirmed?: true;
+  }[];
+}
+
+const GENERATION_REPORTS: Table<GenerationKey & JudgedDay> = {
   name: 'generation_reports',
   keyColumns: [
     ['country', 'text', (row) => row.country],
     ['provider', 'text', (row) => row.provider],
     ['market_date', 'date', (row) => row.date],
   ],
-  valueColumns: [['report', 'jsonb', (row) => row.reportJson]],
+  valueColumns: [
+    ['report', 'jsonb', (row) => serializeReport(row.intervals)],
+    ['baseline', 'jsonb', (row) => JSON.stringify(row.baseline)],
+  ],
 };
 
 /** Equal intervals give equal text. */
-export function serializeReport(intervals: readonly ReportedInterval[]): string {
+export function serializeReport(intervals: readonly JudgedInterval[]): string {
   const seriesByName = new Map<string, SeriesDescriptor>();
   for (const { values } of intervals) {
     for (const { series } of values) seriesByName.set(series.name, series);
@@ -38,54 +55,82 @@ export function serializeReport(intervals: readonly ReportedInterval[]): string 
   const seriesList = [...seriesByName.values()];
   const report: DayReport = {
     series: seriesList.map(({ name, source, isStorage }) => ({ name, source, isStorage })),
-    intervals: intervals.map(({ startMs, minutes, values }) => {
+    intervals: intervals.map(({ startMs, minutes, values, verdict, isTotalConfirmed }) => {
       const mwByName = new Map(values.map(({ series, mw }) => [series.name, mw]));
-      return { startMs, minutes, mw: seriesList.map(({ name }) => mwByName.get(name) ?? null) };
+      return {
+        startMs,
+        minutes,
+        mw: seriesList.map(({ name }) => mwByName.get(name) ?? null),
+        verdict: verdict === 'complete' ? undefined : verdict,
+        isTotalConfirmed,
+      };
     }),
   };
   return JSON.stringify(report);
 }
 
-function listReportIntervals(report: DayReport): ReportedInterval[] {
-  return report.intervals.map((interval) => ({
-    startMs: interval.startMs,
-    minutes: interval.minutes,
+function listReportIntervals(report: DayReport): JudgedInterval[] {
+  return report.intervals.map(({ mw: mwList, verdict = 'complete', ...interval }) => ({
+    ...interval,
+    verdict,
     values: report.series.flatMap((series, index) => {
-      const mw = interval.mw[index] ?? null;
+      const mw = mwList[index] ?? null;
       return mw === null ? [] : { series, mw };
     }),
   }));
 }
 
-export async function readReportedIntervals(
+export async function readStoredDays(
   client: Queryable,
   { country, provider }: GenerationKey,
   { from, to }: DateRange,
-): Promise<ReportedInterval[]> {
-  const { rows } = await client.query<{ report: DayReport }>(
-    `SELECT report FROM generation_reports
+): Promise<StoredDay[]> {
+  const { rows } = await client.query<Omit<StoredDay, 'intervals'> & { report: DayReport }>(
+    `SELECT to_char(market_date, 'YYYY-MM-DD') AS date, report, baseline FROM generation_reports
      WHERE country = $1 AND provider = $2 AND market_date BETWEEN $3 AND $4
      ORDER BY market_date`,
     [country, provider, from, to],
   );
-  return rows.flatMap((row) => listReportIntervals(row.report));
+  return rows.map(({ report, ...day }) => ({ ...day, intervals: listReportIntervals(report) }));
 }
 
-/** Makes `intervals` the whole content of the Central European days in `dates`. */
-export async function replaceReports(
+/** The baseline at the end of the newest stored day before `date`. */
+export async function readBaselineBefore(
+  client: Queryable,
+  { country, provider }: GenerationKey,
+  date: string,
+): Promise<Baseline | undefined> {
+  const { rows } = await client.query<Pick<StoredDay, 'baseline'>>(
+    `SELECT baseline FROM generation_reports
+     WHERE country = $1 AND provider = $2 AND market_date < $3
+     ORDER BY market_date DESC LIMIT 1`,
+    [country, provider, date],
+  );
+  return rows[0]?.baseline ?? undefined;
+}
+
+/** The oldest stored day on or after `date`. */
+export async function findNextReportDate(
+  client: Queryable,
+  { country, provider }: GenerationKey,
+  date: string,
+): Promise<string | null> {
+  const { rows } = await client.query<{ date: string | null }>(
+    `SELECT to_char(min(market_date), 'YYYY-MM-DD') AS date FROM generation_reports
+     WHERE country = $1 AND provider = $2 AND market_date >= $3`,
+    [country, provider, date],
+  );
+  return rows[0]!.date;
+}
+
+export async function saveReports(
   client: Queryable,
   key: GenerationKey,
-  dates: readonly string[],
-  intervals: readonly ReportedInterval[],
+  days: readonly JudgedDay[],
 ): Promise<void> {
-  await client.query(
-    'DELETE FROM generation_reports WHERE country = $1 AND provider = $2 AND market_date = ANY($3)',
-    [key.country, key.provider, dates],
+  await upsertRows(
+    client,
+    GENERATION_REPORTS,
+    days.map((day) => ({ ...key, ...day })),
   );
-  const rows = [...groupByMarketDate(intervals)].map(([date, dayIntervals]) => ({
-    ...key,
-    date,
-    reportJson: serializeReport(dayIntervals),
-  }));
-  await upsertRows(client, GENERATION_REPORTS, rows);
 }

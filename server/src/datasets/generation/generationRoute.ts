@@ -24,7 +24,7 @@ export const generationRoute = defineDataRoute({
   path: '/generation',
   summary: 'Electricity generation by source',
   description:
-    'Mean MW per source over `minutes`, from one provider. Only intervals that every major source has reported are included.',
+    'Mean MW per source over `minutes`, from one provider. Placeholders, impossible values and half-reported intervals are left out. A row with `incomplete: true` covers only the generation that was reported.',
   parameters: z.object({
     country: countryParameter,
     range: createChoiceParameter(GENERATION_RANGES)
@@ -33,7 +33,7 @@ export const generationRoute = defineDataRoute({
     to: dateOrInstantParameter
       .optional()
       .describe(
-        'The range ends with the newest complete interval at or before this instant, or on this Central European date. Defaults to now',
+        'The range ends with the newest interval at or before this instant, or on this Central European date. Defaults to now',
       ),
   }),
   rowSchema: generationSampleSchema,

@@ -28,7 +28,7 @@ const RANGE_STEPS: Record<GenerationRange, MixStep> = {
 export interface GenerationQuery {
   country: string;
   range: GenerationRange;
-  /** The range ends with the newest complete interval that starts at or before this instant. */
+  /** The range ends with the newest interval that starts at or before this instant. */
   toMs: number;
 }
 
@@ -42,7 +42,10 @@ interface CoverageRecord extends GenerationKey {
   coveredMinutes: number;
 }
 
-/** Each provider's coverage is measured over the range that ends at the country's newest interval. */
+/**
+ * Each provider's coverage is measured over the range that ends at the country's newest interval.
+ * Incomplete time does not count, except for the country table's mark, which both providers share.
+ */
 const SELECT_COVERAGE = `
   WITH candidate AS (
     SELECT requested.country, power.provider, newest.end_at,
@@ -64,6 +67,7 @@ const SELECT_COVERAGE = `
     WHERE country = candidate.country AND provider = candidate.provider AND step = $4
       AND start_at >= candidate.range_end_at - make_interval(hours => 24 * $5)
       AND start_at < candidate.end_at
+      AND (incomplete_reason IS NULL OR incomplete_reason = 'unreported-source')
   ) AS "coveredMinutes"
   FROM candidate`;
 

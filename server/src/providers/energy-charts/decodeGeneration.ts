@@ -4,7 +4,7 @@ import type { GenerationBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';
-import { quoteText } from '../shared/text';
+import { normalizeLabel, quoteText } from '../shared/text';
 import { readChart, readPoints } from './readChart';
 
 const SOURCES_BY_SERIES_NAME = new Map<string, EnergySource>([
@@ -44,21 +44,34 @@ const NON_GENERATION_SERIES_NAMES = new Set([
   'Renewable share of generation',
 ]);
 
-export function decodeGeneration(reply: ProviderReply, context: DecodeContext): GenerationBatch[] {
-  const chart = readChart(reply, 'public_power', context);
+const KNOWN_NAMES_BY_LABEL = new Map(
+  [...SOURCES_BY_SERIES_NAME.keys(), ...NON_GENERATION_SERIES_NAMES].map((name) => [
+    normalizeLabel(name),
+    name,
+  ]),
+);
+
+export function decodeGeneration(
+  response: ProviderReply,
+  context: DecodeContext,
+): GenerationBatch[] {
+  const chart = readChart(response, 'public_power', context);
   if (!chart) return [];
 
   const country = resolveArea(chart.country, context.target, parseCountryCode);
   const series: GenerationSeries[] = [];
   for (const column of chart.columns) {
-    const { name } = column;
-    const source = SOURCES_BY_SERIES_NAME.get(name);
-    if (source) {
-      const points = readPoints(chart, column, 'MW');
-      series.push({ name, source, isStorage: STORAGE_SERIES_NAMES.has(name), points });
-    } else if (!NON_GENERATION_SERIES_NAMES.has(name)) {
+    // Stored intervals identify a series by name, so every spelling maps to the known one.
+    const name = KNOWN_NAMES_BY_LABEL.get(normalizeLabel(column.name)) ?? column.name;
+    if (NON_GENERATION_SERIES_NAMES.has(name)) continue;
+
+    const source = SOURCES_BY_SERIES_NAME.get(name) ?? null;
+    if (source === null) {
       context.logWarning(`Skipped the unknown series ${quoteText(name)}`);
+      if ((column.unit ?? 'MW') !== 'MW') continue;
     }
+    const points = readPoints(chart, column, 'MW');
+    series.push({ name, source, isStorage: STORAGE_SERIES_NAMES.has(name), points });
   }
   return buildGenerationBatches(country, series, context);
 }

@@ -1,11 +1,13 @@
 import type { EnergySource } from '../../../../src/domain/generation/GenerationSample';
+import { sumZones } from '../../../../src/domain/generation/sumZones';
+import { getCountry } from '../../../../src/domain/places/countries';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import type { GenerationBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
-import { parseCountryCode, resolveArea } from '../shared/areas';
+import { createWrongAreaError, parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';
-import { quoteText } from '../shared/text';
+import { normalizeLabel, quoteText } from '../shared/text';
 import { mergePoints } from './mergePoints';
 import type { TimeSeries } from './parseDocument';
 import { assertField, readArea, readSeries } from './readSeries';
@@ -40,22 +42,25 @@ function isConsumption({ fields }: TimeSeries): boolean {
   return fields['outBiddingZone_Domain.mRID'] !== undefined;
 }
 
-export function decodeGeneration(reply: ProviderReply, context: DecodeContext): GenerationBatch[] {
-  const seriesList = readSeries(reply, 'A75').filter((series) => !isConsumption(series));
-  if (seriesList.length === 0) return [];
+function readGenerationSeries(response: ProviderReply): TimeSeries[] {
+  return readSeries(response, 'A75').filter((series) => !isConsumption(series));
+}
 
-  const statedArea = readArea(seriesList, 'inBiddingZone_Domain.mRID');
-  const country = resolveArea(statedArea, context.target, parseCountryCode);
-  if (statedArea === 'DE-LU') context.logWarning('Read DE-LU as DE: it includes Luxembourg');
+function getPsrType({ fields }: TimeSeries): string {
+  return normalizeLabel(fields.psrType ?? '').toUpperCase();
+}
+
+function buildBatches(
+  country: string,
+  seriesList: TimeSeries[],
+  context: DecodeContext,
+): GenerationBatch[] {
   assertField(seriesList, 'quantity_Measure_Unit.name', 'MAW');
 
   const generationSeries: GenerationSeries[] = [];
-  for (const [psrType, seriesOfType] of groupBy(seriesList, ({ fields }) => fields.psrType ?? '')) {
-    const source = SOURCES_BY_PSR_TYPE.get(psrType);
-    if (!source) {
-      context.logWarning(`Skipped the unknown psrType ${quoteText(psrType)}`);
-      continue;
-    }
+  for (const [psrType, seriesOfType] of groupBy(seriesList, getPsrType)) {
+    const source = SOURCES_BY_PSR_TYPE.get(psrType) ?? null;
+    if (source === null) context.logWarning(`Skipped the unknown psrType ${quoteText(psrType)}`);
     generationSeries.push({
       name: psrType,
       source,
@@ -64,4 +69,33 @@ export function decodeGeneration(reply: ProviderReply, context: DecodeContext): 
     });
   }
   return buildGenerationBatches(country, generationSeries, context);
+}
+
+export function decodeGeneration(
+  response: ProviderReply,
+  context: DecodeContext,
+): GenerationBatch[] {
+  const seriesList = readGenerationSeries(response);
+  if (seriesList.length === 0) return [];
+
+  const statedArea = readArea(seriesList, 'inBiddingZone_Domain.mRID');
+  const country = resolveArea(statedArea, context.target, parseCountryCode);
+  if (statedArea === 'DE-LU') context.logWarning('Read DE-LU as DE: it includes Luxembourg');
+  return buildBatches(country, seriesList, context);
+}
+
+/** `responses` holds one response per zone of the target country, in the country table's order. */
+export function decodeZoneGeneration(
+  responses: readonly ProviderReply[],
+  context: DecodeContext,
+): GenerationBatch[] {
+  const country = getCountry(resolveArea(undefined, context.target, parseCountryCode));
+  const seriesByZone = country.zones.map((zone, index) => {
+    const seriesList = readGenerationSeries(responses[index]!);
+    if (seriesList.length === 0) return [];
+    const statedArea = readArea(seriesList, 'inBiddingZone_Domain.mRID');
+    if (statedArea !== zone.code) throw createWrongAreaError(statedArea, zone.code);
+    return buildBatches(country.code, seriesList, context).flatMap((batch) => batch.series);
+  });
+  return buildGenerationBatches(country.code, sumZones(seriesByZone, country), context);
 }

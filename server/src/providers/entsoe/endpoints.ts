@@ -1,3 +1,4 @@
+import { getCountry } from '../../../../src/domain/places/countries';
 import { addDays, type DateRange } from '../../../../src/domain/time/calendar';
 import { getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import type { Settings } from '../../settings';
@@ -5,7 +6,7 @@ import type { Endpoint, ProviderRequest } from '../endpoint';
 import { GENERATION_COUNTRY_CODES, ZONE_CODES } from '../shared/areas';
 import { buildUrl } from '../shared/url';
 import { decodeFlows } from './decodeFlows';
-import { decodeGeneration } from './decodeGeneration';
+import { decodeGeneration, decodeZoneGeneration } from './decodeGeneration';
 import { decodePrices } from './decodePrices';
 import { FALLBACK_DIRECTIONS, FLOW_DIRECTIONS, parseDirection } from './directions';
 import { getEic } from './eics';
@@ -39,6 +40,15 @@ function buildFlowRequest(
   return buildDocumentRequest(query, range, settings);
 }
 
+function buildGenerationRequest(
+  area: string,
+  range: DateRange,
+  settings: Settings,
+): ProviderRequest {
+  const query = { documentType: 'A75', processType: 'A16', in_Domain: getEic(area) };
+  return buildDocumentRequest(query, range, settings);
+}
+
 export const entsoePrices: Endpoint = {
   provider: 'entsoe',
   dataset: 'prices',
@@ -59,11 +69,16 @@ export const entsoeGeneration: Endpoint = {
   provider: 'entsoe',
   dataset: 'generation',
   targets: GENERATION_COUNTRY_CODES,
-  buildRequest(country, range, settings) {
-    const query = { documentType: 'A75', processType: 'A16', in_Domain: getEic(country) };
-    return buildDocumentRequest(query, range, settings);
+  buildRequest: buildGenerationRequest,
+  // A country's only zone is the country itself or, for DE-LU and IE(SEM), a larger area.
+  buildFallbackRequests(country, range, settings) {
+    const { zones } = getCountry(country);
+    return zones.length > 1
+      ? zones.map(({ code }) => buildGenerationRequest(code, range, settings))
+      : [];
   },
   decodeReply: decodeGeneration,
+  decodeFallbackResponses: decodeZoneGeneration,
 };
 
 export const entsoeFlows: Endpoint = {
