@@ -52,8 +52,18 @@ describe('Energy-Charts generation', () => {
   it('warns about an unknown series instead of counting it', async () => {
     const warnings: string[] = [];
     const batch = await decodeOne(buildV2Generation({ Solar: [1], Fusion: [2] }), { warnings });
-    assert.equal(batch.series.length, 1);
+    assert.deepEqual(
+      batch.series.map((series) => series.source),
+      ['solar', null],
+    );
     assert.match(warnings.join(), /Fusion/);
+  });
+
+  it('matches a series name whatever its case and spacing', async () => {
+    assert.deepEqual(
+      await decodeOne(buildV2Generation({ ' Wind  Onshore': [5], 'RESIDUAL LOAD': [9] })),
+      await decodeOne(buildV2Generation({ 'Wind onshore': [5] })),
+    );
   });
 
   for (const [name, source, isStorage] of [

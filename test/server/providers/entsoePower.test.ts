@@ -65,7 +65,7 @@ describe('ENTSO-E generation', () => {
   it('warns about an unknown type instead of counting it', async () => {
     const warnings: string[] = [];
     const document = buildGenerationDocument('DE', buildPsrSeries('B99', 1));
-    assert.deepEqual(await decodeAll(document, { warnings }), []);
+    assert.equal((await decodeOne(document, { warnings })).series[0]?.source, null);
     assert.match(warnings.join(), /B99/);
   });
 
