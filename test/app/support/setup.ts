@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  default: jest.requireActual('./FakeBottomSheet').FakeBottomSheet,
 }));
 jest.mock(
   'react-native-safe-area-context',

@@ -11,14 +11,13 @@ interface Pins {
 
 export function usePins(): Pins {
   const [pinnedCodes, setPinnedCodes] = usePreference('pinned');
-  const unpinCountry = (code: string): void => setPinnedCodes(removePin(pinnedCodes, code));
   return {
     pinnedCodes,
     isLimitReached: isPinLimitReached(pinnedCodes),
-    unpinCountry,
-    togglePin(code): void {
-      if (pinnedCodes.includes(code)) unpinCountry(code);
-      else setPinnedCodes(addPin(pinnedCodes, code));
-    },
+    unpinCountry: (code) => setPinnedCodes((codes) => removePin(codes, code)),
+    togglePin: (code) =>
+      setPinnedCodes((codes) =>
+        codes.includes(code) ? removePin(codes, code) : addPin(codes, code),
+      ),
   };
 }

@@ -1,5 +1,6 @@
 import type { CsvCell } from '../../../domain/shared/csv';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
+import type { DatasetId } from '../../../domain/sources/Provider';
 
 /** A displayed result, put into words for the explanation sheet and for quoting. */
 export interface Figure {
@@ -18,6 +19,8 @@ export interface Figure {
   /** One clause with place, value and period. Qualifiers and the source are added to it. */
   statement: string;
   qualifiers: Qualifier[];
+  /** Required for a dataset whose licence prescribes a credit, as that of day-ahead prices does. */
+  dataset?: DatasetId;
 }
 
 /** The numbers behind a chart or a ranking, for export as CSV or as an image. */
@@ -30,6 +33,10 @@ export interface DataTable {
   rows: CsvCell[][];
   /** For each row, the sources to credit among the table's. By default all of them. */
   rowSourceIds?: (readonly string[])[];
+  /** As in `Figure`. */
+  dataset?: DatasetId;
+  /** Each row's dataset, in a table that mixes several. */
+  rowDatasets?: (DatasetId | undefined)[];
   /** Those that hold for every row. */
   qualifiers: Qualifier[];
 }

@@ -1,19 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { getDataSourceName } from '../../../domain/sources/Provider';
+import { listCreditNames } from '../Sources/sourceCredits';
 import type { Attribution, Figure } from './Figure';
+import { getQualifierLabel } from './qualifiers';
+
+export const APP_NAME = 'Wattvane';
 
 /** "GIE AGSI, Eurostat". */
 export function formatSourceNames(sourceIds: readonly string[]): string {
   return sourceIds.map(getDataSourceName).join(', ');
 }
 
-/** "GIE AGSI, via Wattvane". */
-export function formatCredit(sourceIds: readonly string[]): string {
-  return sourceIds.length > 0 ? `${formatSourceNames(sourceIds)}, via Wattvane` : 'Wattvane';
+/** "Source: GIE AGSI, via Wattvane", for the names from `listCreditNames`. */
+export function formatSourceLine(creditNames: readonly string[]): string {
+  const sources = creditNames.join(', ') || APP_NAME;
+  return creditNames.length > 0 ? t`Source: ${sources}, via Wattvane` : t`Source: ${sources}`;
 }
 
 /** A sentence that can be quoted on its own, with place, period, qualifiers and source. */
 export function formatQuote(figure: Figure, { sourceIds, notice }: Attribution): string {
   const prefix = notice ? `${notice}: ` : '';
-  const qualifiers = figure.qualifiers.length > 0 ? ` (${figure.qualifiers.join(', ')})` : '';
-  return `${prefix}${figure.statement}${qualifiers}. Source: ${formatCredit(sourceIds)}.`;
+  const labels = figure.qualifiers.map(getQualifierLabel);
+  const qualifiers = labels.length > 0 ? ` (${labels.join(', ')})` : '';
+  const sourceLine = formatSourceLine(listCreditNames(sourceIds, figure.dataset));
+  return `${prefix}${figure.statement}${qualifiers}. ${sourceLine}.`;
 }

@@ -10,6 +10,18 @@ const QUALIFIER_LABELS: Record<Qualifier, MessageDescriptor> = {
   running: msg({ message: 'so far', comment: 'Tag on a figure: its period has not ended' }),
 };
 
+const CSV_QUALIFIERS: Record<Qualifier, string> = {
+  estimate: 'estimate',
+  partial: 'partial',
+  incomplete: 'incomplete',
+  running: 'so far',
+};
+
+/** "partial; so far", in every language. */
+export function formatCsvQualifiers(qualifiers: readonly Qualifier[]): string {
+  return qualifiers.map((qualifier) => CSV_QUALIFIERS[qualifier]).join('; ');
+}
+
 export function getQualifierLabel(qualifier: Qualifier): string {
   return translate(QUALIFIER_LABELS[qualifier]);
 }

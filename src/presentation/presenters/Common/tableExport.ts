@@ -1,26 +1,56 @@
 import { formatCsv } from '../../../domain/shared/csv';
-import { foldText } from '../../../domain/shared/textSearch';
-import { formatCredit } from './attribution';
+import { listCreditNames } from '../Sources/sourceCredits';
+import { APP_NAME } from './attribution';
 import type { Attribution, DataTable } from './Figure';
+import { formatCsvQualifiers } from './qualifiers';
+
+const CSV_APP_CREDIT = 'via Wattvane';
+
+/** File systems allow 255 bytes, and a Greek or Cyrillic letter takes two. */
+const MAX_FILE_NAME_LENGTH = 120;
+
+function listRowCreditNames(
+  table: DataTable,
+  rowIndex: number,
+  sourceIds: readonly string[],
+): string[] {
+  const rowSourceIds = table.rowSourceIds?.[rowIndex] ?? sourceIds;
+  return listCreditNames(
+    rowSourceIds.filter((id) => sourceIds.includes(id)),
+    table.rowDatasets?.[rowIndex] ?? table.dataset,
+  );
+}
+
+/** The names that the table as a whole credits, as in its image. */
+export function listTableCreditNames(table: DataTable, sourceIds: readonly string[]): string[] {
+  const rowNames = table.rowDatasets?.flatMap((_dataset, rowIndex) =>
+    listRowCreditNames(table, rowIndex, sourceIds),
+  );
+  return [...new Set([...(rowNames ?? []), ...listCreditNames(sourceIds, table.dataset)])];
+}
 
 /** Every row repeats the source and the notes, so they survive sorting, filtering and copying. */
 export function formatTableCsv(table: DataTable, { sourceIds, notice }: Attribution): string {
   function getCredit(rowIndex: number): string {
-    const rowSourceIds = table.rowSourceIds?.[rowIndex] ?? sourceIds;
-    return formatCredit(rowSourceIds.filter((id) => sourceIds.includes(id)));
+    const names = listRowCreditNames(table, rowIndex, sourceIds);
+    return names.length > 0 ? [...names, CSV_APP_CREDIT].join(', ') : APP_NAME;
   }
-  const note = [notice, ...table.qualifiers].filter(Boolean).join('; ');
+  const note = [notice, formatCsvQualifiers(table.qualifiers)].filter(Boolean).join('; ');
   return formatCsv(
     [...table.columns, 'dataSource', 'note'],
     table.rows.map((row, index) => [...row, getCredit(index), note]),
   );
 }
 
-/** "wattvane-gas-storage-germany", without an extension. */
+/** Lower-case words of any alphabet, joined by hyphens. */
+function toSlug(text: string): string {
+  return (text.toLowerCase().match(/[\p{L}\d]+/gu) ?? []).join('-');
+}
+
+/** "wattvane-gas-storage-germany-5-january-2027", without an extension. Title and area are cut first. */
 export function getTableFileName(table: DataTable, { notice }: Attribution): string {
-  const words = foldText(['wattvane', notice, table.title, table.areaName].join(' '));
-  return words
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim()
-    .replaceAll(' ', '-');
+  const period = toSlug(table.period);
+  const subject = toSlug([APP_NAME, notice, table.title, table.areaName].join(' '));
+  const subjectLength = Math.max(MAX_FILE_NAME_LENGTH - period.length - 1, APP_NAME.length);
+  return toSlug(`${subject.slice(0, subjectLength)} ${period}`.slice(0, MAX_FILE_NAME_LENGTH));
 }

@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSourceNames } from '../../../presenters/Common/attribution';
 import type { DataTable, Figure } from '../../../presenters/Common/Figure';
@@ -12,6 +13,7 @@ import { QueryFailure } from '../../molecules/Card/QueryFailure';
 import { spacing } from '../../theme/metrics';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
 import { ExportSheet } from '../Sheet/ExportSheet';
+import { useSheet } from '../../../hooks/App/useSheet';
 
 export interface DataCardContentProps<Result> {
   title: string;
@@ -27,7 +29,11 @@ export interface DataCardContentProps<Result> {
   controls?: ReactNode;
   /** The data's own time and any note. The sources are appended. */
   getFooter(result: Result): string;
+  /** Called only while the explanation is open. */
   getFigure?(result: Result): Figure | null;
+  /** Hides the explanation's button for a result for which `getFigure` gives null. */
+  hasFigure?(result: Result): boolean;
+  /** Called only while the export is open. */
   getTable?(result: Result): DataTable;
   /** The body of the exported image, where `children` holds controls. */
   renderImage?(result: Result): ReactNode;
@@ -35,18 +41,24 @@ export interface DataCardContentProps<Result> {
   emptyMessage: string;
   /** The height of body and footer, so that the layout stays still while loading. */
   skeletonHeight: number;
-  /** Narrows the credit, where a reply also draws on sources that this card does not use. */
+  /** Narrows the credit, where a response also draws on sources that this card does not use. */
   usedSourceIds?: readonly string[];
   /** Makes the whole card open a screen. */
   onOpen?(): void;
 }
 
 export function DataCardContent<Result>(props: DataCardContentProps<Result>): ReactElement {
-  const { title, queries, getResult, getTable, onOpen } = props;
-  const [openSheet, setOpenSheet] = useState<'explain' | 'export' | null>(null);
+  const { title, queries, getResult, getFigure, getTable, onOpen } = props;
+  const subject = title;
+  const explainSheet = useSheet();
+  const exportSheet = useSheet();
   const result = useMemo(() => getResult(), [getResult]);
   const openButton = onOpen && (
-    <IconButton icon="chevron-forward" label={`Open ${title}`} onPress={onOpen} />
+    <IconButton
+      icon="chevron-forward"
+      label={t({ message: `Open ${subject}`, comment: 'Button; subject is the title of a card' })}
+      onPress={onOpen}
+    />
   );
 
   if (result === null) {
@@ -64,14 +76,14 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
     );
   }
 
-  const figure = props.getFigure?.(result);
+  const figure = explainSheet.isOpen && getFigure?.(result);
   const sourceIds = [...new Set(queries.flatMap((query) => query.sourceIds))].filter(
     (id) => props.usedSourceIds?.includes(id) ?? true,
   );
-  const explanation = figure
-    ? { label: `Explain ${title}`, onPress: () => setOpenSheet('explain') }
+  const isExplained = getFigure !== undefined && (props.hasFigure?.(result) ?? true);
+  const explanation = isExplained
+    ? { label: t`Explain ${subject}`, onPress: explainSheet.openSheet }
     : undefined;
-  const closeSheet = (): void => setOpenSheet(null);
   const renderImage = props.renderImage ?? props.children;
 
   return (
@@ -80,8 +92,8 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
         {getTable && (
           <IconButton
             icon="share-outline"
-            label={`Share ${title}`}
-            onPress={() => setOpenSheet('export')}
+            label={t`Share ${subject}`}
+            onPress={exportSheet.openSheet}
           />
         )}
         {openButton ??
@@ -98,11 +110,15 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
         sourceNames={formatSourceNames(sourceIds)}
         explanation={onOpen && explanation}
       />
-      {openSheet === 'explain' && figure && (
-        <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />
+      {figure && (
+        <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={explainSheet.closeSheet} />
       )}
-      {openSheet === 'export' && getTable && (
-        <ExportSheet table={getTable(result)} sourceIds={sourceIds} onClose={closeSheet}>
+      {exportSheet.isOpen && getTable && (
+        <ExportSheet
+          table={getTable(result)}
+          sourceIds={sourceIds}
+          onClose={exportSheet.closeSheet}
+        >
           {renderImage(result)}
         </ExportSheet>
       )}

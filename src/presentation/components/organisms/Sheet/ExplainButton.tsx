@@ -1,30 +1,38 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSheet } from '../../../hooks/App/useSheet';
 import type { Figure } from '../../../presenters/Common/Figure';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { ExplainSheet } from './ExplainSheet';
 
 interface Props {
-  figure: Figure;
-  sourceIds: readonly string[];
   /** What is explained, for screen readers. */
   subject?: string;
+  sourceIds: readonly string[];
+  /** Called only while the explanation is open. */
+  getFigure?(): Figure | null;
+  figure?: Figure;
 }
 
 /** For the end of a row of text. In a sheet, the explanation mounts inside it, as iOS requires. */
-export function ExplainButton({ figure, sourceIds, subject = figure.title }: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function ExplainButton({
+  figure: builtFigure,
+  subject = builtFigure?.title ?? '',
+  sourceIds,
+  getFigure,
+}: Props): ReactElement {
+  const { isOpen, openSheet, closeSheet } = useSheet();
+  const figure = isOpen && (builtFigure ?? getFigure?.());
   return (
     <View style={layout.rowEndButton}>
       <IconButton
         icon="information-circle-outline"
-        label={`Explain ${subject}`}
-        onPress={() => setIsOpen(true)}
+        label={t`Explain ${subject}`}
+        onPress={openSheet}
       />
-      {isOpen && (
-        <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={() => setIsOpen(false)} />
-      )}
+      {figure && <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatQuote, formatSourceNames } from '../../../presenters/Common/attribution';
@@ -36,7 +37,10 @@ export function ExplainSheet({ figure, sourceIds, onClose }: Props): ReactElemen
       <AppText variant="paragraph">{figure.meaning}</AppText>
       <View style={[styles.section, styles.box]}>
         <AppText role="heading" variant="overline" color={palette.textMuted}>
-          To quote
+          {t({
+            message: 'To quote',
+            comment: 'Heading above a sentence that is ready to be quoted',
+          })}
         </AppText>
         <AppText selectable testID="quote" variant="paragraph" color={palette.textSoft}>
           {quote}
@@ -46,14 +50,14 @@ export function ExplainSheet({ figure, sourceIds, onClose }: Props): ReactElemen
         <ActionButton
           isPrimary
           icon="share-outline"
-          title="Share sentence"
+          title={t`Share sentence`}
           onPress={() => runShare((port) => port.shareText(quote))}
         />
         <ShareStatus message={statusMessage} />
       </View>
       <View style={[styles.section, styles.box]}>
         <AppText role="heading" variant="overline" color={palette.textMuted}>
-          How it is worked out
+          {t`How it is worked out`}
         </AppText>
         {figure.arithmetic.map((step) => (
           <AppText key={step} variant="subtitle">

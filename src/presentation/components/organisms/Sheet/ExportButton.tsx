@@ -1,9 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DataTable } from '../../../presenters/Common/Figure';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { ExportSheet } from './ExportSheet';
+import { useSheet } from '../../../hooks/App/useSheet';
 
 export interface ExportButtonProps {
   /** What is exported, for screen readers. */
@@ -20,12 +22,12 @@ export function ExportButton({
   getTable,
   renderImage,
 }: ExportButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   return (
     <View style={layout.rowEndButton}>
-      <IconButton icon="share-outline" label={`Share ${subject}`} onPress={() => setIsOpen(true)} />
+      <IconButton icon="share-outline" label={t`Share ${subject}`} onPress={openSheet} />
       {isOpen && (
-        <ExportSheet table={getTable()} sourceIds={sourceIds} onClose={() => setIsOpen(false)}>
+        <ExportSheet table={getTable()} sourceIds={sourceIds} onClose={closeSheet}>
           {renderImage()}
         </ExportSheet>
       )}

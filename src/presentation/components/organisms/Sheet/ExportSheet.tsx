@@ -1,8 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCredit } from '../../../presenters/Common/attribution';
+import { formatSourceLine } from '../../../presenters/Common/attribution';
 import type { DataTable } from '../../../presenters/Common/Figure';
-import { formatTableCsv, getTableFileName } from '../../../presenters/Common/tableExport';
+import {
+  formatTableCsv,
+  getTableFileName,
+  listTableCreditNames,
+} from '../../../presenters/Common/tableExport';
 import { joinParts } from '../../../i18n/joinParts';
 import { useServices } from '../../../hooks/App/useServices';
 import { useSharing } from '../../../hooks/App/useSharing';
@@ -41,21 +46,28 @@ export function ExportSheet({ table, sourceIds, children, onClose }: Props): Rea
   }
 
   return (
-    <Sheet title="Share" onClose={onClose}>
+    <Sheet
+      title={t({
+        message: 'Share',
+        context: 'verb',
+        comment: 'Title of the sheet that sends a chart to another app',
+      })}
+      onClose={onClose}
+    >
       <View style={styles.actions}>
         <View style={styles.buttons}>
           <ActionButton
             isPrimary
             icon="image-outline"
-            title="Image"
-            label="Share image"
+            title={t`Image`}
+            label={t`Share image`}
             onPress={shareImage}
           />
           <ActionButton
             isPrimary
             icon="grid-outline"
             title="CSV"
-            label="Share CSV"
+            label={t`Share CSV`}
             onPress={shareCsv}
           />
         </View>
@@ -77,7 +89,9 @@ export function ExportSheet({ table, sourceIds, children, onClose }: Props): Rea
           </View>
           <QualifierTags qualifiers={table.qualifiers} />
           {children}
-          <AppText variant="footnote">Source: {formatCredit(sourceIds)}</AppText>
+          <AppText variant="footnote">
+            {formatSourceLine(listTableCreditNames(table, sourceIds))}
+          </AppText>
         </CardSurface>
       </View>
     </Sheet>

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +16,8 @@ import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
 interface Props extends SheetHeaderProps {
-  children: ReactNode;
+  /** Content that closes the sheet takes `slideAway`, which ends in `onClose`. */
+  children: ReactNode | ((slideAway: () => void) => ReactNode);
   /** Called once the sheet has slid into place. */
   onOpen?(): void;
   /** Opens at full height, so that a text field at the top stays clear of the keyboard. */
@@ -23,6 +25,8 @@ interface Props extends SheetHeaderProps {
 }
 
 const FULL_HEIGHT = ['100%'];
+/** Timed, since the modal blocks touches until the animation ends, and a spring ends late. */
+const CLOSE_ANIMATION = { duration: 200 };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -31,17 +35,28 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.4}
-      accessibilityLabel="Dismiss"
+      accessibilityLabel={t`Dismiss`}
     />
   );
 }
 
-/** A modal bottom sheet, open while mounted. Dragging down, the scrim and Back all close it. */
+/** A modal bottom sheet, open while mounted. However it is closed, it slides away before `onClose`. */
 export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props): ReactElement {
   const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [closeRequestCount, setCloseRequestCount] = useState(0);
+  const slideAway = (): void => setCloseRequestCount((count) => count + 1);
+
+  // In an effect, so that a choice made in the sheet has rendered before the animation starts.
+  useEffect(() => {
+    // Unlike `close`, this is not interrupted by a change of the content's or the keyboard's height.
+    if (closeRequestCount > 0) sheetRef.current?.forceClose(CLOSE_ANIMATION);
+  }, [closeRequestCount]);
+
   const sheet = (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -60,8 +75,10 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       >
         <View testID="sheet" style={[layout.column, styles.content]}>
-          <SheetHeader {...headerProps} closeLabel="Close" />
-          <FootnoteColorContext value={palette.textMuted}>{children}</FootnoteColorContext>
+          <SheetHeader {...headerProps} closeLabel={t`Close`} onClose={slideAway} />
+          <FootnoteColorContext value={palette.textMuted}>
+            {typeof children === 'function' ? children(slideAway) : children}
+          </FootnoteColorContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -76,13 +93,13 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
         statusBarTranslucent
         navigationBarTranslucent
         aria-label={title}
-        onRequestClose={onClose}
+        onRequestClose={slideAway}
       >
         {/* An edge-to-edge window is not resized for the keyboard, on Android either. */}
         <KeyboardAvoidingView
           behavior="padding"
           style={layout.fill}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={slideAway}
         >
           <GestureHandlerRootView>{sheet}</GestureHandlerRootView>
         </KeyboardAvoidingView>
