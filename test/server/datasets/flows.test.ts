@@ -65,10 +65,51 @@ describe('flows', () => {
     assert.deepEqual(await readReportedPower('2026-11-09'), [{ value: 300, minutes: 120 }]);
   });
 
-  it('never replaces a daily mean with one that covers less time', async () => {
+  it('never replaces a daily mean with one that covers half the time', async () => {
     await store.write('entsoe', createPowerFlowBatch('FR', 'DE', '2026-11-09T10:00Z', [100, 300]));
     await store.write('entsoe', createPowerFlowBatch('FR', 'DE', '2026-11-09T10:00Z', [900, null]));
     assert.deepEqual(await readReportedPower('2026-11-09'), [{ value: 200, minutes: 120 }]);
+  });
+
+  for (const [hourCount, expected] of [
+    [18, { value: 2350, minutes: 1080 }],
+    [17, { value: 20_000, minutes: 1200 }],
+  ] as const) {
+    it(`serves ${expected.value} MW after a correction with ${hourCount} of 20 hours`, async () => {
+      const start = '2026-11-08T23:00Z';
+      await store.write('entsoe', createPowerFlowBatch('FR', 'DE', start, repeatValue(20_000, 20)));
+      await store.write(
+        'entsoe',
+        createPowerFlowBatch('FR', 'DE', start, repeatValue(2350, hourCount)),
+      );
+      assert.deepEqual(await readReportedPower('2026-11-09'), [expected]);
+    });
+  }
+
+  it("ends all of today's power flows at one cut-off", async () => {
+    await store.write(
+      'entsoe',
+      createPowerFlowBatch('FR', 'DE', '2026-11-09T22:00Z', [9000, 100, 300, 9000]),
+      createPowerFlowBatch('NL', 'DE', '2026-11-09T23:00Z', [10, 30]),
+    );
+    const { rows } = await readDay('power', '2026-11-10');
+    assert.deepEqual(
+      rows.filter((row) => row.value !== null).map((row) => [row.value, row.until]),
+      [
+        [200, '2026-11-10T01:00:00.000Z'],
+        [20, '2026-11-10T01:00:00.000Z'],
+      ],
+    );
+  });
+
+  it('counts only a whole power day as delivered', async () => {
+    const batch = createPowerFlowBatch('FR', 'DE', '2026-11-07T23:00Z', repeatValue(100, 47));
+    assert.deepEqual((await store.write('entsoe', batch)).deliveredDates, ['2026-11-08']);
+  });
+
+  it('counts only a complete gas day as delivered', async () => {
+    assert.deepEqual((await writeGasPoints('2026-11-07', 0.85)).deliveredDates, []);
+    assert.deepEqual((await writeGasPoints('2026-11-08', 0.9)).deliveredDates, ['2026-11-08']);
   });
 
   it('averages a 25-hour day over all its hours', async () => {

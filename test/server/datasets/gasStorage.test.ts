@@ -5,6 +5,8 @@ import { readGasStorage } from '../../../server/src/datasets/gas/readGasStorage'
 import { createGasDay } from './batches';
 import { setUpTestStore } from './testStore';
 
+const NO_DATA = { gasInStorageTWh: null, fullPct: null, injectionTWh: null, withdrawalTWh: null };
+
 describe('gas storage', () => {
   const store = setUpTestStore();
 
@@ -32,16 +34,16 @@ describe('gas storage', () => {
   });
 
   it("takes each day's consumption from Eurostat's month, or that of a year before", async () => {
-    await writeDays(createGasDay('DE', '2026-10-31'), createGasDay('DE', '2026-11-01'));
+    await writeDays(createGasDay('DE', '2025-10-31'), createGasDay('DE', '2025-11-01'));
     await store.write('eurostat', {
       kind: 'gas-consumption',
       rows: [
-        { area: 'DE', period: '2025-10', consumptionTWh: 31 },
-        { area: 'FR', period: '2026-10', consumptionTWh: 999 },
-        { area: 'DE', period: '2026-11', consumptionTWh: 90 },
+        { area: 'DE', period: '2024-10', consumptionTWh: 31 },
+        { area: 'FR', period: '2025-10', consumptionTWh: 999 },
+        { area: 'DE', period: '2025-11', consumptionTWh: 90 },
       ],
     });
-    const { rows, sources } = await readDays('2026-10-31', '2026-11-01');
+    const { rows, sources } = await readDays('2025-10-31', '2025-11-01');
     assert.deepEqual(
       rows.map((row) => [row.consumptionTWhPerDay, row.consumptionBasis]),
       [
@@ -73,16 +75,42 @@ describe('gas storage', () => {
     assert.deepEqual([row?.fullPct, row?.estimated], [81, false]);
   });
 
-  it('keeps a stored day when a later reply has no data for it', async () => {
-    await writeDays(createGasDay('DE', '2026-11-08', { estimated: true }));
-    const expected = await readDays('2026-11-08');
-    const noData = {
-      gasInStorageTWh: null,
-      fullPct: null,
-      injectionTWh: null,
-      withdrawalTWh: null,
-    };
-    await writeDays(createGasDay('DE', '2026-11-08', noData));
-    assert.deepEqual(await readDays('2026-11-08'), expected);
+  for (const [behaviour, stored, update, expected] of [
+    ['keeps a confirmed day when a later response has no data', {}, NO_DATA, [[9.1, false]]],
+    ['keeps a confirmed fill that a later response lacks', {}, { fullPct: null }, [[9.1, false]]],
+    [
+      'ignores a thinner estimate of a confirmed day',
+      {},
+      { fullPct: null, estimated: true },
+      [[9.1, false]],
+    ],
+    ['replaces a confirmed day with a whole estimate', {}, { estimated: true }, [[80, true]]],
+    ['withdraws an estimated fill', { estimated: true }, { fullPct: null }, [[null, false]]],
+    ['withdraws a whole estimated day', { estimated: true }, NO_DATA, []],
+  ] as const) {
+    it(behaviour, async () => {
+      await writeDays(createGasDay('DE', '2026-11-08', { fullPct: 9.1, ...stored }));
+      await writeDays(createGasDay('DE', '2026-11-08', update));
+      const { rows } = await readDays('2026-11-08');
+      assert.deepEqual(
+        rows.map((row) => [row.fullPct, row.estimated]),
+        expected,
+      );
+    });
+  }
+
+  it('does not restore a withdrawn estimate from an older revision', async () => {
+    await writeDays(createGasDay('DE', '2026-11-08', { ...NO_DATA, revisedAtMs: 2000 }));
+    await writeDays(createGasDay('DE', '2026-11-08', { estimated: true, revisedAtMs: 1000 }));
+    assert.deepEqual((await readDays('2026-11-08')).rows, []);
+  });
+
+  it('counts only a confirmed day as delivered', async () => {
+    const { deliveredDates } = await writeDays(
+      createGasDay('DE', '2026-11-06'),
+      createGasDay('DE', '2026-11-07', { estimated: true }),
+      createGasDay('DE', '2026-11-08', NO_DATA),
+    );
+    assert.deepEqual(deliveredDates, ['2026-11-06']);
   });
 });

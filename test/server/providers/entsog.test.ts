@@ -30,6 +30,7 @@ describe('ENTSOG flows', () => {
       toArea: 'DE',
       gasDay: '2026-09-14',
       gwhPerDay: 123.4567891,
+      revisedAtMs: Date.parse('2026-09-15T08:00Z'),
     });
   });
 
@@ -52,6 +53,43 @@ describe('ENTSOG flows', () => {
       operatorKey: 'AL-TSO-0001',
     });
     assert.deepEqual([fromArea, toArea], ['TR', 'GR']);
+  });
+
+  describe('at Moffat', () => {
+    const entry = buildFlowRow({ pointKey: 'ITP-00495', operatorKey: 'IE-TSO-0002', value: 260e6 });
+    const exit = { ...entry, directionKey: 'exit', value: 0 };
+    const twynholm = buildFlowRow({
+      pointKey: 'ITP-00077',
+      operatorKey: 'UK-TSO-0002',
+      value: 70e6,
+    });
+
+    it('subtracts the gas that leaves at Twynholm', async () => {
+      const { rows } = await decodeOne(buildFlowReply(entry, exit, twynholm));
+      assert.deepEqual(
+        rows.map((row) => `${row.fromArea}>${row.toArea} ${row.gwhPerDay}`),
+        ['GB>IE 190', 'IE>GB 0'],
+      );
+    });
+
+    it('dates the import with the later of its two revisions', async () => {
+      const lastUpdateDateTime = '2026-09-20T10:00:00+02:00';
+      const { rows } = await decodeOne(buildFlowReply(entry, { ...twynholm, lastUpdateDateTime }));
+      assert.equal(rows[0]?.revisedAtMs, Date.parse(lastUpdateDateTime));
+    });
+
+    for (const [description, overrides] of [
+      ['is empty', { value: '' }],
+      ['is for another day', { periodFrom: '2026-09-13T06:00:00+02:00' }],
+      ["exceeds Moffat's", { value: 261e6 }],
+    ] as const) {
+      it(`has neither direction if Twynholm's value ${description}`, async () => {
+        assert.deepEqual(
+          await decodeAll(buildFlowReply(entry, exit, { ...twynholm, ...overrides })),
+          [],
+        );
+      });
+    }
   });
 
   it('keeps a reported zero', async () => {

@@ -33,6 +33,7 @@ describe('GIE facilities', () => {
       levelDate: '2026-09-14',
       pooled: false,
       estimated: false,
+      revisedAtMs: undefined,
     });
   });
 
@@ -64,12 +65,24 @@ describe('GIE facilities', () => {
     assert.equal(name, 'UGS Example (North)');
   });
 
-  for (const overrides of [{ status: 'N' }, { workingGasVolume: '0' }, { workingGasVolume: '-' }]) {
-    it(`lists a facility with ${JSON.stringify(overrides)} as closed`, async () => {
-      const { rows, closedIds } = await decodeOne(
-        buildTree(buildFacilityRow(LOENHOUT_EIC, overrides)),
+  it('lists a facility with a capacity of 0 as closed', async () => {
+    const { rows, closedIds } = await decodeOne(
+      buildTree(buildFacilityRow(LOENHOUT_EIC, { workingGasVolume: '0' })),
+    );
+    assert.deepEqual({ rows, closedIds }, { rows: [], closedIds: [LOENHOUT_EIC] });
+  });
+
+  for (const overrides of [
+    { status: 'N' },
+    { status: 'N', workingGasVolume: '0' },
+    { workingGasVolume: '-', gasInStorage: '-' },
+  ]) {
+    it(`lists a facility with ${JSON.stringify(overrides)} as unreported, not closed`, async () => {
+      const batch = await decodeOne(buildTree(buildFacilityRow(LOENHOUT_EIC, overrides)));
+      assert.deepEqual(
+        [batch.rows, batch.closedIds, batch.unreportedIds],
+        [[], [], [LOENHOUT_EIC]],
       );
-      assert.deepEqual({ rows, closedIds }, { rows: [], closedIds: [LOENHOUT_EIC] });
     });
   }
 

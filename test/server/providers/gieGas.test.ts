@@ -45,6 +45,7 @@ describe('GIE gas storage', () => {
       withdrawalTWh: 0,
       estimated: false,
       yearlyUseTWh: 150.5,
+      revisedAtMs: undefined,
     });
   });
 
@@ -88,6 +89,28 @@ describe('GIE gas storage', () => {
       ['BE', 'EU'],
     );
   });
+
+  it('dates a row with its updatedAt', async () => {
+    const { revisedAtMs } = await decodeRow({ updatedAt: '2026-09-15 18:20:02' });
+    assert.equal(revisedAtMs, Date.parse('2026-09-15T18:20:02Z'));
+  });
+
+  it('reads a row with an invalid updatedAt as undated', async () => {
+    assert.equal((await decodeRow({ updatedAt: '-' })).revisedAtMs, undefined);
+  });
+
+  for (const [rootCode, code] of [
+    ['ai', 'ES'],
+    ['ne', 'ES*'],
+  ] as const) {
+    it(`does not read ${code} under the root ${rootCode} as Spain`, async () => {
+      const report = buildReport([
+        buildRow('eu', { children: [buildRow('ES', { gasInStorage: '20' })] }),
+        buildRow(rootCode, { children: [buildRow(code, { gasInStorage: '30' })] }),
+      ]);
+      assert.equal((await decodeOne(report, { target: 'ES' })).rows[0]?.gasInStorageTWh, 20);
+    });
+  }
 
   it('prefers GB* to the empty GB', async () => {
     const report = buildReport([buildRow('GB*'), buildRow('GB', { status: 'N' })]);

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { omitRevision } from '../../../../server/src/datasets/shared/revision';
 import { gieFacilities, gieGas } from '../../../../server/src/providers/gie/endpoints';
 import { createDecoder, matchError } from '../support/decode';
 import {
@@ -41,7 +42,7 @@ async function checkStorage({ body, expect }: Recording) {
   assert.equal(rows.length, expect.rows - (listedRows.length - areaRows.length));
   for (const expected of areaRows) {
     assert.deepEqual(
-      rows.find((row) => row.gasDay === expected.gasDay),
+      rows.map(omitRevision).find((row) => row.gasDay === expected.gasDay),
       {
         area: expected.code.toUpperCase(),
         gasDay: expected.gasDay,

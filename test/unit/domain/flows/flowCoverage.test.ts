@@ -1,7 +1,9 @@
+import type { Flow } from '../../../../src/domain/flows/Flow';
 import { GAS_POINTS } from '../../../../src/domain/places/gasPoints';
 import { POWER_BORDERS } from '../../../../src/domain/places/powerBorders';
 import { toGasFlow, toPowerFlow } from '../../../../src/domain/flows/dailyFlows';
 import {
+  addMissingFlows,
   findBestCoveredDay,
   getFlowCoverage,
   isCompleteFlowDay,
@@ -37,11 +39,16 @@ describe('listMissingFlows', () => {
 });
 
 describe('getFlowCoverage', () => {
+  const getPowerCoverage = (flows: Flow[]) =>
+    getFlowCoverage('power', DATE, addMissingFlows('power', DATE, flows));
+
+  it('ignores a short flow that is not required', () => {
+    expect(getPowerCoverage([{ ...createPowerFlow(60), toArea: 'MA' }])).toBe(0);
+  });
+
   it('counts a power flow only from 90% of the day', () => {
-    expect(getFlowCoverage('power', DATE, [createPowerFlow(1290)])).toBe(0);
-    expect(getFlowCoverage('power', DATE, [createPowerFlow(1305)])).toBe(
-      1 / (2 * POWER_BORDERS.length),
-    );
+    expect(getPowerCoverage([createPowerFlow(1290)])).toBe(0);
+    expect(getPowerCoverage([createPowerFlow(1305)])).toBe(1 / (2 * POWER_BORDERS.length));
   });
 
   it('does not count null rows', () => {
