@@ -1,5 +1,6 @@
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { createBacklogWaiter } from './acceptBacklog';
 import { DATA_ROUTES } from './dataRoutes';
 import { registerProbes } from './probes';
 import { BUILD_TIMEOUT_MS, createBuildQueue, type BuildQueue } from './buildQueue';
@@ -20,7 +21,7 @@ const INACTIVITY_TIMEOUT_MS = BUILD_TIMEOUT_MS + 5000;
 /** No route reads a body. */
 const MAX_BODY_BYTES = 1024;
 
-export interface AppOptions extends Omit<DataRouteDependencies, 'buildQueue'> {
+export interface AppOptions extends Omit<DataRouteDependencies, 'buildQueue' | 'waitForBacklog'> {
   logger: FastifyBaseLogger;
   buildQueue?: BuildQueue;
   inactivityTimeoutMs?: number;
@@ -58,7 +59,10 @@ export async function buildApp({
   await registerProtection(app, settings);
   await registerDocumentation(app);
 
-  for (const route of DATA_ROUTES) registerDataRoute(app, route, { ...dependencies, buildQueue });
+  const waitForBacklog = createBacklogWaiter(app.server);
+  for (const route of DATA_ROUTES) {
+    registerDataRoute(app, route, { ...dependencies, buildQueue, waitForBacklog });
+  }
   registerProbes(app, database);
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
     throw new HttpProblem(404, 'No such route. See /docs.');

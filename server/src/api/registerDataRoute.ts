@@ -33,6 +33,7 @@ export interface DataRouteDependencies {
   clock: Clock;
   cache: ResponseCache;
   buildQueue: BuildQueue;
+  waitForBacklog(): Promise<void>;
 }
 
 function buildRouteSchema(route: DataRoute): FastifySchema {
@@ -72,7 +73,7 @@ function getClientId(request: FastifyRequest): string {
 export function registerDataRoute(
   app: FastifyInstance,
   route: DataRoute,
-  { database, settings, clock, cache, buildQueue }: DataRouteDependencies,
+  { database, settings, clock, cache, buildQueue, waitForBacklog }: DataRouteDependencies,
 ): void {
   const rowSchema = z.compile(route.rowSchema);
   app.get<{ Querystring: Pick<Representation, 'format'> }>(route.path, {
@@ -94,7 +95,10 @@ export function registerDataRoute(
           topics: query.topics === 'volatile' ? [] : query.topics,
           validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
           result: buildQueue
-            .addBuild(key, clientId, () => buildResponse(query, representation, context))
+            .addBuild(key, clientId, async () => {
+              await waitForBacklog();
+              return buildResponse(query, representation, context);
+            })
             .catch((error) => convertFailure(error, app.log)),
         };
       });
