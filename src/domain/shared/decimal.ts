@@ -15,3 +15,7 @@ export function subtractDecimal(minuend: number | null, subtrahend: number | nul
 export function shiftDecimal(value: number, exponent: number): number {
   return new BigNumber(value).shiftedBy(exponent).toNumber();
 }
+
+export function countDecimals(value: number): number {
+  return new BigNumber(value).decimalPlaces() ?? 0;
+}
