@@ -61,7 +61,13 @@ function replaceEurostatValues(value: number | null): Fault {
 export const FEED_CONTRACTS: Record<string, FeedContract> = {
   'energy-charts prices': { ...PRICES, ...editJson('day_ahead_price', 'null', '0') },
   'energy-charts generation': { ...GENERATION, ...editJson('fossil_oil', 'null', '0') },
-  'energy-charts flows': { ...POWER_FLOWS, ...editJson('france', 'null', '0'), target: 'DE' },
+  // A sea cable, since a day of zeros on a meshed border is unreported.
+  'energy-charts flows': {
+    ...POWER_FLOWS,
+    ...editJson('sweden', 'null', '0'),
+    target: 'DE',
+    measureSql: "SELECT mean_mw AS value FROM power_flow_days WHERE to_area = 'SE'",
+  },
   'entsoe prices': { ...PRICES, ...ENTSOE_EDITS },
   'entsoe generation': { ...GENERATION, ...ENTSOE_EDITS },
   'entsoe flows': { ...POWER_FLOWS, ...ENTSOE_EDITS, target: 'DE>FR' },
