@@ -17,7 +17,7 @@ import {
   type Baseline,
   type JudgedInterval,
 } from './generationVerdict';
-import { listUpcomingMajorSeries, removeRetiredSeries } from './majorSeries';
+import { listUpcomingMajorSeries, removeRetiredSeries, type MajorSeries } from './majorSeries';
 
 const CORRECTION_TOLERANCE = 0.05;
 
@@ -94,18 +94,26 @@ function chooseVersion(
   return isRejected(correction.verdict) ? stored : correction;
 }
 
+/** With no history, an accepted interval's own series say what is major, or else the next 24 hours. */
+function inferMajorSeries(
+  { startMs, stored }: Versions,
+  upcoming: readonly ReportedInterval[],
+): MajorSeries[] {
+  const isAccepted = stored !== undefined && !isRejected(stored.verdict);
+  return listUpcomingMajorSeries(isAccepted ? [stored] : upcoming, startMs);
+}
+
 function judgeVersions(
-  { startMs, stored, incoming }: Versions,
+  versions: Versions,
   baseline: Baseline,
   upcoming: readonly ReportedInterval[],
   country: Country,
 ): JudgedInterval {
-  // With no history, the next 24 hours say what is major, except for an interval already accepted.
-  const isAccepted = stored !== undefined && !isRejected(stored.verdict);
-  const needsLookahead = baseline.majorSeries.length === 0 && !isAccepted;
-  const reference = needsLookahead
-    ? { ...baseline, majorSeries: listUpcomingMajorSeries(upcoming, startMs) }
-    : baseline;
+  const { stored, incoming } = versions;
+  const hasHistory = baseline.majorSeries.length > 0;
+  const reference = hasHistory
+    ? baseline
+    : { ...baseline, majorSeries: inferMajorSeries(versions, upcoming) };
   const judge: Judge = (interval) => ({
     ...interval,
     verdict: getVerdict(interval, reference, country),

@@ -54,7 +54,7 @@ describe('readGeneration', () => {
   it('averages no interval after `toMs` into the last hour', async () => {
     await store.write(
       'entsoe',
-      createGenerationBatch('DE', '2026-11-10T08:00Z', { gas: [10, 20, 900, 900] }, 15),
+      createGenerationBatch('DE', '2026-11-10T08:00Z', { gas: [10, 20, 90, 90] }, 15),
     );
     const { rows } = await readRange('7d', Date.parse('2026-11-10T08:15Z'));
     assert.deepEqual(rows, [

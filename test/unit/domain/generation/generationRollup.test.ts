@@ -55,7 +55,54 @@ describe('rollUpIntervals', () => {
   });
 });
 
+describe('the incomplete mark of a mean', () => {
+  /** A day of quarter hours, with a sudden drop in those at `droppedIndexes`. */
+  function createDay(droppedIndexes: number[], otherReason?: 'unreported-source') {
+    return createIntervals('2026-06-09T22:00Z', 15, Array(96).fill({ gas: 10 })).map(
+      (interval, index) => ({
+        ...interval,
+        incompleteReason: droppedIndexes.includes(index) ? ('sudden-drop' as const) : otherReason,
+      }),
+    );
+  }
+
+  it('is set on an hour with one incomplete quarter', () => {
+    expect(rollUpHours(createDay([0]))[0]).toMatchObject({
+      incompleteReason: 'sudden-drop',
+      incompleteMinutes: 15,
+    });
+  });
+
+  it('is not set at exactly 10% of the time', () => {
+    expect(rollUpIntervals(0, createDay([0]).slice(0, 10)).incompleteReason).toBeUndefined();
+  });
+
+  it("counts an hour's incomplete minutes, not the whole hour", () => {
+    const [day] = rollUpDays(rollUpHours(createDay([0, 4, 8])));
+    expect([day?.incompleteMinutes, day?.incompleteReason]).toEqual([45, undefined]);
+  });
+
+  it.each([
+    { quarterCount: 4, expected: 'unreported-source' },
+    { quarterCount: 12, expected: 'sudden-drop' },
+  ])(
+    'is $expected on a marked day with $quarterCount dropped quarters',
+    ({ quarterCount, expected }) => {
+      const quarters = createDay([...Array(quarterCount).keys()], 'unreported-source');
+      expect(rollUpDays(quarters)[0]?.incompleteReason).toBe(expected);
+    },
+  );
+});
+
 describe('rollUpHours', () => {
+  it("takes a source's mean over its own reported time", () => {
+    const quarters = createIntervals('2026-06-10T10:00Z', 15, [
+      { gas: 40, hydro: 1679 },
+      ...Array(3).fill({ gas: 40 }),
+    ]);
+    expect(rollUpHours(quarters)[0]?.mix).toEqual({ gas: 40, hydro: 1679 });
+  });
+
   it('states the time that each hour covers', () => {
     const intervals = createIntervals('2026-06-10T10:30Z', 15, [
       { gas: 10 },
@@ -70,6 +117,14 @@ describe('rollUpHours', () => {
 });
 
 describe('rollUpDays', () => {
+  it('builds a day from its hours', () => {
+    const quarters = createIntervals('2026-06-10T10:00Z', 15, [
+      { gas: 40, hydro: 100 },
+      ...Array(7).fill({ gas: 40 }),
+    ]);
+    expect(rollUpDays(quarters)[0]?.mix).toEqual({ gas: 40, hydro: 50 });
+  });
+
   it.each([
     { start: '2026-03-28T23:00Z', hourCount: 23 },
     { start: '2026-10-24T22:00Z', hourCount: 25 },
