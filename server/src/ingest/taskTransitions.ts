@@ -1,12 +1,21 @@
 // The state of a task after a call. No I/O.
+import type { DateRange } from '../../../src/domain/time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { ProviderError } from '../providers/ProviderError';
 import type { Batch } from '../datasets/batch';
 import { isDuringOutage, listMissingHistory } from './callRanges';
 import { clipRanges, mergeRanges, subtractRanges } from './coverage';
 import { getRevisionWindow } from './Feed';
-import { findLatest, type Call, type FeedTask, type TaskKind } from './FeedTask';
+import {
+  findLatest,
+  getNewestMs,
+  type Call,
+  type FeedTask,
+  type TargetState,
+  type TaskKind,
+} from './FeedTask';
 import { recordAttempt } from './gaps';
+import { isDataOverdue } from './overdue';
 import type { Pacing } from './pacing';
 
 const FIRST_EMPTY_DELAY_MS = 15 * MINUTE_MS;
@@ -32,25 +41,37 @@ function getBackoffMs(firstDelayMs: number, attemptCount: number, maxDelayMs: nu
   return Math.min(firstDelayMs * 2 ** (attemptCount - 1), maxDelayMs);
 }
 
+/**
+ * The days that the provider may still revise. A stalled provider's window stops at its newest data,
+ * because it publishes the corrections to its last days only when it resumes.
+ */
+function getUnsettledRange(state: TargetState, nowMs: number): DateRange {
+  const referenceMs = isDataOverdue(state, nowMs) ? (getNewestMs(state) ?? nowMs) : nowMs;
+  return {
+    from: getRevisionWindow(state.feed, referenceMs).from,
+    to: state.feed.getLastDay(nowMs),
+  };
+}
+
 /** Adds the requested days that were delivered. The rest of the call's range stays missing. */
 function extendCoverage(
   { state, kind, range }: Call,
+  task: FeedTask,
   deliveredDates: string[],
   nowMs: number,
-): Pick<FeedTask, 'coveredRanges' | 'provisionalRanges'> {
-  const { coveredRanges, provisionalRanges } = state[kind];
-  const revisionWindow = getRevisionWindow(state.feed, nowMs);
+): FeedTask {
   const deliveredRanges = clipRanges(
     deliveredDates.map((date) => ({ from: date, to: date })),
     range,
   );
+  const unsettledRange = getUnsettledRange({ ...state, [kind]: task }, nowMs);
+  const settledRanges = subtractRanges(deliveredRanges, [unsettledRange]);
   return {
-    coveredRanges: mergeRanges([
-      ...coveredRanges,
-      ...subtractRanges(deliveredRanges, [revisionWindow]),
-    ]),
-    provisionalRanges: mergeRanges(
-      clipRanges([...provisionalRanges, ...deliveredRanges], revisionWindow),
+    ...task,
+    coveredRanges: mergeRanges([...task.coveredRanges, ...settledRanges]),
+    provisionalRanges: clipRanges(
+      mergeRanges([...task.provisionalRanges, ...deliveredRanges]),
+      getRevisionWindow(state.feed, nowMs),
     ),
   };
 }
@@ -76,7 +97,6 @@ export function applySuccess(call: Call, result: CallResult, nowMs: number): Fee
   const { batches, rowCount, newestMs, deliveredDates, problem } = result;
   const answeredTask = {
     ...task,
-    ...extendCoverage(call, deliveredDates, nowMs),
     leasedUntilMs: null,
     succeededMs: nowMs,
     newestMs: findLatest([task.newestMs, newestMs]),
@@ -84,12 +104,13 @@ export function applySuccess(call: Call, result: CallResult, nowMs: number): Fee
     emptyCount: rowCount === 0 ? task.emptyCount + 1 : 0,
     problem,
   };
-  if (call.kind === 'history') return updateGaps(call, { ...answeredTask, dueMs: nowMs }, nowMs);
+  const coveredTask = extendCoverage(call, answeredTask, deliveredDates, nowMs);
+  if (call.kind === 'history') return updateGaps(call, { ...coveredTask, dueMs: nowMs }, nowMs);
 
   const dueMs = feed.cadence({ target, batches, nowMs });
-  if (rowCount > 0) return { ...answeredTask, dueMs };
-  const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, answeredTask.emptyCount, MAX_EMPTY_DELAY_MS);
-  return { ...answeredTask, dueMs: Math.max(dueMs, nowMs + delayMs) };
+  if (rowCount > 0) return { ...coveredTask, dueMs };
+  const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, coveredTask.emptyCount, MAX_EMPTY_DELAY_MS);
+  return { ...coveredTask, dueMs: Math.max(dueMs, nowMs + delayMs) };
 }
 
 /** A permanent failure is retried too, since the fault can be the provider's and be repaired. */

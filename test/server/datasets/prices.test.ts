@@ -44,7 +44,7 @@ describe('prices', () => {
     assert.equal((await readValues()).length, 24);
   });
 
-  it('keeps stored prices that a later reply lacks', async () => {
+  it('keeps stored prices that a later response lacks', async () => {
     await writeOpen([10, 20, 30]);
     await writeOpen([null, 50]);
     assert.deepEqual(await readValues(), [10, 50, 30]);
@@ -104,6 +104,31 @@ describe('prices', () => {
       [10, 20],
     );
     assert.deepEqual(sources, ['energy-charts', 'entsoe']);
+  });
+
+  it('counts only whole days as delivered', async () => {
+    assert.deepEqual((await writeOpen(repeatValue(50, 47))).deliveredDates, ['2026-11-10']);
+  });
+
+  it('drops and reports prices after tomorrow', async () => {
+    const { rowCount, problems } = await writeOpen(repeatValue(50, 49));
+    assert.deepEqual([rowCount, problems], [48, ['Prices dated after tomorrow were dropped']]);
+  });
+
+  it('does not count the restricted day of a normally open zone as delivered', async () => {
+    const batch = { ...createPriceBatch('FR', DAY_START, repeatValue(50, 24)), ...RESTRICTED };
+    assert.deepEqual((await store.write('energy-charts', batch)).deliveredDates, []);
+  });
+
+  it('reports no licence change for a provider that is always restricted', async () => {
+    await writeOpen([10]);
+    assert.deepEqual((await writeRestricted([10])).problems, []);
+  });
+
+  it('reports a zone whose provider opens its prices', async () => {
+    const batch = createPriceBatch('PL', DAY_START, [50]);
+    await store.write('energy-charts', { ...batch, ...RESTRICTED });
+    assert.match((await store.write('energy-charts', batch)).problems.join(), /changed to an open/);
   });
 
   it('averages every hour of a day that is written concurrently', async () => {

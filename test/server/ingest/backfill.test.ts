@@ -52,14 +52,14 @@ describe('backfill', () => {
     assert.equal(calls.map((call) => call.kind[0]).join(''), 'ccccchccchccch');
   });
 
-  test('refills the gap after downtime, with the days that were unfinished before it', async (t) => {
+  test('refills the gap after downtime, with the days that were open to revision before it', async (t) => {
     const { simulateWorker, clock } = await startHarness(t, database, { feeds });
     await simulateWorker(10 * MINUTE_MS);
 
     clock.nowMs += 6 * DAY_MS;
     const calls = await simulateWorker(10 * MINUTE_MS);
 
-    assert.deepEqual(calls.map(formatRange), ['11-10..11-16', '11-09..11-09']);
+    assert.deepEqual(calls.map(formatRange), ['11-09..11-16', '11-06..11-08', '11-05..11-05']);
   });
 
   for (const [name, fault] of [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { listMissingChunks, mergeRanges } from '../../../server/src/ingest/coverage';
+import { groupIntoChunks, mergeRanges, subtractRanges } from '../../../server/src/ingest/coverage';
 import { addDays, listDates } from '../../../src/domain/time/calendar';
 
 const rangeArbitrary = fc.tuple(fc.nat(60), fc.nat(30)).map(([offset, length]) => ({
@@ -32,9 +32,17 @@ test('missing chunks hold each uncovered day once, newest first, within the chun
       const coveredDates = new Set(coveredRanges.flatMap(listDates));
       const expectedDates = listDates(window).filter((date) => !coveredDates.has(date));
 
-      const chunks = listMissingChunks(window, coveredRanges, chunkDays).map(listDates);
+      const missingRanges = subtractRanges([window], coveredRanges);
+      const chunks = groupIntoChunks(missingRanges, chunkDays).map(listDates);
 
-      assert.deepEqual(chunks.toReversed().flat(), expectedDates);
+      assert.deepEqual(missingRanges.flatMap(listDates), expectedDates);
+      assert.deepEqual(
+        chunks
+          .toReversed()
+          .flat()
+          .filter((date) => !coveredDates.has(date)),
+        expectedDates,
+      );
       assert.ok(chunks.every((dates) => dates.length <= chunkDays));
     },
   );

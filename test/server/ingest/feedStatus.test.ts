@@ -69,7 +69,7 @@ describe('readFeedStatuses', () => {
     assert.match((await readStatus('gie gas')).problem!, /^AT: HTTP 500.*and 1 more failing/);
   });
 
-  test('a feed that is empty for every target says so without failing', async (t) => {
+  test('a feed that is empty for every target is failing', async (t) => {
     const feeds = [selectFeed('energy-charts prices', ['AT', 'FR'])];
     const { simulateWorker, readStatus, proxy } = await startHarness(t, database, { feeds });
     proxy.injectFault(/./, ENERGY_CHARTS_NO_DATA);
@@ -77,7 +77,7 @@ describe('readFeedStatuses', () => {
     await simulateWorker(MINUTE_MS);
 
     const { state, problem } = await readStatus('energy-charts prices');
-    assert.equal(state, 'ok');
+    assert.equal(state, 'failing');
     assert.match(problem!, /no data/);
   });
 

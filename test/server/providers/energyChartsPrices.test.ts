@@ -67,6 +67,9 @@ describe('Energy-Charts prices', () => {
 
   for (const [licence, isOpen] of [
     ['CC BY 4.0 from the regulator', true],
+    ['CC-BY-4.0', true],
+    ['cc by 4.0', true],
+    ['CC-BY-NC-4.0', false],
     ['For private and internal use only', false],
     ['CC BY 4.0, but this zone is for private and internal use only', false],
     [null, false],

@@ -85,6 +85,7 @@ export const pricesRoute = defineDataRoute({
     const includeRestricted = settings.RESTRICTED_PRICES === 'serve';
     return {
       topics: [getPricesTopic(zone)],
+      expiry: query.to ? 'never' : 'market-day',
       feed: { dataset: 'prices', area: zone, date: getMarketDate(span.endMs - 1) },
       async read() {
         const result = await readPrices(database, { country, zone, span, step, includeRestricted });
