@@ -7,6 +7,7 @@ import type { GenerationSample } from '../../../src/domain/generation/Generation
 import type { HouseholdPrice } from '../../../src/domain/prices/HouseholdPrice';
 import type { OilStock } from '../../../src/domain/reserves/OilStock';
 import type { PricePoint } from '../../../src/domain/prices/PricePoint';
+import { selectPricesUpToTomorrow } from '../../../src/domain/prices/priceHorizon';
 import { findZone } from '../../../src/domain/places/areas';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 import { listCoalStocks } from '../../../src/domain/reserves/coalStocks';
@@ -39,10 +40,10 @@ export type PreviewRow =
   | FuelPrice;
 
 /** A zone that two countries share is listed under the first by name. */
-function previewPrices({ zone, points }: PriceBatch): PricePoint[] {
+function previewPrices({ zone, points }: PriceBatch, nowMs: number): PricePoint[] {
   const country = COUNTRIES.find((candidate) => findZone(candidate, zone))?.code;
   if (!country) throw new Error(`Unsupported bidding zone: ${zone}`);
-  return points
+  return selectPricesUpToTomorrow(points, nowMs)
     .filter((point) => point.value !== null)
     .map(({ startMs, minutes, value }) => ({
       country,
@@ -68,7 +69,7 @@ function previewPowerFlows({ fromArea, toArea, points }: PowerFlowBatch): Flow[]
 function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
   switch (batch.kind) {
     case 'prices':
-      return previewPrices(batch);
+      return previewPrices(batch, nowMs);
     case 'generation':
       return previewGeneration(batch, nowMs);
     case 'power-flows':

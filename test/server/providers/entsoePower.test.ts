@@ -108,12 +108,15 @@ describe('ENTSO-E flows', () => {
   });
 
   it("falls back on Sicily for Malta's cable", () => {
-    const request = entsoeFlows.buildFallbackRequest?.('IT>MT', AUTUMN_CLOCK_CHANGE, SETTINGS);
+    const request = entsoeFlows.buildFallbackRequests?.('IT>MT', AUTUMN_CLOCK_CHANGE, SETTINGS)[0];
     assert.equal(parseQuery(request!.url).out_Domain, '10Y1001A1001A75E');
   });
 
   it('has no fallback for a border of several zone pairs', () => {
-    assert.equal(entsoeFlows.buildFallbackRequest?.('DE>DK', AUTUMN_CLOCK_CHANGE, SETTINGS), null);
+    assert.deepEqual(
+      entsoeFlows.buildFallbackRequests?.('DE>DK', AUTUMN_CLOCK_CHANGE, SETTINGS),
+      [],
+    );
   });
 
   for (const [fromArea, toArea, expected] of [

@@ -86,9 +86,9 @@ export const entsoeFlows: Endpoint = {
   dataset: 'flows',
   targets: FLOW_DIRECTIONS,
   buildRequest: buildFlowRequest,
-  buildFallbackRequest(direction, range, settings) {
+  buildFallbackRequests(direction, range, settings) {
     const fallbackDirection = FALLBACK_DIRECTIONS.get(direction);
-    return fallbackDirection ? buildFlowRequest(fallbackDirection, range, settings) : null;
+    return fallbackDirection ? [buildFlowRequest(fallbackDirection, range, settings)] : [];
   },
   decodeReply: decodeFlows,
 };
