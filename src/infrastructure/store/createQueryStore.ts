@@ -1,40 +1,16 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import type { CacheRepository } from '../../application/ports/CacheRepository';
 import { NetworkError } from '../../application/ports/EnergyApi';
-import { isDataFresh, type Query, type QueryData } from '../../application/queries/Query';
+import { isDataFresh, type Query } from '../../application/queries/Query';
 import type { FetchQueryUseCase } from '../../application/use-cases/FetchQueryUseCase';
 import type { ReadCachedQueryUseCase } from '../../application/use-cases/ReadCachedQueryUseCase';
 import type { Clock } from '../../domain/time/Clock';
+import type { QueryEntry, QueryState, QueryStore } from '../../application/ports/QueryStore';
 
 /** How many replies that no screen shows stay in memory. The rest are in the device cache. */
 const MAX_UNUSED_ENTRIES = 24;
 
 type Outcome = 'success' | 'network-error' | 'source-error';
-
-interface QueryEntry {
-  data?: QueryData;
-  /** Whether the last request failed. Earlier data is kept. */
-  hasFailed?: boolean;
-  isRetrying?: boolean;
-}
-
-interface QueryState {
-  /** By query key, least recently changed first. */
-  entries: ReadonlyMap<string, QueryEntry>;
-  isOffline: boolean;
-  /** Keeps the key's entry in memory until the returned function is called. */
-  retainEntry(key: string): () => void;
-  /**
-   * Shows what is cached, then requests the queries that are stale or have failed, or all of them
-   * with `ignoreFreshness`. Resolves to whether every request succeeded.
-   */
-  refreshQueries(
-    queries: readonly Query[],
-    options?: { ignoreFreshness: boolean },
-  ): Promise<boolean>;
-  /** Empties the device cache and memory. Preferences are kept. */
-  clearCache(): Promise<void>;
-}
 
 interface Options {
   fetchQuery: FetchQueryUseCase;
@@ -42,8 +18,6 @@ interface Options {
   cache: CacheRepository;
   clock: Clock;
 }
-
-export type QueryStore = StoreApi<QueryState>;
 
 export function createQueryStore({
   fetchQuery,
