@@ -1,19 +1,21 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { createServices, type AppEnvironment } from './src/di/createServices';
 import { Toast } from './src/presentation/components/molecules/Screen/Toast';
 import { useAppStartup } from './src/presentation/hooks/App/useAppStartup';
-import { ServicesContext } from './src/presentation/hooks/App/useServices';
+import { ServicesContext, type AppServices } from './src/presentation/hooks/App/useServices';
 import { LocaleProvider } from './src/presentation/i18n/LocaleProvider';
 import { RootNavigator } from './src/presentation/navigation/RootNavigator';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App(environment: AppEnvironment): ReactElement {
-  const [services] = useState(() => createServices(environment));
+interface Props {
+  services: AppServices;
+}
+
+export function App({ services }: Props): ReactElement {
   const isReady = useAppStartup(services);
   return (
     <ServicesContext value={services}>

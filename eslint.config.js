@@ -31,7 +31,12 @@ module.exports = defineConfig([
               './src/presentation',
             ]),
             forbidImports('./src/infrastructure', ['./src/di', './src/presentation']),
-            forbidImports('./src/presentation', './src/infrastructure'),
+            forbidImports('./src/presentation', ['./src/infrastructure', './src/di']),
+            forbidImports('./src/di', './src/presentation'),
+            forbidImports(
+              ['./src/application', './src/infrastructure', './src/di', './src/presentation'],
+              './src/entry',
+            ),
             forbidImports('./src', './server'),
             { ...forbidImports('./server', './src'), except: ['./domain'] },
             forbidImports(
@@ -42,6 +47,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'server/src/**/*.ts'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -65,7 +74,7 @@ module.exports = defineConfig([
             // Codes, keys and icon names: one token that starts in lower case.
             '^[a-z/:-][\\w/:.-]*$',
             // Unit symbols, which every language shares.
-            '^[^a-zA-Z]*(([kMGT]Wh?|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
+            '^[^a-zA-Z]*(([kMGT]Wh?|[KM]B|CSV|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
           ],
           ignoreNames: [
             'name',
@@ -73,7 +82,9 @@ module.exports = defineConfig([
             'testID',
             'columns',
             'initialRouteName',
-            { regex: { pattern: '^CSV_|_CODES?$' } },
+            {
+              regex: { pattern: '^CSV_|^APP_NAME$|^PRESCRIBED_CREDITS$|^SEARCH_ALIASES$|_CODES?$' },
+            },
           ],
           ignoreFunctions: ['Error', 'openScreen', 'navigation.*', 'StyleSheet.create'],
         },

@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
-import { createPhoneEnvironment } from './src/di/createPhoneEnvironment';
+import { createPhoneServices } from './src/entry/createPhoneServices';
 
-const environment = createPhoneEnvironment();
+const services = createPhoneServices();
 
-registerRootComponent(() => createElement(App, environment));
+registerRootComponent(() => createElement(App, { services }));

@@ -2,8 +2,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../App';
-import type { AppEnvironment } from '../src/di/createServices';
+import { createServices } from '../src/di/createServices';
 import { createAxiosEnergyApi } from '../src/infrastructure/api/createAxiosEnergyApi';
+import type { AppServices } from '../src/presentation/hooks/App/useServices';
 import { LANGUAGES } from '../src/presentation/i18n/languages';
 import { browserSharing } from './browser/browserSharing';
 import { BrowserSceneMap } from './browser/map/BrowserSceneMap';
@@ -13,14 +14,16 @@ import { PSEUDO_LANGUAGE } from './pseudoLanguage';
 /** Browsers cap local storage at about 5 MB. */
 const BROWSER_CACHE_LIMIT_BYTES = 4_500_000;
 
-const environment: AppEnvironment = {
-  api: createAxiosEnergyApi(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
+const services: AppServices = {
+  ...createServices({
+    api: createAxiosEnergyApi(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
+    sharing: browserSharing,
+    clock: Date,
+    cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,
+  }),
   SceneMap: BrowserSceneMap,
-  sharing: browserSharing,
-  clock: Date,
   languages: [...LANGUAGES, PSEUDO_LANGUAGE],
-  cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,
   notice: DATA_NOTICE,
 };
 
-registerRootComponent(() => createElement(App, environment));
+registerRootComponent(() => createElement(App, { services }));

@@ -1,31 +1,31 @@
-import type { ShareConfirmation, SharingPort } from '../../src/application/ports/SharingPort';
+import type { ShareOutcome, SharingPort } from '../../src/application/ports/SharingPort';
 
 const IMAGE_PIXEL_RATIO = 3;
 
-function downloadFile(fileName: string, content: Blob): ShareConfirmation {
+function downloadFile(fileName: string, content: Blob): ShareOutcome {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(content);
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
-  return 'Saved to your downloads.';
+  return 'downloaded';
 }
 
 /** Stands in for the phone's share sheet: text goes to the clipboard, and files are downloaded. */
 export const browserSharing: SharingPort = {
-  async shareText(text): Promise<ShareConfirmation> {
+  async shareText(text): Promise<ShareOutcome> {
     await navigator.clipboard.writeText(text);
-    return 'Copied to the clipboard.';
+    return 'copied';
   },
 
-  async shareCsv(fileName, csv): Promise<ShareConfirmation> {
+  async shareCsv(fileName, csv): Promise<ShareOutcome> {
     return downloadFile(fileName, new Blob([csv], { type: 'text/csv' }));
   },
 
-  async shareImage(fileName, view): Promise<ShareConfirmation> {
+  async shareImage(fileName, view): Promise<ShareOutcome> {
     const { toBlob } = await import('html-to-image');
     // In react-native-web, a view's ref is its DOM element.
-    const image = await toBlob(view as unknown as HTMLElement, { pixelRatio: IMAGE_PIXEL_RATIO });
+    const image = await toBlob(view as HTMLElement, { pixelRatio: IMAGE_PIXEL_RATIO });
     if (!image) throw new Error(`Rendering ${fileName} produced no image`);
     return downloadFile(fileName, image);
   },

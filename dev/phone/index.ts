@@ -3,9 +3,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../../App';
-import { createPhoneEnvironment } from '../../src/di/createPhoneEnvironment';
+import { createPhoneServices } from '../../src/entry/createPhoneServices';
 import { DATA_NOTICE } from '../dataNotice';
 
-const environment = { ...createPhoneEnvironment(), notice: DATA_NOTICE };
+const services = { ...createPhoneServices(), notice: DATA_NOTICE };
 
-registerRootComponent(() => createElement(App, environment));
+registerRootComponent(() => createElement(App, { services }));

@@ -1,11 +1,12 @@
-import type { View } from 'react-native';
+/** `shared` where the system's own share sheet has shown the user what happened. */
+export type ShareOutcome = 'shared' | 'copied' | 'downloaded';
 
-/** A confirmation to show, or null where the system's own share sheet has shown the outcome. */
-export type ShareConfirmation = string | null;
+/** The ref of a mounted view. Only the adapter knows the platform's type for it. */
+export type ViewHandle = object;
 
 export interface SharingPort {
-  shareText(text: string): Promise<ShareConfirmation>;
-  shareCsv(fileName: string, csv: string): Promise<ShareConfirmation>;
-  /** Shares a PNG of a mounted view. */
-  shareImage(fileName: string, view: View): Promise<ShareConfirmation>;
+  shareText(text: string): Promise<ShareOutcome>;
+  shareCsv(fileName: string, csv: string): Promise<ShareOutcome>;
+  /** Shares a PNG of `view`. */
+  shareImage(fileName: string, view: ViewHandle): Promise<ShareOutcome>;
 }

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { ShareConfirmation, SharingPort } from '../../application/ports/SharingPort';
+import type { ShareOutcome, SharingPort } from '../../application/ports/SharingPort';
 
 /** The receiving app reads the file later, so it stays until the system clears its cache. */
 function writeTemporaryFile(
@@ -18,25 +18,25 @@ function writeTemporaryFile(
 
 /** Shares through the phone's own share sheet. */
 export const systemSharing: SharingPort = {
-  async shareText(text): Promise<ShareConfirmation> {
+  async shareText(text): Promise<ShareOutcome> {
     await Share.share({ message: text });
-    return null;
+    return 'shared';
   },
 
-  async shareCsv(fileName, csv): Promise<ShareConfirmation> {
+  async shareCsv(fileName, csv): Promise<ShareOutcome> {
     await shareAsync(writeTemporaryFile(fileName, csv, 'utf8'), {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });
-    return null;
+    return 'shared';
   },
 
-  async shareImage(fileName, view): Promise<ShareConfirmation> {
-    const image = await captureRef(view, { format: 'png', result: 'base64' });
+  async shareImage(fileName, view): Promise<ShareOutcome> {
+    const image = await captureRef(view as View, { format: 'png', result: 'base64' });
     await shareAsync(writeTemporaryFile(fileName, image, 'base64'), {
       mimeType: 'image/png',
       UTI: 'public.png',
     });
-    return null;
+    return 'shared';
   },
 };

@@ -1,23 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { createStore, type StoreApi } from 'zustand';
-import type { DeviceTime } from '../../domain/time/DeviceTime';
+import { createStore } from 'zustand';
 import type { Clock } from '../../domain/time/Clock';
 import { moment } from '../../domain/time/zonedMoment';
-
-interface DeviceSnapshot {
-  time: DeviceTime;
-  /** From the locale, so no location permission is needed. */
-  regionCode: string | null;
-  /** In the user's order of preference. */
-  languageCodes: (string | null)[];
-}
-
-interface DeviceState extends DeviceSnapshot {
-  /** Reads the clock, time zone, region and languages again. */
-  syncDevice(): void;
-}
-
-export type DeviceStore = StoreApi<DeviceState>;
+import type { DeviceSnapshot, DeviceState, DeviceStore } from '../../application/ports/DeviceStore';
 
 function getDeviceTimeZone(): string {
   const { timeZone } = getCalendars()[0];

@@ -1,25 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 import type { PreferencesRepository } from '../../application/ports/PreferencesRepository';
 import type { SavePreferencesUseCase } from '../../application/use-cases/SavePreferencesUseCase';
-import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/preferences/Preferences';
-
-interface PreferencesState {
-  preferences: Preferences;
-  isLoaded: boolean;
-  loadPreferences(): Promise<void>;
-  /** Applies `changes` at once and saves them in the background. */
-  updatePreferences(changes: Partial<Preferences>): void;
-}
+import { DEFAULT_PREFERENCES } from '../../domain/preferences/Preferences';
+import type { PreferencesState, PreferencesStore } from '../../application/ports/PreferencesStore';
 
 interface Options {
   repository: PreferencesRepository;
   savePreferences: SavePreferencesUseCase;
-  onSaveFailed(): void;
 }
-
-export type PreferencesStore = StoreApi<PreferencesState>;
 
 export function createPreferencesStore(options: Options): PreferencesStore {
   // Saves run in order, so that a retried one cannot overwrite a later one.
@@ -28,6 +18,7 @@ export function createPreferencesStore(options: Options): PreferencesStore {
   return createStore<PreferencesState>((set, get) => ({
     preferences: DEFAULT_PREFERENCES,
     isLoaded: false,
+    failedSaveCount: 0,
 
     async loadPreferences(): Promise<void> {
       const preferences = await options.repository.readPreferences();
@@ -37,7 +28,9 @@ export function createPreferencesStore(options: Options): PreferencesStore {
 
     updatePreferences(changes): void {
       set({ preferences: { ...get().preferences, ...changes } });
-      runInOrder(() => options.savePreferences.execute(changes)).catch(options.onSaveFailed);
+      runInOrder(() => options.savePreferences.execute(changes)).catch(() =>
+        set({ failedSaveCount: get().failedSaveCount + 1 }),
+      );
     },
   }));
 }

@@ -1,12 +1,5 @@
-import { createStore, type StoreApi } from 'zustand';
-
-interface ToastState {
-  toast: { message: string } | null;
-  showToast(message: string): void;
-  hideToast(): void;
-}
-
-export type ToastStore = StoreApi<ToastState>;
+import { createStore } from 'zustand';
+import type { ToastState, ToastStore } from '../../application/ports/ToastStore';
 
 export function createToastStore(): ToastStore {
   return createStore<ToastState>((set) => ({

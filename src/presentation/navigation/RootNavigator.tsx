@@ -12,11 +12,16 @@ import { LINKING_OPTIONS } from './linking';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { StackRoutes } from './routes';
 import { TabBarNavigator } from './TabBarNavigator';
+import { GasScreen } from '../screens/Gas/GasScreen';
+import { PowerScreen } from '../screens/Power/PowerScreen';
 
 const RootStack = createNativeStackNavigator<StackRoutes>();
 
 /** With inline requires, a screen's modules are evaluated when `getComponent` first runs. */
 const STACK_SCREENS = [
+  // These two are tabs as well. A stack screen pushes them, so that Back returns to it.
+  { name: 'Power', getComponent: () => PowerScreen },
+  { name: 'Gas', getComponent: () => GasScreen },
   { name: 'Prices', getComponent: () => PricesScreen },
   { name: 'Fuel', getComponent: () => FuelScreen },
   { name: 'Reserves', getComponent: () => ReservesScreen },

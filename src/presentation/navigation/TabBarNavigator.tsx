@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,19 +14,53 @@ import { OverviewScreen } from '../screens/Overview/OverviewScreen';
 import { PowerScreen } from '../screens/Power/PowerScreen';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { TabRoutes } from './routes';
+import { translate } from '../i18n/translate';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { name: 'Dashboard', icon: 'speedometer', getComponent: () => DashboardScreen },
-  { name: 'Power', icon: 'flash', getComponent: () => PowerScreen },
-  { name: 'Gas', icon: 'flame', getComponent: () => GasScreen },
+  {
+    name: 'Dashboard',
+    title: msg({
+      message: 'Dashboard',
+      context: 'tab',
+      comment: 'At most 10 letters: the home screen',
+    }),
+    icon: 'speedometer',
+    getComponent: () => DashboardScreen,
+  },
+  {
+    name: 'Power',
+    title: msg({ message: 'Power', context: 'tab', comment: 'At most 10 letters: electricity' }),
+    icon: 'flash',
+    getComponent: () => PowerScreen,
+  },
+  {
+    name: 'Gas',
+    title: msg({ message: 'Gas', context: 'tab', comment: 'At most 10 letters: natural gas' }),
+    icon: 'flame',
+    getComponent: () => GasScreen,
+  },
   {
     name: 'Flows',
+    title: msg({
+      message: 'Flows',
+      context: 'tab',
+      comment: 'At most 10 letters: energy that crosses borders',
+    }),
     icon: 'swap-horizontal',
     getComponent: () => FlowsScreen,
   },
-  { name: 'Overview', icon: 'podium', getComponent: () => OverviewScreen },
+  {
+    name: 'Overview',
+    title: msg({
+      message: 'Overview',
+      context: 'tab',
+      comment: 'At most 10 letters: rankings of countries',
+    }),
+    icon: 'podium',
+    getComponent: () => OverviewScreen,
+  },
 ] as const;
 
 export function TabBarNavigator(): ReactElement {
@@ -41,13 +76,13 @@ export function TabBarNavigator(): ReactElement {
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {TABS.map(({ name, icon, getComponent }) => (
+      {TABS.map(({ name, title, icon, getComponent }) => (
         <Tabs.Screen
           key={name}
           name={name}
           getComponent={getComponent}
           options={{
-            tabBarAccessibilityLabel: name,
+            tabBarAccessibilityLabel: translate(title),
             tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
@@ -60,7 +95,7 @@ export function TabBarNavigator(): ReactElement {
                 allowFontScaling={false}
                 style={styles.label}
               >
-                {name}
+                {translate(title)}
               </AppText>
             ),
           }}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { EmptyState } from '../components/molecules/Common/EmptyState';
@@ -11,7 +12,7 @@ export function renderRouteLayout({ children }: { children: ReactElement }): Rea
         fallbackRender={({ resetErrorBoundary }) => (
           <EmptyState
             icon="alert-circle-outline"
-            title="This screen could not be shown"
+            title={t`This screen could not be shown`}
             onRetry={resetErrorBoundary}
           />
         )}

@@ -13,6 +13,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Power: AreaParams;
+  Gas: AreaParams;
   Prices: AreaParams;
   Fuel: AreaParams;
   Reserves: AreaParams;

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { createPhoneEnvironment } from '../../../src/di/createPhoneEnvironment';
+import { createPhoneServices } from '../../../src/entry/createPhoneServices';
 import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
@@ -8,7 +8,7 @@ jest.mock('expo-constants', () => ({ expoConfig: {} }));
 function getSceneMap(hasGoogleMapsKey: boolean | undefined) {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example';
   Constants.expoConfig!.extra = { hasGoogleMapsKey };
-  return createPhoneEnvironment().SceneMap;
+  return createPhoneServices().SceneMap;
 }
 
 test('a build with a Google Maps key has the map', () => {

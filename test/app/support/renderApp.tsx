@@ -2,14 +2,16 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { App } from '../../../App';
-import type { AppEnvironment } from '../../../src/di/createServices';
+import { createServices } from '../../../src/di/createServices';
 import type { Preferences } from '../../../src/domain/preferences/Preferences';
 import { AsyncStoragePreferencesRepository } from '../../../src/infrastructure/repositories/AsyncStoragePreferencesRepository';
 import { LANGUAGES } from '../../../src/presentation/i18n/languages';
 import { NOW } from './fixtures';
 import { StandInEnergyApi, type Handlers } from './StandInEnergyApi';
+import type { AppServices } from '../../../src/presentation/hooks/App/useServices';
 
-interface Options extends Partial<Pick<AppEnvironment, 'SceneMap' | 'notice' | 'cacheLimitBytes'>> {
+interface Options extends Partial<Pick<AppServices, 'SceneMap' | 'notice' | 'sharing'>> {
+  cacheLimitBytes?: number;
   handlers?: Partial<Handlers>;
   isOffline?: boolean;
   regionCode?: string | null;
@@ -28,7 +30,8 @@ export async function startApp(options: Options = {}) {
     timeZone = 'Europe/Berlin',
     now = NOW,
     preferences,
-    ...environment
+    cacheLimitBytes,
+    ...serviceOverrides
   } = options;
   (getLocales as jest.Mock).mockReturnValue([{ regionCode }]);
   (getCalendars as jest.Mock).mockReturnValue([{ timeZone }]);
@@ -39,20 +42,17 @@ export async function startApp(options: Options = {}) {
   api.isOffline = isOffline;
   let nowMs = Date.parse(now);
   const sharing = {
-    shareText: jest.fn().mockResolvedValue(null),
-    shareCsv: jest.fn().mockResolvedValue(null),
-    shareImage: jest.fn().mockResolvedValue(null),
+    shareText: jest.fn().mockResolvedValue('shared'),
+    shareCsv: jest.fn().mockResolvedValue('shared'),
+    shareImage: jest.fn().mockResolvedValue('shared'),
   };
-  render(
-    <App
-      api={api}
-      SceneMap={null}
-      sharing={sharing}
-      languages={LANGUAGES}
-      clock={{ now: () => nowMs }}
-      {...environment}
-    />,
-  );
+  const services = {
+    ...createServices({ api, sharing, clock: { now: () => nowMs }, cacheLimitBytes }),
+    SceneMap: null,
+    languages: LANGUAGES,
+    ...serviceOverrides,
+  };
+  render(<App services={services} />);
   await screen.findAllByTestId(/^screen-/);
 
   /** Sets the clock and brings the app back to the foreground. */

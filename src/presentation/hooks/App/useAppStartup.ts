@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { listDashboardQueries } from '../../../application/queries/dashboardQueries';
-import type { Services } from '../../../di/createServices';
+import type { Services } from '../../../application/Services';
 import { resolveUserCountry, resolveZone } from '../../../domain/preferences/userCountry';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { FONT_ASSETS } from '../../components/theme/typography';

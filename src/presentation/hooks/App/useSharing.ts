@@ -1,11 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import type { ShareConfirmation, SharingPort } from '../../../application/ports/SharingPort';
+import type { ShareOutcome, SharingPort } from '../../../application/ports/SharingPort';
 import { useServices } from './useServices';
 
 interface Sharing {
   /** The confirmation or failure of the last attempt. */
   statusMessage: string | null;
-  runShare(share: (port: SharingPort) => Promise<ShareConfirmation>): Promise<void>;
+  runShare(share: (port: SharingPort) => Promise<ShareOutcome>): Promise<void>;
+}
+
+function getConfirmation(outcome: ShareOutcome): string | null {
+  if (outcome === 'shared') return null;
+  return outcome === 'copied' ? t`Copied to the clipboard.` : t`Saved to your downloads.`;
 }
 
 export function useSharing(): Sharing {
@@ -16,9 +22,9 @@ export function useSharing(): Sharing {
     async runShare(share): Promise<void> {
       setStatusMessage(null);
       try {
-        setStatusMessage(await share(sharing));
+        setStatusMessage(getConfirmation(await share(sharing)));
       } catch {
-        setStatusMessage('Sharing failed. Please try again.');
+        setStatusMessage(t`Sharing failed. Please try again.`);
       }
     },
   };

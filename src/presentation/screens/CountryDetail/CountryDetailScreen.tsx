@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,25 +7,29 @@ import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Banner } from '../../components/molecules/Screen/Banner';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
+import { useSummaryCards } from '../../components/organisms/Summary/useSummaryCards';
 import { spacing } from '../../components/theme/metrics';
 import { playSelectionHaptic } from '../../haptics';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { usePins } from '../../hooks/Preferences/usePins';
-import { PIN_LIMIT_MESSAGE } from '../../messages';
+import { getPinLimitMessage } from '../../messages';
+import { getAreaName } from '../../i18n/placeNames';
 
 export function CountryDetailScreen(): ReactElement {
   const navigation = useNavigation();
   const [code] = useBrowsedArea();
   const { pinnedCodes, isLimitReached, togglePin } = usePins();
-  const country = getCountry(code);
+  const cards = useSummaryCards(getCountry(code));
+  const area = getAreaName(code);
   const isPinned = pinnedCodes.includes(code);
   const isPinDisabled = isLimitReached && !isPinned;
-  const pinTitle = isPinned ? 'Unpin' : 'Pin';
+  const pinTitle = isPinned
+    ? t({ message: 'Unpin', comment: 'Button that removes a country from the favourites' })
+    : t({ message: 'Pin', comment: 'Button that adds a country to the favourites' });
 
   return (
     <ScreenFrame
-      title={country.name}
+      title={area}
       flagCode={code}
       controls={
         <View style={styles.buttons}>
@@ -32,7 +37,7 @@ export function CountryDetailScreen(): ReactElement {
             isPrimary={!isPinned}
             icon={isPinned ? 'star' : 'star-outline'}
             title={pinTitle}
-            label={`${pinTitle} ${country.name}`}
+            label={isPinned ? t`Unpin ${area}` : t`Pin ${area}`}
             isDisabled={isPinDisabled}
             onPress={() => {
               playSelectionHaptic();
@@ -41,7 +46,7 @@ export function CountryDetailScreen(): ReactElement {
           />
           <ActionButton
             icon="git-compare-outline"
-            title="Compare"
+            title={t`Compare`}
             onPress={() => navigation.navigate('Compare', { country: code })}
           />
         </View>
@@ -51,11 +56,14 @@ export function CountryDetailScreen(): ReactElement {
         {isPinDisabled && (
           <Banner
             icon="star"
-            message={`${PIN_LIMIT_MESSAGE} Remove one in Settings.`}
+            message={[
+              getPinLimitMessage(),
+              t({ message: 'Remove one in Settings.', comment: 'One of the pinned countries' }),
+            ].join(' ')}
             onPress={() => navigation.navigate('Settings')}
           />
         )}
-        <SummaryCards country={country} />
+        {cards}
       </ScreenCardList>
     </ScreenFrame>
   );

@@ -1,30 +1,27 @@
-import { useState, type ReactElement } from 'react';
-import { Banner } from '../../components/molecules/Screen/Banner';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import type { ReactElement } from 'react';
+import { CountryFallbackBanner } from '../../components/organisms/Picker/CountryFallbackBanner';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { SummaryCards } from '../../components/organisms/Summary/SummaryCards';
-import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { UserCountrySheet } from '../../components/organisms/Sheet/UserCountrySheet';
+import { useSummaryCards } from '../../components/organisms/Summary/useSummaryCards';
+import { useSheet } from '../../hooks/App/useSheet';
+import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
+import { getAreaName } from '../../i18n/placeNames';
 
 export function DashboardScreen(): ReactElement {
   const { country, isFallback } = useUserCountry();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = (): void => setIsPickerOpen(true);
+  const cards = useSummaryCards(country);
+  const { isOpen, openSheet, closeSheet } = useSheet();
+  const { code } = country;
   return (
     <>
-      <ScreenFrame title={country.name} flagCode={country.code} onTitlePress={openPicker}>
+      <ScreenFrame title={getAreaName(code)} flagCode={code} onTitlePress={openSheet}>
         <ScreenCardList>
-          {isFallback && (
-            <Banner
-              icon="flag-outline"
-              message={`Showing ${country.name} for now. Tap to choose your country.`}
-              onPress={openPicker}
-            />
-          )}
-          <SummaryCards country={country} />
+          {isFallback && <CountryFallbackBanner fallbackCode={code} onOpenPicker={openSheet} />}
+          {cards}
         </ScreenCardList>
       </ScreenFrame>
-      {isPickerOpen && <UserCountrySheet onClose={() => setIsPickerOpen(false)} />}
+      {isOpen && <UserCountrySheet onClose={closeSheet} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { MISSING } from '../../i18n/numberFormatter';
@@ -13,13 +14,10 @@ import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnit
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 
-const PRIVACY_STATEMENT =
-  'No account, no ads and no tracking.\nYour settings are stored only on this device.';
-
 export function SettingsScreen(): ReactElement {
   const { country } = useUserCountry();
   return (
-    <ScreenFrame worksOffline title="Settings" subtitle="Saved on this device">
+    <ScreenFrame worksOffline title={t`Settings`} subtitle={t`Saved on this device`}>
       <ScreenCardList>
         <CountrySettings />
         <PriceUnitSettings />
@@ -27,9 +25,15 @@ export function SettingsScreen(): ReactElement {
         <PinSettings />
         <CacheSettings />
         <SourceSettings />
-        <RowGroup title="About Wattvane">
-          <ListRow title="Version" value={Constants.expoConfig?.version ?? MISSING} />
-          <ListRow title="Privacy" detail={PRIVACY_STATEMENT} />
+        <RowGroup title={t`About Wattvane`}>
+          <ListRow title={t`Version`} value={Constants.expoConfig?.version ?? MISSING} />
+          <ListRow
+            title={t`Privacy`}
+            detail={[
+              t`No account, no ads and no tracking.`,
+              t`Your settings are stored only on this device.`,
+            ].join('\n')}
+          />
         </RowGroup>
       </ScreenCardList>
     </ScreenFrame>

@@ -1,12 +1,11 @@
-import type { FeedStatus } from '../../../../src/domain/sources/FeedStatus';
-import { getProviderState } from '../../../../src/domain/sources/providerState';
+import { getWorstState } from '../../../../src/domain/sources/providerState';
 
 test.each([
   [['ok', 'ok'], 'ok'],
   [['ok', 'loading'], 'loading'],
   [['loading', 'failing', 'ok'], 'failing'],
   [['not-configured'], 'not-configured'],
-  [[], null],
-])('feeds in the states %j give the provider the state %s', (states, expected) => {
-  expect(getProviderState(states.map((state) => ({ state }) as FeedStatus))).toBe(expected);
+  [[], 'ok'],
+] as const)('the worst of the states %j is %s', (states, expected) => {
+  expect(getWorstState(states)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
@@ -7,7 +8,11 @@ import { Tag } from './Tag';
 export function DelayedTag(): ReactElement {
   return (
     <View style={layout.row}>
-      <Tag icon="time-outline" text="Delayed" color={palette.amber} />
+      <Tag
+        icon="time-outline"
+        text={t({ message: 'Delayed', comment: 'Tag on a card whose data is older than usual' })}
+        color={palette.amber}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { layout } from '../../theme/layout';
-import { AppText } from '../Common/AppText';
+import { AnnouncedText } from '../Common/AnnouncedText';
 
 interface Props {
   message: string | null;
@@ -9,8 +9,8 @@ interface Props {
 /** Keeps its line while empty, so that the sheet does not resize when a message appears. */
 export function ShareStatus({ message }: Props): ReactElement {
   return (
-    <AppText variant="label" aria-live="polite" style={layout.centeredText}>
+    <AnnouncedText variant="label" style={layout.centeredText}>
       {message ?? ' '}
-    </AppText>
+    </AnnouncedText>
   );
 }

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../atoms/Common/ActionButton';
-import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
+import { AnnouncedText } from '../../atoms/Common/AnnouncedText';
 
 interface Props {
   /** The title of what failed, for screen readers. */
@@ -16,13 +17,13 @@ interface Props {
 export function CardFailure({ subject, message, onRetry, isRetrying }: Props): ReactElement {
   return (
     <View style={[layout.spreadRow, styles.failure]}>
-      <AppText variant="control" aria-live="polite" style={layout.shrink}>
+      <AnnouncedText variant="control" style={layout.shrink}>
         {message}
-      </AppText>
+      </AnnouncedText>
       <ActionButton
         icon="refresh"
-        title="Retry"
-        label={`Retry ${subject}`}
+        title={t`Retry`}
+        label={t`Retry ${subject}`}
         isDisabled={isRetrying}
         onPress={onRetry}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MISSING } from '../../../i18n/numberFormatter';
@@ -22,7 +23,7 @@ export function CardPlaceholder({
   skeletonHeight,
 }: Props): ReactElement {
   if (queries.some((query) => query.isLoading)) {
-    return <Skeleton label={`Loading ${subject}`} height={skeletonHeight} />;
+    return <Skeleton label={t`Loading ${subject}`} height={skeletonHeight} />;
   }
   const isUnanswered = queries.some((query) => query.hasFailed && !query.hasResponse);
   return (

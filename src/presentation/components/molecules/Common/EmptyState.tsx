@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../atoms/Common/ActionButton';
@@ -28,7 +29,7 @@ export function EmptyState({ icon, title, detail, onRetry, children }: Props): R
           {detail}
         </AppText>
       )}
-      {onRetry && <ActionButton isPrimary icon="refresh" title="Retry" onPress={onRetry} />}
+      {onRetry && <ActionButton isPrimary icon="refresh" title={t`Retry`} onPress={onRetry} />}
       {children}
     </View>
   );

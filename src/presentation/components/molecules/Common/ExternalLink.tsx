@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useServices } from '../../../hooks/App/useServices';
@@ -13,7 +14,7 @@ export function ExternalLink({ title, url }: Props): ReactElement {
 
   function openUrl(): void {
     Linking.openURL(url).catch(() =>
-      toastStore.getState().showToast('The link could not be opened.'),
+      toastStore.getState().showToast(t`The link could not be opened.`),
     );
   }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../atoms/Common/Icon';
@@ -32,7 +33,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
         style={[textStyles.body, styles.input]}
       />
       {value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText('')} />
+        <IconButton icon="close-circle" label={t`Clear search`} onPress={() => onChangeText('')} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../atoms/Common/AppText';
+import { AnnouncedText } from '../../atoms/Common/AnnouncedText';
 import { Icon, type IconName } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
@@ -11,26 +11,36 @@ interface Props {
   icon: IconName;
   message: string;
   onPress?(): void;
+  /** A button under the message. */
+  action?: ReactNode;
 }
 
-export function Banner({ icon, message, onPress }: Props): ReactElement {
+export function Banner({ icon, message, onPress, action }: Props): ReactElement {
   const content = (
-    <View style={[layout.row, styles.banner]}>
+    <View style={[layout.row, styles.message]}>
       <Icon name={icon} color={palette.amber} />
-      <AppText variant="label" aria-live="polite" style={layout.fill}>
+      <AnnouncedText variant="label" style={layout.fill}>
         {message}
-      </AppText>
+      </AnnouncedText>
       {onPress && <Icon name="chevron-forward" />}
     </View>
   );
-  if (!onPress) return content;
   return (
-    <Touchable label={message} onPress={onPress}>
-      {content}
-    </Touchable>
+    <View style={styles.banner}>
+      {onPress ? (
+        <Touchable label={message} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: spacing.md, borderRadius: radii.row, backgroundColor: palette.panel },
+  banner: { borderRadius: radii.row, backgroundColor: palette.panel },
+  message: { padding: spacing.md },
+  action: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

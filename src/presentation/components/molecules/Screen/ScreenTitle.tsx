@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
@@ -51,8 +52,9 @@ export function ScreenTitle({ title, flagCode, buttonCount, onPress }: Props): R
     </View>
   );
   if (!onPress) return content;
+  const area = title;
   return (
-    <Touchable label={`Country: ${title}`} onPress={onPress}>
+    <Touchable label={t`Country: ${area}`} onPress={onPress}>
       {content}
     </Touchable>
   );

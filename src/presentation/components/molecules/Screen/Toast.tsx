@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/App/useServices';
@@ -7,16 +8,23 @@ import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { radii, spacing, TAB_BAR_HEIGHT } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { announceText } from '../../../announcements';
 
 const TOAST_DURATION_MS = 5000;
 
 export function Toast(): ReactElement | null {
-  const { toast, hideToast } = useStore(useServices().toastStore);
+  const { toastStore, preferencesStore } = useServices();
+  const { toast, showToast, hideToast } = useStore(toastStore);
+  const failedSaveCount = useStore(preferencesStore, (state) => state.failedSaveCount);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
+    if (failedSaveCount > 0) showToast(t`Settings could not be saved. Free some storage.`);
+  }, [failedSaveCount, showToast]);
+
+  useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceText(toast.message);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);

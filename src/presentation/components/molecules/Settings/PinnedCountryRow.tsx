@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { getAreaName } from '../../../../domain/places/areas';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Icon } from '../../atoms/Common/Icon';
@@ -10,6 +10,7 @@ import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { ListRow } from '../Common/ListRow';
+import { getAreaName } from '../../../i18n/placeNames';
 
 interface Props {
   code: string;
@@ -25,7 +26,7 @@ function renderDeleteBackground(): ReactElement {
     <View aria-hidden style={[layout.fill, layout.row, styles.deleteBackground]}>
       <Icon name="trash" color={palette.textOnSelected} />
       <AppText variant="bodyStrong" color={palette.textOnSelected}>
-        Delete
+        {t`Delete`}
       </AppText>
     </View>
   );
@@ -33,7 +34,7 @@ function renderDeleteBackground(): ReactElement {
 
 /** A pin that is deleted by a swipe to the left, or with its button. */
 export function PinnedCountryRow({ code, onDelete }: Props): ReactElement {
-  const name = getAreaName(code);
+  const area = getAreaName(code);
   return (
     <Swipeable
       testID={`pin-${code}`}
@@ -44,9 +45,9 @@ export function PinnedCountryRow({ code, onDelete }: Props): ReactElement {
       childrenContainerStyle={styles.row}
     >
       <View style={styles.name}>
-        <ListRow title={name} leading={<Flag code={code} />} />
+        <ListRow title={area} leading={<Flag code={code} />} />
       </View>
-      <IconButton icon="trash-outline" label={`Unpin ${name}`} onPress={onDelete} />
+      <IconButton icon="trash-outline" label={t`Unpin ${area}`} onPress={onDelete} />
     </Swipeable>
   );
 }

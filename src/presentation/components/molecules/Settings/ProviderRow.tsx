@@ -7,7 +7,9 @@ import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { SOURCE_STATE_TAGS, SourceStateTag, type SourceState } from './SourceStateTag';
+import { getSourceStateLabel, SourceStateTag } from './SourceStateTag';
+import type { SourceState } from '../../../presenters/Sources/sourceState';
+import { translate } from '../../../i18n/translate';
 
 interface Props {
   providerId: ProviderId;
@@ -17,10 +19,10 @@ interface Props {
 
 export function ProviderRow({ providerId, state, onPress }: Props): ReactElement {
   const name = getDataSourceName(providerId);
-  const { credit } = PROVIDER_CREDITS[providerId];
+  const credit = translate(PROVIDER_CREDITS[providerId].credit);
   return (
     <Touchable
-      label={`${name}, ${SOURCE_STATE_TAGS[state].text}. ${credit}`}
+      label={`${name}, ${getSourceStateLabel(state)}. ${credit}`}
       onPress={onPress}
       style={[layout.row, styles.row]}
     >

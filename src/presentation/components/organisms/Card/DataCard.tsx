@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -37,7 +38,7 @@ export function DataCard<Result>({
             <CardHeader title={title} />
             <CardFailure
               subject={title}
-              message="This card could not be shown"
+              message={t`This card could not be shown`}
               onRetry={resetErrorBoundary}
             />
           </>

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
-import { getAreaName } from '../../../../domain/places/areas';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { Flag } from '../../atoms/Common/Flag';
 import { PickerButton } from '../../molecules/Common/PickerButton';
 import { CountryPickerSheet } from '../Sheet/CountryPickerSheet';
+import { useSheet } from '../../../hooks/App/useSheet';
+import { getAreaName } from '../../../i18n/placeNames';
 
 interface Props {
   areaCodes: readonly string[];
@@ -11,16 +13,16 @@ interface Props {
 }
 
 export function CountryPicker(props: Props): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   return (
     <>
       <PickerButton
-        label="Country"
+        label={t`Country`}
         title={getAreaName(props.selectedCode)}
         leading={<Flag code={props.selectedCode} size={15} />}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      {isOpen && <CountryPickerSheet {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && <CountryPickerSheet {...props} onClose={closeSheet} />}
     </>
   );
 }

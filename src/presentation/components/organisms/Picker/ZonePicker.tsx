@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Country } from '../../../../domain/places/Country';
 import { useZone } from '../../../hooks/Prices/useZone';
@@ -6,6 +7,8 @@ import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { PickerButton } from '../../molecules/Common/PickerButton';
 import { ZonePickerSheet } from '../Sheet/ZonePickerSheet';
+import { useSheet } from '../../../hooks/App/useSheet';
+import { getZoneName } from '../../../i18n/placeNames';
 
 interface Props {
   country: Country;
@@ -14,18 +17,20 @@ interface Props {
 /** Names the bidding zone, and asks until the user has chosen. Empty for a country with one zone. */
 export function ZonePicker({ country }: Props): ReactElement | null {
   const { zone, isUndecided } = useZone(country);
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   if (!zone || country.zones.length === 1) return null;
   return (
     <View style={styles.picker}>
-      {isUndecided && <AppText variant="label">Prices differ by zone. Which is yours?</AppText>}
+      {isUndecided && (
+        <AppText variant="label">{t`Prices differ by zone. Which is yours?`}</AppText>
+      )}
       <PickerButton
-        label="Price zone"
-        title={zone.name}
+        label={t`Price zone`}
+        title={getZoneName(zone.code)}
         leading={<Icon name="location-outline" size={16} />}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      {isOpen && <ZonePickerSheet country={country} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ZonePickerSheet country={country} onClose={closeSheet} />}
     </View>
   );
 }

@@ -1,4 +1,12 @@
-import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  Children,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
@@ -18,6 +26,9 @@ const FIRST_SCREENFUL_CARD_COUNT = 3;
 export function ScreenCardList({ children, ref }: Props): ReactElement {
   const { isRefreshing, refreshScreen } = useScreenStatus();
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlatList>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
+  useScrollToTop(listRef);
   return (
     <FlatList
       data={Children.toArray(children) as ReactElement[]}
@@ -25,7 +36,7 @@ export function ScreenCardList({ children, ref }: Props): ReactElement {
       initialNumToRender={FIRST_SCREENFUL_CARD_COUNT}
       // A card can hold an open sheet, which Android dismisses when the card is detached.
       removeClippedSubviews={false}
-      ref={ref}
+      ref={listRef}
       testID="screen-scroll-view"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +44,7 @@ export function ScreenHeader({
           <IconButton
             isFilled
             icon="chevron-back"
-            label="Back"
+            label={t({ message: 'Back', comment: 'Button that returns to the previous screen' })}
             onPress={() => navigation.goBack()}
           />
         )}
@@ -61,13 +62,13 @@ export function ScreenHeader({
             <IconButton
               isFilled
               icon="layers-outline"
-              label="Reserves"
+              label={t`Reserves`}
               onPress={() => navigation.navigate('Reserves')}
             />
             <IconButton
               isFilled
               icon="settings-outline"
-              label="Settings"
+              label={t`Settings`}
               onPress={() => navigation.navigate('Settings')}
             />
           </>

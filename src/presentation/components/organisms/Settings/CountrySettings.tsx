@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { findCountry } from '../../../../domain/places/countries';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
@@ -9,6 +10,8 @@ import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { UserCountrySheet } from '../Sheet/UserCountrySheet';
 import { ZonePickerSheet } from '../Sheet/ZonePickerSheet';
+import { getAreaName, getZoneName } from '../../../i18n/placeNames';
+import { useSheet } from '../../../hooks/App/useSheet';
 
 export function CountrySettings(): ReactElement {
   const { country } = useUserCountry();
@@ -17,42 +20,43 @@ export function CountrySettings(): ReactElement {
   const deviceCountry = useStore(useServices().deviceStore, (state) =>
     findCountry(state.regionCode),
   );
-  const [openSheet, setOpenSheet] = useState<'country' | 'zone' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const deviceRegion = deviceCountry && getAreaName(deviceCountry.code);
+  const countrySheet = useSheet();
+  const zoneSheet = useSheet();
   return (
     <>
       <RowGroup
-        title="Your country"
+        title={t`Your country`}
         footnote={
-          deviceCountry
-            ? `This device's region is ${deviceCountry.name}.`
-            : "This device's region is not covered, so choose a country yourself."
+          deviceRegion
+            ? t`This device's region: ${deviceRegion}.`
+            : t`This device's region is not covered, so choose a country yourself.`
         }
       >
         <ListRow
-          title="Country"
-          value={country.name}
+          title={t`Country`}
+          value={getAreaName(country.code)}
           icon="chevron-forward"
-          onPress={() => setOpenSheet('country')}
+          onPress={countrySheet.openSheet}
         />
         {zone && country.zones.length > 1 && (
           <ListRow
-            title="Price zone"
-            value={zone.name}
-            detail={isUndecided ? 'Shown until you choose your own.' : undefined}
+            title={t`Price zone`}
+            value={getZoneName(zone.code)}
+            detail={isUndecided ? t`Shown until you choose your own.` : undefined}
             icon="chevron-forward"
-            onPress={() => setOpenSheet('zone')}
+            onPress={zoneSheet.openSheet}
           />
         )}
         <ListRow
-          title="Reset to device country"
+          title={t`Reset to device country`}
           icon="refresh"
           isDisabled={countryOverride === null}
           onPress={() => setCountryOverride(null)}
         />
       </RowGroup>
-      {openSheet === 'country' && <UserCountrySheet onClose={closeSheet} />}
-      {openSheet === 'zone' && <ZonePickerSheet country={country} onClose={closeSheet} />}
+      {countrySheet.isOpen && <UserCountrySheet onClose={countrySheet.closeSheet} />}
+      {zoneSheet.isOpen && <ZonePickerSheet country={country} onClose={zoneSheet.closeSheet} />}
     </>
   );
 }

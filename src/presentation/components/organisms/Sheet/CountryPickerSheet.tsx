@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { matchesSearch } from '../../../../domain/shared/textSearch';
-import { getAreaName } from '../../../../domain/places/areas';
 import { Flag } from '../../atoms/Common/Flag';
 import { EmptyState } from '../../molecules/Common/EmptyState';
 import { OptionList } from '../../molecules/Common/OptionList';
 import { SearchField } from '../../molecules/Common/SearchField';
 import { Sheet } from './Sheet';
+import { compareAreaNames, getAreaName } from '../../../i18n/placeNames';
+import { EU_AREA } from '../../../../domain/places/areas';
+import { listAreaSearchFields } from '../../../presenters/Common/areaSearch';
 
 interface Props {
   areaCodes: readonly string[];
@@ -21,32 +24,36 @@ export function CountryPickerSheet({
   onClose,
 }: Props): ReactElement {
   const [search, setSearch] = useState('');
-  const matchingCodes = areaCodes.filter((code) =>
-    matchesSearch(search, [getAreaName(code), code]),
-  );
+  const matchingCodes = areaCodes
+    .filter((code) => matchesSearch(search, listAreaSearchFields(code)))
+    .sort((a, b) => Number(b === EU_AREA) - Number(a === EU_AREA) || compareAreaNames(a, b));
   return (
-    <Sheet isFullHeight title="Choose a country" onClose={onClose}>
-      <SearchField label="Search countries" value={search} onChangeText={setSearch} />
-      {matchingCodes.length === 0 ? (
-        <EmptyState
-          icon="search"
-          title="No country matches"
-          detail="Try its English name or its two-letter code."
-        />
-      ) : (
-        <OptionList
-          label="Countries"
-          options={matchingCodes.map((code) => ({
-            value: code,
-            title: getAreaName(code),
-            leading: <Flag code={code} size={22} />,
-          }))}
-          value={selectedCode}
-          onSelect={(code) => {
-            onSelect(code);
-            onClose();
-          }}
-        />
+    <Sheet isFullHeight title={t`Choose a country`} onClose={onClose}>
+      {(slideAway) => (
+        <>
+          <SearchField label={t`Search countries`} value={search} onChangeText={setSearch} />
+          {matchingCodes.length === 0 ? (
+            <EmptyState
+              icon="search"
+              title={t`No country matches`}
+              detail={t`Try its English name or its two-letter code.`}
+            />
+          ) : (
+            <OptionList
+              label={t`Countries`}
+              options={matchingCodes.map((code) => ({
+                value: code,
+                title: getAreaName(code),
+                leading: <Flag code={code} size={22} />,
+              }))}
+              value={selectedCode}
+              onSelect={(code) => {
+                onSelect(code);
+                slideAway();
+              }}
+            />
+          )}
+        </>
       )}
     </Sheet>
   );

@@ -35,7 +35,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.4}
-      accessibilityLabel={t`Dismiss`}
+      accessibilityLabel={t({
+        message: 'Dismiss',
+        comment: 'Screen reader label of the backdrop that closes a sheet',
+      })}
     />
   );
 }
@@ -45,14 +48,15 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
   const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [closeRequestCount, setCloseRequestCount] = useState(0);
-  const slideAway = (): void => setCloseRequestCount((count) => count + 1);
+  const [isClosing, setIsClosing] = useState(false);
+  // A second request closes at once: a sheet that has not yet moved reports no end of animation.
+  const slideAway = (): void => (isClosing ? onClose() : setIsClosing(true));
 
   // In an effect, so that a choice made in the sheet has rendered before the animation starts.
   useEffect(() => {
     // Unlike `close`, this is not interrupted by a change of the content's or the keyboard's height.
-    if (closeRequestCount > 0) sheetRef.current?.forceClose(CLOSE_ANIMATION);
-  }, [closeRequestCount]);
+    if (isClosing) sheetRef.current?.forceClose(CLOSE_ANIMATION);
+  }, [isClosing]);
 
   const sheet = (
     <BottomSheet
@@ -75,7 +79,11 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       >
         <View testID="sheet" style={[layout.column, styles.content]}>
-          <SheetHeader {...headerProps} closeLabel={t`Close`} onClose={slideAway} />
+          <SheetHeader
+            {...headerProps}
+            closeLabel={t({ message: 'Close', comment: 'Button that closes a sheet' })}
+            onClose={slideAway}
+          />
           <FootnoteColorContext value={palette.textMuted}>
             {typeof children === 'function' ? children(slideAway) : children}
           </FootnoteColorContext>

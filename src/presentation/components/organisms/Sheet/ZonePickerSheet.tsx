@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
 import { useZone } from '../../../hooks/Prices/useZone';
@@ -5,6 +6,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { OptionList } from '../../molecules/Common/OptionList';
 import { palette } from '../../theme/palette';
 import { Sheet } from './Sheet';
+import { getAreaName, getZoneName } from '../../../i18n/placeNames';
 
 interface Props {
   country: Country;
@@ -13,24 +15,32 @@ interface Props {
 
 export function ZonePickerSheet({ country, onClose }: Props): ReactElement {
   const { zone, isUndecided, chooseZone } = useZone(country);
+  const area = getAreaName(country.code);
+  const zoneCount = country.zones.length;
+  const introduction = plural(zoneCount, {
+    one: `${area}: # zone, with its own price.`,
+    other: `${area}: # zones, each with its own price.`,
+  });
   return (
-    <Sheet title="Choose your price zone" onClose={onClose}>
-      <AppText color={palette.textSoft}>
-        {country.name} has {country.zones.length} zones, each with its own price.
-      </AppText>
-      <OptionList
-        label="Price zones"
-        options={country.zones.map(({ code, name }) => ({
-          value: code,
-          title: name,
-          detail: code,
-        }))}
-        value={zone && !isUndecided ? zone.code : null}
-        onSelect={(zoneCode) => {
-          chooseZone(zoneCode);
-          onClose();
-        }}
-      />
+    <Sheet title={t`Choose your price zone`} onClose={onClose}>
+      {(slideAway) => (
+        <>
+          <AppText color={palette.textSoft}>{introduction}</AppText>
+          <OptionList
+            label={t`Price zones`}
+            options={country.zones.map(({ code }) => ({
+              value: code,
+              title: getZoneName(code),
+              detail: code,
+            }))}
+            value={zone && !isUndecided ? zone.code : null}
+            onSelect={(zoneCode) => {
+              chooseZone(zoneCode);
+              slideAway();
+            }}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

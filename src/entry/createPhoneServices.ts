@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { createServices } from '../di/createServices';
 import { createAxiosEnergyApi } from '../infrastructure/api/createAxiosEnergyApi';
 import { systemSharing } from '../infrastructure/sharing/systemSharing';
 import { LANGUAGES } from '../presentation/i18n/languages';
 import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
-import type { AppEnvironment } from './createServices';
+import type { AppServices } from '../presentation/hooks/App/useServices';
 
 /** Mounting Google Maps without a key crashes an Android app. Apple Maps needs no key. */
 function canMountMap(): boolean {
@@ -12,14 +13,12 @@ function canMountMap(): boolean {
 }
 
 /** What the app runs on in a phone build. Only phone entry points may import this module. */
-export function createPhoneEnvironment(): AppEnvironment {
+export function createPhoneServices(): AppServices {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return {
-    api: createAxiosEnergyApi(apiUrl),
+    ...createServices({ api: createAxiosEnergyApi(apiUrl), sharing: systemSharing, clock: Date }),
     SceneMap: canMountMap() ? PhoneSceneMap : null,
-    sharing: systemSharing,
-    clock: Date,
     languages: LANGUAGES,
   };
 }

@@ -10,18 +10,14 @@ import { GenerationMixCard } from './GenerationMixCard';
 import { PriceCard } from './PriceCard';
 import { RenewableShareCard } from './RenewableShareCard';
 
-interface Props {
-  country: Country;
-}
-
 /** The two small cards stack when a title, at the user's text size, does not fit in half a row. */
 const HALF_CARD_TITLE_WIDTH = 92;
 /** A card's padding, border and chevron. */
 const HALF_CARD_INSETS = { compact: 44, regular: 60 };
 const NARROW_SCREEN_WIDTH = 360;
 
-/** A country's six cards, as on the Dashboard and in Country Detail. */
-export function SummaryCards({ country }: Props): ReactElement {
+/** A country's six cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
+export function useSummaryCards(country: Country): ReactElement[] {
   const openScreen = useOpenScreen();
   const { fontScale, width } = useWindowDimensions();
   const isCompact = width < NARROW_SCREEN_WIDTH && fontScale <= 1;
@@ -31,22 +27,20 @@ export function SummaryCards({ country }: Props): ReactElement {
     style: [styles.halfCard, { flexBasis: insets + HALF_CARD_TITLE_WIDTH * fontScale }],
   };
   const { code } = country;
-  return (
-    <>
-      <PriceCard country={country} onOpen={() => openScreen('Prices', code)} />
-      <View style={styles.pair}>
-        <RenewableShareCard
-          country={country}
-          {...halfCardProps}
-          onOpen={() => openScreen('Power', code)}
-        />
-        <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
-      </View>
-      <GasStorageCard country={country} onOpen={() => openScreen('Gas', code)} />
-      <GenerationMixCard country={country} onOpen={() => openScreen('Power', code)} />
-      <FuelCard area={code} onOpen={() => openScreen('Fuel', code)} />
-    </>
-  );
+  return [
+    <PriceCard key="price" country={country} onOpen={() => openScreen('Prices', code)} />,
+    <View key="pair" style={styles.pair}>
+      <RenewableShareCard
+        country={country}
+        {...halfCardProps}
+        onOpen={() => openScreen('Power', code)}
+      />
+      <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
+    </View>,
+    <GasStorageCard key="storage" country={country} onOpen={() => openScreen('Gas', code)} />,
+    <GenerationMixCard key="mix" country={country} onOpen={() => openScreen('Power', code)} />,
+    <FuelCard key="fuel" area={code} onOpen={() => openScreen('Fuel', code)} />,
+  ];
 }
 
 const styles = StyleSheet.create({
