@@ -1,7 +1,6 @@
 // Energy-Charts v2 replies. Each builder gives null when nothing is published for the span.
 import { sum } from 'd3-array';
 import type { Country } from '../../../src/domain/places/Country';
-import { getAreaName } from '../../../src/domain/places/areas';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { MARKET_TIME_ZONE, type TimeSpan } from '../../../src/domain/time/marketTime';
 import { moment } from '../../../src/domain/time/zonedMoment';
@@ -17,6 +16,7 @@ import {
 import type { SampleContext } from '../model/SampleContext';
 import { listIntervalStarts, truncateSpan } from '../model/SampleSeries';
 import type { Technology } from '../model/technologies';
+import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 
 const PUBLICATION_LAG_MS = 150 * MINUTE_MS;
 
@@ -190,7 +190,7 @@ export function buildPhysicalFlowReply(
     const direction = { fromArea, toArea: country.code };
     const { values } = getSampleNetFlow(direction, span, PUBLICATION_LAG_MS, context);
     return {
-      name: fromArea === 'CZ' ? 'Czech Republic' : getAreaName(fromArea),
+      name: fromArea === 'CZ' ? 'Czech Republic' : getProviderCountryName(fromArea),
       // Rows that are not reported yet arrive as 0, not as null.
       values: startsMs.map((_, index) => (values[index] ?? 0) / 1000),
     };

@@ -1,10 +1,11 @@
-import { EU_AREA, getAreaName } from '../../../src/domain/places/areas';
+import { EU_AREA } from '../../../src/domain/places/areas';
 import { addDays } from '../../../src/domain/time/calendar';
 import { findStorageSite } from '../../../server/src/providers/gie/storageSites';
 import { createStorageModel, getNewestStorageDay, getYearlyGasUse } from '../model/gasStorage';
 import { roundTo } from '../model/math';
 import type { SampleContext } from '../model/SampleContext';
 import { SAMPLE_FACILITIES, type SampleFacility } from '../model/storageFacilities';
+import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 
 const GWH_PER_TWH = 1000;
 
@@ -53,7 +54,7 @@ function buildOperatorNodes(country: string, facilities: SampleFacility[]): Agsi
 function buildCountryNode(code: string): AgsiNode {
   const facilities = SAMPLE_FACILITIES.filter(({ country }) => country === code);
   return {
-    name: getAreaName(code),
+    name: getProviderCountryName(code),
     code,
     url: code,
     facilities,

@@ -1,6 +1,6 @@
 import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
 import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
-import type { FeedState } from '../../../src/domain/sources/providerState';
+import { getWorstState, type FeedState } from '../../../src/domain/sources/providerState';
 import type { Queryable } from '../database/pool';
 import { ALL_AREAS } from '../providers/endpoint';
 import type { Settings } from '../settings';
@@ -24,11 +24,6 @@ function getCurrentState(state: TargetState, nowMs: number): FeedState {
   const { current } = state;
   if (current.failureCount > 0 || isCallOverdue(state, nowMs)) return 'failing';
   return current.succeededMs === null ? 'loading' : 'ok';
-}
-
-function getWorstState(states: FeedState[]): FeedState {
-  if (states.includes('failing')) return 'failing';
-  return states.includes('loading') ? 'loading' : 'ok';
 }
 
 function listOverdueAreas(feed: Feed, overdueTargets: string[]): string[] {

@@ -18,6 +18,7 @@ import {
   parseEnd,
   parseStart,
 } from '../../api/parameters';
+import { getProviderCountryName } from '../../providers/shared/countryNames';
 
 const DAY_COUNTS = {
   interval: { default: 3, max: 35 },
@@ -51,7 +52,9 @@ function resolveZone(country: Country, zoneCode: string | undefined): string | n
   const zoneCodes = country.zones.map(({ code }) => code).join(', ');
   throw createParameterProblem(
     'zone',
-    zoneCodes ? `expected one of ${zoneCodes}` : `${country.name} has no bidding zone`,
+    zoneCodes
+      ? `expected one of ${zoneCodes}`
+      : `${getProviderCountryName(country.code)} has no bidding zone`,
   );
 }
 

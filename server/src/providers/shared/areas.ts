@@ -1,6 +1,7 @@
-import { NEIGHBOURS, findArea, findZone } from '../../../../src/domain/places/areas';
+import { findArea, findZone } from '../../../../src/domain/places/areas';
 import { COUNTRIES, findCountry } from '../../../../src/domain/places/countries';
 import { ProviderError } from '../ProviderError';
+import { PROVIDER_COUNTRY_NAMES } from './countryNames';
 import { normalizeLabel, quoteText } from './text';
 
 export const ZONE_CODES: readonly string[] = [
@@ -11,19 +12,10 @@ export const GENERATION_COUNTRY_CODES: readonly string[] = COUNTRIES.filter(
   (country) => country.hasGeneration,
 ).map((country) => country.code);
 
-const ALTERNATIVE_NAMES = [
-  { code: 'BA', name: 'Bosnia-Herzegovina' },
-  { code: 'CZ', name: 'Czech Republic' },
-  { code: 'GB', name: 'Great Britain' },
-  { code: 'SK', name: 'Slovak Republic' },
-  { code: 'TR', name: 'Türkiye' },
-];
-
 const CODES_BY_NAME = new Map(
-  [...COUNTRIES, ...NEIGHBOURS, ...ALTERNATIVE_NAMES].map(({ code, name }) => [
-    normalizeLabel(name),
-    code,
-  ]),
+  Object.entries(PROVIDER_COUNTRY_NAMES).flatMap(([code, names]) =>
+    names.map((name) => [normalizeLabel(name), code]),
+  ),
 );
 
 /** Looks up a country's English name, in any letter case and spacing. */
