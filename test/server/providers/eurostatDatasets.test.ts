@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import {
   eurostatCoal,
+  eurostatGasConsumption,
   eurostatHouseholdPrices,
   eurostatOil,
 } from '../../../server/src/providers/eurostat/endpoints';
@@ -9,6 +10,7 @@ import { AUTUMN_CLOCK_CHANGE, SETTINGS, createDecoder, matchError } from './supp
 import {
   COAL_DIMENSIONS,
   EMERGENCY_OIL_DIMENSIONS,
+  GAS_DIMENSIONS,
   HOUSEHOLD_DIMENSIONS,
   OIL_STOCK_DIMENSIONS,
   buildDataset,
@@ -167,6 +169,21 @@ describe('Eurostat household prices', () => {
     it(`refuses ${name}=${code}`, async () => {
       const reply = buildDataset({ ...HOUSEHOLD_DIMENSIONS, [name]: [code] }, { 0: 0.39 });
       await assert.rejects(decodeOne(reply), matchError('permanent', new RegExp(`no ${name}`)));
+    });
+  }
+});
+
+describe("Eurostat's update time", () => {
+  for (const [endpoint, kind, dimensions] of [
+    [eurostatGasConsumption, 'gas-consumption', GAS_DIMENSIONS],
+    [eurostatCoal, 'coal', COAL_DIMENSIONS],
+    [eurostatOil, 'oil', EMERGENCY_OIL_DIMENSIONS],
+    [eurostatHouseholdPrices, 'household-prices', HOUSEHOLD_DIMENSIONS],
+  ] as const) {
+    it(`dates a batch of ${kind}`, async () => {
+      const dataset = buildDataset(dimensions, { 0: 1 }, { updated: '2026-10-23T23:00:00+0200' });
+      const { revisedAtMs } = await createDecoder(endpoint, kind).decodeOne(dataset);
+      assert.equal(revisedAtMs, Date.parse('2026-10-23T21:00Z'));
     });
   }
 });
