@@ -11,12 +11,13 @@ function listFieldPaths(schema: z.ZodObject): FieldPath[] {
 
 function readCell(row: object, path: FieldPath): CsvCell {
   const value = path.reduce<unknown>((parent, name) => Reflect.get(parent as object, name), row);
-  return Array.isArray(value) ? value.join(' ') : ((value ?? null) as CsvCell);
+  if (!Array.isArray(value)) return (value ?? null) as CsvCell;
+  return typeof value[0] === 'object' ? JSON.stringify(value) : value.join(' ');
 }
 
 /**
  * The columns come from `rowSchema`, so they do not depend on the rows. A nested field becomes
- * `gasFill.value`, and a list one space-separated cell.
+ * `gasFill.value`, a list of values one space-separated cell, and a list of objects one JSON cell.
  */
 export function formatRowsAsCsv(rowSchema: z.ZodObject, rows: readonly object[]): string {
   const paths = listFieldPaths(rowSchema);

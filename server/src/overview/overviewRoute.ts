@@ -1,31 +1,43 @@
 import { z } from 'zod';
 import { overviewRowSchema } from '../../../src/domain/ranking/OverviewRow';
-import { EU_COUNTRIES } from '../../../src/domain/places/countries';
+import type { Country } from '../../../src/domain/places/Country';
+import { EU_AREA } from '../../../src/domain/places/areas';
+import { COUNTRIES, EU_COUNTRIES } from '../../../src/domain/places/countries';
 import { getGenerationTopic, getPricesTopic, type ChangeTopic } from '../datasets/changes';
 import { readOverview } from './readOverview';
 import { defineDataRoute } from '../api/DataRoute';
+import { createChoiceParameter } from '../api/parameters';
 
-const TOPICS: ChangeTopic[] = [
-  'gas',
-  'household-prices',
-  'fuel',
-  ...EU_COUNTRIES.map(({ code }) => getGenerationTopic(code)),
-  ...EU_COUNTRIES.flatMap(({ biddingZone }) => (biddingZone ? getPricesTopic(biddingZone) : [])),
-];
+function listTopics(countries: readonly Country[]): ChangeTopic[] {
+  return [
+    'gas',
+    'household-prices',
+    'fuel',
+    ...countries.map(({ code }) => getGenerationTopic(code)),
+    ...countries.flatMap(({ zones }) => zones.map(({ code }) => getPricesTopic(code))),
+  ];
+}
 
 export const overviewRoute = defineDataRoute({
   path: '/overview',
   summary: 'The latest figures of every EU state',
   description:
     'Each figure has its `period`, and a `reason` when it is missing or cannot be ranked against the others.',
-  parameters: z.object({}),
-  rowSchema: overviewRowSchema,
-  createQuery: (_parameters, { database, settings, nowMs }) => ({
-    topics: TOPICS,
-    feed: { dataset: 'generation' },
-    read: () =>
-      readOverview(database, { nowMs, includeRestricted: settings.RESTRICTED_PRICES === 'serve' }),
-    isEmpty: ({ rows, sources }) =>
-      sources.length === 0 && rows.every(({ price }) => price.reason !== 'withheld'),
+  parameters: z.object({
+    area: createChoiceParameter([EU_AREA, 'all'])
+      .optional()
+      .describe('`all` adds Norway and Switzerland. Defaults to `EU`'),
   }),
+  rowSchema: overviewRowSchema,
+  createQuery: ({ area }, { database, settings, nowMs }) => {
+    const countries = area === 'all' ? COUNTRIES : EU_COUNTRIES;
+    const includeRestricted = settings.RESTRICTED_PRICES === 'serve';
+    return {
+      topics: listTopics(countries),
+      feed: { dataset: 'generation' },
+      read: () => readOverview(database, { countries, nowMs, includeRestricted }),
+      isEmpty: ({ rows, sources }) =>
+        sources.length === 0 && rows.every(({ price }) => price.reason !== 'withheld'),
+    };
+  },
 });

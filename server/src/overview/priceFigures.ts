@@ -1,16 +1,13 @@
 import type { Country } from '../../../src/domain/places/Country';
 import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
 import type { ProviderId } from '../../../src/domain/sources/Provider';
-import { EU_COUNTRIES } from '../../../src/domain/places/countries';
 import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
 import { createMissingFigure } from '../../../src/domain/ranking/ranking';
 import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import type { Queryable } from '../database/pool';
 import { readNewestHouseholdPrices } from '../datasets/household-prices/householdPriceStore';
 import { readNormallyOpenSources } from '../datasets/prices/zoneLicences';
-import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
-
-const DEFAULT_ZONES = EU_COUNTRIES.flatMap((country) => country.biddingZone ?? []);
+import type { FigureGroup } from './figures';
 
 interface DailyMeanRecord {
   zone: string;
@@ -22,9 +19,11 @@ interface DailyMeanRecord {
 
 export async function readPriceFigures(
   database: Queryable,
+  countries: readonly Country[],
   nowMs: number,
   includeRestricted: boolean,
-): Promise<FigureGroup<'price'>> {
+): Promise<FigureGroup<'price' | 'zonePrices'>> {
+  const zoneCodes = [...new Set(countries.flatMap(({ zones }) => zones.map(({ code }) => code)))];
   const today = getMarketDate(nowMs);
   const span = getMarketDaySpan(today);
   const { rows: means } = await database.query<DailyMeanRecord>(
@@ -32,13 +31,13 @@ export async function readPriceFigures(
             eur_per_mwh AS "eurPerMWh", providers
      FROM price_days
      WHERE zone = ANY($1) AND start_at = $2`,
-    [DEFAULT_ZONES, new Date(span.startMs)],
+    [zoneCodes, new Date(span.startMs)],
   );
-  const openSources = await readNormallyOpenSources(database, DEFAULT_ZONES, span);
+  const openSources = await readNormallyOpenSources(database, zoneCodes, span);
   const servedMeans = means.filter((mean) => mean.includesRestricted === includeRestricted);
   const requiredMinutes = getRequiredMinutes(today);
 
-  function getPriceFigure({ biddingZone }: Country): OverviewFigure {
+  function getPriceFigure(biddingZone: string | null): OverviewFigure {
     if (biddingZone === null) return createMissingFigure('no-market');
     const mean = servedMeans.find(({ zone }) => zone === biddingZone);
     if (!mean) {
@@ -54,14 +53,18 @@ export async function readPriceFigures(
 
   return {
     sources: servedMeans.flatMap((mean) => mean.providers),
-    getFigures: (country) => ({ price: getPriceFigure(country) }),
+    getFigures: ({ biddingZone, zones }) => ({
+      price: getPriceFigure(biddingZone),
+      zonePrices: zones.map(({ code }) => ({ zone: code, ...getPriceFigure(code) })),
+    }),
   };
 }
 
 export async function readHouseholdPriceFigures(
   database: Queryable,
+  countryCodes: readonly string[],
 ): Promise<FigureGroup<'householdPrice'>> {
-  const prices = await readNewestHouseholdPrices(database, EU_COUNTRY_CODES);
+  const prices = await readNewestHouseholdPrices(database, countryCodes);
   return {
     sources: prices.length > 0 ? ['eurostat'] : [],
     getFigures({ code }) {

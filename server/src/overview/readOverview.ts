@@ -6,26 +6,30 @@ import { readGasFigures } from './gasFigures';
 import { readHouseholdPriceFigures, readPriceFigures } from './priceFigures';
 import { readRenewableFigures } from './renewableFigures';
 import { toReadResult, type ReadResult } from '../datasets/shared/results';
+import type { Country } from '../../../src/domain/places/Country';
 
 export interface OverviewQuery {
+  /** Defaults to the member states. */
+  countries?: readonly Country[];
   nowMs: number;
   includeRestricted: boolean;
 }
 
-/** One row per EU state, in order of name. `sources` is empty when no state has any figure. */
+/** One row per country. `sources` is empty when no country has any figure. */
 export async function readOverview(
   database: Queryable,
-  { nowMs, includeRestricted }: OverviewQuery,
+  { countries = EU_COUNTRIES, nowMs, includeRestricted }: OverviewQuery,
 ): Promise<ReadResult<OverviewRow>> {
+  const countryCodes = countries.map(({ code }) => code);
   const groups = await Promise.all([
     readGasFigures(database, nowMs),
-    readRenewableFigures(database, nowMs),
-    readPriceFigures(database, nowMs, includeRestricted),
-    readHouseholdPriceFigures(database),
+    readRenewableFigures(database, countryCodes, nowMs),
+    readPriceFigures(database, countries, nowMs, includeRestricted),
+    readHouseholdPriceFigures(database, countryCodes),
     readFuelFigures(database),
   ]);
   const [gas, renewables, prices, householdPrices, fuel] = groups;
-  const rows = EU_COUNTRIES.map((country) => ({
+  const rows = countries.map((country) => ({
     country: country.code,
     ...gas.getFigures(country),
     ...renewables.getFigures(country),

@@ -9,6 +9,7 @@ import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
 import { createMissingFigure, createShareFigure } from '../../../src/domain/ranking/ranking';
 import {
   chooseObservations,
+  findRankingPeriod,
   RANKING_TOLERANCE_MS,
 } from '../../../src/domain/ranking/rankingPeriod';
 import { groupBy } from '../../../src/domain/shared/groupBy';
@@ -35,8 +36,12 @@ function selectCandidateHours<Hour extends StoredMix>(hours: readonly Hour[]): H
 }
 
 /** Each state's whole hour nearest to the ranking hour, from the provider of its 24h range. */
-async function readRankingHours(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
-  const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '24h', nowMs);
+async function readRankingHours(
+  database: Queryable,
+  countryCodes: readonly string[],
+  nowMs: number,
+): Promise<ChosenMix[]> {
+  const providers = await chooseGenerationProviders(database, countryCodes, '24h', nowMs);
   const selections = providers.map((choice) => {
     const endMs = floorInstant(choice.reportedUntilMs, HOUR_MS);
     return { ...choice, startMs: endMs - DAY_MS, endMs };
@@ -44,8 +49,13 @@ async function readRankingHours(database: Queryable, nowMs: number): Promise<Cho
   const wholeHours = (await readMixes(database, 'hour', selections))
     .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
     .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
+  const candidateHours = selectCandidateHours(wholeHours);
+  // Only member states decide the hour, so that their figures do not depend on `countryCodes`.
+  const rankingHour =
+    findRankingPeriod(candidateHours.filter(({ country }) => EU_COUNTRY_CODES.includes(country))) ??
+    findRankingPeriod(candidateHours);
   return [
-    ...chooseObservations(selectCandidateHours(wholeHours), RANKING_TOLERANCE_MS.hour).values(),
+    ...chooseObservations(candidateHours, RANKING_TOLERANCE_MS.hour, rankingHour).values(),
   ].map(({ observation, isRanked }) => ({
     ...observation,
     reason: isRanked ? null : 'other-period',
@@ -53,11 +63,15 @@ async function readRankingHours(database: Queryable, nowMs: number): Promise<Cho
 }
 
 /** Each state's mean of yesterday, from the provider of its 7d range. */
-async function readYesterday(database: Queryable, nowMs: number): Promise<ChosenMix[]> {
+async function readYesterday(
+  database: Queryable,
+  countryCodes: readonly string[],
+  nowMs: number,
+): Promise<ChosenMix[]> {
   const yesterday = addDays(getMarketDate(nowMs), -1);
   const span = getMarketDaySpan(yesterday);
   const requiredMinutes = getRequiredMinutes(yesterday);
-  const providers = await chooseGenerationProviders(database, EU_COUNTRY_CODES, '7d', nowMs);
+  const providers = await chooseGenerationProviders(database, countryCodes, '7d', nowMs);
   const selections = providers.map((choice) => ({ ...choice, ...span }));
   return (await readMixes(database, 'day', selections)).map((day) => ({
     ...day,
@@ -84,11 +98,12 @@ function getDayShareFigure(days: readonly ChosenMix[], country: Country): Overvi
 
 export async function readRenewableFigures(
   database: Queryable,
+  countryCodes: readonly string[],
   nowMs: number,
 ): Promise<FigureGroup<'renewableShare' | 'renewableShareYesterday'>> {
   const [hours, days] = await Promise.all([
-    readRankingHours(database, nowMs),
-    readYesterday(database, nowMs),
+    readRankingHours(database, countryCodes, nowMs),
+    readYesterday(database, countryCodes, nowMs),
   ]);
   return {
     sources: [...hours, ...days].map((mix) => mix.provider),

@@ -42,6 +42,6 @@ export interface EnergyApi {
   getCoal(parameters: { country?: string }): Promise<ApiResponse<CoalStock>>;
   getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;
   getFuel(parameters: { country: string; from?: string }): Promise<ApiResponse<FuelPrice>>;
-  getOverview(): Promise<ApiResponse<OverviewRow>>;
+  getOverview(parameters: { area: 'EU' | 'all' }): Promise<ApiResponse<OverviewRow>>;
   getSources(): Promise<ApiResponse<FeedStatus>>;
 }

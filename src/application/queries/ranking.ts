@@ -5,5 +5,5 @@ export const OVERVIEW_QUERY: Query<OverviewRow> = {
   key: 'overview',
   freshForMs: FRESHNESS_MS.live,
   rowSchema: overviewRowSchema,
-  fetchRows: (api) => api.getOverview(),
+  fetchRows: (api) => api.getOverview({ area: 'all' }),
 };

@@ -36,6 +36,8 @@ const detailedFigureSchema = dailyFigureSchema.extend({
   ...COVERAGE_FIELDS,
 });
 
+const priceFigureSchema = dailyFigureSchema.extend({ ...SOURCE_FIELDS, ...COVERAGE_FIELDS });
+
 export const overviewRowSchema = z.object({
   country: z.string(),
   gasFill: dailyFigureSchema
@@ -58,14 +60,16 @@ export const overviewRowSchema = z.object({
   renewableShareYesterday: detailedFigureSchema.describe(
     'Renewable share of generation in %, on a Central European day: renewable over total mean MW',
   ),
-  price: dailyFigureSchema
-    .extend({ ...SOURCE_FIELDS, ...COVERAGE_FIELDS })
-    .describe("The day's mean price in the default zone, in EUR/MWh"),
+  price: priceFigureSchema.describe("The day's mean price in the default zone, in EUR/MWh"),
   householdPrice: dailyFigureSchema
     .extend({ period: halfYearSchema.nullable() })
     .describe('Average household electricity price with taxes, in EUR/kWh'),
   petrol: dailyFigureSchema.describe('Petrol price with taxes in EUR/L, in a bulletin week'),
   diesel: dailyFigureSchema.describe('Diesel price with taxes in EUR/L, in a bulletin week'),
+  zonePrices: z
+    .array(priceFigureSchema.extend({ zone: z.string() }))
+    .optional()
+    .describe('As price, for every bidding zone of the country, the default first'),
 });
 
 export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;

@@ -41,9 +41,9 @@ export function findRankingPeriod(observations: readonly Observation[]): string 
 export function chooseObservations<Item extends Observation>(
   observations: readonly Item[],
   toleranceMs: number,
+  rankingPeriod = findRankingPeriod(observations),
 ): Map<string, RankingChoice<Item>> {
   const choices = new Map<string, RankingChoice<Item>>();
-  const rankingPeriod = findRankingPeriod(observations);
   if (rankingPeriod === null) return choices;
 
   const rankingMs = Date.parse(rankingPeriod);

@@ -41,7 +41,7 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
     getCoal: (parameters) => getRows('/coal', parameters),
     getOil: (parameters) => getRows('/oil', parameters),
     getFuel: (parameters) => getRows('/fuel', parameters),
-    getOverview: () => getRows('/overview'),
+    getOverview: (parameters) => getRows('/overview', parameters),
     getSources: () => getRows('/sources'),
   };
 }
