@@ -8,6 +8,7 @@ const QUALIFIER_LABELS: Record<Qualifier, MessageDescriptor> = {
   partial: msg({ message: 'partial', comment: 'Tag on a figure: hours or borders are missing' }),
   incomplete: msg({ message: 'incomplete', comment: 'Tag on a figure: some output is unreported' }),
   running: msg({ message: 'so far', comment: 'Tag on a figure: its period has not ended' }),
+  preliminary: msg({ message: 'preliminary', comment: 'Tag on a figure: it can still be revised' }),
 };
 
 const CSV_QUALIFIERS: Record<Qualifier, string> = {

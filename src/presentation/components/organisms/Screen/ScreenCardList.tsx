@@ -7,14 +7,18 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
 import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { layout } from '../../theme/layout';
 import { CARD_GAP, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 
-interface Props {
+interface Props extends Pick<
+  FlatListProps<ReactElement>,
+  'initialNumToRender' | 'onScrollToIndexFailed'
+> {
+  gap?: number;
   /** Each direct child, or element of an array, is one item. A fragment is a single item. */
   children: ReactNode;
   ref?: Ref<FlatList>;
@@ -23,7 +27,12 @@ interface Props {
 const FIRST_SCREENFUL_CARD_COUNT = 3;
 
 /** A screen's scrolling cards, with pull-to-refresh. Those that start off screen mount later. */
-export function ScreenCardList({ children, ref }: Props): ReactElement {
+export function ScreenCardList({
+  children,
+  ref,
+  gap = CARD_GAP,
+  ...listProps
+}: Props): ReactElement {
   const { isRefreshing, refreshScreen } = useScreenStatus();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlatList>(null);
@@ -34,6 +43,7 @@ export function ScreenCardList({ children, ref }: Props): ReactElement {
       data={Children.toArray(children) as ReactElement[]}
       renderItem={({ item }) => item}
       initialNumToRender={FIRST_SCREENFUL_CARD_COUNT}
+      {...listProps}
       // A card can hold an open sheet, which Android dismisses when the card is detached.
       removeClippedSubviews={false}
       ref={listRef}
@@ -43,7 +53,7 @@ export function ScreenCardList({ children, ref }: Props): ReactElement {
       contentContainerStyle={[
         layout.column,
         styles.content,
-        { paddingBottom: bottomInset + spacing.xl },
+        { gap, paddingBottom: bottomInset + spacing.xl },
       ]}
       refreshControl={
         <RefreshControl
@@ -59,5 +69,5 @@ export function ScreenCardList({ children, ref }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: CARD_GAP, paddingHorizontal: spacing.lg, paddingTop: CARD_GAP },
+  content: { paddingHorizontal: spacing.lg, paddingTop: CARD_GAP },
 });
