@@ -8,6 +8,7 @@ import {
 import { gieGas } from '../../../server/src/providers/gie/endpoints';
 import { previewBatches } from '../../../server/src/datasets/previewBatches';
 import { listDates } from '../../../src/domain/time/calendar';
+import { DAY_MS } from '../../../src/domain/time/durations';
 import { createDecoder, listValues, matchError } from './support/decode';
 import {
   buildV2Flows,
@@ -31,7 +32,7 @@ describe('a rare impossible value', () => {
   });
 
   it('in a major generation series removes only its interval', async () => {
-    const rows = previewBatches(await generation.decodeAll(faultyGeneration), START_MS);
+    const rows = previewBatches(await generation.decodeAll(faultyGeneration), START_MS + DAY_MS);
     assert.equal(rows.length, 2 * 95);
   });
 
