@@ -42,6 +42,7 @@ export function createServices({
       savePreferences: new SavePreferencesUseCase(preferencesRepository, cache),
     }),
     queryStore: createQueryStore({
+      api,
       fetchQuery: new FetchQueryUseCase(api, cache, clock),
       readCachedQuery: new ReadCachedQueryUseCase(cache),
       cache,

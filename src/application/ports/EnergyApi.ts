@@ -24,13 +24,19 @@ interface PriceParameters extends DateRange {
   step?: 'day';
 }
 
-/** The request never reached the server. Timeouts and error statuses are ordinary errors. */
+/** The request never reached the server. An error status is an ordinary error. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
 }
 
+export class TimeoutError extends Error {
+  override readonly name = 'TimeoutError';
+}
+
 /** The Wattvane server. Rows run oldest first. */
 export interface EnergyApi {
+  /** Resolves if the server can be reached. It reads no data. */
+  checkHealth(): Promise<void>;
   getPrices(parameters: PriceParameters): Promise<ApiResponse<PricePoint>>;
   getGeneration(parameters: {
     country: string;

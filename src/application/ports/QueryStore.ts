@@ -1,8 +1,11 @@
 import type { StoreApi } from 'zustand';
+import type { ObservedResponse } from '../queries/observations';
 import type { Query, QueryData } from '../queries/Query';
 
+export type ConnectionState = 'unknown' | 'online' | 'offline' | 'timing-out';
+
 export interface QueryEntry {
-  data?: QueryData;
+  data?: QueryData & ObservedResponse;
   /** Whether the last request failed. Earlier data is kept. */
   hasFailed?: boolean;
   isRetrying?: boolean;
@@ -11,12 +14,12 @@ export interface QueryEntry {
 export interface QueryState {
   /** By query key, least recently changed first. */
   entries: ReadonlyMap<string, QueryEntry>;
-  isOffline: boolean;
+  connection: ConnectionState;
   /** Keeps the key's entry in memory until the returned function is called. */
   retainEntry(key: string): () => void;
   /**
-   * Shows what is cached, then requests the queries that are stale or have failed, or all of them
-   * with `ignoreFreshness`. Resolves to whether every request succeeded.
+   * Shows what is cached, then requests the queries that are stale, behind or have failed, or all
+   * of them with `ignoreFreshness`. Resolves to whether every request succeeded.
    */
   refreshQueries(
     queries: readonly Query[],

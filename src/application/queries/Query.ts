@@ -1,8 +1,9 @@
 import type { ZodType } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 import type { ApiResponse, EnergyApi } from '../ports/EnergyApi';
+import type { Observation } from './observations';
 
-/** How long a cached reply is used without asking the server again. */
+/** How long a cached response is used without asking the server again. */
 export const FRESHNESS_MS = {
   status: MINUTE_MS,
   live: 15 * MINUTE_MS,
@@ -20,6 +21,10 @@ export interface Query<Row = unknown> {
   freshForMs: number;
   rowSchema: ZodType<Row>;
   fetchRows(api: EnergyApi, nowMs: number): Promise<ApiResponse<Row>>;
+  /** Whether every row has the requested area, step and range. `rows` is not empty. */
+  matchesRequest?(rows: Row[], requestedAtMs: number): boolean;
+  /** The figures that other queries report too. A later response that differs makes this one due. */
+  listObservations?(rows: Row[]): Observation[];
   /** Whether the newest row is older than the provider's usual lag. */
   isDelayed?(newestRow: Row, nowMs: number): boolean;
 }
@@ -41,4 +46,16 @@ export function isDataFresh<Row>(query: Query<Row>, data: QueryData<Row>, nowMs:
   // A negative age means that the device clock was set back, so the real age is unknown.
   const ageMs = nowMs - data.fetchedAtMs;
   return ageMs >= 0 && ageMs < freshForMs;
+}
+
+/** The oldest fetch that is past its freshness, or the newest if none is. Null without data. */
+export function getUpdateTime(
+  shownData: readonly { query: Query; data: QueryData }[],
+  nowMs: number,
+): number | null {
+  if (shownData.length === 0) return null;
+  const staleData = shownData.filter(({ query, data }) => !isDataFresh(query, data, nowMs));
+  return staleData.length > 0
+    ? Math.min(...staleData.map(({ data }) => data.fetchedAtMs))
+    : Math.max(...shownData.map(({ data }) => data.fetchedAtMs));
 }

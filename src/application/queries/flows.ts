@@ -8,5 +8,7 @@ export function createFlowQuery(kind: FlowKind, date?: string): Query<Flow> {
     freshForMs: FRESHNESS_MS.live,
     rowSchema: flowSchema,
     fetchRows: (api) => api.getFlows({ kind, date }),
+    matchesRequest: (rows) =>
+      rows.every((row) => row.kind === kind && row.date === (date ?? rows.at(-1)!.date)),
   };
 }

@@ -10,6 +10,7 @@ export function createFacilityQuery(kind: FacilityKind): Query<Facility> {
     freshForMs: kind === 'gas_storage' ? FRESHNESS_MS.daily : FRESHNESS_MS.weekly,
     rowSchema: facilitySchema,
     fetchRows: (api) => api.getFacilities({ kind }),
+    matchesRequest: (rows) => rows.every((row) => row.kind === kind),
   };
 }
 

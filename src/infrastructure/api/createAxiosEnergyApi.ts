@@ -1,9 +1,15 @@
 import axios, { AxiosError, HttpStatusCode } from 'axios';
-import { NetworkError, type ApiResponse, type EnergyApi } from '../../application/ports/EnergyApi';
+import {
+  NetworkError,
+  TimeoutError,
+  type ApiResponse,
+  type EnergyApi,
+} from '../../application/ports/EnergyApi';
 import { parseDataSourceIds } from '../../domain/sources/Provider';
 import { SECOND_MS } from '../../domain/time/durations';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const HEALTH_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** The media type tells our server's refusal from a 403 sent by a proxy or a captive portal. */
 function isWithheldPrice({ response }: AxiosError): boolean {
@@ -13,26 +19,41 @@ function isWithheldPrice({ response }: AxiosError): boolean {
   );
 }
 
+function convertTransportError(error: AxiosError): Error {
+  const request = `GET ${error.config?.url}`;
+  if (error.code === AxiosError.ERR_NETWORK) return new NetworkError(`${request} failed`);
+  if (error.code === AxiosError.ETIMEDOUT) return new TimeoutError(`${request}: ${error.message}`);
+  return error;
+}
+
 /**
- * The platform's HTTP cache revalidates replies by their ETag. Rows are passed on as received;
+ * The platform's HTTP cache revalidates responses by their ETag. Rows are passed on as received;
  * `FetchQueryUseCase` validates them.
  */
 export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
-  const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+  client.interceptors.response.use(null, (error) => Promise.reject(convertTransportError(error)));
 
   async function getRows<Row>(path: string, params?: object): Promise<ApiResponse<Row>> {
     try {
       const { data, headers } = await client.get<Row[]>(path, { params });
       return { rows: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };
     } catch (error) {
-      if (!axios.isAxiosError(error)) throw error;
-      if (error.code === AxiosError.ERR_NETWORK) throw new NetworkError(`GET ${path} failed`);
-      if (isWithheldPrice(error)) return { rows: [], sourceIds: [], isWithheld: true };
+      if (axios.isAxiosError(error) && isWithheldPrice(error)) {
+        return { rows: [], sourceIds: [], isWithheld: true };
+      }
       throw error;
     }
   }
 
   return {
+    async checkHealth(): Promise<void> {
+      await client.get('/health', { timeout: HEALTH_TIMEOUT_MS });
+    },
     getPrices: (parameters) => getRows('/prices', parameters),
     getGeneration: (parameters) => getRows('/generation', parameters),
     getGas: (parameters) => getRows('/gas', parameters),

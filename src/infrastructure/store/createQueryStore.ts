@@ -1,34 +1,52 @@
 import { createStore } from 'zustand';
 import type { CacheRepository } from '../../application/ports/CacheRepository';
-import { NetworkError } from '../../application/ports/EnergyApi';
+import type { EnergyApi } from '../../application/ports/EnergyApi';
+import { isResponseBehind, type ObservedResponse } from '../../application/queries/observations';
 import { isDataFresh, type Query } from '../../application/queries/Query';
 import type { FetchQueryUseCase } from '../../application/use-cases/FetchQueryUseCase';
 import type { ReadCachedQueryUseCase } from '../../application/use-cases/ReadCachedQueryUseCase';
 import type { Clock } from '../../domain/time/Clock';
 import type { QueryEntry, QueryState, QueryStore } from '../../application/ports/QueryStore';
+import {
+  classifyRequestError,
+  createConnectionMonitor,
+  type ConnectionState,
+} from './createConnectionMonitor';
 
-/** How many replies that no screen shows stay in memory. The rest are in the device cache. */
+/** How many responses that no screen shows stay in memory. The rest are in the device cache. */
 const MAX_UNUSED_ENTRIES = 24;
 
-type Outcome = 'success' | 'network-error' | 'source-error';
-
 interface Options {
+  api: Pick<EnergyApi, 'checkHealth'>;
   fetchQuery: FetchQueryUseCase;
   readCachedQuery: ReadCachedQueryUseCase;
   cache: CacheRepository;
   clock: Clock;
 }
 
+function addObservations(query: Query, data: QueryData): QueryData & ObservedResponse {
+  return { ...data, observations: query.listObservations?.(data.rows) ?? [] };
+}
+
 export function createQueryStore({
+  api,
   fetchQuery,
   readCachedQuery,
   cache,
   clock,
 }: Options): QueryStore {
   const retainCounts = new Map<string, number>();
-  const pendingRequests = new Map<string, Promise<Outcome>>();
+  const pendingRequests = new Map<string, Promise<boolean>>();
 
   return createStore<QueryState>((set, get) => {
+    const monitor = createConnectionMonitor(api, (connection) => {
+      if (connection === get().connection) return;
+      if (connection !== 'online' || get().connection !== 'offline') return set({ connection });
+      // What failed while offline says nothing about its source.
+      const entries = [...get().entries].map(([key, { data }]) => [key, { data }] as const);
+      set({ connection, entries: new Map(entries) });
+    });
+
     function updateEntry(key: string, changes: QueryEntry): void {
       const entries = new Map(get().entries);
       const entry = { ...entries.get(key), ...changes };
@@ -43,29 +61,42 @@ export function createQueryStore({
       const hasData = (): boolean => get().entries.get(query.key)?.data !== undefined;
       if (hasData()) return;
       const data = await readCachedQuery.execute(query);
-      if (data && !hasData()) updateEntry(query.key, { data });
+      if (data && !hasData()) updateEntry(query.key, { data: addObservations(query, data) });
     }
 
     function isDue(query: Query): boolean {
       const { data, hasFailed } = get().entries.get(query.key) ?? {};
-      return hasFailed || !data || !isDataFresh(query, data, clock.now());
+      if (hasFailed || !data || !isDataFresh(query, data, clock.now())) return true;
+      return (
+        data.observations.length > 0 &&
+        [...get().entries.values()].some(
+          (other) => other.data && isResponseBehind(data, other.data),
+        )
+      );
     }
 
-    async function sendRequest(query: Query): Promise<Outcome> {
+    async function sendRequest(query: Query): Promise<boolean> {
       if (get().entries.get(query.key)?.hasFailed) updateEntry(query.key, { isRetrying: true });
       try {
-        const data = await fetchQuery.execute(query);
+        const data = addObservations(query, await fetchQuery.execute(query));
+        monitor.reportResponse();
         updateEntry(query.key, { data, hasFailed: false, isRetrying: false });
-        return 'success';
+        return true;
       } catch (error) {
+        console.warn(`Query ${query.key} failed: ${String(error)}`);
+        const evidence = classifyRequestError(error);
+        if (evidence === 'online') monitor.reportResponse();
+        // A card waits to learn whether it is offline, but a timeout marks it at once.
+        else if (evidence === 'offline') await monitor.checkConnection();
+        else void monitor.checkConnection();
         updateEntry(query.key, { hasFailed: true, isRetrying: false });
-        return error instanceof NetworkError ? 'network-error' : 'source-error';
+        return false;
       } finally {
         pendingRequests.delete(query.key);
       }
     }
 
-    function requestOnce(query: Query): Promise<Outcome> {
+    function requestOnce(query: Query): Promise<boolean> {
       const request = pendingRequests.get(query.key) ?? sendRequest(query);
       pendingRequests.set(query.key, request);
       return request;
@@ -73,7 +104,7 @@ export function createQueryStore({
 
     return {
       entries: new Map(),
-      isOffline: false,
+      connection: 'unknown',
 
       retainEntry(key): () => void {
         const changeCount = (change: number): void => {
@@ -86,20 +117,24 @@ export function createQueryStore({
       async refreshQueries(queries, options): Promise<boolean> {
         await Promise.all(queries.map(restoreFromCache));
         // Only a request can show that the network is back.
-        const requestsAll = options?.ignoreFreshness || get().isOffline;
+        const requestsAll = options?.ignoreFreshness || get().connection === 'offline';
         const dueQueries = requestsAll ? queries : queries.filter(isDue);
-        if (dueQueries.length === 0) return true;
-
-        const outcomes = await Promise.all(dueQueries.map(requestOnce));
-        const isUnreachable = (): boolean =>
-          outcomes.every((outcome) => outcome === 'network-error');
-        if (isUnreachable() && !get().isOffline) {
-          // One failing route must not read as offline, so the other queries have to fail too.
-          const otherQueries = queries.filter((query) => !dueQueries.includes(query));
-          outcomes.push(...(await Promise.all(otherQueries.map(requestOnce))));
+        if (dueQueries.length === 0) {
+          // As after a start on fresh data, where nothing else would show that the network is down.
+          if (queries.length > 0 && get().connection !== 'online') await monitor.checkConnection();
+          return true;
         }
-        set({ isOffline: isUnreachable() });
-        return outcomes.every((outcome) => outcome === 'success');
+
+        const freshQueries = queries.filter((query) => !dueQueries.includes(query));
+        const results = await Promise.all(
+          dueQueries.map(async (query) => {
+            const hasSucceeded = await requestOnce(query);
+            // This response can show that a fresh one is behind.
+            await Promise.all(freshQueries.filter(isDue).map(requestOnce));
+            return hasSucceeded;
+          }),
+        );
+        return results.every(Boolean);
       },
 
       async clearCache(): Promise<void> {

@@ -7,7 +7,7 @@ import {
   CURRENT_HOUR,
 } from './fixtures';
 
-type MethodName = keyof EnergyApi;
+type MethodName = Exclude<keyof EnergyApi, 'checkHealth'>;
 type Reply<Name extends MethodName> = Awaited<ReturnType<EnergyApi[Name]>>;
 type HandlerResult<Name extends MethodName> = Reply<Name> | Reply<Name>['rows'];
 
@@ -50,6 +50,10 @@ export class StandInEnergyApi implements EnergyApi {
 
   constructor(handlers: Partial<Handlers> = {}) {
     this.handlers = { ...DEFAULT_HANDLERS, ...handlers };
+  }
+
+  async checkHealth() {
+    if (this.isOffline) throw new NetworkError('checkHealth failed');
   }
 
   countCalls(method: MethodName) {

@@ -22,3 +22,9 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jes
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// Many tests fail requests on purpose, and the query store logs each failure.
+const { warn } = console;
+jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+  if (!/^Query \S+ failed/.test(message)) warn(message, ...details);
+});

@@ -6,22 +6,29 @@ import { useDeviceTime } from '../App/useDeviceTime';
 import { useServices } from '../App/useServices';
 
 export interface QueryResult<Row = unknown> {
-  /** Empty until there is a reply. The array keeps its identity until the next reply. */
+  /** Empty until there is a response. The array keeps its identity until the next response. */
   rows: Row[];
   sourceIds: string[];
-  /** Whether a reply, fresh or cached, is at hand. */
+  /** Whether a response, fresh or cached, is at hand. */
   hasResponse: boolean;
-  /** Whether there is neither a reply nor a failure yet. */
+  /** Whether there is neither a response nor a failure yet. */
   isLoading: boolean;
   isRetrying: boolean;
-  /** Whether the last request failed. `rows` then holds the cached reply, if any. */
+  /** Whether the last request failed. `rows` then holds the cached response, if any. */
   hasFailed: boolean;
   isDelayed: boolean;
   isWithheld: boolean;
 }
 
+interface QueryOptions {
+  /** False keeps data that is loaded but not on screen out of "Last updated". */
+  isShown?: boolean;
+}
+
 /** Adds a query to the screen's `QueryScope`, and returns the function that removes it. */
-export const RegisterQueryContext = createContext<((query: Query) => () => void) | null>(null);
+export const RegisterQueryContext = createContext<
+  ((query: Query, isShown: boolean) => () => void) | null
+>(null);
 
 const NO_ITEMS: never[] = [];
 
@@ -37,7 +44,10 @@ function useStableQueries(queries: readonly (Query | null)[]): readonly (Query |
 }
 
 /** As `useQuery`, for a list whose length can change. */
-export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryResult<Row>[] {
+export function useQueries<Row>(
+  queries: readonly (Query<Row> | null)[],
+  { isShown = true }: QueryOptions = {},
+): QueryResult<Row>[] {
   const registerQuery = use(RegisterQueryContext);
   if (!registerQuery) throw new Error('useQuery requires a QueryScope');
   const { nowMs } = useDeviceTime();
@@ -48,9 +58,9 @@ export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryR
 
   const stableQueries = useStableQueries(queries);
   useEffect(() => {
-    const removers = stableQueries.map((query) => query && registerQuery(query));
+    const removers = stableQueries.map((query) => query && registerQuery(query, isShown));
     return () => removers.forEach((removeQuery) => removeQuery?.());
-  }, [stableQueries, registerQuery]);
+  }, [stableQueries, registerQuery, isShown]);
 
   return queries.map((query, index) => {
     const { data, hasFailed = false, isRetrying = false } = entries[index] ?? {};
@@ -73,6 +83,6 @@ export function useQueries<Row>(queries: readonly (Query<Row> | null)[]): QueryR
  * A query's rows, loaded and kept fresh while its screen is in front. Pass null where no such data
  * exists, which gives an empty result and sends no request.
  */
-export function useQuery<Row>(query: Query<Row> | null): QueryResult<Row> {
-  return useQueries([query])[0]!;
+export function useQuery<Row>(query: Query<Row> | null, options?: QueryOptions): QueryResult<Row> {
+  return useQueries([query], options)[0]!;
 }

@@ -2,11 +2,13 @@ import { createContext, use } from 'react';
 
 /** The state of all queries that one screen uses. `QueryScope` provides it. */
 export interface ScreenStatus {
-  /** When the screen last received a reply, or null if it has none. */
+  /** The age of what the screen shows, by `getUpdateTime`. Null if it shows nothing. */
   fetchedAtMs: number | null;
   /** Whether a query has neither data nor a failure yet. */
   isLoading: boolean;
   isOffline: boolean;
+  /** Whether no request gets an answer in time, not even the health check. */
+  isTimingOut: boolean;
   /** Whether a refresh that the user asked for is running. */
   isRefreshing: boolean;
   /** Requests everything again, whatever its freshness, and shows a toast on failure. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
-import { OFFLINE_EMPTY_MESSAGE, SOURCE_UNAVAILABLE_MESSAGE } from '../../../messages';
+import { getOfflineEmptyMessage, getSourceUnavailableMessage } from '../../../messages';
 import { CardFailure } from './CardFailure';
 
 interface Props {
@@ -19,7 +19,7 @@ export function QueryFailure({ subject, queries }: Props): ReactElement | null {
   return (
     <CardFailure
       subject={subject}
-      message={isOffline ? OFFLINE_EMPTY_MESSAGE : SOURCE_UNAVAILABLE_MESSAGE}
+      message={isOffline ? getOfflineEmptyMessage() : getSourceUnavailableMessage()}
       isRetrying={failedQueries.every((query) => query.isRetrying)}
       onRetry={retryFailed}
     />

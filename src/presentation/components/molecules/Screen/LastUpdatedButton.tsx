@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatRecentInstant } from '../../../../domain/format/times';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { ScreenSubtitle } from '../../atoms/Common/ScreenSubtitle';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -9,17 +10,23 @@ import { Touchable } from '../../atoms/Common/Touchable';
 /** When the screen's data was fetched. A tap refreshes, for those who cannot pull. */
 export function LastUpdatedButton(): ReactElement {
   const { fetchedAtMs, isLoading, isRefreshing, refreshScreen } = useScreenStatus();
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
+  const { formatRecentInstant } = useFormatter();
 
   function getText(): string {
-    if (isRefreshing) return 'Refreshing…';
-    if (fetchedAtMs !== null) return `Last updated ${formatRecentInstant(fetchedAtMs, time)}`;
-    return isLoading ? 'Loading…' : 'Not updated yet';
+    if (isRefreshing) return t`Refreshing…`;
+    if (fetchedAtMs === null) return isLoading ? t`Loading…` : t`Not updated yet`;
+    const time = formatRecentInstant(fetchedAtMs, nowMs);
+    return t({
+      message: `Last updated ${time}`,
+      comment: 'Keep it short. time is "14:32" or "5 Jan 14:32"',
+    });
   }
 
+  const status = getText();
   return (
-    <Touchable label={`${getText()}. Refresh`} onPress={refreshScreen} style={styles.button}>
-      <ScreenSubtitle text={getText()} />
+    <Touchable label={t`${status}. Refresh`} onPress={refreshScreen} style={styles.button}>
+      <ScreenSubtitle text={status} />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
@@ -9,7 +10,7 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Query } from '../../../../application/queries/Query';
+import { getUpdateTime, type Query } from '../../../../application/queries/Query';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { RegisterQueryContext } from '../../../hooks/Query/useQuery';
 import { ScreenStatusContext, type ScreenStatus } from '../../../hooks/Query/useScreenStatus';
@@ -25,15 +26,15 @@ interface Props {
  */
 export function QueryScope({ children }: Props): ReactElement {
   const { queryStore, toastStore } = useServices();
-  const [queries, setQueries] = useState<readonly Query[]>([]);
+  const [queries, setQueries] = useState<readonly (Query & { isShown: boolean })[]>([]);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isFocused = useIsFocused();
   const time = useDeviceTime();
 
   const registerQuery = useCallback(
-    (query: Query) => {
+    (query: Query, isShown: boolean) => {
       // A copy, so that two cards with the same query object each remove only their own.
-      const registration = { ...query };
+      const registration = { ...query, isShown };
       const releaseEntry = queryStore.getState().retainEntry(query.key);
       setQueries((current) => [...current, registration]);
       return (): void => {
@@ -52,11 +53,15 @@ export function QueryScope({ children }: Props): ReactElement {
     queryStore,
     useShallow((state) => {
       const entries = queries.map((query) => state.entries.get(query.key));
-      const fetchTimes = entries.flatMap((entry) => entry?.data?.fetchedAtMs ?? []);
+      const shownData = queries.flatMap((query, index) => {
+        const data = entries[index]?.data;
+        return data && query.isShown ? { query, data } : [];
+      });
       return {
-        fetchedAtMs: fetchTimes.length > 0 ? Math.max(...fetchTimes) : null,
+        fetchedAtMs: getUpdateTime(shownData, time.nowMs),
         isLoading: entries.some((entry) => !entry?.data && !entry?.hasFailed),
-        isOffline: state.isOffline && queries.length > 0,
+        isOffline: state.connection === 'offline' && queries.length > 0,
+        isTimingOut: state.connection === 'timing-out' && queries.length > 0,
       };
     }),
   );
@@ -73,10 +78,11 @@ export function QueryScope({ children }: Props): ReactElement {
           .refreshQueries(queries, { ignoreFreshness: true });
         setIsRefreshing(false);
         if (hasSucceeded) return;
-        const cause = queryStore.getState().isOffline
-          ? 'You are offline.'
-          : 'A source is unavailable.';
-        toastStore.getState().showToast(`Refresh failed. ${cause}`);
+        const message =
+          queryStore.getState().connection === 'offline'
+            ? t`Refresh failed. You are offline.`
+            : t`Refresh failed. A source is unavailable.`;
+        toastStore.getState().showToast(message);
       },
     }),
     [summary, isRefreshing, queries, queryStore, toastStore],

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatRecentInstant } from '../../../../domain/format/times';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useScreenStatus } from '../../../hooks/Query/useScreenStatus';
-import { OFFLINE_EMPTY_MESSAGE } from '../../../messages';
+import { getOfflineEmptyMessage } from '../../../messages';
 import { EmptyState } from '../../molecules/Common/EmptyState';
 import { Banner } from '../../molecules/Screen/Banner';
 import { layout } from '../../theme/layout';
@@ -29,18 +30,28 @@ export function ScreenFrame({
 }: Props): ReactElement {
   const route = useRoute();
   const status = useScreenStatus();
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
+  const { formatRecentInstant } = useFormatter();
   const isOffline = status.isOffline && !worksOffline;
   const isEmpty = isOffline && status.fetchedAtMs === null && !status.isLoading;
+
+  function getConnectionNotice(): string | null {
+    if (status.isTimingOut && !worksOffline) return t`No answer. Check your connection.`;
+    if (!isOffline || status.fetchedAtMs === null) return null;
+    const time = formatRecentInstant(status.fetchedAtMs, nowMs);
+    return t({
+      message: `Offline – data from ${time}`,
+      comment: 'time is "14:32" or "5 Jan 14:32"',
+    });
+  }
+
+  const connectionNotice = getConnectionNotice();
   return (
     <View testID={`screen-${route.name}`} style={layout.fill}>
       <ScreenHeader {...headerProps} />
-      {isOffline && status.fetchedAtMs !== null && (
+      {connectionNotice !== null && (
         <View style={[layout.column, styles.banner]}>
-          <Banner
-            icon="cloud-offline-outline"
-            message={`Offline – data from ${formatRecentInstant(status.fetchedAtMs, time)}`}
-          />
+          <Banner icon="cloud-offline-outline" message={connectionNotice} />
         </View>
       )}
       {controls !== undefined && <View style={[layout.column, styles.controls]}>{controls}</View>}
@@ -48,7 +59,7 @@ export function ScreenFrame({
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState
             icon="cloud-offline-outline"
-            title={OFFLINE_EMPTY_MESSAGE}
+            title={getOfflineEmptyMessage()}
             onRetry={status.refreshScreen}
           />
         </ScrollView>
