@@ -1,12 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { getOverview } from './support/overviewFixtures';
-import { pressControl, renderApp, waitForData } from './support/renderApp';
+import { launchWithLink } from './support/openScreen';
+import { pressControl, startApp, waitForData } from './support/renderApp';
 
-async function launchWithLink(url: string) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
-  return renderApp({ handlers: { getOverview } });
-}
+/** Longer than React Navigation's default timeout of 150 ms. */
+const SLOW_NATIVE_RESPONSE_MS = 300;
 
 async function receiveLink(url: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
@@ -50,6 +48,29 @@ test.each(['nowhere', 'power/US', 'power/EU', 'gas/DEU', 'gas/DE/extra', 'prices
     expect(screen.getByTestId('screen-Dashboard')).toBeVisible();
   },
 );
+
+test('a cold start waits for the link, and never shows the Dashboard first', async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockImplementationOnce(
+      () =>
+        new Promise((resolve) => setTimeout(resolve, SLOW_NATIVE_RESPONSE_MS, 'wattvane://gas/FR')),
+    );
+
+  await startApp();
+
+  expect(screen.getByTestId('screen-Gas')).toBeVisible();
+});
+
+test('a cold start whose link cannot be read opens the Dashboard', async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockRejectedValueOnce(new Error('Could not get the initial URL'));
+
+  await startApp();
+
+  expect(screen.getByTestId('screen-Dashboard')).toBeVisible();
+});
 
 test('a query cannot set the country', async () => {
   await launchWithLink('wattvane://country?country=ZZ');

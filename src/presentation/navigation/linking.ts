@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { EU_AREA } from '../../domain/places/areas';
 import { COUNTRIES } from '../../domain/places/countries';
 import type { StackRoutes } from './routes';
@@ -33,6 +34,8 @@ function normalizePath(path: string): string {
 /** Opens links such as `wattvane://gas/FR`. A link that matches nothing opens the Dashboard. */
 export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
   prefixes: ['wattvane://'],
+  // The default drops the link if the native side takes over 150 ms, as it can on a cold start.
+  getInitialURL: () => Linking.getInitialURL().catch(() => null),
   config: {
     initialRouteName: 'Tabs',
     screens: {

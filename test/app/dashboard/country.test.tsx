@@ -43,7 +43,7 @@ test('the chosen country wins over the device region after a restart', async () 
   expect(screen.getByLabelText('Country: France')).toBeVisible();
 });
 
-test("a late reply never shows under another country's name", async () => {
+test("a late response never shows under another country's name", async () => {
   const sendPrice: Record<string, (eurPerMWh: number) => void> = {};
   const getPrices = ({ country }) =>
     new Promise<ReturnType<typeof buildPrices>>((resolve) => {
@@ -59,4 +59,33 @@ test("a late reply never shows under another country's name", async () => {
   await act(async () => sendPrice.DE(111));
 
   expect(screen.getByText('33.30 ct/kWh')).toBeVisible();
+});
+
+test("a Dutch phone in US English is offered its time zone's country in one tap", async () => {
+  await renderApp({ regionCode: 'US', timeZone: 'Europe/Amsterdam' });
+  expect(screen.getByLabelText('Country: Germany')).toBeVisible();
+
+  await pressControl('My country: Netherlands');
+
+  expect(screen.getByLabelText('Country: Netherlands')).toBeVisible();
+  expect(screen.queryByText(/choose your country/)).toBeNull();
+});
+
+test('a time zone outside the supported countries suggests none', async () => {
+  await renderApp({ regionCode: 'US', timeZone: 'Europe/London' });
+
+  expect(screen.getByText(/choose your country/)).toBeVisible();
+  expect(screen.queryByText(/^My country/)).toBeNull();
+});
+
+test.each([
+  ['Czech Republic', 'Czechia'],
+  ['holland', 'Netherlands'],
+])('a search for "%s" finds %s', async (search, name) => {
+  await renderApp();
+  await pressControl(/^Country:/);
+
+  fireEvent.changeText(await screen.findByLabelText('Search countries'), search);
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName(name);
 });

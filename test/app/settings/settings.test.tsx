@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
 import { TEN_PINS } from '../support/overviewFixtures';
 import { getCard, pressControl, renderApp, restartApp, waitForData } from '../support/renderApp';
@@ -76,6 +77,31 @@ test('at the limit, the pin picker disables the other countries and says why', a
   expect(screen.getByText(/limit of 10 pinned countries/)).toBeVisible();
 });
 
+test('two pins swiped away in quick succession both stay deleted', async () => {
+  await renderSettings({ preferences: { pinned: ['FR', 'ES', 'IT'] } });
+  await screen.findByLabelText('Unpin France');
+  // A swipe's worklet captures its callback on release, and calls it when its spring ends.
+  const [finishFirstSwipe, finishSecondSwipe] = screen
+    .UNSAFE_getAllByType(Swipeable)
+    .map((row) => row.props.onSwipeableOpen);
+
+  await act(async () => finishFirstSwipe());
+  await act(async () => finishSecondSwipe());
+  await restartApp();
+  await openSettings();
+
+  expect(await screen.findByLabelText(/^Unpin /)).toHaveAccessibleName('Unpin Italy');
+});
+
+test("a provider's overdue areas are named", async () => {
+  const feed = { ...WORKING_FEED, dataset: 'gas', overdueAreas: ['IT'] };
+  await renderSettings({ handlers: { getSources: () => [feed] } });
+
+  await pressControl(/^GIE AGSI, Partly delayed/);
+
+  expect(screen.getByText('New data is overdue: Italy.')).toBeVisible();
+});
+
 test('clearing the cache empties it and keeps the preferences', async () => {
   await renderSettings({ preferences: { countryOverride: 'FR' } });
 
@@ -112,6 +138,7 @@ test("a provider's sheet gives the server's credit, licence and problem", async 
 
   expect(screen.getByText(FAILING_FEED.credit)).toBeVisible();
   expect(screen.getByText('Licence: Free to use if cited')).toBeVisible();
+  expect(screen.getByText(/^New data is not arriving/)).toBeVisible();
   expect(screen.getByText('Problem: HTTP 502')).toBeVisible();
 });
 

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { getOverview } from './overviewFixtures';
 import { pressControl, renderApp, waitForData } from './renderApp';
 
 const OPENING_CONTROLS = {
@@ -18,6 +20,12 @@ export async function renderScreen(
   await screen.findByTestId(`screen-${name}`);
   await waitForData();
   return app;
+}
+
+/** A cold start from a link. */
+export async function launchWithLink(url: string) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+  return renderApp({ handlers: { getOverview } });
 }
 
 export async function pressAndWait(label: string | RegExp) {
