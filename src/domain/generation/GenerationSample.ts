@@ -51,17 +51,3 @@ export type EnergySource = (typeof ENERGY_SOURCES)[number];
 export type IncompleteReason = (typeof INCOMPLETE_REASONS)[number];
 export type GenerationRange = (typeof GENERATION_RANGES)[number];
 export type GenerationSample = z.infer<typeof generationSampleSchema>;
-
-export const ENERGY_SOURCE_NAMES: Record<EnergySource, string> = {
-  solar: 'Solar',
-  wind_onshore: 'Wind onshore',
-  wind_offshore: 'Wind offshore',
-  hydro: 'Hydro',
-  biomass: 'Biomass',
-  nuclear: 'Nuclear',
-  gas: 'Gas',
-  coal: 'Coal',
-  lignite: 'Lignite',
-  oil: 'Oil',
-  other: 'Other',
-};

@@ -7,11 +7,11 @@ import { countMinutes, getMarketDate, getMarketDaySpan, type TimeSpan } from '..
 import { RANGE_DAY_COUNTS } from '../time/ranges';
 import { groupIntoSlots, listMarketDays, type MarketDay } from '../time/slots';
 import { isPartialDay } from '../time/dayCoverage';
-import { groupIntervals } from './generation';
+import { groupIntervals, isIncomplete } from './generation';
 import { rollUpIntervals, type MixInterval } from './generationRollup';
 import { splitSpan } from '../prices/prices';
 
-interface GenerationSlot extends TimeSpan {
+export interface GenerationSlot extends TimeSpan {
   /** The mean over the reported part of the slot. Null is a gap. */
   mean: MixInterval | null;
   qualifier: Extract<Qualifier, 'partial' | 'running'> | null;
@@ -23,13 +23,19 @@ export interface GenerationDay extends GenerationSlot, MarketDay {}
 export interface GenerationHistory<Slot extends GenerationSlot = GenerationSlot | GenerationDay> {
   slots: Slot[];
   reportedUntilMs: number;
+  /** `reportedUntilMs` where it is exact. Null for daily rows, which can hide a gap. */
+  cutOffMs: number | null;
   /** The mean over all reported time, so that its shares are energy over energy. */
   mean: MixInterval;
 }
 
 type TimedMix = MixInterval & TimeSpan;
 
-/** An interval without `minutes` lasts as long as the shortest step in the reply. */
+export function isSlotIncomplete({ mean }: GenerationSlot): boolean {
+  return mean !== null && isIncomplete(mean);
+}
+
+/** An interval without `minutes` lasts as long as the shortest step in the response. */
 function listTimedMixes(samples: readonly GenerationSample[], range: GenerationRange): TimedMix[] {
   const intervals = groupIntervals(samples);
   const stepsMs = pairs(intervals, (previous, next) => next.startMs - previous.startMs);
@@ -71,12 +77,15 @@ function toSlot<Span extends TimeSpan>(
 function createHistory<Span extends TimeSpan>(
   spans: readonly Span[],
   mixes: readonly TimedMix[],
+  range: GenerationRange,
 ): GenerationHistory<Span & GenerationSlot> {
   const slots = groupIntoSlots(spans, mixes).map((group, index) => toSlot(spans[index]!, group));
   const means = slots.flatMap((slot) => slot.mean ?? []);
+  const reportedUntilMs = mixes.at(-1)!.endMs;
   return {
     slots,
-    reportedUntilMs: mixes.at(-1)!.endMs,
+    reportedUntilMs,
+    cutOffMs: range === '1y' ? null : reportedUntilMs,
     mean: rollUpIntervals(means[0]!.startMs, means),
   };
 }
@@ -103,6 +112,7 @@ export function getDailyGeneration(
   const history = createHistory(
     listMarketDays(getMarketDate(newest.startMs), RANGE_DAY_COUNTS[range]),
     mixes,
+    range,
   );
   return {
     ...history,
@@ -125,5 +135,5 @@ export function getGenerationHistory(
   const stepMs = range === '24h' ? shortest.minutes * MINUTE_MS : HOUR_MS;
   const endMs = Math.ceil(mixes.at(-1)!.endMs / stepMs) * stepMs;
   const startMs = endMs - RANGE_DAY_COUNTS[range] * DAY_MS;
-  return createHistory(splitSpan({ startMs, endMs }, stepMs), mixes);
+  return createHistory(splitSpan({ startMs, endMs }, stepMs), mixes, range);
 }

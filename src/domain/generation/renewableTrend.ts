@@ -1,13 +1,17 @@
 import { greatest, least } from 'd3-array';
 import type { GenerationRange, GenerationSample } from './GenerationSample';
 import { getRenewableShare, isRepresentative } from './generation';
-import { getDailyGeneration, type GenerationDay } from './generationHistory';
+import {
+  getDailyGeneration,
+  type GenerationDay,
+  type GenerationHistory,
+} from './generationHistory';
 
 export interface DailyShare extends GenerationDay {
   sharePct: number | null;
 }
 
-export interface RenewableTrend {
+export interface RenewableTrend extends Pick<GenerationHistory, 'cutOffMs' | 'mean'> {
   days: DailyShare[];
   /** The newest whole, representative day, or else the newest with a share. */
   headlineDay: DailyShare;
@@ -45,5 +49,7 @@ export function getRenewableTrend(
     highestDay: greatest(wholeDays, (day) => day.sharePct),
     periodSharePct: getRenewableShare(history.mean.mix),
     reportedDayCount: reportedDays.length,
+    cutOffMs: history.cutOffMs,
+    mean: history.mean,
   };
 }

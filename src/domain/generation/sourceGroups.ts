@@ -1,24 +1,24 @@
 import { getShare, RENEWABLE_SOURCES, sumSources, type GenerationMix } from './generation';
 
 const SOURCE_GROUPS = [
-  { name: 'Renewable', sources: RENEWABLE_SOURCES },
-  { name: 'Nuclear', sources: ['nuclear'] },
-  { name: 'Fossil', sources: ['gas', 'coal', 'lignite', 'oil'] },
-  { name: 'Other', sources: ['other'] },
+  { group: 'renewable', sources: RENEWABLE_SOURCES },
+  { group: 'nuclear', sources: ['nuclear'] },
+  { group: 'fossil', sources: ['gas', 'coal', 'lignite', 'oil'] },
+  { group: 'other', sources: ['other'] },
 ] as const;
 
-export type SourceGroupName = (typeof SOURCE_GROUPS)[number]['name'];
+export type SourceGroup = (typeof SOURCE_GROUPS)[number]['group'];
 
 export interface GroupShare {
-  name: SourceGroupName;
+  group: SourceGroup;
   /** Null where none of the group's sources was reported. */
   mw: number | null;
   sharePct: number | null;
 }
 
 export function listGroupShares(mix: GenerationMix): GroupShare[] {
-  return SOURCE_GROUPS.map(({ name, sources }) => ({
-    name,
+  return SOURCE_GROUPS.map(({ group, sources }) => ({
+    group,
     mw: sumSources(mix, sources),
     sharePct: getShare(mix, sources),
   }));

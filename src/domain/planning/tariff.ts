@@ -6,26 +6,27 @@ import { shiftDecimal } from '../shared/decimal';
 export const TARIFF_DECIMALS = 2;
 
 /** The limit of both fields: 100 ct/kWh of fees, and 100% of VAT. */
-const MAX_TARIFF_VALUE = 100;
+export const MAX_TARIFF_VALUE = 100;
 
-/** Typed text as a number with a decimal point or comma. Empty text is null: not entered. */
+export type TariffInputError = 'ambiguous' | 'not-a-number' | 'too-precise' | 'out-of-range';
+
+function toIssue(error: TariffInputError): { error: TariffInputError } {
+  return { error };
+}
+
+/**
+ * Typed text as a number with a decimal point or comma. Empty text is null: not entered. Each
+ * issue's message is a `TariffInputError`.
+ */
 export const tariffInputSchema = z
   .string()
   .trim()
-  .refine((text) => !/^[1-9]\d{0,2}[.,]\d{3}$/.test(text), {
-    error: 'That could mean thousands or decimals. Use at most two decimals.',
-  })
-  .regex(
-    /^(\d+[.,]?\d*|[.,]\d+)?$/,
-    `Enter a number from 0 to ${MAX_TARIFF_VALUE}, such as 17.2 or 17,2.`,
-  )
-  .refine((text) => !/[.,]\d{3}/.test(text), { error: 'Use at most two decimals.' })
+  .refine((text) => !/^[1-9]\d{0,2}[.,]\d{3}$/.test(text), toIssue('ambiguous'))
+  .regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, toIssue('not-a-number'))
+  .refine((text) => !/[.,]\d{3}/.test(text), toIssue('too-precise'))
   .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
   .pipe(
-    z
-      .number({ error: `Enter a number from 0 to ${MAX_TARIFF_VALUE}.` })
-      .max(MAX_TARIFF_VALUE, `Enter a number from 0 to ${MAX_TARIFF_VALUE}.`)
-      .nullable(),
+    z.number(toIssue('out-of-range')).max(MAX_TARIFF_VALUE, toIssue('out-of-range')).nullable(),
   );
 
 export interface OwnPrice {

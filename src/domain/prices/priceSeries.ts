@@ -117,7 +117,7 @@ export function getDayAheadSeries(
   return createPriceSeries(intervals, listMarketDays(lastDate, lastDate > today ? 2 : 1), stepMs);
 }
 
-/** A reply of daily means without `minutes` has every point at the start of a day. */
+/** A response of daily means without `minutes` has every point at the start of a day. */
 function addDayLengths(points: readonly PricePoint[]): readonly PricePoint[] {
   const isDailyMean = ({ start, minutes }: PricePoint): boolean =>
     minutes === undefined && getMarketHour(Date.parse(start)) === 0;

@@ -1,8 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Tariff } from '../../../domain/preferences/Preferences';
-import { tariffInputSchema } from '../../../domain/planning/tariff';
+import { tariffInputSchema, type TariffInputError } from '../../../domain/planning/tariff';
 import { usePreference } from '../Preferences/usePreference';
+import type { ZodError } from 'zod';
+import { countDecimals } from '../../../domain/shared/decimal';
+import { formatTariffError } from '../../presenters/Prices/tariffErrors';
+import { useFormatter } from '../App/useFormatter';
 
 export type TariffField = keyof Tariff;
 
@@ -23,11 +28,20 @@ export interface TariffForm {
 /** The fees and VAT saved for a country, and the text typed for them since. */
 export function useTariffForm(countryCode: string): TariffForm {
   const [tariffs, setTariffs] = usePreference('tariffs');
+  const formatter = useFormatter();
   const [drafts, setDrafts] = useState<FieldTexts>({});
   const [errors, setErrors] = useState<FieldTexts>({});
   const tariff = tariffs[countryCode];
-  const getSavedText = (field: TariffField): string => String(tariff?.[field] ?? '');
   const getText = (field: TariffField): string => drafts[field] ?? getSavedText(field);
+
+  function getSavedText(field: TariffField): string {
+    const value = tariff?.[field] ?? null;
+    return value === null ? '' : formatter.formatNumber(value, countDecimals(value));
+  }
+
+  function formatError(error: ZodError | undefined): string | undefined {
+    return error && formatTariffError(error.issues[0]!.message as TariffInputError, formatter);
+  }
 
   function discardDrafts(): void {
     setDrafts({});
@@ -38,18 +52,17 @@ export function useTariffForm(countryCode: string): TariffForm {
     const fees = tariffInputSchema.safeParse(getText('feesCtPerKWh'));
     const vat = tariffInputSchema.safeParse(getText('vatPct'));
     if (fees.success && vat.success) {
-      setTariffs({ ...tariffs, [countryCode]: { feesCtPerKWh: fees.data, vatPct: vat.data } });
+      const newTariff = { feesCtPerKWh: fees.data, vatPct: vat.data };
+      setTariffs((current) => ({ ...current, [countryCode]: newTariff }));
       discardDrafts();
       return true;
     }
 
-    const messages = {
-      feesCtPerKWh: fees.error?.issues[0]?.message,
-      vatPct: vat.error?.issues[0]?.message,
-    };
+    const messages = { feesCtPerKWh: formatError(fees.error), vatPct: formatError(vat.error) };
+    const reason = (messages.feesCtPerKWh ?? messages.vatPct)!;
     setErrors(messages);
     AccessibilityInfo.announceForAccessibility(
-      `Not saved. ${messages.feesCtPerKWh ?? messages.vatPct}`,
+      t({ message: `Not saved. ${reason}`, comment: '{reason} is a whole sentence' }),
     );
     return false;
   }

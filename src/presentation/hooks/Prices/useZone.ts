@@ -11,6 +11,6 @@ export function useZone(country: Country): RememberedZone {
   const [zones, setZones] = usePreference('zones');
   return {
     ...resolveZone(country, zones),
-    chooseZone: (zoneCode) => setZones({ ...zones, [country.code]: zoneCode }),
+    chooseZone: (zoneCode) => setZones((current) => ({ ...current, [country.code]: zoneCode })),
   };
 }

@@ -1,11 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { Country } from '../../../domain/places/Country';
-import { ENERGY_SOURCE_NAMES } from '../../../domain/generation/GenerationSample';
-import { formatNumber, formatPercent, formatQuantity } from '../../../domain/format/numbers';
-import { capitalize } from '../../../domain/format/text';
-import { formatFullInstant } from '../../../domain/format/times';
-import { getAreaPhrase } from '../../../domain/places/areas';
+
 import {
   getRenewableShare,
+  isIncomplete,
   listMixSlices,
   RENEWABLE_SOURCES,
   RENEWABLE_THRESHOLDS,
@@ -16,136 +14,158 @@ import {
 import { computePercent, explainCalculation } from '../Common/calculation';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable, Figure } from '../Common/Figure';
-import type { Qualifier } from '../../../domain/shared/Qualifier';
+import { appendCoverageNote, getCoverageNote, listIntervalQualifiers } from './coverage';
+import { getInlineSourceName, getSourceName } from './sourceNames';
+import type { NumberFormatter } from '../../i18n/numberFormatter';
+import { getAreaName } from '../../i18n/placeNames';
+import type { Formatter } from '../../i18n/Formatter';
 
 const QUOTED_SOURCE_COUNT = 3;
 
-export function formatRenewableShare(sharePct: number | null): string {
+export function formatRenewableShare(
+  sharePct: number | null,
+  { formatPercent }: NumberFormatter,
+): string {
   return formatPercent(sharePct, RENEWABLE_THRESHOLDS);
 }
 
-export function listGenerationQualifiers(country: Country): Qualifier[] {
-  return country.unreportedSource ? ['incomplete'] : [];
-}
-
-/** "reported generation" where the sources miss a major part of it. */
-export function getGenerationNoun(country: Country): string {
-  return country.unreportedSource ? 'reported generation' : 'electricity generation';
-}
-
-/** A sentence on what the sources miss, or null where they miss nothing major. */
-export function getCoverageNote(country: Country): string | null {
-  if (!country.unreportedSource) return null;
-  const sourceName = ENERGY_SOURCE_NAMES[country.unreportedSource].toLowerCase();
-  return `The official sources miss most ${sourceName} power in ${getAreaPhrase(country.code)}.`;
-}
-
-export function appendCoverageNote(meaning: string, country: Country): string {
-  return [meaning, getCoverageNote(country)].filter(Boolean).join(' ');
-}
-
-export function formatShareStatement(country: Country, amount: string, period: string): string {
-  return `Renewables made up ${amount} of ${getGenerationNoun(country)} in ${getAreaPhrase(country.code)} on ${period}`;
+export function formatShareStatement(
+  { area, share, period }: Record<'area' | 'share' | 'period', string>,
+  isShareIncomplete: boolean,
+): string {
+  return isShareIncomplete
+    ? t`${area}: renewables made up ${share} of reported generation on ${period}`
+    : t`${area}: renewables made up ${share} of electricity generation on ${period}`;
 }
 
 export function explainRenewableShare(
   renewable: number,
   total: number,
   sharePct: number,
+  formatter: NumberFormatter,
   unit: 'MW' | 'GWh' = 'MW',
 ): string {
-  return explainCalculation({
-    operands: [renewable, total],
-    formatOperand: (amount) => formatNumber(amount, unit === 'GWh' ? 2 : 0),
-    formatExpression: (part, whole) => `${part} ${unit} renewable ÷ ${whole} ${unit} in all`,
-    compute: computePercent,
-    result: sharePct,
-    formatResult: formatRenewableShare,
-  });
+  return explainCalculation(
+    {
+      operands: [renewable, total],
+      countDecimals: () => (unit === 'GWh' ? 2 : 0),
+      formatExpression: (part, whole) => t`${part} ${unit} renewable ÷ ${whole} ${unit} in all`,
+      compute: computePercent,
+      result: sharePct,
+      formatResult: (pct) => formatRenewableShare(pct, formatter),
+    },
+    formatter,
+  );
 }
 
-/** "1,200 ÷ 4,000 MW = 30.0%", for a source or a group of sources. */
+/** "1,200 ÷ 4,000 MW = 30.0%", for a source or a group. `thresholds` is as in `formatPercent`. */
 export function explainMixShare(
   { mw, sharePct }: { mw: number; sharePct: number },
   mix: GenerationMix,
-  formatShare: (sharePct: number) => string = formatPercent,
+  formatter: NumberFormatter,
+  thresholds?: readonly number[],
 ): string {
-  return explainCalculation({
-    operands: [mw, sumSources(mix)!],
-    formatOperand: formatNumber,
-    formatExpression: (part, total) => `${part} ÷ ${total} MW`,
-    compute: computePercent,
-    result: sharePct,
-    formatResult: formatShare,
-  });
+  return explainCalculation(
+    {
+      operands: [mw, sumSources(mix)!],
+      countDecimals: () => 0,
+      formatExpression: (part, total) => `${part} ÷ ${total} MW`,
+      compute: computePercent,
+      result: sharePct,
+      formatResult: (pct) => formatter.formatPercent(pct, thresholds),
+    },
+    formatter,
+  );
 }
 
 export function describeRenewableShare(
-  { startMs, mix }: GenerationInterval,
+  interval: GenerationInterval,
   country: Country,
-  timeZone: string,
+  formatter: Formatter,
 ): Figure | null {
+  const { startMs, mix, incompleteReason } = interval;
   const sharePct = getRenewableShare(mix);
   if (sharePct === null) return null;
-  const headline = formatRenewableShare(sharePct);
-  const period = formatFullInstant(startMs, timeZone);
-  const verdictNote =
-    getCoverageNote(country) ?? 'The light is green from 50%, amber from 30% and red below that.';
+  const area = getAreaName(country.code);
+  const share = formatRenewableShare(sharePct, formatter);
+  const period = formatter.formatFullInstant(startMs);
+  const definition = t`The part of the electricity generated in the country that comes from solar, wind, hydro and biomass. Pumped storage, geothermal and waste are not counted as renewable, and imports do not count at all.`;
+  const verdictNote = incompleteReason
+    ? getCoverageNote(country, incompleteReason)
+    : t`The light is green from 50%, amber from 30% and red below that.`;
   return {
-    title: 'Renewable share',
-    areaName: country.name,
-    headline,
+    title: t`Renewable share`,
+    areaName: area,
+    headline: share,
     period,
-    meaning: `The part of the electricity generated in the country that comes from solar, wind, hydro and biomass. Pumped storage, geothermal and waste are not counted as renewable, and imports do not count at all. ${verdictNote}`,
+    meaning: `${definition} ${verdictNote}`,
     arithmetic: [
-      explainRenewableShare(sumSources(mix, RENEWABLE_SOURCES)!, sumSources(mix)!, sharePct),
+      explainRenewableShare(
+        sumSources(mix, RENEWABLE_SOURCES)!,
+        sumSources(mix)!,
+        sharePct,
+        formatter,
+      ),
     ],
-    statement: formatShareStatement(country, headline, period),
-    qualifiers: listGenerationQualifiers(country),
+    statement: formatShareStatement({ area, share, period }, isIncomplete(interval)),
+    qualifiers: listIntervalQualifiers(interval),
   };
 }
 
 export function describeMix(
-  { startMs, mix }: GenerationInterval,
+  interval: GenerationInterval,
   country: Country,
-  timeZone: string,
+  formatter: Formatter,
 ): Figure {
+  const { startMs, mix, incompleteReason } = interval;
   const slices = listMixSlices(mix);
-  const total = formatQuantity(sumSources(mix), 'MW');
-  const period = formatFullInstant(startMs, timeZone);
-  const largestShares = slices
+  const area = getAreaName(country.code);
+  const total = formatter.formatQuantity(sumSources(mix), 'MW');
+  const period = formatter.formatFullInstant(startMs);
+  const shares = slices
     .filter(({ mw }) => mw > 0)
     .slice(0, QUOTED_SOURCE_COUNT)
     .map(
       ({ source, sharePct }) =>
-        `${ENERGY_SOURCE_NAMES[source].toLowerCase()} ${formatPercent(sharePct)}`,
-    );
-  const meaning =
-    'What each source fed into the public grid in the newest fully reported interval. "Other" holds pumped storage, batteries, waste and geothermal.';
+        `${getInlineSourceName(source)} ${formatter.formatPercent(sharePct)}`,
+    )
+    .join(', ');
+  const meaning = incompleteReason
+    ? t`What each source fed into the public grid in the newest reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`
+    : t`What each source fed into the public grid in the newest fully reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`;
   return {
-    title: 'Generation mix',
-    areaName: country.name,
+    title: t`Generation mix`,
+    areaName: area,
     headline: total,
     period,
-    meaning: appendCoverageNote(meaning, country),
+    meaning: appendCoverageNote(meaning, country, incompleteReason),
     arithmetic: slices.map(
-      (slice) => `${ENERGY_SOURCE_NAMES[slice.source]}: ${explainMixShare(slice, mix)}`,
+      (slice) => `${getSourceName(slice.source)}: ${explainMixShare(slice, mix, formatter)}`,
     ),
-    statement: `${capitalize(getGenerationNoun(country))} in ${getAreaPhrase(country.code)} was ${total} on ${period}, led by ${largestShares.join(', ')}`,
-    qualifiers: listGenerationQualifiers(country),
+    statement: incompleteReason
+      ? t({
+          message: `${area}: reported generation was ${total} on ${period}, led by ${shares}`,
+          comment: '{shares} is a list in the nominative: "gas 60%, solar 10%"',
+        })
+      : t({
+          message: `${area}: electricity generation was ${total} on ${period}, led by ${shares}`,
+          comment: '{shares} is a list in the nominative: "gas 60%, solar 10%"',
+        }),
+    qualifiers: listIntervalQualifiers(interval),
   };
 }
 
 export function tabulateMix(
-  { startMs, mix }: GenerationInterval,
+  interval: GenerationInterval,
   country: Country,
-  timeZone: string,
+  formatter: Formatter,
 ): DataTable {
+  const { startMs, mix } = interval;
   const timestamp = new Date(startMs).toISOString();
   return {
-    title: 'Generation mix',
-    areaName: country.name,
-    period: formatFullInstant(startMs, timeZone),
+    title: t`Generation mix`,
+    areaName: getAreaName(country.code),
+    period: formatter.formatFullInstant(startMs),
     columns: ['country', 'timestamp', 'source', 'mw', 'sharePct'],
     rows: listMixSlices(mix).map(({ source, mw, sharePct }) => [
       country.code,
@@ -154,6 +174,6 @@ export function tabulateMix(
       mw,
       toCsvNumber(sharePct),
     ]),
-    qualifiers: listGenerationQualifiers(country),
+    qualifiers: listIntervalQualifiers(interval),
   };
 }

@@ -1,38 +1,43 @@
-import { formatPeriod } from '../../../domain/format/periods';
-import { formatPriceWithUnit } from '../../../domain/format/prices';
-import { formatFullSpan } from '../../../domain/format/times';
+import { plural, t } from '@lingui/core/macro';
 import type { CheapestWindow } from '../../../domain/planning/cheapestWindow';
-import type { MeanPrice } from '../../../domain/prices/prices';
 import type { OwnPrice } from '../../../domain/planning/tariff';
-import { HOUR_MS } from '../../../domain/time/durations';
+import type { MeanPrice } from '../../../domain/prices/prices';
+import { convertToHours } from '../Common/coveredTime';
 import type { Figure } from '../Common/Figure';
 import {
+  formatHourPeriod,
   getPriceAreaName,
-  getPriceAreaPhrase,
+  getQuotedAreaName,
   listPriceQualifiers,
   type PriceContext,
 } from './priceFigures';
-import { explainMeanPrice, explainOwnPrice } from './priceSteps';
+import { explainMeanPrice, explainOwnPrice, formatVat } from './priceSteps';
 
 export function describeCheapestWindow(
-  { price }: CheapestWindow,
+  cheapest: CheapestWindow,
   ownPrice: OwnPrice | null,
   context: PriceContext,
 ): Figure {
-  const hourCount = (price.endMs - price.startMs) / HOUR_MS;
-  const headline = formatPriceWithUnit(price.eurPerMWh, context.unit);
-  const period = formatPeriod(price, context.timeZone);
-  const arithmetic = [explainMeanPrice(price, context.unit)];
-  if (ownPrice) arithmetic.push(`You pay ${explainOwnPrice(ownPrice, context.unit)}`);
+  const { formatter } = context;
+  const hourCount = convertToHours(cheapest.price.coveredMinutes);
+  const area = getQuotedAreaName(context);
+  const price = formatter.formatPriceWithUnit(cheapest.price.eurPerMWh);
+  const period = formatter.formatPeriod(cheapest.price);
+  const arithmetic = [explainMeanPrice(cheapest.price, formatter)];
+  if (ownPrice) {
+    const calculation = explainOwnPrice(ownPrice, formatter);
+    arithmetic.push(t`You pay ${calculation}`);
+  }
 
   return {
-    title: 'Cheapest time ahead',
+    title: t`Cheapest time ahead`,
+    dataset: 'prices',
     areaName: getPriceAreaName(context),
-    headline,
+    headline: price,
     period,
-    meaning: `The unbroken ${hourCount}-hour stretch with the lowest average price, from this quarter hour to the last published price. Of equally cheap ones, this is the earliest.`,
+    meaning: t`The unbroken ${plural(hourCount, { one: '#-hour', other: '#-hour' })} stretch with the lowest average price, from this quarter hour to the last published price. Of equally cheap ones, this is the earliest.`,
     arithmetic,
-    statement: `The cheapest ${hourCount}-hour stretch ahead in ${getPriceAreaPhrase(context)} is ${period}, at ${headline} wholesale, before taxes`,
+    statement: t`${area}: the cheapest ${plural(hourCount, { one: '#-hour', other: '#-hour' })} stretch ahead is ${period}, at ${price} wholesale, before taxes`,
     qualifiers: [],
   };
 }
@@ -42,19 +47,22 @@ export function describeOwnPrice(
   hourPrice: MeanPrice,
   context: PriceContext,
 ): Figure {
-  const headline = formatPriceWithUnit(ownPrice.eurPerMWh, context.unit);
-  const period = formatFullSpan(hourPrice, context.timeZone);
-  const fees = formatPriceWithUnit(ownPrice.feesEurPerMWh, context.unit);
+  const { formatter } = context;
+  const area = getQuotedAreaName(context);
+  const price = formatter.formatPriceWithUnit(ownPrice.eurPerMWh);
+  const period = formatHourPeriod(hourPrice, formatter);
+  const fees = formatter.formatPriceWithUnit(ownPrice.feesEurPerMWh);
+  const vat = formatVat(ownPrice.vatPct, formatter);
 
   return {
-    title: 'Your price',
+    title: t`Your price`,
+    dataset: 'prices',
     areaName: getPriceAreaName(context),
-    headline,
+    headline: price,
     period,
-    meaning:
-      'What this hour costs on a tariff that follows the exchange price, with the fees and VAT that you entered. Monthly charges, and fees that vary with the time of day, are not included.',
-    arithmetic: [explainOwnPrice(ownPrice, context.unit)],
-    statement: `With my own ${fees} of fees and ${ownPrice.vatPct}% VAT, day-ahead electricity in ${getPriceAreaPhrase(context)} cost ${headline} on ${period}`,
+    meaning: t`What this hour costs on a tariff that follows the exchange price, with the fees and VAT that you entered. Monthly charges, and fees that vary with the time of day, are not included.`,
+    arithmetic: [explainOwnPrice(ownPrice, formatter)],
+    statement: t`${area}: with my own ${fees} of fees and ${vat} VAT, day-ahead electricity cost ${price} on ${period}`,
     qualifiers: listPriceQualifiers(hourPrice),
   };
 }

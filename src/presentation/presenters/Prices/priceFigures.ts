@@ -1,41 +1,60 @@
+import { t } from '@lingui/core/macro';
 import type { BiddingZone, Country } from '../../../domain/places/Country';
 import type { HouseholdPrice } from '../../../domain/prices/HouseholdPrice';
-import { formatNumber } from '../../../domain/format/numbers';
 import { shiftDecimal } from '../../../domain/shared/decimal';
-import { formatPriceWithUnit } from '../../../domain/format/prices';
-import { getOtherPriceUnit, type PriceUnit } from '../../../domain/prices/priceUnit';
-import { capitalize } from '../../../domain/format/text';
-import { formatFullSpan, formatHalfYear } from '../../../domain/format/times';
-import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
+import { getOtherPriceUnit } from '../../../domain/prices/priceUnit';
+import { getAreaName, getZoneName } from '../../i18n/placeNames';
 import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
 import type { Figure } from '../Common/Figure';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { explainPriceChange, listHourSteps } from './priceSteps';
+import { countMinutes } from '../../../domain/time/marketTime';
+import { appendCoveredTime, formatPartialNote, type CoveredTime } from '../Common/coveredTime';
+import type { Formatter } from '../../i18n/Formatter';
 
 /** Where a price applies and how the user reads it. */
 export interface PriceContext {
   country: Country;
   zone: BiddingZone;
-  unit: PriceUnit;
-  timeZone: string;
+  formatter: Formatter;
 }
+
+type PriceArea = Pick<PriceContext, 'country' | 'zone'>;
 
 /** "Germany", or the zone's name where the country has several. */
-export function getPriceAreaName({
-  country,
-  zone,
-}: Pick<PriceContext, 'country' | 'zone'>): string {
-  return country.zones.length > 1 ? zone.name : country.name;
+export function getPriceAreaName({ country, zone }: PriceArea): string {
+  return country.zones.length > 1 ? getZoneName(zone.code) : getAreaName(country.code);
 }
 
-/** As `getPriceAreaName`, for use inside a sentence. */
-export function getPriceAreaPhrase({
-  country,
-  zone,
-}: Pick<PriceContext, 'country' | 'zone'>): string {
-  return country.zones.length > 1
-    ? `zone ${zone.code} (${zone.name})`
-    : getAreaPhrase(country.code);
+/** As `getPriceAreaName`, with the zone's code, to open a shared sentence. */
+export function getQuotedAreaName(area: PriceArea): string {
+  const name = getPriceAreaName(area);
+  return area.country.zones.length > 1 ? `${name} (${area.zone.code})` : name;
+}
+
+export function getPricedTime(price: MeanPrice): CoveredTime {
+  return { coveredMinutes: price.coveredMinutes, totalMinutes: countMinutes(price) };
+}
+
+/** "partial · 20 of 24 h", or null unless `price` is partial. */
+export function formatPartialPriceNote(
+  price: MeanPrice | null,
+  formatter: Formatter,
+): string | null {
+  return price?.isPartial ? formatPartialNote(getPricedTime(price), formatter) : null;
+}
+
+export function formatHourPeriod(price: MeanPrice, formatter: Formatter): string {
+  return appendCoveredTime(formatter.formatFullSpan(price), getPricedTime(price), formatter);
+}
+
+export function formatMissingHourNote(
+  pricedUntilMs: number,
+  nowMs: number,
+  formatter: Formatter,
+): string {
+  const time = formatter.formatRecentInstant(pricedUntilMs, nowMs);
+  return t`No price for this hour. Known prices end at ${time}.`;
 }
 
 export function listPriceQualifiers(price: MeanPrice): Qualifier[] {
@@ -44,33 +63,38 @@ export function listPriceQualifiers(price: MeanPrice): Qualifier[] {
 
 /** Null when the running hour has no price. */
 export function describeCurrentPrice(current: CurrentPrice, context: PriceContext): Figure | null {
-  const { price, priceYesterday, changeEurPerMWh } = current;
-  if (!price) return null;
-  const { unit } = context;
-  const headline = formatPriceWithUnit(price.eurPerMWh, unit);
-  const secondPrice = formatPriceWithUnit(price.eurPerMWh, getOtherPriceUnit(unit));
-  const period = formatFullSpan(current.hour, context.timeZone);
+  const { price: hourPrice, priceYesterday, changeEurPerMWh } = current;
+  if (!hourPrice) return null;
+  const { formatter } = context;
+  const { eurPerMWh } = hourPrice;
+  const area = getQuotedAreaName(context);
+  const price = formatter.formatPriceWithUnit(eurPerMWh);
+  const priceInOtherUnit = formatter.formatPriceWithUnit(
+    eurPerMWh,
+    getOtherPriceUnit(formatter.priceUnit),
+  );
+  const period = formatHourPeriod(hourPrice, formatter);
 
-  const arithmetic = listHourSteps(price);
+  const arithmetic = listHourSteps(hourPrice, formatter);
   if (priceYesterday) {
-    const step = explainPriceChange(
-      price.eurPerMWh,
+    const calculation = explainPriceChange(
+      eurPerMWh,
       priceYesterday.eurPerMWh,
       changeEurPerMWh!,
-      unit,
+      formatter,
     );
-    arithmetic.push(`Against this hour yesterday: ${step}`);
+    arithmetic.push(t`Against this hour yesterday: ${calculation}`);
   }
   return {
-    title: 'Electricity price',
+    title: t`Electricity price`,
+    dataset: 'prices',
     areaName: getPriceAreaName(context),
-    headline,
+    headline: price,
     period,
-    meaning:
-      'What suppliers pay on the power exchange for this hour, set by auction the day before. Your bill adds grid fees, levies and VAT.',
+    meaning: t`What suppliers pay on the power exchange for this hour, set by auction the day before. Your bill adds grid fees, levies and VAT.`,
     arithmetic,
-    statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} cost ${headline} (${secondPrice}) wholesale, before taxes, on ${period}`,
-    qualifiers: listPriceQualifiers(price),
+    statement: t`${area}: day-ahead electricity cost ${price} (${priceInOtherUnit}) wholesale, before taxes, on ${period}`,
+    qualifiers: listPriceQualifiers(hourPrice),
   };
 }
 
@@ -78,18 +102,20 @@ export function getHouseholdEurPerMWh(household: HouseholdPrice): number {
   return shiftDecimal(household.eurPerKWh, 3);
 }
 
-export function describeHouseholdPrice(household: HouseholdPrice, unit: PriceUnit): Figure {
-  const headline = formatPriceWithUnit(getHouseholdEurPerMWh(household), unit);
-  const halfYear = formatHalfYear(household.period);
+export function describeHouseholdPrice(household: HouseholdPrice, formatter: Formatter): Figure {
+  const area = getAreaName(household.country);
+  const price = formatter.formatPriceWithUnit(getHouseholdEurPerMWh(household));
+  const year = household.period.slice(0, 4);
   return {
-    title: 'Average household price',
-    areaName: getAreaName(household.country),
-    headline,
-    period: capitalize(halfYear),
-    meaning:
-      'What households that use 2,500 to 4,999 kWh a year paid on average, with grid fees and all taxes. It is published twice a year.',
-    arithmetic: [`${formatNumber(household.eurPerKWh, 4)} EUR/kWh = ${headline}`],
-    statement: `Households in ${getAreaPhrase(household.country)} paid on average ${headline} for electricity, with taxes, in the ${halfYear}`,
+    title: t`Average household price`,
+    areaName: area,
+    headline: price,
+    period: formatter.formatHalfYear(household.period),
+    meaning: t`What households that use 2,500 to 4,999 kWh a year paid on average, with grid fees and all taxes. It is published twice a year.`,
+    arithmetic: [`${formatter.formatNumber(household.eurPerKWh, 4)} EUR/kWh = ${price}`],
+    statement: household.period.endsWith('1')
+      ? t`${area}: households paid on average ${price} for electricity, with taxes, in the first half of ${year}`
+      : t`${area}: households paid on average ${price} for electricity, with taxes, in the second half of ${year}`,
     qualifiers: household.estimated ? ['estimate'] : [],
   };
 }

@@ -1,58 +1,103 @@
-import { formatDateRange } from '../../../domain/format/periods';
-import { formatPriceWithUnit } from '../../../domain/format/prices';
+import { t } from '@lingui/core/macro';
 import { convertPrice } from '../../../domain/prices/priceUnit';
-import { formatFullDate, formatFullSpan } from '../../../domain/format/times';
-import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
-import { QUARTER_HOUR_MS, type PriceSeries } from '../../../domain/prices/priceSeries';
+import type { CurrentPrice } from '../../../domain/prices/prices';
+import { type PriceSeries } from '../../../domain/prices/priceSeries';
 import type { DateRange } from '../../../domain/time/calendar';
 import { HOUR_MS } from '../../../domain/time/durations';
-import { getMarketDate, type TimeSpan } from '../../../domain/time/marketTime';
+import {
+  countMinutes,
+  getMarketDate,
+  getMarketDaySpan,
+  type TimeSpan,
+} from '../../../domain/time/marketTime';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable, Figure } from '../Common/Figure';
 import {
   describeCurrentPrice,
   getPriceAreaName,
-  getPriceAreaPhrase,
+  getQuotedAreaName,
   listPriceQualifiers,
   type PriceContext,
 } from './priceFigures';
 import { explainMeanPrice } from './priceSteps';
+import { joinSlots } from '../../../domain/time/slots';
+import { appendCoveredTime, type CoveredTime } from '../Common/coveredTime';
 
-const STEP_NAMES = new Map<PriceSeries['step'], string>([
-  [QUARTER_HOUR_MS, 'quarter hour'],
-  [HOUR_MS, 'hour'],
-  ['day', 'day'],
-]);
+/** The placeholders of the sentences about a series. */
+type SeriesTexts = Record<
+  'area' | 'period' | 'mean' | 'lowest' | 'lowestTime' | 'highest' | 'highestTime',
+  string
+>;
+
+type SeriesSentences = Record<'statement' | 'lowestStep' | 'highestStep', string>;
 
 /** The Central European days that have a price. */
 export function getPricedDates({ mean }: PriceSeries): DateRange {
   return { from: getMarketDate(mean.startMs), to: getMarketDate(mean.endMs - 1) };
 }
 
+/** The priced time within the days that have a price. */
+export function getSeriesPricedTime(series: PriceSeries): CoveredTime {
+  const { from, to } = getPricedDates(series);
+  const days = joinSlots([getMarketDaySpan(from), getMarketDaySpan(to)]);
+  return { coveredMinutes: series.mean.coveredMinutes, totalMinutes: countMinutes(days) };
+}
+
+function formatSentences(
+  step: PriceSeries['step'],
+  { area, period, mean, lowest, lowestTime, highest, highestTime }: SeriesTexts,
+): SeriesSentences {
+  if (step === 'day') {
+    return {
+      statement: t`${area}: day-ahead electricity for ${period} averaged ${mean} wholesale, before taxes, with the cheapest day at ${lowest} and the dearest at ${highest}`,
+      lowestStep: t`Lowest day: ${lowest} on ${lowestTime}`,
+      highestStep: t`Highest day: ${highest} on ${highestTime}`,
+    };
+  }
+  if (step === HOUR_MS) {
+    return {
+      statement: t`${area}: day-ahead electricity for ${period} averaged ${mean} wholesale, before taxes, with the cheapest hour at ${lowest} and the dearest at ${highest}`,
+      lowestStep: t`Lowest hour: ${lowest} on ${lowestTime}`,
+      highestStep: t`Highest hour: ${highest} on ${highestTime}`,
+    };
+  }
+  return {
+    statement: t`${area}: day-ahead electricity for ${period} averaged ${mean} wholesale, before taxes, with the cheapest quarter hour at ${lowest} and the dearest at ${highest}`,
+    lowestStep: t`Lowest quarter hour: ${lowest} on ${lowestTime}`,
+    highestStep: t`Highest quarter hour: ${highest} on ${highestTime}`,
+  };
+}
+
 export function describePriceSeries(series: PriceSeries, context: PriceContext): Figure {
   const { step, lowest, highest, mean } = series;
-  const formatMean = (price: MeanPrice): string =>
-    formatPriceWithUnit(price.eurPerMWh, context.unit);
+  const { formatter } = context;
   const formatSlot = (slot: TimeSpan): string =>
     step === 'day'
-      ? formatFullDate(getMarketDate(slot.startMs))
-      : formatFullSpan(slot, context.timeZone);
-  const period = formatDateRange(getPricedDates(series));
-  const stepName = STEP_NAMES.get(step);
+      ? formatter.formatFullDate(getMarketDate(slot.startMs))
+      : formatter.formatFullSpan(slot);
+  const headline = formatter.formatPriceWithUnit(mean.eurPerMWh);
+  const dates = formatter.formatDateRange(getPricedDates(series));
+  const period = appendCoveredTime(dates, getSeriesPricedTime(series), formatter);
+  const calculation = explainMeanPrice(mean, formatter);
+  const { statement, lowestStep, highestStep } = formatSentences(step, {
+    area: getQuotedAreaName(context),
+    period,
+    mean: headline,
+    lowest: formatter.formatPriceWithUnit(lowest.eurPerMWh),
+    lowestTime: formatSlot(lowest),
+    highest: formatter.formatPriceWithUnit(highest.eurPerMWh),
+    highestTime: formatSlot(highest),
+  });
 
   return {
-    title: 'Average electricity price',
+    title: t`Average electricity price`,
+    dataset: 'prices',
     areaName: getPriceAreaName(context),
-    headline: formatMean(mean),
+    headline,
     period,
-    meaning:
-      'The mean day-ahead price on the power exchange, with every hour weighing the same, however much was used in it. Days run from midnight to midnight Central European time.',
-    arithmetic: [
-      `Average: ${explainMeanPrice(mean, context.unit)}`,
-      `Lowest ${stepName}: ${formatMean(lowest)} on ${formatSlot(lowest)}`,
-      `Highest ${stepName}: ${formatMean(highest)} on ${formatSlot(highest)}`,
-    ],
-    statement: `Day-ahead electricity in ${getPriceAreaPhrase(context)} for ${period} averaged ${formatMean(mean)} wholesale, before taxes, with the cheapest ${stepName} at ${formatMean(lowest)} and the dearest at ${formatMean(highest)}`,
+    meaning: t`The mean day-ahead price on the power exchange, with every hour weighing the same, however much was used in it. Days run from midnight to midnight Central European time.`,
+    arithmetic: [t`Average: ${calculation}`, lowestStep, highestStep],
+    statement,
     qualifiers: listPriceQualifiers(mean),
   };
 }
@@ -71,9 +116,10 @@ export function describeDayAhead(
 
 export function tabulatePriceSeries(series: PriceSeries, context: PriceContext): DataTable {
   return {
-    title: 'Day-ahead electricity price',
+    title: t`Day-ahead electricity price`,
+    dataset: 'prices',
     areaName: getPriceAreaName(context),
-    period: formatDateRange(getPricedDates(series)),
+    period: context.formatter.formatDateRange(getPricedDates(series)),
     columns: [
       'country',
       'zone',

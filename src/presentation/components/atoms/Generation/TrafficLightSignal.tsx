@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TrafficLight } from '../../../../domain/generation/generation';
@@ -5,6 +6,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { AppText } from '../Common/AppText';
 import { ColorDot } from '../Common/ColorDot';
+import { translate } from '../../../i18n/translate';
 
 interface Props {
   light: TrafficLight | 'incomplete';
@@ -13,10 +15,13 @@ interface Props {
 const LAMPS = ['red', 'amber', 'green'] as const;
 
 const CAPTIONS = {
-  red: { text: 'Red', color: palette.textDanger },
-  amber: { text: 'Amber', color: palette.amber },
-  green: { text: 'Green', color: palette.green },
-  incomplete: { text: 'Incomplete', color: palette.grey },
+  red: { text: msg({ message: 'Red', context: 'traffic light' }), color: palette.textDanger },
+  amber: { text: msg({ message: 'Amber', context: 'traffic light' }), color: palette.amber },
+  green: { text: msg({ message: 'Green', context: 'traffic light' }), color: palette.green },
+  incomplete: {
+    text: msg({ message: 'Incomplete', context: 'traffic light' }),
+    color: palette.grey,
+  },
 };
 
 export function TrafficLightSignal({ light }: Props): ReactElement {
@@ -33,7 +38,7 @@ export function TrafficLightSignal({ light }: Props): ReactElement {
         )}
       </View>
       <AppText variant="labelStrong" color={caption.color}>
-        {caption.text}
+        {translate(caption.text)}
       </AppText>
     </View>
   );

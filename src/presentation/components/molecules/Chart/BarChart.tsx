@@ -4,9 +4,14 @@ import { ChartFrame } from './ChartFrame';
 import { getValueRange } from './chartGeometry';
 import type { ChartProps, ChartScales, ChartSeries, ChartValues, ReadoutRow } from './chartTypes';
 
+interface BarSeries extends ChartSeries {
+  /** Names the series in any language, as `bars-<id>` for tests. */
+  id?: string;
+}
+
 interface Props extends ChartProps {
   /** One per colour. Bars grow from zero, so negative values hang below the axis. */
-  series: readonly ChartSeries[];
+  series: readonly BarSeries[];
   readoutRows: readonly ReadoutRow[];
   /** Draws marks on top of the bars. */
   renderMarks?(scales: ChartScales): ReactNode;
@@ -54,8 +59,13 @@ export function BarChart({ series, renderMarks, ...frameProps }: Props): ReactEl
     >
       {(scales) => (
         <>
-          {drawnSeries.map(({ name, color, values }) => (
-            <Path key={name} testID={`bars-${name}`} d={getBarPath(scales, values)} fill={color} />
+          {drawnSeries.map(({ id, name, color, values }) => (
+            <Path
+              key={name}
+              testID={id && `bars-${id}`}
+              d={getBarPath(scales, values)}
+              fill={color}
+            />
           ))}
           {renderMarks?.(scales)}
         </>

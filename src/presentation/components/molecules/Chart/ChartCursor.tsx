@@ -12,7 +12,7 @@ import type { ReadoutRow } from './chartTypes';
 interface Props {
   chartLayout: ChartLayout;
   index: number;
-  /** Follows the finger without a React render. `index` catches up with it. */
+  /** Follows the finger on the UI thread. */
   cursorX: SharedValue<number>;
   title: string;
   mainRow: ReadoutRow | undefined;

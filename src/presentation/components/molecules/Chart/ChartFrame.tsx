@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg from 'react-native-svg';
@@ -9,6 +10,9 @@ import { ChartScrubber } from './ChartScrubber';
 import { ChartSwatch } from './ChartSwatch';
 import type { ChartProps, ChartScales, LegendItem, ReadoutRow, ValueRange } from './chartTypes';
 import { useFormatter } from '../../../hooks/App/useFormatter';
+import { annotateAxis } from './chartAxes';
+import { INCOMPLETE_STYLE, IncompleteMarks } from './IncompleteMarks';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props extends ChartProps {
   valueRange: ValueRange;
@@ -32,7 +36,12 @@ export function ChartFrame(props: Props): ReactElement {
   const [width, setWidth] = useState(Math.floor(cardWidth));
   const formatter = useFormatter();
   const chartLayout = getChartLayout(props, width, height, formatter);
-  const legendEntries = legend.map(({ name, color, pattern }) => ({
+  const { incompleteFlags = [] } = props;
+  const hasIncompletePoints = incompleteFlags.includes(true);
+  const legendItems = hasIncompletePoints
+    ? [...legend, { name: t`Incomplete`, ...INCOMPLETE_STYLE }]
+    : legend;
+  const legendEntries = legendItems.map(({ name, color, pattern }) => ({
     text: name,
     symbol: <ChartSwatch color={color} pattern={pattern} />,
   }));
@@ -45,7 +54,10 @@ export function ChartFrame(props: Props): ReactElement {
   return (
     <View onLayout={updateWidth} style={styles.chart}>
       <ChartScrubber
-        axis={axis}
+        axis={annotateAxis(
+          axis,
+          (index) => incompleteFlags[index] && getQualifierLabel('incomplete'),
+        )}
         summary={summary}
         chartLayout={chartLayout}
         rows={readoutRows}
@@ -54,6 +66,9 @@ export function ChartFrame(props: Props): ReactElement {
         <View style={styles.drawing}>
           <Svg width={width} height={height}>
             <ChartGrid chartLayout={chartLayout} ticks={axis.ticks} unit={unit} />
+            {hasIncompletePoints && (
+              <IncompleteMarks chartLayout={chartLayout} flags={incompleteFlags} />
+            )}
             {children(chartLayout.scales)}
           </Svg>
         </View>

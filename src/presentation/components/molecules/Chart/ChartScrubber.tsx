@@ -1,14 +1,12 @@
-import throttle from 'lodash/throttle';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { playSelectionHaptic } from '../../../haptics';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { ChartCursor } from './ChartCursor';
 import type { ChartLayout } from './chartLayout';
 import { ChartReadout } from './ChartReadout';
 import type { ChartProps, ReadoutRow } from './chartTypes';
+import { useStore } from 'zustand';
+import { useScrubbing, type CursorStore } from './useScrubbing';
 
 interface Props extends Pick<ChartProps, 'axis' | 'summary'> {
   chartLayout: ChartLayout;
@@ -18,16 +16,29 @@ interface Props extends Pick<ChartProps, 'axis' | 'summary'> {
   children: ReactNode;
 }
 
-/** A drag scrubs once it has moved this far sideways, unless it has first moved this far vertically. */
-const SCRUB_OFFSET = 6;
-const SCROLL_OFFSET = 10;
+interface CursorSubscriberProps {
+  cursorStore: CursorStore;
+  pointCount: number;
+  /** Shown without a cursor. */
+  fallback?: ReactNode;
+  children(index: number): ReactNode;
+}
 
-/** The cursor moves on every frame. Its numbers change at a rate that can still be read. */
-const READOUT_INTERVAL_MS = 200;
+/** Only these render while the cursor moves. */
+function CursorSubscriber({
+  cursorStore,
+  pointCount,
+  fallback,
+  children,
+}: CursorSubscriberProps): ReactNode {
+  const index = useStore(cursorStore, (state) => state.index);
+  // New data renders once before `useScrubbing` removes the cursor.
+  return index !== null && index < pointCount ? children(index) : fallback;
+}
 
 /**
  * The touch layer of a chart. A sideways drag shows the read-out until it ends. A tap pins it, and
- * a second tap there removes it. The state lives here, so that the series never render again.
+ * a second tap there removes it.
  */
 export function ChartScrubber({
   axis,
@@ -37,54 +48,9 @@ export function ChartScrubber({
   legend,
   children,
 }: Props): ReactElement {
-  const { scales, height } = chartLayout;
+  const { plot, height } = chartLayout;
   const { pointCount } = axis;
-  const [index, setIndex] = useState<number | null>(null);
-
-  // A pinned read-out is dropped when the chart is resized or switches to other data.
-  const dataKey = `${chartLayout.width} ${pointCount} ${summary}`;
-  const [shownDataKey, setShownDataKey] = useState(dataKey);
-  if (shownDataKey !== dataKey) {
-    setShownDataKey(dataKey);
-    setIndex(null);
-  }
-  const isActive = index !== null && shownDataKey === dataKey;
-
-  const cursorX = useSharedValue(0);
-  const gesture = useMemo(() => {
-    const setIndexThrottled = throttle(setIndex, READOUT_INTERVAL_MS);
-    const isOnCursor = (x: number, cursorIndex: number | null): boolean =>
-      cursorIndex !== null && Math.abs(scales.x(cursorIndex) - x) < MIN_TOUCH_SIZE / 2;
-
-    /** Moves the cursor to the point nearest to `x`, and returns that point's index. */
-    function moveCursor(x: number): number {
-      const nearestIndex = Math.min(Math.max(Math.round(scales.x.invert(x)), 0), pointCount - 1);
-      cursorX.set(scales.x(nearestIndex));
-      return nearestIndex;
-    }
-
-    const pan = Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-SCRUB_OFFSET, SCRUB_OFFSET])
-      .failOffsetY([-SCROLL_OFFSET, SCROLL_OFFSET])
-      .onStart(({ x }) => {
-        playSelectionHaptic();
-        setIndexThrottled(moveCursor(x));
-      })
-      .onUpdate(({ x }) => setIndexThrottled(moveCursor(x)))
-      .onEnd(() => {
-        setIndexThrottled.cancel();
-        setIndex(null);
-      });
-    const tap = Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(SCRUB_OFFSET)
-      .onStart(({ x }) => {
-        const tappedIndex = moveCursor(x);
-        setIndex((current) => (isOnCursor(x, current) ? null : tappedIndex));
-      });
-    return Gesture.Race(pan, tap);
-  }, [scales, pointCount, cursorX]);
+  const { gesture, cursorX, cursorStore } = useScrubbing(plot, pointCount, summary);
 
   return (
     <>
@@ -98,18 +64,26 @@ export function ChartScrubber({
           style={{ height }}
         >
           {children}
-          {isActive && (
-            <ChartCursor
-              chartLayout={chartLayout}
-              index={index}
-              cursorX={cursorX}
-              title={axis.getPointLabel(index)}
-              mainRow={rows[0]}
-            />
-          )}
+          <CursorSubscriber cursorStore={cursorStore} pointCount={pointCount}>
+            {(index) => (
+              <ChartCursor
+                chartLayout={chartLayout}
+                index={index}
+                cursorX={cursorX}
+                title={axis.getPointLabel(index)}
+                mainRow={rows[0]}
+              />
+            )}
+          </CursorSubscriber>
         </View>
       </GestureDetector>
-      {isActive && rows.length > 1 ? <ChartReadout rows={rows} index={index} /> : legend}
+      {rows.length > 1 ? (
+        <CursorSubscriber cursorStore={cursorStore} pointCount={pointCount} fallback={legend}>
+          {(index) => <ChartReadout rows={rows} index={index} />}
+        </CursorSubscriber>
+      ) : (
+        legend
+      )}
     </>
   );
 }

@@ -6,6 +6,8 @@ import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 
 export interface Stat {
+  /** Names the figure in any language, as `stat-<id>` for tests. */
+  id?: string;
   label: string;
   value: string;
   detail?: string;
@@ -23,11 +25,11 @@ interface Props {
 export function StatRow({ stats, hasTwoColumns }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value, detail, color }) => (
+      {stats.map(({ id, label, value, detail, color }) => (
         <View
           key={label}
           accessible
-          testID={`stat-${label}`}
+          testID={id && `stat-${id}`}
           style={[styles.stat, hasTwoColumns && styles.halfWidth]}
         >
           <View style={styles.label}>

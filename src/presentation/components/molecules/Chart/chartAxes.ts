@@ -82,7 +82,7 @@ export function createTimeAxis(
     ticks,
     getPointLabel(index): string {
       const point = { startMs: startMs + index * stepMs, endMs: startMs + (index + 1) * stepMs };
-      return `${formatInstant(point.startMs, 'weekdayDay')}, ${formatSpan(point, timeZone)}`;
+      return `${formatInstant(point.startMs, 'weekdayDay')}, ${formatSpan(point)}`;
     },
   };
 }

@@ -30,6 +30,22 @@ export function getValueRange(valueLists: readonly ChartValues[]): ValueRange {
   return min === 0 ? [0, 1] : [min - Math.abs(min) / 10, max + Math.abs(max) / 10];
 }
 
+interface IndexRange {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+/** The runs of consecutive true `flags`. */
+export function listFlaggedRanges(flags: readonly boolean[]): IndexRange[] {
+  const ranges: IndexRange[] = [];
+  flags.forEach((isFlagged, index) => {
+    if (!isFlagged) return;
+    if (flags[index - 1]) ranges.at(-1)!.lastIndex = index;
+    else ranges.push({ firstIndex: index, lastIndex: index });
+  });
+  return ranges;
+}
+
 /** Centres labels on their ticks within `width`, and keeps every n-th so that none overlap. */
 export function placeLabels(
   ticks: readonly AxisTick[],

@@ -1,8 +1,8 @@
-import BigNumber from 'bignumber.js';
 import { scaleLinear } from 'd3-scale';
 import { estimateLabelWidth, getValueRange } from './chartGeometry';
 import type { ChartProps, ChartScales, ValueRange } from './chartTypes';
 import type { NumberFormatter } from '../../../i18n/numberFormatter';
+import { countDecimals } from '../../../../domain/shared/decimal';
 
 /** Room for the unit above the plot, and for the x labels below it. */
 const PLOT_INSETS = { top: 24, bottom: 22, right: 5 } as const;
@@ -20,10 +20,6 @@ export interface ChartLayout {
 
 interface Options extends Pick<ChartProps, 'axis' | 'yTicks' | 'toAxisValue'> {
   valueRange: ValueRange;
-}
-
-function countDecimals(value: number): number {
-  return new BigNumber(value).decimalPlaces() ?? 0;
 }
 
 /** Each point of the axis gets an equal slot, and stands at its centre. */

@@ -56,5 +56,7 @@ export interface ChartProps {
   yTicks?: readonly number[];
   /** Converts a tick's value to the number that is printed, such as MW to GW. */
   toAxisValue?(value: number): number;
+  /** For each point, whether it is marked as incomplete in the plot, the legend and the read-out. */
+  incompleteFlags?: readonly boolean[];
   height?: number;
 }

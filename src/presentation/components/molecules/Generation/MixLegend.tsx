@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  ENERGY_SOURCE_NAMES,
-  type EnergySource,
-} from '../../../../domain/generation/GenerationSample';
-import { formatNumber, formatPercent, formatQuantity } from '../../../../domain/format/numbers';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type EnergySource } from '../../../../domain/generation/GenerationSample';
 import type { MixSlice } from '../../../../domain/generation/generation';
 import { AppText } from '../../atoms/Common/AppText';
 import { ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
-import { spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getSourceName } from '../../../presenters/Generation/sourceNames';
 
 interface Props {
   slices: readonly MixSlice[];
   selectedSource: EnergySource;
   /** Every source with its MW, as against the largest few. */
   isDetailed?: boolean;
+  onSelect(source: EnergySource): void;
 }
 
 const SUMMARY_ROW_COUNT = 6;
@@ -24,7 +23,8 @@ const SUMMARY_ROW_COUNT = 6;
 /** The legend moves below the pie when it cannot have this width beside it. */
 const MIN_WIDTHS = { summary: 146, detailed: 230 };
 
-export function MixLegend({ slices, selectedSource, isDetailed }: Props): ReactElement {
+export function MixLegend({ slices, selectedSource, isDetailed, onSelect }: Props): ReactElement {
+  const { formatQuantity, formatPercent, formatFixedPercent } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const listedSlices = isDetailed
     ? slices
@@ -33,13 +33,24 @@ export function MixLegend({ slices, selectedSource, isDetailed }: Props): ReactE
   return (
     <View style={[styles.legend, { flexBasis }]}>
       {listedSlices.map(({ source, mw, sharePct }) => (
-        <View key={source} accessible style={styles.row}>
+        // Keyboards step through the sources with the pie, which is also the larger target.
+        <Pressable
+          key={source}
+          tabIndex={-1}
+          disabled={mw <= 0}
+          onPress={() => onSelect(source)}
+          style={({ pressed }) => [
+            styles.row,
+            isDetailed && styles.detailedRow,
+            pressed && styles.pressedRow,
+          ]}
+        >
           <ColorDot color={sourceColors[source]} />
           <AppText
             variant={source === selectedSource ? 'labelStrong' : 'label'}
             style={styles.name}
           >
-            {ENERGY_SOURCE_NAMES[source]}
+            {getSourceName(source)}
           </AppText>
           <View style={layout.row}>
             {isDetailed && (
@@ -48,10 +59,10 @@ export function MixLegend({ slices, selectedSource, isDetailed }: Props): ReactE
               </AppText>
             )}
             <AppText variant="labelStrong" style={isDetailed && styles.detailedShare}>
-              {isDetailed || sharePct < 1 ? formatPercent(sharePct) : `${formatNumber(sharePct)}%`}
+              {isDetailed || sharePct < 1 ? formatPercent(sharePct) : formatFixedPercent(sharePct)}
             </AppText>
           </View>
-        </View>
+        </Pressable>
       ))}
     </View>
   );
@@ -59,14 +70,18 @@ export function MixLegend({ slices, selectedSource, isDetailed }: Props): ReactE
 
 const styles = StyleSheet.create({
   // No `flexShrink`: Yoga never wraps a row's only flexible child if it can both grow and shrink.
-  legend: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
+  legend: { flexGrow: 1, maxWidth: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    alignContent: 'center',
     columnGap: 6,
+    paddingVertical: spacing.xs,
   },
+  detailedRow: { minHeight: MIN_TOUCH_SIZE },
+  pressedRow: { opacity: 0.6 },
   name: { flexGrow: 1 },
   detailedShare: { minWidth: 46, textAlign: 'right' },
 });

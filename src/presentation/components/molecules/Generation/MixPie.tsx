@@ -1,13 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
-import {
-  ENERGY_SOURCE_NAMES,
-  type EnergySource,
-} from '../../../../domain/generation/GenerationSample';
-import { formatPercent, formatQuantity } from '../../../../domain/format/numbers';
+import { type EnergySource } from '../../../../domain/generation/GenerationSample';
 import type { MixSlice } from '../../../../domain/generation/generation';
 import { playSelectionHaptic } from '../../../haptics';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
@@ -18,20 +15,33 @@ import { MIX_PIE_SIZE, spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
 import { findSliceAtPoint } from './findSliceAtPoint';
 import { MixLegend } from './MixLegend';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getSourceName } from '../../../presenters/Generation/sourceNames';
 
 interface Props {
   /** Largest first. */
   slices: readonly MixSlice[];
+  /** By default the largest. */
+  selectedSource: EnergySource | undefined;
   isDetailed?: boolean;
+  onSelect(source: EnergySource): void;
 }
 
 const CENTER = MIX_PIE_SIZE / 2;
 const HOLE_RADIUS = 52;
 const UNSELECTED_INSET = 6;
 
-/** A tap on a slice selects it. A tap in the hole, a key or a screen reader selects the next one. */
-export function MixPie({ slices, isDetailed }: Props): ReactElement | null {
-  const [selectedSource, setSelectedSource] = useState<EnergySource>();
+/**
+ * A tap on a slice or on its name selects it. A tap in the hole, a key or a screen reader selects the
+ * next one.
+ */
+export function MixPie({
+  slices,
+  selectedSource,
+  isDetailed,
+  onSelect,
+}: Props): ReactElement | null {
+  const { formatPercent, formatQuantity } = useFormatter();
   const touchedSlice = useRef<MixSlice>(undefined);
   const drawnSlices = slices.filter((slice) => slice.mw > 0);
   const selectedIndex = Math.max(
@@ -46,21 +56,25 @@ export function MixPie({ slices, isDetailed }: Props): ReactElement | null {
     touchedSlice.current = findSliceAtPoint(drawnSlices, point, HOLE_RADIUS);
   }
 
-  function selectSlice(): void {
-    const nextSlice = drawnSlices[(selectedIndex + 1) % drawnSlices.length];
-    setSelectedSource((touchedSlice.current ?? nextSlice)?.source);
-    touchedSlice.current = undefined;
+  function selectSource(source: EnergySource): void {
+    onSelect(source);
     playSelectionHaptic();
   }
 
-  const name = ENERGY_SOURCE_NAMES[selected.source];
+  function selectSlice(): void {
+    const nextSlice = drawnSlices[(selectedIndex + 1) % drawnSlices.length]!;
+    selectSource((touchedSlice.current ?? nextSlice).source);
+    touchedSlice.current = undefined;
+  }
+
+  const name = getSourceName(selected.source);
   const share = formatPercent(selected.sharePct);
   const power = formatQuantity(selected.mw, 'MW');
   return (
     <View style={[styles.chart, isDetailed && styles.detailedChart]}>
       <Touchable
         testID="mix-pie"
-        label={`${name} ${share} ${power}. Show the next source`}
+        label={t`${name} ${share} ${power}. Show the next source`}
         onPressIn={recordTouch}
         onPress={selectSlice}
       >
@@ -83,7 +97,12 @@ export function MixPie({ slices, isDetailed }: Props): ReactElement | null {
             />
           </Svg>
           <View style={[StyleSheet.absoluteFill, layout.centered]}>
-            <AppText variant="footnote" color={palette.textSoft} allowFontScaling={false}>
+            <AppText
+              variant="footnote"
+              color={palette.textSoft}
+              allowFontScaling={false}
+              style={styles.name}
+            >
               {name}
             </AppText>
             <AppText variant="heading" allowFontScaling={false}>
@@ -95,7 +114,12 @@ export function MixPie({ slices, isDetailed }: Props): ReactElement | null {
           </View>
         </View>
       </Touchable>
-      <MixLegend slices={slices} selectedSource={selected.source} isDetailed={isDetailed} />
+      <MixLegend
+        slices={slices}
+        selectedSource={selected.source}
+        isDetailed={isDetailed}
+        onSelect={selectSource}
+      />
     </View>
   );
 }
@@ -111,4 +135,6 @@ const styles = StyleSheet.create({
   detailedChart: { marginVertical: spacing.sm },
   // Touches land on the button itself, so their coordinates are relative to the whole pie.
   pie: { pointerEvents: 'none' },
+  // A long name wraps inside the hole.
+  name: { maxWidth: 1.7 * HOLE_RADIUS, textAlign: 'center' },
 });

@@ -1,13 +1,16 @@
+import { plural, t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { formatRenewableShare } from '../../../presenters/Generation/mixFigures';
-import { formatDate, formatFullDate } from '../../../../domain/format/times';
-import { getDayUnit, YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
-import { RENEWABLE_THRESHOLDS } from '../../../../domain/generation/generation';
+import { YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
+import { isIncomplete, RENEWABLE_THRESHOLDS } from '../../../../domain/generation/generation';
 import type { DailyShare, RenewableTrend } from '../../../../domain/generation/renewableTrend';
 import { palette } from '../../theme/palette';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
 import { LineChart } from '../Chart/LineChart';
-import { StatRow, type Stat } from '../Chart/StatRow';
+import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
+import { RangeStats, type StatValue } from '../Chart/RangeStats';
+import { isSlotIncomplete } from '../../../../domain/generation/generationHistory';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   trend: RenewableTrend;
@@ -15,49 +18,51 @@ interface Props {
 
 const Y_TICKS = [0, ...RENEWABLE_THRESHOLDS, 100];
 
-function toDayStat(label: string, day: DailyShare | undefined, datePattern: string): Stat {
-  return {
-    label,
-    value: formatRenewableShare(day?.sharePct ?? null),
-    detail: day && formatDate(day.date, datePattern),
-  };
-}
-
 export const RenewableTrendChart = memo(function RenewableTrendChart({
   trend,
 }: Props): ReactElement {
-  const { days, reportedDayCount } = trend;
-  const datePattern = days.length < YEAR_DAYS ? 'D MMM' : 'D MMM YYYY';
-  const average = formatRenewableShare(trend.periodSharePct);
-  const dayCount = `${reportedDayCount} ${getDayUnit(reportedDayCount)}`;
+  const formatter = useFormatter();
+  const { days, cutOffMs, reportedDayCount: dayCount } = trend;
+  const average = formatRenewableShare(trend.periodSharePct, formatter);
+  const lastDate = formatter.formatFullDate(days.at(-1)!.date);
+
+  function toDayStat(day: DailyShare | undefined): StatValue {
+    return {
+      value: formatRenewableShare(day?.sharePct ?? null, formatter),
+      detail:
+        day && formatter.formatDate(day.date, days.length < YEAR_DAYS ? 'shortDay' : 'shortDate'),
+    };
+  }
 
   return (
     <>
       <LineChart
-        summary={`The daily renewable share averaged ${average} over ${dayCount} to ${formatFullDate(days.at(-1)!.date)}.`}
-        unit="% of generation"
+        summary={t`The daily renewable share averaged ${average} over ${plural(dayCount, { one: '# day', other: '# days' })} to ${lastDate}.`}
+        unit={isIncomplete(trend.mean) ? t`% of reported generation` : t`% of generation`}
         yTicks={Y_TICKS}
         axis={annotateAxis(
-          createDateAxis(days.map((day) => day.date)),
-          (index) => days[index]?.qualifier,
+          createDateAxis(
+            days.map((day) => day.date),
+            formatter,
+          ),
+          (index) => formatSlotCoverage(days[index]!, cutOffMs, formatter),
         )}
         series={[
           {
-            name: 'Renewable share',
+            name: t`Renewable share`,
             color: palette.green,
             pattern: 'solid',
             values: days.map((day) => day.sharePct),
           },
         ]}
-        formatValue={formatRenewableShare}
+        incompleteFlags={days.map(isSlotIncomplete)}
+        formatValue={(sharePct) => formatRenewableShare(sharePct, formatter)}
         height={170}
       />
-      <StatRow
-        stats={[
-          toDayStat('Lowest', trend.lowestDay, datePattern),
-          { label: 'Average', value: average, detail: dayCount },
-          toDayStat('Highest', trend.highestDay, datePattern),
-        ]}
+      <RangeStats
+        lowest={toDayStat(trend.lowestDay)}
+        average={{ value: average, detail: plural(dayCount, { one: '# day', other: '# days' }) }}
+        highest={toDayStat(trend.highestDay)}
       />
     </>
   );

@@ -1,56 +1,60 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatQuantity } from '../../../../domain/format/numbers';
-import { formatPriceWithUnit, PRICE_UNIT_SHORT_LABELS } from '../../../../domain/format/prices';
-import { PRICE_DECIMALS, type PriceUnit } from '../../../../domain/prices/priceUnit';
-import { formatRelativeDay, formatSpan } from '../../../../domain/format/times';
-import { type DeviceTime } from '../../../../domain/time/DeviceTime';
+import { PRICE_DECIMALS } from '../../../../domain/prices/priceUnit';
 import { getWindowSaving, type CheapestWindow } from '../../../../domain/planning/cheapestWindow';
 import type { OwnPrice } from '../../../../domain/planning/tariff';
 import { AppText } from '../../atoms/Common/AppText';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { Formatter } from '../../../i18n/Formatter';
 
 interface Props {
   cheapest: CheapestWindow;
   ownPrice: OwnPrice | null;
-  unit: PriceUnit;
-  time: DeviceTime;
+  nowMs: number;
 }
 
-/** ", 3.74 ct less than now", or nothing for a window that starts now. */
-function describeSaving(cheapest: CheapestWindow, unit: PriceUnit): string {
-  const saving = getWindowSaving(cheapest, unit);
-  if (saving === null || cheapest.isRunning) return '';
-  if (saving === 0) return ', the same as now';
+/** "3.74 ct less than now", or null for a window that starts now. */
+function describeSaving(cheapest: CheapestWindow, formatter: Formatter): string | null {
+  const saving = getWindowSaving(cheapest, formatter.priceUnit);
+  if (saving === null || cheapest.isRunning) return null;
+  if (saving === 0)
+    return t({ message: 'the same as now', comment: 'Follows a price and a comma' });
 
-  const amount = formatQuantity(Math.abs(saving), PRICE_UNIT_SHORT_LABELS[unit], PRICE_DECIMALS);
-  return `, ${amount} ${saving > 0 ? 'less' : 'more'} than now`;
+  const unit = formatter.getShortPriceUnitLabel();
+  const amount = formatter.formatQuantity(Math.abs(saving), unit, PRICE_DECIMALS);
+  return saving > 0 ? t`${amount} less than now` : t`${amount} more than now`;
 }
 
-export function CheapestTime({ cheapest, ownPrice, unit, time }: Props): ReactElement {
+export function CheapestTime({ cheapest, ownPrice, nowMs }: Props): ReactElement {
+  const formatter = useFormatter();
   const { price, isRunning } = cheapest;
+  const day = isRunning ? `${t`Now`},` : formatter.formatRelativeDay(price.startMs, nowMs);
+  const saving = describeSaving(cheapest, formatter);
+  const priceToPay = ownPrice && formatter.formatPriceWithUnit(ownPrice.eurPerMWh);
 
   return (
     <View accessible testID="cheapest-time" style={styles.summary}>
       {/* Two texts, so that the times move to the next line together. */}
       <View style={styles.headline}>
         <AppText variant="figure" style={styles.time}>
-          {`${isRunning ? 'Now,' : formatRelativeDay(price.startMs, time)} `}
+          {`${day} `}
         </AppText>
         <AppText variant="figure" style={styles.time}>
-          {formatSpan(price, time.timeZone)}
+          {formatter.formatSpan(price)}
         </AppText>
       </View>
       <AppText>
         <AppText variant="bodyStrong" color={palette.favourable}>
-          {formatPriceWithUnit(price.eurPerMWh, unit)}
+          {formatter.formatPriceWithUnit(price.eurPerMWh)}
         </AppText>
-        {describeSaving(cheapest, unit)}
+        {saving !== null && `, ${saving}`}
       </AppText>
-      {ownPrice && (
+      {priceToPay !== null && (
         <AppText variant="label" color={palette.textSoft}>
-          {formatPriceWithUnit(ownPrice.eurPerMWh, unit)} with your fees and VAT
+          {t`${priceToPay} with your fees and VAT`}
         </AppText>
       )}
     </View>

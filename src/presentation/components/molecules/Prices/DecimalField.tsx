@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
@@ -24,7 +25,10 @@ export function DecimalField({ label, unit, hint, error, ...inputProps }: Props)
       <View style={[layout.row, styles.box, hasError && styles.invalidBox]}>
         <TextInput
           {...inputProps}
-          aria-label={`${label} in ${unit}`}
+          aria-label={t({
+            message: `${label} in ${unit}`,
+            comment: 'A field and its unit: "VAT in %"',
+          })}
           accessibilityHint={error ?? hint}
           inputMode="decimal"
           enterKeyHint="done"

@@ -1,8 +1,10 @@
+import { plural, t } from '@lingui/core/macro';
+import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CHARGE_HOURS } from '../../../../domain/preferences/Preferences';
 import { playSelectionHaptic } from '../../../haptics';
-import { AppText } from '../../atoms/Common/AppText';
+import { AnnouncedText } from '../../atoms/Common/AnnouncedText';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/metrics';
@@ -10,14 +12,14 @@ import { palette } from '../../theme/palette';
 
 interface Props {
   hourCount: number;
-  onChange(hourCount: number): void;
+  onChange(update: (hourCount: number) => number): void;
 }
 
 /** Chooses 1 to `MAX_CHARGE_HOURS` hours. Eight segments of a thumb's width would not fit a phone. */
 export function HourStepper({ hourCount, onChange }: Props): ReactElement {
   function changeBy(step: number): void {
     playSelectionHaptic();
-    onChange(hourCount + step);
+    onChange((current) => clamp(current + step, 1, MAX_CHARGE_HOURS));
   }
 
   return (
@@ -25,17 +27,21 @@ export function HourStepper({ hourCount, onChange }: Props): ReactElement {
       <IconButton
         isFilled
         icon="remove"
-        label="One hour less"
+        label={t`One hour less`}
         isDisabled={hourCount <= 1}
         onPress={() => changeBy(-1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite" style={[layout.fill, layout.centeredText]}>
-        {hourCount === 1 ? 'For 1 hour' : `For ${hourCount} hours`}
-      </AppText>
+      <AnnouncedText
+        isSilentOnMount
+        variant="bodyStrong"
+        style={[layout.fill, layout.centeredText]}
+      >
+        {plural(hourCount, { one: 'For # hour', other: 'For # hours' })}
+      </AnnouncedText>
       <IconButton
         isFilled
         icon="add"
-        label="One hour more"
+        label={t`One hour more`}
         isDisabled={hourCount >= MAX_CHARGE_HOURS}
         onPress={() => changeBy(1)}
       />

@@ -1,16 +1,16 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPrice, formatPriceWithUnit } from '../../../../domain/format/prices';
-import { type PriceUnit } from '../../../../domain/prices/priceUnit';
 import type { DeviceTime } from '../../../../domain/time/DeviceTime';
 import { getMeanPrice, splitSpan, type PriceInterval } from '../../../../domain/prices/prices';
 import { HOUR_MS } from '../../../../domain/time/durations';
 import { getMarketDate, getMarketDaySpan } from '../../../../domain/time/marketTime';
 import { palette } from '../../theme/palette';
+import { getRelativeDay } from '../../../../domain/time/relativeDay';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   intervals: readonly PriceInterval[];
-  unit: PriceUnit;
   time: DeviceTime;
 }
 
@@ -18,8 +18,11 @@ const CHART_HEIGHT = 44;
 const MIN_BAR_HEIGHT = 2;
 
 /** The shape of today's prices. It is drawn with views, so that start-up loads no chart library. */
-export function HourlyPriceBars({ intervals, unit, time: { nowMs } }: Props): ReactElement | null {
-  const hours = splitSpan(getMarketDaySpan(getMarketDate(nowMs)), HOUR_MS).map((hour) => ({
+export function HourlyPriceBars({ intervals, time }: Props): ReactElement | null {
+  const formatter = useFormatter();
+  const { nowMs } = time;
+  const today = getMarketDate(nowMs);
+  const hours = splitSpan(getMarketDaySpan(today), HOUR_MS).map((hour) => ({
     ...hour,
     eurPerMWh: getMeanPrice(intervals, hour)?.eurPerMWh ?? null,
   }));
@@ -30,7 +33,13 @@ export function HourlyPriceBars({ intervals, unit, time: { nowMs } }: Props): Re
   const highest = Math.max(...prices);
   const top = Math.max(highest, 0);
   const pixelsPerEur = CHART_HEIGHT / (top - Math.min(lowest, 0) || 1);
-  const summary = `Today's hourly prices run from ${formatPrice(lowest, unit)} to ${formatPriceWithUnit(highest, unit)}.`;
+  const lowestPrice = formatter.formatPrice(lowest);
+  const highestPrice = formatter.formatPriceWithUnit(highest);
+  const day = formatter.formatDate(today, 'weekdayDay');
+  const summary =
+    getRelativeDay(today, time) === 'today'
+      ? t`Today's hourly prices run from ${lowestPrice} to ${highestPrice}.`
+      : t`Hourly prices on ${day} run from ${lowestPrice} to ${highestPrice}.`;
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>

@@ -1,10 +1,9 @@
+import { msg, t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import type { Tariff } from '../../../../domain/preferences/Preferences';
-import type { PriceContext } from '../../../presenters/Prices/priceFigures';
+import { formatPartialPriceNote, type PriceContext } from '../../../presenters/Prices/priceFigures';
 import { describePriceSeries } from '../../../presenters/Prices/priceSeriesFigures';
-import { formatPriceWithUnit, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
-import { convertPrice, type PriceUnit } from '../../../../domain/prices/priceUnit';
-import { formatRelativeDay } from '../../../../domain/format/times';
+import { convertPrice } from '../../../../domain/prices/priceUnit';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';
 import type { TimeSpan } from '../../../../domain/time/marketTime';
@@ -16,6 +15,8 @@ import type { ChartAxis, ChartValues, ReadoutRow } from '../Chart/chartTypes';
 import { toReadoutRow } from '../Chart/readoutRows';
 import { PriceChartMarks } from './PriceChartMarks';
 import { PriceStats } from './PriceStats';
+import { translate } from '../../../i18n/translate';
+import type { Formatter } from '../../../i18n/Formatter';
 
 /** What the day-ahead chart marks. */
 export interface PriceMarks {
@@ -31,52 +32,68 @@ interface Props {
   marks?: PriceMarks;
 }
 
-const BAR_COLORS = {
-  Price: chartColors.bar,
-  Past: chartColors.pastBar,
-  Now: palette.highlight,
-  Ahead: chartColors.bar,
-  Cheapest: palette.favourable,
+const BAR_KINDS = {
+  price: { label: msg`Price`, color: chartColors.bar },
+  past: {
+    label: msg({ message: 'Past', comment: 'Chart legend: hours that are over' }),
+    color: chartColors.pastBar,
+  },
+  now: { label: msg`Now`, color: palette.highlight },
+  ahead: {
+    label: msg({ message: 'Ahead', comment: 'Chart legend: the coming hours' }),
+    color: chartColors.bar,
+  },
+  cheapest: {
+    label: msg({ message: 'Cheapest', context: 'hours', comment: 'Chart legend' }),
+    color: palette.favourable,
+  },
 };
 
 function isWithin(slot: TimeSpan, span: TimeSpan | null | undefined): boolean {
   return Boolean(span && slot.startMs >= span.startMs && slot.endMs <= span.endMs);
 }
 
-function classifySlot(slot: TimeSpan, marks: PriceMarks | undefined): keyof typeof BAR_COLORS {
-  if (!marks) return 'Price';
-  if (slot.endMs <= marks.quarterStartMs) return 'Past';
-  if (slot.startMs <= marks.quarterStartMs) return 'Now';
-  return isWithin(slot, marks.cheapest) ? 'Cheapest' : 'Ahead';
+function classifySlot(slot: TimeSpan, marks: PriceMarks | undefined): keyof typeof BAR_KINDS {
+  if (!marks) return 'price';
+  if (slot.endMs <= marks.quarterStartMs) return 'past';
+  if (slot.startMs <= marks.quarterStartMs) return 'now';
+  return isWithin(slot, marks.cheapest) ? 'cheapest' : 'ahead';
 }
 
 function createAxis({
   series: { step, dates, slots },
-  context: { timeZone },
+  context: { formatter },
   marks,
 }: Props): ChartAxis {
-  if (step === 'day') return createDateAxis(dates);
+  if (step === 'day') return createDateAxis(dates, formatter);
   const formatMidnight =
     marks &&
-    ((instantMs: number): string =>
-      formatRelativeDay(instantMs, { nowMs: marks.quarterStartMs, timeZone }));
-  return createTimeAxis(joinSlots(slots), step, timeZone, formatMidnight);
+    ((instantMs: number): string => formatter.formatRelativeDay(instantMs, marks.quarterStartMs));
+  return createTimeAxis(joinSlots(slots), step, formatter, formatMidnight);
 }
 
 function listReadoutRows(
   prices: ChartValues,
-  unit: PriceUnit,
   tariff: Tariff | undefined,
+  { formatPriceWithUnit }: Formatter,
 ): ReadoutRow[] {
   const wholesaleRow = toReadoutRow(
-    { name: 'Wholesale', color: chartColors.bar, values: prices },
-    (price) => formatPriceWithUnit(price, unit),
+    {
+      name: t({ message: 'Wholesale', comment: 'The exchange price, before fees and taxes' }),
+      color: chartColors.bar,
+      values: prices,
+    },
+    (price) => formatPriceWithUnit(price),
   );
   if (!isTariffComplete(tariff)) return [wholesaleRow];
 
   const ownRow = toReadoutRow(
-    { name: 'You pay', color: palette.textStrong, values: prices },
-    (price) => formatPriceWithUnit(getOwnPrice(price, tariff)?.eurPerMWh ?? null, unit),
+    {
+      name: t({ message: 'You pay', comment: 'Labels the price with fees and VAT' }),
+      color: palette.textStrong,
+      values: prices,
+    },
+    (price) => formatPriceWithUnit(getOwnPrice(price, tariff)?.eurPerMWh ?? null),
   );
   return [wholesaleRow, ownRow];
 }
@@ -84,6 +101,7 @@ function listReadoutRows(
 export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
   const { series, context, tariff, marks } = props;
   const { slots } = series;
+  const { formatter } = context;
   const prices = slots.map((slot) => slot.price?.eurPerMWh ?? null);
   const kinds = slots.map((slot) => classifySlot(slot, marks));
 
@@ -91,24 +109,24 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
     <>
       <BarChart
         summary={`${describePriceSeries(series, context).statement}.`}
-        unit={PRICE_UNIT_LABELS[context.unit]}
-        toAxisValue={(eurPerMWh) => convertPrice(eurPerMWh, context.unit)!}
-        axis={annotateAxis(
-          createAxis(props),
-          (index) => slots[index]?.price?.isPartial && 'partial',
+        unit={formatter.getPriceUnitLabel()}
+        toAxisValue={(eurPerMWh) => convertPrice(eurPerMWh, formatter.priceUnit)!}
+        axis={annotateAxis(createAxis(props), (index) =>
+          formatPartialPriceNote(slots[index]!.price, formatter),
         )}
-        series={Object.entries(BAR_COLORS).map(([name, color]) => ({
-          name,
+        series={Object.entries(BAR_KINDS).map(([id, { label, color }]) => ({
+          id,
+          name: translate(label),
           color,
-          values: prices.map((price, index) => (kinds[index] === name ? price : null)),
+          values: prices.map((price, index) => (kinds[index] === id ? price : null)),
         }))}
-        readoutRows={listReadoutRows(prices, context.unit, tariff)}
+        readoutRows={listReadoutRows(prices, tariff, formatter)}
         renderMarks={(scales) =>
           marks && (
             <PriceChartMarks
               scales={scales}
               slots={slots}
-              nowIndex={kinds.indexOf('Now')}
+              nowIndex={kinds.indexOf('now')}
               cheapest={marks.cheapest}
             />
           )

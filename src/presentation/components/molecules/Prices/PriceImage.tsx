@@ -1,25 +1,36 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatInstant } from '../../../../domain/format/times';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { AppText } from '../../atoms/Common/AppText';
 import { PriceChart } from './PriceChart';
+import { getZoneAbbreviation } from '../../../i18n/zoneAbbreviations';
 
 interface Props {
   series: PriceSeries;
   context: PriceContext;
 }
 
+/** "local time (CET)", or "local time (CEST/CET)" for a chart across a clock change. */
+function formatTimeZoneNote({ slots }: PriceSeries, timeZone: string): string {
+  const abbreviations = [slots[0]!, slots.at(-1)!].map(({ startMs }) =>
+    getZoneAbbreviation(startMs, timeZone),
+  );
+  const timeZoneName = [...new Set(abbreviations)].join('/');
+  return t`local time (${timeZoneName})`;
+}
+
 /** The chart as it is shared. It leaves out "now" and "today", which would go out of date. */
 export function PriceImage({ series, context }: Props): ReactElement {
-  const zoneName = formatInstant(series.mean.startMs, context.timeZone, 'z');
-
   return (
     <>
       <PriceChart series={series} context={context} />
       <AppText variant="footnote">
-        {joinParts('Wholesale, before taxes', series.step !== 'day' && `local time (${zoneName})`)}
+        {joinParts(
+          t`Wholesale, before taxes`,
+          series.step !== 'day' && formatTimeZoneNote(series, context.formatter.timeZone),
+        )}
       </AppText>
     </>
   );

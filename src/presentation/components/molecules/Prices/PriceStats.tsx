@@ -1,51 +1,54 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { getPricedDates } from '../../../presenters/Prices/priceSeriesFigures';
-import { formatPricedHours } from '../../../presenters/Prices/priceSteps';
-import { formatPrice } from '../../../../domain/format/prices';
-import { formatDate, formatInstant } from '../../../../domain/format/times';
+import { getPricedDates, getSeriesPricedTime } from '../../../presenters/Prices/priceSeriesFigures';
 import { YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
 import type { MeanPrice } from '../../../../domain/prices/prices';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { countDaysBetween } from '../../../../domain/time/calendar';
 import { getMarketDate } from '../../../../domain/time/marketTime';
-import { StatRow, type Stat } from '../Chart/StatRow';
+import { RangeStats, type StatValue } from '../Chart/RangeStats';
+import { formatHourCount, formatPartialNote } from '../../../presenters/Common/coveredTime';
+import type { Formatter } from '../../../i18n/Formatter';
 
 interface Props {
   series: PriceSeries;
   context: PriceContext;
 }
 
-function formatSlotTime({ step, dates }: PriceSeries, startMs: number, timeZone: string): string {
-  if (step !== 'day') return formatInstant(startMs, timeZone, 'ddd HH:mm');
-  return formatDate(getMarketDate(startMs), dates.length < YEAR_DAYS ? 'D MMM' : 'D MMM YYYY');
+function formatSlotTime(
+  { step, dates }: PriceSeries,
+  startMs: number,
+  { formatInstant, formatDate }: Formatter,
+): string {
+  if (step !== 'day') return formatInstant(startMs, 'weekdayTime');
+  return formatDate(getMarketDate(startMs), dates.length < YEAR_DAYS ? 'shortDay' : 'shortDate');
 }
 
-function formatMeanPeriod(series: PriceSeries): string {
+function formatMeanPeriod(series: PriceSeries, formatter: Formatter): string {
+  if (series.mean.isPartial) return formatPartialNote(getSeriesPricedTime(series), formatter);
+
   const { from, to } = getPricedDates(series);
   const dayCount = countDaysBetween(from, to) + 1;
-  const length = dayCount > 2 ? `${dayCount} days` : `${formatPricedHours(series.mean)} h`;
-  return series.mean.isPartial ? `${length}, partial` : length;
+  if (dayCount > 2) return plural(dayCount, { one: '# day', other: '# days' });
+  const hours = formatHourCount(series.mean.coveredMinutes, formatter);
+  return t({ message: `${hours} h`, comment: 'A number of hours' });
 }
 
-export function PriceStats({ series, context: { unit, timeZone } }: Props): ReactElement {
-  const toSlotStat = (label: string, { eurPerMWh, startMs }: MeanPrice): Stat => ({
-    label,
-    value: formatPrice(eurPerMWh, unit),
-    detail: formatSlotTime(series, startMs, timeZone),
+export function PriceStats({ series, context: { formatter } }: Props): ReactElement {
+  const toSlotStat = ({ eurPerMWh, startMs }: MeanPrice): StatValue => ({
+    value: formatter.formatPrice(eurPerMWh),
+    detail: formatSlotTime(series, startMs, formatter),
   });
 
   return (
-    <StatRow
-      stats={[
-        toSlotStat('Lowest', series.lowest),
-        {
-          label: 'Average',
-          value: formatPrice(series.mean.eurPerMWh, unit),
-          detail: formatMeanPeriod(series),
-        },
-        toSlotStat('Highest', series.highest),
-      ]}
+    <RangeStats
+      lowest={toSlotStat(series.lowest)}
+      average={{
+        value: formatter.formatPrice(series.mean.eurPerMWh),
+        detail: formatMeanPeriod(series, formatter),
+      }}
+      highest={toSlotStat(series.highest)}
     />
   );
 }

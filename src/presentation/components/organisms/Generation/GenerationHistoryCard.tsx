@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, type ReactElement } from 'react';
 import { createGenerationQuery } from '../../../../application/queries/generation';
 import type { Country } from '../../../../domain/places/Country';
@@ -7,8 +8,6 @@ import {
   tabulateGenerationHistory,
 } from '../../../presenters/Generation/generationFigures';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatRecentDate, formatRecentInstant } from '../../../../domain/format/times';
-import { type DeviceTime } from '../../../../domain/time/DeviceTime';
 import {
   getGenerationHistory,
   type GenerationHistory,
@@ -21,6 +20,9 @@ import { getNoGenerationMessage } from '../../../messages';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { GenerationChart } from '../../molecules/Generation/GenerationChart';
 import { DataCard } from '../Card/DataCard';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { Formatter } from '../../../i18n/Formatter';
+import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
 
 interface Props {
   country: Country;
@@ -28,22 +30,32 @@ interface Props {
 }
 
 function formatFooter(
-  { slots, reportedUntilMs }: GenerationHistory,
+  { slots, reportedUntilMs, cutOffMs }: GenerationHistory,
   range: GenerationRange,
-  time: DeviceTime,
+  nowMs: number,
+  formatter: Formatter,
 ): string {
-  const { startMs, qualifier } = slots.at(-1)!;
-  if (range === '24h') return `To ${formatRecentInstant(startMs, time)}`;
-  if (range !== '1y') return `Hourly averages to ${formatRecentInstant(reportedUntilMs, time)}`;
-  return joinParts(
-    `Daily averages to ${formatRecentDate(getMarketDate(startMs), time)}`,
-    qualifier,
+  const lastSlot = slots.at(-1)!;
+  if (range === '1y') {
+    const date = formatter.formatRecentDate(getMarketDate(lastSlot.startMs), nowMs);
+    return joinParts(
+      t`Daily averages to ${date}`,
+      formatSlotCoverage(lastSlot, cutOffMs, formatter),
+    );
+  }
+  const time = formatter.formatRecentInstant(
+    range === '24h' ? lastSlot.startMs : reportedUntilMs,
+    nowMs,
   );
+  return range === '24h'
+    ? t({ message: `To ${time}`, comment: 'Where a chart ends' })
+    : t`Hourly averages to ${time}`;
 }
 
 export function GenerationHistoryCard({ country, range }: Props): ReactElement {
   const generation = useQuery(createGenerationQuery(country.code, range));
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
   const today = useMarketDate();
   const { rows } = generation;
   const getResult = useCallback(
@@ -54,19 +66,19 @@ export function GenerationHistoryCard({ country, range }: Props): ReactElement {
   return (
     <DataCard
       id="generation-by-source"
-      title="Generation by source"
+      title={t`Generation by source`}
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}
       skeletonHeight={304}
       getResult={getResult}
-      getFooter={(history) => formatFooter(history, range, time)}
-      getFigure={(history) => describeGenerationHistory(history, country, time.timeZone)}
-      getTable={(history) => tabulateGenerationHistory(history, country, time.timeZone)}
+      getFooter={(history) => formatFooter(history, range, nowMs, formatter)}
+      getFigure={(history) => describeGenerationHistory(history, country, formatter)}
+      getTable={(history) => tabulateGenerationHistory(history, country, formatter)}
     >
       {(history) => (
         <>
-          <GenerationChart history={history} country={country} timeZone={time.timeZone} />
-          <CoverageNote country={country} />
+          <GenerationChart history={history} country={country} />
+          <CoverageNote country={country} interval={history.mean} slots={history.slots} />
         </>
       )}
     </DataCard>

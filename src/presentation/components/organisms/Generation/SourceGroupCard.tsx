@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { memo, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
 import {
   describeSourceGroups,
   tabulateSourceGroups,
 } from '../../../presenters/Generation/sourceGroupFigures';
-import { formatPercent } from '../../../../domain/format/numbers';
-import { formatRecentInstant } from '../../../../domain/format/times';
 import { getLowCarbonShare, listGroupShares } from '../../../../domain/generation/sourceGroups';
 import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -14,42 +13,56 @@ import { AppText } from '../../atoms/Common/AppText';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { SourceGroupBar } from '../../molecules/Generation/SourceGroupBar';
 import { DataCard } from '../Card/DataCard';
+import { isIncomplete } from '../../../../domain/generation/generation';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
 }
 
-export function SourceGroupCard({ country }: Props): ReactElement {
-  const { generation, getNewestInterval } = useCurrentGeneration(country);
-  const time = useDeviceTime();
+export const SourceGroupCard = memo(function SourceGroupCard({ country }: Props): ReactElement {
+  const { generation, getCurrentInterval } = useCurrentGeneration(country);
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
 
   return (
     <DataCard
       id="renewable-vs-fossil"
-      title="Renewable vs fossil"
+      title={t`Renewable vs fossil`}
       queries={[generation]}
       emptyMessage={getNoGenerationMessage(country)}
       skeletonHeight={99}
-      getResult={getNewestInterval}
-      getFooter={({ startMs }) => `At ${formatRecentInstant(startMs, time)}`}
-      getFigure={(interval) => describeSourceGroups(interval, country, time.timeZone)}
-      getTable={(interval) => tabulateSourceGroups(interval, country, time.timeZone)}
+      getResult={getCurrentInterval}
+      getFooter={({ startMs }) => {
+        const time = formatter.formatRecentInstant(startMs, nowMs);
+        return t({ message: `At ${time}`, comment: 'When a figure was measured' });
+      }}
+      hasFigure={({ mix }) => listGroupShares(mix).some(({ sharePct }) => sharePct !== null)}
+      getFigure={(interval) => describeSourceGroups(interval, country, formatter)}
+      getTable={(interval) => tabulateSourceGroups(interval, country, formatter)}
     >
-      {({ mix }) => {
-        const lowCarbonPct = getLowCarbonShare(mix);
+      {(interval) => {
+        const lowCarbonPct = getLowCarbonShare(interval.mix);
+        const share = formatter.formatPercent(lowCarbonPct);
         return (
           <>
-            <SourceGroupBar groups={listGroupShares(mix)} />
+            <SourceGroupBar
+              groups={listGroupShares(interval.mix)}
+              isIncomplete={isIncomplete(interval)}
+            />
             {lowCarbonPct !== null && (
               <AppText variant="subtitle">
-                <AppText variant="control">{formatPercent(lowCarbonPct)} low-carbon</AppText>:
-                renewable plus nuclear
+                <AppText variant="control">{t`${share} low-carbon`}</AppText>:{' '}
+                {t({
+                  message: 'renewable plus nuclear',
+                  comment: 'Defines "low-carbon", after a colon',
+                })}
               </AppText>
             )}
-            <CoverageNote country={country} />
+            <CoverageNote country={country} interval={interval} />
           </>
         );
       }}
     </DataCard>
   );
-}
+});

@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import type { PriceContext } from '../../../presenters/Prices/priceFigures';
+import {
+  formatMissingHourNote,
+  formatPartialPriceNote,
+  type PriceContext,
+} from '../../../presenters/Prices/priceFigures';
 import {
   describeDayAhead,
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
-import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatRecentInstant, formatSpan } from '../../../../domain/format/times';
 import {
   getDayAheadSeries,
   listDayAheadMeans,
@@ -30,15 +33,10 @@ interface Props {
   context: PriceContext;
 }
 
-const STEP_OPTIONS = [
-  { value: HOUR_MS, title: 'Hourly' },
-  { value: QUARTER_HOUR_MS, title: '15 minutes' },
-];
-
 export function DayAheadCard({ context }: Props): ReactElement {
   const { prices, intervals, quarterStartMs, current, cheapest, tariff } =
     useDayAheadPrices(context);
-  const { unit, timeZone } = context;
+  const { formatter } = context;
   const time = useDeviceTime();
   const today = useMarketDate();
   const [chosenStepMs, setChosenStepMs] = useState(HOUR_MS);
@@ -55,17 +53,18 @@ export function DayAheadCard({ context }: Props): ReactElement {
     [quarterStartMs, cheapest],
   );
 
-  if (prices.isWithheld) return <WithheldPriceCard country={context.country} />;
+  if (prices.isWithheld) return <WithheldPriceCard country={context.country} prices={prices} />;
+  const hour = formatter.formatSpan(current.hour);
 
   return (
     <DataCard
       id="day-ahead-price"
-      title="Day-ahead price"
+      title={t`Day-ahead price`}
       queries={[prices]}
       emptyMessage={getNoPriceMessage(context.country)}
       skeletonHeight={460}
       getResult={getResult}
-      getFooter={(series) => formatPriceFooter(series, time)}
+      getFooter={(series) => formatPriceFooter(series, time.nowMs, formatter)}
       getFigure={(series) => describeDayAhead(series, current, context)}
       getTable={(series) => tabulatePriceSeries(series, context)}
       renderImage={(series) => <PriceImage series={series} context={context} />}
@@ -73,30 +72,35 @@ export function DayAheadCard({ context }: Props): ReactElement {
       {(series) => (
         <>
           <ChartHeadline
-            value={formatPrice(current.price?.eurPerMWh ?? null, unit)}
-            unit={PRICE_UNIT_LABELS[unit]}
+            value={formatter.formatPrice(current.price?.eurPerMWh ?? null)}
+            unit={formatter.getPriceUnitLabel()}
             caption={
               current.price
                 ? joinParts(
-                    `now, ${formatSpan(current.hour, timeZone)}`,
-                    current.price.isPartial && 'partial',
+                    t({
+                      message: `now, ${hour}`,
+                      comment: 'Beside a price. {hour} is like 14:00–15:00',
+                    }),
+                    formatPartialPriceNote(current.price, formatter),
                   )
-                : `No price for this hour. Known prices end at ${formatRecentInstant(series.mean.endMs, time)}.`
+                : formatMissingHourNote(series.mean.endMs, time.nowMs, formatter)
             }
           />
           <PriceChart series={series} context={context} tariff={tariff} marks={marks} />
           {series.dates.includes(today) && (
             // While the chart holds today alone, its own average is today's.
-            <DayMeans
-              means={series.dates.length > 1 ? dayMeans : dayMeans.slice(1)}
-              today={today}
-              unit={unit}
-            />
+            <DayMeans means={series.dates.length > 1 ? dayMeans : dayMeans.slice(1)} time={time} />
           )}
           {hasQuarters && (
             <SegmentedControl
-              label="Price step"
-              options={STEP_OPTIONS}
+              label={t({
+                message: 'Price step',
+                comment: 'The time that each bar of the chart covers',
+              })}
+              options={[
+                { value: HOUR_MS, title: t`Hourly` },
+                { value: QUARTER_HOUR_MS, title: t`15 minutes` },
+              ]}
               value={stepMs}
               onChange={setChosenStepMs}
             />

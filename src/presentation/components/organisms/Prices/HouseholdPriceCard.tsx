@@ -1,48 +1,52 @@
-import type { ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { memo, type ReactElement } from 'react';
 import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
 import {
   describeHouseholdPrice,
   getHouseholdEurPerMWh,
 } from '../../../presenters/Prices/priceFigures';
-import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
-import { capitalize } from '../../../../domain/format/text';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatHalfYear } from '../../../../domain/format/times';
 import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
-import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { DataCard } from '../Card/DataCard';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
   country: Country;
 }
 
 /** Eurostat's average for an EU state, which puts the wholesale price in context. */
-export function HouseholdPriceCard({ country }: Props): ReactElement {
-  const [unit] = usePreference('priceUnitFirst');
+export const HouseholdPriceCard = memo(function HouseholdPriceCard({
+  country,
+}: Props): ReactElement {
+  const formatter = useFormatter();
   const overview = useQuery(OVERVIEW_QUERY);
 
   return (
     <DataCard
       id="average-household-price"
-      title="Average household price"
+      title={t`Average household price`}
       queries={[overview]}
       usedSourceIds={['eurostat']}
-      emptyMessage="No average household price has been published."
+      emptyMessage={t`No average household price has been published.`}
       skeletonHeight={57}
       getResult={() => findHouseholdPrice(overview.rows, country.code)}
-      getFooter={({ period }) => capitalize(formatHalfYear(period))}
-      getFigure={(household) => describeHouseholdPrice(household, unit)}
+      getFooter={({ period }) => formatter.formatHalfYear(period)}
+      getFigure={(household) => describeHouseholdPrice(household, formatter)}
     >
       {(household) => (
         <ChartHeadline
-          value={formatPrice(getHouseholdEurPerMWh(household), unit)}
-          unit={PRICE_UNIT_LABELS[unit]}
-          caption={joinParts('with fees and taxes', household.estimated && 'estimate')}
+          value={formatter.formatPrice(getHouseholdEurPerMWh(household))}
+          unit={formatter.getPriceUnitLabel()}
+          caption={joinParts(
+            t`with fees and taxes`,
+            household.estimated && getQualifierLabel('estimate'),
+          )}
         />
       )}
     </DataCard>
   );
-}
+});

@@ -1,52 +1,45 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { memo, type ReactElement } from 'react';
 import { describeOwnPrice } from '../../../presenters/Prices/consumerPriceFigures';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import { MISSING } from '../../../i18n/numberFormatter';
 import { joinParts } from '../../../i18n/joinParts';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';
-import type { DayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
+import { useDayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { useSheet } from '../../../hooks/App/useSheet';
 
 interface Props {
-  dayAhead: DayAheadPrices;
   context: PriceContext;
 }
 
-const TITLE = 'You pay now';
-
 /** The running hour's price with the user's fees and VAT. A tap explains it. */
-export function OwnPriceRow({
-  dayAhead: { prices, current, tariff },
-  context,
-}: Props): ReactElement {
-  const [isExplained, setIsExplained] = useState(false);
+export const OwnPriceRow = memo(function OwnPriceRow({ context }: Props): ReactElement {
+  const { prices, current, tariff } = useDayAheadPrices(context);
+  const { isOpen, openSheet, closeSheet } = useSheet();
+  const title = t`You pay now`;
   const hourPrice = current.price;
   const ownPrice = hourPrice && getOwnPrice(hourPrice.eurPerMWh, tariff);
 
   if (!hourPrice || !ownPrice) {
     const detail = isTariffComplete(tariff)
-      ? 'No price for this hour.'
-      : 'Enter both your fees and your VAT.';
-    return <ListRow title={TITLE} value={MISSING} detail={detail} />;
+      ? t`No price for this hour.`
+      : t`Enter both your fees and your VAT.`;
+    return <ListRow title={title} value={MISSING} detail={detail} />;
   }
 
   const figure = describeOwnPrice(ownPrice, hourPrice, context);
   return (
     <>
       <ListRow
-        title={TITLE}
-        value={joinParts(figure.headline, ...figure.qualifiers)}
+        title={title}
+        value={joinParts(figure.headline, ...figure.qualifiers.map(getQualifierLabel))}
         icon="information-circle-outline"
-        onPress={() => setIsExplained(true)}
+        onPress={openSheet}
       />
-      {isExplained && (
-        <ExplainSheet
-          figure={figure}
-          sourceIds={prices.sourceIds}
-          onClose={() => setIsExplained(false)}
-        />
-      )}
+      {isOpen && <ExplainSheet figure={figure} sourceIds={prices.sourceIds} onClose={closeSheet} />}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, type ReactElement } from 'react';
 import { createPriceQuery, type PriceRange } from '../../../../application/queries/prices';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
@@ -5,7 +6,6 @@ import {
   describePriceSeries,
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
-import { formatPrice, PRICE_UNIT_LABELS } from '../../../../domain/format/prices';
 import { joinParts } from '../../../i18n/joinParts';
 import { getPriceHistory } from '../../../../domain/prices/priceSeries';
 import { RANGE_DAY_COUNTS } from '../../../../domain/time/ranges';
@@ -19,6 +19,7 @@ import { PriceImage } from '../../molecules/Prices/PriceImage';
 import { DataCard } from '../Card/DataCard';
 import { WithheldPriceCard } from '../Summary/WithheldPriceCard';
 import { formatPriceFooter } from './priceFooter';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
   range: Exclude<PriceRange, 'current'>;
@@ -26,9 +27,9 @@ interface Props {
 }
 
 export function PriceHistoryCard({ range, context }: Props): ReactElement {
-  const { country, zone, unit } = context;
+  const { country, zone, formatter } = context;
   const prices = useQuery(createPriceQuery(country.code, zone, range));
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
   const today = useMarketDate();
   const { rows } = prices;
   const getResult = useCallback(
@@ -36,17 +37,17 @@ export function PriceHistoryCard({ range, context }: Props): ReactElement {
     [rows, today, range],
   );
 
-  if (prices.isWithheld) return <WithheldPriceCard country={country} />;
+  if (prices.isWithheld) return <WithheldPriceCard country={country} prices={prices} />;
 
   return (
     <DataCard
       id="price-history"
-      title="Price history"
+      title={t`Price history`}
       queries={[prices]}
       emptyMessage={getNoPriceMessage(country)}
       skeletonHeight={372}
       getResult={getResult}
-      getFooter={(series) => formatPriceFooter(series, time)}
+      getFooter={(series) => formatPriceFooter(series, nowMs, formatter)}
       getFigure={(series) => describePriceSeries(series, context)}
       getTable={(series) => tabulatePriceSeries(series, context)}
       renderImage={(series) => <PriceImage series={series} context={context} />}
@@ -54,9 +55,12 @@ export function PriceHistoryCard({ range, context }: Props): ReactElement {
       {(series) => (
         <>
           <ChartHeadline
-            value={formatPrice(series.mean.eurPerMWh, unit)}
-            unit={PRICE_UNIT_LABELS[unit]}
-            caption={joinParts('on average', series.mean.isPartial && 'partial')}
+            value={formatter.formatPrice(series.mean.eurPerMWh)}
+            unit={formatter.getPriceUnitLabel()}
+            caption={joinParts(
+              t({ message: 'on average', comment: 'Beside a price' }),
+              series.mean.isPartial && getQualifierLabel('partial'),
+            )}
           />
           <PriceChart series={series} context={context} />
         </>

@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Country } from '../../../../domain/places/Country';
-import { getAreaPhrase } from '../../../../domain/places/areas';
 import { useTariffForm, type TariffField } from '../../../hooks/Planning/useTariffForm';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
-import { TARIFF_FIELDS } from './tariffFields';
+import { listTariffFields } from './tariffFields';
 import { TariffSheet } from './TariffSheet';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { useSheet } from '../../../hooks/App/useSheet';
 
 interface Props {
   country: Country;
@@ -15,36 +18,46 @@ interface Props {
 
 function CountryTariffRows({ country, children }: Props): ReactElement {
   const form = useTariffForm(country.code);
-  const [editedField, setEditedField] = useState<TariffField | null>(null);
+  const formatter = useFormatter();
+  const { isOpen, openSheet, closeSheet } = useSheet();
+  const [focusedField, setFocusedField] = useState<TariffField>('feesCtPerKWh');
+  const area = getAreaName(country.code);
+
+  function editField(field: TariffField): void {
+    setFocusedField(field);
+    openSheet();
+  }
 
   return (
     <>
       <RowGroup
-        title={`Your tariff in ${getAreaPhrase(country.code)}`}
-        footnote="For tariffs that follow the exchange price. Both figures are on your bill and stay on this phone."
+        title={t`${area}: your tariff`}
+        footnote={t`For tariffs that follow the exchange price. Both figures are on your bill and stay on this phone.`}
       >
-        {TARIFF_FIELDS.map(({ field, label, formatValue }) => {
+        {listTariffFields(formatter).map(({ field, label, formatValue }) => {
           const value = form.tariff?.[field] ?? null;
           return (
             <ListRow
               key={field}
               title={label}
-              value={value === null ? 'Not set' : formatValue(value)}
+              value={
+                value === null
+                  ? t({ message: 'Not set', comment: 'The user has entered no value' })
+                  : formatValue(value)
+              }
               detail={
                 form.isUnsaved(field)
-                  ? 'Your change is not saved yet. Tap to finish it.'
+                  ? t`Your change is not saved yet. Tap to finish it.`
                   : undefined
               }
               icon="chevron-forward"
-              onPress={() => setEditedField(field)}
+              onPress={() => editField(field)}
             />
           );
         })}
         {children}
       </RowGroup>
-      {editedField && (
-        <TariffSheet form={form} focusedField={editedField} onClose={() => setEditedField(null)} />
-      )}
+      {isOpen && <TariffSheet form={form} focusedField={focusedField} onClose={closeSheet} />}
     </>
   );
 }

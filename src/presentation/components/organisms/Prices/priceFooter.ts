@@ -1,17 +1,28 @@
+import { t } from '@lingui/core/macro';
 import { getPricedDates } from '../../../presenters/Prices/priceSeriesFigures';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatInstant, formatRecentDate } from '../../../../domain/format/times';
-import { type DeviceTime } from '../../../../domain/time/DeviceTime';
+import { getZonedDate } from '../../../../domain/time/DeviceTime';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
-import { getMarketDayStart } from '../../../../domain/time/marketTime';
+import { getMarketDaySpan } from '../../../../domain/time/marketTime';
+import { formatRange } from '../../../i18n/dateFormatter';
+import type { Formatter } from '../../../i18n/Formatter';
 
 /** The days that a price chart covers. They are named as Central European where that differs. */
-export function formatPriceFooter(series: PriceSeries, time: DeviceTime): string {
+export function formatPriceFooter(
+  series: PriceSeries,
+  nowMs: number,
+  formatter: Formatter,
+): string {
   const { from, to } = getPricedDates(series);
-  const dates = [...new Set([from, to])].map((date) => formatRecentDate(date, time)).join(' to ');
-  const isLocalDay = formatInstant(getMarketDayStart(to), time.timeZone) === '00:00';
+  const firstDay = formatter.formatRecentDate(from, nowMs);
+  const dates =
+    from === to ? firstDay : formatRange(firstDay, formatter.formatRecentDate(to, nowMs));
+  const { startMs, endMs } = getMarketDaySpan(to);
+  const isLocalDay = [startMs, endMs - 1].every(
+    (instantMs) => getZonedDate(instantMs, formatter.timeZone) === to,
+  );
   return joinParts(
-    isLocalDay ? dates : `${dates}, Central European days`,
-    'wholesale, before taxes',
+    isLocalDay ? dates : t`${dates}, Central European days`,
+    t`wholesale, before taxes`,
   );
 }

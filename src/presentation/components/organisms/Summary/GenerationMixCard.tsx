@@ -1,8 +1,7 @@
-import { type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { memo, useState, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
 import { describeMix, tabulateMix } from '../../../presenters/Generation/mixFigures';
-import { formatQuantity } from '../../../../domain/format/numbers';
-import { formatRecentInstant } from '../../../../domain/format/times';
 import { listMixSlices, sumSources } from '../../../../domain/generation/generation';
 import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -11,6 +10,8 @@ import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { MIX_PIE_SIZE } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { MixPie } from '../../molecules/Generation/MixPie';
+import type { EnergySource } from '../../../../domain/generation/GenerationSample';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
@@ -19,33 +20,46 @@ interface Props {
   onOpen?(): void;
 }
 
-export function GenerationMixCard({ country, isDetailed, onOpen }: Props): ReactElement {
-  const { generation, getNewestInterval } = useCurrentGeneration(country);
-  const time = useDeviceTime();
+export const GenerationMixCard = memo(function GenerationMixCard({
+  country,
+  isDetailed,
+  onOpen,
+}: Props): ReactElement {
+  const { generation, getCurrentInterval } = useCurrentGeneration(country);
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
+
+  // The state lives here, so that the exported image shows the same slice.
+  const [selection, setSelection] = useState<{ country: Country; source: EnergySource }>();
 
   return (
     <DataCard
       id={isDetailed ? 'current-mix' : 'generation-mix'}
-      title={isDetailed ? 'Current mix' : 'Generation mix'}
+      title={isDetailed ? t`Current mix` : t`Generation mix`}
       queries={[generation]}
       onOpen={onOpen}
       emptyMessage={getNoGenerationMessage(country)}
       skeletonHeight={MIX_PIE_SIZE + 26}
-      getResult={getNewestInterval}
-      getFooter={({ mix, startMs }) =>
-        `${formatQuantity(sumSources(mix), 'MW')} at ${formatRecentInstant(startMs, time)}`
-      }
-      getFigure={(interval) => describeMix(interval, country, time.timeZone)}
-      getTable={
-        isDetailed ? (interval) => tabulateMix(interval, country, time.timeZone) : undefined
-      }
+      getResult={getCurrentInterval}
+      getFooter={({ mix, startMs }) => {
+        const total = formatter.formatQuantity(sumSources(mix), 'MW');
+        const time = formatter.formatRecentInstant(startMs, nowMs);
+        return t({ message: `${total} at ${time}`, comment: 'Like "10,000 MW at 14:15"' });
+      }}
+      getFigure={(interval) => describeMix(interval, country, formatter)}
+      getTable={isDetailed ? (interval) => tabulateMix(interval, country, formatter) : undefined}
     >
-      {({ mix }) => (
+      {(interval) => (
         <>
-          <MixPie key={country.code} slices={listMixSlices(mix)} isDetailed={isDetailed} />
-          <CoverageNote country={country} />
+          <MixPie
+            slices={listMixSlices(interval.mix)}
+            selectedSource={selection?.country === country ? selection.source : undefined}
+            isDetailed={isDetailed}
+            onSelect={(source) => setSelection({ country, source })}
+          />
+          <CoverageNote country={country} interval={interval} />
         </>
       )}
     </DataCard>
   );
-}
+});

@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createPriceQuery } from '../../../../application/queries/prices';
 import type { Country } from '../../../../domain/places/Country';
-import { describeCurrentPrice } from '../../../presenters/Prices/priceFigures';
+import {
+  describeCurrentPrice,
+  formatMissingHourNote,
+  formatPartialPriceNote,
+} from '../../../presenters/Prices/priceFigures';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatRecentInstant, formatSpan } from '../../../../domain/format/times';
 import { getCurrentPrice, toPriceIntervals } from '../../../../domain/prices/prices';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { useZone } from '../../../hooks/Prices/useZone';
 import { getNoPriceMessage } from '../../../messages';
@@ -20,6 +23,7 @@ import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { ZonePicker } from '../Picker/ZonePicker';
 import { WithheldPriceCard } from './WithheldPriceCard';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
@@ -28,18 +32,20 @@ interface Props {
 
 export function PriceCard({ country, onOpen }: Props): ReactElement {
   const { zone } = useZone(country);
-  const [unit] = usePreference('priceUnitFirst');
+  const formatter = useFormatter();
   const time = useDeviceTime();
   const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
   const zonePicker = <ZonePicker country={country} />;
 
   if (prices.isWithheld)
-    return <WithheldPriceCard country={country} controls={zonePicker} onOpen={onOpen} />;
+    return (
+      <WithheldPriceCard country={country} prices={prices} controls={zonePicker} onOpen={onOpen} />
+    );
   return (
     <DataCard
       id="electricity-price"
       isLead
-      title="Electricity price"
+      title={t`Electricity price`}
       queries={[prices]}
       controls={zonePicker}
       onOpen={onOpen}
@@ -57,28 +63,28 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
       }}
       getFooter={({ current }) =>
         joinParts(
-          formatSpan(current.hour, time.timeZone),
-          current.price?.isPartial && 'partial',
-          'wholesale, before taxes',
+          formatter.formatSpan(current.hour),
+          formatPartialPriceNote(current.price, formatter),
+          t`wholesale, before taxes`,
         )
       }
+      hasFigure={({ current }) => current.price !== null}
       getFigure={({ current }) =>
-        zone && describeCurrentPrice(current, { country, zone, unit, timeZone: time.timeZone })
+        zone && describeCurrentPrice(current, { country, zone, formatter })
       }
     >
       {({ intervals, pricedUntilMs, current }) => (
         <>
           <View style={layout.spreadRow}>
-            <PriceInBothUnits eurPerMWh={current.price?.eurPerMWh ?? null} firstUnit={unit} />
-            {current.price && <PriceChange changeEurPerMWh={current.changeEurPerMWh} unit={unit} />}
+            <PriceInBothUnits eurPerMWh={current.price?.eurPerMWh ?? null} />
+            {current.price && <PriceChange changeEurPerMWh={current.changeEurPerMWh} />}
           </View>
           {!current.price && (
             <AppText variant="label" color={palette.textSoft}>
-              No price for this hour. Known prices end at {formatRecentInstant(pricedUntilMs, time)}
-              .
+              {formatMissingHourNote(pricedUntilMs, time.nowMs, formatter)}
             </AppText>
           )}
-          <HourlyPriceBars intervals={intervals} unit={unit} time={time} />
+          <HourlyPriceBars intervals={intervals} time={time} />
         </>
       )}
     </DataCard>

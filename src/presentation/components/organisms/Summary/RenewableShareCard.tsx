@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Country } from '../../../../domain/places/Country';
@@ -5,8 +6,11 @@ import {
   describeRenewableShare,
   formatRenewableShare,
 } from '../../../presenters/Generation/mixFigures';
-import { formatRecentInstant } from '../../../../domain/format/times';
-import { getRenewableShare, getTrafficLight } from '../../../../domain/generation/generation';
+import {
+  getRenewableShare,
+  getTrafficLight,
+  isIncomplete,
+} from '../../../../domain/generation/generation';
 import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { getNoGenerationMessage } from '../../../messages';
@@ -14,6 +18,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { TrafficLightSignal } from '../../atoms/Generation/TrafficLightSignal';
 import { layout } from '../../theme/layout';
 import { DataCard } from '../Card/DataCard';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
@@ -23,31 +28,37 @@ interface Props {
 }
 
 export function RenewableShareCard({ country, ...cardProps }: Props): ReactElement {
-  const { generation, getNewestInterval } = useCurrentGeneration(country);
-  const time = useDeviceTime();
-  const isIncomplete = country.unreportedSource !== null;
+  const { generation, getCurrentInterval } = useCurrentGeneration(country);
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
+
   return (
     <DataCard
       id="renewables"
-      title="Renewables"
+      title={t`Renewables`}
       queries={[generation]}
       {...cardProps}
       emptyMessage={getNoGenerationMessage(country)}
       skeletonHeight={119}
-      getResult={getNewestInterval}
-      getFooter={({ startMs }) => formatRecentInstant(startMs, time)}
-      getFigure={(interval) => describeRenewableShare(interval, country, time.timeZone)}
+      getResult={getCurrentInterval}
+      getFooter={({ startMs }) => formatter.formatRecentInstant(startMs, nowMs)}
+      hasFigure={({ mix }) => getRenewableShare(mix) !== null}
+      getFigure={(interval) => describeRenewableShare(interval, country, formatter)}
     >
-      {({ mix }) => {
-        const sharePct = getRenewableShare(mix);
+      {(interval) => {
+        const sharePct = getRenewableShare(interval.mix);
         return (
           <View style={layout.tightStack}>
-            <AppText variant="figure">{formatRenewableShare(sharePct)}</AppText>
+            <AppText variant="figure">{formatRenewableShare(sharePct, formatter)}</AppText>
             <AppText variant="footnote">
-              {isIncomplete ? 'of reported generation' : 'of generation'}
+              {isIncomplete(interval)
+                ? t`of reported generation`
+                : t({ message: 'of generation', comment: 'Under a percentage' })}
             </AppText>
             {sharePct !== null && (
-              <TrafficLightSignal light={isIncomplete ? 'incomplete' : getTrafficLight(sharePct)} />
+              <TrafficLightSignal
+                light={isIncomplete(interval) ? 'incomplete' : getTrafficLight(sharePct)}
+              />
             )}
           </View>
         );
