@@ -2,24 +2,10 @@ import type { Messages } from '@lingui/core';
 import mapValues from 'lodash/mapValues';
 import type { Language } from '../src/presentation/i18n/Language';
 import { LANGUAGES } from '../src/presentation/i18n/languages';
+import { PSEUDO_LANGUAGE_CODE, pseudolocalizeText } from './pseudolocalizeText';
 
 type Message = Messages[string];
 type Token = Exclude<Message, string>[number];
-
-const EXTRA_LENGTH = 0.4;
-const PLAIN_LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
-const ACCENTED_LETTERS = 'áḃçďéḟğĥíĵķĺṁñóṗɋŕšţúṽŵẋýžÁḂÇĎÉḞĞĤÍĴĶĹṀÑÓṖɊŔŠŢÚṼŴẊÝŽ';
-
-/** Accents every letter, and repeats the end of each word. Its space counts towards the length. */
-function pseudolocalizeText(text: string): string {
-  return text.replace(/([a-z]+)( ?)/gi, (match, word: string, space: string) => {
-    const suffix = word.slice(word.length - Math.round(match.length * EXTRA_LENGTH));
-    const letters = [...word, ...suffix.toLowerCase()];
-    return (
-      letters.map((letter) => ACCENTED_LETTERS[PLAIN_LETTERS.indexOf(letter)]).join('') + space
-    );
-  });
-}
 
 function pseudolocalizeToken(token: Token): Token {
   if (typeof token === 'string') return pseudolocalizeText(token);
@@ -39,7 +25,7 @@ function pseudolocalizeMessage(message: Message): Message {
 
 /** English, accented and 40% longer, so that untranslated and clipped text shows. */
 export const PSEUDO_LANGUAGE: Language = {
-  code: 'qps',
+  code: PSEUDO_LANGUAGE_CODE,
   nativeName: pseudolocalizeText('Pseudo'),
   fixedLocale: 'en',
   loadCatalog() {

@@ -53,3 +53,22 @@ export function listClippedTexts(page: Page) {
       .map((element) => element.textContent),
   );
 }
+
+/** The words that are split over two lines because their box is too narrow. */
+export function listBrokenWords(page: Page) {
+  return page.locator('[dir]:visible:not([aria-hidden=true] *)').evaluateAll((elements) =>
+    elements
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node.nodeType === Node.TEXT_NODE)
+      .flatMap((node) =>
+        [...node.textContent!.matchAll(/[\p{L}\d]+/gu)]
+          .filter(({ 0: word, index }) => {
+            const range = document.createRange();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+          })
+          .map(([word]) => word),
+      ),
+  );
+}
