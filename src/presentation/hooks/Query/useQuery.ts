@@ -18,6 +18,8 @@ export interface QueryResult<Row = unknown> {
   hasFailed: boolean;
   isDelayed: boolean;
   isWithheld: boolean;
+  /** Null until there is a response. */
+  fetchedAtMs: number | null;
 }
 
 interface QueryOptions {
@@ -75,6 +77,7 @@ export function useQueries<Row>(
       hasFailed,
       isDelayed: query !== null && isDataDelayed(query, rows, nowMs),
       isWithheld: data?.isWithheld ?? false,
+      fetchedAtMs: data?.fetchedAtMs ?? null,
     };
   });
 }

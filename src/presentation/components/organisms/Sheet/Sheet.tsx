@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetH
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { useSlideAway } from '../../../hooks/App/useSlideAway';
 
 interface Props extends SheetHeaderProps {
   /** Content that closes the sheet takes `slideAway`, which ends in `onClose`. */
@@ -25,8 +26,6 @@ interface Props extends SheetHeaderProps {
 }
 
 const FULL_HEIGHT = ['100%'];
-/** Timed, since the modal blocks touches until the animation ends, and a spring ends late. */
-const CLOSE_ANIMATION = { duration: 200 };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -48,15 +47,7 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
   const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
-  // A second request closes at once: a sheet that has not yet moved reports no end of animation.
-  const slideAway = (): void => (isClosing ? onClose() : setIsClosing(true));
-
-  // In an effect, so that a choice made in the sheet has rendered before the animation starts.
-  useEffect(() => {
-    // Unlike `close`, this is not interrupted by a change of the content's or the keyboard's height.
-    if (isClosing) sheetRef.current?.forceClose(CLOSE_ANIMATION);
-  }, [isClosing]);
+  const slideAway = useSlideAway(sheetRef, onClose);
 
   const sheet = (
     <BottomSheet
