@@ -2,16 +2,12 @@ import { createStore } from 'zustand';
 import type { CacheRepository } from '../../application/ports/CacheRepository';
 import type { EnergyApi } from '../../application/ports/EnergyApi';
 import { isResponseBehind, type ObservedResponse } from '../../application/queries/observations';
-import { isDataFresh, type Query } from '../../application/queries/Query';
+import { isDataFresh, type Query, type QueryData } from '../../application/queries/Query';
 import type { FetchQueryUseCase } from '../../application/use-cases/FetchQueryUseCase';
 import type { ReadCachedQueryUseCase } from '../../application/use-cases/ReadCachedQueryUseCase';
 import type { Clock } from '../../domain/time/Clock';
 import type { QueryEntry, QueryState, QueryStore } from '../../application/ports/QueryStore';
-import {
-  classifyRequestError,
-  createConnectionMonitor,
-  type ConnectionState,
-} from './createConnectionMonitor';
+import { classifyRequestError, createConnectionMonitor } from './createConnectionMonitor';
 
 /** How many responses that no screen shows stay in memory. The rest are in the device cache. */
 const MAX_UNUSED_ENTRIES = 24;
