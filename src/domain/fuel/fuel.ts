@@ -4,40 +4,59 @@ import { subtractDecimal } from '../shared/decimal';
 export const FUEL_DECIMALS = 3;
 
 export const FUELS = [
-  { name: 'Petrol', field: 'petrolEurPerL' },
-  { name: 'Diesel', field: 'dieselEurPerL' },
+  { id: 'petrol', field: 'petrolEurPerL' },
+  { id: 'diesel', field: 'dieselEurPerL' },
 ] as const;
 
 export type Fuel = (typeof FUELS)[number];
+export type FuelId = Fuel['id'];
+
+export interface WeeklyPrice {
+  weekDate: string;
+  eurPerL: number;
+}
+
+/** Another price, and the newest price minus that one. */
+export interface FuelReference extends WeeklyPrice {
+  differenceEurPerL: number;
+}
 
 export interface FuelQuote {
   fuel: Fuel;
   eurPerL: number | null;
-  previousEurPerL: number | null;
-  changeEurPerL: number | null;
+  /** This fuel's price before. Bulletins skip some weeks, so it can be over a week older. */
+  previous: FuelReference | null;
 }
 
 export interface FuelBulletin {
   weekDate: string;
-  /** Bulletins skip some weeks, so this can be more than a week before `weekDate`. */
-  previousWeekDate: string | null;
   quotes: FuelQuote[];
 }
 
-/** The newest bulletin, with each change against the one before. `rows` run oldest first. */
+export function listWeeklyPrices(rows: readonly FuelPrice[], { field }: Fuel): WeeklyPrice[] {
+  return rows.flatMap(({ weekDate, [field]: eurPerL }) =>
+    eurPerL === null ? [] : { weekDate, eurPerL },
+  );
+}
+
+export function toFuelReference(
+  price: WeeklyPrice | undefined,
+  newestEurPerL: number | null,
+): FuelReference | null {
+  if (!price || newestEurPerL === null) return null;
+  return { ...price, differenceEurPerL: subtractDecimal(newestEurPerL, price.eurPerL)! };
+}
+
+/** The newest bulletin that has a price. `rows` run oldest first. */
 export function getNewestBulletin(rows: readonly FuelPrice[]): FuelBulletin | null {
-  const pricedRows = rows.filter((row) => FUELS.some(({ field }) => row[field] !== null));
-  const newest = pricedRows.at(-1);
-  const previous = pricedRows.at(-2);
+  const newest = rows.findLast((row) => FUELS.some(({ field }) => row[field] !== null));
   if (!newest) return null;
   return {
     weekDate: newest.weekDate,
-    previousWeekDate: previous?.weekDate ?? null,
     quotes: FUELS.map((fuel) => {
       const eurPerL = newest[fuel.field];
-      const previousEurPerL = previous?.[fuel.field] ?? null;
-      const changeEurPerL = subtractDecimal(eurPerL, previousEurPerL);
-      return { fuel, eurPerL, previousEurPerL, changeEurPerL };
+      const previous = toFuelReference(listWeeklyPrices(rows, fuel).at(-2), eurPerL);
+      return { fuel, eurPerL, previous };
     }),
   };
 }

@@ -1,8 +1,13 @@
 import type { FuelPrice } from './FuelPrice';
-import { subtractDecimal } from '../shared/decimal';
+import {
+  listWeeklyPrices,
+  toFuelReference,
+  type Fuel,
+  type FuelReference,
+  type WeeklyPrice,
+} from './fuel';
 import { addDays } from '../time/calendar';
 import { DAY_MS } from '../time/durations';
-import type { Fuel } from './fuel';
 
 const WEEK_MS = 7 * DAY_MS;
 
@@ -12,16 +17,6 @@ const YEAR_AGO_WEEK_COUNTS = [52, 53, 51];
 const FUEL_RANGE_WEEKS = { '3m': 13, '1y': 52, '5y': 260 } as const;
 
 export type FuelRange = keyof typeof FUEL_RANGE_WEEKS;
-
-export interface WeeklyPrice {
-  weekDate: string;
-  eurPerL: number;
-}
-
-/** Another price, and the newest price minus that one. */
-export interface FuelReference extends WeeklyPrice {
-  differenceEurPerL: number;
-}
 
 interface FuelWeek {
   weekDate: string;
@@ -38,12 +33,6 @@ export interface FuelTrend {
   euAverage: FuelReference | null;
   /** Every week of the range, with nulls where no bulletin appeared. */
   weeks: FuelWeek[];
-}
-
-function listWeeklyPrices(rows: readonly FuelPrice[], { field }: Fuel): WeeklyPrice[] {
-  return rows.flatMap(({ weekDate, [field]: eurPerL }) =>
-    eurPerL === null ? [] : { weekDate, eurPerL },
-  );
 }
 
 /** One fuel up to its newest price. `rows` run oldest first. */
@@ -63,7 +52,7 @@ export function getFuelTrend(
       items.map((item) => [Math.round((newestMs - Date.parse(item.weekDate)) / WEEK_MS), item]),
     );
   const toReference = (price: WeeklyPrice | undefined): FuelReference | null =>
-    price ? { ...price, differenceEurPerL: subtractDecimal(newest.eurPerL, price.eurPerL)! } : null;
+    toFuelReference(price, newest.eurPerL);
 
   const ownPrices = mapByWeeksAgo(prices);
   const euPrices = mapByWeeksAgo(listWeeklyPrices(euRows, fuel));

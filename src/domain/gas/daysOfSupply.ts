@@ -1,6 +1,4 @@
 import type { ConsumptionBasis, GasStorageDay } from './GasStorageDay';
-import { formatDays } from '../format/amounts';
-import { roundDecimal } from '../shared/decimal';
 import { addDays } from '../time/calendar';
 
 export const SUPPLY_WINDOW_DAYS = 30;
@@ -61,13 +59,4 @@ export function getDaysOfSupply(rows: readonly GasStorageDay[]): DaysOfSupply | 
 
 export function isOverAYear(days: number): boolean {
   return days > YEAR_DAYS;
-}
-
-export function getDayUnit(days: number): 'day' | 'days' {
-  return roundDecimal(days, 0) === 1 ? 'day' : 'days';
-}
-
-/** "39 days", "1 day", "over a year" or "–". */
-export function formatDaysOfSupply(days: number | null): string {
-  return days !== null && isOverAYear(days) ? 'over a year' : formatDays(days);
 }

@@ -1,7 +1,7 @@
 import type { ConsumptionBasis } from './GasStorageDay';
+import { YEAR_DAYS } from './daysOfSupply';
 import { groupBy } from '../shared/groupBy';
 import { addMonths, countDaysInMonth, getMonth } from '../time/calendar';
-import { YEAR_DAYS } from './daysOfSupply';
 
 const SIGNIFICANT_DIGITS = 7;
 

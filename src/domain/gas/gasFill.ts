@@ -1,6 +1,5 @@
 import type { GasStorageDay } from './GasStorageDay';
-import { formatNumber, formatPercent } from '../format/numbers';
-import { roundDecimal, subtractDecimal } from '../shared/decimal';
+import { subtractDecimal } from '../shared/decimal';
 
 export const LOWER_TARGET_PCT = 80;
 export const UPPER_TARGET_PCT = 90;
@@ -20,15 +19,4 @@ export function getNewestFill(rows: readonly GasStorageDay[]): GasFill | null {
     fullPct: newest.fullPct,
     pointsVsYearAgo: subtractDecimal(newest.fullPct, newest.fullPctYearAgo ?? null),
   };
-}
-
-export function formatFill(fullPct: number | null): string {
-  return formatPercent(fullPct, STORAGE_TARGETS);
-}
-
-/** "4.2 points below last year" for -4.2 and the reference "last year". */
-export function describeFillGap(points: number, reference: string): string {
-  if (roundDecimal(points, 1) === 0) return `level with ${reference}`;
-  const direction = points > 0 ? 'above' : 'below';
-  return `${formatNumber(Math.abs(points), 1)} points ${direction} ${reference}`;
 }

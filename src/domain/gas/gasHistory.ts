@@ -1,10 +1,10 @@
 import BigNumber from 'bignumber.js';
 import type { GasStorageDay } from './GasStorageDay';
-import { subtractDecimal } from '../shared/decimal';
-import { EU_AREA } from '../places/areas';
-import { addYears, getYear } from '../time/calendar';
 import { getNewestFill, type GasFill } from './gasFill';
 import { findTargetReachedDay, getTargetStatus, type TargetStatus } from './storageTarget';
+import { EU_AREA } from '../places/areas';
+import { subtractDecimal } from '../shared/decimal';
+import { addYears, getYear } from '../time/calendar';
 
 /** How many years back a day is compared. */
 export const PAST_YEAR_OFFSETS = [1, 2, 3, 4, 5] as const;

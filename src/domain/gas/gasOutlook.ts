@@ -1,4 +1,3 @@
-import { getYear } from '../time/calendar';
 import type { GasFill } from './gasFill';
 import {
   findPastFill,
@@ -9,6 +8,7 @@ import {
   type PastFill,
 } from './gasHistory';
 import { removeBinaryError } from '../shared/precision';
+import { getYear } from '../time/calendar';
 
 /** One past year's change, added to the newest fill. */
 interface ReplayedYear {

@@ -1,4 +1,3 @@
-import { addDays, addYears, getYear, listDates } from '../time/calendar';
 import {
   findPastFill,
   getFillRange,
@@ -8,6 +7,7 @@ import {
   type GasHistory,
 } from './gasHistory';
 import { getGasOutlook, getOutlookRange } from './gasOutlook';
+import { addDays, addYears, getYear, listDates } from '../time/calendar';
 
 const DRAWN_YEAR_OFFSETS = [0, 1, 2];
 

@@ -1,8 +1,8 @@
-import type { OverviewRow } from '../ranking/OverviewRow';
-import { getAreaName, hasGasStorage } from '../places/areas';
-import { findCountry } from '../places/countries';
-import { rankCountries } from '../ranking/ranking';
 import { getTargetStatus, NO_STORAGE_STATUS, type TargetStatus } from './storageTarget';
+import { hasGasStorage } from '../places/areas';
+import { findCountry } from '../places/countries';
+import type { OverviewRow } from '../ranking/OverviewRow';
+import { rankCountries } from '../ranking/ranking';
 
 export interface CountryStorage {
   country: string;
@@ -39,10 +39,10 @@ function getRowStatus(row: OverviewRow): TargetStatus | null {
   });
 }
 
-/** Null if no country has a fill. Countries that this release does not know are left out. */
+/** The member states among `rows`. Null if none has a fill. */
 export function getStorageComparison(rows: readonly OverviewRow[]): StorageComparison | null {
   const countries = rows
-    .filter((row) => findCountry(row.country))
+    .filter((row) => findCountry(row.country)?.isEU)
     .map((row) => ({
       country: row.country,
       gasDay: row.gasFill.period,
@@ -61,10 +61,9 @@ export function getStorageComparison(rows: readonly OverviewRow[]): StorageCompa
 export function sortCountryStorage(
   countries: readonly CountryStorage[],
   sortKey: StorageSortKey,
+  compareByName: (firstCode: string, secondCode: string) => number,
 ): CountryStorage[] {
-  const byName = [...countries].sort((a, b) =>
-    getAreaName(a.country) < getAreaName(b.country) ? -1 : 1,
-  );
+  const byName = [...countries].sort((a, b) => compareByName(a.country, b.country));
   if (sortKey === 'name') return byName;
 
   const isRanked = (storage: CountryStorage): boolean =>

@@ -1,7 +1,6 @@
 import type { GasStorageDay } from './GasStorageDay';
-import { formatDate } from '../format/times';
-import { getYear, type DateRange } from '../time/calendar';
 import { LOWER_TARGET_PCT, UPPER_TARGET_PCT } from './gasFill';
+import { getYear, type DateRange } from '../time/calendar';
 
 /** A state's filling duty is capped at this fraction of its yearly consumption. */
 const DUTY_CAP_FRACTION = 0.35;
@@ -15,13 +14,17 @@ export interface TargetInput {
   reachedOn: string | null;
 }
 
+export type TargetLevel = 'met-upper' | 'met-lower' | 'below' | 'no-storage';
+
+export type TargetNote = { kind: 'window' | 'duty-capped' } | { kind: 'reached'; gasDay: string };
+
 export interface TargetStatus {
-  label: 'Met 90%' | 'Met 80%' | 'Below target' | 'No storage';
+  level: TargetLevel;
   tone: 'good' | 'warning' | 'bad' | 'neutral';
-  note: string | null;
+  note: TargetNote | null;
 }
 
-export const NO_STORAGE_STATUS: TargetStatus = { label: 'No storage', tone: 'neutral', note: null };
+export const NO_STORAGE_STATUS: TargetStatus = { level: 'no-storage', tone: 'neutral', note: null };
 
 /** 1 October to 1 December, if `gasDay` is inside it. */
 function findTargetWindow(gasDay: string): DateRange | null {
@@ -49,20 +52,17 @@ function isDutyCapped({ gasInStorageTWh, yearlyUseTWh }: TargetInput): boolean {
 }
 
 export function getTargetStatus(input: TargetInput): TargetStatus {
-  if (input.fullPct >= UPPER_TARGET_PCT) return { label: 'Met 90%', tone: 'good', note: null };
+  const { gasDay, fullPct, reachedOn } = input;
+  if (fullPct >= UPPER_TARGET_PCT) return { level: 'met-upper', tone: 'good', note: null };
 
-  const reachedNote = input.reachedOn && `Reached 90% on ${formatDate(input.reachedOn)}.`;
-  if (input.fullPct >= LOWER_TARGET_PCT) {
-    return { label: 'Met 80%', tone: 'warning', note: reachedNote };
+  const reachedNote: TargetNote | null = reachedOn ? { kind: 'reached', gasDay: reachedOn } : null;
+  if (fullPct >= LOWER_TARGET_PCT) {
+    return { level: 'met-lower', tone: 'warning', note: reachedNote };
   }
 
-  const label = 'Below target';
-  const windowNote = 'The 90% target is due between 1 Oct and 1 Dec.';
-  if (!findTargetWindow(input.gasDay)) return { label, tone: 'neutral', note: windowNote };
-  if (reachedNote) return { label, tone: 'neutral', note: reachedNote };
-  if (isDutyCapped(input)) {
-    const note = 'Storage holds at least 35% of yearly use, where the duty is capped.';
-    return { label, tone: 'neutral', note };
-  }
-  return { label, tone: 'bad', note: windowNote };
+  const level = 'below';
+  if (!findTargetWindow(gasDay)) return { level, tone: 'neutral', note: { kind: 'window' } };
+  if (reachedNote) return { level, tone: 'neutral', note: reachedNote };
+  if (isDutyCapped(input)) return { level, tone: 'neutral', note: { kind: 'duty-capped' } };
+  return { level, tone: 'bad', note: { kind: 'window' } };
 }

@@ -1,14 +1,16 @@
-import type { BiddingZone, Country } from '../places/Country';
-import type { OverviewFigure, OverviewRow, UnrankedReason } from './OverviewRow';
-import { EU_COUNTRIES } from '../places/countries';
 import {
   getRenewableShare,
   RENEWABLE_SOURCES,
   sumSources,
   type GenerationMix,
 } from '../generation/generation';
-import { removeBinaryError } from '../shared/precision';
+import type { BiddingZone, Country } from '../places/Country';
+import { EU_COUNTRIES } from '../places/countries';
+import type { Preferences } from '../preferences/Preferences';
+import { resolveZone } from '../preferences/userCountry';
+import type { OverviewFigure, OverviewRow, UnrankedReason } from './OverviewRow';
 import { findRankingPeriod } from './rankingPeriod';
+import { removeBinaryError } from '../shared/precision';
 
 export type RankingMetric = keyof Pick<
   OverviewRow,
@@ -59,22 +61,48 @@ export function createShareFigure(
 }
 
 /** The figure of a country that has no overview row. */
-export function createAbsentFigure(country: Country, metric: RankingMetric): OverviewFigure {
+function createAbsentFigure(country: Country, metric: RankingMetric): OverviewFigure {
   const needsStorage = metric === 'gasFill' || metric === 'daysOfSupply';
   return createMissingFigure(needsStorage && !country.hasStorage ? 'no-storage' : 'no-data');
+}
+
+function getZonePrice(row: OverviewRow, country: Country, zone: BiddingZone): OverviewFigure {
+  if (zone.code === country.biddingZone) return row.price;
+  return (
+    row.zonePrices?.find((price) => price.zone === zone.code) ?? createMissingFigure('no-data')
+  );
+}
+
+/** A country's figure, without a rank. A price is that of the chosen zone, or else the default. */
+export function createEntry(
+  rows: readonly OverviewRow[],
+  country: Country,
+  metric: RankingMetric,
+  chosenZones: Preferences['zones'],
+): RankingEntry {
+  const row = rows.find((candidate) => candidate.country === country.code);
+  const zone = metric === 'price' ? resolveZone(country, chosenZones).zone : null;
+  const figure = row && zone ? getZonePrice(row, country, zone) : row?.[metric];
+  return { ...(figure ?? createAbsentFigure(country, metric)), country, zone, rank: null };
 }
 
 function isRankable(entry: RankingEntry): entry is RankingEntry & { value: number } {
   return entry.value !== null && entry.reason === null;
 }
 
-/** Ranks the member states on unrounded values. Ties and unranked states keep the order of name. */
-export function rankCountries(rows: readonly OverviewRow[], metric: RankingMetric): Ranking {
-  const entries = EU_COUNTRIES.map((country): RankingEntry => {
-    const row = rows.find((candidate) => candidate.country === country.code);
-    const zone = metric === 'price' ? (country.zones[0] ?? null) : null;
-    return { ...(row?.[metric] ?? createAbsentFigure(country, metric)), country, zone, rank: null };
-  });
+export interface RankingOptions {
+  chosenZones?: Preferences['zones'];
+  /** Every member state, in the order that ties and unranked states keep. */
+  memberStates?: readonly Country[];
+}
+
+/** Ranks the member states on unrounded values. */
+export function rankCountries(
+  rows: readonly OverviewRow[],
+  metric: RankingMetric,
+  { chosenZones = {}, memberStates = EU_COUNTRIES }: RankingOptions = {},
+): Ranking {
+  const entries = memberStates.map((country) => createEntry(rows, country, metric, chosenZones));
 
   const direction = isRankedCheapestFirst(metric) ? 1 : -1;
   const sortedEntries = entries.filter(isRankable).sort((a, b) => direction * (a.value - b.value));

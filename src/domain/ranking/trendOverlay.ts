@@ -1,15 +1,14 @@
 import { max } from 'd3-array';
-import type { Country } from '../places/Country';
 import type { GasStorageDay } from '../gas/GasStorageDay';
 import type { GenerationSample } from '../generation/GenerationSample';
-import type { PricePoint } from '../prices/PricePoint';
-import type { Qualifier } from '../shared/Qualifier';
-import { listGenerationQualifiers } from '../../presentation/presenters/Generation/mixFigures';
-import { addDays, listDates } from '../time/calendar';
-import type { ComparedCountry } from './comparison';
-import { getPriceHistory } from '../prices/priceSeries';
-import type { RankingMetric } from './ranking';
+import { isIncomplete, isRepresentative } from '../generation/generation';
 import { getRenewableTrend } from '../generation/renewableTrend';
+import type { PricePoint } from '../prices/PricePoint';
+import { getPriceHistory } from '../prices/priceSeries';
+import type { ComparedCountry } from './comparison';
+import type { RankingMetric } from './ranking';
+import type { Qualifier } from '../shared/Qualifier';
+import { addDays, listDates } from '../time/calendar';
 
 export const MAX_OVERLAID_COUNTRIES = 4;
 export const OVERLAY_DAY_COUNT = 30;
@@ -21,6 +20,8 @@ export interface DailyValue {
   /** Null is a gap. */
   value: number | null;
   qualifiers: Qualifier[];
+  /** Whether the day misses generation that the country normally reports. */
+  isUnrepresentative?: boolean;
 }
 
 /** `zone` is set for prices only. */
@@ -46,16 +47,15 @@ export function listDailyPrices(points: readonly PricePoint[], today: string): D
   }));
 }
 
-export function listDailyShares(
-  samples: readonly GenerationSample[],
-  today: string,
-  country: Country,
-): DailyValue[] {
+export function listDailyShares(samples: readonly GenerationSample[], today: string): DailyValue[] {
   const days = getRenewableTrend(samples, '30d', today)?.days ?? [];
-  return days.map(({ date, sharePct, qualifier }) => ({
+  return days.map(({ date, sharePct, qualifier, mean }) => ({
     date,
     value: sharePct,
-    qualifiers: listGenerationQualifiers(country).concat(qualifier ?? []),
+    qualifiers: [mean && isIncomplete(mean) ? ('incomplete' as const) : null, qualifier].filter(
+      (item) => item !== null,
+    ),
+    isUnrepresentative: mean !== null && !isRepresentative(mean),
   }));
 }
 
@@ -71,8 +71,16 @@ export function listReportedDays({ days }: CountryTrend): DailyValue[] {
   return days.filter((day) => day.value !== null);
 }
 
-export function isWholeDay({ value, qualifiers }: DailyValue): boolean {
-  return value !== null && !qualifiers.includes('running') && !qualifiers.includes('partial');
+export function isWholeDay({ value, qualifiers, isUnrepresentative }: DailyValue): boolean {
+  if (value === null || isUnrepresentative) return false;
+  return !qualifiers.includes('running') && !qualifiers.includes('partial');
+}
+
+/** The index of the newest date that is whole on every line, or -1. */
+export function findNewestWholeDayIndex({ dates, lines }: TrendOverlay): number {
+  return dates.findLastIndex((_date, index) =>
+    lines.every((line) => isWholeDay(line.days[index]!)),
+  );
 }
 
 /** Aligns trends by date, on the 30 days up to the newest value. Null if none has a value. */

@@ -13,7 +13,7 @@ export interface AreaGas {
   history: GasHistory | null;
 }
 
-/** The recent days and the past years of an area that has storage. */
+/** The recent days and the past years of an area. One without storage sends no request. */
 export function useGasHistory(area: string): AreaGas {
   const recent = useRecentGas(area);
   const past = useQuery(createGasHistoryQuery(area));

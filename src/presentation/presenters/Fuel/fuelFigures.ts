@@ -1,55 +1,99 @@
-import { formatNumber, formatQuantity, formatSigned } from '../../../domain/format/numbers';
+import { t } from '@lingui/core/macro';
+import {
+  FUEL_DECIMALS,
+  type FuelBulletin,
+  type FuelId,
+  type FuelQuote,
+  type WeeklyPrice,
+} from '../../../domain/fuel/fuel';
 import { shiftDecimal } from '../../../domain/shared/decimal';
-import { formatDate, formatFullDate } from '../../../domain/format/times';
-import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
-import { FUEL_DECIMALS, type FuelBulletin } from '../../../domain/fuel/fuel';
-import { countDaysBetween } from '../../../domain/time/calendar';
-import { explainCalculation } from '../Common/calculation';
+import type { Formatter } from '../../i18n/Formatter';
+import { getAreaName } from '../../i18n/placeNames';
 import type { Figure } from '../Common/Figure';
+import { explainCalculation } from '../Common/calculation';
+import {
+  formatFuelPrice,
+  formatWeek,
+  formatWeeklyChange,
+  getFuelName,
+  listFuelQualifiers,
+} from './fuelLabels';
 
-/** "in a week", or "since 21 Dec" where the bulletin skipped a week. */
-export function getChangePeriod({
-  weekDate,
-  previousWeekDate,
-}: Omit<FuelBulletin, 'quotes'>): string {
-  const hasSkippedWeek = previousWeekDate && countDaysBetween(previousWeekDate, weekDate) !== 7;
-  return hasSkippedWeek ? `since ${formatDate(previousWeekDate)}` : 'in a week';
-}
+/** The bulletin gives prices for this many litres, with `BULLETIN_DECIMALS` decimals. */
+export const BULLETIN_LITRES = 1000;
+export const BULLETIN_DECIMALS = 2;
 
 /** "1,742.00 EUR ÷ 1,000 L = 1.742 EUR/L". */
-export function explainFuelPrice(eurPerL: number): string {
-  return explainCalculation({
-    operands: [shiftDecimal(eurPerL, 3), 1000],
-    formatOperand: (euros) => formatNumber(euros, 2),
-    formatExpression: (euros) => `${euros} EUR ÷ 1,000 L`,
-    compute: (euros, litres) => euros / litres,
-    result: eurPerL,
-    formatResult: (price) => formatQuantity(price, 'EUR/L', FUEL_DECIMALS),
-  });
+export function explainFuelPrice(eurPerL: number, formatter: Formatter): string {
+  return explainCalculation(
+    {
+      operands: [shiftDecimal(eurPerL, 3), BULLETIN_LITRES],
+      countDecimals: () => BULLETIN_DECIMALS,
+      formatExpression: (euros) => `${euros} EUR ÷ ${formatter.formatNumber(BULLETIN_LITRES)} L`,
+      compute: (euros, litres) => euros / litres,
+      result: eurPerL,
+      formatResult: (price) => formatFuelPrice(price, formatter),
+    },
+    formatter,
+  );
 }
 
-export function describeFuelPrices(bulletin: FuelBulletin, area: string): Figure {
-  const quotes = bulletin.quotes.filter((quote) => quote.eurPerL !== null);
-  const week = formatFullDate(bulletin.weekDate);
-  const costs = quotes.map(
-    ({ fuel, eurPerL }) =>
-      `${fuel.name.toLowerCase()} cost ${formatQuantity(eurPerL, 'EUR/L', FUEL_DECIMALS)}`,
-  );
+export function formatFuelStatement(
+  fuelId: FuelId,
+  { weekDate, eurPerL }: WeeklyPrice,
+  areaCode: string,
+  formatter: Formatter,
+): string {
+  const area = getAreaName(areaCode);
+  const price = formatFuelPrice(eurPerL, formatter);
+  const date = formatter.formatFullDate(weekDate);
+  return fuelId === 'petrol'
+    ? t`${area}: petrol cost ${price}, with taxes, in the week of ${date}`
+    : t`${area}: diesel cost ${price}, with taxes, in the week of ${date}`;
+}
+
+type PricedQuote = FuelQuote & { eurPerL: number };
+
+/** `quotes` holds one fuel, or petrol and then diesel. */
+function formatBulletinStatement(
+  quotes: readonly PricedQuote[],
+  weekDate: string,
+  areaCode: string,
+  formatter: Formatter,
+): string {
+  if (quotes.length === 1) {
+    const { fuel, eurPerL } = quotes[0]!;
+    return formatFuelStatement(fuel.id, { weekDate, eurPerL }, areaCode, formatter);
+  }
+  const area = getAreaName(areaCode);
+  const petrolPrice = formatFuelPrice(quotes[0]!.eurPerL, formatter);
+  const dieselPrice = formatFuelPrice(quotes[1]!.eurPerL, formatter);
+  const date = formatter.formatFullDate(weekDate);
+  return t`${area}: petrol cost ${petrolPrice} and diesel cost ${dieselPrice}, with taxes, in the week of ${date}`;
+}
+
+export function describeFuelPrices(
+  bulletin: FuelBulletin,
+  area: string,
+  formatter: Formatter,
+): Figure {
+  const { weekDate } = bulletin;
+  const quotes = bulletin.quotes.filter((quote): quote is PricedQuote => quote.eurPerL !== null);
   return {
-    title: 'Fuel prices',
+    title: t`Fuel prices`,
     areaName: getAreaName(area),
     headline: quotes
-      .map(({ fuel, eurPerL }) => `${fuel.name} ${formatQuantity(eurPerL, 'EUR/L', FUEL_DECIMALS)}`)
+      .map(({ fuel, eurPerL }) => `${getFuelName(fuel.id)} ${formatFuelPrice(eurPerL, formatter)}`)
       .join('\n'),
-    period: `Week of ${week}`,
-    meaning:
-      'Average pump prices of Euro-super 95 petrol and of diesel on the Monday of that week, with all duties and taxes.',
-    arithmetic: quotes.map(({ fuel, eurPerL, changeEurPerL }) => {
-      const conversion = `${fuel.name}: ${explainFuelPrice(eurPerL!)}`;
-      if (changeEurPerL === null) return conversion;
-      return `${conversion}, ${formatSigned(changeEurPerL, FUEL_DECIMALS)} ${getChangePeriod(bulletin)}`;
+    period: formatWeek(formatter.formatFullDate(weekDate)),
+    meaning: t`Average pump prices of Euro-super 95 petrol and of diesel on the Monday of that week, with all duties and taxes.`,
+    arithmetic: quotes.map(({ fuel, eurPerL, previous }) => {
+      const conversion = `${getFuelName(fuel.id)}: ${explainFuelPrice(eurPerL, formatter)}`;
+      if (!previous) return conversion;
+      const change = formatter.formatSigned(previous.differenceEurPerL, FUEL_DECIMALS);
+      return `${conversion}, ${formatWeeklyChange(change, previous, weekDate, formatter)}`;
     }),
-    statement: `In ${getAreaPhrase(area)}, ${costs.join(' and ')}, with taxes, in the week of ${week}`,
-    qualifiers: [],
+    statement: formatBulletinStatement(quotes, weekDate, area, formatter),
+    qualifiers: listFuelQualifiers(area),
   };
 }

@@ -1,119 +1,131 @@
+import { plural, t } from '@lingui/core/macro';
 import { extent } from 'd3-array';
-import { formatNumber } from '../../../domain/format/numbers';
-import { formatDateRange } from '../../../domain/format/periods';
-import { capitalize } from '../../../domain/format/text';
-import { formatDate, formatFullDate } from '../../../domain/format/times';
-import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
-import { describeFillGap, formatFill } from '../../../domain/gas/gasFill';
-import {
-  PAST_YEAR_OFFSETS,
-  subtractYears,
-  type FillRange,
-  type SeasonalGap,
-} from '../../../domain/gas/gasHistory';
+import { PAST_YEAR_OFFSETS, subtractYears, type SeasonalGap } from '../../../domain/gas/gasHistory';
 import type { GasOutlook } from '../../../domain/gas/gasOutlook';
 import type { YearOverYear } from '../../../domain/gas/gasYears';
-import { getYear } from '../../../domain/time/calendar';
+import type { Formatter } from '../../i18n/Formatter';
+import { getAreaName } from '../../i18n/placeNames';
 import type { DataTable, Figure } from '../Common/Figure';
+import { formatMeanGapHeadline, formatMeanGapStatement, formatYearGapHeadline } from './fillGaps';
 import {
   describeGasFill,
   explainFillGap,
-  formatFillStatement,
-  formatReportedFill,
+  listYearGapSteps,
+  REPORTED_FILL_DECIMALS,
 } from './gasFigures';
-
-const YEAR_COUNT_WORDS = new Map([
-  [3, 'three'],
-  [4, 'four'],
-  [5, 'five'],
-]);
-
-/** "five-year average", or with fewer years where the history is shorter. */
-export function getMeanName({ pastFills }: SeasonalGap): string {
-  return `${YEAR_COUNT_WORDS.get(pastFills.length) ?? 'five'}-year average`;
-}
+import { formatFill, formatFillRange } from './gasLabels';
 
 /** "Five-year range", unless some day rests on fewer years. */
 export function getPastRangeName({ pastRanges }: YearOverYear): string {
-  const [fewest, most] = extent(pastRanges, (range) => range?.yearCount);
-  if (fewest !== most) return `Range of ${fewest}–${most} years`;
-  return capitalize(`${YEAR_COUNT_WORDS.get(most ?? PAST_YEAR_OFFSETS.length)}-year range`);
-}
-
-export function describeSeasonalGap(gap: SeasonalGap): Figure {
-  const { fill, pastFills, meanPct, pointsVsMean } = gap;
-  const fillFigure = describeGasFill(fill);
-  const gaps: string[] = [];
-  const arithmetic: string[] = [];
-
-  if (pointsVsMean !== null) {
-    const terms = pastFills.map((past) => formatReportedFill(past.fullPct)).join(' + ');
-    gaps.push(describeFillGap(pointsVsMean, `the ${getMeanName(gap)}`));
-    arithmetic.push(
-      `Average for this date: (${terms}) ÷ ${pastFills.length} = ${formatReportedFill(meanPct)}%`,
-      `Against the average: ${explainFillGap(fill.fullPct, meanPct!, pointsVsMean)}`,
-    );
+  const [fewestYears, yearCount = PAST_YEAR_OFFSETS.length] = extent(
+    pastRanges,
+    (range) => range?.yearCount,
+  );
+  if (fewestYears !== undefined && fewestYears < yearCount) {
+    return t`Range of ${fewestYears}–${plural(yearCount, { one: '# year', other: '# years' })}`;
   }
-  if (fill.pointsVsYearAgo !== null) {
-    gaps.push(describeFillGap(fill.pointsVsYearAgo, 'a year earlier'));
-    arithmetic.push(
-      `Against last year: ${explainFillGap(fill.fullPct, fill.fullPctYearAgo!, fill.pointsVsYearAgo)}`,
-    );
-  }
-
-  return {
-    ...fillFigure,
-    title: 'Gas storage for the date',
-    headline: capitalize(gaps[0]!),
-    meaning:
-      'Storage fills in summer and empties in winter, so a level is high or low only against the same date in other years. Gaps are in percentage points of capacity.',
-    arithmetic,
-    statement: [
-      formatFillStatement(fill.area, fillFigure.headline, `gas day ${formatFullDate(fill.gasDay)}`),
-      gaps.join(' and '),
-    ].join(', '),
-  };
+  return plural(yearCount, {
+    3: 'Three-year range',
+    4: 'Four-year range',
+    5: 'Five-year range',
+    other: '#-year range',
+  });
 }
 
-/** "21.3% to 42.0%", or one level where all years agree. */
-export function formatFillRange({ lowPct, highPct }: FillRange): string {
-  return [...new Set([formatFill(lowPct), formatFill(highPct)])].join(' to ');
+function listMeanGapSteps(
+  { fill, pastFills, meanPct, pointsVsMean }: SeasonalGap,
+  formatter: Formatter,
+): string[] {
+  if (meanPct === null || pointsVsMean === null) return [];
+  const sum = pastFills
+    .map((past) => formatter.formatNumber(past.fullPct, REPORTED_FILL_DECIMALS))
+    .join(' + ');
+  const yearCount = pastFills.length;
+  const mean = formatter.formatFixedPercent(meanPct, REPORTED_FILL_DECIMALS);
+  const calculation = explainFillGap(fill.fullPct, meanPct, pointsVsMean, formatter);
+  return [
+    t`Average for this date: (${sum}) ÷ ${yearCount} = ${mean}`,
+    t`Against the average: ${calculation}`,
+  ];
 }
 
-/** "one of the last five years", or "one of three recent years". */
-export function getOutlookYearsPhrase({ yearCount }: GasOutlook): string {
-  const count = YEAR_COUNT_WORDS.get(yearCount);
-  return yearCount === PAST_YEAR_OFFSETS.length
-    ? `one of the last ${count} years`
-    : `one of ${count} recent years`;
-}
-
-export function describeGasOutlook(outlook: GasOutlook): Figure {
-  const { fill, endDate, years } = outlook;
-  const headline = formatFillRange(outlook);
-
-  return {
-    ...describeGasFill(fill),
-    title: 'Gas storage outlook',
-    headline,
-    period: formatDateRange({ from: fill.gasDay, to: endDate }),
-    meaning: `History replayed, not a forecast. It adds to the newest level the change that each past year saw from ${formatDate(fill.gasDay, 'D MMMM')} to ${formatDate(endDate, 'D MMMM')}, kept within 0% and 100%. Weather, prices and supply can take storage outside this range.`,
-    arithmetic: years.map(({ end, changePoints, resultPct }) => {
-      const change = `${changePoints < 0 ? '−' : '+'} ${formatNumber(Math.abs(changePoints), 2)}`;
-      const relation = resultPct === 0 || resultPct === 100 ? 'stops at' : '=';
-      return `As in ${getYear(end.gasDay)}: ${formatNumber(fill.fullPct, 2)} ${change} ${relation} ${formatFill(resultPct)}`;
+export function describeSeasonalGap(gap: SeasonalGap, formatter: Formatter): Figure {
+  const { fill, pastFills, pointsVsMean } = gap;
+  const figure = {
+    ...describeGasFill(fill, formatter),
+    title: t({
+      message: 'Gas storage for the date',
+      comment: 'Compared with the same date in other years',
     }),
-    statement: `If gas storage in ${getAreaPhrase(fill.area)}, ${formatFill(fill.fullPct)} full on gas day ${formatFullDate(fill.gasDay)}, changes as in ${getOutlookYearsPhrase(outlook)}, it will be ${headline} full on ${formatFullDate(endDate)}; this replays history and is not a forecast`,
+    meaning: t`Storage fills in summer and empties in winter, so a level is high or low only against the same date in other years. Gaps are in percentage points of capacity.`,
+    arithmetic: [...listMeanGapSteps(gap, formatter), ...listYearGapSteps(fill, formatter)],
+  };
+  if (pointsVsMean === null) {
+    return { ...figure, headline: formatYearGapHeadline(fill.pointsVsYearAgo!, formatter) };
+  }
+  return {
+    ...figure,
+    headline: formatMeanGapHeadline(pointsVsMean, pastFills.length, formatter),
+    statement: [
+      figure.statement,
+      formatMeanGapStatement(pointsVsMean, pastFills.length, formatter),
+    ].join('. '),
   };
 }
 
-export function tabulateYearOverYear({
-  history,
-  dates,
-  years,
-  pastRanges,
-  outlookRanges,
-}: YearOverYear): DataTable {
+export function formatOutlookCaveat({ yearCount }: GasOutlook): string {
+  return t`If the rest of this season runs like ${plural(yearCount, { 3: 'one of three recent years', 4: 'one of four recent years', 5: 'one of the last five years', other: 'one of # recent years' })}. This is history replayed, not a forecast.`;
+}
+
+function listOutlookSteps({ fill, years }: GasOutlook, formatter: Formatter): string[] {
+  const start = formatter.formatNumber(fill.fullPct, REPORTED_FILL_DECIMALS);
+  return years.map(({ end, changePoints, resultPct }) => {
+    const year = formatter.formatDate(end.gasDay, 'year');
+    const change = formatter.formatNumber(Math.abs(changePoints), REPORTED_FILL_DECIMALS);
+    const sum = `${start} ${changePoints < 0 ? '−' : '+'} ${change}`;
+    const result = formatFill(resultPct, formatter);
+    return resultPct === 0 || resultPct === 100
+      ? t({
+          message: `As in ${year}: ${sum} stops at ${result}`,
+          comment: 'The sum is limited to 0% or 100%',
+        })
+      : t`As in ${year}: ${sum} = ${result}`;
+  });
+}
+
+function formatOutlookStatement(outlook: GasOutlook, formatter: Formatter): string {
+  const { yearCount } = outlook;
+  const area = getAreaName(outlook.fill.area);
+  const fill = formatFill(outlook.fill.fullPct, formatter);
+  const date = formatter.formatFullDate(outlook.fill.gasDay);
+  const fillRange = formatFillRange(outlook, formatter);
+  const endDate = formatter.formatFullDate(outlook.endDate);
+  return t`${area}: if gas storage, ${fill} full on gas day ${date}, changes as in ${plural(yearCount, { 3: 'one of three recent years', 4: 'one of four recent years', 5: 'one of the last five years', other: 'one of # recent years' })}, it will be ${fillRange} full on ${endDate}; this replays history and is not a forecast`;
+}
+
+export function describeGasOutlook(outlook: GasOutlook, formatter: Formatter): Figure {
+  const { fill, endDate } = outlook;
+  const startDay = formatter.formatDate(fill.gasDay, 'longDay');
+  const endDay = formatter.formatDate(endDate, 'longDay');
+  return {
+    ...describeGasFill(fill, formatter),
+    title: t`Gas storage outlook`,
+    headline: formatFillRange(outlook, formatter),
+    period: formatter.formatDateRange({ from: fill.gasDay, to: endDate }),
+    meaning: t`History replayed, not a forecast. It adds to the newest level the change that each past year saw from ${startDay} to ${endDay}, kept within 0% and 100%. Weather, prices and supply can take storage outside this range.`,
+    arithmetic: listOutlookSteps(outlook, formatter),
+    statement: formatOutlookStatement(outlook, formatter),
+  };
+}
+
+export function formatLastGasDay(date: string): string {
+  return t({ message: `To gas day ${date}`, comment: 'The last day of a chart' });
+}
+
+export function tabulateYearOverYear(
+  { history, dates, years, pastRanges, outlookRanges }: YearOverYear,
+  formatter: Formatter,
+): DataTable {
   const { area, gasDay } = history.newest;
 
   function listEstimatedYears(date: string): string {
@@ -124,9 +136,9 @@ export function tabulateYearOverYear({
   }
 
   return {
-    title: 'Gas storage year over year',
+    title: t`Gas storage year over year`,
     areaName: getAreaName(area),
-    period: `To gas day ${formatFullDate(gasDay)}`,
+    period: formatLastGasDay(formatter.formatFullDate(gasDay)),
     columns: [
       'area',
       'gasDay',

@@ -1,60 +1,96 @@
-import { formatTWh } from '../../../domain/format/numbers';
-import { formatDateRange } from '../../../domain/format/periods';
-import { formatFullDate } from '../../../domain/format/times';
-import { EU_AREA, getAreaName, getAreaPhrase } from '../../../domain/places/areas';
+import { t } from '@lingui/core/macro';
 import type { GasFill } from '../../../domain/gas/gasFill';
 import type { StorageComparison } from '../../../domain/gas/storageComparison';
 import type { DailyRates, StorageRates } from '../../../domain/gas/storageRates';
 import type { TargetStatus } from '../../../domain/gas/storageTarget';
-import { explainCalculation } from '../Common/calculation';
+import { EU_AREA } from '../../../domain/places/areas';
+import type { Formatter } from '../../i18n/Formatter';
+import { countTWhDecimals } from '../../i18n/numberFormatter';
+import { getAreaName } from '../../i18n/placeNames';
 import type { DataTable, Figure } from '../Common/Figure';
+import { explainCalculation } from '../Common/calculation';
 import { describeGasFill } from './gasFigures';
+import { formatGasDay } from './gasLabels';
+import { listStatusCells } from './targetStatus';
 
 /** "+0.42" or "−1.24". */
-export function formatNetTWh(netTWh: number | null): string {
-  return (netTWh !== null && netTWh > 0 ? '+' : '') + formatTWh(netTWh);
+export function formatNetTWh(netTWh: number | null, formatter: Formatter): string {
+  return (netTWh !== null && netTWh > 0 ? '+' : '') + formatter.formatTWh(netTWh);
 }
 
-function explainNetChange({ injectionTWh, withdrawalTWh, netTWh }: DailyRates): string {
+function explainNetChange(
+  { injectionTWh, withdrawalTWh, netTWh }: DailyRates,
+  formatter: Formatter,
+): string {
   if (injectionTWh === null || withdrawalTWh === null || netTWh === null) {
-    return 'The net change needs both figures, and only one was reported.';
+    return t`The net change needs both figures, and only one was reported.`;
   }
-  return explainCalculation({
-    operands: [injectionTWh, withdrawalTWh],
-    formatOperand: formatTWh,
-    formatExpression: (injected, withdrawn) =>
-      `${injected} TWh injected − ${withdrawn} TWh withdrawn`,
-    compute: (injected, withdrawn) => injected - withdrawn,
-    result: netTWh,
-    formatResult: (net) => `${formatNetTWh(net)} TWh`,
-  });
+  return explainCalculation(
+    {
+      operands: [injectionTWh, withdrawalTWh],
+      countDecimals: countTWhDecimals,
+      formatExpression: (injected, withdrawn) =>
+        t`${injected} TWh injected − ${withdrawn} TWh withdrawn`,
+      compute: (injected, withdrawn) => injected - withdrawn,
+      result: netTWh,
+      formatResult: (net) => `${formatNetTWh(net, formatter)} TWh`,
+    },
+    formatter,
+  );
 }
 
-export function describeStorageRates({ newest }: StorageRates, area: string): Figure {
+function formatRatesStatement(
+  { gasDay, injectionTWh, withdrawalTWh }: DailyRates,
+  areaCode: string,
+  formatter: Formatter,
+): string {
+  const area = getAreaName(areaCode);
+  const date = formatter.formatFullDate(gasDay);
+  const injected = formatter.formatTWh(injectionTWh);
+  const withdrawn = formatter.formatTWh(withdrawalTWh);
+  if (withdrawalTWh === null) {
+    return t`${area}: gas storage had ${injected} TWh injected on gas day ${date}`;
+  }
+  if (injectionTWh === null) {
+    return t`${area}: gas storage had ${withdrawn} TWh withdrawn on gas day ${date}`;
+  }
+  return t`${area}: gas storage had ${injected} TWh injected and ${withdrawn} TWh withdrawn on gas day ${date}`;
+}
+
+export function describeStorageRates(
+  { newest }: StorageRates,
+  area: string,
+  formatter: Formatter,
+): Figure {
   const { gasDay, injectionTWh, withdrawalTWh } = newest;
+  const injected = formatter.formatTWh(injectionTWh);
+  const withdrawn = formatter.formatTWh(withdrawalTWh);
   const amounts = [
-    injectionTWh !== null && `${formatTWh(injectionTWh)} TWh injected`,
-    withdrawalTWh !== null && `${formatTWh(withdrawalTWh)} TWh withdrawn`,
-  ].filter(Boolean);
+    injectionTWh !== null && t`${injected} TWh injected`,
+    withdrawalTWh !== null && t`${withdrawn} TWh withdrawn`,
+  ];
 
   return {
-    title: 'Injection and withdrawal',
+    title: t`Injection and withdrawal`,
     areaName: getAreaName(area),
-    headline: amounts.join('\n'),
-    period: `Gas day ${formatFullDate(gasDay)}`,
-    meaning:
-      'Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.',
-    arithmetic: [explainNetChange(newest)],
-    statement: `Gas storage in ${getAreaPhrase(area)} had ${amounts.join(' and ')} on gas day ${formatFullDate(gasDay)}`,
+    headline: amounts.filter(Boolean).join('\n'),
+    period: formatGasDay(formatter.formatFullDate(gasDay)),
+    meaning: t`Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.`,
+    arithmetic: [explainNetChange(newest, formatter)],
+    statement: formatRatesStatement(newest, area, formatter),
     qualifiers: newest.isEstimate ? ['estimate'] : [],
   };
 }
 
-export function tabulateStorageRates({ days, newest }: StorageRates, area: string): DataTable {
+export function tabulateStorageRates(
+  { days, newest }: StorageRates,
+  area: string,
+  formatter: Formatter,
+): DataTable {
   return {
-    title: 'Gas injection and withdrawal',
+    title: t`Gas injection and withdrawal`,
     areaName: getAreaName(area),
-    period: formatDateRange({ from: days[0]!.gasDay, to: newest.gasDay }),
+    period: formatter.formatDateRange({ from: days[0]!.gasDay, to: newest.gasDay }),
     columns: ['area', 'gasDay', 'injectionTWh', 'withdrawalTWh', 'netTWh', 'qualifier'],
     rows: days.map((day) => [
       area,
@@ -68,8 +104,12 @@ export function tabulateStorageRates({ days, newest }: StorageRates, area: strin
   };
 }
 
-export function tabulateGasFill(fill: GasFill, status: TargetStatus): DataTable {
-  const { title, areaName, period, qualifiers } = describeGasFill(fill);
+export function tabulateGasFill(
+  fill: GasFill,
+  status: TargetStatus,
+  formatter: Formatter,
+): DataTable {
+  const { title, areaName, period, qualifiers } = describeGasFill(fill, formatter);
   const { area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh } = fill;
   return {
     title,
@@ -86,16 +126,19 @@ export function tabulateGasFill(fill: GasFill, status: TargetStatus): DataTable 
       'statusNote',
     ],
     rows: [
-      [area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh, status.label, status.note],
+      [area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh, ...listStatusCells(status)],
     ],
   };
 }
 
-export function tabulateStorageComparison({ gasDay, countries }: StorageComparison): DataTable {
+export function tabulateStorageComparison(
+  { gasDay, countries }: StorageComparison,
+  formatter: Formatter,
+): DataTable {
   return {
-    title: 'Gas storage by country',
-    areaName: EU_AREA,
-    period: `Gas day ${formatFullDate(gasDay)}`,
+    title: t`Gas storage by country`,
+    areaName: getAreaName(EU_AREA),
+    period: formatGasDay(formatter.formatFullDate(gasDay)),
     columns: [
       'country',
       'gasDay',
@@ -112,8 +155,7 @@ export function tabulateStorageComparison({ gasDay, countries }: StorageComparis
       storage.fullPct,
       storage.gasInStorageTWh,
       storage.pointsVsYearAgo,
-      storage.status?.label ?? null,
-      storage.status?.note ?? null,
+      ...listStatusCells(storage.status),
       storage.isEstimate ? 'estimate' : null,
     ]),
     qualifiers: [],

@@ -1,77 +1,132 @@
-import { capitalize } from '../../../domain/format/text';
-import { getAreaPhrase } from '../../../domain/places/areas';
+import { plural, selectOrdinal, t } from '@lingui/core/macro';
+import type { UnrankedReason } from '../../../domain/ranking/OverviewRow';
 import {
   isRankedCheapestFirst,
   type Ranking,
   type RankingEntry,
+  type RankingMetric,
 } from '../../../domain/ranking/ranking';
+import type { Formatter } from '../../i18n/Formatter';
+import { getAreaName, getZoneName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
 import type { Figure } from '../Common/Figure';
-import { appendCoverageNote } from '../Generation/mixFigures';
-import { getPriceAreaName, getPriceAreaPhrase } from '../Prices/priceFigures';
+import { appendCoverageNote } from '../Generation/coverage';
+import { getPriceAreaName } from '../Prices/priceFigures';
+import type { ValuedEntry } from './MetricDefinition';
 import {
-  formatAmount,
+  formatMetricValue,
   formatOrdinal,
-  formatRank,
+  getMetricTitle,
   listEntryQualifiers,
-  REASON_LABELS,
-  type DisplayContext,
 } from './rankingLabels';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
 
-function explainRank({ rank, reason }: RankingEntry, { metric, rankedCount }: Ranking): string {
-  if (reason) return `Not ranked: ${REASON_LABELS[reason].long.toLowerCase()}`;
-  if (rank === null) return 'Not ranked: only member states are, each in its default zone';
-  const comparative = isRankedCheapestFirst(metric) ? 'cheaper' : 'higher';
-  return `${rank - 1} ${comparative} + 1 = ${formatOrdinal(rank)} of ${rankedCount} ranked states`;
-}
-
-function listRankSteps(
-  entry: RankingEntry,
-  ranking: Ranking,
-  { priceUnit }: DisplayContext,
-): string[] {
-  const { metric, entries, rankedCount } = ranking;
-  const steps = [explainRank(entry, ranking)];
-
-  const formatEnd = ({ country, value }: RankingEntry): string =>
-    `${formatAmount(value, metric, priceUnit)} (${country.name})`;
-  const [first, last] = [entries[0], entries[rankedCount - 1]];
-  if (first && last && first !== last) {
-    steps.push(`The ranking runs from ${formatEnd(first)} to ${formatEnd(last)}`);
+function explainMissingRank(reason: UnrankedReason | null): string {
+  switch (reason) {
+    case null:
+      return t`Not ranked: only member states are`;
+    case 'incomplete':
+      return t`Not ranked: incomplete, of reported generation`;
+    case 'partial':
+      return t`Not ranked: partial day`;
+    case 'other-period':
+      return t`Not ranked: other period`;
+    default:
+      return t`Not ranked`;
   }
-  return steps;
 }
 
-/** ", the 9th highest of 18 ranked EU states", or nothing for an unranked entry. */
-function formatRankClause({ rank }: RankingEntry, ranking: Ranking): string {
-  if (rank === null || ranking.rankedCount < 2) return '';
-  const isShared = ranking.entries.filter((entry) => entry.rank === rank).length > 1;
-  const position = `${isShared ? 'joint ' : ''}${formatRank(rank, ranking.metric)}`;
-  return `, the ${position} of ${ranking.rankedCount} ranked EU states`;
+function explainRank({ rank, reason }: RankingEntry, { metric, rankedCount }: Ranking): string {
+  if (rank === null) return explainMissingRank(reason);
+  const aheadCount = rank - 1;
+  const position = formatOrdinal(rank);
+  return isRankedCheapestFirst(metric)
+    ? t`${plural(aheadCount, { other: '# cheaper' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`
+    : t`${plural(aheadCount, { other: '# higher' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`;
+}
+
+/** Null with fewer than two ranked states. */
+function describeExtremes(
+  { metric, entries, rankedCount }: Ranking,
+  formatter: Formatter,
+): string | null {
+  if (rankedCount < 2) return null;
+  const formatEnd = ({ country, value }: RankingEntry): string =>
+    `${formatMetricValue(value, metric, formatter)} (${getAreaName(country.code)})`;
+  const first = formatEnd(entries[0]!);
+  const last = formatEnd(entries[rankedCount - 1]!);
+  return t({
+    message: `The ranking runs from ${first} to ${last}`,
+    comment: 'Each placeholder is such as "81.7% (Poland)"',
+  });
+}
+
+/** Null where every state is in its default zone. */
+function describeChosenZones({ entries }: Ranking): string | null {
+  const zones = entries
+    .flatMap(({ country, zone }) =>
+      zone && zone.code !== country.biddingZone ? getZoneName(zone.code) : [],
+    )
+    .join('; ');
+  return zones === '' ? null : t`The ranking follows your choice of zone: ${zones}`;
+}
+
+/** "That is the 9th highest of 18 ranked EU states", or null for an unranked entry. */
+function formatRankStatement(
+  { rank }: RankingEntry,
+  { metric, entries, rankedCount }: Ranking,
+): string | null {
+  if (rank === null || rankedCount < 2) return null;
+  const isShared = entries.filter((entry) => entry.rank === rank).length > 1;
+  if (isRankedCheapestFirst(metric)) {
+    return isShared
+      ? t`That is the joint ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
+      : t`That is the ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
+  }
+  return isShared
+    ? t`That is the joint ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
+    : t`That is the ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
+}
+
+function getEntryMeaning({ country, reason }: RankingEntry, metric: RankingMetric): string {
+  const meaning = translate(METRIC_DEFINITIONS[metric].meaning);
+  if (reason !== 'incomplete') return meaning;
+  // An overview figure does not carry the cause, so only a permanent one can be named.
+  return country.unreportedWhen === 'always'
+    ? appendCoverageNote(meaning, country, 'unreported-source')
+    : [meaning, t`The official sources miss part of the generation in this period.`].join(' ');
+}
+
+function hasValue(entry: RankingEntry): entry is ValuedEntry {
+  return entry.value !== null && entry.period !== null;
 }
 
 /** A country's figure and its rank in `ranking`. Null if the entry has no value. */
 export function describeEntry(
   entry: RankingEntry,
   ranking: Ranking,
-  context: DisplayContext,
+  formatter: Formatter,
 ): Figure | null {
-  const { country, zone, value } = entry;
-  if (value === null || entry.period === null) return null;
-  const { title, meaning, periodKind, formatStatement, listSteps } =
-    METRIC_DEFINITIONS[ranking.metric];
-  const amount = formatAmount(value, ranking.metric, context.priceUnit);
-  const period = periodKind.formatFull(entry.period, context.time);
-  const areaPhrase = zone ? getPriceAreaPhrase({ country, zone }) : getAreaPhrase(country.code);
+  if (!hasValue(entry)) return null;
+  const { country, zone } = entry;
+  const { metric } = ranking;
+  const { dataset, periodKind, formatStatement, listSteps } = METRIC_DEFINITIONS[metric];
   return {
-    title,
-    areaName: zone ? getPriceAreaName({ country, zone }) : country.name,
-    headline: amount,
-    period: capitalize(period),
-    meaning: entry.reason === 'incomplete' ? appendCoverageNote(meaning, country) : meaning,
-    arithmetic: [...listSteps(value, entry), ...listRankSteps(entry, ranking, context)],
-    statement:
-      formatStatement({ country, areaPhrase, amount, period }) + formatRankClause(entry, ranking),
+    title: getMetricTitle(metric),
+    areaName: zone ? getPriceAreaName({ country, zone }) : getAreaName(country.code),
+    headline: formatMetricValue(entry.value, metric, formatter),
+    period: periodKind.formatFull(entry.period, formatter),
+    meaning: getEntryMeaning(entry, metric),
+    arithmetic: [
+      ...listSteps(entry, formatter),
+      explainRank(entry, ranking),
+      describeExtremes(ranking, formatter),
+      describeChosenZones(ranking),
+    ].filter((step) => step !== null),
+    statement: [formatStatement(entry, formatter), formatRankStatement(entry, ranking)]
+      .filter(Boolean)
+      .join('. '),
     qualifiers: listEntryQualifiers(entry),
+    dataset,
   };
 }

@@ -1,77 +1,118 @@
-import moment from 'moment';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, selectOrdinal, t } from '@lingui/core/macro';
 import type { UnrankedReason } from '../../../domain/ranking/OverviewRow';
-import type { PriceUnit } from '../../../domain/prices/priceUnit';
-import { capitalize } from '../../../domain/format/text';
-import { joinParts } from '../../i18n/joinParts';
-import type { DeviceTime } from '../../../domain/time/DeviceTime';
+import type { Ranking, RankingEntry, RankingMetric } from '../../../domain/ranking/ranking';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { groupBy } from '../../../domain/shared/groupBy';
 import { isPartialDay } from '../../../domain/time/dayCoverage';
-import {
-  isRankedCheapestFirst,
-  type Ranking,
-  type RankingEntry,
-  type RankingMetric,
-} from '../../../domain/ranking/ranking';
-import type { Qualifier } from '../../../domain/shared/Qualifier';
+import { a } from '../../../domain/zz/a';
+import type { Formatter } from '../../i18n/Formatter';
+import { joinParts } from '../../i18n/joinParts';
+import { appendUnit } from '../../i18n/numberFormatter';
+import { getZoneName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
+import { getQualifierLabel } from '../Common/qualifiers';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
 
-/** How the user reads prices and times. */
-export interface DisplayContext {
-  priceUnit: PriceUnit;
-  time: DeviceTime;
+/** A `short` note fits a table cell. */
+type NoteLength = 'short' | 'long';
+
+const REASON_LABELS: Record<UnrankedReason, Record<NoteLength, MessageDescriptor>> = {
+  'no-data': {
+    short: msg({ message: 'No data', comment: 'In a narrow table cell' }),
+    long: msg`No data reported`,
+  },
+  'no-storage': {
+    short: msg({ message: 'No storage', comment: 'In a narrow table cell' }),
+    long: msg`No storage`,
+  },
+  'no-market': {
+    short: msg({ message: 'No market', comment: 'In a narrow table cell' }),
+    long: msg`No day-ahead market`,
+  },
+  'no-consumption': {
+    short: msg({ message: 'No use reported', comment: 'In a narrow table cell' }),
+    long: msg`No gas use reported`,
+  },
+  withheld: {
+    short: msg({ message: 'Not licensed', comment: 'In a narrow table cell' }),
+    long: msg`Not licensed for publication`,
+  },
+  incomplete: {
+    short: msg({ message: 'Incomplete', comment: 'In a narrow table cell' }),
+    long: msg`Incomplete, of reported generation`,
+  },
+  partial: {
+    short: msg({ message: 'Partial day', comment: 'In a narrow table cell' }),
+    long: msg`Partial day`,
+  },
+  'other-period': {
+    short: msg({ message: 'Other period', comment: 'In a narrow table cell' }),
+    long: msg`Other period`,
+  },
+};
+
+export function getReasonLabel(reason: UnrankedReason, length: NoteLength = 'long'): string {
+  return translate(REASON_LABELS[reason][length]);
 }
 
-/** `short` fits a table cell. */
-export const REASON_LABELS: Record<UnrankedReason, { short: string; long: string }> = {
-  'no-data': { short: 'No data', long: 'No data reported' },
-  'no-storage': { short: 'No storage', long: 'No storage' },
-  'no-market': { short: 'No market', long: 'No day-ahead market' },
-  'no-consumption': { short: 'No use reported', long: 'No gas use reported' },
-  withheld: { short: 'Not licensed', long: 'Not licensed for publication' },
-  incomplete: { short: 'Incomplete', long: 'Incomplete, of reported generation' },
-  partial: { short: 'Partial day', long: 'Partial day' },
-  'other-period': { short: 'Other period', long: 'Other period' },
-};
+export function getMetricTitle(metric: RankingMetric): string {
+  return translate(METRIC_DEFINITIONS[metric].title);
+}
+
+export function getMetricBasis(metric: RankingMetric): string | undefined {
+  const { basis } = METRIC_DEFINITIONS[metric];
+  return basis && translate(basis);
+}
 
 /** "9th". */
 export function formatOrdinal(rank: number): string {
-  return moment.localeData('en').ordinal(rank);
+  return t({
+    message: selectOrdinal(rank, { one: '#st', two: '#nd', few: '#rd', other: '#th' }),
+    comment: "A country's position in a ranking",
+  });
 }
 
-/** "9th highest", or "highest" for the first. */
-export function formatRank(rank: number, metric: RankingMetric): string {
-  const superlative = isRankedCheapestFirst(metric) ? 'cheapest' : 'highest';
-  return rank === 1 ? superlative : `${formatOrdinal(rank)} ${superlative}`;
+/** "18 of 27 ranked". */
+export function formatRankedCount({ rankedCount, entries }: Ranking): string {
+  const stateCount = entries.length;
+  return t({
+    message: `${rankedCount} of ${stateCount} ranked`,
+    comment: 'How many member states have a rank',
+  });
 }
 
 /** The value with its unit: "61.8%", "8.54 ct/kWh" or "–". */
-export function formatAmount(
+export function formatMetricValue(
   value: number | null,
   metric: RankingMetric,
-  priceUnit: PriceUnit,
+  formatter: Formatter,
 ): string {
   const { formatValue, getUnit } = METRIC_DEFINITIONS[metric];
-  const text = formatValue(value, priceUnit);
-  return value !== null && getUnit ? `${text} ${getUnit(priceUnit)}` : text;
+  const text = formatValue(value, formatter);
+  return getUnit ? appendUnit(text, getUnit(formatter)) : text;
 }
 
 /** "ct/kWh · wholesale mean, before taxes". Empty where the value speaks for itself. */
-export function formatBasis(metric: RankingMetric, priceUnit: PriceUnit): string {
-  const { basis, getUnit } = METRIC_DEFINITIONS[metric];
-  return joinParts(getUnit?.(priceUnit), basis);
+export function formatBasis(metric: RankingMetric, formatter: Formatter): string {
+  return joinParts(METRIC_DEFINITIONS[metric].getUnit?.(formatter), getMetricBasis(metric));
 }
 
 /** "Gas day 5 Jan", or null if no state has a value. */
-export function formatRankingPeriod({ metric, period }: Ranking, time: DeviceTime): string | null {
-  return period && METRIC_DEFINITIONS[metric].periodKind.formatCaption(period, time);
+export function formatRankingPeriod(
+  { metric, period }: Ranking,
+  nowMs: number,
+  formatter: Formatter,
+): string | null {
+  return period && METRIC_DEFINITIONS[metric].periodKind.formatCaption(period, nowMs, formatter);
 }
 
 /** "Gas day 5 January 2027", or null if no state has a value. */
 export function formatFullRankingPeriod(
   { metric, period }: Ranking,
-  time: DeviceTime,
+  formatter: Formatter,
 ): string | null {
-  return period && capitalize(METRIC_DEFINITIONS[metric].periodKind.formatFull(period, time));
+  return period && METRIC_DEFINITIONS[metric].periodKind.formatFull(period, formatter);
 }
 
 export function isRankingDelayed({ metric, period }: Ranking, nowMs: number): boolean {
@@ -97,16 +138,19 @@ export function listEntryQualifiers(entry: RankingEntry): Qualifier[] {
 export function listEntryNotes(
   entry: RankingEntry,
   ranking: Ranking,
-  time: DeviceTime,
-  length: 'short' | 'long',
+  length: NoteLength,
+  nowMs: number,
+  formatter: Formatter,
 ): string[] {
   const { country, zone, period, estimate } = entry;
-  const notes = listReasons(entry).map((reason) => REASON_LABELS[reason][length]);
-  if (zone && country.zones.length > 1) notes.push(length === 'short' ? zone.code : zone.name);
-  if (period !== null && period !== ranking.period) {
-    notes.push(METRIC_DEFINITIONS[ranking.metric].periodKind.formatNote(period, time));
+  const notes = listReasons(entry).map((reason) => getReasonLabel(reason, length));
+  if (zone && country.zones.length > 1) {
+    notes.push(length === 'short' ? zone.code : getZoneName(zone.code));
   }
-  if (estimate) notes.push('estimate');
+  if (period !== null && period !== ranking.period) {
+    notes.push(METRIC_DEFINITIONS[ranking.metric].periodKind.formatNote(period, nowMs, formatter));
+  }
+  if (estimate) notes.push(getQualifierLabel('estimate'));
   return notes;
 }
 

@@ -1,23 +1,28 @@
-import type { Country } from '../../../domain/places/Country';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+import { FUEL_DECIMALS, FUELS, type FuelId } from '../../../domain/fuel/fuel';
+import { YEAR_DAYS } from '../../../domain/gas/daysOfSupply';
+import { convertPrice } from '../../../domain/prices/priceUnit';
 import type { OverviewFigure } from '../../../domain/ranking/OverviewRow';
-import type { ProviderId } from '../../../domain/sources/Provider';
-import { formatNumber } from '../../../domain/format/numbers';
-import { formatPrice, PRICE_UNIT_LABELS } from '../../../domain/format/prices';
-import { convertPrice, type PriceUnit } from '../../../domain/prices/priceUnit';
-import { formatDaysOfSupply, YEAR_DAYS } from '../../../domain/gas/daysOfSupply';
-import { FUEL_DECIMALS } from '../../../domain/fuel/fuel';
-import { formatFill } from '../../../domain/gas/gasFill';
-import { POWER_PROVIDERS } from '../../../domain/sources/providerPreference';
 import type { RankingMetric } from '../../../domain/ranking/ranking';
+import { POWER_PROVIDERS } from '../../../domain/sources/providerPreference';
+import { a } from '../../../domain/zz/a';
+import { createFormatter } from '../../i18n/Formatter';
+import { getAreaName } from '../../i18n/placeNames';
 import { toCsvNumber } from '../Common/csvNumber';
-import { explainFuelPrice } from '../Fuel/fuelFigures';
-import { explainDaysOfSupply, explainFill, formatFillStatement } from '../Gas/gasFigures';
+import { explainFuelPrice, formatFuelStatement } from '../Fuel/fuelFigures';
+import { FUEL_MESSAGES, FUEL_UNIT } from '../Fuel/fuelLabels';
+import { explainFill, formatFillStatement } from '../Gas/gasFigures';
+import { formatDaysOfSupply, formatFill } from '../Gas/gasLabels';
+import { explainDaysOfSupply, formatSupplyStatement } from '../Gas/supplyFigures';
 import {
   explainRenewableShare,
   formatRenewableShare,
   formatShareStatement,
 } from '../Generation/mixFigures';
+import { getQuotedAreaName } from '../Prices/priceFigures';
 import { explainMeanPrice, explainPriceConversion } from '../Prices/priceSteps';
+import type { MetricDefinition } from './MetricDefinition';
 import {
   createMarketDayPeriod,
   GAS_DAY_PERIOD,
@@ -26,129 +31,133 @@ import {
   type PeriodKind,
 } from './rankingPeriods';
 
-interface StatementParts {
-  country: Country;
-  /** The country, or the zone of a price. */
-  areaPhrase: string;
-  amount: string;
-  period: string;
-}
-
-/** How one overview figure is named, formatted, credited and quoted. */
-export interface MetricDefinition {
-  title: string;
-  /** What the number includes or leaves out, in a few words. */
-  basis?: string;
-  meaning: string;
-  periodKind: PeriodKind;
-  sourceIds: readonly ProviderId[];
-  /** The measure's name in a CSV file, with its unit. */
-  getCsvName(priceUnit: PriceUnit): string;
-  toCsvValue(value: number | null, priceUnit: PriceUnit): number | null;
-  formatValue(value: number | null, priceUnit: PriceUnit): string;
-  /** The unit, where `formatValue` leaves it out. */
-  getUnit?(priceUnit: PriceUnit): string;
-  /** The value of a full bar. Defaults to the largest value. */
-  getBarMaximum?(largestValue: number): number;
-  formatStatement(parts: StatementParts): string;
-  /** The arithmetic that gives `value`, as far as `figure` holds its inputs. */
-  listSteps(value: number, figure: OverviewFigure): string[];
-}
-
-function defineRenewableShare(periodKind: PeriodKind, spanName: string): MetricDefinition {
+function defineRenewableShare(
+  periodKind: PeriodKind,
+  meaning: MessageDescriptor,
+): MetricDefinition {
   return {
-    title: 'Renewable share',
-    meaning: `Energy from solar, wind, hydro and biomass over all the electricity generated in the country in ${spanName}. Imports do not count.`,
+    title: msg`Renewable share`,
+    meaning,
     periodKind,
     sourceIds: POWER_PROVIDERS,
     getCsvName: () => 'renewableSharePct',
     toCsvValue: toCsvNumber,
     formatValue: formatRenewableShare,
     getBarMaximum: () => 100,
-    formatStatement: ({ country, amount, period }) => formatShareStatement(country, amount, period),
-    listSteps: (sharePct, { dividend, divisor }) =>
-      dividend !== undefined && divisor
-        ? [`On average, ${explainRenewableShare(dividend, divisor, sharePct)}`]
-        : [],
+    formatStatement: ({ country, value, period, reason }, formatter) =>
+      formatShareStatement(
+        {
+          area: getAreaName(country.code),
+          share: formatRenewableShare(value, formatter),
+          period: periodKind.formatFull(period, formatter),
+        },
+        reason === 'incomplete',
+      ),
+    listSteps({ value, dividend, divisor }, formatter) {
+      if (dividend === undefined || !divisor) return [];
+      const calculation = explainRenewableShare(dividend, divisor, value, formatter);
+      return [t({ message: `On average, ${calculation}`, comment: 'Introduces an equation' })];
+    },
   };
 }
 
-function defineFuelPrice(fuelName: string, productName: string): MetricDefinition {
+function defineFuelPrice(fuelId: FuelId, meaning: MessageDescriptor): MetricDefinition {
   return {
-    title: `${fuelName} price`,
-    basis: 'with taxes',
-    meaning: `The average pump price of ${productName} on the Monday of that week, with all duties and taxes.`,
+    title: FUEL_MESSAGES[fuelId].title,
+    basis: msg`with taxes`,
+    meaning,
     periodKind: WEEK_PERIOD,
     sourceIds: ['oil-bulletin'],
-    getCsvName: () => `${fuelName.toLowerCase()}EurPerL`,
+    getCsvName: () => FUELS.find(({ id }) => id === fuelId)!.field,
     toCsvValue: (eurPerL) => eurPerL,
-    formatValue: (eurPerL) => formatNumber(eurPerL, FUEL_DECIMALS),
-    getUnit: () => 'EUR/L',
-    formatStatement: ({ areaPhrase, amount, period }) =>
-      `${fuelName} in ${areaPhrase} cost ${amount}, with taxes, in the ${period}`,
-    listSteps: (eurPerL) => [explainFuelPrice(eurPerL)],
+    formatValue: (eurPerL, formatter) => formatter.formatNumber(eurPerL, FUEL_DECIMALS),
+    getUnit: () => FUEL_UNIT,
+    formatStatement: ({ country, value, period }, formatter) =>
+      formatFuelStatement(fuelId, { weekDate: period, eurPerL: value }, country.code, formatter),
+    listSteps: ({ value }, formatter) => [explainFuelPrice(value, formatter)],
   };
 }
 
 export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
   gasFill: {
-    title: 'Gas storage fill',
-    meaning:
-      'The gas in underground storage over its capacity, at the end of the gas day. Capacities differ widely, so a fuller store is not always a larger reserve.',
+    title: msg`Gas storage fill`,
+    meaning: msg`The gas in underground storage over its capacity, at the end of the gas day. Capacities differ widely, so a fuller store is not always a larger reserve.`,
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie'],
     getCsvName: () => 'fullPct',
     toCsvValue: toCsvNumber,
     formatValue: formatFill,
     getBarMaximum: () => 100,
-    formatStatement: ({ country, amount, period }) =>
-      formatFillStatement(country.code, amount, period),
-    listSteps: (fullPct, { dividend = null, divisor = null }) => [
-      explainFill(dividend, divisor, fullPct),
+    formatStatement: ({ country, value, period }, formatter) =>
+      formatFillStatement(
+        { area: country.code, gasDay: period, fullPct: value, pointsVsYearAgo: null },
+        formatter,
+      ),
+    listSteps: ({ value, dividend = null, divisor = null }, formatter) => [
+      explainFill({ level: dividend, capacity: divisor, fullPct: value }, formatter),
     ],
   },
   daysOfSupply: {
-    title: 'Days of gas supply',
-    basis: 'from storage alone',
-    meaning:
-      'The gas in underground storage over the mean daily use of the last 30 days, with no imports, production or LNG tanks. It is an estimate until that use has been measured.',
+    title: msg`Days of gas supply`,
+    basis: msg`from storage alone`,
+    meaning: msg`The gas in underground storage over the mean daily use of the last 30 days, with no imports, production or LNG tanks. It is an estimate until that use has been measured.`,
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie', 'eurostat'],
     getCsvName: () => 'daysOfSupply',
     toCsvValue: toCsvNumber,
     formatValue: formatDaysOfSupply,
     getBarMaximum: (largestValue) => Math.min(largestValue, YEAR_DAYS),
-    formatStatement: ({ areaPhrase, amount, period }) =>
-      `On ${period}, stored gas alone in ${areaPhrase} equalled ${amount} of supply`,
-    listSteps: (days, { dividend, divisor }) =>
-      dividend !== undefined && divisor ? [explainDaysOfSupply(dividend, divisor, days)] : [],
+    formatStatement: ({ country, value, period }, formatter) =>
+      formatSupplyStatement({ gasDay: period, days: value }, country.code, formatter),
+    listSteps: ({ value, dividend, divisor }, formatter) =>
+      dividend !== undefined && divisor
+        ? [explainDaysOfSupply(dividend, divisor, value, formatter)]
+        : [],
   },
-  renewableShare: defineRenewableShare(HOUR_PERIOD, 'one whole hour'),
+  renewableShare: defineRenewableShare(
+    HOUR_PERIOD,
+    msg`Energy from solar, wind, hydro and biomass over all the electricity generated in the country in one whole hour. Imports do not count.`,
+  ),
   renewableShareYesterday: {
-    ...defineRenewableShare(createMarketDayPeriod(-1), 'one Central European day'),
-    title: 'Daily renewable share',
+    ...defineRenewableShare(
+      createMarketDayPeriod(-1),
+      msg`Energy from solar, wind, hydro and biomass over all the electricity generated in the country in one Central European day. Imports do not count.`,
+    ),
+    title: msg`Daily renewable share`,
     getCsvName: () => 'dailyRenewableSharePct',
   },
   price: {
-    title: 'Electricity price',
-    basis: 'wholesale mean, before taxes',
-    meaning:
-      'The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.',
+    title: msg`Electricity price`,
+    basis: msg`wholesale mean, before taxes`,
+    meaning: msg`The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.`,
     periodKind: createMarketDayPeriod(0),
+    dataset: 'prices',
     sourceIds: POWER_PROVIDERS,
     getCsvName: (priceUnit) => (priceUnit === 'ct' ? 'ctPerKWh' : 'eurPerMWh'),
     toCsvValue: (eurPerMWh, priceUnit) => convertPrice(toCsvNumber(eurPerMWh), priceUnit),
-    formatValue: formatPrice,
-    getUnit: (priceUnit) => PRICE_UNIT_LABELS[priceUnit],
-    formatStatement: ({ areaPhrase, amount, period }) =>
-      `Day-ahead electricity in ${areaPhrase} averaged ${amount} wholesale, before taxes, on ${period}`,
-    listSteps: (eurPerMWh, { minutes }) => [
-      ...(minutes ? [explainMeanPrice({ eurPerMWh, coveredMinutes: minutes }, 'eur_mwh')] : []),
-      explainPriceConversion(eurPerMWh),
-    ],
+    formatValue: (eurPerMWh, formatter) => formatter.formatPrice(eurPerMWh),
+    getUnit: (formatter) => formatter.getPriceUnitLabel(),
+    formatStatement({ country, zone, value, period }, formatter) {
+      const area = zone ? getQuotedAreaName({ country, zone }) : getAreaName(country.code);
+      const price = formatter.formatPriceWithUnit(value);
+      const date = formatter.formatFullDate(period);
+      return t`${area}: day-ahead electricity averaged ${price} wholesale, before taxes, on ${date}`;
+    },
+    listSteps({ value: eurPerMWh, minutes: coveredMinutes }, formatter) {
+      const conversion = explainPriceConversion(eurPerMWh, formatter);
+      if (!coveredMinutes) return [conversion];
+      const exchangeUnitFormatter = createFormatter({ ...formatter, priceUnit: 'eur_mwh' });
+      return [explainMeanPrice({ eurPerMWh, coveredMinutes }, exchangeUnitFormatter), conversion];
+    },
   },
-  petrol: defineFuelPrice('Petrol', 'Euro-super 95 petrol'),
-  diesel: defineFuelPrice('Diesel', 'diesel'),
+  petrol: defineFuelPrice(
+    'petrol',
+    msg`The average pump price of Euro-super 95 petrol on the Monday of that week, with all duties and taxes.`,
+  ),
+  diesel: defineFuelPrice(
+    'diesel',
+    msg`The average pump price of diesel on the Monday of that week, with all duties and taxes.`,
+  ),
 };
 
 /** A figure that names no provider can be from any of its metric's. */
@@ -156,12 +165,12 @@ export function getFigureSources(figure: OverviewFigure, metric: RankingMetric):
   return figure.value === null ? [] : (figure.sources ?? METRIC_DEFINITIONS[metric].sourceIds);
 }
 
-/** The providers of `figures`, among all that their reply names. */
+/** The providers of `figures`, among all that their response names. */
 export function listMetricSources(
   metric: RankingMetric,
   figures: readonly OverviewFigure[],
-  replySourceIds: readonly string[],
+  responseSourceIds: readonly string[],
 ): string[] {
   const sourceIds = new Set(figures.flatMap((figure) => getFigureSources(figure, metric)));
-  return [...sourceIds].filter((id) => replySourceIds.includes(id));
+  return [...sourceIds].filter((id) => responseSourceIds.includes(id));
 }

@@ -1,8 +1,12 @@
-import type { CsvCell } from '../../../domain/shared/csv';
+import { t } from '@lingui/core/macro';
 import type { PriceUnit } from '../../../domain/prices/priceUnit';
 import type { Ranking, RankingEntry, RankingMetric } from '../../../domain/ranking/ranking';
+import type { CsvCell } from '../../../domain/shared/csv';
+import type { Formatter } from '../../i18n/Formatter';
+import { getEnglishAreaName } from '../../i18n/placeNames';
 import type { DataTable } from '../Common/Figure';
-import { formatFullRankingPeriod, listEntryQualifiers, type DisplayContext } from './rankingLabels';
+import { formatCsvQualifiers } from '../Common/qualifiers';
+import { formatFullRankingPeriod, getMetricTitle, listEntryQualifiers } from './rankingLabels';
 import { getFigureSources, METRIC_DEFINITIONS } from './rankingMetrics';
 
 /** The names of the cells from `listEntryCells`. */
@@ -26,12 +30,12 @@ export function listEntryCells(
 ): CsvCell[] {
   return [
     entry.country.code,
-    entry.country.name,
+    getEnglishAreaName(entry.country.code),
     entry.zone?.code ?? null,
     entry.period,
     METRIC_DEFINITIONS[metric].toCsvValue(entry.value, priceUnit),
     entry.rank,
-    listEntryQualifiers(entry).join('; '),
+    formatCsvQualifiers(listEntryQualifiers(entry)),
     entry.reason,
   ];
 }
@@ -41,16 +45,18 @@ export function areAllEstimates({ entries }: Ranking): boolean {
   return valuedEntries.length > 0 && valuedEntries.every((entry) => entry.estimate);
 }
 
-export function tabulateRanking(ranking: Ranking, { priceUnit, time }: DisplayContext): DataTable {
+export function tabulateRanking(ranking: Ranking, formatter: Formatter): DataTable {
   const { metric, entries } = ranking;
-  const { title, getCsvName } = METRIC_DEFINITIONS[metric];
+  const { priceUnit } = formatter;
+  const { dataset, getCsvName } = METRIC_DEFINITIONS[metric];
   return {
-    title,
-    areaName: 'EU member states',
-    period: formatFullRankingPeriod(ranking, time) ?? '',
+    title: getMetricTitle(metric),
+    areaName: t`EU member states`,
+    period: formatFullRankingPeriod(ranking, formatter) ?? '',
     columns: listEntryColumns(getCsvName(priceUnit)),
     rows: entries.map((entry) => listEntryCells(entry, metric, priceUnit)),
     rowSourceIds: entries.map((entry) => getFigureSources(entry, metric)),
     qualifiers: areAllEstimates(ranking) ? ['estimate'] : [],
+    dataset,
   };
 }

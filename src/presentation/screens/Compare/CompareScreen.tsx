@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { MAX_PINNED_COUNTRIES } from '../../../domain/preferences/Preferences';
-import { getAreaPhrase } from '../../../domain/places/areas';
 import { listComparedCountries } from '../../../domain/ranking/comparison';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Icon } from '../../components/atoms/Common/Icon';
@@ -9,13 +9,19 @@ import { PickerButton } from '../../components/molecules/Common/PickerButton';
 import { ComparisonCard } from '../../components/organisms/Compare/ComparisonCard';
 import { PinPickerSheet } from '../../components/organisms/Compare/PinPickerSheet';
 import { TrendCard } from '../../components/organisms/Compare/TrendCard';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { palette } from '../../components/theme/palette';
+import { useSheet } from '../../hooks/App/useSheet';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { usePins } from '../../hooks/Preferences/usePins';
 import { usePreference } from '../../hooks/Preferences/usePreference';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
+import { formatCountryNames } from '../../presenters/Ranking/comparisonFigures';
+
+function formatPinHint(limit: number): string {
+  return t`Pin up to ${plural(limit, { one: '# country', other: '# countries' })} to see their prices, renewables, gas and fuel beside your country.`;
+}
 
 /** Compares the user's country with their pins, and with the country that the route names. */
 export function CompareScreen(): ReactElement {
@@ -23,37 +29,48 @@ export function CompareScreen(): ReactElement {
   const [browsedCode] = useBrowsedArea();
   const { pinnedCodes } = usePins();
   const [zones] = usePreference('zones');
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const openPicker = (): void => setIsPickerOpen(true);
+  const pinPicker = useSheet();
   const countries = listComparedCountries([ownCode, browsedCode, ...pinnedCodes], zones);
   const hasOthers = countries.length > 1;
   return (
     <>
-      <ScreenFrame title="Compare" subtitle={hasOthers ? undefined : 'Your country and your pins'}>
+      <ScreenFrame
+        title={t`Compare`}
+        subtitle={hasOthers ? undefined : t`Your country and your pins`}
+      >
         <ScreenCardList>
           {hasOthers ? (
-            <>
+            [
               <PickerButton
-                label="Compared countries"
-                title={countries.map(({ country }) => country.name).join(', ')}
+                key="picker"
+                label={t`Compared countries`}
+                title={formatCountryNames(countries)}
                 leading={<Icon name="star" size={15} color={palette.amber} />}
-                onPress={openPicker}
-              />
-              <ComparisonCard countries={countries} />
-              <TrendCard countries={countries} />
-            </>
+                onPress={pinPicker.openSheet}
+              />,
+              <ComparisonCard
+                key="comparison"
+                countries={countries.map(({ country }) => country)}
+              />,
+              <TrendCard key="trend" countries={countries} />,
+            ]
           ) : (
             <EmptyState
               icon="star-outline"
-              title="Nothing to compare yet"
-              detail={`Pin up to ${MAX_PINNED_COUNTRIES} countries to see their prices, renewables, gas and fuel beside ${getAreaPhrase(ownCode)}.`}
+              title={t`Nothing to compare yet`}
+              detail={formatPinHint(MAX_PINNED_COUNTRIES)}
             >
-              <ActionButton isPrimary icon="add" title="Pin countries" onPress={openPicker} />
+              <ActionButton
+                isPrimary
+                icon="add"
+                title={t`Pin countries`}
+                onPress={pinPicker.openSheet}
+              />
             </EmptyState>
           )}
         </ScreenCardList>
       </ScreenFrame>
-      {isPickerOpen && <PinPickerSheet onClose={() => setIsPickerOpen(false)} />}
+      {pinPicker.isOpen && <PinPickerSheet onClose={pinPicker.closeSheet} />}
     </>
   );
 }

@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
 import { OVERVIEW_QUERY } from '../../../application/queries/ranking';
-import { listMetricSources } from '../../presenters/Ranking/rankingMetrics';
-import { rankCountries, type RankingMetric } from '../../../domain/ranking/ranking';
+import type { RankingMetric } from '../../../domain/ranking/ranking';
 import { QueryFailure } from '../../components/molecules/Card/QueryFailure';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import {
@@ -12,87 +11,48 @@ import {
 import { RankingSkeleton } from '../../components/molecules/Overview/RankingSkeleton';
 import { RankingHeader } from '../../components/organisms/Overview/RankingHeader';
 import { RankingList } from '../../components/organisms/Overview/RankingList';
-import { RankingShortcuts } from '../../components/organisms/Overview/RankingShortcuts';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { spacing } from '../../components/theme/metrics';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useQuery } from '../../hooks/Query/useQuery';
-import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
-
-/** A row that is scrolled to stays this far from the top, so that those above it show too. */
-const SCROLL_MARGIN = 120;
+import { useRanking } from '../../hooks/Ranking/useRanking';
+import { listMetricSources } from '../../presenters/Ranking/rankingMetrics';
 
 export function OverviewScreen(): ReactElement {
   const overview = useQuery(OVERVIEW_QUERY);
   const [metric, setMetric] = useState<RankingMetric>('gasFill');
   const [countryCode] = useBrowsedArea();
-  const isOwnCountry = countryCode === useUserCountry().country.code;
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const countryRowRef = useRef<View>(null);
-  const hasRows = overview.rows.length > 0;
-  const ranking = rankCountries(overview.rows, metric);
-
-  function scrollToCountry(): void {
-    if (!contentRef.current) return;
-    countryRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(top - SCROLL_MARGIN, 0) }),
-    );
-  }
-
-  const scrollToLinkedCountry = useEffectEvent(scrollToCountry);
-  useEffect(() => {
-    if (hasRows && !isOwnCountry) scrollToLinkedCountry();
-  }, [hasRows, isOwnCountry, countryCode]);
-
-  function changeMetric(newMetric: RankingMetric): void {
-    setMetric(newMetric);
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  const ranking = useRanking(overview.rows, metric);
+  const failure = <QueryFailure subject={t`ranking`} queries={[overview]} />;
 
   return (
     <ScreenFrame
-      title="Overview"
-      controls={<MetricTopicPicker value={metric} onChange={changeMetric} />}
+      title={t`Overview`}
+      controls={<MetricTopicPicker value={metric} onChange={setMetric} />}
     >
-      <ScreenCardList ref={scrollViewRef}>
-        <QueryFailure subject="ranking" queries={[overview]} />
-        {overview.isLoading && <RankingSkeleton />}
-        {overview.hasResponse && !hasRows && (
-          <EmptyState
-            icon="podium-outline"
-            title="Nothing to rank yet"
-            detail="No member state has reported. Pull down to try again."
+      {overview.rows.length > 0 ? (
+        <RankingList ranking={ranking} countryCode={countryCode}>
+          {failure}
+          <MetricVariantPicker rows={overview.rows} value={metric} onChange={setMetric} />
+          <RankingHeader
+            ranking={ranking}
+            sourceIds={listMetricSources(metric, ranking.entries, overview.sourceIds)}
+            countryCode={countryCode}
           />
-        )}
-        {hasRows && (
-          <View ref={contentRef} style={styles.content}>
-            <MetricVariantPicker rows={overview.rows} value={metric} onChange={setMetric} />
-            <View>
-              <RankingHeader
-                ranking={ranking}
-                sourceIds={listMetricSources(metric, ranking.entries, overview.sourceIds)}
-                countryCode={countryCode}
-              />
-              <RankingShortcuts
-                ranking={ranking}
-                countryCode={countryCode}
-                onShowCountry={scrollToCountry}
-              />
-              <RankingList
-                ranking={ranking}
-                countryCode={countryCode}
-                countryRowRef={countryRowRef}
-              />
-            </View>
-          </View>
-        )}
-      </ScreenCardList>
+        </RankingList>
+      ) : (
+        <ScreenCardList>
+          {overview.hasFailed && failure}
+          {overview.isLoading && <RankingSkeleton />}
+          {overview.hasResponse && (
+            <EmptyState
+              icon="podium-outline"
+              title={t`Nothing to rank yet`}
+              detail={t`No member state has reported. Pull down to try again.`}
+            />
+          )}
+        </ScreenCardList>
+      )}
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, marginTop: -spacing.sm },
-});

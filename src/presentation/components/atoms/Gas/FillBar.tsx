@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { palette } from '../../theme/palette';
 import { AppText } from '../Common/AppText';
 import { MeterBar } from '../Common/MeterBar';
@@ -16,6 +17,7 @@ const LABEL_OFFSET = 3;
 
 /** A storage level with the 80% and 90% markers. */
 export function FillBar({ fullPct, hasMarkerLabels }: Props): ReactElement {
+  const formatter = useFormatter();
   return (
     <View style={[styles.bar, hasMarkerLabels && styles.labelledBar]}>
       <MeterBar fraction={fullPct === null ? null : fullPct / 100} height={12} />
@@ -33,7 +35,7 @@ export function FillBar({ fullPct, hasMarkerLabels }: Props): ReactElement {
               allowFontScaling={false}
               style={[styles.markerLabel, { left: index === 0 ? -LABEL_OFFSET : LABEL_OFFSET }]}
             >
-              {targetPct}%
+              {formatter.formatFixedPercent(targetPct)}
             </AppText>
           )}
         </View>

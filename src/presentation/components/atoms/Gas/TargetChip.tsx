@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TargetStatus } from '../../../../domain/gas/storageTarget';
+import { getTargetLabel } from '../../../presenters/Gas/targetStatus';
 import { palette } from '../../theme/palette';
 import type { IconName } from '../Common/Icon';
 import { Tag } from '../Common/Tag';
@@ -23,6 +24,8 @@ const TONE_ICONS: Record<TargetStatus['tone'], IconName | undefined> = {
   neutral: undefined,
 };
 
-export function TargetChip({ status: { label, tone } }: Props): ReactElement {
-  return <Tag text={label} color={TARGET_TONE_COLORS[tone]} icon={TONE_ICONS[tone]} />;
+export function TargetChip({ status: { level, tone } }: Props): ReactElement {
+  return (
+    <Tag text={getTargetLabel(level)} color={TARGET_TONE_COLORS[tone]} icon={TONE_ICONS[tone]} />
+  );
 }

@@ -1,12 +1,16 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Ranking, RankingEntry } from '../../../../domain/ranking/ranking';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
 import {
-  formatAmount,
+  formatMetricValue,
+  getMetricTitle,
   listEntryNotes,
-  type DisplayContext,
 } from '../../../presenters/Ranking/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import type { Ranking, RankingEntry } from '../../../../domain/ranking/ranking';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -17,23 +21,23 @@ import { palette } from '../../theme/palette';
 interface Props {
   entry: RankingEntry;
   ranking: Ranking;
-  context: DisplayContext;
   isOwn: boolean;
   /** Makes a cell that has a value a button. */
   onPress?(): void;
 }
 
-export function ComparisonCell({ entry, ranking, context, isOwn, onPress }: Props): ReactElement {
+export function ComparisonCell({ entry, ranking, isOwn, onPress }: Props): ReactElement {
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
   const { country, value } = entry;
-  const { priceUnit, time } = context;
-  const { title, formatValue } = METRIC_DEFINITIONS[ranking.metric];
+  const { formatValue } = METRIC_DEFINITIONS[ranking.metric];
   const labelParts = [
-    country.name,
-    isOwn && 'your country',
-    value !== null && formatAmount(value, ranking.metric, priceUnit),
-    ...listEntryNotes(entry, ranking, time, 'long'),
+    getAreaName(country.code),
+    isOwn && t`your country`,
+    value !== null && formatMetricValue(value, ranking.metric, formatter),
+    ...listEntryNotes(entry, ranking, 'long', nowMs, formatter),
   ];
-  const label = `${title}: ${labelParts.filter(Boolean).join(', ')}`;
+  const label = `${getMetricTitle(ranking.metric)}: ${labelParts.filter(Boolean).join(', ')}`;
   const cellProps = {
     testID: `comparison-${ranking.metric}-${country.code}`,
     style: [styles.cell, isOwn && styles.ownCell],
@@ -47,9 +51,9 @@ export function ComparisonCell({ entry, ranking, context, isOwn, onPress }: Prop
         </AppText>
       </View>
       <AppText variant="control" style={layout.centeredText}>
-        {formatValue(value, priceUnit)}
+        {formatValue(value, formatter)}
       </AppText>
-      {listEntryNotes(entry, ranking, time, 'short').map((note) => (
+      {listEntryNotes(entry, ranking, 'short', nowMs, formatter).map((note) => (
         <AppText key={note} variant="footnote" style={styles.note}>
           {note}
         </AppText>

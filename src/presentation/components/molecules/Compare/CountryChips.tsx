@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Country } from '../../../../domain/places/Country';
+import { getAreaName } from '../../../i18n/placeNames';
 import { Chip } from '../../atoms/Common/Chip';
 import { Flag } from '../../atoms/Common/Flag';
 
@@ -26,7 +27,8 @@ export function CountryChips({
 }: Props): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.chips}>
-      {countries.map(({ code, name }) => {
+      {countries.map(({ code }) => {
+        const name = getAreaName(code);
         const isSelected = selectedCodes.includes(code);
         return (
           <Chip

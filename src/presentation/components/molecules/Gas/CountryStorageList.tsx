@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getAreaName, hasGasStorage } from '../../../../domain/places/areas';
 import type { StorageComparison } from '../../../../domain/gas/storageComparison';
-import { NO_STORAGE_STATUS } from '../../../../domain/gas/storageTarget';
+import { hasGasStorage } from '../../../../domain/places/areas';
+import { getAreaName } from '../../../i18n/placeNames';
 import { AppText } from '../../atoms/Common/AppText';
 import { palette } from '../../theme/palette';
 import { CountryStorageRow } from './CountryStorageRow';
@@ -21,6 +22,7 @@ export function CountryStorageList({
   const namesWithoutStorage = countries.flatMap(({ country }) =>
     hasGasStorage(country) ? [] : getAreaName(country),
   );
+  const names = namesWithoutStorage.join(', ');
 
   return (
     <>
@@ -39,12 +41,14 @@ export function CountryStorageList({
       </View>
       {namesWithoutStorage.length > 0 && (
         <AppText variant="label" color={palette.textSoft}>
-          {NO_STORAGE_STATUS.label}: {namesWithoutStorage.join(', ')}.
+          {t({
+            message: `No storage: ${names}.`,
+            comment: 'A list of countries without gas storage',
+          })}
         </AppText>
       )}
       <AppText variant="footnote">
-        Points are the gap to the same date last year. The 90% target is due between 1 Oct and 1
-        Dec.
+        {t`Points are the gap to the same date last year. The 90% target is due between 1 Oct and 1 Dec.`}
       </AppText>
     </>
   );

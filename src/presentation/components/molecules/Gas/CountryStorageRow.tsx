@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSigned, formatTWh } from '../../../../domain/format/numbers';
-import { joinParts } from '../../../i18n/joinParts';
-import { formatDate } from '../../../../domain/format/times';
-import { getAreaName, getFlag } from '../../../../domain/places/areas';
-import { formatFill } from '../../../../domain/gas/gasFill';
 import type { CountryStorage } from '../../../../domain/gas/storageComparison';
+import { getFlag } from '../../../../domain/places/areas';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { getAreaName } from '../../../i18n/placeNames';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { formatFill, formatPoints } from '../../../presenters/Gas/gasLabels';
+import { getTargetLabel } from '../../../presenters/Gas/targetStatus';
 import { AppText } from '../../atoms/Common/AppText';
 import { MeterBar } from '../../atoms/Common/MeterBar';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -28,21 +31,32 @@ export const CountryStorageRow = memo(function CountryStorageRow({
   isSelected,
   onSelect,
 }: Props): ReactElement {
+  const formatter = useFormatter();
   const { country, gasDay, gasInStorageTWh, pointsVsYearAgo, status } = storage;
   const name = getAreaName(country);
-  const level = formatFill(storage.fullPct);
-  const statusLabel = status?.label ?? 'Not reported';
+  const level = formatFill(storage.fullPct, formatter);
+  const statusLabel = status ? getTargetLabel(status.level) : t`Not reported`;
   const details = joinParts(
-    gasInStorageTWh !== null && `${formatTWh(gasInStorageTWh)} TWh`,
-    pointsVsYearAgo !== null && `${formatSigned(pointsVsYearAgo, 1)} points`,
-    gasDay !== null && gasDay !== sharedGasDay && formatDate(gasDay, 'D MMM YYYY'),
-    storage.isEstimate && 'estimate',
+    gasInStorageTWh !== null && `${formatter.formatTWh(gasInStorageTWh)} TWh`,
+    pointsVsYearAgo !== null && formatPoints(pointsVsYearAgo, formatter),
+    gasDay !== null && gasDay !== sharedGasDay && formatter.formatDate(gasDay, 'shortDate'),
+    storage.isEstimate && getQualifierLabel('estimate'),
   );
 
   return (
     <Touchable
       testID={`storage-row-${country}`}
-      label={[name, level, details, statusLabel, isSelected && 'shown above']
+      label={[
+        name,
+        level,
+        details,
+        statusLabel,
+        isSelected &&
+          t({
+            message: `shown above`,
+            comment: "For screen readers: this country's cards are above the list",
+          }),
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onSelect(country)}
@@ -59,7 +73,11 @@ export const CountryStorageRow = memo(function CountryStorageRow({
         <AppText variant="footnote" style={layout.shrink}>
           {details}
         </AppText>
-        <AppText variant="footnote" color={TARGET_TONE_COLORS[status?.tone ?? 'neutral']}>
+        <AppText
+          variant="footnote"
+          color={TARGET_TONE_COLORS[status?.tone ?? 'neutral']}
+          style={layout.shrink}
+        >
           {statusLabel}
         </AppText>
       </View>

@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
-import { formatFill, STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
+import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { formatFill } from '../../../presenters/Gas/gasLabels';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { AppText } from '../../atoms/Common/AppText';
 import { palette } from '../../theme/palette';
@@ -50,13 +53,14 @@ function renderArc(fullPct: number, color: string): ReactElement {
 
 /** A half circle with the 80% and 90% markers. */
 export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactElement {
-  const level = formatFill(fullPct);
+  const formatter = useFormatter();
+  const level = formatFill(fullPct, formatter);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Storage is ${level} full, against targets of 80% and 90%.`}
+      aria-label={t`Storage is ${level} full, against targets of 80% and 90%.`}
     >
       <Svg width={WIDTH} height={HEIGHT}>
         {renderArc(100, palette.overlay)}
@@ -74,7 +78,12 @@ export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactEleme
                 stroke={palette.textStrong}
                 strokeWidth={2}
               />
-              <ChartLabel text={`${targetPct}%`} x={outer.x + 4} y={outer.y - 3} anchor="start" />
+              <ChartLabel
+                text={formatter.formatFixedPercent(targetPct)}
+                x={outer.x + 4}
+                y={outer.y - 3}
+                anchor="start"
+              />
             </G>
           );
         })}

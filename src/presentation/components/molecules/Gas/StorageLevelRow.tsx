@@ -1,38 +1,49 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { GasFill } from '../../../../domain/gas/gasFill';
+import { hasGasStorage } from '../../../../domain/places/areas';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { Formatter } from '../../../i18n/Formatter';
 import { joinParts } from '../../../i18n/joinParts';
-import { getAreaName, hasGasStorage } from '../../../../domain/places/areas';
-import { describeFillGap, formatFill, type GasFill } from '../../../../domain/gas/gasFill';
-import { NO_STORAGE_STATUS } from '../../../../domain/gas/storageTarget';
+import { getAreaName } from '../../../i18n/placeNames';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { formatYearGapNote } from '../../../presenters/Gas/fillGaps';
+import { formatFill } from '../../../presenters/Gas/gasLabels';
+import { getTargetLabel } from '../../../presenters/Gas/targetStatus';
 import { AppText } from '../../atoms/Common/AppText';
 import { Tag } from '../../atoms/Common/Tag';
 import { FillBar } from '../../atoms/Gas/FillBar';
 import { layout } from '../../theme/layout';
+import { radii } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
 
 interface Props {
   area: string;
   fill: GasFill | null;
+  isLoading: boolean;
   hasMarkerLabels?: boolean;
 }
 
 /** The level moves to a line of its own when the name cannot have this width. */
 const MIN_NAME_WIDTH = 96;
 
-function getFillNote({ pointsVsYearAgo, estimated }: GasFill): string {
+function getFillNote({ pointsVsYearAgo, estimated }: GasFill, formatter: Formatter): string {
   return joinParts(
-    pointsVsYearAgo !== null && describeFillGap(pointsVsYearAgo, 'last year'),
-    estimated && 'estimate',
+    pointsVsYearAgo !== null && formatYearGapNote(pointsVsYearAgo, formatter),
+    estimated && getQualifierLabel('estimate'),
   );
 }
 
-export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactElement {
+export function StorageLevelRow({ area, fill, isLoading, hasMarkerLabels }: Props): ReactElement {
+  const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const name = <AppText variant="bodyStrong">{getAreaName(area)}</AppText>;
   if (!hasGasStorage(area)) {
     return (
       <View accessible style={layout.spreadRow}>
         {name}
-        <Tag text={NO_STORAGE_STATUS.label} />
+        <Tag text={getTargetLabel('no-storage')} />
       </View>
     );
   }
@@ -42,9 +53,13 @@ export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactEl
       <View style={layout.spreadRow}>
         <View style={[styles.caption, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           {name}
-          {fill && <AppText variant="footnote">{getFillNote(fill)}</AppText>}
+          {fill && <AppText variant="footnote">{getFillNote(fill, formatter)}</AppText>}
         </View>
-        <AppText variant="heading">{formatFill(fullPct)}</AppText>
+        {isLoading ? (
+          <View role="progressbar" aria-label={t`Loading`} style={styles.placeholder} />
+        ) : (
+          <AppText variant="heading">{formatFill(fullPct, formatter)}</AppText>
+        )}
       </View>
       <FillBar fullPct={fullPct} hasMarkerLabels={hasMarkerLabels} />
     </View>
@@ -53,6 +68,12 @@ export function StorageLevelRow({ area, fill, hasMarkerLabels }: Props): ReactEl
 
 const styles = StyleSheet.create({
   level: { gap: 2 },
+  placeholder: {
+    width: 60,
+    height: 24,
+    borderRadius: radii.row,
+    backgroundColor: palette.hairline,
+  },
   caption: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { describeStorageRates, formatNetTWh } from '../../../presenters/Gas/storageFigures';
-import { formatTWh } from '../../../../domain/format/numbers';
 import type { StorageRates } from '../../../../domain/gas/storageRates';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { describeStorageRates, formatNetTWh } from '../../../presenters/Gas/storageFigures';
 import { chartColors } from '../../theme/palette';
 import { BarChart } from '../Chart/BarChart';
+import { StatRow } from '../Chart/StatRow';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
 import { toReadoutRow } from '../Chart/readoutRows';
-import { StatRow } from '../Chart/StatRow';
 
 interface Props {
   rates: StorageRates;
@@ -17,41 +19,58 @@ export const StorageRatesChart = memo(function StorageRatesChart({
   rates,
   area,
 }: Props): ReactElement {
+  const formatter = useFormatter();
   const { days, newest } = rates;
   const series = [
     {
-      name: 'Injection',
+      name: t({ message: `Injection`, comment: 'Gas put into storage' }),
       color: chartColors.injection,
       values: days.map((day) => day.injectionTWh),
     },
     {
-      name: 'Withdrawal',
+      name: t({ message: `Withdrawal`, comment: 'Gas taken out of storage' }),
       color: chartColors.withdrawal,
       values: days.map(({ withdrawalTWh }) => withdrawalTWh && -withdrawalTWh),
     },
   ];
   const detail = 'TWh';
+  const { statement } = describeStorageRates(rates, area, formatter);
 
   return (
     <>
       <BarChart
-        summary={`Injection above the axis and withdrawal below it, for ${days.length} days. ${describeStorageRates(rates, area).statement}.`}
-        unit="TWh/day"
+        summary={t`Injection above the axis and withdrawal below it, for 30 days. ${statement}.`}
+        unit={t`TWh/day`}
         axis={annotateAxis(
-          createDateAxis(days.map((day) => day.gasDay)),
-          (index) => days[index]?.isEstimate && 'estimate',
+          createDateAxis(
+            days.map((day) => day.gasDay),
+            formatter,
+          ),
+          (index) => days[index]?.isEstimate && getQualifierLabel('estimate'),
         )}
         series={series}
         readoutRows={series.map((item) =>
-          toReadoutRow(item, (rate) => `${formatTWh(Math.abs(rate))} TWh`),
+          toReadoutRow(item, (rate) => `${formatter.formatTWh(Math.abs(rate))} TWh`),
         )}
         height={170}
       />
       <StatRow
         stats={[
-          { label: 'Injected', value: formatTWh(newest.injectionTWh), detail },
-          { label: 'Withdrawn', value: formatTWh(newest.withdrawalTWh), detail },
-          { label: 'Net', value: formatNetTWh(newest.netTWh), detail },
+          {
+            label: t({ message: `Injected`, comment: 'Gas put into storage' }),
+            value: formatter.formatTWh(newest.injectionTWh),
+            detail,
+          },
+          {
+            label: t({ message: `Withdrawn`, comment: 'Gas taken out of storage' }),
+            value: formatter.formatTWh(newest.withdrawalTWh),
+            detail,
+          },
+          {
+            label: t({ message: `Net`, comment: 'The balance of two opposite amounts' }),
+            value: formatNetTWh(newest.netTWh, formatter),
+            detail,
+          },
         ]}
       />
     </>

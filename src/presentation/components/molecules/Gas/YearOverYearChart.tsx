@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { describeGasFill } from '../../../presenters/Gas/gasFigures';
-import { getPastRangeName } from '../../../presenters/Gas/gasHistoryFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import { formatDate } from '../../../../domain/format/times';
-import { formatFill, STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
+import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
 import type { FillRange } from '../../../../domain/gas/gasHistory';
 import type { YearOverYear } from '../../../../domain/gas/gasYears';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { formatFillStatement } from '../../../presenters/Gas/gasFigures';
+import { getPastRangeName } from '../../../presenters/Gas/gasHistoryFigures';
+import { formatFill } from '../../../presenters/Gas/gasLabels';
 import { chartColors } from '../../theme/palette';
-import type { ChartAxis } from '../Chart/chartTypes';
 import { LineChart, type ChartBand } from '../Chart/LineChart';
+import type { ChartAxis } from '../Chart/chartTypes';
 import { LINE_STYLES } from '../Chart/linePatterns';
 
 interface Props {
@@ -28,23 +31,28 @@ function toBands(name: string, color: string, ranges: readonly (FillRange | null
 export const YearOverYearChart = memo(function YearOverYearChart({
   comparison,
 }: Props): ReactElement {
+  const formatter = useFormatter();
   const { history, dates, years, pastRanges, outlookRanges } = comparison;
   const axis: ChartAxis = {
     pointCount: dates.length,
     ticks: dates.flatMap((date, index) =>
-      /-(01|04|07|10)-01$/.test(date) ? { index, label: formatDate(date, 'MMM') } : [],
+      /-(01|04|07|10)-01$/.test(date)
+        ? { index, label: formatter.formatDate(date, 'shortMonth') }
+        : [],
     ),
     getPointLabel: (index) =>
       joinParts(
-        formatDate(dates[index]!, 'D MMMM'),
-        history.daysByDate.get(dates[index]!)?.estimated && 'estimate',
+        formatter.formatDate(dates[index]!, 'longDay'),
+        history.daysByDate.get(dates[index]!)?.estimated && getQualifierLabel('estimate'),
       ),
   };
+  const yearNames = years.map((year) => year.name).join(', ');
+  const statement = formatFillStatement(history.newest, formatter);
 
   return (
     <LineChart
-      summary={`Storage level in ${years.map((year) => year.name).join(', ')}. ${describeGasFill(history.newest).statement}.`}
-      unit="% full"
+      summary={t`Storage level in ${yearNames}. ${statement}.`}
+      unit={t({ message: `% full`, comment: "The unit of a chart's axis" })}
       yTicks={Y_TICKS}
       axis={axis}
       series={years.map(({ name, fillsPct }, index) => ({
@@ -56,7 +64,7 @@ export const YearOverYearChart = memo(function YearOverYearChart({
         ...toBands(getPastRangeName(comparison), chartColors.pastRange, pastRanges),
         ...toBands('Past years replayed', chartColors.outlook, outlookRanges),
       ]}
-      formatValue={formatFill}
+      formatValue={(fullPct) => formatFill(fullPct, formatter)}
       height={216}
     />
   );

@@ -1,9 +1,17 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { FUELS } from '../../../../domain/fuel/fuel';
 import type { OverviewRow } from '../../../../domain/ranking/OverviewRow';
-import { formatRankingPeriod, isRankingDelayed } from '../../../presenters/Ranking/rankingLabels';
-import type { DeviceTime } from '../../../../domain/time/DeviceTime';
 import { rankCountries, type RankingMetric } from '../../../../domain/ranking/ranking';
+import type { DeviceTime } from '../../../../domain/time/DeviceTime';
+import { addDays } from '../../../../domain/time/calendar';
+import { getMarketDate } from '../../../../domain/time/marketTime';
+import { getRelativeDay } from '../../../../domain/time/relativeDay';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { Formatter } from '../../../i18n/Formatter';
+import { getFuelName } from '../../../presenters/Fuel/fuelLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { ChipBar } from '../Common/ChipBar';
 import { SegmentedControl, type ChoiceOption } from '../Common/SegmentedControl';
 
@@ -12,37 +20,47 @@ interface Props {
   onChange(metric: RankingMetric): void;
 }
 
-const TOPICS: ChoiceOption<RankingMetric>[] = [
-  { value: 'gasFill', title: 'Gas storage' },
-  { value: 'renewableShare', title: 'Renewables' },
-  { value: 'daysOfSupply', title: 'Reserves', label: 'Reserves in days' },
-  { value: 'price', title: 'Price' },
-  { value: 'petrol', title: 'Fuel' },
-];
+function listTopics(): ChoiceOption<RankingMetric>[] {
+  return [
+    { value: 'gasFill', title: t`Gas storage` },
+    { value: 'renewableShare', title: t`Renewables` },
+    { value: 'daysOfSupply', title: t`Reserves`, label: t`Reserves in days` },
+    { value: 'price', title: t`Price` },
+    { value: 'petrol', title: t`Fuel` },
+  ];
+}
 
 const TOPIC_BY_VARIANT: Partial<Record<RankingMetric, RankingMetric>> = {
   renewableShareYesterday: 'renewableShare',
   diesel: 'petrol',
 };
 
-const FUEL_VARIANTS: ChoiceOption<RankingMetric>[] = [
-  { value: 'petrol', title: 'Petrol' },
-  { value: 'diesel', title: 'Diesel' },
-];
-
 function getTopic(metric: RankingMetric): RankingMetric {
   return TOPIC_BY_VARIANT[metric] ?? metric;
 }
 
-/** "Yesterday", or the date where cached rows hold an earlier day. */
-function getWholeDayTitle(rows: readonly OverviewRow[], time: DeviceTime): string {
-  const ranking = rankCountries(rows, 'renewableShareYesterday');
-  const date = formatRankingPeriod(ranking, time);
-  return date !== null && isRankingDelayed(ranking, time.nowMs) ? date : 'Yesterday';
+/** "Yesterday" where that names the ranked day on this device, and else its date. */
+function getWholeDayTitle(
+  rows: readonly OverviewRow[],
+  time: DeviceTime,
+  formatter: Formatter,
+): string {
+  const metric = 'renewableShareYesterday';
+  const day = rankCountries(rows, metric).period ?? addDays(getMarketDate(time.nowMs), -1);
+  return getRelativeDay(day, time) === 'yesterday'
+    ? t`Yesterday`
+    : METRIC_DEFINITIONS[metric].periodKind.formatCaption(day, time.nowMs, formatter);
 }
 
 export function MetricTopicPicker({ value, onChange }: Props): ReactElement {
-  return <ChipBar label="Rank by" options={TOPICS} value={getTopic(value)} onChange={onChange} />;
+  return (
+    <ChipBar
+      label={t`Rank by`}
+      options={listTopics()}
+      value={getTopic(value)}
+      onChange={onChange}
+    />
+  );
 }
 
 /** The second choice within a topic. Empty for a topic with one metric. */
@@ -50,15 +68,17 @@ export function MetricVariantPicker({
   rows,
   ...choice
 }: Props & { rows: readonly OverviewRow[] }): ReactElement | null {
+  const formatter = useFormatter();
   const time = useDeviceTime();
   const topic = getTopic(choice.value);
   if (topic === 'petrol') {
-    return <SegmentedControl label="Kind of fuel" options={FUEL_VARIANTS} {...choice} />;
+    const fuelVariants = FUELS.map(({ id }) => ({ value: id, title: getFuelName(id) }));
+    return <SegmentedControl label={t`Kind of fuel`} options={fuelVariants} {...choice} />;
   }
   if (topic !== 'renewableShare') return null;
   const periodVariants: ChoiceOption<RankingMetric>[] = [
-    { value: 'renewableShare', title: 'Latest hour' },
-    { value: 'renewableShareYesterday', title: getWholeDayTitle(rows, time) },
+    { value: 'renewableShare', title: t`Latest hour` },
+    { value: 'renewableShareYesterday', title: getWholeDayTitle(rows, time, formatter) },
   ];
-  return <SegmentedControl label="Period" options={periodVariants} {...choice} />;
+  return <SegmentedControl label={t`Period`} options={periodVariants} {...choice} />;
 }

@@ -1,16 +1,29 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBasis, groupNotes } from '../../../presenters/Ranking/rankingLabels';
-import { areAllEstimates } from '../../../presenters/Ranking/rankingTables';
-import { joinParts } from '../../../i18n/joinParts';
 import type { Ranking } from '../../../../domain/ranking/ranking';
-import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { getAreaName } from '../../../i18n/placeNames';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import {
+  formatBasis,
+  formatRankedCount,
+  groupNotes,
+} from '../../../presenters/Ranking/rankingLabels';
+import { areAllEstimates } from '../../../presenters/Ranking/rankingTables';
 import { AppText } from '../../atoms/Common/AppText';
 import { MeterBar } from '../../atoms/Common/MeterBar';
 import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { textStyles } from '../../theme/typography';
-import { getValueColumnWidth, listRankingItems, type RankingItem } from './rankingItems';
+import {
+  getNameColumnWidth,
+  getValueColumnWidth,
+  listRankingItems,
+  type RankingItem,
+} from './rankingItems';
 
 interface Props {
   ranking: Ranking;
@@ -18,29 +31,31 @@ interface Props {
 
 function listFootnotes(items: readonly RankingItem[], ranking: Ranking): string[] {
   // The image's frame states a qualifier that holds for every state.
-  const omittedNote = areAllEstimates(ranking) ? 'estimate' : null;
+  const omittedNote = areAllEstimates(ranking) ? getQualifierLabel('estimate') : null;
   return groupNotes(
     items
-      .flatMap(({ country, notes }) => notes.map((note) => ({ name: country.name, note })))
+      .flatMap(({ country, notes }) =>
+        notes.map((note) => ({ name: getAreaName(country.code), note })),
+      )
       .filter(({ note }) => note !== omittedNote),
   );
 }
 
 /** The ranking as a compact bar chart, without the user's own country and pins. */
 export function RankingImage({ ranking }: Props): ReactElement {
-  const context = useDisplayContext();
-  const items = listRankingItems(ranking, context);
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
+  const items = listRankingItems(ranking, nowMs, formatter);
+  const valuedItems = items.filter((item) => item.value !== null);
+  const nameWidth = getNameColumnWidth(items, textStyles.label.fontSize);
   const valueWidth = getValueColumnWidth(items, textStyles.labelStrong.fontSize);
   return (
     <>
       <AppText variant="footnote">
-        {joinParts(
-          `${ranking.rankedCount} of ${items.length} ranked`,
-          formatBasis(ranking.metric, context.priceUnit),
-        )}
+        {joinParts(formatRankedCount(ranking), formatBasis(ranking.metric, formatter))}
       </AppText>
       <View style={styles.lines}>
-        {items.slice(0, ranking.rankedCount).map(({ country, rank, barFraction, valueText }) => (
+        {valuedItems.map(({ country, rank, barFraction, valueText }) => (
           <View key={country.code} style={layout.row}>
             <AppText
               variant="label"
@@ -50,11 +65,15 @@ export function RankingImage({ ranking }: Props): ReactElement {
             >
               {rank}
             </AppText>
-            <AppText variant="label" allowFontScaling={false} style={styles.name}>
-              {country.name}
+            <AppText variant="label" allowFontScaling={false} style={{ minWidth: nameWidth }}>
+              {getAreaName(country.code)}
             </AppText>
             <View style={layout.fill}>
-              <MeterBar fraction={barFraction} />
+              {barFraction === null ? (
+                <AppText variant="footnote" allowFontScaling={false}>{t`not ranked`}</AppText>
+              ) : (
+                <MeterBar fraction={barFraction} />
+              )}
             </View>
             <AppText
               variant="labelStrong"
@@ -80,6 +99,5 @@ export function RankingImage({ ranking }: Props): ReactElement {
 const styles = StyleSheet.create({
   lines: { gap: 3 },
   rank: { minWidth: 17, textAlign: 'right' },
-  name: { minWidth: 78 },
   value: { textAlign: 'right' },
 });

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
 import { joinParts } from '../../../i18n/joinParts';
+import { getAreaName } from '../../../i18n/placeNames';
+import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
 import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { Icon } from '../../atoms/Common/Icon';
@@ -36,15 +38,17 @@ const MAX_VALUE_WIDTH = 84;
 export function RankingRow(props: Props): ReactElement {
   const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
   const { country, rank, value, valueText, unit, notes } = item;
-  const note = joinParts(isOwn && 'Your country', ...notes);
+  const note = joinParts(isOwn && t`Your country`, ...notes);
   const noteColor = isOwn ? palette.textSoft : palette.textMuted;
   const labelParts = [
-    country.name,
-    rank === null ? 'not ranked' : formatOrdinal(rank),
+    getAreaName(country.code),
+    rank === null
+      ? t({ message: `not ranked`, comment: 'The country has no position in this ranking' })
+      : formatOrdinal(rank),
     value !== null && (unit ? `${valueText} ${unit}` : valueText),
     ...notes,
-    isOwn && 'your country',
-    isPinned && 'pinned',
+    isOwn && t`your country`,
+    isPinned && t({ message: `pinned`, comment: 'The user has pinned this country' }),
   ];
   return (
     <Touchable
@@ -71,7 +75,7 @@ export function RankingRow(props: Props): ReactElement {
       <Flag code={country.code} size={22} />
       <View style={[styles.middle, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <View style={styles.caption}>
-          <AppText variant="bodyStrong">{country.name}</AppText>
+          <AppText variant="bodyStrong">{getAreaName(country.code)}</AppText>
           {isPinned && <Icon name="star" size={14} color={palette.amber} />}
           {note !== '' && (
             <AppText variant="footnote" color={noteColor}>

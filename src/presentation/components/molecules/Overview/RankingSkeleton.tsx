@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
@@ -8,7 +9,7 @@ const ROW_COUNT = 12;
 
 export function RankingSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading ranking" style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t`Loading ranking`} style={styles.skeleton}>
       <View style={[styles.block, styles.heading]} />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.block} />

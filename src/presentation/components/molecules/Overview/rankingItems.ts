@@ -1,6 +1,8 @@
-import { listEntryNotes, type DisplayContext } from '../../../presenters/Ranking/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import type { Ranking, RankingEntry } from '../../../../domain/ranking/ranking';
+import type { Formatter } from '../../../i18n/Formatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { listEntryNotes } from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 
 /** An entry as the list and the exported image draw it. */
 export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank' | 'value'> {
@@ -14,7 +16,8 @@ export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank' | 'va
 
 export function listRankingItems(
   ranking: Ranking,
-  { priceUnit, time }: DisplayContext,
+  nowMs: number,
+  formatter: Formatter,
 ): RankingItem[] {
   const { metric, entries, rankedCount } = ranking;
   const { formatValue, getUnit, getBarMaximum } = METRIC_DEFINITIONS[metric];
@@ -32,10 +35,10 @@ export function listRankingItems(
     country: entry.country,
     rank: entry.rank,
     value: entry.value,
-    valueText: formatValue(entry.value, priceUnit),
-    unit: entry.value === null ? undefined : getUnit?.(priceUnit),
+    valueText: formatValue(entry.value, formatter),
+    unit: entry.value === null ? undefined : getUnit?.(formatter),
     barFraction: getBarFraction(entry),
-    notes: listEntryNotes(entry, ranking, time, 'long'),
+    notes: listEntryNotes(entry, ranking, 'long', nowMs, formatter),
   }));
 }
 
@@ -47,4 +50,13 @@ const PERCENT_EXTRA_WIDTH_EM = 0.6;
 export function getValueColumnWidth(items: readonly RankingItem[], fontSize: number): number {
   const characterCount = Math.max(...items.map((item) => item.valueText.length));
   return Math.ceil((characterCount * DIGIT_WIDTH_EM + PERCENT_EXTRA_WIDTH_EM) * fontSize);
+}
+
+/** The mean width of a letter as a fraction of the font size. */
+const LETTER_WIDTH_EM = 0.6;
+
+/** The width of the longest name, so that all bars of an image start in line. */
+export function getNameColumnWidth(items: readonly RankingItem[], fontSize: number): number {
+  const letterCount = Math.max(...items.map(({ country }) => getAreaName(country.code).length));
+  return Math.round(letterCount * LETTER_WIDTH_EM * fontSize);
 }

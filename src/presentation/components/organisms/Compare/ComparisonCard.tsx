@@ -1,24 +1,28 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
+import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
+import type { Country } from '../../../../domain/places/Country';
+import { compareCountries, type MetricComparison } from '../../../../domain/ranking/comparison';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
+import { useQuery } from '../../../hooks/Query/useQuery';
 import { tabulateComparison } from '../../../presenters/Ranking/comparisonFigures';
 import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
-import { formatFullRankingPeriod } from '../../../presenters/Ranking/rankingLabels';
 import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
-import type { ComparedCountry, MetricComparison } from '../../../../domain/ranking/comparison';
-import { useComparison } from '../../../hooks/Ranking/useComparison';
-import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
-import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { ComparisonTable, type CellAddress } from '../../molecules/Compare/ComparisonTable';
 import { DataCard } from '../Card/DataCard';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
 
 interface Props {
-  countries: readonly ComparedCountry[];
+  countries: readonly Country[];
 }
 
 export function ComparisonCard({ countries }: Props): ReactElement {
-  const context = useDisplayContext();
+  const formatter = useFormatter();
   const ownCode = useUserCountry().country.code;
-  const { queries, getComparisons } = useComparison(countries);
+  const [chosenZones] = usePreference('zones');
+  const overview = useQuery(OVERVIEW_QUERY);
   const [explainedCell, setExplainedCell] = useState<CellAddress | null>(null);
 
   function renderExplanation(
@@ -27,13 +31,12 @@ export function ComparisonCard({ countries }: Props): ReactElement {
   ): ReactElement | null {
     const comparison = comparisons.find(({ ranking }) => ranking.metric === metric);
     const entry = comparison?.entries.find(({ country }) => country.code === countryCode);
-    const figure = comparison && entry && describeEntry(entry, comparison.ranking, context);
+    const figure = comparison && entry && describeEntry(entry, comparison.ranking, formatter);
     if (!figure) return null;
-    const replySourceIds = queries.flatMap((query) => query.sourceIds);
     return (
       <ExplainSheet
         figure={figure}
-        sourceIds={listMetricSources(metric, [entry], replySourceIds)}
+        sourceIds={listMetricSources(metric, [entry], overview.sourceIds)}
         onClose={() => setExplainedCell(null)}
       />
     );
@@ -42,16 +45,16 @@ export function ComparisonCard({ countries }: Props): ReactElement {
   return (
     <DataCard
       id="side-by-side"
-      title="Side by side"
-      queries={queries}
-      emptyMessage="No figures have been reported yet. Pull down to try again."
+      title={t`Side by side`}
+      queries={[overview]}
+      emptyMessage={t`No figures have been reported yet. Pull down to try again.`}
       skeletonHeight={720}
-      getResult={getComparisons}
-      getFooter={() => 'Tap a figure to explain or quote it'}
-      getTable={(comparisons) => tabulateComparison(comparisons, context.priceUnit)}
-      renderImage={(comparisons) => (
-        <ComparisonTable comparisons={comparisons} formatPeriod={formatFullRankingPeriod} />
-      )}
+      getResult={() =>
+        overview.rows.length > 0 ? compareCountries(overview.rows, countries, chosenZones) : null
+      }
+      getFooter={() => t`Tap a figure to explain or quote it`}
+      getTable={(comparisons) => tabulateComparison(comparisons, formatter.priceUnit)}
+      renderImage={(comparisons) => <ComparisonTable comparisons={comparisons} hasFullPeriods />}
     >
       {(comparisons) => (
         <>

@@ -1,21 +1,23 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeOverlay, tabulateOverlay } from '../../../presenters/Ranking/comparisonFigures';
-import { groupNotes, REASON_LABELS } from '../../../presenters/Ranking/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { formatRecentDate } from '../../../../domain/format/times';
 import type { ComparedCountry } from '../../../../domain/ranking/comparison';
 import {
+  findNewestWholeDayIndex,
   MAX_OVERLAID_COUNTRIES,
-  OVERLAY_DAY_COUNT,
   overlayTrends,
   type TrendMetric,
   type TrendOverlay,
 } from '../../../../domain/ranking/trendOverlay';
 import { getMarketDate } from '../../../../domain/time/marketTime';
-import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
-import { useLimitedSelection } from '../../../hooks/Ranking/useLimitedSelection';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useQueries } from '../../../hooks/Query/useQuery';
+import { useLimitedSelection } from '../../../hooks/Ranking/useLimitedSelection';
+import { getAreaName } from '../../../i18n/placeNames';
+import { describeOverlay, tabulateOverlay } from '../../../presenters/Ranking/overlayFigures';
+import { getReasonLabel, groupNotes } from '../../../presenters/Ranking/rankingLabels';
+import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
 import { AppText } from '../../atoms/Common/AppText';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryChips } from '../../molecules/Compare/CountryChips';
@@ -28,14 +30,28 @@ interface Props {
   countries: readonly ComparedCountry[];
 }
 
-const METRIC_OPTIONS: ChoiceOption<TrendMetric>[] = [
-  { value: 'price', title: 'Price' },
-  { value: 'renewableShareYesterday', title: 'Renewables' },
-  { value: 'gasFill', title: 'Gas fill' },
-];
+function listMetricOptions(): ChoiceOption<TrendMetric>[] {
+  return [
+    { value: 'price', title: t`Price` },
+    { value: 'renewableShareYesterday', title: t`Renewables` },
+    {
+      value: 'gasFill',
+      title: t({ message: `Gas fill`, comment: 'How full gas storage is. Short' }),
+    },
+  ];
+}
+
+function formatLimitHint(limit: number): string {
+  return plural(limit, { one: 'Choose up to # country', other: 'Choose up to # countries' });
+}
+
+function formatTrendFooter(dayCount: number, date: string): string {
+  return plural(dayCount, { one: `# day to ${date}`, other: `# days to ${date}` });
+}
 
 export function TrendCard({ countries }: Props): ReactElement {
-  const context = useDisplayContext();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
   const [metric, setMetric] = useState<TrendMetric>('price');
   const { createQuery, absentReason, listDays } = TREND_SOURCES[metric];
   const candidates = countries.filter(createQuery).map(({ country }) => country);
@@ -51,18 +67,18 @@ export function TrendCard({ countries }: Props): ReactElement {
 
   const missingLineNotes = countries.flatMap(({ country }, index) => {
     const { hasResponse, rows, isWithheld } = queries[index]!;
-    const { name } = country;
-    if (!candidates.includes(country)) return { name, note: REASON_LABELS[absentReason].long };
+    const name = getAreaName(country.code);
+    if (!candidates.includes(country)) return { name, note: getReasonLabel(absentReason) };
     if (!hasResponse || rows.length > 0) return [];
-    return { name, note: REASON_LABELS[isWithheld ? 'withheld' : 'no-data'].long };
+    return { name, note: getReasonLabel(isWithheld ? 'withheld' : 'no-data') };
   });
 
   function getOverlay(): TrendOverlay | null {
-    const today = getMarketDate(context.time.nowMs);
+    const today = getMarketDate(nowMs);
     const trends = countries.map(({ country, zone }, index) => ({
       country,
       zone: metric === 'price' ? zone : null,
-      days: listDays(queries[index]!.rows, today, country),
+      days: listDays(queries[index]!.rows, today),
       sourceIds: queries[index]!.sourceIds,
     }));
     return overlayTrends(metric, trends);
@@ -71,24 +87,24 @@ export function TrendCard({ countries }: Props): ReactElement {
   return (
     <DataCard
       id="day-by-day"
-      title="Day by day"
+      title={t`Day by day`}
       queries={queries}
       usedSourceIds={METRIC_DEFINITIONS[metric].sourceIds}
       controls={
         <>
           <SegmentedControl
-            label="Figure on the chart"
-            options={METRIC_OPTIONS}
+            label={t`Figure on the chart`}
+            options={listMetricOptions()}
             value={metric}
             onChange={setMetric}
             style={styles.metrics}
           />
           {candidates.length > MAX_OVERLAID_COUNTRIES && (
             <>
-              <AppText variant="footnote">Choose up to {MAX_OVERLAID_COUNTRIES} countries</AppText>
+              <AppText variant="footnote">{formatLimitHint(MAX_OVERLAID_COUNTRIES)}</AppText>
               <CountryChips
                 isCompact
-                label="Countries on the chart"
+                label={t`Countries on the chart`}
                 countries={candidates}
                 selectedCodes={selectedCodes}
                 isLimitReached={isLimitReached}
@@ -103,14 +119,15 @@ export function TrendCard({ countries }: Props): ReactElement {
           ))}
         </>
       }
-      emptyMessage="There is nothing to draw. Choose another figure or country."
+      emptyMessage={t`There is nothing to draw. Choose another figure or country.`}
       skeletonHeight={260}
       getResult={getOverlay}
       getFooter={({ dates }) =>
-        `${OVERLAY_DAY_COUNT} days to ${formatRecentDate(dates.at(-1)!, context.time)}`
+        formatTrendFooter(dates.length, formatter.formatRecentDate(dates.at(-1)!, nowMs))
       }
-      getFigure={(overlay) => describeOverlay(overlay, context)}
-      getTable={(overlay) => tabulateOverlay(overlay, context.priceUnit)}
+      getFigure={(overlay) => describeOverlay(overlay, formatter)}
+      hasFigure={(overlay) => findNewestWholeDayIndex(overlay) !== -1}
+      getTable={(overlay) => tabulateOverlay(overlay, formatter)}
     >
       {(overlay) => <TrendChart overlay={overlay} />}
     </DataCard>

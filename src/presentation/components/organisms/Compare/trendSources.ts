@@ -1,12 +1,11 @@
+import type { Query } from '../../../../application/queries/Query';
 import { createRecentGasQuery } from '../../../../application/queries/gas';
 import { createGenerationQuery } from '../../../../application/queries/generation';
 import { createPriceQuery } from '../../../../application/queries/prices';
-import type { Query } from '../../../../application/queries/Query';
-import type { Country } from '../../../../domain/places/Country';
 import type { GasStorageDay } from '../../../../domain/gas/GasStorageDay';
 import type { GenerationSample } from '../../../../domain/generation/GenerationSample';
-import type { UnrankedReason } from '../../../../domain/ranking/OverviewRow';
 import type { PricePoint } from '../../../../domain/prices/PricePoint';
+import type { UnrankedReason } from '../../../../domain/ranking/OverviewRow';
 import type { ComparedCountry } from '../../../../domain/ranking/comparison';
 import {
   listDailyFills,
@@ -22,7 +21,7 @@ interface TrendSource<Row = unknown> {
   createQuery(country: ComparedCountry): Query<Row> | null;
   /** Why `createQuery` returns null. */
   absentReason: UnrankedReason;
-  listDays(rows: readonly Row[], today: string, country: Country): DailyValue[];
+  listDays(rows: readonly Row[], today: string): DailyValue[];
 }
 
 export const TREND_SOURCES: Record<TrendMetric, TrendSource> = {

@@ -1,13 +1,19 @@
 import { useCallback, type ReactElement } from 'react';
 import { createFuelQuery } from '../../../../application/queries/fuel';
-import { describeFuelTrend, tabulateFuelTrend } from '../../../presenters/Fuel/fuelTrendFigures';
-import { formatNumber } from '../../../../domain/format/numbers';
-import { formatRecentDate } from '../../../../domain/format/times';
-import { EU_AREA } from '../../../../domain/places/areas';
 import { FUEL_DECIMALS, type Fuel } from '../../../../domain/fuel/fuel';
 import { getFuelTrend, type FuelRange } from '../../../../domain/fuel/fuelTrend';
+import { EU_AREA } from '../../../../domain/places/areas';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useQuery } from '../../../hooks/Query/useQuery';
+import { translate } from '../../../i18n/translate';
+import {
+  formatFuelFooter,
+  FUEL_MESSAGES,
+  FUEL_UNIT,
+  getFuelName,
+} from '../../../presenters/Fuel/fuelLabels';
+import { describeFuelTrend, tabulateFuelTrend } from '../../../presenters/Fuel/fuelTrendFigures';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { FuelChart } from '../../molecules/Fuel/FuelChart';
 import { DataCard } from '../Card/DataCard';
@@ -22,7 +28,8 @@ interface Props {
 export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
   const prices = useQuery(createFuelQuery(area));
   const euPrices = useQuery(area === EU_AREA ? null : createFuelQuery(EU_AREA));
-  const time = useDeviceTime();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
   const getResult = useCallback(
     () => getFuelTrend(prices.rows, euPrices.rows, fuel, range),
     [prices.rows, euPrices.rows, fuel, range],
@@ -30,19 +37,22 @@ export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
 
   return (
     <DataCard
-      id={fuel.name.toLowerCase()}
-      title={fuel.name}
+      id={fuel.id}
+      title={getFuelName(fuel.id)}
       queries={[prices, euPrices]}
-      emptyMessage={`No ${fuel.name.toLowerCase()} price has been reported.`}
+      emptyMessage={translate(FUEL_MESSAGES[fuel.id].empty)}
       skeletonHeight={316}
       getResult={getResult}
-      getFooter={({ newest }) => `Week of ${formatRecentDate(newest.weekDate, time)} · with taxes`}
-      getFigure={(trend) => describeFuelTrend(trend, area)}
-      getTable={(trend) => tabulateFuelTrend(trend, area)}
+      getFooter={({ newest }) => formatFuelFooter(area, newest.weekDate, nowMs, formatter)}
+      getFigure={(trend) => describeFuelTrend(trend, area, formatter)}
+      getTable={(trend) => tabulateFuelTrend(trend, area, formatter)}
     >
       {(trend) => (
         <>
-          <ChartHeadline value={formatNumber(trend.newest.eurPerL, FUEL_DECIMALS)} unit="EUR/L" />
+          <ChartHeadline
+            value={formatter.formatNumber(trend.newest.eurPerL, FUEL_DECIMALS)}
+            unit={FUEL_UNIT}
+          />
           <FuelChart trend={trend} area={area} />
         </>
       )}

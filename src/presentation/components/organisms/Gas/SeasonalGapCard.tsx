@@ -1,42 +1,46 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { describeSeasonalGap, getMeanName } from '../../../presenters/Gas/gasHistoryFigures';
-import { formatSigned } from '../../../../domain/format/numbers';
-import { MISSING } from '../../../i18n/numberFormatter';
 import { getSeasonalGap } from '../../../../domain/gas/gasHistory';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
-import { StatRow, type Stat } from '../../molecules/Chart/StatRow';
+import { getMeanGapLabel } from '../../../presenters/Gas/fillGaps';
+import { describeSeasonalGap } from '../../../presenters/Gas/gasHistoryFigures';
+import { formatPoints } from '../../../presenters/Gas/gasLabels';
+import { StatRow } from '../../molecules/Chart/StatRow';
 import { DataCard } from '../Card/DataCard';
 import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';
 
-function toGapStat(name: string, points: number | null): Stat {
-  return {
-    label: `Vs ${name}`,
-    value: points === null ? MISSING : `${formatSigned(points, 1)} points`,
-  };
-}
-
 export function SeasonalGapCard({ past, history }: AreaGas): ReactElement {
-  const time = useDeviceTime();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
 
   return (
     <DataCard
       id="for-the-time-of-year"
-      title="For the time of year"
+      title={t`For the time of year`}
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}
-      emptyMessage="No level has been reported for this date in earlier years."
+      emptyMessage={t`No level has been reported for this date in earlier years.`}
       skeletonHeight={69}
       getResult={() => history && getSeasonalGap(history)}
-      getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, time)}
-      getFigure={describeSeasonalGap}
+      getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, nowMs, formatter)}
+      getFigure={(gap) => describeSeasonalGap(gap, formatter)}
     >
       {(gap) => (
         <StatRow
           hasTwoColumns
           stats={[
-            toGapStat('last year', gap.fill.pointsVsYearAgo),
-            toGapStat(getMeanName(gap), gap.pointsVsMean),
+            {
+              id: 'year-gap',
+              label: t`Vs last year`,
+              value: formatPoints(gap.fill.pointsVsYearAgo, formatter),
+            },
+            {
+              id: 'mean-gap',
+              label: getMeanGapLabel(gap),
+              value: formatPoints(gap.pointsVsMean, formatter),
+            },
           ]}
         />
       )}

@@ -1,37 +1,47 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { tabulateYearOverYear } from '../../../presenters/Gas/gasHistoryFigures';
-import { formatRecentDate } from '../../../../domain/format/times';
 import { getYearOverYear, type YearView } from '../../../../domain/gas/gasYears';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import { getNoStorageMessage } from '../../../messages';
+import { formatLastGasDay, tabulateYearOverYear } from '../../../presenters/Gas/gasHistoryFigures';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { YearOverYearChart } from '../../molecules/Gas/YearOverYearChart';
 import { spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { STORAGE_SOURCE_IDS } from './gasFooter';
 
-const VIEW_OPTIONS: readonly ChoiceOption<YearView>[] = [
-  { value: 'calendar', title: 'Jan–Dec' },
-  { value: 'gas-year', title: 'Oct–Sep' },
-];
+function listViewOptions(): ChoiceOption<YearView>[] {
+  return [
+    {
+      value: 'calendar',
+      title: t({ message: `Jan–Dec`, comment: 'January to December, abbreviated' }),
+    },
+    {
+      value: 'gas-year',
+      title: t({ message: `Oct–Sep`, comment: 'October to September, abbreviated' }),
+    },
+  ];
+}
 
 export function YearOverYearCard({ area, past, history }: AreaGas): ReactElement {
-  const time = useDeviceTime();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
   const [view, setView] = useState<YearView>('calendar');
   const getResult = useCallback(() => history && getYearOverYear(history, view), [history, view]);
 
   return (
     <DataCard
       id="year-over-year"
-      title="Year over year"
+      title={t`Year over year`}
       queries={[past]}
       usedSourceIds={STORAGE_SOURCE_IDS}
       controls={
         <SegmentedControl
-          label="Year"
-          options={VIEW_OPTIONS}
+          label={t`Year`}
+          options={listViewOptions()}
           value={view}
           onChange={setView}
           style={styles.views}
@@ -40,8 +50,10 @@ export function YearOverYearCard({ area, past, history }: AreaGas): ReactElement
       emptyMessage={getNoStorageMessage(area)}
       skeletonHeight={283}
       getResult={getResult}
-      getFooter={({ history: { newest } }) => `To gas day ${formatRecentDate(newest.gasDay, time)}`}
-      getTable={tabulateYearOverYear}
+      getFooter={({ history: { newest } }) =>
+        formatLastGasDay(formatter.formatRecentDate(newest.gasDay, nowMs))
+      }
+      getTable={(comparison) => tabulateYearOverYear(comparison, formatter)}
     >
       {(comparison) => <YearOverYearChart comparison={comparison} />}
     </DataCard>

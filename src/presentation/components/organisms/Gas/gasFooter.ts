@@ -1,14 +1,19 @@
+import type { Formatter } from '../../../i18n/Formatter';
 import { joinParts } from '../../../i18n/joinParts';
-import { formatRecentDate } from '../../../../domain/format/times';
-import { type DeviceTime } from '../../../../domain/time/DeviceTime';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { formatGasDay } from '../../../presenters/Gas/gasLabels';
 
-/** A gas reply also credits Eurostat, for the consumption that these cards do not use. */
+/** A gas response also credits Eurostat, for the consumption that these cards do not use. */
 export const STORAGE_SOURCE_IDS = ['gie'] as const;
 
 export function formatGasFooter(
   gasDay: string,
   isEstimate: boolean | undefined,
-  time: DeviceTime,
+  nowMs: number,
+  formatter: Formatter,
 ): string {
-  return joinParts(`Gas day ${formatRecentDate(gasDay, time)}`, isEstimate && 'estimate');
+  return joinParts(
+    formatGasDay(formatter.formatRecentDate(gasDay, nowMs)),
+    isEstimate && getQualifierLabel('estimate'),
+  );
 }

@@ -1,16 +1,25 @@
-import { type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSourceNames } from '../../../presenters/Common/attribution';
-import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
-import { formatRankingPeriod, isRankingDelayed } from '../../../presenters/Ranking/rankingLabels';
-import { listMetricSources, METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { tabulateRanking } from '../../../presenters/Ranking/rankingTables';
-import { joinParts } from '../../../i18n/joinParts';
 import { EU_AREA } from '../../../../domain/places/areas';
-import { formatFill } from '../../../../domain/gas/gasFill';
 import { findEntry, type Ranking } from '../../../../domain/ranking/ranking';
-import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useRecentGas } from '../../../hooks/Gas/useRecentGas';
+import type { Formatter } from '../../../i18n/Formatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { formatSourceNames } from '../../../presenters/Common/attribution';
+import { formatFill } from '../../../presenters/Gas/gasLabels';
+import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
+import {
+  formatRankedCount,
+  formatRankingPeriod,
+  getMetricBasis,
+  getMetricTitle,
+  isRankingDelayed,
+} from '../../../presenters/Ranking/rankingLabels';
+import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
+import { tabulateRanking } from '../../../presenters/Ranking/rankingTables';
 import { AppText } from '../../atoms/Common/AppText';
 import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { RankingImage } from '../../molecules/Overview/RankingImage';
@@ -28,56 +37,62 @@ interface Props {
 }
 
 /** "EU 64.3%" on the gas day of a storage ranking, and null otherwise. */
-function useEuFillText({ metric, period }: Ranking): string | null {
+function useEuFillText({ metric, period }: Ranking, formatter: Formatter): string | null {
   const euDay = useRecentGas(EU_AREA).rows.find((row) => row.gasDay === period);
   if (metric !== 'gasFill' || !euDay || euDay.fullPct === null) return null;
-  return `EU ${formatFill(euDay.fullPct)}${euDay.estimated ? ' (estimate)' : ''}`;
+  const fill = formatFill(euDay.fullPct, formatter);
+  return euDay.estimated
+    ? t`EU ${fill} (estimate)`
+    : t({ message: `EU ${fill}`, comment: "How full the whole EU's gas storage is" });
 }
 
 /** What is ranked, for which period and from which source, with Explain and Share. */
 export function RankingHeader({ ranking, sourceIds, countryCode }: Props): ReactElement {
-  const context = useDisplayContext();
-  const euFillText = useEuFillText(ranking);
-  const { metric, entries, rankedCount } = ranking;
-  const { title, basis } = METRIC_DEFINITIONS[metric];
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
+  const euFillText = useEuFillText(ranking, formatter);
+  const { metric, entries } = ranking;
   const explainedEntry = [findEntry(ranking, countryCode), entries[0]].find(
     (entry) => entry && entry.value !== null,
   );
-  const figure = explainedEntry && describeEntry(explainedEntry, ranking, context);
+  const subject = t({
+    message: `ranking`,
+    comment: 'For screen readers: what a button shares or explains',
+  });
   return (
     <View style={[layout.tightStack, styles.header]}>
       <View style={styles.titleRow}>
         <View accessible role="heading" style={styles.title}>
           <AppText variant="bodyStrong" style={layout.shrink}>
-            {title}
+            {getMetricTitle(metric)}
           </AppText>
           <AppText variant="label" color={palette.textSoft} style={layout.shrink}>
-            {rankedCount} of {entries.length} ranked
+            {formatRankedCount(ranking)}
           </AppText>
         </View>
         <ExportButton
-          subject="ranking"
+          subject={subject}
           sourceIds={sourceIds}
-          getTable={() => tabulateRanking(ranking, context)}
+          getTable={() => tabulateRanking(ranking, formatter)}
           renderImage={() => <RankingImage ranking={ranking} />}
         />
-        {figure && (
+        {explainedEntry && (
           <ExplainButton
-            subject="ranking"
-            figure={figure}
+            subject={subject}
+            getFigure={() => describeEntry(explainedEntry, ranking, formatter)!}
             sourceIds={listMetricSources(metric, [explainedEntry], sourceIds)}
           />
         )}
       </View>
       <AppText variant="footnote">
         {joinParts(
-          formatRankingPeriod(ranking, context.time),
+          formatRankingPeriod(ranking, nowMs, formatter),
           euFillText,
-          basis,
+          getMetricBasis(metric),
           formatSourceNames(sourceIds),
         )}
       </AppText>
-      {isRankingDelayed(ranking, context.time.nowMs) && <DelayedTag />}
+      {isRankingDelayed(ranking, nowMs) && <DelayedTag />}
     </View>
   );
 }

@@ -1,50 +1,78 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
 import type { Ranking } from '../../../../domain/ranking/ranking';
-import { useDisplayContext } from '../../../hooks/App/useDisplayContext';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { usePins } from '../../../hooks/Preferences/usePins';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
+import { useScrollToItem } from '../../../hooks/Ranking/useScrollToItem';
 import { AppText } from '../../atoms/Common/AppText';
+import { RANKING_VALUE_FONT_SIZE, RankingRow } from '../../molecules/Overview/RankingRow';
 import { getValueColumnWidth, listRankingItems } from '../../molecules/Overview/rankingItems';
-import {
-  RANKING_ROW_HEIGHT,
-  RANKING_VALUE_FONT_SIZE,
-  RankingRow,
-} from '../../molecules/Overview/RankingRow';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { ScreenCardList } from '../Screen/ScreenCardList';
+import { RankingShortcuts } from './RankingShortcuts';
 
 interface Props {
   ranking: Ranking;
   /** The user's country, or the one that a link named. */
   countryCode: string;
-  /** Receives the row of `countryCode`. */
-  countryRowRef: Ref<View>;
+  /** Scrolls above the rows. */
+  children: ReactNode;
 }
 
-/** The header, the controls and the tab bar. */
-const HEIGHT_AROUND_LIST = 300;
+const HEADER_ITEM_COUNT = 1;
+const FIRST_SCREENFUL_ROW_COUNT = 9;
 
-export function RankingList({ ranking, countryCode, countryRowRef }: Props): ReactElement {
+export function RankingList({ ranking, countryCode, children }: Props): ReactElement {
   const navigation = useNavigation();
-  const { fontScale, height } = useWindowDimensions();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
+  const { fontScale } = useWindowDimensions();
   const ownCode = useUserCountry().country.code;
   const { pinnedCodes } = usePins();
-  const items = listRankingItems(ranking, useDisplayContext());
+  const listRef = useRef<FlatList>(null);
+  const { scrollToItem, retryScroll } = useScrollToItem(listRef);
+  const items = listRankingItems(ranking, nowMs, formatter);
   const valueWidth = getValueColumnWidth(items, RANKING_VALUE_FONT_SIZE);
-  // A new metric starts at the top, so the rows on screen are drawn first and the rest afterwards.
-  const isMetricDrawn = useDeferredValue<string>(ranking.metric, '') === ranking.metric;
-  const drawnRowCount = isMetricDrawn
-    ? items.length
-    : (height - HEIGHT_AROUND_LIST) / RANKING_ROW_HEIGHT;
+
+  function scrollToCountry(): void {
+    const rowIndex = items.findIndex(({ country }) => country.code === countryCode);
+    if (rowIndex !== -1) scrollToItem(HEADER_ITEM_COUNT + rowIndex);
+  }
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ranking.metric]);
+
+  const scrollToLinkedCountry = useEffectEvent(scrollToCountry);
+  useEffect(() => {
+    if (countryCode !== ownCode) scrollToLinkedCountry();
+  }, [countryCode, ownCode]);
+
   return (
-    <View style={styles.stack}>
+    <ScreenCardList
+      ref={listRef}
+      gap={spacing.sm}
+      initialNumToRender={HEADER_ITEM_COUNT + FIRST_SCREENFUL_ROW_COUNT}
+      onScrollToIndexFailed={retryScroll}
+    >
+      <View style={styles.header}>
+        <View style={styles.headerContent}>{children}</View>
+        <RankingShortcuts
+          ranking={ranking}
+          countryCode={countryCode}
+          onShowCountry={scrollToCountry}
+        />
+      </View>
       {items.map((item, index) => {
         const { code } = item.country;
         // Keyed by index, because updating every row is faster than moving them all.
         return (
-          <View key={index} ref={code === countryCode ? countryRowRef : null} style={styles.stack}>
+          <View key={index}>
             {index === ranking.rankedCount && (
               <AppText
                 role="heading"
@@ -52,31 +80,31 @@ export function RankingList({ ranking, countryCode, countryRowRef }: Props): Rea
                 color={palette.accent}
                 style={styles.sectionTitle}
               >
-                Not ranked
+                {t`Not ranked`}
               </AppText>
             )}
-            {index < drawnRowCount ? (
-              <RankingRow
-                item={item}
-                isOwn={code === ownCode}
-                isPinned={pinnedCodes.includes(code)}
-                isLinked={code === countryCode}
-                valueWidth={valueWidth}
-                fontScale={fontScale}
-                onPress={() => navigation.navigate('CountryDetail', { country: code })}
-              />
-            ) : (
-              <View style={styles.placeholder} />
-            )}
+            <RankingRow
+              item={item}
+              isOwn={code === ownCode}
+              isPinned={pinnedCodes.includes(code)}
+              isLinked={code === countryCode}
+              valueWidth={valueWidth}
+              fontScale={fontScale}
+              onPress={() => navigation.navigate('CountryDetail', { country: code })}
+            />
           </View>
         );
       })}
-    </View>
+    </ScreenCardList>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.sm },
-  placeholder: { height: RANKING_ROW_HEIGHT },
-  sectionTitle: { paddingTop: spacing.md, paddingHorizontal: spacing.xs },
+  header: { marginVertical: -spacing.sm },
+  headerContent: { gap: spacing.sm },
+  sectionTitle: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
-import { getAreaName } from '../../../../domain/places/areas';
 import { findEntry, type Ranking } from '../../../../domain/ranking/ranking';
 import { usePins } from '../../../hooks/Preferences/usePins';
+import { getAreaName } from '../../../i18n/placeNames';
+import { formatOrdinal } from '../../../presenters/Ranking/rankingLabels';
 import { AppText } from '../../atoms/Common/AppText';
 import { TextButton } from '../../atoms/Common/TextButton';
 import { layout } from '../../theme/layout';
@@ -22,23 +23,30 @@ export function RankingShortcuts({ ranking, countryCode, onShowCountry }: Props)
   const navigation = useNavigation();
   const { pinnedCodes } = usePins();
   const entry = findEntry(ranking, countryCode);
-  const name = getAreaName(countryCode);
-  const standing = `${name}: ${entry?.rank ? formatOrdinal(entry.rank) : 'unranked'}`;
+  const area = getAreaName(countryCode);
+  const standing = entry?.rank ? `${area}: ${formatOrdinal(entry.rank)}` : t`${area}: unranked`;
   return (
     <View style={[layout.spreadRow, styles.shortcuts]}>
       {entry ? (
         <TextButton
           title={standing}
-          label={`${standing}. Show in the list`}
+          label={t({
+            message: `${standing}. Show in the list`,
+            comment: 'For screen readers. The placeholder is such as "Germany: 9th"',
+          })}
           icon="arrow-down"
           color={palette.textHighlight}
           onPress={onShowCountry}
         />
       ) : (
-        <AppText variant="footnote">{name} is not in the EU</AppText>
+        <AppText variant="footnote">{t`${area}: not in the EU`}</AppText>
       )}
       <TextButton
-        title={pinnedCodes.length > 0 ? 'Compare pins' : 'Pin and compare'}
+        title={
+          pinnedCodes.length > 0
+            ? t({ message: `Compare pins`, comment: 'Button: compare the pinned countries' })
+            : t({ message: `Pin and compare`, comment: 'Button: pin countries and compare them' })
+        }
         icon="chevron-forward"
         onPress={() => navigation.navigate('Compare')}
       />

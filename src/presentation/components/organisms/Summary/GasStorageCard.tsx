@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import type { Country } from '../../../../domain/places/Country';
-import { describeGasFill } from '../../../presenters/Gas/gasFigures';
-import { formatRecentDate } from '../../../../domain/format/times';
-import { EU_AREA } from '../../../../domain/places/areas';
 import { getNewestFill } from '../../../../domain/gas/gasFill';
+import type { Country } from '../../../../domain/places/Country';
+import { EU_AREA } from '../../../../domain/places/areas';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useRecentGas } from '../../../hooks/Gas/useRecentGas';
 import { getNoStorageMessage } from '../../../messages';
+import { describeGasFill } from '../../../presenters/Gas/gasFigures';
+import { formatGasDay } from '../../../presenters/Gas/gasLabels';
 import { StorageLevelRow } from '../../molecules/Gas/StorageLevelRow';
 import { DataCard } from '../Card/DataCard';
 
@@ -18,11 +20,12 @@ interface Props {
 export function GasStorageCard({ country, onOpen }: Props): ReactElement {
   const countryGas = useRecentGas(country.code);
   const euGas = useRecentGas(EU_AREA);
-  const time = useDeviceTime();
+  const formatter = useFormatter();
+  const { nowMs } = useDeviceTime();
   return (
     <DataCard
       id="gas-storage"
-      title="Gas storage"
+      title={t`Gas storage`}
       queries={[countryGas, euGas]}
       usedSourceIds={['gie']}
       onOpen={onOpen}
@@ -35,16 +38,29 @@ export function GasStorageCard({ country, onOpen }: Props): ReactElement {
         return mainFill && { countryFill, euFill, mainFill };
       }}
       getFooter={({ mainFill, euFill }) => {
-        const gasDay = `Gas day ${formatRecentDate(mainFill.gasDay, time)}`;
-        const isEuOnOtherDay = euFill !== null && euFill.gasDay !== mainFill.gasDay;
-        return isEuOnOtherDay ? `${gasDay}, EU ${formatRecentDate(euFill.gasDay, time)}` : gasDay;
+        const date = formatter.formatRecentDate(mainFill.gasDay, nowMs);
+        if (euFill === null || euFill.gasDay === mainFill.gasDay) return formatGasDay(date);
+        const euDate = formatter.formatRecentDate(euFill.gasDay, nowMs);
+        return t({
+          message: `Gas day ${date}, EU ${euDate}`,
+          comment: "The EU's figure is from another gas day",
+        });
       }}
-      getFigure={({ mainFill }) => describeGasFill(mainFill)}
+      getFigure={({ mainFill }) => describeGasFill(mainFill, formatter)}
     >
       {({ countryFill, euFill }) => (
         <>
-          <StorageLevelRow area={country.code} fill={countryFill} />
-          <StorageLevelRow area={EU_AREA} fill={euFill} hasMarkerLabels />
+          <StorageLevelRow
+            area={country.code}
+            fill={countryFill}
+            isLoading={countryGas.isLoading}
+          />
+          <StorageLevelRow
+            area={EU_AREA}
+            fill={euFill}
+            isLoading={euGas.isLoading}
+            hasMarkerLabels
+          />
         </>
       )}
     </DataCard>
