@@ -5,8 +5,11 @@ import { getMarkerCenter, tapMarker } from './support/mapPage';
 import { APP_API_URL, expect, test } from './support/test';
 import { startTouchDrag } from './support/touchDrag';
 
-const getArrowPath = (page: Page) =>
-  page.getByTestId('flow-arrows').locator('path').first().getAttribute('d');
+const getArrowTransform = (page: Page) =>
+  page
+    .getByTestId('flow-arrow')
+    .last()
+    .evaluate(({ style }) => style.transform);
 
 test('9. Flow balance', async ({ page }) => {
   await page.route(`${APP_API_URL}/flows?*`, (route) =>
@@ -17,9 +20,9 @@ test('9. Flow balance', async ({ page }) => {
 
   await tapMarker(page, 'DE');
 
-  await expect(page.getByTestId('total-Imports')).toHaveText('Imports2,000 MW');
-  await expect(page.getByTestId('total-Exports')).toHaveText('Exports500 MW');
-  await expect(page.getByTestId('total-Net')).toHaveText('Net+1,500 MW');
+  await expect(page.getByTestId('total-imports')).toHaveText('Imports2,000 MW');
+  await expect(page.getByTestId('total-exports')).toHaveText('Exports500 MW');
+  await expect(page.getByTestId('total-net')).toHaveText('Net+1,500 MW');
   await expect(page.getByText('net importer')).toBeInViewport();
 });
 
@@ -42,10 +45,10 @@ for (const [code, name] of [
 test('dragging the sheet up reveals the last neighbour', async ({ page }) => {
   await page.goto('/flows/de');
   const lastNeighbour = page.getByTestId('map-sheet').getByRole('listitem').last();
-  await expect(page.getByTestId('total-Net')).toBeInViewport();
-  await page.getByTestId('total-Net').tap({ trial: true });
+  await expect(page.getByTestId('total-net')).toBeInViewport();
+  await page.getByTestId('total-net').tap({ trial: true });
 
-  const liftFinger = await startTouchDrag(page.getByTestId('total-Net'), { x: 0, y: -220 });
+  const liftFinger = await startTouchDrag(page.getByTestId('total-net'), { x: 0, y: -220 });
   await liftFinger();
 
   await expect(lastNeighbour).toBeInViewport({ ratio: 1 });
@@ -77,20 +80,20 @@ test('the map zooms, pans and returns to all of Europe', async ({ page }) => {
 
 test('the arrows move', async ({ page }) => {
   await page.goto('/flows');
-  const firstPath = await getArrowPath(page);
+  const firstTransform = await getArrowTransform(page);
 
-  await expect.poll(() => getArrowPath(page)).not.toBe(firstPath);
+  await expect.poll(() => getArrowTransform(page)).not.toBe(firstTransform);
 });
 
 test('the arrows are drawn still when motion is reduced', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/flows');
-  const firstPath = await getArrowPath(page);
+  const firstTransform = await getArrowTransform(page);
 
   await page.clock.runFor(1000);
 
-  expect(firstPath).toMatch(/^M.+Z$/);
-  expect(await getArrowPath(page)).toBe(firstPath);
+  expect(firstTransform).toMatch(/rotate.+scale\(1\)$/);
+  expect(await getArrowTransform(page)).toBe(firstTransform);
 });
 
 test("a country's net gas balance is the same on the map, in the list and in the CSV", async ({
@@ -98,7 +101,7 @@ test("a country's net gas balance is the same on the map, in the list and in the
 }) => {
   await page.goto('/flows/de');
   await page.getByRole('radio', { name: 'Gas flows' }).tap();
-  const mapText = await page.getByTestId('total-Net').filter({ hasText: 'GWh/d' }).textContent();
+  const mapText = await page.getByTestId('total-net').filter({ hasText: 'GWh/d' }).textContent();
   const net = mapText!.match(/[\d,]+/)![0];
 
   await page.getByLabel('Close Germany').tap();

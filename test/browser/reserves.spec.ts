@@ -14,10 +14,10 @@ test('12. Facility detail', async ({ page }) => {
   await tapMarker(page, 'rehden');
 
   await expect(page.getByRole('heading', { name: 'UGS Rehden' })).toBeInViewport();
-  await expect(page.getByTestId('fact-Operator')).toContainText('SEFE Storage');
-  await expect(page.getByTestId('fact-Capacity')).toContainText('44.0 TWh');
-  await expect(page.getByTestId('fact-Current level')).toContainText('33.0 TWh');
-  await expect(page.getByTestId('fact-Last update')).toContainText('5 January 2027');
+  await expect(page.getByTestId('fact-operator')).toContainText('SEFE Storage');
+  await expect(page.getByTestId('fact-capacity')).toContainText('44.0 TWh');
+  await expect(page.getByTestId('fact-level')).toContainText('33.0 TWh');
+  await expect(page.getByTestId('fact-update')).toContainText('5 January 2027');
 });
 
 test('a cluster lists as many sites as its marker counts', async ({ page }) => {

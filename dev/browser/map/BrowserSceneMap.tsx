@@ -12,6 +12,7 @@ import { projectPosition, unprojectPoint } from '../../../src/presentation/map/m
 import type { SceneMapHandle, SceneMapProps } from '../../../src/presentation/map/SceneMap';
 import type { Viewport } from '../../../src/presentation/map/viewport';
 import { SceneShapes } from './SceneShapes';
+import { attachPanZoom } from './attachPanZoom';
 
 /** The side of the origin element in map units, so that one percent of it is one unit at any zoom. */
 const ORIGIN_SIZE = 100;
@@ -21,10 +22,7 @@ function getMarkerStyle({ position, radius }: SceneMarker): CSSProperties {
   return { position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -radius };
 }
 
-/**
- * Stands in for the phone's map. It is part of the start-up script, so it takes all that is heavy
- * through props and loads its gestures on first use. A move changes styles without a React render.
- */
+/** Stands in for the phone's map. A move changes styles without a React render. */
 export function BrowserSceneMap({
   ref,
   scene,
@@ -34,7 +32,7 @@ export function BrowserSceneMap({
   const containerRef = useRef<HTMLDivElement>(null);
   const originRef = useRef<HTMLDivElement>(null);
   const viewportRef = useRef(props.initialViewport);
-  const panZoomRef = useRef<Promise<SceneMapHandle>>(null);
+  const panZoomRef = useRef<SceneMapHandle>(null);
   const reportMoveStart = useEffectEvent(() => props.onMoveStart());
   const reportMoveEnd = useEffectEvent((viewport: Viewport) => props.onMoveEnd(viewport));
 
@@ -51,18 +49,15 @@ export function BrowserSceneMap({
 
     drawViewport(viewportRef.current);
     reportMoveEnd(viewportRef.current);
-    panZoomRef.current = import('./attachPanZoom').then(({ attachPanZoom }) =>
-      attachPanZoom(container, viewportRef.current, {
-        onMoveStart: () => reportMoveStart(),
-        onMove: drawViewport,
-        onMoveEnd: (viewport) => reportMoveEnd(viewport),
-      }),
-    );
+    panZoomRef.current = attachPanZoom(container, viewportRef.current, {
+      onMoveStart: () => reportMoveStart(),
+      onMove: drawViewport,
+      onMoveEnd: (viewport) => reportMoveEnd(viewport),
+    });
   }, []);
 
   useImperativeHandle(ref, () => ({
-    moveTo: (viewport, durationMs) =>
-      void panZoomRef.current?.then((panZoom) => panZoom.moveTo(viewport, durationMs)),
+    moveTo: (viewport, durationMs) => panZoomRef.current?.moveTo(viewport, durationMs),
   }));
 
   function handleClick({ clientX, clientY, currentTarget }: MouseEvent): void {

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { Coordinates } from '../../../src/domain/places/Country';
 import {
   getLandColors,
+  LAND_STROKE_WIDTH,
   lineColors,
   MISSING_LINE_DASH,
 } from '../../../src/presentation/components/theme/mapPalette';
@@ -27,7 +28,7 @@ const Land = memo(function Land(props: {
       data-selected-area={props.isSelected ? props.outline.code : undefined}
       fill={fillColor}
       stroke={strokeColor}
-      strokeWidth={0.8}
+      strokeWidth={LAND_STROKE_WIDTH}
       vectorEffect="non-scaling-stroke"
     />
   );

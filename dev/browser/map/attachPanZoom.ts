@@ -1,9 +1,10 @@
 import { select } from 'd3-selection';
 import 'd3-transition';
 import { zoom, zoomIdentity, type D3ZoomEvent, type ZoomTransform } from 'd3-zoom';
-import { MAP_EXTENT, MAX_SCALE, projectPosition } from '../../../src/presentation/map/mercator';
+import { MAX_SCALE, MIN_SCALE } from '../../../src/presentation/map/mercator';
 import type { SceneMapHandle } from '../../../src/presentation/map/SceneMap';
 import type { Viewport } from '../../../src/presentation/map/viewport';
+import { BOTTOM_RIGHT, TOP_LEFT } from '../../../src/presentation/map/mapLimits';
 
 interface Listeners {
   onMoveStart(): void;
@@ -13,7 +14,6 @@ interface Listeners {
 
 type ZoomEvent = D3ZoomEvent<HTMLElement, unknown>;
 
-const MIN_SCALE = 4;
 /** A press that moves less than this many pixels is a click. */
 const CLICK_DISTANCE = 4;
 
@@ -28,14 +28,12 @@ export function attachPanZoom(
   { onMoveStart, onMove, onMoveEnd }: Listeners,
 ): SceneMapHandle {
   const selection = select(element);
-  const topLeft = projectPosition({ lat: MAP_EXTENT.north, lon: MAP_EXTENT.west });
-  const bottomRight = projectPosition({ lat: MAP_EXTENT.south, lon: MAP_EXTENT.east });
   const behavior = zoom<HTMLElement, unknown>()
     .clickDistance(CLICK_DISTANCE)
     .scaleExtent([MIN_SCALE, MAX_SCALE])
     .translateExtent([
-      [topLeft.x, topLeft.y],
-      [bottomRight.x, bottomRight.y],
+      [TOP_LEFT.x, TOP_LEFT.y],
+      [BOTTOM_RIGHT.x, BOTTOM_RIGHT.y],
     ]);
 
   function moveTo({ left, top, scale }: Viewport, durationMs: number): void {

@@ -9,11 +9,15 @@ import {
   type BorderFlows,
   type FlowTotals,
 } from './flowTotals';
+import { roundDecimal } from '../shared/decimal';
 
 /** ENTSOG publishes nothing for EE–LV, BE–LU and DK–SE, each a main border of these states. */
 const STATES_WITHOUT_GAS_BALANCE = new Set(['EE', 'LV', 'LU', 'SE']);
 
-export type FlowVerdict = 'net importer' | 'net exporter' | 'balanced';
+/** The finest precision at which a net is displayed. A net that rounds to 0 has no direction. */
+const NET_DECIMALS = 1;
+
+export type FlowVerdict = 'importer' | 'exporter' | 'balanced';
 
 /** Why an area has no totals. */
 export type NoBalanceReason = 'outside-coverage' | 'unpublished-border' | 'no-flows';
@@ -60,8 +64,8 @@ function getBorderCoverage({ flows }: BorderFlows, day: FlowDay): BorderBalance[
 }
 
 function getVerdict(net: number): FlowVerdict {
-  if (net === 0) return 'balanced';
-  return net > 0 ? 'net importer' : 'net exporter';
+  if (roundDecimal(net, NET_DECIMALS) === 0) return 'balanced';
+  return net > 0 ? 'importer' : 'exporter';
 }
 
 export function getFlowBalance(day: FlowDay, area: string): FlowBalance {

@@ -20,6 +20,8 @@ export interface FlowDay {
   shortFlows: ReadonlySet<Flow>;
   /** Whether over a tenth of the required flows are null or short. */
   isPartial: boolean;
+  /** From `isOldFlowResponse`. */
+  isOldResponse: boolean;
 }
 
 /** The dates that can be chosen. */
@@ -32,23 +34,33 @@ export function isFlowDayRunning(kind: FlowKind, date: string, nowMs: number): b
   return date >= (kind === 'gas' ? getGasDay(nowMs) : getMarketDate(nowMs));
 }
 
+/** Whether a response is from an earlier day, so that the source may have filled its gaps since. */
+export function isOldFlowResponse(fetchedAtMs: number, nowMs: number): boolean {
+  return getMarketDate(fetchedAtMs) < getMarketDate(nowMs);
+}
+
 function getRequiredMinutesUntil(date: string, untilMs: number | null): number {
   if (untilMs === null) return 0;
   return MIN_REPORTED_FRACTION * countMinutes({ startMs: getMarketDayStart(date), endMs: untilMs });
 }
 
 /** The date is the rows' own, so a cached response never passes for a later day. */
-export function getFlowDay(flows: readonly Flow[], nowMs: number): FlowDay | null {
+export function getFlowDay(
+  flows: readonly Flow[],
+  nowMs: number,
+  fetchedAtMs = nowMs,
+): FlowDay | null {
   if (!flows[0]) return null;
   const { kind, date, unit } = flows[0];
   const until = flows.find((flow) => flow.until)?.until;
   const untilMs = until ? Date.parse(until) : null;
-  const isRunning = untilMs !== null || isFlowDayRunning(kind, date, nowMs);
+  const isRunning = untilMs !== null || isFlowDayRunning(kind, date, fetchedAtMs);
   const requiredMinutes = isRunning
     ? getRequiredMinutesUntil(date, untilMs)
     : getRequiredMinutes(date);
   const shortFlows = new Set(flows.filter((flow) => isShortFlow(flow, requiredMinutes)));
   const coverage = getFlowCoverage(kind, date, flows, requiredMinutes);
   const isPartial = !isCompleteFlowDay({ date, coverage });
-  return { kind, date, unit, flows, isRunning, untilMs, shortFlows, isPartial };
+  const isOldResponse = isOldFlowResponse(fetchedAtMs, nowMs);
+  return { kind, date, unit, flows, isRunning, untilMs, shortFlows, isPartial, isOldResponse };
 }

@@ -11,6 +11,10 @@ export const coalStockSchema = z.object({
   fuels: z.array(coalFuelSchema).optional(),
   stockEstimated: z.boolean().optional(),
   coverEstimated: z.boolean().optional(),
+  /** The dividend of `daysCover`: the stock of the fuels whose deliveries are reported. */
+  coverThousandTonnes: measureSchema.optional(),
+  /** The divisor of `daysCover`: the mean deliveries of those fuels. */
+  deliveriesThousandTonnesPerDay: measureSchema.optional(),
 });
 
 export type CoalFuel = z.infer<typeof coalFuelSchema>;

@@ -18,7 +18,7 @@ export interface NationalOil {
 }
 
 /** A site, or a country's whole stock. */
-export type Reserve = { id: string; name: string; country: string; position: Coordinates } & (
+export type Reserve = { id: string; country: string; position: Coordinates } & (
   | { kind: 'gas_storage'; facility: Facility }
   | { kind: 'oil_terminal'; facility: Facility; oil: NationalOil }
   | { kind: 'oil_stock'; oil: NationalOil }

@@ -6,8 +6,10 @@ import { addMonths, countDaysBetween } from '../time/calendar';
 export const COVER_WINDOW_MONTHS = 12;
 
 const DECIMALS = 3;
+/** Whole kilograms, since a small country uses a few tonnes a day. */
+const DAILY_DELIVERIES_DECIMALS = 6;
 
-/** A measure that the reply lacks is null. A reported 0 is still 0 here. */
+/** A measure that the response lacks is null. A reported 0 is still 0 here. */
 export interface CoalReading {
   country: string;
   period: string;
@@ -26,6 +28,18 @@ interface FuelStock {
   stockEstimated: boolean;
   deliveriesEstimated: boolean;
 }
+
+type CoalCover = Pick<
+  CoalStock,
+  'daysCover' | 'coverEstimated' | 'coverThousandTonnes' | 'deliveriesThousandTonnesPerDay'
+>;
+
+const MISSING_COVER: CoalCover = {
+  daysCover: null,
+  coverEstimated: false,
+  coverThousandTonnes: null,
+  deliveriesThousandTonnesPerDay: null,
+};
 
 function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -65,10 +79,7 @@ function listFuelStocks(readings: readonly CoalReading[], period: string): FuelS
   return usesCoal && fuelStocks.every(({ stock }) => stock === 0) ? [] : fuelStocks;
 }
 
-function getCover(
-  fuelStocks: readonly FuelStock[],
-  dayCount: number,
-): Pick<CoalStock, 'daysCover' | 'coverEstimated'> {
+function getCover(fuelStocks: readonly FuelStock[], dayCount: number): CoalCover {
   let stock = 0;
   let deliveries = 0;
   let coverEstimated = false;
@@ -78,8 +89,13 @@ function getCover(
     deliveries += fuelStock.yearlyDeliveries;
     coverEstimated ||= fuelStock.stockEstimated || fuelStock.deliveriesEstimated;
   }
-  const daysCover = deliveries > 0 ? roundDecimal((stock * dayCount) / deliveries, DECIMALS) : null;
-  return { daysCover, coverEstimated };
+  if (deliveries === 0) return MISSING_COVER;
+  return {
+    daysCover: roundDecimal((stock * dayCount) / deliveries, DECIMALS),
+    coverEstimated,
+    coverThousandTonnes: roundDecimal(stock, DECIMALS),
+    deliveriesThousandTonnesPerDay: roundDecimal(deliveries / dayCount, DAILY_DELIVERIES_DECIMALS),
+  };
 }
 
 function getCoalStock(country: string, period: string, readings: CoalReading[]): CoalStock {
@@ -88,15 +104,13 @@ function getCoalStock(country: string, period: string, readings: CoalReading[]):
   const year = readings.filter((each) => each.period >= firstPeriod && each.period <= period);
   const fuelStocks = listFuelStocks(year, period);
   const stocks = fuelStocks.map(({ stock }) => stock);
-  const { daysCover, coverEstimated } = getCover(fuelStocks, dayCount);
   return {
     country,
     period,
     thousandTonnes: stocks.length > 0 ? roundDecimal(sumValues(stocks), DECIMALS) : null,
-    daysCover,
     fuels: fuelStocks.map(({ fuel }) => fuel),
     stockEstimated: fuelStocks.some(({ stockEstimated }) => stockEstimated),
-    coverEstimated,
+    ...getCover(fuelStocks, dayCount),
   };
 }
 
@@ -112,4 +126,9 @@ export function listCoalStocks(readings: readonly CoalReading[]): CoalStock[] {
       return [...periods].map((period) => getCoalStock(country, period, countryReadings));
     })
     .sort((a, b) => a.period.localeCompare(b.period) || a.country.localeCompare(b.country));
+}
+
+/** The fuel that the stock counts, where it counts only one. */
+export function findSoleCoalFuel({ fuels }: CoalStock): CoalFuel | null {
+  return fuels?.length === 1 ? fuels[0]! : null;
 }

@@ -1,5 +1,5 @@
 import type { OilStock } from './OilStock';
-import { formatDays } from '../format/amounts';
+import { roundDecimal } from '../shared/decimal';
 
 /** A state must hold 61 days of consumption or 90 days of net imports. */
 const REQUIRED_DAYS = [61, 90];
@@ -11,7 +11,7 @@ export function selectReportedOilStocks(rows: readonly OilStock[]): OilStock[] {
     .filter((row) => row.thousandTonnes !== null || row.emergencyDays !== null);
 }
 
-/** "97 days". The label never rounds up to a legal minimum: 89.6 reads "89 days". */
-export function formatEmergencyDays(days: number): string {
-  return formatDays(REQUIRED_DAYS.includes(Math.ceil(days)) ? Math.floor(days) : days);
+/** Rounds to whole days, but never up to a legal minimum: 89.6 gives 89. */
+export function roundEmergencyDays(days: number): number {
+  return REQUIRED_DAYS.includes(Math.ceil(days)) ? Math.floor(days) : roundDecimal(days, 0);
 }

@@ -8,7 +8,7 @@ import { isGasDayDelayed, isStockMonthDelayed } from '../sources/delay';
 import { selectReportedOilStocks } from './oilStocks';
 import { removeBinaryError } from '../shared/precision';
 
-type ReserveIdentity = Pick<Reserve, 'id' | 'name' | 'country' | 'position'>;
+type ReserveIdentity = Pick<Reserve, 'id' | 'country' | 'position'>;
 
 /** The fill in percent over the facilities that report both level and capacity. */
 export function getFacilityFill(facilities: readonly Facility[]): number | null {
@@ -22,13 +22,8 @@ export function getFacilityFill(facilities: readonly Facility[]): number | null 
   return totalCapacity > 0 ? removeBinaryError((100 * totalLevel) / totalCapacity) : null;
 }
 
-/** "VGS HUB1" for "VGS HUB1 (Fiume Treste, Bordolano, Sabbioncello)". */
-function removeSiteList(name: string): string {
-  return name.replace(/ \([^()]*,[^()]*,[^()]*\)$/, '');
-}
-
-function identifySite({ id, name, country, lat, lon }: Facility): ReserveIdentity {
-  return { id, name: removeSiteList(name), country, position: { lat, lon } };
+function identifySite({ id, country, lat, lon }: Facility): ReserveIdentity {
+  return { id, country, position: { lat, lon } };
 }
 
 function listCountryRows<Row extends { country: string }>(
@@ -37,7 +32,7 @@ function listCountryRows<Row extends { country: string }>(
   return [...groupBy(rows, (row) => row.country)].flatMap(([country, countryRows]) => {
     const area = findArea(country);
     if (!area) return [];
-    return [[{ id: country, name: area.name, country, position: area.centroid }, countryRows]];
+    return [[{ id: country, country, position: area.centroid }, countryRows]];
   });
 }
 
@@ -103,10 +98,15 @@ export function listCoalReserves(rows: readonly CoalStock[]): Reserve[] {
 }
 
 /** The gas day or the month of the reserve's level or stock. */
-export function findReservePeriod(reserve: Reserve): string | null {
+function findReservePeriod(reserve: Reserve): string | null {
   if (reserve.kind === 'gas_storage') return reserve.facility.levelDate;
   if (reserve.kind === 'coal_stock') return reserve.coal.period;
   return reserve.oil.thousandTonnes?.period ?? null;
+}
+
+/** The distinct gas days or months of `reserves`, oldest first. */
+export function listReservePeriods(reserves: readonly Reserve[]): string[] {
+  return [...new Set(reserves.flatMap((reserve) => findReservePeriod(reserve) ?? []))].sort();
 }
 
 export function isReserveDelayed(reserve: Reserve, nowMs: number): boolean {

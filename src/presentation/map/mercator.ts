@@ -10,6 +10,9 @@ export interface Point {
 /** The part of the world that the outlines cover, in degrees. */
 export const MAP_EXTENT = { west: -48, south: -10, east: 80, north: 80 } as const;
 
+/** The widest zoom, in screen points per map unit. */
+export const MIN_SCALE = 4;
+
 /** The closest zoom, in screen points per map unit. The outlines are too coarse for more. */
 export const MAX_SCALE = 180;
 

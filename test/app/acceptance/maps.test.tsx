@@ -8,9 +8,9 @@ test('9. Flow balance', async () => {
 
   await pressCountry('DE');
 
-  expect(getMapSheet().getByTestId('total-Imports')).toHaveTextContent('Imports2,000 MW');
-  expect(getMapSheet().getByTestId('total-Exports')).toHaveTextContent('Exports500 MW');
-  expect(getMapSheet().getByTestId('total-Net')).toHaveTextContent('Net+1,500 MW');
+  expect(getMapSheet().getByTestId('total-imports')).toHaveTextContent('Imports2,000 MW');
+  expect(getMapSheet().getByTestId('total-exports')).toHaveTextContent('Exports500 MW');
+  expect(getMapSheet().getByTestId('total-net')).toHaveTextContent('Net+1,500 MW');
   expect(getMapSheet().getByText('net importer')).toBeVisible();
 });
 
@@ -21,8 +21,8 @@ test('12. Facility detail', async () => {
   await pressMarker('rehden');
 
   expect(getMapSheet().getByRole('heading', { name: 'UGS Rehden' })).toBeVisible();
-  expect(getMapSheet().getByTestId('fact-Operator')).toHaveTextContent(/SEFE Storage$/);
-  expect(getMapSheet().getByTestId('fact-Capacity')).toHaveTextContent(/44\.0 TWh$/);
-  expect(getMapSheet().getByTestId('fact-Current level')).toHaveTextContent(/33\.0 TWh$/);
-  expect(getMapSheet().getByTestId('fact-Last update')).toHaveTextContent(/5 January 2027$/);
+  expect(getMapSheet().getByTestId('fact-operator')).toHaveTextContent(/SEFE Storage$/);
+  expect(getMapSheet().getByTestId('fact-capacity')).toHaveTextContent(/44\.0 TWh$/);
+  expect(getMapSheet().getByTestId('fact-level')).toHaveTextContent(/33\.0 TWh$/);
+  expect(getMapSheet().getByTestId('fact-update')).toHaveTextContent(/5 January 2027$/);
 });

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildFrenchGermanFlows, buildGasFlow, LATEST_FLOW_DATE } from '../support/mapFixtures';
+import {
+  buildFrenchGermanFlows,
+  buildGasFlow,
+  buildPowerFlow,
+  LATEST_FLOW_DATE,
+} from '../support/mapFixtures';
 import { openListScreen } from '../support/phoneMap';
 import { pressControl, waitForData } from '../support/renderApp';
 import { failRequest, type Handlers } from '../support/StandInEnergyApi';
@@ -7,7 +12,9 @@ import { failRequest, type Handlers } from '../support/StandInEnergyApi';
 const GERMAN_POWER_ROW = /^Germany, \+1,500 MW, net importer/;
 
 const getFlows: Handlers['getFlows'] = ({ kind, date = LATEST_FLOW_DATE }) => {
-  if (kind === 'power') return { rows: buildFrenchGermanFlows({ date }), sourceIds: ['entsoe'] };
+  const until = date === '2027-01-07' ? '2027-01-07T13:00:00.000Z' : undefined;
+  const rows = buildFrenchGermanFlows({ date, until });
+  if (kind === 'power') return { rows, sourceIds: ['entsoe'] };
   return date === LATEST_FLOW_DATE ? [buildGasFlow('NO', 'DE', 1221)] : [];
 };
 
@@ -32,7 +39,7 @@ test('a row opens the balance', async () => {
 
   await pressControl(/^France/);
 
-  expect(screen.getByTestId('total-Net')).toHaveTextContent('Net−1,500 MW');
+  expect(screen.getByTestId('total-net')).toHaveTextContent('Net−1,500 MW');
 });
 
 test('the CSV has the ranking, with empty cells for what is missing', async () => {
@@ -45,17 +52,30 @@ test('the CSV has the ranking, with empty cells for what is missing', async () =
     'rank,country,date,importsMW,exportsMW,netMW,status,caveat,dataSource,note',
     '1,DE,2027-01-05,2000,500,1500,net importer,,"ENTSO-E, via Wattvane",',
     '2,FR,2027-01-05,500,2000,-1500,net exporter,,"ENTSO-E, via Wattvane",',
-    expect.stringMatching(/^,AT,2027-01-05,,,,,Austria has no balance/),
+    expect.stringMatching(/^,AT,2027-01-05,,,,,No balance/),
   ]);
 });
 
-test('today reads so far and is the last day', async () => {
+test('today names its cut-off and is the last day', async () => {
   await openFlows();
 
   await pickDay('Thursday 7 January');
 
-  expect(screen.getByText('Average so far, Thu 7 Jan · ENTSO-E')).toBeVisible();
+  expect(screen.getByText('Average until 14:00, Thu 7 Jan · ENTSO-E')).toBeVisible();
+  expect(screen.getByLabelText('Day: Today')).toBeVisible();
   expect(screen.getByLabelText('Next day')).toBeDisabled();
+});
+
+test('in Helsinki at 00:31, the running Central European day is named by its date', async () => {
+  await openListScreen('Flows', {
+    handlers: { getFlows },
+    now: '2027-01-07T22:31:00Z',
+    timeZone: 'Europe/Helsinki',
+  });
+
+  await pickDay('Thursday 7 January');
+
+  expect(screen.getByLabelText('Day: Thu 7 Jan')).toBeVisible();
 });
 
 test('30 days back is the first day', async () => {
@@ -111,6 +131,17 @@ describe('offline', () => {
 
     await pressControl(returnLabel);
     expect(await screen.findByLabelText(GERMAN_POWER_ROW)).toBeVisible();
+  });
+
+  test('a gap in cached flows opened days later is attributed to the cache', async () => {
+    const flows = [...buildFrenchGermanFlows(), buildPowerFlow('PL', 'DE', null)];
+    await openListScreen('Flows', { handlers: { getFlows: () => flows } });
+    screen.unmount();
+    await openListScreen('Flows', { isOffline: true, now: '2027-01-12T09:00:00Z' });
+
+    await pressControl(/^Germany, \+1,500 MW/);
+
+    expect(screen.getByText('Missing from the data saved on this phone: Poland.')).toBeVisible();
   });
 
   test('cached flows opened days later show their own date', async () => {

@@ -1,19 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Polyline } from 'react-native-maps';
 import { cancelAnimation, useReducedMotion, withRepeat } from 'react-native-reanimated';
 import { lineColors } from '../../../src/presentation/components/theme/mapPalette';
 import { buildFrenchGermanFlows, buildPowerFlow } from '../support/mapFixtures';
 import {
-  fitToCoordinates,
   getMapSheet,
   openMapScreen,
   pressCountry,
   pressMapAt,
   pressMarker,
-  sendMapEvent,
-  settleMapAt,
 } from '../support/phoneMap';
 import { pressControl } from '../support/renderApp';
+import { fitToCoordinates, sendMapEvent, settleMapAt } from '../support/nativeMap';
+import { runCloseAnimation } from '../support/FakeBottomSheet';
 
 jest.mock('react-native-reanimated', () => {
   const actual = jest.requireActual('react-native-reanimated');
@@ -72,7 +71,7 @@ test('a missing border is named, shown as missing and gives no verdict', async (
 
   await pressCountry('ES');
 
-  expect(getMapSheet().getByText('Not reported: the border with Portugal.')).toBeVisible();
+  expect(getMapSheet().getByText('Not reported: Portugal.')).toBeVisible();
   expect(getMapSheet().getByLabelText('Portugal: in –, out –, net –, not reported')).toBeVisible();
   expect(getMapSheet().getByText('partial')).toBeVisible();
   expect(getMapSheet().queryByText('net importer')).toBeNull();
@@ -86,7 +85,7 @@ test('a balance is shared as a sentence with place, period and source', async ()
   await pressControl('Share sentence');
 
   expect(sharing.shareText).toHaveBeenCalledWith(
-    'On 5 January 2027, Germany imported an average of 2,000 MW of electricity and exported 500 MW, making it a net importer of 1,500 MW. Source: ENTSO-E, via Wattvane.',
+    'Germany, 5 January 2027: electricity imports averaged 2,000 MW and exports 500 MW, making the country a net importer of 1,500 MW. Source: ENTSO-E, via Wattvane.',
   );
 });
 
@@ -102,6 +101,22 @@ test('a press at sea closes the sheet and undoes the pan that made room for it',
 
   expect(screen.queryByTestId('map-sheet')).toBeNull();
   expect(getRequestedCorners().northEast.latitude).toBeCloseTo(openingNorth);
+});
+
+test.each([
+  ['Close', () => pressControl('Close Germany')],
+  ['a press at sea', () => pressMapAt(ATLANTIC)],
+])('after %s, the sheet stays mounted until it has slid away', async (_, closeSheet) => {
+  let finishAnimation = () => {};
+  runCloseAnimation.mockReturnValueOnce(new Promise((resolve) => (finishAnimation = resolve)));
+  await openFlows();
+  await pressCountry('DE');
+
+  await closeSheet();
+  expect(screen.getByTestId('map-sheet')).toBeVisible();
+
+  await act(async () => finishAnimation());
+  expect(screen.queryByTestId('map-sheet')).toBeNull();
 });
 
 describe('the arrows', () => {

@@ -51,7 +51,7 @@ test('sites on the very same spot can each be reached', async () => {
 
   await pressControl('All 2 storage sites');
   await pressControl(/^Haidach South/);
-  expect(getMapSheet().getByTestId('fact-Current level')).toHaveTextContent('Current level–');
+  expect(getMapSheet().getByTestId('fact-level')).toHaveTextContent('Current level–');
 });
 
 test('an oil terminal has no level, and labels the stock and cover as national', async () => {
@@ -59,13 +59,11 @@ test('an oil terminal has no level, and labels the stock and cover as national',
 
   await pressMarker('hamburg');
 
-  expect(getMapSheet().getByTestId('fact-Current level')).toHaveTextContent('Current level–');
-  expect(getMapSheet().getByTestId('figure-National stock')).toHaveTextContent(
+  expect(getMapSheet().getByTestId('fact-level')).toHaveTextContent('Current level–');
+  expect(getMapSheet().getByTestId('figure-stock')).toHaveTextContent(
     /October 2026.*33,700 thousand tonnes/,
   );
-  expect(getMapSheet().getByTestId('figure-National cover')).toHaveTextContent(
-    /September 2026.*98 days/,
-  );
+  expect(getMapSheet().getByTestId('figure-cover')).toHaveTextContent(/September 2026.*98 days/);
 });
 
 test("a landlocked state's stock is shared from its own marker, credited to Eurostat alone", async () => {
@@ -76,7 +74,7 @@ test("a landlocked state's stock is shared from its own marker, credited to Euro
   await pressControl('Share sentence');
 
   expect(sharing.shareText).toHaveBeenCalledWith(
-    'At the end of October 2026, Austria held 3,100 thousand tonnes of oil. Source: Eurostat, via Wattvane.',
+    'Austria, October 2026: the country held 3,100 thousand tonnes of oil at the end of the month. Source: Eurostat, via Wattvane.',
   );
 });
 
@@ -92,7 +90,7 @@ test("a country's coal has its month, its cover and the fuel that is counted", a
 
   await pressMarker('PL');
 
-  expect(getMapSheet().getByTestId('figure-Coal stock')).toHaveTextContent(
+  expect(getMapSheet().getByTestId('figure-stock')).toHaveTextContent(
     /October 2026.*11,697 thousand tonnes/,
   );
   expect(getMapSheet().getByText('41 days')).toBeVisible();

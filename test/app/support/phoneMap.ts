@@ -1,40 +1,27 @@
 // Drives the real PhoneSceneMap and react-native-maps components by sending the native view's events.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import MapView, { type BoundingBox } from 'react-native-maps';
 import type { Coordinates } from '../../../src/domain/places/Country';
 import { getCountry } from '../../../src/domain/places/countries';
 import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
-import { toCorners, toLatLng, toRegion } from '../../../src/presentation/map/phone/regions';
-import { getOpeningViewport } from '../../../src/presentation/map/viewport';
+import { toLatLng } from '../../../src/presentation/map/phone/regions';
 import { pressControl, renderApp, waitForData } from './renderApp';
+import { resetNativeMap, sendMapEvent } from './nativeMap';
 
-const MAP_SIZE = { width: 390, height: 560 };
-
-const getMapBoundaries = jest.spyOn(MapView.prototype, 'getMapBoundaries');
-
-export const fitToCoordinates = jest
-  .spyOn(MapView.prototype, 'fitToCoordinates')
-  .mockImplementation();
-
-export async function sendMapEvent(name: string, nativeEvent: object = {}) {
-  await act(async () => screen.getByTestId('phone-map').props[name]({ nativeEvent }));
-}
-
-export async function settleMapAt(boundaries: BoundingBox) {
-  getMapBoundaries.mockResolvedValue(boundaries);
-  await sendMapEvent('onRegionChangeComplete', { region: toRegion(boundaries) });
-}
+export const MAP_SIZE = { width: 390, height: 560 };
 
 /** Starts the app with the phone's map and opens one of the two map screens. */
-export async function openMapScreen(
-  name: 'Flows' | 'Reserves',
-  options?: Parameters<typeof renderApp>[0],
-) {
-  getMapBoundaries.mockResolvedValue(toCorners(getOpeningViewport(MAP_SIZE), MAP_SIZE));
-  fitToCoordinates.mockClear();
+export async function openMapScreen(...parameters: Parameters<typeof mountMapScreen>) {
+  const app = await mountMapScreen(...parameters);
+  await sendMapEvent('onLayout');
+  await sendMapEvent('onMapReady');
+  return app;
+}
+
+/** As `openMapScreen`, up to the point where the native map has sent no event. */
+export async function mountMapScreen(...[name, options]: Parameters<typeof openListScreen>) {
+  resetNativeMap();
   const app = await openListScreen(name, { ...options, SceneMap: PhoneSceneMap });
   fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
-  await sendMapEvent('onMapReady');
   return app;
 }
 

@@ -29,14 +29,12 @@ export const lineColors: Record<LineTone, string> = {
 /** Dash and gap of a border that is not reported, in screen points. */
 export const MISSING_LINE_DASH = [2, 4];
 
-/** A border that is not reported has no direction, and so no arrow. */
-export const arrowColors: Record<LineTone, string | null> = {
-  plain: palette.textStrong,
-  dimmed: '#9d8bbd',
-  import: palette.textStrong,
-  export: palette.textStrong,
-  missing: null,
-};
+/** In screen points. */
+export const LAND_STROKE_WIDTH = 0.8;
+
+export function getArrowColor(tone: LineTone): string {
+  return tone === 'dimmed' ? '#9d8bbd' : palette.textStrong;
+}
 
 export function getLandColors(
   { isEU }: AreaOutline,

@@ -11,11 +11,14 @@ export function useFlowDay(
   chosenDate: string | null,
 ): { query: QueryResult<Flow>; day: FlowDay | null } {
   const { nowMs } = useDeviceTime();
-  const latestQuery = useQuery(createFlowQuery(kind));
+  const latestDate = useQuery(createFlowQuery(kind), { isShown: false }).rows[0]?.date;
   // The latest day is cached under its own key, so stepping back to it must also work offline.
-  const isLatest = chosenDate === null || chosenDate === latestQuery.rows[0]?.date;
-  const datedQuery = useQuery(isLatest ? null : createFlowQuery(kind, chosenDate));
-  const query = isLatest ? latestQuery : datedQuery;
-  const day = useMemo(() => getFlowDay(query.rows, nowMs), [query.rows, nowMs]);
+  const isLatest = chosenDate === null || chosenDate === latestDate;
+  const query = useQuery(createFlowQuery(kind, isLatest ? undefined : chosenDate));
+  const { rows, fetchedAtMs } = query;
+  const day = useMemo(
+    () => getFlowDay(rows, nowMs, fetchedAtMs ?? nowMs),
+    [rows, nowMs, fetchedAtMs],
+  );
   return { query, day };
 }

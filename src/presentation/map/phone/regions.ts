@@ -4,6 +4,12 @@ import { projectPosition } from '../mercator';
 import { toPosition, type Size, type Viewport } from '../viewport';
 
 const FULL_CIRCLE_DEGREES = 360;
+/** The width of the world at Google's zoom level 0, in screen points. */
+const GOOGLE_TILE_SIZE = 256;
+
+export function toGoogleZoomLevel(scale: number): number {
+  return Math.log2((scale * FULL_CIRCLE_DEGREES) / GOOGLE_TILE_SIZE);
+}
 
 export function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };

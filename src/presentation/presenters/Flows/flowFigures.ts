@@ -1,114 +1,103 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { FlowKind } from '../../../domain/flows/Flow';
-import { formatAmount, formatSignedAmount } from '../../../domain/format/amounts';
-import { appendUnit } from '../../i18n/numberFormatter';
-import { capitalize } from '../../../domain/format/text';
-import { formatDate, formatFullDate, formatRecentDate } from '../../../domain/format/times';
-import { type DeviceTime } from '../../../domain/time/DeviceTime';
-import { getAreaName, getAreaPhrase } from '../../../domain/places/areas';
-import type { FlowBalance, FlowRanking } from '../../../domain/flows/flowBalance';
-import type { FlowDay } from '../../../domain/flows/flowDay';
+import type { FlowBalance } from '../../../domain/flows/flowBalance';
+import type { Formatter } from '../../i18n/Formatter';
+import { appendUnit, countAmountDecimals } from '../../i18n/numberFormatter';
+import { getAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
 import { explainCalculation } from '../Common/calculation';
-import type { DataTable, Figure } from '../Common/Figure';
-import type { Qualifier } from '../../../domain/shared/Qualifier';
-import { findOmittedNeighbour, listBalanceNotes } from './flowNotes';
+import type { Figure } from '../Common/Figure';
+import { listBalanceNotes, listFlowQualifiers } from './flowNotes';
+import { formatFullFlowPeriod } from './flowPeriods';
+import { findKnownGap } from './knownGaps';
 
-export const FLOW_KIND_NAMES: Record<FlowKind, string> = { power: 'electricity', gas: 'gas' };
-
-const MEANINGS: Record<FlowKind, string> = {
-  power:
-    'The electricity that physically crossed the borders, as the average over the reported part of the Central European day. It includes power in transit, so it differs from what was traded.',
-  gas: 'The gas that physically crossed the borders during the gas day, from 06:00 to 06:00 Central European time. LNG counts as an import, and a neighbour is the last border crossed, not the producer.',
+const MEANINGS: Record<FlowKind, MessageDescriptor> = {
+  power: msg`The electricity that physically crossed the borders, as the average over the reported part of the Central European day. It includes power in transit, so it differs from what was traded. Energy-Charts nets each border per interval, so its imports and exports are lower than ENTSO-E’s.`,
+  gas: msg`The gas that physically crossed the borders during the gas day, from 06:00 to 06:00 Central European time. LNG counts as an import, and a neighbour is the last border crossed, not the producer. Values are provisional, an operator can report a false 0, and a new border point is not counted at once.`,
 };
 
-/** `isPartial` is the whole day's, or one balance's. */
-export function listFlowQualifiers(day: FlowDay, isPartial: boolean): Qualifier[] {
-  const qualifiers: Qualifier[] = day.isRunning ? ['running'] : [];
-  return isPartial ? [...qualifiers, 'partial'] : qualifiers;
+/** "+1,500 MW". */
+export function formatNetBalance({ net, day }: FlowBalance, formatter: Formatter): string {
+  return appendUnit(formatter.formatSignedAmount(net), day.unit);
 }
 
-/** "Daily average, Wed 6 Jan", "Average so far, Thu 7 Jan" or "Gas day Tue 5 Jan". */
-export function formatFlowPeriod({ kind, date, isRunning }: FlowDay, time: DeviceTime): string {
-  const label = `${formatDate(date, 'ddd')} ${formatRecentDate(date, time)}`;
-  if (kind === 'gas') return `Gas day ${label}${isRunning ? ' so far' : ''}`;
-  return `${isRunning ? 'Average so far' : 'Daily average'}, ${label}`;
-}
-
-function formatFullPeriod({ kind, date }: FlowDay): string {
-  return `${kind === 'gas' ? 'gas day ' : ''}${formatFullDate(date)}`;
-}
-
-function formatSum(balance: FlowBalance, direction: 'imports' | 'exports'): string {
+function explainSum(
+  balance: FlowBalance,
+  direction: 'imports' | 'exports',
+  { formatAmount }: Formatter,
+): string {
   const total = appendUnit(formatAmount(balance[direction]), balance.day.unit);
   const terms = balance.borders
     .filter((border) => border[direction] !== null && border[direction] !== 0)
     .map((border) => `${getAreaName(border.neighbour)} ${formatAmount(border[direction])}`);
-  return `${capitalize(direction)}: ${terms.length > 0 ? `${terms.join(' + ')} = ` : ''}${total}`;
+  const calculation = terms.length > 0 ? `${terms.join(' + ')} = ${total}` : total;
+  return direction === 'imports' ? t`Imports: ${calculation}` : t`Exports: ${calculation}`;
 }
 
-function explainNet(balance: FlowBalance, net: number): string {
-  return explainCalculation({
-    operands: [balance.imports!, balance.exports!],
-    formatOperand: formatAmount,
-    formatExpression: (imported, exported) => `${imported} − ${exported}`,
-    compute: (imported, exported) => imported - exported,
-    result: net,
-    formatResult: (value) => `${formatSignedAmount(value)} ${balance.day.unit}`,
-  });
+function explainNet(balance: FlowBalance, formatter: Formatter): string {
+  const calculation = explainCalculation(
+    {
+      operands: [balance.imports!, balance.exports!],
+      countDecimals: countAmountDecimals,
+      formatExpression: (imported, exported) => `${imported} − ${exported}`,
+      compute: (imported, exported) => imported - exported,
+      result: balance.net!,
+      formatResult: (net) => formatNetBalance({ ...balance, net }, formatter),
+    },
+    formatter,
+  );
+  return t({ message: `Net: ${calculation}`, comment: 'Imports minus exports' });
 }
 
-function formatStatement(balance: FlowBalance, net: number): string {
-  const { area, day, verdict } = balance;
-  const formatFlow = (value: number | null): string => appendUnit(formatAmount(value), day.unit);
-  const average = day.kind === 'power' ? 'an average of ' : '';
-  const omittedNeighbour = findOmittedNeighbour(balance);
-  return [
-    `On ${formatFullPeriod(day)}`,
-    `${getAreaPhrase(area)} imported ${average}${formatFlow(balance.imports)} of ${FLOW_KIND_NAMES[day.kind]} and exported ${formatFlow(balance.exports)}`,
-    verdict && verdict !== 'balanced' && `making it a ${verdict} of ${formatFlow(Math.abs(net))}`,
-    omittedNeighbour && `not counting ${omittedNeighbour}`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+function formatStatement(balance: FlowBalance, formatter: Formatter): string {
+  const { day, verdict } = balance;
+  const formatFlow = (value: number | null): string =>
+    appendUnit(formatter.formatAmount(value), day.unit);
+  const imported = formatFlow(balance.imports);
+  const exported = formatFlow(balance.exports);
+  const net = formatFlow(Math.abs(balance.net!));
+  const gapLabel = findKnownGap(balance)?.label;
+  const area = getAreaName(balance.area) + (gapLabel ? ` (${translate(gapLabel)})` : '');
+
+  if (day.kind === 'gas') {
+    const date = formatter.formatFullDate(day.date);
+    switch (verdict) {
+      case 'importer':
+        return t`${area}, gas day ${date}: gas imports were ${imported} and exports ${exported}, making the country a net importer of ${net}`;
+      case 'exporter':
+        return t`${area}, gas day ${date}: gas imports were ${imported} and exports ${exported}, making the country a net exporter of ${net}`;
+      default:
+        return t`${area}, gas day ${date}: gas imports were ${imported} and exports ${exported}`;
+    }
+  }
+  const period = formatFullFlowPeriod(day, formatter);
+  switch (verdict) {
+    case 'importer':
+      return t`${area}, ${period}: electricity imports averaged ${imported} and exports ${exported}, making the country a net importer of ${net}`;
+    case 'exporter':
+      return t`${area}, ${period}: electricity imports averaged ${imported} and exports ${exported}, making the country a net exporter of ${net}`;
+    default:
+      return t`${area}, ${period}: electricity imports averaged ${imported} and exports ${exported}`;
+  }
 }
 
-export function describeFlowBalance(balance: FlowBalance): Figure | null {
+export function describeFlowBalance(balance: FlowBalance, formatter: Formatter): Figure | null {
   const { area, day, net } = balance;
   if (net === null) return null;
-  const headline = `${formatSignedAmount(net)} ${day.unit}`;
   return {
-    title: `${capitalize(FLOW_KIND_NAMES[day.kind])} balance`,
+    title: day.kind === 'power' ? t`Electricity balance` : t`Gas balance`,
     areaName: getAreaName(area),
-    headline,
-    period: capitalize(formatFullPeriod(day)),
-    meaning: [MEANINGS[day.kind], ...listBalanceNotes(balance)].join(' '),
+    headline: formatNetBalance(balance, formatter),
+    period: formatFullFlowPeriod(day, formatter),
+    meaning: [translate(MEANINGS[day.kind]), ...listBalanceNotes(balance)].join(' '),
     arithmetic: [
-      formatSum(balance, 'imports'),
-      formatSum(balance, 'exports'),
-      `Net: ${explainNet(balance, net)}`,
-      'Each sum is worked out before rounding.',
+      explainSum(balance, 'imports', formatter),
+      explainSum(balance, 'exports', formatter),
+      explainNet(balance, formatter),
+      t`Each sum is worked out before rounding.`,
     ],
-    statement: formatStatement(balance, net),
+    statement: formatStatement(balance, formatter),
     qualifiers: listFlowQualifiers(day, balance.isPartial),
-  };
-}
-
-export function tabulateFlowRanking(day: FlowDay, { ranked, unranked }: FlowRanking): DataTable {
-  const unit = day.kind === 'power' ? 'MW' : 'GWhPerDay';
-  const measures = ['imports', 'exports', 'net'] as const;
-  const measureColumns = measures.map((measure) => measure + unit);
-  return {
-    title: `Net ${FLOW_KIND_NAMES[day.kind]} imports`,
-    areaName: 'Europe',
-    period: capitalize(formatFullPeriod(day)),
-    columns: ['rank', 'country', 'date', ...measureColumns, 'status', 'caveat'],
-    rows: [...ranked, ...unranked].map((balance, index) => [
-      index < ranked.length ? index + 1 : null,
-      balance.area,
-      day.date,
-      ...measures.map((measure) => balance[measure]),
-      balance.isPartial ? 'partial' : balance.verdict,
-      listBalanceNotes(balance).join(' '),
-    ]),
-    qualifiers: listFlowQualifiers(day, false),
   };
 }

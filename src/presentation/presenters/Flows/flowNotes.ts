@@ -1,70 +1,110 @@
-import type { FlowKind } from '../../../domain/flows/Flow';
-import { capitalize } from '../../../domain/format/text';
-import { getAreaPhrase, LNG_AREA } from '../../../domain/places/areas';
-import { findGasPoint } from '../../../domain/places/gasPoints';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import type {
   BorderBalance,
   FlowBalance,
+  FlowVerdict,
   NoBalanceReason,
 } from '../../../domain/flows/flowBalance';
+import type { FlowDay } from '../../../domain/flows/flowDay';
+import { findGasPoint } from '../../../domain/places/gasPoints';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
+import { joinParts } from '../../i18n/joinParts';
+import { getAreaName, getEnglishAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
+import { translateToEnglish } from '../../i18n/translateToEnglish';
+import { getQualifierLabel } from '../Common/qualifiers';
+import { findKnownGap } from './knownGaps';
 
-/** The neighbour whose border the providers never publish, by kind and area. */
-const OMITTED_NEIGHBOURS: Record<FlowKind, Record<string, string>> = {
-  power: { ES: 'MA' },
-  gas: { BE: 'LU', DK: 'SE' },
+type GetName = (area: string) => string;
+
+export const VERDICT_LABELS: Record<FlowVerdict, MessageDescriptor> = {
+  importer: msg({ message: 'net importer', comment: 'Tag on a country' }),
+  exporter: msg({ message: 'net exporter', comment: 'Tag on a country' }),
+  balanced: msg({ message: 'balanced', comment: 'Tag on a country: imports equal exports' }),
 };
 
-const NO_BALANCE_LABELS: Record<NoBalanceReason, string> = {
-  'outside-coverage': 'only some borders are covered',
-  'unpublished-border': 'a main border is not published',
-  'no-flows': 'no cross-border flows are reported',
+const NO_BALANCE_LABELS: Record<NoBalanceReason, MessageDescriptor> = {
+  'outside-coverage': msg`only some borders are covered`,
+  'unpublished-border': msg`a main border is not published`,
+  'no-flows': msg`no cross-border flows are reported`,
 };
 
-/** "Morocco" for Spain's power, unless the reply does hold that border. */
-export function findOmittedNeighbour({ day, area, borders }: FlowBalance): string | null {
-  const code = OMITTED_NEIGHBOURS[day.kind][area];
-  const isOmitted = code !== undefined && !borders.some(({ neighbour }) => neighbour === code);
-  return isOmitted ? getAreaPhrase(code) : null;
+const NO_BALANCE_NOTES: Record<NoBalanceReason, MessageDescriptor> = {
+  'outside-coverage': msg`No balance: only some borders are covered.`,
+  'unpublished-border': msg`No balance: a main border is not published.`,
+  'no-flows': msg`No balance: no cross-border flows are reported.`,
+};
+
+/** `isPartial` is the whole day's, or one balance's. */
+export function listFlowQualifiers(day: FlowDay, isPartial: boolean): Qualifier[] {
+  const qualifiers: Qualifier[] = day.isRunning ? ['running'] : [];
+  return isPartial ? [...qualifiers, 'partial'] : qualifiers;
 }
 
-/** "the border with Moldova at Ungheni", with the gas points that have no value. */
-function describeBorder({ neighbour, flows }: BorderBalance): string {
+/** "Moldova (Ungheni)", with the gas points that have no value. */
+function formatBorder({ neighbour, flows }: BorderBalance, getName: GetName): string {
   const pointNames = flows.flatMap(({ value, pointId }) =>
     value === null && pointId !== null ? (findGasPoint(pointId)?.name ?? pointId) : [],
   );
-  const border = neighbour === LNG_AREA ? LNG_AREA : `the border with ${getAreaPhrase(neighbour)}`;
-  return pointNames.length > 0 ? `${border} at ${pointNames.join(' and ')}` : border;
+  const name = getName(neighbour);
+  return pointNames.length > 0 ? `${name} (${pointNames.join(', ')})` : name;
+}
+
+function describeMissingBorders(day: FlowDay, neighbours: string): MessageDescriptor {
+  return day.isOldResponse
+    ? msg`Missing from the data saved on this phone: ${neighbours}.`
+    : msg`Not reported: ${neighbours}.`;
+}
+
+function describeShortBorders(day: FlowDay, neighbours: string): MessageDescriptor {
+  if (day.isOldResponse) return msg`Incomplete in the data saved on this phone: ${neighbours}.`;
+  return day.isRunning
+    ? msg`Reported for under 90% of the day so far: ${neighbours}.`
+    : msg`Reported for under 90% of the day: ${neighbours}.`;
+}
+
+function listNoteMessages(balance: FlowBalance, getName: GetName): MessageDescriptor[] {
+  const { day, borders, noBalanceReason } = balance;
+  const formatBorders = (coverage: BorderBalance['coverage']): string =>
+    borders
+      .filter((border) => border.coverage === coverage)
+      .map((border) => formatBorder(border, getName))
+      .join('; ');
+  const missingBorders = formatBorders('missing');
+  const shortBorders = formatBorders('short');
+  const knownGap = findKnownGap(balance);
+
+  const notes: MessageDescriptor[] = [];
+  if (noBalanceReason) notes.push(NO_BALANCE_NOTES[noBalanceReason]);
+  if (missingBorders) notes.push(describeMissingBorders(day, missingBorders));
+  if (shortBorders) notes.push(describeShortBorders(day, shortBorders));
+  if (knownGap) notes.push(knownGap.note);
+  return notes;
 }
 
 /** Sentences that say what the balance leaves out. */
 export function listBalanceNotes(balance: FlowBalance): string[] {
-  const { area, borders, noBalanceReason } = balance;
-  const describeBorders = (coverage: BorderBalance['coverage']): string =>
-    borders
-      .filter((border) => border.coverage === coverage)
-      .map(describeBorder)
-      .join('; ');
-  const missingBorders = describeBorders('missing');
-  const shortBorders = describeBorders('short');
-  const omittedNeighbour = findOmittedNeighbour(balance);
+  return listNoteMessages(balance, getAreaName).map(translate);
+}
 
-  const notes: string[] = [];
-  if (noBalanceReason) {
-    const subject = capitalize(getAreaPhrase(area));
-    notes.push(`${subject} has no balance: ${NO_BALANCE_LABELS[noBalanceReason]}.`);
-  }
-  if (missingBorders) notes.push(`Not reported: ${missingBorders}.`);
-  if (shortBorders) notes.push(`Reported for under 90% of the day: ${shortBorders}.`);
-  if (omittedNeighbour && !noBalanceReason) {
-    notes.push(`Leaves out ${omittedNeighbour}, whose border is not published.`);
-  }
-  return notes;
+export function listEnglishBalanceNotes(balance: FlowBalance): string[] {
+  return listNoteMessages(balance, getEnglishAreaName).map(translateToEnglish);
 }
 
 /** The verdict, or in a few words why there is none. */
 export function getBalanceStatus(balance: FlowBalance): string {
-  if (balance.noBalanceReason) return NO_BALANCE_LABELS[balance.noBalanceReason];
-  const status = balance.verdict ?? 'partial';
-  const omittedNeighbour = findOmittedNeighbour(balance);
-  return omittedNeighbour ? `${status}, not counting ${omittedNeighbour}` : status;
+  const { noBalanceReason, verdict } = balance;
+  if (noBalanceReason) return translate(NO_BALANCE_LABELS[noBalanceReason]);
+  const gapLabel = findKnownGap(balance)?.label;
+  return joinParts(
+    verdict ? translate(VERDICT_LABELS[verdict]) : getQualifierLabel('partial'),
+    gapLabel && translate(gapLabel),
+  );
+}
+
+/** The status, where it says more than the sign of the net. */
+export function findBalanceCaveat(balance: FlowBalance): string | undefined {
+  const hasCaveat = balance.verdict === null || findKnownGap(balance)?.label !== undefined;
+  return hasCaveat ? getBalanceStatus(balance) : undefined;
 }

@@ -1,82 +1,101 @@
+import { t } from '@lingui/core/macro';
 import type { Facility } from '../../../domain/reserves/Facility';
 import type { NationalOil, Reserve } from '../../../domain/reserves/Reserve';
-import { formatVolume } from '../../../domain/format/amounts';
+import type { Formatter } from '../../i18n/Formatter';
 import { MISSING } from '../../i18n/numberFormatter';
-import { formatFullDate } from '../../../domain/format/times';
-import { getAreaName } from '../../../domain/places/areas';
+import { getAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
 import type { Figure } from '../Common/Figure';
-import {
-  describeCoalCover,
-  describeCoalStock,
-  describeOilCover,
-  describeOilStock,
-  describeStorageLevel,
-  findSoleCoalFuel,
-  POOLED_STORAGE_NOTE,
-} from './reserveFigures';
-import { RESERVE_TYPE_NAMES } from './reserveTables';
+import { describeCoalCover, describeCoalStock, findSoleFuelNote } from './coalFigures';
+import { describeOilCover, describeOilStock } from './oilFigures';
+import { getReserveName, RESERVE_TYPE_NAMES } from './reserveNames';
+import { describeStorageLevel, formatVolume, POOLED_STORAGE_NOTE } from './storageFigures';
 
 /** What a reserve's sheet shows. */
 export interface ReserveDetails {
   /** A null figure is missing. */
-  figures: [label: string, figure: Figure | null][];
-  facts: [label: string, value: string][];
+  figures: { id: string; label: string; figure: Figure | null }[];
+  facts: { id: string; label: string; value: string }[];
   note: string | null;
 }
 
-const TERMINAL_NOTE =
-  'No official source gives the stock of a single terminal. These figures are for the whole country.';
-
-function listFacilityFacts(facility: Facility): ReserveDetails['facts'] {
-  const { capacityUnit, levelDate } = facility;
+function listFacilityFacts(facility: Facility, formatter: Formatter): ReserveDetails['facts'] {
+  const { kind, operator, country, capacity, level, capacityUnit: unit, levelDate } = facility;
+  const updateDate = levelDate === null ? MISSING : formatter.formatFullDate(levelDate);
   return [
-    ['Type', RESERVE_TYPE_NAMES[facility.kind]],
-    ['Operator', facility.operator ?? MISSING],
-    ['Country', getAreaName(facility.country)],
-    ['Capacity', formatVolume(facility.capacity, capacityUnit)],
-    ['Current level', formatVolume(facility.level, capacityUnit)],
-    ['Last update', levelDate === null ? MISSING : formatFullDate(levelDate)],
+    { id: 'type', label: t`Type`, value: translate(RESERVE_TYPE_NAMES[kind]) },
+    {
+      id: 'operator',
+      label: t({ message: 'Operator', comment: 'The company that runs a site' }),
+      value: operator ?? MISSING,
+    },
+    { id: 'country', label: t`Country`, value: getAreaName(country) },
+    { id: 'capacity', label: t`Capacity`, value: formatVolume(capacity, unit, formatter) },
+    { id: 'level', label: t`Current level`, value: formatVolume(level, unit, formatter) },
+    { id: 'update', label: t`Last update`, value: updateDate },
   ];
 }
 
-/** Gives the full name where the title is a short one. */
-function getStorageNote(title: string, { name, pooled }: Facility): string | null {
-  const sentences = [name !== title && `${name}.`, pooled && POOLED_STORAGE_NOTE];
+/** Gives the full name where `title` is a short one. */
+function getStorageNote(title: string, { name, pooled, level }: Facility): string | null {
+  const sentences = [
+    name !== title && `${name}.`,
+    pooled && translate(POOLED_STORAGE_NOTE),
+    level === null && t`No level is reported for this site.`,
+  ];
   return sentences.filter(Boolean).join(' ') || null;
 }
 
-function listOilFigures(country: string, oil: NationalOil): ReserveDetails['figures'] {
+function listOilFigures(
+  country: string,
+  { thousandTonnes: stock, emergencyDays: cover }: NationalOil,
+  formatter: Formatter,
+): ReserveDetails['figures'] {
   return [
-    ['National stock', oil.thousandTonnes && describeOilStock(country, oil.thousandTonnes)],
-    ['National cover', oil.emergencyDays && describeOilCover(country, oil.emergencyDays)],
+    {
+      id: 'stock',
+      label: t`National stock`,
+      figure: stock && describeOilStock(country, stock, formatter),
+    },
+    {
+      id: 'cover',
+      label: t({ message: 'National cover', comment: 'How many days the oil stock would last' }),
+      figure: cover && describeOilCover(country, cover, formatter),
+    },
   ];
 }
 
-export function getReserveDetails(reserve: Reserve): ReserveDetails {
+export function getReserveDetails(reserve: Reserve, formatter: Formatter): ReserveDetails {
   switch (reserve.kind) {
-    case 'gas_storage':
+    case 'gas_storage': {
+      const figure = describeStorageLevel(reserve.facility, formatter);
       return {
-        figures: [['Storage level', describeStorageLevel(reserve.facility)]],
-        facts: listFacilityFacts(reserve.facility),
-        note: getStorageNote(reserve.name, reserve.facility),
+        figures: [{ id: 'level', label: t`Storage level`, figure }],
+        facts: listFacilityFacts(reserve.facility, formatter),
+        note: getStorageNote(getReserveName(reserve), reserve.facility),
       };
+    }
     case 'oil_terminal':
       return {
-        figures: listOilFigures(reserve.country, reserve.oil),
-        facts: listFacilityFacts(reserve.facility),
-        note: TERMINAL_NOTE,
+        figures: listOilFigures(reserve.country, reserve.oil, formatter),
+        facts: listFacilityFacts(reserve.facility, formatter),
+        note: t`No official source gives the stock of a single terminal. These figures are for the whole country.`,
       };
     case 'oil_stock':
-      return { figures: listOilFigures(reserve.country, reserve.oil), facts: [], note: null };
+      return {
+        figures: listOilFigures(reserve.country, reserve.oil, formatter),
+        facts: [],
+        note: null,
+      };
     case 'coal_stock': {
-      const soleFuel = findSoleCoalFuel(reserve.coal);
+      const { coal } = reserve;
       return {
         figures: [
-          ['Coal stock', describeCoalStock(reserve.coal)],
-          ['Days of cover', describeCoalCover(reserve.coal)],
+          { id: 'stock', label: t`Coal stock`, figure: describeCoalStock(coal, formatter) },
+          { id: 'cover', label: t`Days of cover`, figure: describeCoalCover(coal, formatter) },
         ],
         facts: [],
-        note: soleFuel && `Only ${soleFuel} is reported.`,
+        note: findSoleFuelNote(coal),
       };
     }
   }

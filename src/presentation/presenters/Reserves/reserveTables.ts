@@ -1,31 +1,32 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { Reserve, ReserveLayer } from '../../../domain/reserves/Reserve';
 import type { CsvCell } from '../../../domain/shared/csv';
 import { getFacilityFill } from '../../../domain/reserves/reserves';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable } from '../Common/Figure';
 import { formatReservePeriod } from './reserveSummary';
+import { translate } from '../../i18n/translate';
+import { getEnglishAreaName } from '../../i18n/placeNames';
+import type { Formatter } from '../../i18n/Formatter';
+import { translateToEnglish } from '../../i18n/translateToEnglish';
+import { RESERVE_TYPE_NAMES } from './reserveNames';
 
-export const RESERVE_TYPE_NAMES: Record<Reserve['kind'], string> = {
-  gas_storage: 'Gas storage',
-  oil_terminal: 'Oil terminal',
-  oil_stock: 'National oil stock',
-  coal_stock: 'National coal stock',
-};
-
-const TABLE_TITLES: Record<ReserveLayer, string> = {
-  gas: 'Gas storage sites',
-  oil: 'Oil stocks and terminals',
-  coal: 'Coal stocks',
+const TABLE_TITLES: Record<ReserveLayer, MessageDescriptor> = {
+  gas: msg`Gas storage sites`,
+  oil: msg`Oil stocks and terminals`,
+  coal: msg`Coal stocks`,
 };
 
 /** The reserves of one layer all have the same columns. */
 function getCells(reserve: Reserve): Record<string, CsvCell> {
-  const { name, country } = reserve;
+  const { country } = reserve;
+  const name = 'facility' in reserve ? reserve.facility.name : getEnglishAreaName(country);
   if (reserve.kind === 'gas_storage') {
     const { facility } = reserve;
     const fillPct = getFacilityFill([facility]);
     return {
-      name: facility.name,
+      name,
       country,
       operator: facility.operator,
       capacity: facility.capacity,
@@ -55,7 +56,7 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
   return {
     name,
     country,
-    type: RESERVE_TYPE_NAMES[reserve.kind],
+    type: translateToEnglish(RESERVE_TYPE_NAMES[reserve.kind]),
     thousandTonnes: oil?.thousandTonnes?.value ?? null,
     stockMonth: oil?.thousandTonnes?.period ?? null,
     emergencyDays: oil?.emergencyDays?.value ?? null,
@@ -70,12 +71,14 @@ export function tabulateReserves(
   layer: ReserveLayer,
   reserves: readonly Reserve[],
   search: string,
+  formatter: Formatter,
 ): DataTable {
+  const searchText = search.trim();
   const records = reserves.map(getCells);
   return {
-    title: TABLE_TITLES[layer],
-    areaName: search.trim() === '' ? 'Europe' : `Matching “${search.trim()}”`,
-    period: formatReservePeriod(reserves),
+    title: translate(TABLE_TITLES[layer]),
+    areaName: searchText === '' ? t`Europe` : t`Matching “${searchText}”`,
+    period: formatReservePeriod(reserves, formatter),
     columns: Object.keys(records[0] ?? {}),
     rows: records.map((record) => Object.values(record)),
     qualifiers: [],

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { useRef, useState, type ReactElement } from 'react';
 import type { FlowKind } from '../../../domain/flows/Flow';
 import { formatSourceNames } from '../../presenters/Common/attribution';
-import { formatFlowPeriod } from '../../presenters/Flows/flowFigures';
+import { formatFlowPeriod } from '../../presenters/Flows/flowPeriods';
 import { joinParts } from '../../i18n/joinParts';
 import { FlowLegend } from '../../components/molecules/Flows/FlowLegend';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
@@ -17,17 +18,23 @@ import { useDeviceTime } from '../../hooks/App/useDeviceTime';
 import { useFlowDay } from '../../hooks/Flows/useFlowDay';
 import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
 import { useMapMode } from '../../hooks/Map/useMapMode';
+import { useFormatter } from '../../hooks/App/useFormatter';
+import { getQualifierLabel } from '../../presenters/Common/qualifiers';
+import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
 
 export function FlowsScreen(): ReactElement {
   const [kind, setKind] = useState<FlowKind>('power');
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [selectedArea, setSelectedArea] = useLinkedArea();
   const { query, day } = useFlowDay(kind, chosenDate);
+  const mapSheetRef = useRef<MapSheetHandle>(null);
   const mode = useMapMode();
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
   const { sourceIds } = query;
 
   function selectArea(area: string | null): void {
+    if (area === null && mapSheetRef.current) return mapSheetRef.current.slideAway();
     if (area !== null) playSelectionHaptic();
     setSelectedArea(area);
   }
@@ -43,7 +50,7 @@ export function FlowsScreen(): ReactElement {
 
   return (
     <ScreenFrame
-      title="Flows"
+      title={t`Flows`}
       controls={
         <FlowControls
           kind={kind}
@@ -73,13 +80,14 @@ export function FlowsScreen(): ReactElement {
         mode={mode}
         legend={<FlowLegend kind={kind} />}
         caption={joinParts(
-          day && formatFlowPeriod(day, time),
-          day?.isPartial && 'partial',
+          day && formatFlowPeriod(day, nowMs, formatter),
+          day?.isPartial && getQualifierLabel('partial'),
           formatSourceNames(sourceIds),
         )}
       />
       {selectedArea !== null && (day !== null || query.isLoading) && (
         <BalanceSheet
+          ref={mapSheetRef}
           area={selectedArea}
           day={day}
           sourceIds={sourceIds}

@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { useRef, useState, type ReactElement } from 'react';
 import type { ReserveLayer } from '../../../domain/reserves/Reserve';
 import { formatSourceNames } from '../../presenters/Common/attribution';
 import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
 import { joinParts } from '../../i18n/joinParts';
-import { getAreaName } from '../../../domain/places/areas';
 import { ChipBar } from '../../components/molecules/Common/ChipBar';
-import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
 import { DataStatus } from '../../components/molecules/Map/DataStatus';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
 import { ReserveLegend } from '../../components/molecules/Reserves/ReserveLegend';
@@ -18,26 +17,24 @@ import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
 import { useMapMode } from '../../hooks/Map/useMapMode';
 import { useReserves } from '../../hooks/Reserves/useReserves';
 import { useReserveSelection } from '../../hooks/Reserves/useReserveSelection';
+import { useFormatter } from '../../hooks/App/useFormatter';
+import { getAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
+import { LAYER_MESSAGES } from '../../presenters/Reserves/layerMessages';
+import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
 
-const LAYER_OPTIONS: ChoiceOption<ReserveLayer>[] = [
-  { value: 'gas', title: 'Gas storage' },
-  { value: 'oil', title: 'Oil terminals' },
-  { value: 'coal', title: 'Coal' },
-];
-
-const LAYER_SUBJECTS: Record<ReserveLayer, string> = {
-  gas: 'gas storage sites',
-  oil: 'oil terminals and stocks',
-  coal: 'coal stocks',
-};
+const LAYERS: ReserveLayer[] = ['gas', 'oil', 'coal'];
 
 export function ReservesScreen(): ReactElement {
   const [layer, setLayer] = useState<ReserveLayer>('gas');
   const [linkedArea] = useLinkedArea();
   const data = useReserves(layer);
   const selection = useReserveSelection(data.reserves);
+  const mapSheetRef = useRef<MapSheetHandle>(null);
   const mode = useMapMode();
-  const subject = LAYER_SUBJECTS[layer];
+  const formatter = useFormatter();
+  const messages = LAYER_MESSAGES[layer];
+  const options = LAYERS.map((value) => ({ value, title: translate(LAYER_MESSAGES[value].title) }));
   const hasReserves = data.reserves.length > 0;
 
   function selectLayer(selectedLayer: ReserveLayer): void {
@@ -47,28 +44,28 @@ export function ReservesScreen(): ReactElement {
 
   const status = (
     <DataStatus
-      subject={subject}
+      loadingLabel={translate(messages.loading)}
+      subject={translate(messages.subject)}
       queries={data.queries}
-      emptyMessage={hasReserves ? null : `No ${subject} have been reported. Try again later.`}
+      emptyMessage={hasReserves ? null : translate(messages.empty)}
     />
   );
 
   return (
     <ScreenFrame
-      title="Reserves"
-      controls={
-        <ChipBar label="Layer" options={LAYER_OPTIONS} value={layer} onChange={selectLayer} />
-      }
+      title={t`Reserves`}
+      controls={<ChipBar label={t`Layer`} options={options} value={layer} onChange={selectLayer} />}
     >
       {/* The keys start the map or the list afresh when a link names another country. */}
       {mode.SceneMap ? (
         <ReserveMap
           key={linkedArea}
           SceneMap={mode.SceneMap}
-          label={`Map of ${subject} in Europe.`}
+          label={translate(messages.map)}
           reserves={data.reserves}
           selection={selection}
           initialArea={linkedArea}
+          onDismiss={() => mapSheetRef.current?.slideAway()}
         >
           {status}
         </ReserveMap>
@@ -89,9 +86,17 @@ export function ReservesScreen(): ReactElement {
       <MapFooter
         mode={mode}
         legend={<ReserveLegend layer={layer} />}
-        caption={joinParts(formatReservePeriod(data.reserves), formatSourceNames(data.sourceIds))}
+        caption={joinParts(
+          formatReservePeriod(data.reserves, formatter),
+          formatSourceNames(data.sourceIds),
+        )}
       />
-      <ReserveSheet selection={selection} data={data} isOverMap={mode.SceneMap !== null} />
+      <ReserveSheet
+        ref={mapSheetRef}
+        selection={selection}
+        data={data}
+        isOverMap={mode.SceneMap !== null}
+      />
     </ScreenFrame>
   );
 }

@@ -32,6 +32,8 @@ describe('listCoalStocks', () => {
         fuels: ['hard', 'brown'],
         stockEstimated: false,
         coverEstimated: false,
+        coverThousandTonnes: 600,
+        deliveriesThousandTonnesPerDay: 3.287671,
       },
     ]);
   });
@@ -62,7 +64,9 @@ describe('listCoalStocks', () => {
 
   it('leaves a fuel without deliveries out of the cover', () => {
     const readings = [...createReadings('hard', 120, 10), ...createReadings('brown', 900, null)];
-    expect(listCoalStocks(readings)).toMatchObject([{ thousandTonnes: 1020, daysCover: 365 }]);
+    expect(listCoalStocks(readings)).toMatchObject([
+      { thousandTonnes: 1020, coverThousandTonnes: 120, daysCover: 365 },
+    ]);
   });
 
   it('gives no cover from under twelve months of deliveries', () => {

@@ -1,5 +1,5 @@
 import {
-  formatEmergencyDays,
+  roundEmergencyDays,
   selectReportedOilStocks,
 } from '../../../../src/domain/reserves/oilStocks';
 
@@ -20,10 +20,10 @@ describe('selectReportedOilStocks', () => {
 });
 
 test.each([
-  [60.7, '60 days'],
-  [89.6, '89 days'],
-  [90, '90 days'],
-  [96.6, '97 days'],
-])('%p emergency days read %p', (days, expected) => {
-  expect(formatEmergencyDays(days)).toBe(expected);
+  [60.7, 60],
+  [89.6, 89],
+  [90, 90],
+  [96.6, 97],
+])('%p emergency days round to %p', (days, expected) => {
+  expect(roundEmergencyDays(days)).toBe(expected);
 });

@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { formatAmount, formatSignedAmount } from '../../../../domain/format/amounts';
 import type { FlowBalance } from '../../../../domain/flows/flowBalance';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
 import { layout } from '../../theme/layout';
 import { mapPalette } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   balance: FlowBalance;
@@ -16,17 +17,28 @@ interface Props {
 const MIN_WIDTH_FOR_UNITS = 370;
 
 export function BalanceTotals({ balance }: Props): ReactElement {
+  const { formatAmount, formatSignedAmount } = useFormatter();
   const { unit } = balance.day;
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_UNITS;
   const totals = [
-    { name: 'Imports', value: formatAmount(balance.imports), color: mapPalette.imports },
-    { name: 'Exports', value: formatAmount(balance.exports), color: mapPalette.exports },
-    { name: 'Net', value: formatSignedAmount(balance.net), color: palette.textStrong },
+    {
+      id: 'imports',
+      name: t`Imports`,
+      value: formatAmount(balance.imports),
+      color: mapPalette.imports,
+    },
+    {
+      id: 'exports',
+      name: t`Exports`,
+      value: formatAmount(balance.exports),
+      color: mapPalette.exports,
+    },
+    { id: 'net', name: t`Net`, value: formatSignedAmount(balance.net), color: palette.textStrong },
   ];
   return (
     <View style={layout.spreadRow}>
-      {totals.map(({ name, value, color }) => (
-        <View key={name} accessible testID={`total-${name}`}>
+      {totals.map(({ id, name, value, color }) => (
+        <View key={id} accessible testID={`total-${id}`}>
           <AppText variant="footnote">{isNarrow ? `${name}, ${unit}` : name}</AppText>
           {isNarrow ? (
             <AppText variant="heading" color={color}>

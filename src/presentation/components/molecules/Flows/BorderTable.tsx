@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatAmount, formatSignedAmount } from '../../../../domain/format/amounts';
-import { findArea, getAreaName, LNG_AREA } from '../../../../domain/places/areas';
+import { findArea, LNG_AREA } from '../../../../domain/places/areas';
 import type { BorderBalance } from '../../../../domain/flows/flowBalance';
 import { getLargestNet } from '../../../../domain/flows/flowTotals';
 import { AppText } from '../../atoms/Common/AppText';
@@ -11,6 +11,9 @@ import { NetBar } from '../../atoms/Flows/NetBar';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
   borders: readonly BorderBalance[];
@@ -26,11 +29,12 @@ function renderSymbol(neighbour: string): ReactNode {
 
 function getCoverageNote({ coverage, imports, exports }: BorderBalance): string | null {
   if (coverage === 'complete') return null;
-  return imports === null && exports === null ? 'not reported' : 'partial';
+  return imports === null && exports === null ? t`not reported` : getQualifierLabel('partial');
 }
 
 /** A row for each neighbour, with what came in, what went out and the net. */
 export function BorderTable({ borders }: Props): ReactElement {
+  const { formatAmount, formatSignedAmount } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const hasBars = width / fontScale >= MIN_WIDTH_FOR_BARS;
   // With large text, the three columns share the whole row.
@@ -42,14 +46,18 @@ export function BorderTable({ borders }: Props): ReactElement {
   function renderRow(border: BorderBalance): ReactElement {
     const name = getAreaName(border.neighbour);
     const note = getCoverageNote(border);
-    const [imports, exports] = [formatAmount(border.imports), formatAmount(border.exports)];
+    const [imported, exported] = [formatAmount(border.imports), formatAmount(border.exports)];
     const net = formatSignedAmount(border.net);
+    const label = t({
+      message: `${name}: in ${imported}, out ${exported}, net ${net}`,
+      comment: 'For screen readers: imports from and exports to one neighbour',
+    });
     return (
       <View
         key={border.neighbour}
         accessible
         role="listitem"
-        aria-label={`${name}: in ${imports}, out ${exports}, net ${net}${note ? `, ${note}` : ''}`}
+        aria-label={note ? `${label}, ${note}` : label}
         style={styles.row}
       >
         <View style={[layout.row, styles.neighbour]}>
@@ -70,10 +78,10 @@ export function BorderTable({ borders }: Props): ReactElement {
             </View>
           )}
           <AppText variant="label" color={palette.textSoft} style={cellStyle}>
-            {imports}
+            {imported}
           </AppText>
           <AppText variant="label" color={palette.textSoft} style={cellStyle}>
-            {exports}
+            {exported}
           </AppText>
           <AppText variant="control" style={netCellStyle}>
             {net}
@@ -86,15 +94,15 @@ export function BorderTable({ borders }: Props): ReactElement {
   return (
     <View>
       <View aria-hidden style={styles.cells}>
-        {['In', 'Out', 'Net'].map((heading) => (
-          <AppText
-            key={heading}
-            variant="footnote"
-            style={heading === 'Net' ? netCellStyle : cellStyle}
-          >
-            {heading}
-          </AppText>
-        ))}
+        <AppText variant="footnote" style={cellStyle}>
+          {t({ message: 'In', context: 'imports', comment: 'Column heading, at most 6 letters' })}
+        </AppText>
+        <AppText variant="footnote" style={cellStyle}>
+          {t({ message: 'Out', context: 'exports', comment: 'Column heading, at most 6 letters' })}
+        </AppText>
+        <AppText variant="footnote" style={netCellStyle}>
+          {t({ message: 'Net', comment: 'Imports minus exports, at most 7 letters' })}
+        </AppText>
       </View>
       <View role="list">{borders.map(renderRow)}</View>
     </View>

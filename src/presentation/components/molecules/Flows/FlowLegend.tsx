@@ -1,12 +1,15 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import type { FlowKind } from '../../../../domain/flows/Flow';
-import { formatAmount } from '../../../../domain/format/amounts';
 import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
 import { Icon } from '../../atoms/Common/Icon';
 import { lineColors, MISSING_LINE_DASH } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
 import { Legend } from '../Common/Legend';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { LNG_AREA } from '../../../../domain/places/areas';
 
 interface Props {
   kind: FlowKind;
@@ -31,6 +34,7 @@ function renderLineSample(width: number, tone: 'plain' | 'missing'): ReactElemen
 }
 
 export function FlowLegend({ kind }: Props): ReactElement {
+  const { formatAmount } = useFormatter();
   const largeFlow = WIDEST_FLOWS[kind];
   const smallFlow = largeFlow / 10;
   const entries = [
@@ -42,10 +46,13 @@ export function FlowLegend({ kind }: Props): ReactElement {
       symbol: renderLineSample(getLineWidth(kind, largeFlow), 'plain'),
       text: `${formatAmount(largeFlow)}+ ${kind === 'power' ? 'MW' : 'GWh/d'}`,
     },
-    { symbol: renderLineSample(2, 'missing'), text: 'No data' },
+    { symbol: renderLineSample(2, 'missing'), text: t`No data` },
   ];
   if (kind === 'gas') {
-    entries.push({ symbol: <Icon name="boat" size={12} color={palette.textMuted} />, text: 'LNG' });
+    entries.push({
+      symbol: <Icon name="boat" size={12} color={palette.textMuted} />,
+      text: getAreaName(LNG_AREA),
+    });
   }
   return <Legend isCompact entries={entries} />;
 }

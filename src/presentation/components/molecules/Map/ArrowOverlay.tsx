@@ -9,13 +9,11 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
-import { groupBy } from '../../../../domain/shared/groupBy';
-import { buildArrowTracks } from '../../../map/arrows';
+import { listArrows } from '../../../map/arrows';
 import type { SceneLine } from '../../../map/MapScene';
 import type { Size, Viewport } from '../../../map/viewport';
-import { ArrowPath } from '../../atoms/Map/ArrowPath';
-import { arrowColors } from '../../theme/mapPalette';
+import { FlowArrow } from '../../atoms/Map/FlowArrow';
+import { getArrowColor } from '../../theme/mapPalette';
 
 interface Props {
   lines: readonly SceneLine[];
@@ -41,21 +39,18 @@ export function ArrowOverlay({ lines, viewport, size }: Props): ReactElement {
     return () => cancelAnimation(progress);
   }, [isAnimated, progress]);
 
-  const paths = useMemo(
-    () =>
-      [...groupBy(lines, ({ tone }) => arrowColors[tone])].flatMap(([color, colorLines]) =>
-        color === null ? [] : { color, tracks: buildArrowTracks(colorLines, viewport) },
-      ),
-    [lines, viewport],
-  );
+  const arrows = useMemo(() => listArrows(lines, viewport, size), [lines, viewport, size]);
 
   return (
     <View testID="flow-arrows" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg {...size}>
-        {paths.map((path) => (
-          <ArrowPath key={path.color} {...path} progress={isAnimated ? progress : null} />
-        ))}
-      </Svg>
+      {arrows.map(({ line, track, isMoving }) => (
+        <FlowArrow
+          key={line.id}
+          track={track}
+          color={getArrowColor(line.tone)}
+          progress={isMoving && !isMotionReduced ? progress : null}
+        />
+      ))}
     </View>
   );
 }

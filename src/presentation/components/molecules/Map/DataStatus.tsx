@@ -7,8 +7,10 @@ import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { QueryFailure } from '../Card/QueryFailure';
+import { AnnouncedText } from '../../atoms/Common/AnnouncedText';
 
 interface Props {
+  loadingLabel: string;
   subject: string;
   queries: readonly QueryResult[];
   /** Says why there is nothing to show, or null if there is something. */
@@ -19,6 +21,7 @@ interface Props {
 
 /** The loading, failed or empty state of a map or its list. Nothing while all is well. */
 export function DataStatus({
+  loadingLabel,
   subject,
   queries,
   emptyMessage,
@@ -29,8 +32,8 @@ export function DataStatus({
   if (queries.some((query) => query.isLoading)) {
     return (
       <View style={[layout.row, styles.panel, styles.loading]}>
-        <ActivityIndicator aria-label={`Loading ${subject}`} color={palette.textSoft} />
-        <AppText variant="control" style={layout.shrink}>{`Loading ${subject}…`}</AppText>
+        <ActivityIndicator aria-label={loadingLabel} color={palette.textSoft} />
+        <AppText variant="control" style={layout.shrink}>{`${loadingLabel}…`}</AppText>
       </View>
     );
   }
@@ -45,9 +48,9 @@ export function DataStatus({
   if (emptyMessage === null) return null;
   return (
     <View style={[layout.centered, styles.panel]}>
-      <AppText variant="paragraph" aria-live="polite" style={layout.centeredText}>
+      <AnnouncedText variant="paragraph" style={layout.centeredText}>
         {emptyMessage}
-      </AppText>
+      </AnnouncedText>
       {emptyAction}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../../hooks/Navigation/useBottomInset';
@@ -31,8 +32,8 @@ export function MapFooter({ mode, legend, caption }: Props): ReactElement {
       {mode.toggleMode && (
         <ActionButton
           icon={isMapShown ? 'list' : 'map-outline'}
-          title={isMapShown ? 'List' : 'Map'}
-          label={isMapShown ? 'Show list' : 'Show map'}
+          title={isMapShown ? t`List` : t`Map`}
+          label={isMapShown ? t`Show list` : t`Show map`}
           onPress={mode.toggleMode}
         />
       )}

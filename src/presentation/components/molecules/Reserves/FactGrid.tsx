@@ -16,8 +16,8 @@ export function FactGrid({ facts }: Props): ReactElement {
   const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
   return (
     <View style={styles.grid}>
-      {facts.map(([label, value]) => (
-        <View key={label} accessible testID={`fact-${label}`} style={[styles.fact, { width }]}>
+      {facts.map(({ id, label, value }) => (
+        <View key={id} accessible testID={`fact-${id}`} style={[styles.fact, { width }]}>
           <AppText variant="footnote">{label}</AppText>
           <AppText variant="control">{value}</AppText>
         </View>

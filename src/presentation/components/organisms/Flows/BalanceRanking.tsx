@@ -1,9 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
-import { tabulateFlowRanking } from '../../../presenters/Flows/flowFigures';
-import { getBalanceStatus } from '../../../presenters/Flows/flowNotes';
-import { formatSignedAmount } from '../../../../domain/format/amounts';
-import { appendUnit } from '../../../i18n/numberFormatter';
-import { getAreaName } from '../../../../domain/places/areas';
+import { formatNetBalance } from '../../../presenters/Flows/flowFigures';
+import { findBalanceCaveat } from '../../../presenters/Flows/flowNotes';
 import { rankFlowBalances, type FlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
@@ -11,6 +9,11 @@ import { RowGroup } from '../../molecules/Common/RowGroup';
 import { BalanceRow } from '../../molecules/Flows/BalanceRow';
 import { ImageRows } from '../../molecules/Map/ImageRows';
 import { ListHeading } from '../Map/ListHeading';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { tabulateFlowRanking } from '../../../presenters/Flows/flowTables';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP } from '../../theme/metrics';
 
 interface Props {
   day: FlowDay;
@@ -20,10 +23,13 @@ interface Props {
 
 /** The map's data as a list, from the largest net importer to the largest net exporter. */
 export function BalanceRanking({ day, sourceIds, onSelect }: Props): ReactElement {
+  const formatter = useFormatter();
   const ownCode = useUserCountry().country.code;
   const ranking = useMemo(() => rankFlowBalances(day), [day]);
   const { ranked, unranked } = ranking;
   const balances = [...ranked, ...unranked];
+  const rankedCount = formatter.formatNumber(ranked.length);
+  const totalCount = formatter.formatNumber(balances.length);
 
   function renderRow(balance: FlowBalance, rank?: number): ReactElement {
     return (
@@ -38,32 +44,33 @@ export function BalanceRanking({ day, sourceIds, onSelect }: Props): ReactElemen
   }
 
   function renderImage(): ReactElement {
-    const rows = balances.map((balance) => {
-      const status = getBalanceStatus(balance);
-      return {
-        country: balance.area,
-        title: getAreaName(balance.area),
-        value: appendUnit(formatSignedAmount(balance.net), day.unit),
-        note: status === balance.verdict ? undefined : status,
-      };
-    });
+    const rows = balances.map((balance) => ({
+      country: balance.area,
+      title: getAreaName(balance.area),
+      value: formatNetBalance(balance, formatter),
+      note: findBalanceCaveat(balance),
+    }));
     return <ImageRows rows={rows} />;
   }
 
   return (
-    <>
+    <View style={styles.list}>
       <ListHeading
-        title={`Ranked by net imports · ${ranked.length} of ${balances.length}`}
+        title={t`Ranked by net imports · ${rankedCount} of ${totalCount}`}
         sourceIds={sourceIds}
-        getTable={() => tabulateFlowRanking(day, ranking)}
+        getTable={() => tabulateFlowRanking(day, ranking, formatter)}
         renderImage={renderImage}
       />
       {ranked.length > 0 && (
         <RowGroup>{ranked.map((balance, index) => renderRow(balance, index + 1))}</RowGroup>
       )}
       {unranked.length > 0 && (
-        <RowGroup title="Not ranked">{unranked.map((balance) => renderRow(balance))}</RowGroup>
+        <RowGroup title={t`Not ranked`}>{unranked.map((balance) => renderRow(balance))}</RowGroup>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: CARD_GAP },
+});

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { formatSourceNames } from '../../../presenters/Common/attribution';
-import { describeFlowBalance, formatFlowPeriod } from '../../../presenters/Flows/flowFigures';
+import { describeFlowBalance } from '../../../presenters/Flows/flowFigures';
 import { listBalanceNotes } from '../../../presenters/Flows/flowNotes';
 import { joinParts } from '../../../i18n/joinParts';
-import { getAreaName } from '../../../../domain/places/areas';
 import { getFlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
@@ -17,8 +17,13 @@ import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { DetailSheet } from '../Map/DetailSheet';
 import { ExplainButton } from '../Sheet/ExplainButton';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getAreaName } from '../../../i18n/placeNames';
+import { formatFlowPeriod } from '../../../presenters/Flows/flowPeriods';
+import type { MapSheetHandle } from '../Map/MapSheet';
 
 interface Props {
+  ref: Ref<MapSheetHandle>;
   area: string;
   /** Null while it loads. The sheet stays open, so that the user can step through the days. */
   day: FlowDay | null;
@@ -29,9 +34,10 @@ interface Props {
 
 /** One country's imports, exports and net balance, in total and by neighbour. */
 export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): ReactElement {
-  const time = useDeviceTime();
+  const { nowMs } = useDeviceTime();
+  const formatter = useFormatter();
   const balance = day && getFlowBalance(day, area);
-  const figure = balance && describeFlowBalance(balance);
+  const figure = balance && describeFlowBalance(balance, formatter);
   return (
     <DetailSheet
       {...sheetProps}
@@ -44,9 +50,18 @@ export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): Re
           <BalanceTotals balance={balance} />
           <View style={layout.row}>
             <AppText variant="footnote" style={layout.fill}>
-              {joinParts(formatFlowPeriod(balance.day, time), formatSourceNames(sourceIds))}
+              {joinParts(
+                formatFlowPeriod(balance.day, nowMs, formatter),
+                formatSourceNames(sourceIds),
+              )}
             </AppText>
-            {figure && <ExplainButton figure={figure} sourceIds={sourceIds} />}
+            {figure && (
+              <ExplainButton
+                subject={figure.title}
+                getFigure={() => figure}
+                sourceIds={sourceIds}
+              />
+            )}
           </View>
           {listBalanceNotes(balance).map((note) => (
             <AppText key={note} variant="label" color={palette.amber}>
@@ -56,7 +71,7 @@ export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): Re
           {balance.borders.length > 0 && <BorderTable borders={balance.borders} />}
         </>
       ) : (
-        <Skeleton label="Loading balance" height={280} />
+        <Skeleton label={t`Loading balance`} height={280} />
       )}
     </DetailSheet>
   );

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatDate } from '../../../../domain/format/times';
 import { getFlowDateRange } from '../../../../domain/flows/flowDay';
 import { addDays } from '../../../../domain/time/calendar';
 import { playSelectionHaptic } from '../../../haptics';
@@ -11,6 +11,10 @@ import { Touchable } from '../../atoms/Common/Touchable';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { DatePickerSheet } from './DatePickerSheet';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useSheet } from '../../../hooks/App/useSheet';
+import { layout } from '../../theme/layout';
+import { getRelativeDay } from '../../../../domain/time/relativeDay';
 
 interface Props {
   /** Null until the server has said which day is the latest complete one. */
@@ -25,52 +29,55 @@ const TITLE_WIDTHS = { withWeekday: 88, withoutWeekday: 52 };
 
 /** The day that is shown, with previous, next and a calendar. */
 export function DateStepper({ date, onChange }: Props): ReactElement {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dateRange = getFlowDateRange(useDeviceTime().nowMs);
+  const picker = useSheet();
+  const { formatDate } = useFormatter();
+  const time = useDeviceTime();
+  const dateRange = getFlowDateRange(time.nowMs);
+  const today = getRelativeDay(dateRange.to, time) === 'today' ? dateRange.to : null;
   const { width, fontScale } = useWindowDimensions();
   const hasWeekday = width / fontScale >= MIN_WIDTH_FOR_WEEKDAY;
   const titleWidth = hasWeekday ? TITLE_WIDTHS.withWeekday : TITLE_WIDTHS.withoutWeekday;
   const baseDate = date ?? dateRange.to;
 
   function getTitle(): string {
-    if (date === null) return 'Latest';
-    return date === dateRange.to ? 'Today' : formatDate(date, hasWeekday ? 'ddd D MMM' : 'D MMM');
+    if (date === null)
+      return t({ message: 'Latest', comment: 'The newest day with data; keep it short' });
+    return date === today ? t`Today` : formatDate(date, hasWeekday ? 'weekdayDay' : 'shortDay');
   }
 
   function selectDate(selectedDate: string): void {
     playSelectionHaptic();
-    setIsPickerOpen(false);
     // The day after an old cached one can lie before the range.
     onChange(selectedDate < dateRange.from ? dateRange.from : selectedDate);
   }
 
+  const day = getTitle();
   return (
     <View style={[styles.stepper, { flexBasis: 2 * MIN_TOUCH_SIZE + titleWidth * fontScale }]}>
       <IconButton
         icon="chevron-back"
-        label="Previous day"
+        label={t`Previous day`}
         isDisabled={baseDate <= dateRange.from}
         onPress={() => selectDate(addDays(baseDate, -1))}
       />
-      <Touchable
-        label={`Day: ${getTitle()}`}
-        style={styles.title}
-        onPress={() => setIsPickerOpen(true)}
-      >
-        <AppText variant="control">{getTitle()}</AppText>
+      <Touchable label={t`Day: ${day}`} style={styles.title} onPress={picker.openSheet}>
+        <AppText variant="control" style={layout.centeredText}>
+          {day}
+        </AppText>
       </Touchable>
       <IconButton
         icon="chevron-forward"
-        label="Next day"
+        label={t`Next day`}
         isDisabled={baseDate >= dateRange.to}
         onPress={() => selectDate(addDays(baseDate, 1))}
       />
-      {isPickerOpen && (
+      {picker.isOpen && (
         <DatePickerSheet
           dateRange={dateRange}
+          today={today}
           value={date}
           onSelect={selectDate}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={picker.closeSheet}
         />
       )}
     </View>
@@ -84,5 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: palette.band,
   },
-  title: { flexGrow: 1, alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FlowKind } from '../../../../domain/flows/Flow';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
 import { DateStepper } from './DateStepper';
+import { sum } from 'd3-array';
 
 interface Props {
   kind: FlowKind;
@@ -12,24 +14,25 @@ interface Props {
   onDateChange(date: string): void;
 }
 
-const KIND_OPTIONS: ChoiceOption<FlowKind>[] = [
-  { value: 'power', title: 'Electricity' },
-  { value: 'gas', title: 'Gas', label: 'Gas flows' },
-];
-
-const KIND_CONTROL_WIDTH = 138;
+/** Per character of the options' titles, with their padding. Longer titles wrap the stepper. */
+const KIND_WIDTH_PER_CHARACTER = 9.85;
 
 export function FlowControls({ kind, date, onKindChange, onDateChange }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const options: ChoiceOption<FlowKind>[] = [
+    { value: 'power', title: t`Electricity` },
+    { value: 'gas', title: t`Gas`, label: t`Gas flows` },
+  ];
+  const kindsWidth = KIND_WIDTH_PER_CHARACTER * sum(options, ({ title }) => title.length);
 
   return (
     <View style={styles.controls}>
       <SegmentedControl
-        label="Kind of flow"
-        options={KIND_OPTIONS}
+        label={t`Kind of flow`}
+        options={options}
         value={kind}
         onChange={onKindChange}
-        style={[styles.kinds, { flexBasis: KIND_CONTROL_WIDTH * Math.max(fontScale, 1) }]}
+        style={[styles.kinds, { flexBasis: kindsWidth * Math.max(fontScale, 1) }]}
       />
       <DateStepper date={date} onChange={onDateChange} />
     </View>

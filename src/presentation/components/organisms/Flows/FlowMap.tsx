@@ -1,6 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import type { Flow, FlowKind } from '../../../../domain/flows/Flow';
-import { FLOW_KIND_NAMES } from '../../../presenters/Flows/flowFigures';
 import { findArea } from '../../../../domain/places/areas';
 import { buildFlowScene } from '../../../map/flowScene';
 import type { SceneMapComponent } from '../../../map/SceneMap';
@@ -39,7 +39,11 @@ export function FlowMap({
   return (
     <MapCanvas
       {...canvasProps}
-      label={`Map of ${FLOW_KIND_NAMES[kind]} flows across Europe’s borders.`}
+      label={
+        kind === 'power'
+          ? t`Map of electricity flows across Europe’s borders.`
+          : t`Map of gas flows across Europe’s borders.`
+      }
       buildScene={buildScene}
       focus={focus}
       onPress={({ targetIds, area }) => onSelect(targetIds[0] ?? area)}

@@ -7,6 +7,6 @@ interface Props extends MapSheetProps {
 }
 
 /** The details of a selection. Over a list the sheet is modal, so a screen reader moves into it. */
-export function DetailSheet({ isOverMap, ...sheetProps }: Props): ReactElement {
-  return isOverMap ? <MapSheet {...sheetProps} /> : <Sheet {...sheetProps} />;
+export function DetailSheet({ ref, isOverMap, ...sheetProps }: Props): ReactElement {
+  return isOverMap ? <MapSheet ref={ref} {...sheetProps} /> : <Sheet {...sheetProps} />;
 }

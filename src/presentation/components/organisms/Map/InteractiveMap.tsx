@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +43,7 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={`${label} The list has the same data.`}
+        aria-label={[label, t`The list has the same data.`].join(' ')}
         style={styles.map}
       >
         <SceneMap

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
@@ -16,7 +17,10 @@ export function ListHeading({ title, ...exportProps }: Props): ReactElement {
       <AppText role="heading" variant="bodyStrong" style={layout.fill}>
         {title}
       </AppText>
-      <ExportButton subject="list" {...exportProps} />
+      <ExportButton
+        subject={t({ message: 'list', comment: 'Names what Share exports' })}
+        {...exportProps}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Reserve } from '../../../../domain/reserves/Reserve';
@@ -17,6 +18,7 @@ import { layout } from '../../theme/layout';
 import { mapPalette } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
 import { ExplainButton } from '../Sheet/ExplainButton';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   reserve: Reserve;
@@ -26,20 +28,28 @@ interface Props {
 /** The body of the Facility Detail sheet, and of a country's oil or coal sheet. */
 export function ReserveDetail({ reserve, data }: Props): ReactElement {
   const { nowMs } = useDeviceTime();
-  const { figures, facts, note } = getReserveDetails(reserve);
+  const formatter = useFormatter();
+  const { figures, facts, note } = getReserveDetails(reserve, formatter);
   const isSite = 'facility' in reserve;
   const sourceIds = isSite ? data.sourceIds : data.figureSourceIds;
+  const sources = formatSourceNames(sourceIds);
   const fillPct = reserve.kind === 'gas_storage' ? getFacilityFill([reserve.facility]) : null;
   return (
     <>
-      {figures.map(([label, figure]) => (
-        <View key={label} testID={`figure-${label}`} style={layout.row}>
+      {figures.map(({ id, label, figure }) => (
+        <View key={id} testID={`figure-${id}`} style={layout.row}>
           <View accessible style={[layout.fill, layout.tightStack]}>
             <AppText variant="footnote">{joinParts(label, figure?.period)}</AppText>
             <AppText variant="heading">{figure?.headline ?? MISSING}</AppText>
             <QualifierTags qualifiers={figure?.qualifiers ?? []} />
           </View>
-          {figure && <ExplainButton figure={figure} sourceIds={data.figureSourceIds} />}
+          {figure && (
+            <ExplainButton
+              subject={figure.title}
+              getFigure={() => figure}
+              sourceIds={data.figureSourceIds}
+            />
+          )}
         </View>
       ))}
       {fillPct !== null && <MeterBar fraction={fillPct / 100} height={8} color={mapPalette.gas} />}
@@ -52,8 +62,8 @@ export function ReserveDetail({ reserve, data }: Props): ReactElement {
       {isSite && <FactGrid facts={facts} />}
       <AppText variant="footnote">
         {joinParts(
-          isSite && 'Position is approximate',
-          sourceIds.length > 0 && `Source: ${formatSourceNames(sourceIds)}`,
+          isSite && t`Position is approximate`,
+          sourceIds.length > 0 && t`Source: ${sources}`,
         )}
       </AppText>
     </>

@@ -1,10 +1,11 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import type { Reserve, ReserveLayer } from '../../../../domain/reserves/Reserve';
 import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
 import { tabulateReserves } from '../../../presenters/Reserves/reserveTables';
 import { matchesSearch } from '../../../../domain/shared/textSearch';
 import { groupBy } from '../../../../domain/shared/groupBy';
-import { getAreaName } from '../../../../domain/places/areas';
 import type { LayerData } from '../../../hooks/Reserves/useReserves';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
@@ -14,6 +15,13 @@ import { SearchField } from '../../molecules/Common/SearchField';
 import { ImageRows } from '../../molecules/Map/ImageRows';
 import { ReserveRow } from '../../molecules/Reserves/ReserveRow';
 import { ListHeading } from '../Map/ListHeading';
+import { translate } from '../../../i18n/translate';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { getReserveName } from '../../../presenters/Reserves/reserveNames';
+import type { Formatter } from '../../../i18n/Formatter';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP } from '../../theme/metrics';
+import { listAreaSearchFields } from '../../../presenters/Common/areaSearch';
 
 interface Props {
   layer: ReserveLayer;
@@ -26,28 +34,30 @@ interface Props {
 const INITIAL_ROW_COUNT = 30;
 const MAX_IMAGE_ROW_COUNT = 27;
 
-const GROUP_TITLES: Record<Reserve['kind'], string> = {
-  gas_storage: 'Sites, largest first',
-  oil_stock: 'National stocks, thousand tonnes',
-  oil_terminal: 'Terminals',
-  coal_stock: 'National stocks, thousand tonnes',
+const GROUP_TITLES: Record<Reserve['kind'], MessageDescriptor> = {
+  gas_storage: msg`Sites, largest first`,
+  oil_stock: msg`National stocks, thousand tonnes`,
+  oil_terminal: msg`Terminals`,
+  coal_stock: msg`National stocks, thousand tonnes`,
 };
 
 function listSearchFields(reserve: Reserve): (string | null)[] {
   const facility = 'facility' in reserve ? [reserve.facility.name, reserve.facility.operator] : [];
-  return [getAreaName(reserve.country), ...facility];
+  return [...listAreaSearchFields(reserve.country), ...facility];
 }
 
-function renderImage(reserves: readonly Reserve[]): ReactElement {
+function renderImage(reserves: readonly Reserve[], formatter: Formatter): ReactElement {
   const rows = reserves.slice(0, MAX_IMAGE_ROW_COUNT).map((reserve) => {
-    const { value, detail } = summarizeReserve(reserve);
-    return { country: reserve.country, title: reserve.name, value, note: detail };
+    const { value, detail } = summarizeReserve(reserve, formatter);
+    return { country: reserve.country, title: getReserveName(reserve), value, note: detail };
   });
+  const shownCount = formatter.formatNumber(rows.length);
+  const totalCount = formatter.formatNumber(reserves.length);
   return (
     <>
       <ImageRows rows={rows} />
       {rows.length < reserves.length && (
-        <AppText variant="footnote">{`The first ${rows.length} of ${reserves.length}`}</AppText>
+        <AppText variant="footnote">{t`The first ${shownCount} of ${totalCount}`}</AppText>
       )}
     </>
   );
@@ -55,27 +65,35 @@ function renderImage(reserves: readonly Reserve[]): ReactElement {
 
 /** The map's data as a searchable list. An export holds what the search matches. */
 export function ReserveList({ layer, data, initialSearch, onSelect }: Props): ReactElement {
+  const formatter = useFormatter();
   const [search, setSearch] = useState(initialSearch);
   const [isExpanded, setIsExpanded] = useState(false);
   const matches = data.reserves.filter((reserve) =>
     matchesSearch(search, listSearchFields(reserve)),
   );
   const visibleMatches = isExpanded ? matches : matches.slice(0, INITIAL_ROW_COUNT);
+  const shownCount = formatter.formatNumber(visibleMatches.length);
+  const matchCount = formatter.formatNumber(matches.length);
+  const totalCount = formatter.formatNumber(data.reserves.length);
   return (
-    <>
-      <SearchField label="Search reserves" value={search} onChangeText={setSearch} />
+    <View style={styles.list}>
+      <SearchField label={t`Search reserves`} value={search} onChangeText={setSearch} />
       {matches.length === 0 ? (
-        <EmptyState icon="search" title="No match" detail="Try a name, an operator or a country." />
+        <EmptyState
+          icon="search"
+          title={t`No match`}
+          detail={t`Try a name, an operator or a country.`}
+        />
       ) : (
         <>
           <ListHeading
-            title={`Showing ${visibleMatches.length} of ${data.reserves.length}`}
+            title={t`Showing ${shownCount} of ${totalCount}`}
             sourceIds={data.sourceIds}
-            getTable={() => tabulateReserves(layer, matches, search)}
-            renderImage={() => renderImage(matches)}
+            getTable={() => tabulateReserves(layer, matches, search, formatter)}
+            renderImage={() => renderImage(matches, formatter)}
           />
           {[...groupBy(visibleMatches, ({ kind }) => kind)].map(([kind, reserves]) => (
-            <RowGroup key={kind} title={GROUP_TITLES[kind]}>
+            <RowGroup key={kind} title={translate(GROUP_TITLES[kind])}>
               {reserves.map((reserve) => (
                 <ReserveRow key={reserve.id} reserve={reserve} onSelect={onSelect} />
               ))}
@@ -84,8 +102,12 @@ export function ReserveList({ layer, data, initialSearch, onSelect }: Props): Re
         </>
       )}
       {visibleMatches.length < matches.length && (
-        <ActionButton title={`Show all ${matches.length}`} onPress={() => setIsExpanded(true)} />
+        <ActionButton title={t`Show all ${matchCount}`} onPress={() => setIsExpanded(true)} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: CARD_GAP },
+});

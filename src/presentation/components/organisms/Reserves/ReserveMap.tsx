@@ -16,6 +16,8 @@ interface Props {
   selection: ReserveSelection;
   /** The country that the map opens on. */
   initialArea: string | null;
+  /** Called for a press that hits no reserve. */
+  onDismiss(): void;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function ReserveMap({
   reserves,
   selection,
   initialArea,
+  onDismiss,
   ...canvasProps
 }: Props): ReactElement {
   const [lastFocus, setLastFocus] = useState(() => getMainlandFocus(initialArea));
@@ -44,8 +47,8 @@ export function ReserveMap({
     // A national stock's id is its country's code, so a press on the land selects it too.
     const pressedIds = targetIds.length > 0 ? targetIds : [pressedArea];
     const members = reserves.filter((reserve) => pressedIds.includes(reserve.id));
+    if (members.length === 0) return onDismiss();
     selection.selectMembers(members.map((member) => member.id));
-    if (members.length === 0) return;
     setLastFocus({
       positions: members.map((member) => member.position),
       movement: members.length > 1 ? 'zoom' : 'pan',

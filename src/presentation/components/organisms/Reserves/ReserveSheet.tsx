@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { plural } from '@lingui/core/macro';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Reserve } from '../../../../domain/reserves/Reserve';
 import type { LayerData } from '../../../hooks/Reserves/useReserves';
@@ -9,29 +10,49 @@ import { ReserveRow } from '../../molecules/Reserves/ReserveRow';
 import { spacing } from '../../theme/metrics';
 import { DetailSheet } from '../Map/DetailSheet';
 import { ReserveDetail } from './ReserveDetail';
+import { getReserveName } from '../../../presenters/Reserves/reserveNames';
+import type { MapSheetHandle } from '../Map/MapSheet';
 
 interface Props {
+  ref: Ref<MapSheetHandle>;
   selection: ReserveSelection;
   data: LayerData;
   isOverMap: boolean;
 }
 
-const PLURAL_NAMES: Record<Reserve['kind'], string> = {
-  gas_storage: 'storage sites',
-  oil_terminal: 'oil terminals',
-  oil_stock: 'countries',
-  coal_stock: 'countries',
-};
+/** The title of a cluster, and that of the button that returns to it. */
+function describeCluster(
+  kind: Reserve['kind'],
+  count: number,
+): { title: string; backTitle: string } {
+  switch (kind) {
+    case 'gas_storage':
+      return {
+        title: plural(count, { one: '# storage site', other: '# storage sites' }),
+        backTitle: plural(count, { one: 'The # storage site', other: 'All # storage sites' }),
+      };
+    case 'oil_terminal':
+      return {
+        title: plural(count, { one: '# oil terminal', other: '# oil terminals' }),
+        backTitle: plural(count, { one: 'The # oil terminal', other: 'All # oil terminals' }),
+      };
+    default:
+      return {
+        title: plural(count, { one: '# country', other: '# countries' }),
+        backTitle: plural(count, { one: 'The # country', other: 'All # countries' }),
+      };
+  }
+}
 
 /** One reserve's details. A cluster lists its members first, so each can be reached at any zoom. */
-export function ReserveSheet({ selection, data, isOverMap }: Props): ReactElement | null {
+export function ReserveSheet({ selection, data, ...sheetProps }: Props): ReactElement | null {
   const { members, opened, openMember, selectMembers } = selection;
   if (!members[0]) return null;
-  const clusterTitle = `${members.length} ${PLURAL_NAMES[members[0].kind]}`;
+  const cluster = describeCluster(members[0].kind, members.length);
   return (
     <DetailSheet
-      isOverMap={isOverMap}
-      title={opened?.name ?? clusterTitle}
+      {...sheetProps}
+      title={opened ? getReserveName(opened) : cluster.title}
       flagCode={opened?.country}
       onClose={() => selectMembers([])}
     >
@@ -49,7 +70,7 @@ export function ReserveSheet({ selection, data, isOverMap }: Props): ReactElemen
       {opened && members.length > 1 && (
         <ActionButton
           icon="chevron-back"
-          title={`All ${clusterTitle}`}
+          title={cluster.backTitle}
           onPress={() => openMember(null)}
         />
       )}

@@ -1,7 +1,6 @@
 import type { Flow } from '../../../../../src/domain/flows/Flow';
 import { formatQuote } from '../../../../../src/presentation/presenters/Common/attribution';
 import { describeFlowBalance } from '../../../../../src/presentation/presenters/Flows/flowFigures';
-import { formatAmount } from '../../../../../src/domain/format/amounts';
 import { getFlowBalance } from '../../../../../src/domain/flows/flowBalance';
 import { getFlowDay } from '../../../../../src/domain/flows/flowDay';
 import { NOW } from '../../../../app/support/fixtures';
@@ -10,9 +9,10 @@ import {
   buildGasFlow,
   buildPowerFlow,
 } from '../../../../app/support/mapFixtures';
+import { formatter } from '../../../../support/englishFormatter';
 
 const getFigure = (flows: Flow[], area: string) =>
-  describeFlowBalance(getFlowBalance(getFlowDay(flows, Date.parse(NOW))!, area));
+  describeFlowBalance(getFlowBalance(getFlowDay(flows, Date.parse(NOW))!, area), formatter);
 const getQuote = (flows: Flow[], area: string) =>
   formatQuote(getFigure(flows, area)!, { sourceIds: [] });
 
@@ -36,7 +36,7 @@ test('the sentence of a partial balance says so and has no verdict', () => {
   const flows = [buildGasFlow('BG', 'RO', 87), buildGasFlow('MD', 'RO', null)];
 
   expect(getQuote(flows, 'RO')).toBe(
-    'On gas day 5 January 2027, Romania imported 87 GWh/d of gas and exported 0 GWh/d (partial). Source: Wattvane.',
+    'Romania, gas day 5 January 2027: gas imports were 87 GWh/d and exports 0 GWh/d (partial). Source: Wattvane.',
   );
 });
 
@@ -44,6 +44,12 @@ test("today's sentence reads so far", () => {
   expect(getQuote(buildFrenchGermanFlows({ date: '2027-01-07' }), 'FR')).toContain(
     'a net exporter of 1,500 MW (so far)',
   );
+});
+
+test("today's sentence names its cut-off", () => {
+  const flows = buildFrenchGermanFlows({ date: '2027-01-07', until: '2027-01-07T13:00:00.000Z' });
+
+  expect(getQuote(flows, 'FR')).toMatch(/^France, 7 January 2027, 00:00–14:00 CET: /);
 });
 
 test("Spain's power sentence leaves out Morocco", () => {
@@ -60,5 +66,5 @@ test.each([
   [0, '0'],
   [null, '–'],
 ])('the amount %p reads %s', (value, expected) => {
-  expect(formatAmount(value)).toBe(expected);
+  expect(formatter.formatAmount(value)).toBe(expected);
 });

@@ -1,10 +1,11 @@
-import { formatQuote } from '../../../../src/presentation/presenters/Common/attribution';
-import { getReserveDetails } from '../../../../src/presentation/presenters/Reserves/reserveDetails';
-import { describeCoalStock } from '../../../../src/presentation/presenters/Reserves/reserveFigures';
-import { summarizeReserve } from '../../../../src/presentation/presenters/Reserves/reserveSummary';
-import { tabulateReserves } from '../../../../src/presentation/presenters/Reserves/reserveTables';
-import { listCoalReserves, listOilReserves } from '../../../../src/domain/reserves/reserves';
-import { buildCoalStock, buildOilStocks } from '../../../app/support/mapFixtures';
+import { formatQuote } from '../../../../../src/presentation/presenters/Common/attribution';
+import { getReserveDetails } from '../../../../../src/presentation/presenters/Reserves/reserveDetails';
+import { describeCoalStock } from '../../../../../src/presentation/presenters/Reserves/coalFigures';
+import { summarizeReserve } from '../../../../../src/presentation/presenters/Reserves/reserveSummary';
+import { tabulateReserves } from '../../../../../src/presentation/presenters/Reserves/reserveTables';
+import { listCoalReserves, listOilReserves } from '../../../../../src/domain/reserves/reserves';
+import { buildCoalStock, buildOilStocks } from '../../../../app/support/mapFixtures';
+import { formatter } from '../../../../support/englishFormatter';
 
 const ESTIMATED_STOCK = { stockEstimated: true, coverEstimated: false };
 const ESTIMATED_COVER = { stockEstimated: false, coverEstimated: true };
@@ -33,17 +34,17 @@ describe.each(['coal', 'oil'] as const)('%s', (layer) => {
     const reserve = buildReserve(layer, flags);
 
     test('the list row marks that measure alone', () => {
-      expect(summarizeReserve(reserve).detail).toMatch(expectedDetail);
+      expect(summarizeReserve(reserve, formatter).detail).toMatch(expectedDetail);
     });
 
     test('the sheet qualifies that figure alone', () => {
-      const { figures } = getReserveDetails(reserve);
+      const { figures } = getReserveDetails(reserve, formatter);
 
-      expect(figures.map(([, figure]) => figure?.qualifiers)).toEqual(expectedQualifiers);
+      expect(figures.map(({ figure }) => figure?.qualifiers)).toEqual(expectedQualifiers);
     });
 
     test('the table has a flag for each measure', () => {
-      const { columns, rows } = tabulateReserves(layer, [reserve], '');
+      const { columns, rows } = tabulateReserves(layer, [reserve], '', formatter);
 
       expect(rows[0]?.[columns.indexOf('stockEstimate')]).toBe(flags.stockEstimated);
       expect(rows[0]?.[columns.indexOf('coverEstimate')]).toBe(flags.coverEstimated);
@@ -64,9 +65,9 @@ test("an older month's flag does not qualify the newest oil stock", () => {
 });
 
 test('the shared sentence says that a stock is an estimate', () => {
-  const figure = describeCoalStock(buildCoalStock(ESTIMATED_STOCK));
+  const figure = describeCoalStock(buildCoalStock(ESTIMATED_STOCK), formatter);
 
   expect(formatQuote(figure!, { sourceIds: ['eurostat'] })).toBe(
-    'At the end of October 2026, Poland held 11,697 thousand tonnes of coal (estimate). Source: Eurostat, via Wattvane.',
+    'Poland, October 2026: the country held 11,697 thousand tonnes of coal at the end of the month (estimate). Source: Eurostat, via Wattvane.',
   );
 });
