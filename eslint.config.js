@@ -71,19 +71,20 @@ module.exports = defineConfig([
         'error',
         {
           ignore: [
-            // Codes, keys and icon names: one token that starts in lower case.
-            '^[a-z/:-][\\w/:.-]*$',
+            // Codes, keys, file extensions and icon names: one token that starts in lower case.
+            '^[a-z/:.-][\\w/:.-]*$',
             // Unit symbols, which every language shares.
             '^[^a-zA-Z]*(([kMGT]Wh?|[KM]B|CSV|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
           ],
           ignoreNames: [
             'name',
+            'path',
             'pattern',
             'testID',
             'columns',
             'initialRouteName',
             {
-              regex: { pattern: '^CSV_|^APP_NAME$|^PRESCRIBED_CREDITS$|^SEARCH_ALIASES$|_CODES?$' },
+              regex: { pattern: '^CSV_|^APP_NAME$|_CODES?$' },
             },
           ],
           ignoreFunctions: ['Error', 'openScreen', 'navigation.*', 'StyleSheet.create'],

@@ -16,7 +16,8 @@ const CSV_QUALIFIERS: Record<Qualifier, string> = {
   partial: 'partial',
   incomplete: 'incomplete',
   running: 'so far',
-};
+  preliminary: 'preliminary',
+} as const;
 
 /** "partial; so far", in every language. */
 export function formatCsvQualifiers(qualifiers: readonly Qualifier[]): string {

@@ -45,7 +45,7 @@ const PRESCRIBED_CREDITS: { provider: ProviderId; dataset: DatasetId; names: str
   {
     provider: 'energy-charts',
     dataset: 'prices',
-    names: ['Bundesnetzagentur | SMARD.de', 'Energy-Charts'],
+    names: ['Bundesnetzagentur | SMARD.de', 'Energy-Charts'] as const,
   },
 ];
 
