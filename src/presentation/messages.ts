@@ -51,9 +51,3 @@ export function getPinLimitMessage(): string {
     other: 'You have reached the limit of # pinned countries.',
   });
 }
-
-export const OFFLINE_EMPTY_MESSAGE = 'No data yet, connect to load';
-export const SOURCE_UNAVAILABLE_MESSAGE = 'Source unavailable';
-export const WITHHELD_PRICE_MESSAGE =
-  'The exchange price for this zone is not licensed for publication.';
-export const PIN_LIMIT_MESSAGE = `You have reached the limit of ${MAX_PINNED_COUNTRIES} pinned countries.`;

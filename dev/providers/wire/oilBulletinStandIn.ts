@@ -12,6 +12,7 @@ import { roundTo } from '../model/math';
 import type { SampleContext } from '../model/SampleContext';
 import { createTokenBucketLimiter } from './rateLimits';
 import { createReply, InvalidRequestError, type StandInProvider } from './StandInProvider';
+import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 
 const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const HISTORY_WEEK_COUNT = 6 * 52;
@@ -40,7 +41,7 @@ function buildPriceCells({ petrolEurPerL, dieselEurPerL }: SampleFuelPrices): Ce
 function buildLatestWorkbook({ seed, nowMs }: SampleContext): Promise<Buffer> {
   const weekDate = getNewestBulletinDate(nowMs);
   const areas = [
-    ...EU_COUNTRIES,
+    ...EU_COUNTRIES.map(({ code }) => ({ code, name: getProviderCountryName(code) })),
     { code: EU_AREA, name: 'CE/EC/EG EUR27_2020 (IV)\nWeighted average' },
     { code: EURO_AREA, name: 'CE/EC/EG Euro Area 20 (V)\nWeighted average' },
   ];

@@ -7,13 +7,11 @@ export interface Coordinates {
 
 export interface BiddingZone {
   code: string;
-  name: string;
 }
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
   code: string;
-  name: string;
   isEU: boolean;
   /** The default zone's code, or null where there is no day-ahead market. */
   biddingZone: string | null;

@@ -1,71 +1,61 @@
 import type { Country } from './Country';
 
-type CountryRow = Pick<Country, 'code' | 'name' | 'centroid'> &
-  Partial<Omit<Country, 'biddingZone'>>;
+type CountryRow = Pick<Country, 'code' | 'centroid'> & Partial<Omit<Country, 'biddingZone'>>;
 
 /** A row states only how a country differs from the defaults in `applyDefaults`. */
 const COUNTRY_ROWS: CountryRow[] = [
-  { code: 'AT', name: 'Austria', centroid: { lat: 47.6, lon: 14.1 } },
-  { code: 'BE', name: 'Belgium', centroid: { lat: 50.65, lon: 4.6 } },
-  { code: 'BG', name: 'Bulgaria', centroid: { lat: 42.75, lon: 25.2 } },
-  { code: 'HR', name: 'Croatia', centroid: { lat: 45.5, lon: 16.2 } },
-  { code: 'CY', name: 'Cyprus', centroid: { lat: 35.05, lon: 33.2 }, hasStorage: false, zones: [] },
-  { code: 'CZ', name: 'Czechia', centroid: { lat: 49.75, lon: 15.3 } },
+  { code: 'AT', centroid: { lat: 47.6, lon: 14.1 } },
+  { code: 'BE', centroid: { lat: 50.65, lon: 4.6 } },
+  { code: 'BG', centroid: { lat: 42.75, lon: 25.2 } },
+  { code: 'HR', centroid: { lat: 45.5, lon: 16.2 } },
+  { code: 'CY', centroid: { lat: 35.05, lon: 33.2 }, hasStorage: false, zones: [] },
+  { code: 'CZ', centroid: { lat: 49.75, lon: 15.3 } },
   {
     code: 'DK',
-    name: 'Denmark',
     centroid: { lat: 56.1, lon: 9.3 },
-    zones: [
-      { code: 'DK1', name: 'West Denmark, Aarhus' },
-      { code: 'DK2', name: 'East Denmark, Copenhagen' },
-    ],
+    zones: [{ code: 'DK1' }, { code: 'DK2' }],
   },
-  { code: 'EE', name: 'Estonia', centroid: { lat: 58.7, lon: 25.6 }, hasStorage: false },
-  { code: 'FI', name: 'Finland', centroid: { lat: 62.9, lon: 26.0 }, hasStorage: false },
-  { code: 'FR', name: 'France', centroid: { lat: 46.6, lon: 2.5 } },
+  { code: 'EE', centroid: { lat: 58.7, lon: 25.6 }, hasStorage: false },
+  { code: 'FI', centroid: { lat: 62.9, lon: 26.0 }, hasStorage: false },
+  { code: 'FR', centroid: { lat: 46.6, lon: 2.5 } },
   {
     code: 'DE',
-    name: 'Germany',
     centroid: { lat: 51.1, lon: 10.4 },
-    zones: [{ code: 'DE-LU', name: 'Germany and Luxembourg' }],
+    zones: [{ code: 'DE-LU' }],
   },
-  { code: 'GR', name: 'Greece', centroid: { lat: 39.4, lon: 22.0 }, hasStorage: false },
-  { code: 'HU', name: 'Hungary', centroid: { lat: 47.15, lon: 19.4 } },
+  { code: 'GR', centroid: { lat: 39.4, lon: 22.0 }, hasStorage: false },
+  { code: 'HU', centroid: { lat: 47.15, lon: 19.4 } },
   {
     code: 'IE',
-    name: 'Ireland',
     centroid: { lat: 53.2, lon: -8.1 },
     hasStorage: false,
-    zones: [{ code: 'IE(SEM)', name: 'Island of Ireland' }],
+    zones: [{ code: 'IE(SEM)' }],
     unreportedSource: 'solar',
     unreportedWhen: 'absent-in-daylight',
   },
   {
     code: 'IT',
-    name: 'Italy',
     centroid: { lat: 42.9, lon: 12.5 },
     zones: [
-      { code: 'IT-North', name: 'North Italy, Milan' },
-      { code: 'IT-Centre-North', name: 'Centre-North Italy, Florence' },
-      { code: 'IT-Centre-South', name: 'Centre-South Italy, Rome' },
-      { code: 'IT-South', name: 'South Italy, Bari' },
-      { code: 'IT-Calabria', name: 'Calabria' },
-      { code: 'IT-Sicily', name: 'Sicily' },
-      { code: 'IT-Sardinia', name: 'Sardinia' },
+      { code: 'IT-North' },
+      { code: 'IT-Centre-North' },
+      { code: 'IT-Centre-South' },
+      { code: 'IT-South' },
+      { code: 'IT-Calabria' },
+      { code: 'IT-Sicily' },
+      { code: 'IT-Sardinia' },
     ],
   },
-  { code: 'LV', name: 'Latvia', centroid: { lat: 56.85, lon: 24.9 } },
-  { code: 'LT', name: 'Lithuania', centroid: { lat: 55.3, lon: 23.9 }, hasStorage: false },
+  { code: 'LV', centroid: { lat: 56.85, lon: 24.9 } },
+  { code: 'LT', centroid: { lat: 55.3, lon: 23.9 }, hasStorage: false },
   {
     code: 'LU',
-    name: 'Luxembourg',
     centroid: { lat: 49.77, lon: 6.1 },
     hasStorage: false,
-    zones: [{ code: 'DE-LU', name: 'Germany and Luxembourg' }],
+    zones: [{ code: 'DE-LU' }],
   },
   {
     code: 'MT',
-    name: 'Malta',
     centroid: { lat: 35.9, lon: 14.42 },
     hasStorage: false,
     hasGeneration: false,
@@ -73,45 +63,30 @@ const COUNTRY_ROWS: CountryRow[] = [
   },
   {
     code: 'NL',
-    name: 'Netherlands',
     centroid: { lat: 52.25, lon: 5.6 },
     unreportedSource: 'solar',
     unreportedWhen: 'always',
   },
   {
     code: 'NO',
-    name: 'Norway',
     centroid: { lat: 61.0, lon: 8.8 },
     isEU: false,
     hasStorage: false,
-    zones: [
-      { code: 'NO1', name: 'East Norway, Oslo' },
-      { code: 'NO2', name: 'South Norway, Kristiansand' },
-      { code: 'NO3', name: 'Central Norway, Trondheim' },
-      { code: 'NO4', name: 'North Norway, Tromsø' },
-      { code: 'NO5', name: 'West Norway, Bergen' },
-    ],
+    zones: [{ code: 'NO1' }, { code: 'NO2' }, { code: 'NO3' }, { code: 'NO4' }, { code: 'NO5' }],
   },
-  { code: 'PL', name: 'Poland', centroid: { lat: 52.1, lon: 19.4 } },
-  { code: 'PT', name: 'Portugal', centroid: { lat: 39.6, lon: -8.0 } },
-  { code: 'RO', name: 'Romania', centroid: { lat: 45.85, lon: 25.0 } },
-  { code: 'SK', name: 'Slovakia', centroid: { lat: 48.7, lon: 19.5 } },
-  { code: 'SI', name: 'Slovenia', centroid: { lat: 46.1, lon: 14.8 }, hasStorage: false },
-  { code: 'ES', name: 'Spain', centroid: { lat: 40.2, lon: -3.6 } },
+  { code: 'PL', centroid: { lat: 52.1, lon: 19.4 } },
+  { code: 'PT', centroid: { lat: 39.6, lon: -8.0 } },
+  { code: 'RO', centroid: { lat: 45.85, lon: 25.0 } },
+  { code: 'SK', centroid: { lat: 48.7, lon: 19.5 } },
+  { code: 'SI', centroid: { lat: 46.1, lon: 14.8 }, hasStorage: false },
+  { code: 'ES', centroid: { lat: 40.2, lon: -3.6 } },
   {
     code: 'SE',
-    name: 'Sweden',
     centroid: { lat: 60.1, lon: 15.0 },
-    zones: [
-      { code: 'SE3', name: 'South-Central Sweden, Stockholm' },
-      { code: 'SE1', name: 'North Sweden, Luleå' },
-      { code: 'SE2', name: 'North-Central Sweden, Sundsvall' },
-      { code: 'SE4', name: 'South Sweden, Malmö' },
-    ],
+    zones: [{ code: 'SE3' }, { code: 'SE1' }, { code: 'SE2' }, { code: 'SE4' }],
   },
   {
     code: 'CH',
-    name: 'Switzerland',
     centroid: { lat: 46.8, lon: 8.2 },
     isEU: false,
     hasStorage: false,
@@ -119,7 +94,7 @@ const COUNTRY_ROWS: CountryRow[] = [
 ];
 
 function applyDefaults(row: CountryRow): Country {
-  const zones = row.zones ?? [{ code: row.code, name: row.name }];
+  const zones = row.zones ?? [{ code: row.code }];
   return {
     isEU: true,
     hasGeneration: true,
@@ -132,7 +107,7 @@ function applyDefaults(row: CountryRow): Country {
   };
 }
 
-/** The supported countries, in order of name. */
+/** The supported countries, in order of English name. */
 export const COUNTRIES: readonly Country[] = COUNTRY_ROWS.map(applyDefaults);
 
 export const EU_COUNTRIES: readonly Country[] = COUNTRIES.filter((country) => country.isEU);

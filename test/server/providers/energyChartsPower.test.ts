@@ -4,7 +4,7 @@ import {
   energyChartsFlows,
   energyChartsGeneration,
 } from '../../../server/src/providers/energy-charts/endpoints';
-import { getAreaName } from '../../../src/domain/places/areas';
+import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 import { POWER_BORDERS } from '../../../src/domain/places/powerBorders';
 import {
   AUTUMN_CLOCK_CHANGE,
@@ -153,7 +153,9 @@ describe('Energy-Charts flows', () => {
     const storedDirections: string[][] = [];
     for (const target of energyChartsFlows.targets) {
       const neighbours = directions.filter(([from]) => from === target).map(([, to]) => to);
-      const series = Object.fromEntries(neighbours.map((code) => [getAreaName(code), [1]]));
+      const series = Object.fromEntries(
+        neighbours.map((code) => [getProviderCountryName(code), [1]]),
+      );
       const batches = await decodeAll(buildV1Chart('countries', series), { status: 200, target });
       storedDirections.push(...batches.map((batch) => [batch.fromArea, batch.toArea]));
     }

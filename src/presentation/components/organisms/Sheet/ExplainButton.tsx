@@ -9,22 +9,16 @@ import { ExplainSheet } from './ExplainSheet';
 
 interface Props {
   /** What is explained, for screen readers. */
-  subject?: string;
+  subject: string;
   sourceIds: readonly string[];
   /** Called only while the explanation is open. */
-  getFigure?(): Figure | null;
-  figure?: Figure;
+  getFigure(): Figure | null;
 }
 
 /** For the end of a row of text. In a sheet, the explanation mounts inside it, as iOS requires. */
-export function ExplainButton({
-  figure: builtFigure,
-  subject = builtFigure?.title ?? '',
-  sourceIds,
-  getFigure,
-}: Props): ReactElement {
+export function ExplainButton({ subject, sourceIds, getFigure }: Props): ReactElement {
   const { isOpen, openSheet, closeSheet } = useSheet();
-  const figure = isOpen && (builtFigure ?? getFigure?.());
+  const figure = isOpen && getFigure();
   return (
     <View style={layout.rowEndButton}>
       <IconButton
