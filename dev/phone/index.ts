@@ -1,11 +1,19 @@
 // The entry of `npm run dev:phone`: the phone app itself, labelled as sample data. It runs in Expo
 // Go, which brings its own Google Maps key.
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { useFonts } from 'expo-font';
+import { createElement, type ReactElement } from 'react';
 import { App } from '../../App';
 import { createPhoneServices } from '../../src/entry/createPhoneServices';
 import { DATA_NOTICE } from '../dataNotice';
+import { FONT_ASSETS } from '../fontAssets';
 
 const services = { ...createPhoneServices(), notice: DATA_NOTICE };
 
-registerRootComponent(() => createElement(App, { services }));
+function ExpoGoApp(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (fontError) throw fontError;
+  return areFontsLoaded ? createElement(App, { services }) : null;
+}
+
+registerRootComponent(ExpoGoApp);

@@ -6,6 +6,7 @@ import { systemSharing } from '../infrastructure/sharing/systemSharing';
 import { LANGUAGES } from '../presentation/i18n/languages';
 import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
 import type { AppServices } from '../presentation/hooks/App/useServices';
+import { readPublisherSettings } from './readPublisherSettings';
 
 /** Mounting Google Maps without a key crashes an Android app. Apple Maps needs no key. */
 function canMountMap(): boolean {
@@ -18,6 +19,7 @@ export function createPhoneServices(): AppServices {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return {
     ...createServices({ api: createAxiosEnergyApi(apiUrl), sharing: systemSharing, clock: Date }),
+    ...readPublisherSettings(),
     SceneMap: canMountMap() ? PhoneSceneMap : null,
     languages: LANGUAGES,
   };

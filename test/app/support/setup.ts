@@ -16,7 +16,7 @@ jest.mock(
 // Only the native module is replaced, so the library's own components render.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,11 +1,11 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-export const FONT_ASSETS = { Inter_400Regular, Inter_700Bold, ...Ionicons.font };
-
-export const fontFamilies = { regular: 'Inter_400Regular', bold: 'Inter_700Bold' } as const;
+/** The fonts that app.json embeds. iOS finds each by its PostScript name, Android by its file name. */
+export const fontFamilies = {
+  regular: Platform.select({ ios: 'Inter-Regular', default: 'Inter_400Regular' }),
+  bold: Platform.select({ ios: 'Inter-Bold', default: 'Inter_700Bold' }),
+  icons: 'Ionicons',
+} as const;
 
 /** How far text follows the system's text size. */
 export const MAX_FONT_SCALES = {

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,7 +5,6 @@ import { listDashboardQueries } from '../../../application/queries/dashboardQuer
 import type { Services } from '../../../application/Services';
 import { resolveUserCountry, resolveZone } from '../../../domain/preferences/userCountry';
 import { MINUTE_MS } from '../../../domain/time/durations';
-import { FONT_ASSETS } from '../../components/theme/typography';
 
 /** Syncs the device state on each minute boundary and on return to the foreground. */
 function startDeviceSync({ deviceStore, clock }: Services): () => void {
@@ -32,7 +30,7 @@ function startDeviceSync({ deviceStore, clock }: Services): () => void {
   };
 }
 
-/** Loads the preferences, then the Dashboard's data, while the fonts load. */
+/** Loads the preferences, then the Dashboard's data. */
 async function loadStartupData({
   preferencesStore,
   deviceStore,
@@ -45,9 +43,8 @@ async function loadStartupData({
   await queryStore.getState().refreshQueries(listDashboardQueries(country, zone));
 }
 
-/** Loads fonts and preferences and starts the clock. Returns whether the first screen can render. */
+/** Loads the preferences and starts the clock. Returns whether the first screen can render. */
 export function useAppStartup(services: Services): boolean {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const arePreferencesLoaded = useStore(services.preferencesStore, (state) => state.isLoaded);
 
   useEffect(() => {
@@ -55,5 +52,5 @@ export function useAppStartup(services: Services): boolean {
     return startDeviceSync(services);
   }, [services]);
 
-  return arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  return arePreferencesLoaded;
 }
