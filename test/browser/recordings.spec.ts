@@ -82,8 +82,8 @@ test.describe('gas flows on 2023-12-05', () => {
     });
     await page.goto('/flows/de');
     await page.getByRole('radio', { name: 'Gas flows' }).tap();
-    await expect(page.getByTestId('total-Imports')).toContainText('2,736 GWh/d');
-    await expect(page.getByTestId('total-Exports')).toContainText('320 GWh/d');
+    await expect(page.getByTestId('total-imports')).toContainText('2,736 GWh/d');
+    await expect(page.getByTestId('total-exports')).toContainText('320 GWh/d');
     await expect(page.getByTestId('map-sheet')).toContainText(/partial/i);
   });
 });
