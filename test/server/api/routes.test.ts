@@ -146,6 +146,8 @@ describe('/coal and /oil', () => {
         period: '2025-12',
         thousandTonnes: 1000,
         daysCover: null,
+        coverThousandTonnes: null,
+        deliveriesThousandTonnesPerDay: null,
         fuels: ['hard', 'brown'],
         stockEstimated: false,
         coverEstimated: false,
