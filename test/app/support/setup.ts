@@ -19,6 +19,16 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 
+// Jest has no layout, without which a list never mounts more than its first screenful of cards.
+jest.mock('../../../src/presentation/components/organisms/Screen/ScreenCardList', () => {
+  const { ScreenCardList } = jest.requireActual(
+    '../../../src/presentation/components/organisms/Screen/ScreenCardList',
+  );
+  return {
+    ScreenCardList: (props: object) => ScreenCardList({ initialNumToRender: 20, ...props }),
+  };
+});
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => AsyncStorage.clear());
