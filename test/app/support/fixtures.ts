@@ -78,7 +78,7 @@ type OverviewFigures = Partial<
 
 /** A figure that is not given is missing. */
 export function buildOverviewRow(country: string, figures: OverviewFigures = {}): OverviewRow {
-  const entries = Object.keys(overviewRowSchema.shape).map((name) => {
+  const entries = Object.keys(overviewRowSchema.omit({ zonePrices: true }).shape).map((name) => {
     const figure = figures[name as keyof OverviewFigures];
     return [
       name,
