@@ -1,8 +1,10 @@
 import type { OverviewRow } from '../../src/domain/ranking/OverviewRow';
-import { formatRenewableShare } from '../../src/presentation/presenters/Generation/mixFigures';
-import { formatQuantity } from '../../src/domain/format/numbers';
-import { formatPriceWithUnit } from '../../src/domain/format/prices';
 import { expect, test, type Api } from './support/test';
+import { RENEWABLE_THRESHOLDS } from '../../src/domain/generation/generation';
+import { convertPrice } from '../../src/domain/prices/priceUnit';
+import { createNumberFormatter } from '../../src/presentation/i18n/numberFormatter';
+
+const { formatPercent, formatQuantity } = createNumberFormatter('en');
 
 async function fetchOverviewRow(api: Api, country: string) {
   const rows: OverviewRow[] = await (await fetch(`${api.url}/overview`)).json();
@@ -22,7 +24,7 @@ test.describe('Power', () => {
     ]) {
       await page.getByRole('radio', { name: new RegExp(`^${range}`) }).tap();
       await expect(chart).toHaveAccessibleName(
-        new RegExp(`France for ${firstDate}.* led by nuclear`),
+        new RegExp(`^France: electricity generation for ${firstDate}.* led by nuclear`),
       );
     }
   });
@@ -33,7 +35,7 @@ test.describe('Power', () => {
     await page.goto('/power');
 
     await expect(page.getByTestId('headline')).toHaveText(
-      `${formatRenewableShare(renewableShareYesterday.value)}yesterday`,
+      `${formatPercent(renewableShareYesterday.value, RENEWABLE_THRESHOLDS)}yesterday`,
     );
   });
 
@@ -42,7 +44,7 @@ test.describe('Power', () => {
 
     await page.getByRole('button', { name: /^Electricity prices/ }).tap();
 
-    await expect(page.getByRole('img', { name: /^Day-ahead electricity in France/ })).toBeVisible();
+    await expect(page.getByRole('img', { name: /^France: day-ahead electricity/ })).toBeVisible();
   });
 });
 
@@ -53,7 +55,7 @@ test.describe('Prices', () => {
     await page.goto('/prices');
 
     await expect(page.getByTestId('mean-today')).toHaveText(
-      `Average today${formatPriceWithUnit(price.value, 'ct')}`,
+      `Average today${formatQuantity(convertPrice(price.value, 'ct'), 'ct/kWh', 2)}`,
     );
   });
 
@@ -61,7 +63,7 @@ test.describe('Prices', () => {
     await page.goto('/prices/dk');
     await page.getByRole('button', { name: /^Price zone/ }).tap();
     await page.getByRole('radio', { name: /Copenhagen/ }).tap();
-    await expect(page.getByRole('img', { name: /zone DK2/ })).toBeVisible();
+    await expect(page.getByRole('img', { name: /\(DK2\)/ })).toBeVisible();
 
     await page.getByRole('button', { name: /^Fees and levies/ }).tap();
     await page.getByLabel('Fees and levies in ct/kWh').fill('17,2');
@@ -87,7 +89,7 @@ test.describe('Prices', () => {
       ['1y', '365 days'],
     ] as const) {
       await page.getByRole('radio', { name: new RegExp(`^${range}`) }).tap();
-      await expect(page.getByTestId('stat-Average')).toContainText(period);
+      await expect(page.getByTestId('stat-average')).toContainText(period);
     }
   });
 });
