@@ -5,7 +5,9 @@ import { palette } from '../components/theme/palette';
 import { CompareScreen } from '../screens/Compare/CompareScreen';
 import { CountryDetailScreen } from '../screens/CountryDetail/CountryDetailScreen';
 import { FuelScreen } from '../screens/Fuel/FuelScreen';
+import { LicencesScreen } from '../screens/Licences/LicencesScreen';
 import { PricesScreen } from '../screens/Prices/PricesScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { ReservesScreen } from '../screens/Reserves/ReservesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { LINKING_OPTIONS } from './linking';
@@ -28,6 +30,8 @@ const STACK_SCREENS = [
   { name: 'CountryDetail', getComponent: () => CountryDetailScreen },
   { name: 'Compare', getComponent: () => CompareScreen },
   { name: 'Settings', getComponent: () => SettingsScreen },
+  { name: 'Privacy', getComponent: () => PrivacyScreen },
+  { name: 'Licences', getComponent: () => LicencesScreen },
 ] as const;
 
 const NAVIGATION_THEME: Theme = {

@@ -54,6 +54,8 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
       CountryDetail: createAreaPath('country'),
       Compare: createAreaPath('compare'),
       Settings: 'settings',
+      Privacy: 'privacy',
+      Licences: 'licences',
     },
   },
   getStateFromPath: (path, config) =>

@@ -21,6 +21,8 @@ export type StackRoutes = {
   CountryDetail: AreaParams;
   Compare: AreaParams;
   Settings: undefined;
+  Privacy: undefined;
+  Licences: undefined;
 };
 
 declare global {

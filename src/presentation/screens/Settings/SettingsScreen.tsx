@@ -1,12 +1,9 @@
 import { t } from '@lingui/core/macro';
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { MISSING } from '../../i18n/numberFormatter';
-import { ListRow } from '../../components/molecules/Common/ListRow';
-import { RowGroup } from '../../components/molecules/Common/RowGroup';
 import { TariffRows } from '../../components/organisms/Prices/TariffRows';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { AboutSettings } from '../../components/organisms/Settings/AboutSettings';
 import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
 import { CountrySettings } from '../../components/organisms/Settings/CountrySettings';
 import { PinSettings } from '../../components/organisms/Settings/PinSettings';
@@ -25,16 +22,7 @@ export function SettingsScreen(): ReactElement {
         <PinSettings />
         <CacheSettings />
         <SourceSettings />
-        <RowGroup title={t`About Wattvane`}>
-          <ListRow title={t`Version`} value={Constants.expoConfig?.version ?? MISSING} />
-          <ListRow
-            title={t`Privacy`}
-            detail={[
-              t`No account, no ads and no tracking.`,
-              t`Your settings are stored only on this device.`,
-            ].join('\n')}
-          />
-        </RowGroup>
+        <AboutSettings />
       </ScreenCardList>
     </ScreenFrame>
   );

@@ -1,7 +1,5 @@
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { useServices } from '../../../hooks/App/useServices';
+import { useOpenUrl } from '../../../hooks/App/useOpenUrl';
 import { TextButton } from '../../atoms/Common/TextButton';
 
 interface Props {
@@ -10,13 +8,6 @@ interface Props {
 }
 
 export function ExternalLink({ title, url }: Props): ReactElement {
-  const { toastStore } = useServices();
-
-  function openUrl(): void {
-    Linking.openURL(url).catch(() =>
-      toastStore.getState().showToast(t`The link could not be opened.`),
-    );
-  }
-
-  return <TextButton role="link" title={title} icon="open-outline" onPress={openUrl} />;
+  const openUrl = useOpenUrl();
+  return <TextButton role="link" title={title} icon="open-outline" onPress={() => openUrl(url)} />;
 }
