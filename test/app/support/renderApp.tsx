@@ -10,7 +10,9 @@ import { NOW } from './fixtures';
 import { StandInEnergyApi, type Handlers } from './StandInEnergyApi';
 import type { AppServices } from '../../../src/presentation/hooks/App/useServices';
 
-interface Options extends Partial<Pick<AppServices, 'SceneMap' | 'notice' | 'sharing'>> {
+interface Options extends Partial<
+  Pick<AppServices, 'SceneMap' | 'notice' | 'sharing' | 'supportEmail' | 'privacyPolicyUrl'>
+> {
   cacheLimitBytes?: number;
   handlers?: Partial<Handlers>;
   isOffline?: boolean;
