@@ -6,7 +6,7 @@ module.exports = function createMetroConfig(projectDirectory) {
   // The dev entries import from outside their own directory.
   config.watchFolders = [__dirname];
   config.resolver.sourceExts.push('po');
-  config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+  config.transformer.babelTransformerPath = require.resolve('./metroTransformer');
   // Inline requires evaluate a module when it is first used, not at start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
