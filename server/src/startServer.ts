@@ -27,12 +27,19 @@ export interface RunningServer<Url = string> {
   stop(): Promise<void>;
 }
 
+/**
+ * A session that was opened read-only stays so after the database is writable, and the job queue
+ * would reuse it indefinitely. In production this is one minute.
+ */
+const CONNECTION_LIFETIME_TICKS = 6;
+
 /** The worker has a pool of its own, so that its writes never keep a request waiting. */
 async function startPooledWorker(
   databaseUrl: string,
   { settings, clock, pacing, logger }: ServerOptions,
 ): Promise<Worker> {
   const pool = createPool(databaseUrl, {
+    maxLifetimeMs: CONNECTION_LIFETIME_TICKS * pacing.tickIntervalMs,
     onError: (error) => logger.warn({ err: error }, 'The worker lost a PostgreSQL connection'),
   });
   const worker = await startWorker({ pool, settings, clock, pacing, logger });

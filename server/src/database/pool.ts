@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { SECOND_MS } from '../../../src/domain/time/durations';
 import { CONNECTION_TIMEOUT_MS } from './connection';
 
 const DEFAULT_MAX_CONNECTIONS = 10;
@@ -16,6 +17,8 @@ export interface PoolOptions {
   /** Called when an idle connection is lost. The pool opens another when it needs one. */
   onError?: (error: Error) => void;
   maxConnections?: number;
+  /** A connection is replaced after this long. By default it is kept while it is in use. */
+  maxLifetimeMs?: number;
   statementTimeoutMs?: number;
 }
 
@@ -29,6 +32,7 @@ export function createPool(databaseUrl: string, options: PoolOptions = {}): pg.P
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: options.maxConnections ?? DEFAULT_MAX_CONNECTIONS,
+    maxLifetimeSeconds: (options.maxLifetimeMs ?? 0) / SECOND_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
     query_timeout: statementTimeoutMs + QUERY_TIMEOUT_MARGIN_MS,

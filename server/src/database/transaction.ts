@@ -1,7 +1,5 @@
 import type pg from 'pg';
 
-const READ_ONLY_SQL_TRANSACTION = '25006';
-
 /** Commits if `task` resolves, and rolls back if it rejects. */
 export async function runInTransaction<Result>(
   pool: pg.Pool,
@@ -15,8 +13,6 @@ export async function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    // A session can stay read-only after the database, or the server behind its address, is writable.
-    isConnectionBroken = (error as pg.DatabaseError).code === READ_ONLY_SQL_TRANSACTION;
     await client.query('ROLLBACK').catch(() => {
       isConnectionBroken = true;
     });

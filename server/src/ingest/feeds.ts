@@ -154,7 +154,8 @@ export const FEEDS: readonly Feed[] = [
     freshness: expectWithin(4 * DAY_MS),
     getLastDay: getLastEndedGasDay,
     currentDays: 4,
-    revisionDays: 31,
+    // The daily read adds one day, and a request can have at most 31.
+    revisionDays: 30,
     history: { days: 31, chunkDays: 9 },
     credit: citeEntsog,
     licence: 'Free to download, store and use if cited with the download date',

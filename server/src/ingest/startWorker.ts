@@ -34,9 +34,24 @@ async function tryStartRunner(
 }
 
 /**
- * graphile-worker shuts down when it cannot write to PostgreSQL while releasing a job. This replaces
- * such a runner, and resolves once `signal` has aborted and the last runner has stopped.
+ * graphile-worker shuts down when it cannot write to PostgreSQL while releasing a job. After two such
+ * failures that shutdown never settles (0.17.3), so this rejects on the first without waiting for it.
  */
+async function waitForRunnerEnd(runner: Runner, stopRequest: Promise<unknown>): Promise<void> {
+  const fatalError = once(runner.events, 'pool:fatalError').then(([{ error }]) => {
+    // Releases the cron entries.
+    void Promise.allSettled([runner.stop()]);
+    throw error;
+  });
+  const isStopRequested = await Promise.race([
+    runner.promise.then(() => false),
+    stopRequest.then(() => true),
+    fatalError,
+  ]);
+  if (isStopRequested) await Promise.race([runner.stop(), fatalError]);
+}
+
+/** Replaces a runner that has ended, and resolves once `signal` has aborted and the last has stopped. */
 async function superviseRunner(
   firstRunner: Runner | undefined,
   context: IngestContext,
@@ -45,8 +60,7 @@ async function superviseRunner(
   const stopRequest = once(signal, 'abort');
   for (let runner = firstRunner; ; runner = await tryStartRunner(context, signal)) {
     try {
-      if (runner) await Promise.race([runner.promise, stopRequest]);
-      if (signal.aborted) await runner?.stop();
+      if (runner) await waitForRunnerEnd(runner, stopRequest);
     } catch (error) {
       context.logger.error({ err: error }, 'The job runner failed');
     }

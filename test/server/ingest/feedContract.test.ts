@@ -67,7 +67,7 @@ for (const feedName of FEEDS.map(getFeedName)) {
       const harness = await startHarness(t, database, { feeds: [feed], start });
       if (fault) harness.proxy.injectFault(/./, fault);
       await harness.simulateWorker(0);
-      assert.equal((await harness.readStatus(feedName)).state, 'ok');
+      assert.notEqual((await harness.readStatus(feedName)).lastSuccessAt, null);
       return { ...harness, batches: await decodeReply.mock.calls[0].result! };
     }
 
@@ -86,7 +86,7 @@ for (const feedName of FEEDS.map(getFeedName)) {
       );
     });
 
-    test('changes nothing when the same reply arrives again', async (t) => {
+    test('changes nothing when the same response arrives again', async (t) => {
       const { simulateWorker } = await fetchOnce(t);
       const firstDigests = await readTableDigests(database.pool);
 

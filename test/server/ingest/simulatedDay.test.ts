@@ -3,7 +3,7 @@
 // target and all history, which takes about a quarter of an hour.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { LATE_GENERATION } from '../../../dev/providers/model/anomalies';
+import { LATE_GENERATION, MISSING_POWER_BORDER } from '../../../dev/providers/model/anomalies';
 import type { Feed } from '../../../server/src/ingest/Feed';
 import { FEEDS } from '../../../server/src/ingest/feeds';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
@@ -75,6 +75,13 @@ async function assertHealthyRun(
   const statuses = await readFeedStatuses(pool, settings, clock.nowMs, feeds);
   assert.deepEqual(
     statuses.filter(({ state }) => state === 'failing' || state === 'loading'),
+    [],
+  );
+  assert.deepEqual(
+    statuses.filter(
+      ({ state, problem }) =>
+        state === 'ok' && problem && !problem.startsWith(MISSING_POWER_BORDER.join('>')),
+    ),
     [],
   );
   for (const country of countries) await assertCountryIsCurrent(country, clock.nowMs);

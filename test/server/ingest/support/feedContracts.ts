@@ -69,7 +69,19 @@ export const FEED_CONTRACTS: Record<string, FeedContract> = {
     measureSql: "SELECT mean_mw AS value FROM power_flow_days WHERE to_area = 'SE'",
   },
   'entsoe prices': { ...PRICES, ...ENTSOE_EDITS },
-  'entsoe generation': { ...GENERATION, ...ENTSOE_EDITS },
+  'entsoe generation': {
+    ...GENERATION,
+    ...ENTSOE_EDITS,
+    // Oil (B06) alone, since an interval whose total is 0 is dropped.
+    zeroMeasure: ({ response, body }) =>
+      response.end(
+        body
+          .toString()
+          .replace(/<psrType>B06<.*?<\/TimeSeries>/gs, (series) =>
+            series.replace(/<quantity>[^<]+/g, '<quantity>0'),
+          ),
+      ),
+  },
   'entsoe flows': { ...POWER_FLOWS, ...ENTSOE_EDITS, target: 'DE>FR' },
   'gie gas': {
     ...editJson('injection', '"-"', '"0"'),
