@@ -1,6 +1,6 @@
 import { greatest, least } from 'd3-array';
 import type { PricePoint } from './PricePoint';
-import { addDays } from '../time/calendar';
+import { addDays, type DateRange } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import {
   countMinutes,
@@ -139,6 +139,11 @@ export function getPriceHistory(
   const intervals = toPriceIntervals(isDaily ? addDayLengths(points) : points);
   const days = listMarketDays(limitToPricedDate(today, intervals), dayCount);
   return createPriceSeries(intervals, days, isDaily ? 'day' : HOUR_MS);
+}
+
+/** The Central European days that have a price. */
+export function getPricedDates({ mean }: PriceSeries): DateRange {
+  return { from: getMarketDate(mean.startMs), to: getMarketDate(mean.endMs - 1) };
 }
 
 /** The means of today and tomorrow. */

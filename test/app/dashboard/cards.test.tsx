@@ -8,7 +8,7 @@ import {
   buildPrices,
   CURRENT_HOUR,
 } from '../support/fixtures';
-import { getCard, pressControl, renderApp, startApp } from '../support/renderApp';
+import { getCard, pressControl, pullToRefresh, renderApp, startApp } from '../support/renderApp';
 import { failRequest } from '../support/StandInEnergyApi';
 
 describe('price card', () => {
@@ -50,9 +50,26 @@ describe('price card', () => {
     expect(card.getByText('First half of 2026')).toBeVisible();
     expect(card.queryByText('Retry')).toBeNull();
   });
+
+  test('marks a failed refresh of a withheld price', async () => {
+    const { api } = await renderApp({ regionCode: 'ES', handlers: withheldHandlers });
+
+    api.handlers.getPrices = failRequest;
+    await pullToRefresh();
+
+    expect(await getCard('electricity-price').findByText('Source unavailable')).toBeVisible();
+  });
 });
 
 describe('generation cards', () => {
+  test('tapping a name in the legend selects its slice', async () => {
+    await renderApp();
+
+    fireEvent.press(getCard('generation-mix').getByText('Solar'));
+
+    expect(screen.getByTestId('mix-pie')).toHaveTextContent('Solar10.0%1,000 MW');
+  });
+
   test('49.96% reads 49.9% and amber', async () => {
     await renderApp({
       handlers: { getGeneration: () => buildGeneration('DE', { solar: 4996, gas: 5004 }) },
@@ -62,8 +79,10 @@ describe('generation cards', () => {
     expect(getCard('renewables').getByText('Amber')).toBeVisible();
   });
 
-  test('the Dutch share gives no verdict', async () => {
-    await renderApp({ regionCode: 'NL' });
+  test('an incomplete share gives no verdict', async () => {
+    const getGeneration = () =>
+      buildGeneration('NL', { solar: 1, gas: 3 }).map((row) => ({ ...row, incomplete: true }));
+    await renderApp({ regionCode: 'NL', handlers: { getGeneration } });
 
     expect(getCard('renewables').getByText('Incomplete')).toBeVisible();
     expect(getCard('renewables').getByText('of reported generation')).toBeVisible();
@@ -173,7 +192,7 @@ describe('card frame', () => {
     await pressControl('Share sentence');
 
     expect(sharing.shareText).toHaveBeenCalledWith(
-      'Sample data: Gas storage in Germany was 84.2% full on gas day 5 January 2027, 4.2 points below a year earlier (estimate). Source: GIE AGSI, via Wattvane.',
+      'Sample data: Germany: gas storage was 84.2% full on gas day 5 January 2027, 4.2 points below a year earlier (estimate). Source: GIE AGSI, via Wattvane.',
     );
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { exportCsvLines, pressAndWait, renderScreen } from '../support/openScreen';
 import { getCard, pressControl } from '../support/renderApp';
 import { buildMixSeries } from '../support/seriesFixtures';
@@ -43,7 +43,7 @@ test('the chart has a summary for screen readers', async () => {
 
 test('the picker leaves out Malta, which is told why', async () => {
   await renderScreen('Power', { regionCode: 'MT' });
-  expect(screen.getByText(/^No official source reports generation for Malta/)).toBeVisible();
+  expect(screen.getByText(/^Malta: no official source reports generation/)).toBeVisible();
 
   await pressControl('Country: Malta');
 
@@ -51,10 +51,32 @@ test('the picker leaves out Malta, which is told why', async () => {
   expect(screen.queryByRole('radio', { name: 'Malta' })).toBeNull();
 });
 
-test('Dutch figures are marked incomplete on every card', async () => {
-  await renderScreen('Power', { regionCode: 'NL', handlers: { getGeneration } });
+test('the running day names its cut-off', async () => {
+  await renderScreen('Power', { handlers: { getGeneration } });
 
-  expect(screen.getAllByText(/^Incomplete\./)).toHaveLength(4);
+  expect(getCard('renewables-per-day').getByText('To today · so far, until 14:00')).toBeVisible();
+});
+
+test('after midnight in Helsinki, the daily shares give their dates', async () => {
+  await renderScreen('Power', {
+    handlers: { getGeneration },
+    timeZone: 'Europe/Helsinki',
+    now: '2027-01-07T22:31:00Z',
+  });
+
+  expect(screen.getByTestId('headline')).toHaveTextContent('20.0%on Wed 6 Jan');
+  expect(getCard('renewables-per-day').getByText('To 7 Jan · so far, until 15:00')).toBeVisible();
+});
+
+test("the pie's image keeps the chosen slice", async () => {
+  await renderScreen('Power', { handlers: { getGeneration } });
+  fireEvent.press(getCard('current-mix').getByText('Hydro'));
+
+  await pressControl('Share Current mix');
+
+  expect(within(screen.getByTestId('export-image')).getByTestId('mix-pie')).toHaveTextContent(
+    'Hydro20.0%2,000 MW',
+  );
 });
 
 test('generation cached days ago shows its dates', async () => {

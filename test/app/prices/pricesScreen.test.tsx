@@ -14,9 +14,9 @@ test('shows now, lowest, average and highest', async () => {
   expect(getCard('day-ahead-price').getByTestId('headline')).toHaveTextContent(
     /10\.00 ct\/kWh.*now, 14:00–15:00/,
   );
-  expect(screen.getByTestId('stat-Lowest')).toHaveTextContent(/4\.00.*Fri 02:00/);
-  expect(screen.getByTestId('stat-Average')).toHaveTextContent(/9\.63/);
-  expect(screen.getByTestId('stat-Highest')).toHaveTextContent(/10\.00/);
+  expect(screen.getByTestId('stat-lowest')).toHaveTextContent(/4\.00.*Fri 02:00/);
+  expect(screen.getByTestId('stat-average')).toHaveTextContent(/9\.63/);
+  expect(screen.getByTestId('stat-highest')).toHaveTextContent(/10\.00/);
   expect(screen.getByTestId('mean-tomorrow')).toHaveTextContent(/9\.25 ct\/kWh/);
 });
 
@@ -66,11 +66,11 @@ test('an all-negative day hangs below the axis', async () => {
   await renderScreen('Prices', { handlers: { getPrices: getNegativePrices } });
 
   const [, baseY, endY] = /^M[\d.]+,([\d.]+)V([\d.]+)/.exec(
-    screen.getByTestId('bars-Now').props.d,
+    screen.getByTestId('bars-now').props.d,
   )!;
 
   expect(Number(endY)).toBeGreaterThan(Number(baseY));
-  expect(screen.getByTestId('stat-Highest')).toHaveTextContent(/−1\.00/);
+  expect(screen.getByTestId('stat-highest')).toHaveTextContent(/−1\.00/);
   expect(screen.getByTestId('cheapest-time')).toHaveTextContent(/Today 21:00–00:00−3\.20 ct\/kWh/);
 });
 
@@ -133,7 +133,7 @@ describe('without an exchange price', () => {
   test('Malta is told why, beside its household price', async () => {
     await renderScreen('Prices', { regionCode: 'MT', handlers: { getOverview } });
 
-    expect(screen.getByText('No day-ahead exchange price is published for Malta.')).toBeVisible();
+    expect(screen.getByText('Malta: no day-ahead exchange price is published.')).toBeVisible();
     expect(getCard('average-household-price').getByText('24.31 ct/kWh')).toBeVisible();
   });
 });

@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { convertPrice } from '../../../domain/prices/priceUnit';
 import type { CurrentPrice } from '../../../domain/prices/prices';
-import { type PriceSeries } from '../../../domain/prices/priceSeries';
-import type { DateRange } from '../../../domain/time/calendar';
+import { getPricedDates, type PriceSeries } from '../../../domain/prices/priceSeries';
 import { HOUR_MS } from '../../../domain/time/durations';
 import {
   countMinutes,
@@ -30,11 +29,6 @@ type SeriesTexts = Record<
 >;
 
 type SeriesSentences = Record<'statement' | 'lowestStep' | 'highestStep', string>;
-
-/** The Central European days that have a price. */
-export function getPricedDates({ mean }: PriceSeries): DateRange {
-  return { from: getMarketDate(mean.startMs), to: getMarketDate(mean.endMs - 1) };
-}
 
 /** The priced time within the days that have a price. */
 export function getSeriesPricedTime(series: PriceSeries): CoveredTime {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { MAX_CHARGE_HOURS } from '../../../../src/domain/preferences/Preferences';
-import { formatSpan } from '../../../../src/domain/format/times';
 import {
   findCheapestWindow,
   getWindowSaving,
@@ -11,6 +10,7 @@ import { DAY_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import { getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import { buildPrices } from '../../../app/support/fixtures';
 import { buildDayPrices } from '../../../app/support/seriesFixtures';
+import { formatter } from '../../../support/englishFormatter';
 
 const START = '2027-01-07T20:00:00Z';
 const START_MS = Date.parse(START);
@@ -76,7 +76,7 @@ describe('findCheapestWindow', () => {
   test('runs across midnight', () => {
     const window = findCheapestWindow(toIntervals([90, 80, 10, 20, 70], 60), START_MS, 2);
 
-    expect(formatSpan(window!.price, 'Europe/Berlin')).toBe('23:00–01:00');
+    expect(formatter.formatSpan(window!.price)).toBe('23:00–01:00');
   });
 
   test('starts no earlier than the running quarter', () => {
@@ -100,7 +100,7 @@ describe('findCheapestWindow', () => {
 
     const window = findCheapestWindow(toPriceIntervals(points), getMarketDayStart(date), 3);
 
-    expect(formatSpan(window!.price, 'Europe/Berlin')).toBe(expectedSpan);
+    expect(formatter.formatSpan(window!.price)).toBe(expectedSpan);
   });
 });
 

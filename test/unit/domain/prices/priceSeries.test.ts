@@ -1,8 +1,8 @@
 import type { PricePoint } from '../../../../src/domain/prices/PricePoint';
-import { getPricedDates } from '../../../../src/presentation/presenters/Prices/priceSeriesFigures';
 import { toPriceIntervals } from '../../../../src/domain/prices/prices';
 import {
   getDayAheadSeries,
+  getPricedDates,
   getPriceHistory,
   listDayAheadMeans,
 } from '../../../../src/domain/prices/priceSeries';

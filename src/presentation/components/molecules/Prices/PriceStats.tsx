@@ -1,10 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { getPricedDates, getSeriesPricedTime } from '../../../presenters/Prices/priceSeriesFigures';
+import { getSeriesPricedTime } from '../../../presenters/Prices/priceSeriesFigures';
 import { YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
 import type { MeanPrice } from '../../../../domain/prices/prices';
-import type { PriceSeries } from '../../../../domain/prices/priceSeries';
+import { getPricedDates, type PriceSeries } from '../../../../domain/prices/priceSeries';
 import { countDaysBetween } from '../../../../domain/time/calendar';
 import { getMarketDate } from '../../../../domain/time/marketTime';
 import { RangeStats, type StatValue } from '../Chart/RangeStats';

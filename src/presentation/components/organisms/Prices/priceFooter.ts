@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { getPricedDates } from '../../../presenters/Prices/priceSeriesFigures';
+
 import { joinParts } from '../../../i18n/joinParts';
 import { getZonedDate } from '../../../../domain/time/DeviceTime';
-import type { PriceSeries } from '../../../../domain/prices/priceSeries';
+import { getPricedDates, type PriceSeries } from '../../../../domain/prices/priceSeries';
 import { getMarketDaySpan } from '../../../../domain/time/marketTime';
 import { formatRange } from '../../../i18n/dateFormatter';
 import type { Formatter } from '../../../i18n/Formatter';
