@@ -85,6 +85,8 @@ module.exports = defineConfig([
             'path',
             'pattern',
             'testID',
+            'neighbour',
+            'transform',
             'columns',
             'initialRouteName',
             {
