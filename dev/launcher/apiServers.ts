@@ -3,7 +3,7 @@ import { getDatabaseUrl, getServerUrl } from '../../server/src/database/address'
 import { createDatabase, resolveDatabaseUrl } from '../../server/src/database/databases';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { createPool } from '../../server/src/database/pool';
-import { FEEDS } from '../../server/src/ingest/feeds';
+import { FEEDS } from '../../server/src/registry';
 import { PRODUCTION_PACING, type Pacing } from '../../server/src/ingest/pacing';
 import { createLogger, type Logger } from '../../server/src/logger';
 import type { Settings } from '../../server/src/settings';

@@ -1,7 +1,7 @@
 import { claimCall } from '../../server/src/ingest/claimCall';
 import type { IngestContext } from '../../server/src/ingest/IngestContext';
 import { PRODUCTION_PACING, type Pacing } from '../../server/src/ingest/pacing';
-import type { RateBucket } from '../../server/src/ingest/rateBuckets';
+import type { RateBucket } from '../../server/src/ingest/RateBucket';
 import { runCall } from '../../server/src/ingest/runCall';
 
 /** For loopback providers only. It also works on a frozen clock. */

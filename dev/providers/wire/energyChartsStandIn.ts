@@ -10,7 +10,7 @@ import {
   buildPriceReply,
   buildPublicPowerReply,
   getCountryTimeZone,
-} from './energyChartsReplies';
+} from './energyChartsResponses';
 import { createTokenBucketLimiter } from './rateLimits';
 import {
   createJsonReply,

@@ -5,7 +5,7 @@ import { moment } from '../../../src/domain/time/zonedMoment';
 import { findAreaByEic } from '../../../server/src/providers/entsoe/eics';
 import { SAMPLE_ZONES } from '../model/prices';
 import type { SampleContext } from '../model/SampleContext';
-import { buildFlowDocument, buildGenerationDocument, buildPriceDocument } from './entsoeReplies';
+import { buildFlowDocument, buildGenerationDocument, buildPriceDocument } from './entsoeResponses';
 import { buildAcknowledgement } from './entsoeXml';
 import { createSlidingWindowLimiter } from './rateLimits';
 import {

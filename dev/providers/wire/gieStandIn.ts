@@ -3,7 +3,7 @@ import { listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { getNewestStorageDay } from '../model/gasStorage';
 import type { SampleContext } from '../model/SampleContext';
-import { buildStorageRows, buildStorageTree, COUNTRY_NODES, EU_NODE } from './gieReplies';
+import { buildStorageRows, buildStorageTree, COUNTRY_NODES, EU_NODE } from './gieResponses';
 import { createSlidingWindowLimiter } from './rateLimits';
 import { createJsonReply, InvalidRequestError, type StandInProvider } from './StandInProvider';
 

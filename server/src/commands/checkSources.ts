@@ -1,5 +1,5 @@
 // Asks each configured feed's provider for current data, and prints what came back. Needs no database.
-import { FEEDS } from '../ingest/feeds';
+import { FEEDS } from '../registry';
 import { PRODUCTION_PACING } from '../ingest/pacing';
 import { runCommand } from '../runCommand';
 import { loadSettings } from '../settings';

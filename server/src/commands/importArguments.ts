@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { PROVIDER_IDS } from '../../../src/domain/sources/Provider';
-import { FEEDS } from '../ingest/feeds';
+import { FEEDS } from '../registry';
 import type { Endpoint } from '../providers/endpoint';
 
 const USAGE = 'Usage: npm run import -- <provider> <dataset> <file> [--area X] [--dry-run]';

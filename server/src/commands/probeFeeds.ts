@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from '../../../src/domain/shared/groupBy';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
-import { fetchReply, type HttpReply } from '../ingest/fetchReply';
+import { fetchReply, type HttpReply } from '../ingest/fetchResponse';
 import type { IngestContext } from '../ingest/IngestContext';
 import { getPauseMs } from '../ingest/retryAfter';
 import { redactSecrets } from '../secrets';

@@ -3,7 +3,7 @@ import type { Endpoint } from '../providers/endpoint';
 import type { Settings } from '../settings';
 import type { Cadence } from './cadence';
 import type { Freshness } from './overdue';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 
 /** When to call one endpoint, and for which days. Every day count ends on `getLastDay`. */
 export interface Feed {

@@ -1,5 +1,5 @@
 import type { Queryable } from '../database/pool';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 
 export interface BucketState {
   nextSlotMs: number;

@@ -6,7 +6,7 @@ import { isConfigured } from './Feed';
 import { isLeased, type Call } from './FeedTask';
 import type { IngestContext } from './IngestContext';
 import { planCall } from './planCall';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 import { readTargetStates, saveTask } from './taskStore';
 
 /** A lease lasts for the requests' deadlines, plus this long for decoding and writing. */

@@ -8,7 +8,7 @@ import { listMissingHistory } from './callRanges';
 import { clipRanges } from './coverage';
 import { isConfigured, type Feed } from './Feed';
 import { describeFeedProblem } from './feedProblems';
-import { FEEDS } from './feeds';
+import { FEEDS } from '../registry';
 import { findLatest, type TargetState } from './FeedTask';
 import { isCallOverdue, isDataOverdue } from './overdue';
 import { readTargetStates } from './taskStore';

@@ -7,7 +7,7 @@ import { ProviderError } from '../providers/ProviderError';
 import { lockBucket, saveBucket } from './bucketStore';
 import type { Call } from './FeedTask';
 import type { IngestContext } from './IngestContext';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 
 /** A longer wait for a slot could outlast the task's lease. */
 const MAX_SLOT_WAIT_MS = 35 * SECOND_MS;

@@ -13,7 +13,7 @@ import type { Logger } from '../logger';
 import { claimCall } from './claimCall';
 import { isConfigured } from './Feed';
 import type { IngestContext } from './IngestContext';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 import { runCall } from './runCall';
 
 /** The job key keeps at most one job waiting per bucket. */

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../../src/domain/time/durations';
-import type { RateBucket } from './rateBuckets';
+import type { RateBucket } from './RateBucket';
 
 /** How fast the worker runs. Entry points inject one. */
 export interface Pacing {

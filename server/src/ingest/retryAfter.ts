@@ -1,7 +1,7 @@
 import { DAY_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { ProviderError } from '../providers/ProviderError';
-import type { HttpReply } from './fetchReply';
-import type { RateBucket } from './rateBuckets';
+import type { HttpReply } from './fetchResponse';
+import type { RateBucket } from './RateBucket';
 
 /** Keeps a corrupt header from stopping a provider's feeds indefinitely. */
 const MAX_PAUSE_MS = DAY_MS;

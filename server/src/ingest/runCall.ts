@@ -11,7 +11,7 @@ import { listHistoryRanges } from './callRanges';
 import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
 import { fetchBatches } from './fetchBatches';
-import { fetchReply, type HttpReply } from './fetchReply';
+import { fetchReply, type HttpReply } from './fetchResponse';
 import type { IngestContext } from './IngestContext';
 import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Runner } from 'graphile-worker';
-import { FEEDS } from './feeds';
+import { FEEDS } from '../registry';
 import type { IngestContext } from './IngestContext';
 import { startJobRunner } from './jobRunner';
 import { rescheduleFailingTasks } from './taskStore';

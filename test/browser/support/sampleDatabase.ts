@@ -9,7 +9,7 @@ import { createDatabase, dropDatabase } from '../../../server/src/database/datab
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
 import { getFeedName, type Feed } from '../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../server/src/registry';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';

@@ -4,7 +4,7 @@ import { startStandInProviders } from '../../../dev/providers/startStandInProvid
 import { probeFeeds } from '../../../server/src/commands/probeFeeds';
 import { formatProbeTable } from '../../../server/src/commands/probeTable';
 import { getFeedName } from '../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../server/src/registry';
 import { parseSettings } from '../../../server/src/settings';
 import type { Clock } from '../../../src/domain/time/Clock';
 import {

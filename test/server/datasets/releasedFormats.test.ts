@@ -6,7 +6,7 @@ import { version } from '../../../server/package.json';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import type { Queryable } from '../../../server/src/database/pool';
-import { FEEDS } from '../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../server/src/registry';
 import { readTargetStates } from '../../../server/src/ingest/taskStore';
 import {
   createEmptyTestDatabase,

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test, type TestContext } from 'node:test';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import { getFeedName } from '../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../server/src/registry';
 import type { Batch } from '../../../server/src/datasets/batch';
 import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { claimCall } from '../../../server/src/ingest/claimCall';
-import { RATE_BUCKETS } from '../../../server/src/ingest/rateBuckets';
+import { RATE_BUCKETS } from '../../../server/src/ingest/RateBucket';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { replyWith } from './support/faultProxy';

@@ -5,7 +5,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { LATE_GENERATION, MISSING_POWER_BORDER } from '../../../dev/providers/model/anomalies';
 import type { Feed } from '../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../server/src/registry';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
 import type { Country } from '../../../src/domain/places/Country';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';

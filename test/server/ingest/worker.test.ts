@@ -4,7 +4,7 @@ import { after, afterEach, before, test } from 'node:test';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { createPool } from '../../../server/src/database/pool';
 import { PRODUCTION_PACING } from '../../../server/src/ingest/pacing';
-import { RATE_BUCKETS } from '../../../server/src/ingest/rateBuckets';
+import { RATE_BUCKETS } from '../../../server/src/ingest/RateBucket';
 import { startWorker, type Worker } from '../../../server/src/ingest/startWorker';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { waitUntil } from '../api/support/waitUntil';

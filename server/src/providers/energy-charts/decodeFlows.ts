@@ -7,7 +7,7 @@ import type { PowerFlowBatch } from '../../datasets/batch';
 import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { findCountryCodeByName, parseCountryCode, resolveArea } from '../shared/areas';
-import { isFetched } from '../shared/reply';
+import { isFetched } from '../shared/response';
 import { quoteText } from '../shared/text';
 import { clearImpossiblePoints, hasValues } from '../shared/values';
 import { listReportedNeighbours } from './borderReporters';

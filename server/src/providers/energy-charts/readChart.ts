@@ -4,7 +4,7 @@ import type { DecodeContext, ProviderReply } from '../endpoint';
 import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { isRecord, matchErrorBody, parseShape, readJson } from '../shared/json';
-import { createLimitError, previewBody } from '../shared/reply';
+import { createLimitError, previewBody } from '../shared/response';
 import { quoteText } from '../shared/text';
 import { buildIntervals, type Interval } from './intervals';
 import { V1_SCHEMAS, v2Schema, type ChartName, type ChartTable, type Column } from './schemas';

@@ -3,7 +3,7 @@ import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { parseZoneCode, resolveArea } from '../shared/areas';
-import { isFetched } from '../shared/reply';
+import { isFetched } from '../shared/response';
 import { assertPossiblePoints, hasValues } from '../shared/values';
 import { mergePoints, type StepSelector } from './mergePoints';
 import type { TimeSeries } from './parseDocument';

@@ -2,7 +2,7 @@ import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { DAY_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import { MAX_PERIOD_DAYS } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { createLimitError } from '../shared/reply';
+import { createLimitError } from '../shared/response';
 import { parseDecimal, quoteText } from '../shared/text';
 import { assertPossibleInstant } from '../shared/values';
 

@@ -1,6 +1,6 @@
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
-import { createLimitError } from '../shared/reply';
+import { createLimitError } from '../shared/response';
 import { createXmlReader } from '../shared/xml';
 import { expandPeriod, type Period, type Point } from './expandPeriod';
 

@@ -1,6 +1,6 @@
 import type { ProviderReply } from '../endpoint';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createRateLimitError, previewBody } from '../shared/reply';
+import { assertDataReply, createRateLimitError, previewBody } from '../shared/response';
 import { quoteText } from '../shared/text';
 import { findAreaByEic } from './eics';
 import { parseDocument, type SeriesField, type TimeSeries } from './parseDocument';

@@ -10,7 +10,7 @@ import {
   parseShape,
   readJson,
 } from '../shared/json';
-import { createLimitError, createRateLimitError, isFetched } from '../shared/reply';
+import { createLimitError, createRateLimitError, isFetched } from '../shared/response';
 import { quoteText } from '../shared/text';
 
 interface Dimension {

@@ -5,7 +5,7 @@ import type { DecodeContext, ProviderReply } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { createWrongAreaError } from '../shared/areas';
-import { isFetched } from '../shared/reply';
+import { isFetched } from '../shared/response';
 import { quoteText } from '../shared/text';
 import { normalizeRows, type RowRules } from '../shared/values';
 import { findCountryCode, readReport, type ReportRow } from './readReport';

@@ -5,7 +5,7 @@ import { findArea } from '../../../../src/domain/places/areas';
 import type { ProviderReply } from '../endpoint';
 import { ProviderError } from '../ProviderError';
 import { createArraySchema, isRecord, parseShape, readJson } from '../shared/json';
-import { createRateLimitError } from '../shared/reply';
+import { createRateLimitError } from '../shared/response';
 import { parseDecimal } from '../shared/text';
 
 const MISSING_MARKERS = new Set(['-', '']);

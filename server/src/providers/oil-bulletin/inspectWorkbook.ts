@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_WORKBOOK_CELLS, MAX_WORKBOOK_PARTS } from '../limits';
-import { createLimitError } from '../shared/reply';
+import { createLimitError } from '../shared/response';
 import { createXmlReader } from '../shared/xml';
 
 /** "AB12" on a cell, and "12" on a row. */

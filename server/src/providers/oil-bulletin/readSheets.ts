@@ -3,7 +3,7 @@ import readWorkbook, { readSheet } from 'read-excel-file/node';
 import type { ProviderReply } from '../endpoint';
 import { MAX_WORKBOOK_ROWS } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createLimitError } from '../shared/reply';
+import { assertDataReply, createLimitError } from '../shared/response';
 import { normalizeLabel } from '../shared/text';
 import type { Sheet } from './cells';
 import { inspectWorkbook } from './inspectWorkbook';

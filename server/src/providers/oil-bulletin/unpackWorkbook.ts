@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Unzip, UnzipInflate } from 'fflate';
 import { MAX_WORKBOOK_PARTS, MAX_WORKBOOK_UNPACKED_BYTES } from '../limits';
-import { createLimitError } from '../shared/reply';
+import { createLimitError } from '../shared/response';
 
 /** Deflate expands about 1,000 times at most, so one chunk adds at most 8 MB. */
 const CHUNK_BYTES = 8 * 1024;

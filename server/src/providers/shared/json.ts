@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ProviderReply } from '../endpoint';
 import { MAX_JSON_VALUES, MAX_NESTING_DEPTH } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createLimitError } from './reply';
+import { assertDataReply, createLimitError } from './response';
 import { quoteText } from './text';
 
 const MAX_ERROR_BODY_BYTES = 16 * 1024;

@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 import { MAX_NESTING_DEPTH, MAX_XML_ELEMENTS, MAX_XML_TOKEN_BYTES } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { createLimitError } from './reply';
+import { createLimitError } from './response';
 
 const CHUNK_BYTES = 64 * 1024;
 

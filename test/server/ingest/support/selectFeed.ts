@@ -1,5 +1,5 @@
 import { getFeedName, type Feed } from '../../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../../server/src/ingest/feeds';
+import { FEEDS } from '../../../../server/src/registry';
 
 /** A production feed by name, limited to `targets` and without backfill unless `overrides` adds it. */
 export function selectFeed(name: string, targets?: string[], overrides: Partial<Feed> = {}): Feed {

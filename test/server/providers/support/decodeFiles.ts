@@ -1,6 +1,6 @@
 // Runs as a child process with a heap limit. Prints one line for each job in its JSON argument.
 import { readFile } from 'node:fs/promises';
-import { SAMPLE_REPLIES } from './sampleReplies';
+import { SAMPLE_REPLIES } from './sampleResponses';
 
 export interface DecodeJob {
   /** The provider and the dataset, separated by a space. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { editSheetXml, readSheetXml } from './oilBulletinFixtures';
-import type { SampleReply } from './sampleReplies';
+import type { SampleReply } from './sampleResponses';
 
 const EDGE_CASES = [
   '',

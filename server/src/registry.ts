@@ -1,26 +1,26 @@
-import { addDays } from '../../../src/domain/time/calendar';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
-import { getGasDay, getMarketDate } from '../../../src/domain/time/marketTime';
+import { addDays } from '../../src/domain/time/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/durations';
+import { getGasDay, getMarketDate } from '../../src/domain/time/marketTime';
 import {
   energyChartsFlows,
   energyChartsGeneration,
   energyChartsPrices,
-} from '../providers/energy-charts/endpoints';
-import { entsoeFlows, entsoeGeneration, entsoePrices } from '../providers/entsoe/endpoints';
-import { entsogFlows } from '../providers/entsog/endpoints';
+} from './providers/energy-charts/endpoints';
+import { entsoeFlows, entsoeGeneration, entsoePrices } from './providers/entsoe/endpoints';
+import { entsogFlows } from './providers/entsog/endpoints';
 import {
   eurostatCoal,
   eurostatGasConsumption,
   eurostatHouseholdPrices,
   eurostatOil,
-} from '../providers/eurostat/endpoints';
-import { gieFacilities, gieGas } from '../providers/gie/endpoints';
-import { HISTORY_TARGET } from '../providers/oil-bulletin/decodeFuel';
-import { oilBulletinFuel } from '../providers/oil-bulletin/endpoints';
-import { pollDayAheadPrices, pollEvery } from './cadence';
-import type { Feed } from './Feed';
-import { expectDayAheadPrices, expectWithin } from './overdue';
-import { RATE_BUCKETS } from './rateBuckets';
+} from './providers/eurostat/endpoints';
+import { gieFacilities, gieGas } from './providers/gie/endpoints';
+import { HISTORY_TARGET } from './providers/oil-bulletin/decodeFuel';
+import { oilBulletinFuel } from './providers/oil-bulletin/endpoints';
+import { pollDayAheadPrices, pollEvery } from './ingest/cadence';
+import type { Feed } from './ingest/Feed';
+import { expectDayAheadPrices, expectWithin } from './ingest/overdue';
+import { RATE_BUCKETS } from './ingest/RateBucket';
 
 const YEAR_DAYS = 366;
 const MONTH_MS = 31 * DAY_MS;
