@@ -11,7 +11,7 @@ import { oilBulletinStandIn } from './wire/oilBulletinStandIn';
 import {
   InvalidRequestError,
   type StandInProvider,
-  type StandInReply,
+  type StandInResponse,
   type StandInRequest,
 } from './wire/StandInProvider';
 
@@ -74,7 +74,7 @@ function mountStandIn(
   const counts: CallCounts = { calls: 0, rateLimited: 0, invalid: 0 };
   const checkRateLimit = STAND_INS[provider].createRateLimiter();
 
-  async function answerRequest(request: StandInRequest): Promise<StandInReply> {
+  async function answerRequest(request: StandInRequest): Promise<StandInResponse> {
     const nowMs = clock.now();
     counts.calls += 1;
     const refusal = enforceLimits ? checkRateLimit(request, nowMs) : null;
@@ -87,7 +87,7 @@ function mountStandIn(
     } catch (error) {
       if (!(error instanceof InvalidRequestError)) throw error;
       counts.invalid += 1;
-      return error.reply;
+      return error.response;
     }
   }
 

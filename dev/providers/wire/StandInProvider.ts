@@ -8,14 +8,14 @@ export interface StandInRequest {
   headers: IncomingHttpHeaders;
 }
 
-export interface StandInReply {
+export interface StandInResponse {
   status: number;
   headers: Record<string, string>;
   body: string | Buffer;
 }
 
 /** Records one call. Returns the provider's refusal, or null if the call is within the limit. */
-export type RateLimiter = (request: StandInRequest, nowMs: number) => StandInReply | null;
+export type RateLimiter = (request: StandInRequest, nowMs: number) => StandInResponse | null;
 
 export interface StandInProvider {
   createRateLimiter(): RateLimiter;
@@ -23,24 +23,24 @@ export interface StandInProvider {
   handleRequest(
     request: StandInRequest,
     context: SampleContext,
-  ): StandInReply | Promise<StandInReply>;
+  ): StandInResponse | Promise<StandInResponse>;
 }
 
-/** Carries the reply that the real provider sends for a mistake of the client. */
+/** Carries the response that the real provider sends for a mistake of the client. */
 export class InvalidRequestError extends Error {
-  constructor(readonly reply: StandInReply) {
-    super(`Invalid request, answered with status ${reply.status}`);
+  constructor(readonly response: StandInResponse) {
+    super(`Invalid request, answered with status ${response.status}`);
   }
 }
 
-export function createReply(
+export function createResponse(
   status: number,
   contentType: string,
   body: string | Buffer,
-): StandInReply {
+): StandInResponse {
   return { status, headers: { 'content-type': contentType }, body };
 }
 
-export function createJsonReply(status: number, body: unknown): StandInReply {
-  return createReply(status, 'application/json', JSON.stringify(body));
+export function createJsonResponse(status: number, body: unknown): StandInResponse {
+  return createResponse(status, 'application/json', JSON.stringify(body));
 }

@@ -1,4 +1,4 @@
-// Energy-Charts v2 replies. Each builder gives null when nothing is published for the span.
+// Energy-Charts v2 responses. Each builder gives null when nothing is published for the span.
 import { sum } from 'd3-array';
 import type { Country } from '../../../src/domain/places/Country';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
@@ -100,7 +100,7 @@ function buildEnvelope(table: Table, nowMs: number): string | null {
   });
 }
 
-export function buildPriceReply(
+export function buildPriceResponse(
   zone: string,
   span: TimeSpan,
   context: SampleContext,
@@ -133,7 +133,7 @@ export function buildPriceReply(
   return buildEnvelope(table, context.nowMs);
 }
 
-export function buildPublicPowerReply(
+export function buildPublicPowerResponse(
   country: Country,
   span: TimeSpan,
   context: SampleContext,
@@ -177,7 +177,7 @@ export function buildPublicPowerReply(
   return buildEnvelope(table, context.nowMs);
 }
 
-export function buildPhysicalFlowReply(
+export function buildPhysicalFlowResponse(
   country: Country,
   span: TimeSpan,
   context: SampleContext,

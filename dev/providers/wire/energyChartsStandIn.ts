@@ -6,15 +6,15 @@ import { moment } from '../../../src/domain/time/zonedMoment';
 import { getZoneCountry, SAMPLE_ZONES } from '../model/prices';
 import type { SampleContext } from '../model/SampleContext';
 import {
-  buildPhysicalFlowReply,
-  buildPriceReply,
-  buildPublicPowerReply,
+  buildPhysicalFlowResponse,
+  buildPriceResponse,
+  buildPublicPowerResponse,
   getCountryTimeZone,
 } from './energyChartsResponses';
 import { createTokenBucketLimiter } from './rateLimits';
 import {
-  createJsonReply,
-  createReply,
+  createJsonResponse,
+  createResponse,
   InvalidRequestError,
   type RateLimiter,
   type StandInProvider,
@@ -30,7 +30,7 @@ function parseTimeParameter(name: string, value: string, timeZone: string): Time
   const instant = moment.utc(value, ['YYYY-MM-DDTHH:mmZ', 'YYYY-MM-DDTHH:mm:ssZ', 'X'], true);
   if (!instant.isValid()) {
     const detail = [{ loc: ['query', name], msg: 'invalid timestamp', type: 'value_error' }];
-    throw new InvalidRequestError(createJsonReply(422, { detail }));
+    throw new InvalidRequestError(createJsonResponse(422, { detail }));
   }
   return { startMs: instant.valueOf(), endMs: instant.valueOf() + 15 * MINUTE_MS };
 }
@@ -47,32 +47,36 @@ function parseSpan(query: URLSearchParams, country: Country, nowMs: number): Tim
 function parseZone(query: URLSearchParams): string {
   const zone = query.get('bzn') ?? 'DE-LU';
   if (SAMPLE_ZONES.includes(zone)) return zone;
-  throw new InvalidRequestError(createReply(400, 'text/plain', `unknown bidding zone ${zone}`));
+  throw new InvalidRequestError(createResponse(400, 'text/plain', `unknown bidding zone ${zone}`));
 }
 
 function parseCountry(query: URLSearchParams): Country {
   const code = query.get('country') ?? 'de';
   const country = COUNTRIES.find((candidate) => candidate.code.toLowerCase() === code);
   if (country?.hasGeneration) return country;
-  throw new InvalidRequestError(createReply(400, 'text/plain', `unknown country ${code}`));
+  throw new InvalidRequestError(createResponse(400, 'text/plain', `unknown country ${code}`));
 }
 
 function buildBody({ path, query }: StandInRequest, context: SampleContext): string | null {
   switch (path) {
     case '/v2/price': {
       const zone = parseZone(query);
-      return buildPriceReply(zone, parseSpan(query, getZoneCountry(zone), context.nowMs), context);
+      return buildPriceResponse(
+        zone,
+        parseSpan(query, getZoneCountry(zone), context.nowMs),
+        context,
+      );
     }
     case '/v2/public_power': {
       const country = parseCountry(query);
-      return buildPublicPowerReply(country, parseSpan(query, country, context.nowMs), context);
+      return buildPublicPowerResponse(country, parseSpan(query, country, context.nowMs), context);
     }
     case '/v2/cbpf': {
       const country = parseCountry(query);
-      return buildPhysicalFlowReply(country, parseSpan(query, country, context.nowMs), context);
+      return buildPhysicalFlowResponse(country, parseSpan(query, country, context.nowMs), context);
     }
     default:
-      throw new InvalidRequestError(createJsonReply(404, { detail: 'Not Found' }));
+      throw new InvalidRequestError(createJsonResponse(404, { detail: 'Not Found' }));
   }
 }
 
@@ -89,7 +93,7 @@ export const energyChartsStandIn: StandInProvider = {
   handleRequest(request, context) {
     const body = buildBody(request, context);
     return body === null
-      ? createReply(404, 'text/plain', 'no content available')
-      : createReply(200, 'application/json', body);
+      ? createResponse(404, 'text/plain', 'no content available')
+      : createResponse(200, 'application/json', body);
   },
 };

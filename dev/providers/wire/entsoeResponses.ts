@@ -20,7 +20,7 @@ import {
 const PUBLICATION_LAG_MS = 30 * MINUTE_MS;
 const PRICE_PAGE_SIZE = 100;
 
-/** These zones also have the earlier EXAA auction, as sequence 2. It comes first in a reply. */
+/** These zones also have the earlier EXAA auction, as sequence 2. It comes first in a response. */
 const TWO_AUCTION_ZONES = new Set(['AT', 'DE-LU']);
 const EXAA_PUBLICATION_HOUR = 11;
 

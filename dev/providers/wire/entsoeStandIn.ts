@@ -9,7 +9,7 @@ import { buildFlowDocument, buildGenerationDocument, buildPriceDocument } from '
 import { buildAcknowledgement } from './entsoeXml';
 import { createSlidingWindowLimiter } from './rateLimits';
 import {
-  createReply,
+  createResponse,
   InvalidRequestError,
   type StandInProvider,
   type StandInRequest,
@@ -52,7 +52,7 @@ type Query = z.infer<typeof querySchema>;
 
 function parseQuery({ query, headers }: StandInRequest, nowMs: number): Query {
   const createError = (status: number, text: string): InvalidRequestError =>
-    new InvalidRequestError(createReply(status, 'text/xml', buildAcknowledgement(text, nowMs)));
+    new InvalidRequestError(createResponse(status, 'text/xml', buildAcknowledgement(text, nowMs)));
 
   const token = headers.security_token ?? query.get('securityToken');
   if (token !== STAND_IN_ENTSOE_TOKEN) throw createError(401, 'Authentication failed.');
@@ -91,11 +91,11 @@ export const entsoeStandIn: StandInProvider = {
 
   handleRequest(request, context) {
     if (request.path !== '') {
-      throw new InvalidRequestError(createReply(404, 'text/plain', '404 page not found'));
+      throw new InvalidRequestError(createResponse(404, 'text/plain', '404 page not found'));
     }
     const body =
       buildBody(parseQuery(request, context.nowMs), context) ??
       buildAcknowledgement('No matching data found for the requested interval.', context.nowMs);
-    return createReply(200, 'text/xml', body);
+    return createResponse(200, 'text/xml', body);
   },
 };

@@ -12,8 +12,8 @@ import { MOFFAT_ID, TWYNHOLM } from '../../../server/src/providers/entsog/irishT
 import { createGasFlowModel, type SampleGasFlow } from '../model/gasFlows';
 import type { SampleContext } from '../model/SampleContext';
 import {
-  createJsonReply,
-  createReply,
+  createJsonResponse,
+  createResponse,
   InvalidRequestError,
   type StandInProvider,
 } from './StandInProvider';
@@ -24,7 +24,7 @@ const KWH_PER_GWH = 1_000_000;
 /** Gas for Northern Ireland, which passes the meters of both Moffat and Twynholm. */
 const IRISH_TRANSIT_GWH = 50;
 
-const NO_RESULT_REPLY = createJsonReply(404, { message: 'No result found' });
+const NO_RESULT_RESPONSE = createJsonResponse(404, { message: 'No result found' });
 
 const querySchema = z.object({
   indicator: z.literal('Physical Flow'),
@@ -119,15 +119,17 @@ export const entsogStandIn: StandInProvider = {
   handleRequest({ path, query }, context) {
     const { data: parameters } = querySchema.safeParse(Object.fromEntries(query));
     if (!parameters || !['/operationaldatas', '/operationalData'].includes(path)) {
-      throw new InvalidRequestError(NO_RESULT_REPLY);
+      throw new InvalidRequestError(NO_RESULT_RESPONSE);
     }
     const { from, to, limit } = parameters;
     if (countDaysBetween(from, to) >= MAX_DAY_COUNT) {
-      throw new InvalidRequestError(createReply(504, 'text/html', '<h1>504 Gateway Time-out</h1>'));
+      throw new InvalidRequestError(
+        createResponse(504, 'text/html', '<h1>504 Gateway Time-out</h1>'),
+      );
     }
     const rows = buildGasFlowRows({ from, to }, context).slice(0, limit < 0 ? undefined : limit);
-    if (rows.length === 0) return NO_RESULT_REPLY;
+    if (rows.length === 0) return NO_RESULT_RESPONSE;
     const meta = { limit, offset: 0, count: rows.length, query: parameters, timezone: 'CET' };
-    return createJsonReply(200, { meta, [path.slice(1)]: rows });
+    return createJsonResponse(200, { meta, [path.slice(1)]: rows });
   },
 };

@@ -5,7 +5,7 @@ import { getMarketDate } from '../../../src/domain/time/marketTime';
 import { roundTo } from '../model/math';
 import type { SampleContext } from '../model/SampleContext';
 import { EUROSTAT_DATASETS, type EurostatDataset } from './eurostatDatasets';
-import { createJsonReply, InvalidRequestError, type StandInProvider } from './StandInProvider';
+import { createJsonResponse, InvalidRequestError, type StandInProvider } from './StandInProvider';
 
 const HISTORY_MONTH_COUNT = 120;
 
@@ -38,7 +38,7 @@ interface JsonStatDataset extends Record<string, unknown> {
 }
 
 function createQueryError(status: number, id: number, label: string): InvalidRequestError {
-  return new InvalidRequestError(createJsonReply(status, { error: [{ status, id, label }] }));
+  return new InvalidRequestError(createJsonResponse(status, { error: [{ status, id, label }] }));
 }
 
 /** The time axis ends one period after the newest value, as it usually does at Eurostat. */
@@ -143,9 +143,9 @@ export const eurostatStandIn: StandInProvider = {
     const dataset = EUROSTAT_DATASETS[path.slice(1)];
     if (!dataset) throw createQueryError(404, 100, `ERR_NOT_FOUND_4: No dataset at ${path}`);
     const body = buildJsonStat(dataset, query, context);
-    const reply = createJsonReply(200, body);
+    const response = createJsonResponse(200, body);
     // A dimension with no known code still gets status 200.
-    if (body.size.includes(0)) throw new InvalidRequestError(reply);
-    return reply;
+    if (body.size.includes(0)) throw new InvalidRequestError(response);
+    return response;
   },
 };

@@ -5,7 +5,7 @@ import { getNewestStorageDay } from '../model/gasStorage';
 import type { SampleContext } from '../model/SampleContext';
 import { buildStorageRows, buildStorageTree, COUNTRY_NODES, EU_NODE } from './gieResponses';
 import { createSlidingWindowLimiter } from './rateLimits';
-import { createJsonReply, InvalidRequestError, type StandInProvider } from './StandInProvider';
+import { createJsonResponse, InvalidRequestError, type StandInProvider } from './StandInProvider';
 
 export const STAND_IN_GIE_KEY = 'stand-in-gie-key';
 
@@ -30,7 +30,7 @@ interface Page {
 /** AGSI reports errors with status 200. */
 function createAgsiError(error: string, message: string): InvalidRequestError {
   const body = { last_page: 0, total: 0, dataset: 'storage ERROR', error, message, data: [] };
-  return new InvalidRequestError(createJsonReply(200, body));
+  return new InvalidRequestError(createJsonResponse(200, body));
 }
 
 function buildPage(query: z.infer<typeof querySchema>, context: SampleContext): Page {
@@ -58,7 +58,8 @@ export const gieStandIn: StandInProvider = {
   createRateLimiter: () => createSlidingWindowLimiter(60, MINUTE_MS),
 
   handleRequest({ path, query, headers }, context) {
-    if (path !== '') throw new InvalidRequestError(createJsonReply(404, { message: 'Not found' }));
+    if (path !== '')
+      throw new InvalidRequestError(createJsonResponse(404, { message: 'Not found' }));
     if (headers['x-key'] !== STAND_IN_GIE_KEY) {
       throw createAgsiError('access denied', 'Invalid or missing API key');
     }
@@ -66,7 +67,7 @@ export const gieStandIn: StandInProvider = {
     // The real message echoes the key too.
     if (!parameters) throw createAgsiError('Try/Catch error', `API key: ${STAND_IN_GIE_KEY}`);
     const { lastPage, rows } = buildPage(parameters, context);
-    return createJsonReply(200, {
+    return createJsonResponse(200, {
       last_page: lastPage,
       total: rows.length,
       dataset: '',

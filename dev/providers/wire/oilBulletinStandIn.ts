@@ -11,7 +11,7 @@ import {
 import { roundTo } from '../model/math';
 import type { SampleContext } from '../model/SampleContext';
 import { createTokenBucketLimiter } from './rateLimits';
-import { createReply, InvalidRequestError, type StandInProvider } from './StandInProvider';
+import { createResponse, InvalidRequestError, type StandInProvider } from './StandInProvider';
 import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 
 const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -108,11 +108,11 @@ export const oilBulletinStandIn: StandInProvider = {
   async handleRequest({ path }, context) {
     switch (path) {
       case '/latest':
-        return createReply(200, XLSX_CONTENT_TYPE, await buildLatestWorkbook(context));
+        return createResponse(200, XLSX_CONTENT_TYPE, await buildLatestWorkbook(context));
       case '/history':
-        return createReply(200, XLSX_CONTENT_TYPE, await buildHistoryWorkbook(context));
+        return createResponse(200, XLSX_CONTENT_TYPE, await buildHistoryWorkbook(context));
       default:
-        throw new InvalidRequestError(createReply(404, 'text/html', '<h1>Page not found</h1>'));
+        throw new InvalidRequestError(createResponse(404, 'text/html', '<h1>Page not found</h1>'));
     }
   },
 };

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
-import type { RateLimiter, StandInReply } from './StandInProvider';
+import type { RateLimiter, StandInResponse } from './StandInProvider';
 
-function createTooManyRequestsReply(headers: Record<string, string> = {}): StandInReply {
+function createTooManyRequestsResponse(headers: Record<string, string> = {}): StandInResponse {
   return {
     status: 429,
     headers: { 'content-type': 'text/plain', ...headers },
@@ -15,7 +15,9 @@ export function createTokenBucketLimiter(intervalMs: number, burst: number): Rat
   return (_request, nowMs) => {
     const waitMs = fullAtMs - (burst - 1) * intervalMs - nowMs;
     if (waitMs > 0) {
-      return createTooManyRequestsReply({ 'retry-after': String(Math.ceil(waitMs / SECOND_MS)) });
+      return createTooManyRequestsResponse({
+        'retry-after': String(Math.ceil(waitMs / SECOND_MS)),
+      });
     }
     fullAtMs = Math.max(fullAtMs, nowMs) + intervalMs;
     return null;
@@ -27,10 +29,10 @@ export function createSlidingWindowLimiter(callsPerMinute: number, banMs: number
   let callTimesMs: number[] = [];
   let bannedUntilMs = -Infinity;
   return (_request, nowMs) => {
-    if (nowMs < bannedUntilMs) return createTooManyRequestsReply();
+    if (nowMs < bannedUntilMs) return createTooManyRequestsResponse();
     callTimesMs = [...callTimesMs.filter((timeMs) => timeMs > nowMs - MINUTE_MS), nowMs];
     if (callTimesMs.length <= callsPerMinute) return null;
     bannedUntilMs = nowMs + banMs;
-    return createTooManyRequestsReply();
+    return createTooManyRequestsResponse();
   };
 }

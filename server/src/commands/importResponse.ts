@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_REPLY_BYTES } from '../providers/limits';
+import { MAX_RESPONSE_BYTES } from '../providers/limits';
 import { previewBatches } from '../datasets/previewBatches';
 import { parseImportArguments } from './importArguments';
 
@@ -12,7 +12,7 @@ export interface ImportReport {
 
 async function readResponseFile(filePath: string): Promise<Buffer> {
   const { size } = await stat(filePath);
-  if (size > MAX_REPLY_BYTES) throw new Error(`${filePath} exceeds ${MAX_REPLY_BYTES} bytes`);
+  if (size > MAX_RESPONSE_BYTES) throw new Error(`${filePath} exceeds ${MAX_RESPONSE_BYTES} bytes`);
   return readFile(filePath);
 }
 
@@ -22,7 +22,7 @@ export async function importResponse(args: string[], nowMs: number): Promise<Imp
   // npm runs scripts in the project root, and names the user's directory in INIT_CWD.
   const body = await readResponseFile(path.resolve(process.env.INIT_CWD ?? '.', file));
   const warnings: string[] = [];
-  const batches = await endpoint.decodeReply(
+  const batches = await endpoint.decodeResponse(
     { status: null, body },
     { target, logWarning: (message) => warnings.push(message) },
   );

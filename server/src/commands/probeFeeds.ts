@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from '../../../src/domain/shared/groupBy';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
-import { fetchReply, type HttpReply } from '../ingest/fetchResponse';
+import { fetchResponse, type HttpResponse } from '../ingest/fetchResponse';
 import type { IngestContext } from '../ingest/IngestContext';
 import { getPauseMs } from '../ingest/retryAfter';
 import { redactSecrets } from '../secrets';
 import { previewBatches, type PreviewRow } from '../datasets/previewBatches';
 
-/** Germany has data in every feed, so an empty reply for it is a failure. */
+/** Germany has data in every feed, so an empty response for it is a failure. */
 const PROBE_AREAS = ['DE', 'DE-LU', 'DE>FR'];
 
 type ProbeContext = Pick<IngestContext, 'settings' | 'clock' | 'pacing'>;
@@ -16,9 +16,9 @@ export interface Probe {
   feed: Feed;
   target: string;
   outcome: 'ok' | 'failed' | 'not-configured';
-  /** Whether a complete HTTP reply arrived. Null if no request was sent. */
+  /** Whether a complete HTTP response arrived. Null if no request was sent. */
   isReachable: boolean | null;
-  /** Null unless the reply was decoded. */
+  /** Null unless the response was decoded. */
   rows: PreviewRow[] | null;
   problem: string | null;
 }
@@ -34,26 +34,26 @@ async function probeTarget(
   target: string,
   { settings, clock, pacing }: ProbeContext,
 ): Promise<{ probe: Probe; pauseMs: number }> {
-  let reply: HttpReply | undefined;
+  let response: HttpResponse | undefined;
   try {
     const range = getRecentRange(feed, feed.currentDays, clock.now());
     const request = feed.endpoint.buildRequest(target, range, settings);
-    reply = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs });
+    response = await fetchResponse(request, { timeoutMs: pacing.requestTimeoutMs });
     const warnings: string[] = [];
-    const batches = await feed.endpoint.decodeReply(reply, {
+    const batches = await feed.endpoint.decodeResponse(response, {
       target,
       logWarning: (message) => warnings.push(redactSecrets(message, settings)),
     });
     const rows = previewBatches(batches, clock.now());
     const outcome = rows.length > 0 ? 'ok' : 'failed';
-    const problem = rows.length > 0 ? warnings.join('; ') || null : 'The reply holds no data';
+    const problem = rows.length > 0 ? warnings.join('; ') || null : 'The response holds no data';
     return { probe: { feed, target, outcome, isReachable: true, rows, problem }, pauseMs: 0 };
   } catch (error) {
     const problem = redactSecrets((error as Error).message, settings);
-    const isReachable = reply !== undefined;
+    const isReachable = response !== undefined;
     return {
       probe: { feed, target, outcome: 'failed', isReachable, rows: null, problem },
-      pauseMs: getPauseMs(feed.bucket, error, reply, clock.now()),
+      pauseMs: getPauseMs(feed.bucket, error, response, clock.now()),
     };
   }
 }

@@ -1,4 +1,4 @@
-// What decoders produce and the store writes. A batch holds what one reply said, in our units and
+// What decoders produce and the store writes. A batch holds what one response said, in our units and
 // area codes, oldest first and without duplicates. Rules that drop, merge or average intervals run
 // in the store.
 import type { Facility } from '../../../src/domain/reserves/Facility';
@@ -13,7 +13,7 @@ import type { Revised } from './shared/revision';
 export interface PriceBatch {
   kind: 'prices';
   zone: string;
-  /** The licence as the reply stated it. */
+  /** The licence as the response stated it. */
   licence: string;
   /** Whether that licence is CC BY. */
   isOpen: boolean;
@@ -87,7 +87,7 @@ export interface CoalBatch extends Revised {
   rows: CoalReading[];
 }
 
-/** The two measures come in separate replies, so one of them is null in each row. */
+/** The two measures come in separate responses, so one of them is null in each row. */
 export interface OilBatch extends Revised {
   kind: 'oil';
   rows: OilStock[];

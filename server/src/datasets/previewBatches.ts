@@ -91,8 +91,8 @@ function previewBatch(batch: Batch, nowMs: number): PreviewRow[] {
 }
 
 /**
- * One reply's rows after the rules, with the API's field names. It needs no database, so a figure
- * that depends on another reply is null.
+ * One response's rows after the rules, with the API's field names. It needs no database, so a figure
+ * that depends on another response is null.
  */
 export function previewBatches(batches: readonly Batch[], nowMs: number): PreviewRow[] {
   return batches.flatMap((batch) => previewBatch(dropFutureData(batch, nowMs), nowMs));

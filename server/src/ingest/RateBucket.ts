@@ -7,7 +7,7 @@ export interface RateBucket {
   spacingMs: number;
   /** Above 1, a call that hangs does not block the bucket's other targets. */
   maxConcurrentCalls: number;
-  /** The pause after a rate-limit reply that has no `Retry-After`. */
+  /** The pause after a rate-limit response that has no `Retry-After`. */
   rateLimitPauseMs: number;
 }
 

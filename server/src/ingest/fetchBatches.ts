@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '../../../src/domain/time/durations';
 import { runInTransaction } from '../database/transaction';
 import type { Batch } from '../datasets/batch';
-import type { ProviderReply, ProviderRequest } from '../providers/endpoint';
+import type { ProviderResponse, ProviderRequest } from '../providers/endpoint';
 import { ProviderError } from '../providers/ProviderError';
 import { lockBucket, saveBucket } from './bucketStore';
 import type { Call } from './FeedTask';
@@ -44,13 +44,13 @@ function reserveSlots(
 export async function fetchBatches(
   context: IngestContext,
   { state: { feed, target }, range }: Call,
-  sendRequest: (request: ProviderRequest) => Promise<ProviderReply>,
+  sendRequest: (request: ProviderRequest) => Promise<ProviderResponse>,
 ): Promise<Batch[]> {
   const { settings, logger } = context;
   const { endpoint } = feed;
   const decodeContext = { target, logWarning: (message: string) => logger.warn(message) };
-  const decodeResponse = async (response: ProviderReply): Promise<Batch[]> =>
-    endpoint.decodeReply(response, decodeContext);
+  const decodeResponse = async (response: ProviderResponse): Promise<Batch[]> =>
+    endpoint.decodeResponse(response, decodeContext);
 
   const batches = await decodeResponse(
     await sendRequest(endpoint.buildRequest(target, range, settings)),

@@ -1,11 +1,11 @@
 import axios, { type AxiosError } from 'axios';
-import type { ProviderReply, ProviderRequest } from '../providers/endpoint';
-import { MAX_REPLY_BYTES } from '../providers/limits';
+import type { ProviderResponse, ProviderRequest } from '../providers/endpoint';
+import { MAX_RESPONSE_BYTES } from '../providers/limits';
 import { ProviderError } from '../providers/ProviderError';
 
 const MAX_REDIRECTS = 5;
 
-export interface HttpReply extends ProviderReply {
+export interface HttpResponse extends ProviderResponse {
   status: number;
   /** The `Retry-After` header. */
   retryAfter: string | undefined;
@@ -19,15 +19,16 @@ export interface FetchOptions {
 
 /** An axios error holds the request's headers and address, so only its code is passed on. */
 function describeRequestError({ message, code }: AxiosError): string {
-  if (message.startsWith('maxContentLength')) return `The reply exceeds ${MAX_REPLY_BYTES} bytes`;
+  if (message.startsWith('maxContentLength'))
+    return `The response exceeds ${MAX_RESPONSE_BYTES} bytes`;
   return `The request failed (${code})`;
 }
 
-/** Resolves for any HTTP status. Throws a `ProviderError` if no complete reply arrives. */
-export async function fetchReply(
+/** Resolves for any HTTP status. Throws a `ProviderError` if no complete response arrives. */
+export async function fetchResponse(
   { url, headers = {} }: ProviderRequest,
   { timeoutMs, signal }: FetchOptions,
-): Promise<HttpReply> {
+): Promise<HttpResponse> {
   const deadline = AbortSignal.timeout(timeoutMs);
   try {
     const response = await axios.get<Buffer>(url, {
@@ -36,7 +37,7 @@ export async function fetchReply(
       sensitiveHeaders: Object.keys(headers),
       maxRedirects: MAX_REDIRECTS,
       // Counted after decompression.
-      maxContentLength: MAX_REPLY_BYTES,
+      maxContentLength: MAX_RESPONSE_BYTES,
       responseType: 'arraybuffer',
       validateStatus: null,
       signal: signal ? AbortSignal.any([deadline, signal]) : deadline,

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { ProviderError } from '../providers/ProviderError';
-import type { HttpReply } from './fetchResponse';
+import type { HttpResponse } from './fetchResponse';
 import type { RateBucket } from './RateBucket';
 
 /** Keeps a corrupt header from stopping a provider's feeds indefinitely. */
@@ -18,9 +18,11 @@ function parseRetryAfter(header: string | undefined, nowMs: number): number | nu
 export function getPauseMs(
   bucket: RateBucket,
   error: unknown,
-  reply: HttpReply | undefined,
+  response: HttpResponse | undefined,
   nowMs: number,
 ): number {
   const isRateLimited = error instanceof ProviderError && error.kind === 'rate-limited';
-  return parseRetryAfter(reply?.retryAfter, nowMs) ?? (isRateLimited ? bucket.rateLimitPauseMs : 0);
+  return (
+    parseRetryAfter(response?.retryAfter, nowMs) ?? (isRateLimited ? bucket.rateLimitPauseMs : 0)
+  );
 }

@@ -11,7 +11,7 @@ import { listHistoryRanges } from './callRanges';
 import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
 import { fetchBatches } from './fetchBatches';
-import { fetchReply, type HttpReply } from './fetchResponse';
+import { fetchResponse, type HttpResponse } from './fetchResponse';
 import type { IngestContext } from './IngestContext';
 import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';
@@ -52,7 +52,7 @@ async function recordFailure(
   context: IngestContext,
   call: Call,
   error: ProviderError,
-  response: HttpReply | undefined,
+  response: HttpResponse | undefined,
 ): Promise<void> {
   const { pool, clock, pacing, logger } = context;
   const { bucket } = call.state.feed;
@@ -79,9 +79,9 @@ export async function runCall(
 ): Promise<void> {
   const context = { ...workerContext, logger: createCallLogger(workerContext.logger, call) };
   const { pool, pacing } = context;
-  const responses: HttpReply[] = [];
-  async function sendRequest(request: ProviderRequest): Promise<HttpReply> {
-    const response = await fetchReply(request, { timeoutMs: pacing.requestTimeoutMs, signal });
+  const responses: HttpResponse[] = [];
+  async function sendRequest(request: ProviderRequest): Promise<HttpResponse> {
+    const response = await fetchResponse(request, { timeoutMs: pacing.requestTimeoutMs, signal });
     responses.push(response);
     return response;
   }

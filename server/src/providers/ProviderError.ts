@@ -5,7 +5,7 @@
  */
 export type ProviderErrorKind = 'transient' | 'rate-limited' | 'permanent';
 
-/** A reply that holds no usable data. The message is one line, and is safe to log and to publish. */
+/** A response that holds no usable data. The message is one line, and is safe to log and to publish. */
 export class ProviderError extends Error {
   override readonly name = 'ProviderError';
 

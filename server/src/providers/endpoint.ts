@@ -12,7 +12,7 @@ export interface ProviderRequest {
   headers?: Record<string, string>;
 }
 
-export interface ProviderReply {
+export interface ProviderResponse {
   /** Null for a saved file, where only the body can tell an error from data. */
   status: number | null;
   body: Buffer;
@@ -39,7 +39,7 @@ export interface Endpoint {
    */
   buildFallbackRequests?(target: string, range: DateRange, settings: Settings): ProviderRequest[];
   /** Decodes their responses together, in the order of the requests. By default each is decoded alone. */
-  decodeFallbackResponses?(responses: readonly ProviderReply[], context: DecodeContext): Batch[];
+  decodeFallbackResponses?(responses: readonly ProviderResponse[], context: DecodeContext): Batch[];
   /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
-  decodeReply(response: ProviderReply, context: DecodeContext): Batch[] | Promise<Batch[]>;
+  decodeResponse(response: ProviderResponse, context: DecodeContext): Batch[] | Promise<Batch[]>;
 }

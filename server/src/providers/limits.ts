@@ -1,9 +1,9 @@
-// Every bound on what a provider may send. A reply past one of them is refused.
+// Every bound on what a provider may send. A response past one of them is refused.
 
 const MEBIBYTE = 1024 * 1024;
 
-/** The largest real reply, a month of ENTSOG flows, is about 30 MB. */
-export const MAX_REPLY_BYTES = 64 * MEBIBYTE;
+/** The largest real response, a month of ENTSOG flows, is about 30 MB. */
+export const MAX_RESPONSE_BYTES = 64 * MEBIBYTE;
 
 /** For JSON and XML alike. */
 export const MAX_NESTING_DEPTH = 32;
@@ -18,7 +18,7 @@ export const MAX_XML_TOKEN_BYTES = MEBIBYTE;
 /** ENTSO-E starts a new `TimeSeries` after every gap. */
 export const MAX_SERIES = 10_000;
 
-/** The intervals of all series in one reply, after omitted ones are filled in. */
+/** The intervals of all series in one response, after omitted ones are filled in. */
 export const MAX_SERIES_POINTS = 1_000_000;
 
 /** The length of one ENTSO-E `Period`. */
@@ -39,7 +39,7 @@ export const MAX_WORKBOOK_CELLS = 3_000_000;
 /** Rows with content. The Oil Bulletin's history has about 1,100. */
 export const MAX_WORKBOOK_ROWS = 10_000;
 
-/** Up to this share of a reply's values or rows is dropped as impossible. More refuses the reply. */
+/** Up to this share of a response's values or rows is dropped as impossible. More refuses the response. */
 export const MAX_IMPOSSIBLE_SHARE = 0.1;
 
 /** Both ends are included. */

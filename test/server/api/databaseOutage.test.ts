@@ -100,14 +100,14 @@ describe('a PostgreSQL outage', () => {
     });
   }
 
-  it('puts the password in no log line and no reply', async (context) => {
+  it('puts the password in no log line and no response', async (context) => {
     const { proxy, api } = await startProxiedApi(context);
     proxy.resetConnections();
-    const replies = await Promise.all([...DATA_PATHS, '/ready'].map((path) => api.get(path)));
+    const responses = await Promise.all([...DATA_PATHS, '/ready'].map((path) => api.get(path)));
 
     const output = JSON.stringify([
       api.logLines,
-      replies.map(({ headers, data }) => [headers, data]),
+      responses.map(({ headers, data }) => [headers, data]),
     ]);
     assert.match(output, /Cannot read the data/);
     assert.ok(!output.includes(proxy.password));

@@ -27,9 +27,9 @@ function assertProblem({ status, headers, data }: AxiosResponse, expectedStatus:
 describe('an empty database', () => {
   for (const path of DATA_PATHS.filter((dataPath) => !dataPath.startsWith('/sources'))) {
     it(`answers ${path} with 503`, async () => {
-      const reply = await api.get(path);
-      assertProblem(reply, 503);
-      assert.ok(Number(reply.headers['retry-after']) > 0);
+      const response = await api.get(path);
+      assertProblem(response, 503);
+      assert.ok(Number(response.headers['retry-after']) > 0);
     });
   }
 
@@ -76,8 +76,8 @@ describe('the rate limit', () => {
   async function listStatuses(limitedApi: TestApi, forwardedForValues: string[]) {
     const statuses = [];
     for (const value of forwardedForValues) {
-      const reply = await limitedApi.get(EMPTY_PATH, { headers: { 'X-Forwarded-For': value } });
-      statuses.push(reply.status);
+      const response = await limitedApi.get(EMPTY_PATH, { headers: { 'X-Forwarded-For': value } });
+      statuses.push(response.status);
     }
     return statuses;
   }
@@ -85,9 +85,9 @@ describe('the rate limit', () => {
   it('answers 429 with Retry-After, counting all routes together', async (context) => {
     const limitedApi = await startLimitedApi(context);
     await limitedApi.get('/unknown');
-    const reply = await limitedApi.get(EMPTY_PATH);
-    assertProblem(reply, 429);
-    assert.ok(Number(reply.headers['retry-after']) > 0);
+    const response = await limitedApi.get(EMPTY_PATH);
+    assertProblem(response, 429);
+    assert.ok(Number(response.headers['retry-after']) > 0);
   });
 
   it('exempts the probes', async (context) => {

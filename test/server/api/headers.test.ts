@@ -25,31 +25,31 @@ describe('revalidation', () => {
   for (const path of DATA_PATHS) {
     it(`answers 304 to the current ETag of ${path}`, async () => {
       const { headers } = await api.get(path);
-      const reply = await api.get(path, { headers: { 'If-None-Match': headers.etag } });
-      assert.deepEqual([reply.status, reply.data], [304, '']);
-      assert.equal(reply.headers['data-source'], headers['data-source']);
+      const response = await api.get(path, { headers: { 'If-None-Match': headers.etag } });
+      assert.deepEqual([response.status, response.data], [304, '']);
+      assert.equal(response.headers['data-source'], headers['data-source']);
     });
   }
 
   it('finds the ETag in a list, also without its weak prefix', async () => {
     const { headers } = await api.get(PATH);
-    const reply = await api.get(PATH, {
+    const response = await api.get(PATH, {
       headers: { 'If-None-Match': `"other", ${headers.etag.replace('W/', '')}` },
     });
-    assert.equal(reply.status, 304);
+    assert.equal(response.status, 304);
   });
 
-  it("does not accept the JSON reply's ETag for CSV", async () => {
+  it("does not accept the JSON response's ETag for CSV", async () => {
     const { headers } = await api.get(PATH);
-    const reply = await api.get(`${PATH}&format=csv`, {
+    const response = await api.get(`${PATH}&format=csv`, {
       headers: { 'If-None-Match': headers.etag },
     });
-    assert.equal(reply.status, 200);
+    assert.equal(response.status, 200);
   });
 
   it('never turns an error into a 304', async () => {
-    const reply = await api.get('/prices?country=ES', { headers: { 'If-None-Match': '*' } });
-    assert.equal(reply.status, 403);
+    const response = await api.get('/prices?country=ES', { headers: { 'If-None-Match': '*' } });
+    assert.equal(response.status, 403);
   });
 
   it('gives the same ETag from a second server', async (context) => {
@@ -116,14 +116,14 @@ describe('CORS and security headers', () => {
     assert.equal(headers['access-control-allow-headers'], 'if-none-match');
   });
 
-  it('keep a browser from running a data reply', async () => {
+  it('keep a browser from running a data response', async () => {
     const { headers } = await api.get(PATH);
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.match(headers['content-security-policy'], /default-src 'none'/);
   });
 
   for (const [description, request] of Object.entries({
-    'a data reply': { url: PATH },
+    'a data response': { url: PATH },
     'a 304': { url: PATH, headers: { 'If-None-Match': '*' } },
     'an invalid parameter': { url: '/generation' },
     'an unknown route': { url: '/unknown' },

@@ -121,14 +121,14 @@ describe('SIGTERM finishes the in-flight request', () => {
       const lock = await lockTable(database.pool, 'coal_months');
       // Like a proxy's, this connection stays open until the server closes it.
       const httpAgent = new http.Agent({ keepAlive: true });
-      const reply = client.get('/coal?country=PL', { httpAgent });
+      const response = client.get('/coal?country=PL', { httpAgent });
       await lock.waitForBlockedQuery();
 
       if (isGroup) server.signalGroup('SIGTERM');
       else server.child.kill('SIGTERM');
       await server.waitForOutput(/Stopping/).finally(lock.release);
 
-      assert.equal((await reply).data[0].thousandTonnes, 1000);
+      assert.equal((await response).data[0].thousandTonnes, 1000);
       assert.equal(await server.exitCode, 0);
     });
   }

@@ -9,7 +9,7 @@ import { parseSettings } from '../../../server/src/settings';
 import type { Clock } from '../../../src/domain/time/Clock';
 import {
   ENERGY_CHARTS_NO_DATA,
-  replyWith,
+  respondWith,
   startFaultProxy,
   type Fault,
 } from '../ingest/support/faultProxy';
@@ -82,16 +82,16 @@ describe('the table', () => {
     ]);
   });
 
-  test('a reply without data is a failure', async (t) => {
+  test('a response without data is a failure', async (t) => {
     const { lines } = await runProbes(t, ['energy-charts prices'], {
       fault: ENERGY_CHARTS_NO_DATA,
     });
 
-    assert.equal(lines[0].at(-1), 'failed: The reply holds no data');
+    assert.equal(lines[0].at(-1), 'failed: The response holds no data');
   });
 
   test('a provider that asks for a pause is not called again', async (t) => {
-    const fault = replyWith(429, '', { 'retry-after': '60' });
+    const fault = respondWith(429, '', { 'retry-after': '60' });
 
     const { requestUrls } = await runProbes(t, ['gie gas', 'gie facilities'], { fault });
 
@@ -117,7 +117,7 @@ describe('npm run check-sources', { concurrency: true }, () => {
 
   test('exits with 1 when a configured feed fails', async (t) => {
     const proxy = await startProviders(t, { now: Date.now });
-    proxy.injectFault(/entsog/, replyWith(504, ''));
+    proxy.injectFault(/entsog/, respondWith(504, ''));
 
     const { stdout, exitCode } = await runScript('check-sources', [], {
       environment: proxy.settings,

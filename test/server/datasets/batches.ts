@@ -100,7 +100,7 @@ export function createFacility(overrides: Partial<Facility> = {}): Facility {
 }
 
 /** One small batch of every kind. The database fixtures hold these rows, so keep their values. */
-export const SAMPLE_REPLIES: readonly { provider: ProviderId; batch: Batch }[] = [
+export const SAMPLE_RESPONSES: readonly { provider: ProviderId; batch: Batch }[] = [
   {
     provider: 'energy-charts',
     batch: createPriceBatch('FR', '2026-11-10T10:00Z', [85.4, 0, -1.5]),

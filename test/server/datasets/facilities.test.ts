@@ -22,13 +22,13 @@ describe('facilities', () => {
     assert.deepEqual(await readSites(), [oddSite]);
   });
 
-  it('keeps the newer level when an older reply is loaded', async () => {
+  it('keeps the newer level when an older response is loaded', async () => {
     await writeSites([site]);
     await writeSites([createFacility({ level: 5, levelDate: '2026-04-01' })]);
     assert.deepEqual(await readSites(), [site]);
   });
 
-  it('keeps a level with its own date when a newer reply has none', async () => {
+  it('keeps a level with its own date when a newer response has none', async () => {
     await writeSites([site]);
     await writeSites([createFacility({ level: null, levelDate: '2026-11-09' })]);
     assert.deepEqual(await readSites(), [site]);
@@ -47,13 +47,13 @@ describe('facilities', () => {
     assert.deepEqual(await readSites(), [site]);
   });
 
-  it('keeps a site that one reply lists as both closed and open', async () => {
+  it('keeps a site that one response lists as both closed and open', async () => {
     await writeSites([site]);
     await writeSites([site], [site.id]);
     assert.deepEqual(await readSites(), [site]);
   });
 
-  it('keeps a site that a reply omits', async () => {
+  it('keeps a site that a response omits', async () => {
     await writeSites([site]);
     await writeSites([createFacility({ id: 'site-2', levelDate: '2026-11-09' })]);
     assert.equal((await readSites()).length, 2);

@@ -26,7 +26,7 @@ describe('fuel', () => {
     );
   });
 
-  it('revises one price and keeps the one that a reply lacks', async () => {
+  it('revises one price and keeps the one that a response lacks', async () => {
     await writeWeek('2026-11-02', 1.8, 1.7);
     await writeWeek('2026-11-02', 1.85, null);
     assert.deepEqual(await readWeeks(), [

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { previewBatches } from '../../../server/src/datasets/previewBatches';
-import { createGenerationBatch, createPriceBatch, SAMPLE_REPLIES } from './batches';
+import { createGenerationBatch, createPriceBatch, SAMPLE_RESPONSES } from './batches';
 import { SAMPLE_READERS } from './sampleReaders';
 import { NOW_MS, setUpTestStore } from './testStore';
 
@@ -10,7 +10,7 @@ const START = '2026-11-10T10:00:00.000Z';
 describe('previewBatches', () => {
   const store = setUpTestStore();
 
-  for (const { provider, batch } of SAMPLE_REPLIES) {
+  for (const { provider, batch } of SAMPLE_RESPONSES) {
     const readSample = SAMPLE_READERS[batch.kind];
     if (!readSample) continue;
     it(`gives the ${batch.kind} rows that an empty store would serve`, async () => {

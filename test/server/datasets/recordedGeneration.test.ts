@@ -22,7 +22,7 @@ describe('recorded generation', { skip: !RECORDINGS_DIR && 'RECORDINGS_DIR is no
 
   async function loadRecording(endpoint: Endpoint, country: string, fileName: string) {
     const body = readFileSync(path.join(RECORDINGS_DIR!, endpoint.provider, fileName));
-    const batches = await endpoint.decodeReply(
+    const batches = await endpoint.decodeResponse(
       { status: 200, body },
       { target: country, logWarning: () => {} },
     );

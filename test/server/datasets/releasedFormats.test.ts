@@ -15,7 +15,7 @@ import {
 } from '../support/testDatabase';
 import { createGenerationBatch } from './batches';
 import { SAMPLE_READERS } from './sampleReaders';
-import { writeReply, writeSampleReplies } from './testStore';
+import { writeResponse, writeSampleResponses } from './testStore';
 
 const FIXTURES_DIRECTORY = path.join(__dirname, '../../fixtures');
 const FIXTURE_NAMES = readdirSync(FIXTURES_DIRECTORY).filter((name) =>
@@ -47,7 +47,7 @@ describe('released database formats (written by test/fixtures/dumpDatabase.ts)',
   let newDatabase: TestDatabase;
   before(async () => {
     newDatabase = await createTestDatabase();
-    await writeSampleReplies(newDatabase.pool);
+    await writeSampleResponses(newDatabase.pool);
   });
   after(() => newDatabase.drop());
 
@@ -69,7 +69,7 @@ describe('released database formats (written by test/fixtures/dumpDatabase.ts)',
     it(`${fixtureName} still knows which generation series are required`, async (context) => {
       const pool = await openFixture(context, fixtureName);
       const withoutSolar = createGenerationBatch('DE', '2026-11-10T11:00Z', { gas: [6000] });
-      assert.equal((await writeReply(pool, 'energy-charts', [withoutSolar])).rowCount, 0);
+      assert.equal((await writeResponse(pool, 'energy-charts', [withoutSolar])).rowCount, 0);
     });
 
     it(`${fixtureName} keeps its feed tasks, and reads their history again`, async (context) => {

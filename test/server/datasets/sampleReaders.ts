@@ -20,7 +20,7 @@ async function readReportedFlows(database: Queryable, kind: FlowKind) {
   return { rows: rows.filter((row) => row.value !== null) };
 }
 
-/** Reads back each batch of `SAMPLE_REPLIES`. Gas consumption shows only in the gas storage rows. */
+/** Reads back each batch of `SAMPLE_RESPONSES`. Gas consumption shows only in the gas storage rows. */
 export const SAMPLE_READERS: Partial<Record<Batch['kind'], Reader>> = {
   prices: (database) =>
     readPrices(database, {

@@ -52,7 +52,7 @@ describe('coal', () => {
     assert.deepEqual(listPeriods(rows, 'PL'), listMonths('2026-07', 60));
   });
 
-  it("computes every month's cover from deliveries that came in another reply", async () => {
+  it("computes every month's cover from deliveries that came in another response", async () => {
     await writeMonths('PL', listMonths('2026-07', 12), 120, null);
     await writeMonths('PL', listMonths('2026-08', 24), null, 10);
     const { rows } = await readCoal(store.pool, {});
@@ -62,7 +62,7 @@ describe('coal', () => {
     );
   });
 
-  it('keeps the flag of deliveries when a later reply holds only the stock', async () => {
+  it('keeps the flag of deliveries when a later response holds only the stock', async () => {
     await writeMonths('PL', listMonths('2026-07', 12), null, 10, { deliveriesEstimated: true });
     await writeMonths('PL', ['2026-07'], 120, null);
     const [row] = (await readCoal(store.pool, {})).rows;

@@ -8,18 +8,18 @@ import { readOverview } from '../../../server/src/overview/readOverview';
 import { writeBatches } from '../../../server/src/datasets/writeBatches';
 import type { ProviderId } from '../../../src/domain/sources/Provider';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { SAMPLE_REPLIES } from './batches';
+import { SAMPLE_RESPONSES } from './batches';
 
 export const NOW_MS = Date.parse('2026-11-10T12:00Z');
 
-export function writeReply(pool: pg.Pool, provider: ProviderId, batches: Batch[]) {
+export function writeResponse(pool: pg.Pool, provider: ProviderId, batches: Batch[]) {
   return runInTransaction(pool, (client) => writeBatches(client, provider, batches, NOW_MS));
 }
 
-export async function writeSampleReplies(pool: pg.Pool) {
+export async function writeSampleResponses(pool: pg.Pool) {
   const summaries = [];
-  for (const { provider, batch } of SAMPLE_REPLIES) {
-    summaries.push(await writeReply(pool, provider, [batch]));
+  for (const { provider, batch } of SAMPLE_RESPONSES) {
+    summaries.push(await writeResponse(pool, provider, [batch]));
   }
   return summaries;
 }
@@ -39,7 +39,7 @@ export function setUpTestStore() {
     },
     clear: () => database.clear(),
     write: (provider: ProviderId, ...batches: Batch[]) =>
-      writeReply(database.pool, provider, batches),
+      writeResponse(database.pool, provider, batches),
   };
 }
 

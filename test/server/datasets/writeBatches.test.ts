@@ -4,15 +4,15 @@ import { describe, it } from 'node:test';
 import { runInTransaction } from '../../../server/src/database/transaction';
 import { CHANGE_CHANNEL } from '../../../server/src/datasets/changes';
 import { writeBatches } from '../../../server/src/datasets/writeBatches';
-import { createPriceBatch, SAMPLE_REPLIES } from './batches';
-import { NOW_MS, setUpTestStore, writeSampleReplies } from './testStore';
+import { createPriceBatch, SAMPLE_RESPONSES } from './batches';
+import { NOW_MS, setUpTestStore, writeSampleResponses } from './testStore';
 
 const END_MARKER = 'end';
 
 describe('writeBatches', () => {
   const store = setUpTestStore();
 
-  const writeSamples = () => writeSampleReplies(store.pool);
+  const writeSamples = () => writeSampleResponses(store.pool);
 
   /** The topics notified during `action`. Notifications arrive in commit order, so a marker ends them. */
   async function collectTopics(action: () => Promise<unknown>): Promise<string[]> {
@@ -49,7 +49,7 @@ describe('writeBatches', () => {
     ]);
   });
 
-  it('notifies nothing when the same replies are written again', async () => {
+  it('notifies nothing when the same responses are written again', async () => {
     await writeSamples();
     assert.deepEqual(await collectTopics(writeSamples), []);
   });
@@ -106,7 +106,7 @@ describe('writeBatches', () => {
     assert.deepEqual(await writeSamples(), expected);
   });
 
-  it('reports no rows for an empty reply', async () => {
+  it('reports no rows for an empty response', async () => {
     assert.deepEqual(await store.write('gie'), {
       rowCount: 0,
       newestAt: null,
@@ -116,7 +116,7 @@ describe('writeBatches', () => {
   });
 
   it('does not deadlock when workers write the same topics in opposite orders', async () => {
-    const batches = SAMPLE_REPLIES.map((reply) => reply.batch);
+    const batches = SAMPLE_RESPONSES.map((response) => response.batch);
     const orders = [batches, batches.toReversed(), batches, batches.toReversed()];
     const summaries = await Promise.all(orders.map((order) => store.write('entsoe', ...order)));
     assert.deepEqual(

@@ -133,7 +133,7 @@ describe('the GIE stand-in', () => {
 });
 
 describe('the ENTSOG stand-in', () => {
-  it('cuts a reply at 100 rows unless the limit is -1', async () => {
+  it('cuts a response at 100 rows unless the limit is -1', async () => {
     const query = 'indicator=Physical%20Flow&periodType=day&from=2027-01-01&to=2027-01-01';
     const response = await fetch(`${providers.settings.ENTSOG_URL}/operationaldatas?${query}`);
     assert.equal((await response.json()).operationaldatas.length, 100);

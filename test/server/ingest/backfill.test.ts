@@ -3,7 +3,7 @@ import { after, before, describe, test } from 'node:test';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { ENERGY_CHARTS_NO_DATA, replyWith } from './support/faultProxy';
+import { ENERGY_CHARTS_NO_DATA, respondWith } from './support/faultProxy';
 import { startHarness, type RecordedCall } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -63,7 +63,7 @@ describe('backfill', () => {
   });
 
   for (const [name, fault] of [
-    ['fails', replyWith(500, '')],
+    ['fails', respondWith(500, '')],
     ['is empty', ENERGY_CHARTS_NO_DATA],
   ] as const) {
     test(`passes a range that ${name}, and returns to it later`, async (t) => {

@@ -9,7 +9,7 @@ import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/durations';
 import { startTestApi } from '../api/support/testApi';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { replyWith } from './support/faultProxy';
+import { respondWith } from './support/faultProxy';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 import { getRowDate, transformRows, type WireRow } from './support/unreliableProvider';
@@ -102,7 +102,7 @@ async function applyEvent(harness: Harness, event: ProviderEvent, revisedDates: 
   serveRows(harness, [...revisedDates], rowSelectors[kind]);
   // A provider that resumes also corrects the last day before its stall.
   if (kind === 'stall') revisedDates.push(addDays(window.to, -1));
-  if (kind === 'error') proxy.injectFault(/./, replyWith(503, ''));
+  if (kind === 'error') proxy.injectFault(/./, respondWith(503, ''));
   if (kind === 'downtime') clock.nowMs += hourCount * HOUR_MS;
   // Retries come every half hour, so a longer error would only repeat them.
   else

@@ -63,12 +63,12 @@ for (const feedName of FEEDS.map(getFeedName)) {
         cadence: pollEvery(MINUTE_MS),
         currentDays: 6,
       });
-      const decodeReply = t.mock.method(feed.endpoint, 'decodeReply');
+      const decodeResponse = t.mock.method(feed.endpoint, 'decodeResponse');
       const harness = await startHarness(t, database, { feeds: [feed], start });
       if (fault) harness.proxy.injectFault(/./, fault);
       await harness.simulateWorker(0);
       assert.notEqual((await harness.readStatus(feedName)).lastSuccessAt, null);
-      return { ...harness, batches: await decodeReply.mock.calls[0].result! };
+      return { ...harness, batches: await decodeResponse.mock.calls[0].result! };
     }
 
     async function readDistinctValues(): Promise<number[]> {

@@ -8,7 +8,7 @@ import {
 } from '../../../server/src/ingest/feedStatus';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { ENERGY_CHARTS_NO_DATA, replyWith } from './support/faultProxy';
+import { ENERGY_CHARTS_NO_DATA, respondWith } from './support/faultProxy';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -62,7 +62,7 @@ describe('readFeedStatuses', () => {
   test('the problem names one failing target and counts the others', async (t) => {
     const feeds = [selectFeed('gie gas', ['AT', 'BE', 'DE'])];
     const { simulateWorker, readStatus, proxy } = await startHarness(t, database, { feeds });
-    proxy.injectFault(/country=(AT|BE)/, replyWith(500, ''));
+    proxy.injectFault(/country=(AT|BE)/, respondWith(500, ''));
 
     await simulateWorker(MINUTE_MS);
 
@@ -113,7 +113,7 @@ describe('readAvailability', () => {
 
   test('each area has its own state', async (t) => {
     const harness = await startHarness(t, database, { feeds, environment });
-    harness.proxy.injectFault(/bzn=AT/, replyWith(500, ''));
+    harness.proxy.injectFault(/bzn=AT/, respondWith(500, ''));
 
     await harness.simulateWorker(MINUTE_MS);
 
@@ -135,7 +135,7 @@ describe('readAvailability', () => {
     const harness = await startHarness(t, database, {
       feeds: [...feeds, selectFeed('entsoe prices', ['FR'])],
     });
-    harness.proxy.injectFault(/entsoe/, replyWith(503, ''));
+    harness.proxy.injectFault(/entsoe/, respondWith(503, ''));
 
     await harness.simulateWorker(0);
 

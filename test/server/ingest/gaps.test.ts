@@ -4,7 +4,7 @@ import { pollEvery } from '../../../server/src/ingest/cadence';
 import { readAvailability } from '../../../server/src/ingest/feedStatus';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { replyWith } from './support/faultProxy';
+import { respondWith } from './support/faultProxy';
 import { startHarness, type RecordedCall } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 import { keepDates } from './support/unreliableProvider';
@@ -125,7 +125,7 @@ test('a failing range stays a problem while other ranges succeed', async (t) => 
   const { simulateWorker, proxy, readStatus } = await startHarness(t, database, {
     feeds: createFeeds(300, 100),
   });
-  proxy.injectFault(/to=2026-11-04/, replyWith(500, ''));
+  proxy.injectFault(/to=2026-11-04/, respondWith(500, ''));
 
   await simulateWorker(10 * MINUTE_MS);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { ENERGY_CHARTS_NO_DATA, replaceInReply } from './support/faultProxy';
+import { ENERGY_CHARTS_NO_DATA, replaceInResponse } from './support/faultProxy';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 import { keepDates } from './support/unreliableProvider';
@@ -100,7 +100,7 @@ test('a changed licence is a problem although the call succeeded', async (t) => 
   const harness = await startHarness(t, database, {
     feeds: [selectFeed('energy-charts prices', ['FR'])],
   });
-  harness.proxy.injectFault(/./, replaceInReply(/CC BY 4[^"]*/, 'All rights reserved'));
+  harness.proxy.injectFault(/./, replaceInResponse(/CC BY 4[^"]*/, 'All rights reserved'));
 
   await harness.simulateWorker(0);
 

@@ -3,14 +3,14 @@ import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import { PRODUCTION_PACING } from '../../../server/src/ingest/pacing';
-import { MAX_REPLY_BYTES } from '../../../server/src/providers/limits';
+import { MAX_RESPONSE_BYTES } from '../../../server/src/providers/limits';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import {
   ENERGY_CHARTS_NO_DATA,
   HANG,
-  replaceInReply,
-  replyWith,
+  replaceInResponse,
+  respondWith,
   type Fault,
 } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
@@ -21,7 +21,7 @@ interface FaultCase {
   name: string;
   fault: Fault;
   problem: RegExp;
-  /** Set for a reply that never ends. */
+  /** Set for a response that never ends. */
   requestTimeoutMs?: number;
 }
 
@@ -39,40 +39,40 @@ const truncateBody: Fault = ({ response, body }) => response.end(body.subarray(0
 
 const TRANSPORT_FAULTS: FaultCase[] = [
   { name: 'a hang', fault: HANG, problem: /timed out/, requestTimeoutMs: 100 },
-  { name: 'a dripping reply', fault: drip, problem: /timed out/, requestTimeoutMs: 300 },
+  { name: 'a dripping response', fault: drip, problem: /timed out/, requestTimeoutMs: 300 },
   {
     name: 'a reset',
     fault: ({ request }) => request.socket.resetAndDestroy(),
     problem: /ECONNRESET/,
   },
   { name: 'a reset in the body', fault: resetMidBody, problem: /request failed/ },
-  { name: 'a reply cut short', fault: truncateBody, problem: /JSON|XML|workbook/ },
-  { name: 'HTML with 200', fault: replyWith(200, '<html>Maintenance</html>'), problem: /HTML/ },
-  { name: 'an empty body with 200', fault: replyWith(200, ''), problem: /empty/ },
-  { name: 'status 502', fault: replyWith(502, 'Bad Gateway'), problem: /502/ },
+  { name: 'a response cut short', fault: truncateBody, problem: /JSON|XML|workbook/ },
+  { name: 'HTML with 200', fault: respondWith(200, '<html>Maintenance</html>'), problem: /HTML/ },
+  { name: 'an empty body with 200', fault: respondWith(200, ''), problem: /empty/ },
+  { name: 'status 502', fault: respondWith(502, 'Bad Gateway'), problem: /502/ },
 ];
 
-const OVERSIZED_BODY = Buffer.alloc(MAX_REPLY_BYTES + 1, ' ');
+const OVERSIZED_BODY = Buffer.alloc(MAX_RESPONSE_BYTES + 1, ' ');
 
 const FEED_CASES: { feedName: string; target: string; contentFaults: FaultCase[] }[] = [
   {
     feedName: 'energy-charts prices',
     target: 'DE-LU',
     contentFaults: [
-      { name: 'a changed unit', fault: replaceInReply(/MWh/g, 'kWh'), problem: /kWh/ },
+      { name: 'a changed unit', fault: replaceInResponse(/MWh/g, 'kWh'), problem: /kWh/ },
       {
         name: 'impossible values',
-        fault: replaceInReply(/"day_ahead_price":[-\d.]+/g, '"day_ahead_price":999999'),
+        fault: replaceInResponse(/"day_ahead_price":[-\d.]+/g, '"day_ahead_price":999999'),
         problem: /999999/,
       },
       {
-        name: 'an oversized reply',
-        fault: replyWith(200, OVERSIZED_BODY),
+        name: 'an oversized response',
+        fault: respondWith(200, OVERSIZED_BODY),
         problem: /exceeds \d+ bytes/,
       },
       {
-        name: 'a reply that is oversized once decompressed',
-        fault: replyWith(200, gzipSync(OVERSIZED_BODY), { 'content-encoding': 'gzip' }),
+        name: 'a response that is oversized once decompressed',
+        fault: respondWith(200, gzipSync(OVERSIZED_BODY), { 'content-encoding': 'gzip' }),
         problem: /exceeds \d+ bytes/,
       },
     ],
@@ -81,7 +81,7 @@ const FEED_CASES: { feedName: string; target: string; contentFaults: FaultCase[]
     feedName: 'entsoe prices',
     target: 'PL',
     contentFaults: [
-      { name: 'a changed currency', fault: replaceInReply(/>EUR</g, '>PLN<'), problem: /PLN/ },
+      { name: 'a changed currency', fault: replaceInResponse(/>EUR</g, '>PLN<'), problem: /PLN/ },
     ],
   },
   {
@@ -90,12 +90,12 @@ const FEED_CASES: { feedName: string; target: string; contentFaults: FaultCase[]
     contentFaults: [
       {
         name: 'an error with 200',
-        fault: replyWith(200, '{"error":"Try/Catch error","data":[]}'),
+        fault: respondWith(200, '{"error":"Try/Catch error","data":[]}'),
         problem: /error/,
       },
       {
         name: 'impossible values',
-        fault: replaceInReply(/"full":"[\d.]+"/g, '"full":"8420"'),
+        fault: replaceInResponse(/"full":"[\d.]+"/g, '"full":"8420"'),
         problem: /8420/,
       },
     ],
@@ -104,14 +104,18 @@ const FEED_CASES: { feedName: string; target: string; contentFaults: FaultCase[]
     feedName: 'entsog flows',
     target: 'all',
     contentFaults: [
-      { name: 'a changed unit', fault: replaceInReply(/kWh\/d/g, 'kWh/h'), problem: /kWh\/h/ },
+      { name: 'a changed unit', fault: replaceInResponse(/kWh\/d/g, 'kWh/h'), problem: /kWh\/h/ },
     ],
   },
   {
     feedName: 'eurostat household-prices',
     target: 'all',
     contentFaults: [
-      { name: 'a changed currency', fault: replaceInReply(/"EUR"/g, '"NAC"'), problem: /currency/ },
+      {
+        name: 'a changed currency',
+        fault: replaceInResponse(/"EUR"/g, '"NAC"'),
+        problem: /currency/,
+      },
     ],
   },
   { feedName: 'oil-bulletin fuel', target: 'latest', contentFaults: [] },
@@ -158,7 +162,7 @@ for (const { feedName, target, contentFaults } of FEED_CASES) {
   }
 }
 
-test('a "no data" reply deletes nothing', async (t) => {
+test('a "no data" response deletes nothing', async (t) => {
   const feeds = [selectFeed('energy-charts generation', ['DE'])];
   const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
   await simulateWorker(0);

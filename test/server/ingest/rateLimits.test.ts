@@ -4,7 +4,7 @@ import { claimCall } from '../../../server/src/ingest/claimCall';
 import { RATE_BUCKETS } from '../../../server/src/ingest/RateBucket';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { replyWith } from './support/faultProxy';
+import { respondWith } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -66,7 +66,7 @@ for (const { status, retryAfter, expectedSeconds } of PAUSE_CASES) {
   test(`${status} with Retry-After "${retryAfter}" pauses the whole bucket for ${expectedSeconds} s`, async (t) => {
     const feeds = [selectFeed('gie gas', ['DE']), selectFeed('gie facilities')];
     const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
-    proxy.injectFault(/country=DE/, replyWith(status, '', { 'retry-after': retryAfter }));
+    proxy.injectFault(/country=DE/, respondWith(status, '', { 'retry-after': retryAfter }));
 
     const [refusedCall, nextCall] = await simulateWorker(5 * MINUTE_MS);
 

@@ -7,7 +7,7 @@ import { HOUR_MS } from '../../../src/domain/time/durations';
 import { createHttpClient } from '../api/support/httpClient';
 import { waitUntil } from '../api/support/waitUntil';
 import { createTestDatabase, TEST_SERVER_URL } from '../support/testDatabase';
-import { replyWith } from './support/faultProxy';
+import { respondWith } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -26,7 +26,7 @@ async function setUpServer(t: TestContext) {
     pacing: { pollIntervalMs: 20, tickIntervalMs: 100 },
   });
   await simulateWorker(0);
-  proxy.injectFault(/./, replyWith(503, ''));
+  proxy.injectFault(/./, respondWith(503, ''));
 
   async function setReadOnly(isReadOnly: boolean) {
     await runWithConnection(TEST_SERVER_URL, async (client) => {

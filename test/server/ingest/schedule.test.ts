@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { ENERGY_CHARTS_NO_DATA, replyWith, type Fault } from './support/faultProxy';
+import { ENERGY_CHARTS_NO_DATA, respondWith, type Fault } from './support/faultProxy';
 import { startHarness, type RecordedCall } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -34,8 +34,8 @@ test('the first pass starts with Germany and ends with zones that are no default
 test('prices are polled from 13:00 CET until tomorrow is whole, then every three hours and at 23:15', async (t) => {
   const { simulateWorker, proxy } = await startHarness(t, database, { feeds: [germanPrices] });
   const dropLastInterval: Fault = ({ response, body }) => {
-    const reply = JSON.parse(body.toString());
-    response.end(JSON.stringify({ ...reply, data: reply.data.slice(0, -1) }));
+    const chart = JSON.parse(body.toString());
+    response.end(JSON.stringify({ ...chart, data: chart.data.slice(0, -1) }));
   };
 
   const morningCalls = await simulateWorker(3 * HOUR_MS);
@@ -98,7 +98,7 @@ test('a transient failure is retried with a doubling delay of at most 30 minutes
   const { simulateWorker, proxy } = await startHarness(t, database, {
     feeds: [selectFeed('gie gas', ['DE'])],
   });
-  proxy.injectFault(/gie/, replyWith(500, ''));
+  proxy.injectFault(/gie/, respondWith(500, ''));
 
   const calls = await simulateWorker(100 * MINUTE_MS);
 
@@ -108,7 +108,7 @@ test('a transient failure is retried with a doubling delay of at most 30 minutes
 test('a retry waits for the working targets that are due', async (t) => {
   const feeds = [selectFeed('gie gas', ['DE', 'FR'])];
   const { simulateWorker, proxy, clock } = await startHarness(t, database, { feeds });
-  proxy.injectFault(/country=DE/, replyWith(500, ''));
+  proxy.injectFault(/country=DE/, respondWith(500, ''));
   await simulateWorker(10 * SECOND_MS);
 
   clock.nowMs += 3 * HOUR_MS;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { IncomingHttpHeaders } from 'node:http';
 import { after, before, test } from 'node:test';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
-import { replyWith, startFaultProxy, type Fault } from './support/faultProxy';
+import { respondWith, startFaultProxy, type Fault } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 
@@ -27,12 +27,12 @@ const LEAK_CASES = [
   {
     name: 'an error that echoes the GIE key',
     feed: gieFeed,
-    fault: replyWith(200, JSON.stringify({ error: ALL_SECRETS, message: ALL_SECRETS })),
+    fault: respondWith(200, JSON.stringify({ error: ALL_SECRETS, message: ALL_SECRETS })),
   },
   {
     name: 'an acknowledgement that echoes the ENTSO-E token',
     feed: entsoeFeed,
-    fault: replyWith(
+    fault: respondWith(
       400,
       `<Acknowledgement_MarketDocument><Reason><code>999</code><text>${ALL_SECRETS}</text></Reason></Acknowledgement_MarketDocument>`,
     ),
@@ -41,8 +41,8 @@ const LEAK_CASES = [
   { name: 'a network error at ENTSO-E', feed: entsoeFeed, fault: resetConnection },
   {
     name: 'an unexpected exception',
-    feed: { ...gieFeed, endpoint: { ...gieFeed.endpoint, decodeReply: decodeWithDefect } },
-    fault: replyWith(200, '{}'),
+    feed: { ...gieFeed, endpoint: { ...gieFeed.endpoint, decodeResponse: decodeWithDefect } },
+    fault: respondWith(200, '{}'),
   },
 ];
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { AUTUMN_CLOCK_CHANGE, SETTINGS, matchError, toBuffer } from './support/decode';
-import { SAMPLE_REPLIES } from './support/sampleResponses';
+import { SAMPLE_RESPONSES } from './support/sampleResponses';
 
 const HTML_PAGE = '<!DOCTYPE html><html><body>Down for maintenance</body></html>';
 
@@ -15,9 +15,9 @@ const FAILURES = [
   ['an empty body', 200, '', 'transient', /empty/],
 ] as const;
 
-for (const { name, endpoint, target, buildBody } of SAMPLE_REPLIES) {
+for (const { name, endpoint, target, buildBody } of SAMPLE_RESPONSES) {
   const decodeBody = async (status: number | null, body: string | Buffer) =>
-    endpoint.decodeReply({ status, body: toBuffer(body) }, { target, logWarning: () => {} });
+    endpoint.decodeResponse({ status, body: toBuffer(body) }, { target, logWarning: () => {} });
 
   describe(name, () => {
     it('builds a distinct URL without a secret for each target', () => {
@@ -28,11 +28,11 @@ for (const { name, endpoint, target, buildBody } of SAMPLE_REPLIES) {
       assert.doesNotMatch(urls.join(), /secret/);
     });
 
-    it('decodes its sample reply', async () => {
+    it('decodes its sample response', async () => {
       assert.notDeepEqual(await decodeBody(200, await buildBody()), []);
     });
 
-    it('refuses a truncated reply', async () => {
+    it('refuses a truncated response', async () => {
       const body = await buildBody();
       await assert.rejects(
         decodeBody(200, body.subarray(0, body.length / 2)),

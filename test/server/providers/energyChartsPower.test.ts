@@ -38,14 +38,14 @@ describe('Energy-Charts generation', () => {
 
   it('drops load, trade, shares and consumption without a warning', async () => {
     const warnings: string[] = [];
-    const reply = buildV2Generation({
+    const response = buildV2Generation({
       Solar: [1],
       Load: [9],
       'Cross border electricity trading': [-3],
       'Battery Consumption': [-2],
       'Renewable share of load': [11],
     });
-    assert.equal((await decodeOne(reply, { warnings })).series.length, 1);
+    assert.equal((await decodeOne(response, { warnings })).series.length, 1);
     assert.deepEqual(warnings, []);
   });
 
@@ -85,7 +85,7 @@ describe('Energy-Charts generation', () => {
     assert.deepEqual(listValues(series[0]!), [0, 3]);
   });
 
-  for (const [fault, reply, message] of [
+  for (const [fault, response, message] of [
     ['a large negative output', buildV2Generation({ Solar: [-5000] }), /Impossible value/],
     ['another unit', buildV2Generation({ Solar: [1] }, { unit: 'GW' }), /unit MW/],
     ['another country', buildV2Generation({ Solar: [1] }, { country: 'at' }), /for AT, not DE/],
@@ -95,8 +95,11 @@ describe('Energy-Charts generation', () => {
       /total_power/,
     ],
   ] as const) {
-    it(`refuses a reply with ${fault}`, async () => {
-      await assert.rejects(decodeAll(reply, { target: 'DE' }), { name: 'ProviderError', message });
+    it(`refuses a response with ${fault}`, async () => {
+      await assert.rejects(decodeAll(response, { target: 'DE' }), {
+        name: 'ProviderError',
+        message,
+      });
     });
   }
 });
@@ -104,16 +107,16 @@ describe('Energy-Charts generation', () => {
 describe('Energy-Charts flows', () => {
   const { decodeAll } = createDecoder(energyChartsFlows, 'power-flows');
 
-  async function decodeByDirection(reply: object, options?: DecodeOptions) {
-    const batches = await decodeAll(reply, options);
+  async function decodeByDirection(response: object, options?: DecodeOptions) {
+    const batches = await decodeAll(response, options);
     return Object.fromEntries(
       batches.map((batch) => [`${batch.fromArea}>${batch.toArea}`, listValues(batch)]),
     );
   }
 
   it('converts GW to MW, splits rows by sign and drops the sum', async () => {
-    const reply = buildV2Flows({ 'Czech Republic': [1.001, null, -0.5], sum: [1.001, 0, -0.5] });
-    assert.deepEqual(await decodeByDirection(reply), {
+    const response = buildV2Flows({ 'Czech Republic': [1.001, null, -0.5], sum: [1.001, 0, -0.5] });
+    assert.deepEqual(await decodeByDirection(response), {
       'CZ>DE': [1001, null, 0],
       'DE>CZ': [0, null, 500],
     });
@@ -129,17 +132,20 @@ describe('Energy-Charts flows', () => {
     assert.deepEqual(flows['NO>DE'], [0, 0, null]);
   });
 
-  it('keeps trailing zeros that were days old when the reply was generated', async () => {
-    const reply = buildV2Flows({ France: [1, 0] }, { generated_at: '2026-06-20T12:00:00+02:00' });
-    assert.deepEqual((await decodeByDirection(reply))['FR>DE'], [1000, 0]);
+  it('keeps trailing zeros that were days old when the response was generated', async () => {
+    const response = buildV2Flows(
+      { France: [1, 0] },
+      { generated_at: '2026-06-20T12:00:00+02:00' },
+    );
+    assert.deepEqual((await decodeByDirection(response))['FR>DE'], [1000, 0]);
   });
 
-  it('keeps the days-old zeros of a stopped cable in a reply that runs up to now', async () => {
-    const reply = buildV2Flows(
+  it('keeps the days-old zeros of a stopped cable in a response that runs up to now', async () => {
+    const response = buildV2Flows(
       { France: [1, 1, 1, 1], Norway: [1, 0, 0, 0] },
       { generated_at: '2026-06-12T00:20:00+02:00' },
     );
-    assert.deepEqual((await decodeByDirection(reply))['NO>DE'], [1000, 0, null, null]);
+    assert.deepEqual((await decodeByDirection(response))['NO>DE'], [1000, 0, null, null]);
   });
 
   it('stores each direction of each border exactly once over all targets', async () => {
@@ -162,7 +168,7 @@ describe('Energy-Charts flows', () => {
     assert.deepEqual(storedDirections.sort(), directions.sort());
   });
 
-  it("imports a saved reply's border even when the other side reports it", async () => {
+  it("imports a saved response's border even when the other side reports it", async () => {
     const flows = await decodeByDirection(buildV2Flows({ Germany: [0.5] }, { country: 'lu' }));
     assert.deepEqual(flows['DE>LU'], [500]);
   });
@@ -174,15 +180,15 @@ describe('Energy-Charts flows', () => {
   });
 
   it('refuses v1 values that are in MW', async () => {
-    const reply = buildV1Chart('countries', { France: [1963] });
+    const response = buildV1Chart('countries', { France: [1963] });
     await assert.rejects(
-      decodeAll(reply, { target: 'DE' }),
+      decodeAll(response, { target: 'DE' }),
       matchError('transient', /Impossible value/),
     );
   });
 
   it('refuses commercial trade', async () => {
-    const reply = buildV2Flows({ France: [1] }, { endpoint: 'cbet' });
-    await assert.rejects(decodeAll(reply), matchError('permanent', /cbet/));
+    const response = buildV2Flows({ France: [1] }, { endpoint: 'cbet' });
+    await assert.rejects(decodeAll(response), matchError('permanent', /cbet/));
   });
 });

@@ -19,8 +19,8 @@ import {
 const { decodeAll, decodeOne } = createDecoder(energyChartsPrices, 'prices');
 
 async function inferMinutes(minuteOffsets: number[]) {
-  const reply = buildV1Prices(minuteOffsets, { unix_seconds: toUnixSeconds(minuteOffsets) });
-  return (await decodeOne(reply, { target: 'FR' })).points.map((point) => point.minutes);
+  const response = buildV1Prices(minuteOffsets, { unix_seconds: toUnixSeconds(minuteOffsets) });
+  return (await decodeOne(response, { target: 'FR' })).points.map((point) => point.minutes);
 }
 
 describe('Energy-Charts prices', () => {
@@ -57,8 +57,8 @@ describe('Energy-Charts prices', () => {
   });
 
   it('infers the step when v2 states no resolution', async () => {
-    const reply = buildV2Prices([1, 2], { resolution: null, interval_minutes: null });
-    assert.equal((await decodeOne(reply)).points[1]?.minutes, 15);
+    const response = buildV2Prices([1, 2], { resolution: null, interval_minutes: null });
+    assert.equal((await decodeOne(response)).points[1]?.minutes, 15);
   });
 
   it('refuses a repeated timestamp', async () => {
@@ -96,11 +96,11 @@ describe('Energy-Charts prices', () => {
     );
   });
 
-  it('needs an area for a v1 reply', async () => {
+  it('needs an area for a v1 response', async () => {
     await assert.rejects(decodeAll(buildV1Prices([1])), matchError('permanent', /--area/));
   });
 
-  for (const [fault, reply, message] of [
+  for (const [fault, response, message] of [
     ['another zone', buildV2Prices([1], { bidding_zone: 'FR' }), /for FR, not DE-LU/],
     ['another currency', buildV2Prices([1], { unit: 'PLN / MWh' }), /unit EUR\/MWh/],
     ['another unit in v1', buildV1Prices([1], { unit: 'ct / kWh' }), /unit EUR\/MWh/],
@@ -110,8 +110,8 @@ describe('Energy-Charts prices', () => {
     ['timestamps in milliseconds', buildV1Prices([1], { unix_seconds: [START_MS] }), /timestamp/],
     ['a validation error', { detail: [{ msg: 'Field required' }] }, /Field required/],
   ] as const) {
-    it(`refuses a reply with ${fault}`, async () => {
-      await assert.rejects(decodeAll(reply, { target: 'DE-LU' }), {
+    it(`refuses a response with ${fault}`, async () => {
+      await assert.rejects(decodeAll(response, { target: 'DE-LU' }), {
         name: 'ProviderError',
         message,
       });

@@ -133,7 +133,7 @@ describe('ENTSO-E prices', () => {
     });
   }
 
-  it('refuses a reply for another zone', async () => {
+  it('refuses a response for another zone', async () => {
     const document = buildPriceDocument('DK2', buildSeries({ 1: 5 }));
     await assert.rejects(
       decodeAll(document, { target: 'dk1' }),
@@ -141,7 +141,7 @@ describe('ENTSO-E prices', () => {
     );
   });
 
-  it('refuses a fetched reply that fills a page', async () => {
+  it('refuses a fetched response that fills a page', async () => {
     const document = buildPriceDocument('FR', ...Array(100).fill(buildSeries({ 1: 5 })));
     await assert.rejects(decodeAll(document, { status: 200 }), matchError('permanent', /page/));
   });
@@ -150,15 +150,15 @@ describe('ENTSO-E prices', () => {
 describe('ENTSO-E errors', () => {
   for (const status of [200, 400, undefined]) {
     it(`reads "No matching data found" as no data with status ${status}`, async () => {
-      const reply = buildAcknowledgement('No matching data found for this interval.');
-      assert.deepEqual(await decodeAll(reply, { status }), []);
+      const response = buildAcknowledgement('No matching data found for this interval.');
+      assert.deepEqual(await decodeAll(response, { status }), []);
     });
   }
 
   it('names the cause of a rejected request', async () => {
-    const reply = buildAcknowledgement('Interval is larger than maximum allowed period');
+    const response = buildAcknowledgement('Interval is larger than maximum allowed period');
     await assert.rejects(
-      decodeAll(reply, { status: 400 }),
+      decodeAll(response, { status: 400 }),
       matchError('permanent', /maximum allowed period/),
     );
   });

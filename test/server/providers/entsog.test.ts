@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { entsogFlows } from '../../../server/src/providers/entsog/endpoints';
 import { SETTINGS, createDecoder, matchError } from './support/decode';
-import { buildFlowReply, buildFlowRow } from './support/entsogFixtures';
+import { buildFlowResponse, buildFlowRow } from './support/entsogFixtures';
 
 const { decodeAll, decodeOne } = createDecoder(entsogFlows, 'gas-flows');
 
 async function decodeRow(overrides: object) {
-  return (await decodeOne(buildFlowReply(buildFlowRow(overrides)))).rows[0]!;
+  return (await decodeOne(buildFlowResponse(buildFlowRow(overrides)))).rows[0]!;
 }
 
 describe('ENTSOG flows', () => {
@@ -65,7 +65,7 @@ describe('ENTSOG flows', () => {
     });
 
     it('subtracts the gas that leaves at Twynholm', async () => {
-      const { rows } = await decodeOne(buildFlowReply(entry, exit, twynholm));
+      const { rows } = await decodeOne(buildFlowResponse(entry, exit, twynholm));
       assert.deepEqual(
         rows.map((row) => `${row.fromArea}>${row.toArea} ${row.gwhPerDay}`),
         ['GB>IE 190', 'IE>GB 0'],
@@ -74,7 +74,9 @@ describe('ENTSOG flows', () => {
 
     it('dates the import with the later of its two revisions', async () => {
       const lastUpdateDateTime = '2026-09-20T10:00:00+02:00';
-      const { rows } = await decodeOne(buildFlowReply(entry, { ...twynholm, lastUpdateDateTime }));
+      const { rows } = await decodeOne(
+        buildFlowResponse(entry, { ...twynholm, lastUpdateDateTime }),
+      );
       assert.equal(rows[0]?.revisedAtMs, Date.parse(lastUpdateDateTime));
     });
 
@@ -85,7 +87,7 @@ describe('ENTSOG flows', () => {
     ] as const) {
       it(`has neither direction if Twynholm's value ${description}`, async () => {
         assert.deepEqual(
-          await decodeAll(buildFlowReply(entry, exit, { ...twynholm, ...overrides })),
+          await decodeAll(buildFlowResponse(entry, exit, { ...twynholm, ...overrides })),
           [],
         );
       });
@@ -117,7 +119,7 @@ describe('ENTSOG flows', () => {
 
   it('keeps the later upload of a repeated row', async () => {
     const revision = buildFlowRow({ value: 2e6, lastUpdateDateTime: '2026-09-20T10:00:00+02:00' });
-    const { rows } = await decodeOne(buildFlowReply(revision, buildFlowRow()));
+    const { rows } = await decodeOne(buildFlowResponse(revision, buildFlowRow()));
     assert.deepEqual(
       rows.map((row) => row.gwhPerDay),
       [2],
@@ -134,7 +136,10 @@ describe('ENTSOG flows', () => {
   ] as const) {
     it(`drops ${description} without a warning`, async () => {
       const warnings: string[] = [];
-      assert.deepEqual(await decodeAll(buildFlowReply(buildFlowRow(overrides)), { warnings }), []);
+      assert.deepEqual(
+        await decodeAll(buildFlowResponse(buildFlowRow(overrides)), { warnings }),
+        [],
+      );
       assert.deepEqual(warnings, []);
     });
   }
@@ -142,15 +147,18 @@ describe('ENTSOG flows', () => {
   it('warns once about an unknown point that carries gas', async () => {
     const warnings: string[] = [];
     const row = buildFlowRow({ pointKey: 'ITP-09999' });
-    await decodeAll(buildFlowReply(row, row, buildFlowRow({ pointKey: 'LNG-09999', value: 0 })), {
-      warnings,
-    });
+    await decodeAll(
+      buildFlowResponse(row, row, buildFlowRow({ pointKey: 'LNG-09999', value: 0 })),
+      {
+        warnings,
+      },
+    );
     assert.deepEqual(warnings, ['Skipped the unknown point ITP-09999, which carries gas']);
   });
 
-  it('warns when a row limit may have truncated the reply', async () => {
+  it('warns when a row limit may have truncated the response', async () => {
     const warnings: string[] = [];
-    await decodeAll({ ...buildFlowReply(buildFlowRow()), meta: { limit: 100 } }, { warnings });
+    await decodeAll({ ...buildFlowResponse(buildFlowRow()), meta: { limit: 100 } }, { warnings });
     assert.match(warnings.join(), /limit=100/);
   });
 
@@ -161,7 +169,7 @@ describe('ENTSOG flows', () => {
     ['an unknown direction', { directionKey: 'both' }, /directionKey/],
     ['a negative value', { value: -5e6 }, /Impossible value/],
   ] as const) {
-    it(`refuses a reply with ${fault}`, async () => {
+    it(`refuses a response with ${fault}`, async () => {
       await assert.rejects(decodeRow(overrides), { name: 'ProviderError', message });
     });
   }

@@ -57,13 +57,13 @@ describe('Eurostat gas consumption', () => {
     );
   });
 
-  it('warns about requested codes that a fetched reply lacks', async () => {
+  it('warns about requested codes that a fetched response lacks', async () => {
     const warnings: string[] = [];
     await decodeAll(buildGasDataset({}), { status: 200, warnings });
     assert.match(warnings.join(), /lacks the geo codes .*EL/);
   });
 
-  for (const [fault, reply, message] of [
+  for (const [fault, response, message] of [
     ['an empty dimension', buildGasDataset({ siec: [] }, {}), /"siec"/],
     ['another unit', buildGasDataset({ unit: ['MIO_M3'] }), /no unit TJ_GCV/],
     ['yearly periods', buildGasDataset({ time: ['2025'] }), /not monthly/],
@@ -82,8 +82,8 @@ describe('Eurostat gas consumption', () => {
     ['a value outside the grid', buildGasDataset({}, { 1: 5 }), /out of range/],
     ['a negative value', buildGasDataset({}, { 0: -5 }), /Impossible value/],
   ] as const) {
-    it(`refuses a reply with ${fault}`, async () => {
-      await assert.rejects(decodeAll(reply), { name: 'ProviderError', message });
+    it(`refuses a response with ${fault}`, async () => {
+      await assert.rejects(decodeAll(response), { name: 'ProviderError', message });
     });
   }
 });
@@ -91,12 +91,12 @@ describe('Eurostat gas consumption', () => {
 describe('Eurostat errors', () => {
   for (const status of [200, 400, undefined]) {
     it(`reads NO_RESULTS as no data with status ${status}`, async () => {
-      const reply = { error: [{ status, id: 100, label: 'NO_RESULTS: nothing' }] };
-      assert.deepEqual(await decodeAll(reply, { status }), []);
+      const response = { error: [{ status, id: 100, label: 'NO_RESULTS: nothing' }] };
+      assert.deepEqual(await decodeAll(response, { status }), []);
     });
   }
 
-  for (const [reply, status, kind] of [
+  for (const [response, status, kind] of [
     [{ error: [{ status: 404, id: 100, label: 'ERR_NOT_FOUND_4' }] }, 404, 'permanent'],
     [{ error: { status: '400', label: 'INVALID_QUERY_DIMENSION' } }, 400, 'permanent'],
     [{ error: [{ status: 413, label: 'EXTRACTION_TOO_BIG' }] }, 413, 'permanent'],
@@ -104,8 +104,8 @@ describe('Eurostat errors', () => {
     [{ warning: { status: 413, label: 'ASYNCHRONOUS_RESPONSE' } }, 200, 'transient'],
     [{ error: [{ status: 500, label: 'INTERNAL_ERROR' }] }, undefined, 'transient'],
   ] as const) {
-    it(`reads ${JSON.stringify(reply)} as ${kind}`, async () => {
-      await assert.rejects(decodeAll(reply, { status }), matchError(kind, /Eurostat reported/));
+    it(`reads ${JSON.stringify(response)} as ${kind}`, async () => {
+      await assert.rejects(decodeAll(response, { status }), matchError(kind, /Eurostat reported/));
     });
   }
 });

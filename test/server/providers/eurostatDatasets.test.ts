@@ -53,16 +53,20 @@ describe('Eurostat coal', () => {
   });
 
   it('flags stock and deliveries separately', async () => {
-    const reply = buildDataset(COAL_DIMENSIONS, { 0: 500, 2: 20 }, { status: { 0: 'p' } });
-    const [row] = (await decodeOne(reply)).rows;
+    const response = buildDataset(COAL_DIMENSIONS, { 0: 500, 2: 20 }, { status: { 0: 'p' } });
+    const [row] = (await decodeOne(response)).rows;
     assert.deepEqual([row?.stockEstimated, row?.deliveriesEstimated], [true, false]);
   });
 
   it('takes the flag of the deliveries that it uses', async () => {
     const dimensions = { ...COAL_DIMENSIONS, nrg_bal: ['GID_CAL', 'GID_OBS'] };
-    const reply = buildDataset(dimensions, { 1: 70, 2: 21, 3: 71 }, { status: { 2: 'e', 3: 'e' } });
+    const response = buildDataset(
+      dimensions,
+      { 1: 70, 2: 21, 3: 71 },
+      { status: { 2: 'e', 3: 'e' } },
+    );
     assert.deepEqual(
-      (await decodeOne(reply)).rows.map((row) => row.deliveriesEstimated),
+      (await decodeOne(response)).rows.map((row) => row.deliveriesEstimated),
       [false, true],
     );
   });
@@ -90,12 +94,12 @@ describe('Eurostat oil', () => {
 
   for (const [index, component] of ['crude', 'products'].entries()) {
     it(`flags a total whose ${component} component is flagged`, async () => {
-      const reply = buildDataset(
+      const response = buildDataset(
         OIL_STOCK_DIMENSIONS,
         { 0: 50, 1: 80 },
         { status: { [index]: 'p' } },
       );
-      assert.equal((await decodeOne(reply)).rows[0]?.stockEstimated, true);
+      assert.equal((await decodeOne(response)).rows[0]?.stockEstimated, true);
     });
   }
 
@@ -110,8 +114,8 @@ describe('Eurostat oil', () => {
   });
 
   it('refuses a negative component even when the total is positive', async () => {
-    const reply = buildDataset(OIL_STOCK_DIMENSIONS, { 0: -1, 1: 80 });
-    await assert.rejects(decodeAll(reply), matchError('transient', /Impossible value/));
+    const response = buildDataset(OIL_STOCK_DIMENSIONS, { 0: -1, 1: 80 });
+    await assert.rejects(decodeAll(response), matchError('transient', /Impossible value/));
   });
 
   it('tells emergency days from method codes and tonnes', async () => {
@@ -127,8 +131,8 @@ describe('Eurostat oil', () => {
   });
 
   it('flags estimated emergency days', async () => {
-    const reply = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 }, { status: { 0: 'e' } });
-    assert.equal((await decodeOne(reply)).rows[0]?.coverEstimated, true);
+    const response = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 }, { status: { 0: 'e' } });
+    assert.equal((await decodeOne(response)).rows[0]?.coverEstimated, true);
   });
 
   it('reads 0 emergency days as not reported', async () => {
@@ -136,9 +140,9 @@ describe('Eurostat oil', () => {
   });
 
   it('refuses emergency days when the stock was requested', async () => {
-    const reply = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 });
+    const response = buildDataset(EMERGENCY_OIL_DIMENSIONS, { 0: 90 });
     await assert.rejects(
-      decodeAll(reply, { target: 'stock' }),
+      decodeAll(response, { target: 'stock' }),
       matchError('permanent', /nrg_stk_oilm/),
     );
   });
@@ -167,8 +171,8 @@ describe('Eurostat household prices', () => {
     ['nrg_cons', 'GJ20-199'],
   ] as const) {
     it(`refuses ${name}=${code}`, async () => {
-      const reply = buildDataset({ ...HOUSEHOLD_DIMENSIONS, [name]: [code] }, { 0: 0.39 });
-      await assert.rejects(decodeOne(reply), matchError('permanent', new RegExp(`no ${name}`)));
+      const response = buildDataset({ ...HOUSEHOLD_DIMENSIONS, [name]: [code] }, { 0: 0.39 });
+      await assert.rejects(decodeOne(response), matchError('permanent', new RegExp(`no ${name}`)));
     });
   }
 });

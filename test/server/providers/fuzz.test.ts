@@ -6,7 +6,7 @@ import type { Batch } from '../../../server/src/datasets/batch';
 import type { SeriesPoint } from '../../../src/domain/shared/Series';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { mutateBody } from './support/mutations';
-import { SAMPLE_REPLIES } from './support/sampleResponses';
+import { SAMPLE_RESPONSES } from './support/sampleResponses';
 
 const FUZZ_PARAMETERS = {
   numRuns: Number(process.env.FUZZ_RUNS ?? 300),
@@ -36,13 +36,15 @@ function assertValidBatch(batch: Batch): void {
   if ('series' in batch) batch.series.forEach(assertOrdered);
 }
 
-describe('a mutated reply gives valid batches or a one-line ProviderError', () => {
-  for (const { name, endpoint, target, format, buildBody } of SAMPLE_REPLIES) {
+describe('a mutated response gives valid batches or a one-line ProviderError', () => {
+  for (const { name, endpoint, target, format, buildBody } of SAMPLE_RESPONSES) {
     it(name, async () => {
       const context = { target, logWarning: assertStorable };
       const property = fc.asyncProperty(mutateBody(await buildBody(), format), async (body) => {
         try {
-          (await endpoint.decodeReply({ status: null, body }, context)).forEach(assertValidBatch);
+          (await endpoint.decodeResponse({ status: null, body }, context)).forEach(
+            assertValidBatch,
+          );
         } catch (error) {
           if (!(error instanceof ProviderError)) throw error;
           assert.match(error.message, SINGLE_LINE_PATTERN);

@@ -127,7 +127,7 @@ describe('GIE gas storage', () => {
     );
   });
 
-  it('refuses a fetched reply that has further pages', async () => {
+  it('refuses a fetched response that has further pages', async () => {
     const report = buildReport([buildRow('BE')], { last_page: 2 });
     await assert.rejects(decodeAll(report, { status: 200 }), matchError('transient', /2 pages/));
   });
@@ -138,7 +138,7 @@ describe('GIE gas storage', () => {
     assert.match(warnings.join(), /2 pages/);
   });
 
-  it('reads an empty reply without an error as no data', async () => {
+  it('reads an empty response without an error as no data', async () => {
     assert.deepEqual(await decodeAll(buildReport([]), { status: 200, target: 'BE' }), []);
   });
 
@@ -157,7 +157,7 @@ describe('GIE gas storage', () => {
     });
   }
 
-  for (const [fault, reply, message] of [
+  for (const [fault, response, message] of [
     [
       'a volume in GWh',
       buildReport([buildRow('BE', { gasInStorage: '8420' })]),
@@ -168,8 +168,8 @@ describe('GIE gas storage', () => {
     ['LNG data', buildReport([buildRow('eu', { sendOut: '1' })]), /ALSI/],
     ['the catalogue', [{ type: 'SSO', facilities: [] }], /catalogue/],
   ] as const) {
-    it(`refuses a reply with ${fault}`, async () => {
-      await assert.rejects(decodeAll(reply), { name: 'ProviderError', message });
+    it(`refuses a response with ${fault}`, async () => {
+      await assert.rejects(decodeAll(response), { name: 'ProviderError', message });
     });
   }
 

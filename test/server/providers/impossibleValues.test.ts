@@ -62,7 +62,7 @@ describe('a rare impossible value', () => {
     assert.equal(rows.length, 29);
   });
 
-  it('in auction prices refuses the reply', async () => {
+  it('in auction prices refuses the response', async () => {
     await assert.rejects(
       createDecoder(energyChartsPrices, 'prices').decodeAll(buildV2Prices(buildDay(80, [99_999]))),
       matchError('transient', /Impossible value/),
@@ -72,11 +72,11 @@ describe('a rare impossible value', () => {
 
 describe('generation in kW that is labelled as MW', () => {
   it('is refused, although its small series stay in range', async () => {
-    const reply = buildV2Generation({
+    const response = buildV2Generation({
       Nuclear: buildDay(4_000_000),
       Biomass: buildDay(90_000),
       Waste: buildDay(20_000),
     });
-    await assert.rejects(generation.decodeAll(reply), matchError('transient', /Nuclear/));
+    await assert.rejects(generation.decodeAll(response), matchError('transient', /Nuclear/));
   });
 });

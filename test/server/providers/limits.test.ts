@@ -7,7 +7,7 @@ import path from 'node:path';
 import { zipSync } from 'fflate';
 import {
   MAX_JSON_VALUES,
-  MAX_REPLY_BYTES,
+  MAX_RESPONSE_BYTES,
   MAX_WORKBOOK_PARTS,
   MAX_WORKBOOK_ROWS,
   MAX_WORKBOOK_UNPACKED_BYTES,
@@ -22,10 +22,10 @@ import { buildWeeklySheet, buildWorkbook, editSheetXml } from './support/oilBull
 
 const HEAP_LIMIT_MB = 192;
 
-/** The outcome of each of `OVERSIZED_REPLIES`, from one child process with a small heap. */
+/** The outcome of each of `OVERSIZED_RESPONSES`, from one child process with a small heap. */
 async function decodeUnderHeapLimit(directory: string): Promise<string[]> {
   const jobs: DecodeJob[] = [];
-  for (const [, feed, buildBody] of OVERSIZED_REPLIES) {
+  for (const [, feed, buildBody] of OVERSIZED_RESPONSES) {
     const filePath = path.join(directory, String(jobs.length));
     await writeFile(filePath, toBuffer(await buildBody()));
     jobs.push({ feed, filePath });
@@ -64,7 +64,7 @@ function buildPeriodBomb(end: string, periodCount: number): string {
   return buildPriceDocument('FR', { periods: Array(periodCount).fill(period) });
 }
 
-const OVERSIZED_REPLIES: [
+const OVERSIZED_RESPONSES: [
   description: string,
   feed: string,
   buildBody: () => unknown,
@@ -73,7 +73,7 @@ const OVERSIZED_REPLIES: [
   [
     'a body past the size limit',
     'entsog flows',
-    () => Buffer.alloc(MAX_REPLY_BYTES + 1, ' '),
+    () => Buffer.alloc(MAX_RESPONSE_BYTES + 1, ' '),
     /bytes/,
   ],
   ['deeply nested JSON', 'gie gas', () => '['.repeat(1e6) + ']'.repeat(1e6), /nesting/],
@@ -187,7 +187,7 @@ describe(`with a heap of ${HEAP_LIMIT_MB} MB`, () => {
 
   after(() => rm(directory, { recursive: true }));
 
-  OVERSIZED_REPLIES.forEach(([description, , , message], index) => {
+  OVERSIZED_RESPONSES.forEach(([description, , , message], index) => {
     it(`refuses ${description}`, () => {
       assert.match(outcomes[index]!, /^ProviderError: /);
       assert.match(outcomes[index]!, message);

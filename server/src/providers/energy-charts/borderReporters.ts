@@ -1,5 +1,5 @@
-// A border appears in the replies of both its countries. Only one of them, its reporter, is stored,
-// so the result does not depend on the order in which replies arrive.
+// A border appears in the responses of both its countries. Only one of them, its reporter, is stored,
+// so the result does not depend on the order in which responses arrive.
 import { findCountry } from '../../../../src/domain/places/countries';
 import { POWER_BORDERS, type PowerBorder } from '../../../../src/domain/places/powerBorders';
 

@@ -4,7 +4,7 @@ import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { DAY_MS } from '../../../../src/domain/time/durations';
 import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { PowerFlowBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { findCountryCodeByName, parseCountryCode, resolveArea } from '../shared/areas';
 import { isFetched } from '../shared/response';
@@ -99,14 +99,14 @@ function buildDirection(
 }
 
 /** A fetched response gives the borders that its country reports. A saved one gives all. */
-export function decodeFlows(reply: ProviderReply, context: DecodeContext): PowerFlowBatch[] {
-  const chart = readChart(reply, 'cbpf', context);
+export function decodeFlows(response: ProviderResponse, context: DecodeContext): PowerFlowBatch[] {
+  const chart = readChart(response, 'cbpf', context);
   if (!chart) return [];
 
   const country = resolveArea(chart.country, context.target, parseCountryCode);
   const reportedNeighbours = listReportedNeighbours(country);
   return clearTrailingZeros(readNetImports(chart, country, context), chart)
-    .filter(({ neighbour }) => !isFetched(reply) || reportedNeighbours.includes(neighbour))
+    .filter(({ neighbour }) => !isFetched(response) || reportedNeighbours.includes(neighbour))
     .map((netImport) => clearZeroDays(netImport, country))
     .flatMap(({ neighbour, points }) => [
       buildDirection(neighbour, country, points, 1),

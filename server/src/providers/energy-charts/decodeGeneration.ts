@@ -1,7 +1,7 @@
 import type { EnergySource } from '../../../../src/domain/generation/GenerationSample';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
 import type { GenerationBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';
 import { normalizeLabel, quoteText } from '../shared/text';
@@ -52,7 +52,7 @@ const KNOWN_NAMES_BY_LABEL = new Map(
 );
 
 export function decodeGeneration(
-  response: ProviderReply,
+  response: ProviderResponse,
   context: DecodeContext,
 ): GenerationBatch[] {
   const chart = readChart(response, 'public_power', context);

@@ -1,5 +1,5 @@
 import type { PriceBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { parseZoneCode, resolveArea } from '../shared/areas';
@@ -15,7 +15,7 @@ function isOpenLicence(licence: string): boolean {
   return CC_BY_PATTERN.test(licence) && !/private and internal use/i.test(licence);
 }
 
-export function decodePrices(response: ProviderReply, context: DecodeContext): PriceBatch[] {
+export function decodePrices(response: ProviderResponse, context: DecodeContext): PriceBatch[] {
   const chart = readChart(response, 'price', context);
   if (!chart) return [];
 

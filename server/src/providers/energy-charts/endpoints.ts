@@ -37,7 +37,7 @@ export const energyChartsPrices: Endpoint = {
   targets: ZONE_CODES,
   buildRequest: (zone, range, settings) =>
     buildChartRequest('price', { bzn: zone }, range, settings),
-  decodeReply: decodePrices,
+  decodeResponse: decodePrices,
 };
 
 export const energyChartsGeneration: Endpoint = {
@@ -46,7 +46,7 @@ export const energyChartsGeneration: Endpoint = {
   targets: GENERATION_COUNTRY_CODES,
   buildRequest: (country, range, settings) =>
     buildChartRequest('public_power', { country: country.toLowerCase() }, range, settings),
-  decodeReply: decodeGeneration,
+  decodeResponse: decodeGeneration,
 };
 
 export const energyChartsFlows: Endpoint = {
@@ -55,5 +55,5 @@ export const energyChartsFlows: Endpoint = {
   targets: FLOW_REPORTERS,
   buildRequest: (country, range, settings) =>
     buildChartRequest('cbpf', { country: country.toLowerCase() }, range, settings),
-  decodeReply: decodeFlows,
+  decodeResponse: decodeFlows,
 };

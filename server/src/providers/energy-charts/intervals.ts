@@ -4,7 +4,7 @@ import { ProviderError } from '../ProviderError';
 import { STEP_MINUTES, assertPossibleInstant } from '../shared/values';
 
 export interface Interval extends Omit<SeriesPoint, 'value'> {
-  /** The position of the interval's values in the reply. */
+  /** The position of the interval's values in the response. */
   rowIndex: number;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { MAX_SERIES, MAX_SERIES_POINTS } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { isRecord, matchErrorBody, parseShape, readJson } from '../shared/json';
@@ -16,10 +16,10 @@ export interface Chart extends ChartTable {
 const validationErrorSchema = z.object({ detail: z.array(z.object({ msg: z.string() })) });
 
 /** "No data" is a 404 in plain text. A 404 in HTML or JSON means that the path has moved. */
-function isNoContent(reply: ProviderReply): boolean {
-  const preview = previewBody(reply);
-  if (reply.status === null) return /^"?no content available"?$/i.test(preview);
-  return reply.status === 404 && !/^[<{]/.test(preview);
+function isNoContent(response: ProviderResponse): boolean {
+  const preview = previewBody(response);
+  if (response.status === null) return /^"?no content available"?$/i.test(preview);
+  return response.status === 404 && !/^[<{]/.test(preview);
 }
 
 function parseTable(json: unknown, chartName: ChartName): ChartTable {
@@ -33,32 +33,32 @@ function parseTable(json: unknown, chartName: ChartName): ChartTable {
   // These two endpoints give a part of what `price` gives.
   const endpoint = json.endpoint.replace(/^price_(current|next_day)$/, 'price');
   if (endpoint !== chartName) {
-    const message = `The reply is from the endpoint ${quoteText(endpoint)}, not "${chartName}"`;
+    const message = `The response is from the endpoint ${quoteText(endpoint)}, not "${chartName}"`;
     throw new ProviderError('permanent', message);
   }
   return parseShape(json, v2Schema, description);
 }
 
-/** Reads a v1 or v2 reply. Null means "no data". */
+/** Reads a v1 or v2 response. Null means "no data". */
 export function readChart(
-  reply: ProviderReply,
+  response: ProviderResponse,
   chartName: ChartName,
   context: DecodeContext,
 ): Chart | null {
-  if (isNoContent(reply)) return null;
-  const problem = matchErrorBody(reply, validationErrorSchema)?.detail[0];
+  if (isNoContent(response)) return null;
+  const problem = matchErrorBody(response, validationErrorSchema)?.detail[0];
   if (problem) {
     throw new ProviderError('permanent', `The request was rejected: ${quoteText(problem.msg)}`);
   }
 
-  const json = readJson(reply);
+  const json = readJson(response);
   const table = parseTable(json, chartName);
   if (table.columns.length > MAX_SERIES) throw createLimitError(MAX_SERIES, 'series');
   if (table.startsMs.length * table.columns.length > MAX_SERIES_POINTS) {
     throw createLimitError(MAX_SERIES_POINTS, 'points');
   }
   if (new Set(table.columns.map((column) => column.name)).size < table.columns.length) {
-    throw new ProviderError('transient', 'The reply lists a series twice');
+    throw new ProviderError('transient', 'The response lists a series twice');
   }
   if (isRecord(json) && json.deprecated === true) {
     context.logWarning(`Energy-Charts has deprecated the endpoint "${chartName}"`);

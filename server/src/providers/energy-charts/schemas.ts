@@ -11,7 +11,7 @@ export const PRICE_SERIES_ID = 'day_ahead_price';
 export interface Column {
   id: string;
   name: string;
-  /** Undefined where the reply states none, as in v1 generation and flows. */
+  /** Undefined where the response states none, as in v1 generation and flows. */
   unit?: string;
   getValue(rowIndex: number): number | null;
 }
@@ -33,18 +33,18 @@ const v1SeriesListSchema = createArraySchema(v1SeriesSchema).nullable();
 const v1Fields = { unix_seconds: v1StartsSchema, unit: z.string().optional() };
 
 function buildV1Table(
-  reply: { unix_seconds: number[] | null; unit?: string },
+  response: { unix_seconds: number[] | null; unit?: string },
   seriesList: z.infer<typeof v1SeriesSchema>[],
   context: z.RefinementCtx,
 ): ChartTable {
-  const startsMs = (reply.unix_seconds ?? []).map((seconds) => seconds * SECOND_MS);
+  const startsMs = (response.unix_seconds ?? []).map((seconds) => seconds * SECOND_MS);
   if (seriesList.some(({ data }) => data.length !== startsMs.length)) {
     context.addIssue('A series differs in length from unix_seconds');
   }
   const columns = seriesList.map(({ name, data }) => ({
     id: name,
     name,
-    unit: reply.unit,
+    unit: response.unit,
     getValue: (rowIndex: number) => data[rowIndex] ?? null,
   }));
   return { startsMs, columns };
@@ -58,16 +58,18 @@ export const V1_SCHEMAS: Record<ChartName, z.ZodType<ChartTable>> = {
       unit: z.string(),
       license_info: z.string().nullish(),
     })
-    .transform((reply, context) => ({
-      ...buildV1Table(reply, [{ name: PRICE_SERIES_ID, data: reply.price ?? [] }], context),
-      licence: reply.license_info ?? undefined,
+    .transform((response, context) => ({
+      ...buildV1Table(response, [{ name: PRICE_SERIES_ID, data: response.price ?? [] }], context),
+      licence: response.license_info ?? undefined,
     })),
   public_power: z
     .object({ production_types: v1SeriesListSchema, ...v1Fields })
-    .transform((reply, context) => buildV1Table(reply, reply.production_types ?? [], context)),
+    .transform((response, context) =>
+      buildV1Table(response, response.production_types ?? [], context),
+    ),
   cbpf: z
     .object({ countries: v1SeriesListSchema, ...v1Fields })
-    .transform((reply, context) => buildV1Table(reply, reply.countries ?? [], context)),
+    .transform((response, context) => buildV1Table(response, response.countries ?? [], context)),
 };
 
 export const v2Schema: z.ZodType<ChartTable> = z
@@ -86,19 +88,19 @@ export const v2Schema: z.ZodType<ChartTable> = z
       z.object({ timestamp: instantSchema, values: measuresByKeySchema.nullish() }),
     ),
   })
-  .transform((reply) => ({
-    startsMs: reply.data.map((row) => Date.parse(row.timestamp)),
-    columns: reply.series.map(({ id, name, unit }) => ({
+  .transform((response) => ({
+    startsMs: response.data.map((row) => Date.parse(row.timestamp)),
+    columns: response.series.map(({ id, name, unit }) => ({
       id,
       name,
       // v2 always states a unit, so an absent one must fail the unit check.
-      unit: unit ?? reply.unit ?? '',
-      getValue: (rowIndex: number) => reply.data[rowIndex]?.values?.[id] ?? null,
+      unit: unit ?? response.unit ?? '',
+      getValue: (rowIndex: number) => response.data[rowIndex]?.values?.[id] ?? null,
     })),
     // `resolution` is null when the range mixes steps.
-    stepMinutes: reply.resolution ? (reply.interval_minutes ?? undefined) : undefined,
-    country: reply.country ?? undefined,
-    zone: reply.bidding_zone ?? undefined,
-    licence: reply.license ?? undefined,
-    generatedAtMs: reply.generated_at ? Date.parse(reply.generated_at) : undefined,
+    stepMinutes: response.resolution ? (response.interval_minutes ?? undefined) : undefined,
+    country: response.country ?? undefined,
+    zone: response.bidding_zone ?? undefined,
+    licence: response.license ?? undefined,
+    generatedAtMs: response.generated_at ? Date.parse(response.generated_at) : undefined,
   }));

@@ -1,5 +1,5 @@
 import type { PowerFlowBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { createWrongAreaError, findCountryCodeOfArea } from '../shared/areas';
 import { quoteText } from '../shared/text';
@@ -16,8 +16,8 @@ function matchesTarget(direction: Direction, target: string): boolean {
   );
 }
 
-export function decodeFlows(reply: ProviderReply, context: DecodeContext): PowerFlowBatch[] {
-  const seriesList = readSeries(reply, 'A11');
+export function decodeFlows(response: ProviderResponse, context: DecodeContext): PowerFlowBatch[] {
+  const seriesList = readSeries(response, 'A11');
   if (seriesList.length === 0) return [];
 
   const direction = resolveCountryDirection({

@@ -4,7 +4,7 @@ import { getCountry } from '../../../../src/domain/places/countries';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import type { GenerationBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { createWrongAreaError, parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';
 import { normalizeLabel, quoteText } from '../shared/text';
@@ -42,7 +42,7 @@ function isConsumption({ fields }: TimeSeries): boolean {
   return fields['outBiddingZone_Domain.mRID'] !== undefined;
 }
 
-function readGenerationSeries(response: ProviderReply): TimeSeries[] {
+function readGenerationSeries(response: ProviderResponse): TimeSeries[] {
   return readSeries(response, 'A75').filter((series) => !isConsumption(series));
 }
 
@@ -72,7 +72,7 @@ function buildBatches(
 }
 
 export function decodeGeneration(
-  response: ProviderReply,
+  response: ProviderResponse,
   context: DecodeContext,
 ): GenerationBatch[] {
   const seriesList = readGenerationSeries(response);
@@ -86,7 +86,7 @@ export function decodeGeneration(
 
 /** `responses` holds one response per zone of the target country, in the country table's order. */
 export function decodeZoneGeneration(
-  responses: readonly ProviderReply[],
+  responses: readonly ProviderResponse[],
   context: DecodeContext,
 ): GenerationBatch[] {
   const country = getCountry(resolveArea(undefined, context.target, parseCountryCode));

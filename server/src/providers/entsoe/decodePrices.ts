@@ -1,5 +1,5 @@
 import type { PriceBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { parseZoneCode, resolveArea } from '../shared/areas';
@@ -28,15 +28,18 @@ function isCoupledAuction({ fields }: TimeSeries): boolean {
 const selectAuctionStep: StepSelector = (steps, hourStartMs) =>
   hourStartMs < QUARTER_HOUR_AUCTION_START_MS ? Math.max(...steps) : Math.min(...steps);
 
-export function decodePrices(reply: ProviderReply, context: DecodeContext): PriceBatch[] {
-  const allSeries = readSeries(reply, 'A44');
+export function decodePrices(response: ProviderResponse, context: DecodeContext): PriceBatch[] {
+  const allSeries = readSeries(response, 'A44');
   if (allSeries.length === 0) return [];
-  if (isFetched(reply) && allSeries.length >= SERIES_PER_PAGE) {
-    const message = `The reply fills a page of ${SERIES_PER_PAGE} series, so it may be incomplete`;
+  if (isFetched(response) && allSeries.length >= SERIES_PER_PAGE) {
+    const message = `The response fills a page of ${SERIES_PER_PAGE} series, so it may be incomplete`;
     throw new ProviderError('permanent', message);
   }
   if (!allSeries.some(isDayAhead)) {
-    throw new ProviderError('permanent', 'The reply holds intraday prices, not day-ahead prices');
+    throw new ProviderError(
+      'permanent',
+      'The response holds intraday prices, not day-ahead prices',
+    );
   }
 
   const zone = resolveArea(readArea(allSeries, 'in_Domain.mRID'), context.target, parseZoneCode);

@@ -62,7 +62,7 @@ export const entsoePrices: Endpoint = {
     };
     return buildDocumentRequest(query, range, settings);
   },
-  decodeReply: decodePrices,
+  decodeResponse: decodePrices,
 };
 
 export const entsoeGeneration: Endpoint = {
@@ -77,7 +77,7 @@ export const entsoeGeneration: Endpoint = {
       ? zones.map(({ code }) => buildGenerationRequest(code, range, settings))
       : [];
   },
-  decodeReply: decodeGeneration,
+  decodeResponse: decodeGeneration,
   decodeFallbackResponses: decodeZoneGeneration,
 };
 
@@ -90,5 +90,5 @@ export const entsoeFlows: Endpoint = {
     const fallbackDirection = FALLBACK_DIRECTIONS.get(direction);
     return fallbackDirection ? [buildFlowRequest(fallbackDirection, range, settings)] : [];
   },
-  decodeReply: decodeFlows,
+  decodeResponse: decodeFlows,
 };

@@ -1,6 +1,6 @@
-import type { ProviderReply } from '../endpoint';
+import type { ProviderResponse } from '../endpoint';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createRateLimitError, previewBody } from '../shared/response';
+import { assertDataResponse, createRateLimitError, previewBody } from '../shared/response';
 import { quoteText } from '../shared/text';
 import { findAreaByEic } from './eics';
 import { parseDocument, type SeriesField, type TimeSeries } from './parseDocument';
@@ -26,19 +26,20 @@ function assertNoDataReason(reason = ''): void {
 
 /** The TimeSeries of a document of the expected type. There are none for "no data". */
 export function readSeries(
-  reply: ProviderReply,
+  response: ProviderResponse,
   expectedType: keyof typeof DOCUMENT_NAMES,
 ): TimeSeries[] {
-  const isRejection = reply.status === 400 && previewBody(reply).includes(ACKNOWLEDGEMENT_ROOT);
-  if (!isRejection) assertDataReply(reply);
+  const isRejection =
+    response.status === 400 && previewBody(response).includes(ACKNOWLEDGEMENT_ROOT);
+  if (!isRejection) assertDataResponse(response);
 
-  const document = parseDocument(reply.body);
+  const document = parseDocument(response.body);
   if (isRejection || document.rootName === ACKNOWLEDGEMENT_ROOT) {
     assertNoDataReason(document.reason);
     return [];
   }
   if (!document.rootName.endsWith('_MarketDocument')) {
-    throw new ProviderError('transient', 'The reply is not an ENTSO-E market document');
+    throw new ProviderError('transient', 'The response is not an ENTSO-E market document');
   }
   if (document.type !== expectedType) {
     const expected = `${expectedType} (${DOCUMENT_NAMES[expectedType]})`;

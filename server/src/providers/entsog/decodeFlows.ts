@@ -2,7 +2,7 @@ import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { HOUR_MS } from '../../../../src/domain/time/durations';
 import type { GasFlowBatch, GasFlowReading } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { quoteText } from '../shared/text';
@@ -58,8 +58,8 @@ function buildReading(row: FlowRow): GasFlowReading | null {
   };
 }
 
-export function decodeFlows(reply: ProviderReply, context: DecodeContext): GasFlowBatch[] {
-  const flowRows = readFlowRows(reply, context);
+export function decodeFlows(response: ProviderResponse, context: DecodeContext): GasFlowBatch[] {
+  const flowRows = readFlowRows(response, context);
   const readings = flowRows
     .flatMap((row) => buildReading(row) ?? [])
     .sort((readingA, readingB) => (readingA.revisedAtMs ?? 0) - (readingB.revisedAtMs ?? 0));

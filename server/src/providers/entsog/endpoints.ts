@@ -7,9 +7,9 @@ export const entsogFlows: Endpoint = {
   dataset: 'flows',
   targets: [ALL_AREAS],
   buildRequest(_target, { from, to }, settings) {
-    // Any positive `limit`, the default included, truncates the reply silently.
+    // Any positive `limit`, the default included, truncates the response silently.
     const query = { indicator: 'Physical Flow', periodType: 'day', from, to, limit: -1 };
     return { url: buildUrl(settings.ENTSOG_URL, '/operationaldatas', query) };
   },
-  decodeReply: decodeFlows,
+  decodeResponse: decodeFlows,
 };

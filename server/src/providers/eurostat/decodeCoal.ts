@@ -1,6 +1,6 @@
 import type { CoalReading } from '../../../../src/domain/reserves/coalStocks';
 import type { CoalBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
 import { COAL_QUERY } from './queries';
@@ -41,8 +41,8 @@ function buildReadings(observations: Observation[]): CoalReading[] {
   return [...readingsByKey.values()];
 }
 
-export function decodeCoal(reply: ProviderReply, context: DecodeContext): CoalBatch[] {
-  const dataset = readDataset(reply);
+export function decodeCoal(response: ProviderResponse, context: DecodeContext): CoalBatch[] {
+  const dataset = readDataset(response);
   if (!dataset) return [];
 
   const readings = buildReadings(selectObservations(dataset, COAL_QUERY, context));

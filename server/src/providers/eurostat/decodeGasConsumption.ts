@@ -1,6 +1,6 @@
 import { findCountry } from '../../../../src/domain/places/countries';
 import type { GasConsumptionBatch, GasConsumptionReading } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
 import { GAS_CONSUMPTION_QUERY } from './queries';
@@ -20,10 +20,10 @@ function isReported({ area, value }: Observation): boolean {
 }
 
 export function decodeGasConsumption(
-  reply: ProviderReply,
+  response: ProviderResponse,
   context: DecodeContext,
 ): GasConsumptionBatch[] {
-  const dataset = readDataset(reply);
+  const dataset = readDataset(response);
   if (!dataset) return [];
 
   const readings = selectObservations(dataset, GAS_CONSUMPTION_QUERY, context)

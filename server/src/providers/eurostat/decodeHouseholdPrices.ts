@@ -1,6 +1,6 @@
 import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPrice';
 import type { HouseholdPriceBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
 import { HOUSEHOLD_PRICE_QUERY } from './queries';
@@ -13,10 +13,10 @@ const PRICE_RULES: RowRules<HouseholdPrice> = {
 };
 
 export function decodeHouseholdPrices(
-  reply: ProviderReply,
+  response: ProviderResponse,
   context: DecodeContext,
 ): HouseholdPriceBatch[] {
-  const dataset = readDataset(reply);
+  const dataset = readDataset(response);
   if (!dataset) return [];
 
   const prices = selectObservations(dataset, HOUSEHOLD_PRICE_QUERY, context)

@@ -2,7 +2,7 @@ import BigNumber from 'bignumber.js';
 import type { OilStock } from '../../../../src/domain/reserves/OilStock';
 import { selectReportedOilStocks } from '../../../../src/domain/reserves/oilStocks';
 import type { OilBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -43,7 +43,7 @@ function buildStockRows(dataset: Dataset, context: DecodeContext): OilStock[] {
     if (listCodes(dataset, 'siec').includes(code)) continue;
     throw new ProviderError(
       'permanent',
-      `The reply has no siec ${code}, so it gives no total stock`,
+      `The response has no siec ${code}, so it gives no total stock`,
     );
   }
   const crudeByKey = new Map(
@@ -80,17 +80,19 @@ function buildEmergencyRows(dataset: Dataset, context: DecodeContext): OilStock[
   return selectReportedOilStocks(rows);
 }
 
-/** A saved reply has no target of ours, and is recognised by its content. */
-function isEmergencyReply(dataset: Dataset, target: string | undefined): boolean {
+/** A saved response has no target of ours, and is recognised by its content. */
+function isEmergencyResponse(dataset: Dataset, target: string | undefined): boolean {
   if (target === STOCK_TARGET) return false;
   return target === EMERGENCY_DAYS_TARGET || listCodes(dataset, 'stk_flow').includes('STK_EUE_DIR');
 }
 
-export function decodeOil(reply: ProviderReply, context: DecodeContext): OilBatch[] {
-  const dataset = readDataset(reply);
+export function decodeOil(response: ProviderResponse, context: DecodeContext): OilBatch[] {
+  const dataset = readDataset(response);
   if (!dataset) return [];
 
-  const buildRows = isEmergencyReply(dataset, context.target) ? buildEmergencyRows : buildStockRows;
+  const buildRows = isEmergencyResponse(dataset, context.target)
+    ? buildEmergencyRows
+    : buildStockRows;
   const rows = normalizeRows(buildRows(dataset, context), STOCK_RULES, context);
   return rows.length > 0 ? [{ kind: 'oil', rows, revisedAtMs: dataset.revisedAtMs }] : [];
 }

@@ -34,7 +34,7 @@ export const eurostatGasConsumption: Endpoint = {
   dataset: 'gas-consumption',
   targets: [ALL_AREAS],
   buildRequest: (_target, _range, settings) => buildQueryRequest(GAS_CONSUMPTION_QUERY, settings),
-  decodeReply: decodeGasConsumption,
+  decodeResponse: decodeGasConsumption,
 };
 
 export const eurostatCoal: Endpoint = {
@@ -42,7 +42,7 @@ export const eurostatCoal: Endpoint = {
   dataset: 'coal',
   targets: [ALL_AREAS],
   buildRequest: (_target, _range, settings) => buildQueryRequest(COAL_QUERY, settings),
-  decodeReply: decodeCoal,
+  decodeResponse: decodeCoal,
 };
 
 export const eurostatOil: Endpoint = {
@@ -51,7 +51,7 @@ export const eurostatOil: Endpoint = {
   targets: [STOCK_TARGET, EMERGENCY_DAYS_TARGET],
   buildRequest: (target, _range, settings) =>
     buildQueryRequest(target === STOCK_TARGET ? OIL_STOCK_QUERY : EMERGENCY_OIL_QUERY, settings),
-  decodeReply: decodeOil,
+  decodeResponse: decodeOil,
 };
 
 export const eurostatHouseholdPrices: Endpoint = {
@@ -59,5 +59,5 @@ export const eurostatHouseholdPrices: Endpoint = {
   dataset: 'household-prices',
   targets: [ALL_AREAS],
   buildRequest: (_target, _range, settings) => buildQueryRequest(HOUSEHOLD_PRICE_QUERY, settings),
-  decodeReply: decodeHouseholdPrices,
+  decodeResponse: decodeHouseholdPrices,
 };

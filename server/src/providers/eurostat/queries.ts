@@ -5,7 +5,7 @@ export interface Query {
   datasetCode: string;
   /** The codes to ask for, by dimension. */
   filters: Record<string, string[]>;
-  /** Further codes that are read when a saved reply holds them. */
+  /** Further codes that are read when a saved response holds them. */
   fallbackFilters?: Record<string, string[]>;
   geoCodes: string[];
   frequency: 'monthly' | 'half-yearly';

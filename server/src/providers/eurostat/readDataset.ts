@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ProviderReply } from '../endpoint';
+import type { ProviderResponse } from '../endpoint';
 import { MAX_DATASET_VALUES, MAX_DIMENSIONS } from '../limits';
 import { ProviderError } from '../ProviderError';
 import {
@@ -23,7 +23,7 @@ interface Dimension {
 
 /** A JSON-stat 2.0 dataset. `values` and `flags` are sparse and keyed by flat index. */
 export interface Dataset {
-  /** Lower case. Undefined when the reply has no `extension`. */
+  /** Lower case. Undefined when the response has no `extension`. */
   code: string | undefined;
   isFetched: boolean;
   /** Eurostat dates the whole dataset, not its figures. */
@@ -82,12 +82,12 @@ function readCodes(name: string, size: number | undefined, dimensionJson: unknow
 }
 
 /** Null means "no data". */
-export function readDataset(reply: ProviderReply): Dataset | null {
-  const problem = matchErrorBody(reply, errorBodySchema);
+export function readDataset(response: ProviderResponse): Dataset | null {
+  const problem = matchErrorBody(response, errorBodySchema);
   if (problem?.label.startsWith('NO_RESULTS')) return null;
   if (problem) throw createReportedError(problem);
 
-  const json = parseShape(readJson(reply), datasetSchema, DESCRIPTION);
+  const json = parseShape(readJson(response), datasetSchema, DESCRIPTION);
   if (json.id.length > MAX_DIMENSIONS) throw createLimitError(MAX_DIMENSIONS, 'dimensions');
   if (Object.keys(json.value).length > MAX_DATASET_VALUES) {
     throw createLimitError(MAX_DATASET_VALUES, 'dataset values');
@@ -103,7 +103,7 @@ export function readDataset(reply: ProviderReply): Dataset | null {
       stride: json.size.slice(index + 1).reduce((product, size) => product * size, 1),
     })),
     values: json.value,
-    isFetched: isFetched(reply),
+    isFetched: isFetched(response),
     revisedAtMs: Date.parse(json.updated ?? '') || undefined,
     flags: json.status ?? {},
   };

@@ -20,7 +20,10 @@ const PERIOD_SCHEMAS = { monthly: monthSchema, 'half-yearly': halfYearSchema };
 const ESTIMATE_FLAG_PATTERN = /^[^|]*[ep]/;
 
 function createMismatchError(query: Query, cause: string): ProviderError {
-  return new ProviderError('permanent', `The reply does not match ${query.datasetCode}: ${cause}`);
+  return new ProviderError(
+    'permanent',
+    `The response does not match ${query.datasetCode}: ${cause}`,
+  );
 }
 
 function listAcceptedCodes({ filters, fallbackFilters }: Query): [string, string[]][] {

@@ -2,7 +2,7 @@ import type { Coordinates } from '../../../../src/domain/places/Country';
 import type { Facility } from '../../../../src/domain/reserves/Facility';
 import type { FacilityBatch } from '../../datasets/batch';
 import type { Revised } from '../../datasets/shared/revision';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { sanitizeText } from '../shared/text';
@@ -110,14 +110,17 @@ function buildFacility(row: FacilityRow, context: DecodeContext): (Facility & Re
   };
 }
 
-export function decodeFacilities(reply: ProviderReply, context: DecodeContext): FacilityBatch[] {
-  const report = readReport(reply);
+export function decodeFacilities(
+  response: ProviderResponse,
+  context: DecodeContext,
+): FacilityBatch[] {
+  const report = readReport(response);
   if (report.rows.length === 0) return [];
 
   const facilityRows = collectFacilityRows(report.rows);
   const identifiedRows = facilityRows.filter((row) => EIC_PATTERN.test(row.code));
   if (identifiedRows.length === 0) {
-    throw new ProviderError('transient', 'The reply has no row for a storage facility');
+    throw new ProviderError('transient', 'The response has no row for a storage facility');
   }
   if (identifiedRows.length < facilityRows.length) {
     context.logWarning('Skipped a facility whose code is not an EIC');

@@ -1,7 +1,7 @@
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { EU_AREA } from '../../../../src/domain/places/areas';
 import type { GasStorageBatch, GasStorageReading } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { createWrongAreaError } from '../shared/areas';
@@ -66,20 +66,20 @@ function selectTarget(readings: GasStorageReading[], target: string): GasStorage
   throw createWrongAreaError([...statedAreas].join(', '), targetArea ?? quoteText(target));
 }
 
-export function decodeGas(reply: ProviderReply, context: DecodeContext): GasStorageBatch[] {
-  const report = readReport(reply);
+export function decodeGas(response: ProviderResponse, context: DecodeContext): GasStorageBatch[] {
+  const report = readReport(response);
   if (report.pageCount > 1) {
-    const message = `The reply is only one of ${report.pageCount} pages`;
-    if (isFetched(reply)) throw new ProviderError('transient', message);
+    const message = `The response is only one of ${report.pageCount} pages`;
+    if (isFetched(response)) throw new ProviderError('transient', message);
     context.logWarning(message);
   }
   if (report.rows.length === 0) return [];
 
   // GIE sometimes answers a country's range with one day's tree, which must not pass as that range.
-  const childRows = isFetched(reply) ? [] : report.rows.flatMap((root) => root.children ?? []);
+  const childRows = isFetched(response) ? [] : report.rows.flatMap((root) => root.children ?? []);
   const readings = buildReadings([...report.rows, ...childRows]);
   if (readings.length === 0) {
-    throw new ProviderError('transient', 'The reply has no row for a country or for the EU');
+    throw new ProviderError('transient', 'The response has no row for a country or for the EU');
   }
   const selected = context.target ? selectTarget(readings, context.target) : readings;
   return [{ kind: 'gas-storage', rows: normalizeRows(selected, READING_RULES, context) }];

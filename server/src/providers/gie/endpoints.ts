@@ -25,14 +25,14 @@ export const gieGas: Endpoint = {
     const areaQuery = area === EU_AREA ? { type: 'eu' } : { country: area };
     return buildAgsiRequest({ ...areaQuery, from, to, size: PAGE_SIZE }, settings);
   },
-  decodeReply: decodeGas,
+  decodeResponse: decodeGas,
 };
 
 export const gieFacilities: Endpoint = {
   provider: 'gie',
   dataset: 'facilities',
   targets: [ALL_AREAS],
-  // Without parameters the reply is the whole tree for the newest gas day.
+  // Without parameters the response is the whole tree for the newest gas day.
   buildRequest: (_target, _range, settings) => buildAgsiRequest({}, settings),
-  decodeReply: decodeFacilities,
+  decodeResponse: decodeFacilities,
 };

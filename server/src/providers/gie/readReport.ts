@@ -1,8 +1,8 @@
-// GIE repeats the caller's key in error replies, so no message in this directory quotes free text.
+// GIE repeats the caller's key in error responses, so no message in this directory quotes free text.
 import { z } from 'zod';
 import { dateSchema } from '../../../../src/domain/shared/fields';
 import { findArea } from '../../../../src/domain/places/areas';
-import type { ProviderReply } from '../endpoint';
+import type { ProviderResponse } from '../endpoint';
 import { ProviderError } from '../ProviderError';
 import { createArraySchema, isRecord, parseShape, readJson } from '../shared/json';
 import { createRateLimitError } from '../shared/response';
@@ -75,16 +75,19 @@ function createReportedError({ error, message }: Record<string, unknown>): Provi
 
 function assertStorageDataset(json: Record<string, unknown>): void {
   if (Array.isArray(json) || 'SSO' in json || 'LSO' in json) {
-    const message = "The reply is GIE's catalogue of operators, not an AGSI storage report";
+    const message = "The response is GIE's catalogue of operators, not an AGSI storage report";
     throw new ProviderError('permanent', message);
   }
   if (Array.isArray(json.data) && json.data.some((row) => isRecord(row) && 'sendOut' in row)) {
-    throw new ProviderError('permanent', 'The reply is ALSI LNG data, not an AGSI storage report');
+    throw new ProviderError(
+      'permanent',
+      'The response is ALSI LNG data, not an AGSI storage report',
+    );
   }
 }
 
-export function readReport(reply: ProviderReply): Report {
-  const json = readJson(reply);
+export function readReport(response: ProviderResponse): Report {
+  const json = readJson(response);
   if (isRecord(json)) {
     // Errors come with HTTP 200 and an empty `data`.
     if (json.error) throw createReportedError(json);

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
 import type { FuelBatch } from '../../datasets/batch';
-import type { DecodeContext, ProviderReply } from '../endpoint';
+import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -41,10 +41,10 @@ function assertNoConflicts(prices: FuelPrice[]): void {
 }
 
 export async function decodeFuel(
-  reply: ProviderReply,
+  response: ProviderResponse,
   context: DecodeContext,
 ): Promise<FuelBatch[]> {
-  const sheets = await readSheets(reply);
+  const sheets = await readSheets(response);
   const tables = sheets
     .map((sheet) => readLayout(sheet, context))
     .filter((table) => table !== null);

@@ -8,5 +8,5 @@ export const oilBulletinFuel: Endpoint = {
   buildRequest: (target, _range, settings) => ({
     url: target === HISTORY_TARGET ? settings.OIL_BULLETIN_HISTORY_URL : settings.OIL_BULLETIN_URL,
   }),
-  decodeReply: decodeFuel,
+  decodeResponse: decodeFuel,
 };

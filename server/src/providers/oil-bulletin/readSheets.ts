@@ -1,9 +1,9 @@
 import { zipSync } from 'fflate';
 import readWorkbook, { readSheet } from 'read-excel-file/node';
-import type { ProviderReply } from '../endpoint';
+import type { ProviderResponse } from '../endpoint';
 import { MAX_WORKBOOK_ROWS } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createLimitError } from '../shared/response';
+import { assertDataResponse, createLimitError } from '../shared/response';
 import { normalizeLabel } from '../shared/text';
 import type { Sheet } from './cells';
 import { inspectWorkbook } from './inspectWorkbook';
@@ -31,12 +31,12 @@ async function parseSheets(archive: Buffer): Promise<Sheet[]> {
 }
 
 /** The sheets that can hold prices with taxes: the history's own sheet, or else all of them. */
-export async function readSheets(reply: ProviderReply): Promise<Sheet[]> {
-  assertDataReply(reply);
+export async function readSheets(response: ProviderResponse): Promise<Sheet[]> {
+  assertDataResponse(response);
   try {
-    return await parseSheets(reply.body);
+    return await parseSheets(response.body);
   } catch (error) {
     if (error instanceof ProviderError) throw error;
-    throw new ProviderError('transient', 'The reply is not an xlsx workbook, or is truncated');
+    throw new ProviderError('transient', 'The response is not an xlsx workbook, or is truncated');
   }
 }

@@ -51,10 +51,10 @@ export function findCountryCodeOfArea(area: string): string | undefined {
 }
 
 export function createWrongAreaError(statedArea: string, expectedArea: string): ProviderError {
-  return new ProviderError('transient', `The reply is for ${statedArea}, not ${expectedArea}`);
+  return new ProviderError('transient', `The response is for ${statedArea}, not ${expectedArea}`);
 }
 
-/** The area that the reply states, which must agree with `target` when both are known. */
+/** The area that the response states, which must agree with `target` when both are known. */
 export function resolveArea(
   statedArea: string | undefined,
   target: string | undefined,
@@ -62,7 +62,8 @@ export function resolveArea(
 ): string {
   const statedCode = statedArea ? parseCode(statedArea) : undefined;
   const code = target ? parseCode(target) : statedCode;
-  if (!code) throw new ProviderError('permanent', 'The reply does not name its area: pass --area');
+  if (!code)
+    throw new ProviderError('permanent', 'The response does not name its area: pass --area');
   if (statedCode && statedCode !== code) throw createWrongAreaError(statedCode, code);
   return code;
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { ProviderReply } from '../endpoint';
+import type { ProviderResponse } from '../endpoint';
 import { MAX_JSON_VALUES, MAX_NESTING_DEPTH } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { assertDataReply, createLimitError } from './response';
+import { assertDataResponse, createLimitError } from './response';
 import { quoteText } from './text';
 
 const MAX_ERROR_BODY_BYTES = 16 * 1024;
@@ -44,26 +44,26 @@ function parseJson(body: Buffer): unknown {
   }
 }
 
-export function readJson(reply: ProviderReply): unknown {
-  assertDataReply(reply);
-  assertJsonLimits(reply.body);
-  const json = parseJson(reply.body);
+export function readJson(response: ProviderResponse): unknown {
+  assertDataResponse(response);
+  assertJsonLimits(response.body);
+  const json = parseJson(response.body);
   if (json === undefined) {
-    throw new ProviderError('transient', 'The reply is not valid JSON, or is truncated');
+    throw new ProviderError('transient', 'The response is not valid JSON, or is truncated');
   }
   return json;
 }
 
-/** The body, if it has the shape of the provider's error replies, whatever the HTTP status. */
+/** The body, if it has the shape of the provider's error responses, whatever the HTTP status. */
 export function matchErrorBody<Body>(
-  reply: ProviderReply,
+  response: ProviderResponse,
   schema: z.ZodType<Body>,
 ): Body | undefined {
-  if (reply.body.length > MAX_ERROR_BODY_BYTES) return undefined;
-  return schema.safeParse(parseJson(reply.body)).data;
+  if (response.body.length > MAX_ERROR_BODY_BYTES) return undefined;
+  return schema.safeParse(parseJson(response.body)).data;
 }
 
-/** `description` completes the error message "The reply is not …". */
+/** `description` completes the error message "The response is not …". */
 export function parseShape<Shape>(
   json: unknown,
   schema: z.ZodType<Shape>,
@@ -74,7 +74,7 @@ export function parseShape<Shape>(
   const [problem] = result.error.issues.map(({ path, message }) =>
     path.length > 0 ? `${message} at ${quoteText(path.join('.'))}` : message,
   );
-  throw new ProviderError('transient', `The reply is not ${description}. ${problem}`);
+  throw new ProviderError('transient', `The response is not ${description}. ${problem}`);
 }
 
 /** As `z.array`, but stops at the first invalid item: an issue for each could exhaust the heap. */

@@ -1,30 +1,30 @@
-import type { ProviderReply } from '../endpoint';
-import { MAX_REPLY_BYTES } from '../limits';
+import type { ProviderResponse } from '../endpoint';
+import { MAX_RESPONSE_BYTES } from '../limits';
 import { ProviderError } from '../ProviderError';
 
 const PREVIEW_BYTES = 1024;
 
 const HTML_PATTERN = /<(!doctype html|html|head|body|h1)\b/i;
 
-/** Whether the reply answers our own request, as opposed to being a saved file. */
-export function isFetched(reply: ProviderReply): boolean {
-  return reply.status !== null;
+/** Whether the response answers our own request, as opposed to being a saved file. */
+export function isFetched(response: ProviderResponse): boolean {
+  return response.status !== null;
 }
 
 /** The start of the body, which is enough to recognise an error page. */
-export function previewBody(reply: ProviderReply): string {
-  return reply.body.toString('utf8', 0, PREVIEW_BYTES).trim();
+export function previewBody(response: ProviderResponse): string {
+  return response.body.toString('utf8', 0, PREVIEW_BYTES).trim();
 }
 
 export function createLimitError(limit: number, unit: string): ProviderError {
-  return new ProviderError('transient', `The reply exceeds the limit of ${limit} ${unit}`);
+  return new ProviderError('transient', `The response exceeds the limit of ${limit} ${unit}`);
 }
 
 export function createRateLimitError(): ProviderError {
   return new ProviderError('rate-limited', 'Too many requests: the rate limit was exceeded');
 }
 
-function assertSuccessStatus({ status }: ProviderReply): void {
+function assertSuccessStatus({ status }: ProviderResponse): void {
   if (status === null || status === 200) return;
   if (status === 429) throw createRateLimitError();
   if (status === 401 || status === 403) {
@@ -37,16 +37,17 @@ function assertSuccessStatus({ status }: ProviderReply): void {
 }
 
 /** Throws for the failures that look alike at every provider, with or without an HTTP status. */
-export function assertDataReply(reply: ProviderReply): void {
-  assertSuccessStatus(reply);
-  if (reply.body.length > MAX_REPLY_BYTES) throw createLimitError(MAX_REPLY_BYTES, 'bytes');
-  if (reply.body.length === 0) throw new ProviderError('transient', 'The reply is empty');
+export function assertDataResponse(response: ProviderResponse): void {
+  assertSuccessStatus(response);
+  if (response.body.length > MAX_RESPONSE_BYTES)
+    throw createLimitError(MAX_RESPONSE_BYTES, 'bytes');
+  if (response.body.length === 0) throw new ProviderError('transient', 'The response is empty');
 
-  const preview = previewBody(reply);
+  const preview = previewBody(response);
   if (/^"?too many requests/i.test(preview)) throw createRateLimitError();
   if (preview.startsWith('<') && HTML_PATTERN.test(preview)) {
     throw /unauthorized/i.test(preview)
       ? new ProviderError('permanent', 'Unauthorized: the token or key is missing or invalid')
-      : new ProviderError('transient', 'The reply is an HTML page, not data');
+      : new ProviderError('transient', 'The response is an HTML page, not data');
   }
 }

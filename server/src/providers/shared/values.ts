@@ -34,7 +34,7 @@ function describeImpossiblePoint(
   return describeImpossibleValue(subject, point.value!, range);
 }
 
-/** For auction results, which have no metering errors: one impossible value refuses the reply. */
+/** For auction results, which have no metering errors: one impossible value refuses the response. */
 export function assertPossiblePoints(
   points: SeriesPoint[],
   range: ValueRange,
@@ -47,7 +47,7 @@ export function assertPossiblePoints(
 
 /**
  * A reporter's error can stay at the provider for years, so a rare impossible value must not block
- * the rest of its reply. Frequent ones suggest a changed unit, which makes the rest wrong too.
+ * the rest of its response. Frequent ones suggest a changed unit, which makes the rest wrong too.
  */
 function assertRareProblems(problems: readonly string[], totalCount: number): void {
   if (problems.length <= totalCount * MAX_IMPOSSIBLE_SHARE) return;
@@ -66,7 +66,7 @@ function countValues(seriesList: readonly NamedSeries[]): number {
   );
 }
 
-/** Makes the rare impossible values among one reply's metered series missing, with a warning. */
+/** Makes the rare impossible values among one response's metered series missing, with a warning. */
 export function clearImpossiblePoints<Series extends NamedSeries>(
   seriesList: readonly Series[],
   getRange: (series: Series) => ValueRange,

@@ -31,7 +31,7 @@ export function createXmlReader(handlers: XmlHandlers): XmlReader {
   let text = '';
 
   parser.on('error', () => {
-    throw new ProviderError('transient', 'The reply is not well-formed XML, or is truncated');
+    throw new ProviderError('transient', 'The response is not well-formed XML, or is truncated');
   });
   parser.on('doctype', () => {
     throw new ProviderError('transient', 'XML with a DOCTYPE or entity declarations is refused');

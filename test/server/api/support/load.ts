@@ -12,7 +12,7 @@ interface LoadOptions {
   getPath(requestIndex: number): string;
 }
 
-/** Sends requests to a loopback server as fast as it answers, and counts the replies by status. */
+/** Sends requests to a loopback server as fast as it answers, and counts the responses by status. */
 export async function generateLoad(url: string, { connections, getPath }: LoadOptions) {
   let requestCount = 0;
   const result = await autocannon({

@@ -17,7 +17,7 @@ export interface Exchange {
 /** Answers in place of the provider. */
 export type Fault = (exchange: Exchange) => void;
 
-/** A loopback server in front of the stand-in providers that can corrupt their replies. */
+/** A loopback server in front of the stand-in providers that can corrupt their responses. */
 export async function startFaultProxy(upstream: ProviderSettings) {
   const upstreamOrigin = new URL(upstream.ENERGY_CHARTS_URL).origin;
   const requestUrls: string[] = [];
@@ -27,11 +27,11 @@ export async function startFaultProxy(upstream: ProviderSettings) {
     const url = request.url!;
     requestUrls.push(url);
     const fault = injection?.urlPattern.test(url) ? injection.fault : undefined;
-    get(upstreamOrigin + url, { headers: request.headers }, async (reply) => {
-      const body = await buffer(reply).catch(() => null);
+    get(upstreamOrigin + url, { headers: request.headers }, async (upstreamResponse) => {
+      const body = await buffer(upstreamResponse).catch(() => null);
       if (!body) response.destroy();
       else if (fault) fault({ request, response, body });
-      else response.writeHead(reply.statusCode!, reply.headers).end(body);
+      else response.writeHead(upstreamResponse.statusCode!, upstreamResponse.headers).end(body);
     }).on('error', () => response.destroy());
   });
   // Closing an idle connection just as a client reuses it would look like an injected reset.
@@ -55,14 +55,14 @@ export async function startFaultProxy(upstream: ProviderSettings) {
   };
 }
 
-export function replyWith(status: number, body: string | Buffer, headers = {}): Fault {
+export function respondWith(status: number, body: string | Buffer, headers = {}): Fault {
   return ({ response }) => response.writeHead(status, headers).end(body);
 }
 
-export function replaceInReply(pattern: RegExp, replacement: string): Fault {
+export function replaceInResponse(pattern: RegExp, replacement: string): Fault {
   return ({ response, body }) => response.end(body.toString().replace(pattern, replacement));
 }
 
-export const ENERGY_CHARTS_NO_DATA = replyWith(404, 'no content available');
+export const ENERGY_CHARTS_NO_DATA = respondWith(404, 'no content available');
 
 export const HANG: Fault = () => {};

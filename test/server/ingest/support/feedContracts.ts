@@ -1,12 +1,12 @@
 import { STOCK_TARGET } from '../../../../server/src/providers/eurostat/decodeOil';
 import { buildWeeklySheet, buildWorkbook } from '../../providers/support/oilBulletinFixtures';
-import { replaceInReply, type Fault } from './faultProxy';
+import { replaceInResponse, type Fault } from './faultProxy';
 
 export interface FeedContract {
   target: string;
   /** Selects one stored measure as `value`. */
   measureSql: string;
-  /** Makes the reply lack that measure, in the provider's own notation. */
+  /** Makes the response lack that measure, in the provider's own notation. */
   omitMeasure: Fault;
   /** Makes it 0. Absent where 0 is impossible, or is the provider's notation for "not reported". */
   zeroMeasure?: Fault;
@@ -37,7 +37,7 @@ const POWER_FLOWS = {
 
 /** `keyPattern` is the source of a regular expression for JSON keys. */
 function replaceJsonValues(keyPattern: string, json: string): Fault {
-  return replaceInReply(new RegExp(`"(${keyPattern})":"?[-\\d.e]+"?`, 'g'), `"$1":${json}`);
+  return replaceInResponse(new RegExp(`"(${keyPattern})":"?[-\\d.e]+"?`, 'g'), `"$1":${json}`);
 }
 
 const editJson = (keyPattern: string, missingJson: string, zeroJson: string) => ({
@@ -46,8 +46,8 @@ const editJson = (keyPattern: string, missingJson: string, zeroJson: string) => 
 });
 
 const ENTSOE_EDITS = {
-  omitMeasure: replaceInReply(/<Point>.*?<\/Point>/gs, ''),
-  zeroMeasure: replaceInReply(/<(quantity|price\.amount)>[^<]+/g, '<$1>0'),
+  omitMeasure: replaceInResponse(/<Point>.*?<\/Point>/gs, ''),
+  zeroMeasure: replaceInResponse(/<(quantity|price\.amount)>[^<]+/g, '<$1>0'),
 };
 
 function replaceEurostatValues(value: number | null): Fault {

@@ -82,7 +82,7 @@ describeRecordings('energy-charts', async (recording) => {
   for (const { decodeAll } of [prices, generation, flows]) {
     await assert.rejects(
       decodeAll(recording.body, getTarget(recording)),
-      /ProviderError: The reply is not/,
+      /ProviderError: The response is not/,
     );
   }
 });

@@ -28,7 +28,7 @@ export function toBuffer(body: unknown): Buffer {
 /** Wraps an endpoint whose batches are all of one kind. A body is bytes, text or a JSON value. */
 export function createDecoder<Kind extends Batch['kind']>(endpoint: Endpoint, kind: Kind) {
   async function decodeAll(body: unknown, { status, target, warnings }: DecodeOptions = {}) {
-    const batches = await endpoint.decodeReply(
+    const batches = await endpoint.decodeResponse(
       { status: status ?? null, body: toBuffer(body) },
       { target, logWarning: (message) => warnings?.push(message) },
     );

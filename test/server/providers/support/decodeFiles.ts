@@ -1,6 +1,6 @@
 // Runs as a child process with a heap limit. Prints one line for each job in its JSON argument.
 import { readFile } from 'node:fs/promises';
-import { SAMPLE_REPLIES } from './sampleResponses';
+import { SAMPLE_RESPONSES } from './sampleResponses';
 
 export interface DecodeJob {
   /** The provider and the dataset, separated by a space. */
@@ -9,10 +9,10 @@ export interface DecodeJob {
 }
 
 async function decodeFile({ feed, filePath }: DecodeJob) {
-  const endpoints = SAMPLE_REPLIES.map((sample) => sample.endpoint);
+  const endpoints = SAMPLE_RESPONSES.map((sample) => sample.endpoint);
   const endpoint = endpoints.find(({ provider, dataset }) => `${provider} ${dataset}` === feed)!;
   const body = await readFile(filePath);
-  const batches = await endpoint.decodeReply({ status: 200, body }, { logWarning: () => {} });
+  const batches = await endpoint.decodeResponse({ status: 200, body }, { logWarning: () => {} });
   return `Decoded ${batches.length} batches`;
 }
 

@@ -16,6 +16,6 @@ export function buildFlowRow(overrides: object = {}) {
   };
 }
 
-export function buildFlowReply(...rows: object[]) {
+export function buildFlowResponse(...rows: object[]) {
   return { meta: { limit: -1 }, operationaldatas: rows };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { editSheetXml, readSheetXml } from './oilBulletinFixtures';
-import type { SampleReply } from './sampleResponses';
+import type { SampleResponse } from './sampleResponses';
 
 const EDGE_CASES = [
   '',
@@ -72,7 +72,7 @@ function spliceBytes(body: Buffer) {
     );
 }
 
-const CONTENT_MUTATORS: Record<SampleReply['format'], (body: Buffer) => fc.Arbitrary<Buffer>> = {
+const CONTENT_MUTATORS: Record<SampleResponse['format'], (body: Buffer) => fc.Arbitrary<Buffer>> = {
   json: (body) =>
     replaceTokens(body.toString(), JSON_TOKEN, jsonArbitrary).map((json) => Buffer.from(json)),
   xml: (body) => mutateXml(body.toString()).map((xml) => Buffer.from(xml)),
@@ -80,6 +80,6 @@ const CONTENT_MUTATORS: Record<SampleReply['format'], (body: Buffer) => fc.Arbit
 };
 
 /** Mostly edits that keep the syntax valid, so that they reach the code behind the parser. */
-export function mutateBody(body: Buffer, format: SampleReply['format']): fc.Arbitrary<Buffer> {
+export function mutateBody(body: Buffer, format: SampleResponse['format']): fc.Arbitrary<Buffer> {
   return fc.oneof({ arbitrary: CONTENT_MUTATORS[format](body), weight: 4 }, spliceBytes(body));
 }

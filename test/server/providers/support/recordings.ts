@@ -15,7 +15,7 @@ export interface Recording {
   body: Buffer;
 }
 
-/** Defines one test for each real reply under RECORDINGS_DIR. */
+/** Defines one test for each real response under RECORDINGS_DIR. */
 export function describeRecordings(
   provider: ProviderId,
   checkRecording: (recording: Recording) => Promise<void>,

@@ -20,7 +20,7 @@ import {
   buildPsrSeries,
   buildSeries,
 } from './entsoeFixtures';
-import { buildFlowReply, buildFlowRow } from './entsogFixtures';
+import { buildFlowResponse, buildFlowRow } from './entsogFixtures';
 import {
   COAL_DIMENSIONS,
   EMERGENCY_OIL_DIMENSIONS,
@@ -37,7 +37,7 @@ import {
   type Cell,
 } from './oilBulletinFixtures';
 
-export interface SampleReply {
+export interface SampleResponse {
   name: string;
   endpoint: Endpoint;
   target?: string;
@@ -50,7 +50,7 @@ function defineSample(
   variant: string,
   body: object | string,
   target?: string,
-): SampleReply {
+): SampleResponse {
   return {
     name: `${endpoint.provider} ${endpoint.dataset} (${variant})`,
     endpoint,
@@ -60,7 +60,7 @@ function defineSample(
   };
 }
 
-function defineWorkbookSample(variant: string, sheet: Cell[][]): SampleReply {
+function defineWorkbookSample(variant: string, sheet: Cell[][]): SampleResponse {
   return {
     ...defineSample(oilBulletinFuel, variant, sheet),
     format: 'xlsx',
@@ -72,8 +72,8 @@ const GENERATION = { Solar: [0, 5, null], Battery: [1, 2, 3], Load: [9, 9, 9] };
 const FLOWS = { France: [1, -1, 0], Norway: [0, 0, 0], sum: [1, -1, 0] };
 const SERIES = buildSeries({ 1: 10, 3: 0 });
 
-/** A valid reply for every decoder and every format that it reads. */
-export const SAMPLE_REPLIES: SampleReply[] = [
+/** A valid response for every decoder and every format that it reads. */
+export const SAMPLE_RESPONSES: SampleResponse[] = [
   defineSample(energyCharts.energyChartsPrices, 'v1', buildV1Prices([1, 0, null]), 'FR'),
   defineSample(energyCharts.energyChartsPrices, 'v2', buildV2Prices([1, 0, null])),
   defineSample(
@@ -101,7 +101,7 @@ export const SAMPLE_REPLIES: SampleReply[] = [
   defineSample(
     entsogFlows,
     'day',
-    buildFlowReply(buildFlowRow(), buildFlowRow({ directionKey: 'exit' })),
+    buildFlowResponse(buildFlowRow(), buildFlowRow({ directionKey: 'exit' })),
   ),
   defineSample(eurostat.eurostatGasConsumption, 'month', buildDataset(GAS_DIMENSIONS, { 0: 3600 })),
   defineSample(eurostat.eurostatCoal, 'month', buildDataset(COAL_DIMENSIONS, { 0: 1, 1: 0, 3: 4 })),
