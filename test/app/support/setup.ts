@@ -25,7 +25,7 @@ jest.mock('../../../src/presentation/components/organisms/Screen/ScreenCardList'
     '../../../src/presentation/components/organisms/Screen/ScreenCardList',
   );
   return {
-    ScreenCardList: (props: object) => ScreenCardList({ initialNumToRender: 20, ...props }),
+    ScreenCardList: (props: object) => ScreenCardList({ ...props, initialNumToRender: 30 }),
   };
 });
 
