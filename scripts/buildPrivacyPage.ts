@@ -1,6 +1,6 @@
 // Prints the app's privacy policy, in all its languages, as one HTML page.
 import { transformFileSync } from '@babel/core';
-import { setupI18n, type I18n } from '@lingui/core';
+import { setupI18n } from '@lingui/core';
 import { config as loadEnvironmentFile } from 'dotenv';
 import mapValues from 'lodash/mapValues';
 import { readFileSync } from 'node:fs';
@@ -10,7 +10,7 @@ import { format, locales, sourceLocale } from '../lingui.config';
 import { runCommand } from '../server/src/runCommand';
 import { readPublisherSettings } from '../src/entry/readPublisherSettings';
 import type { PrivacyPolicy } from '../src/presentation/legal/privacyPolicy';
-import { renderPrivacyPage } from './privacy/renderPrivacyPage';
+import { renderPrivacyPage, type PageLanguage } from './privacy/renderPrivacyPage';
 
 const PRESENTATION_DIRECTORY = path.join(__dirname, '../src/presentation');
 
@@ -23,15 +23,18 @@ function loadPolicy(): PrivacyPolicy {
   return policyModule.PRIVACY_POLICY;
 }
 
-async function loadTranslator(locale: string): Promise<I18n> {
+async function loadLanguage(locale: string): Promise<PageLanguage> {
   const filename = path.join(PRESENTATION_DIRECTORY, `i18n/catalogs/${locale}.po`);
   const source = readFileSync(filename, 'utf8');
   const catalog = await format.parse(source, { locale, sourceLocale, filename });
-  return setupI18n({ locale, messages: { [locale]: mapValues(catalog, 'translation') } });
+  return {
+    nativeName: new Intl.DisplayNames(locale, { type: 'language' }).of(locale) ?? locale,
+    i18n: setupI18n({ locale, messages: { [locale]: mapValues(catalog, 'translation') } }),
+  };
 }
 
 void runCommand(async () => {
   loadEnvironmentFile({ quiet: true });
-  const translators = await Promise.all(locales.map(loadTranslator));
-  console.log(renderPrivacyPage(loadPolicy(), translators, readPublisherSettings().supportEmail));
+  const languages = await Promise.all(locales.map(loadLanguage));
+  console.log(renderPrivacyPage(loadPolicy(), languages, readPublisherSettings().supportEmail));
 });

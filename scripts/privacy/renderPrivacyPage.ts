@@ -2,6 +2,12 @@ import type { I18n, MessageDescriptor } from '@lingui/core';
 import escapeHtml from 'lodash/escape';
 import type { PolicySection, PrivacyPolicy } from '../../src/presentation/legal/privacyPolicy';
 
+export interface PageLanguage {
+  /** The language's name for itself. */
+  nativeName: string;
+  i18n: I18n;
+}
+
 function renderMessage(message: MessageDescriptor, i18n: I18n): string {
   return escapeHtml(i18n.t(message));
 }
@@ -10,9 +16,8 @@ function renderLink(url: string, text: string): string {
   return `<a href="${escapeHtml(url)}">${escapeHtml(text)}</a>`;
 }
 
-function renderLanguageLink({ locale }: I18n): string {
-  const nativeName = new Intl.DisplayNames(locale, { type: 'language' }).of(locale);
-  return renderLink(`#${locale}`, nativeName ?? locale);
+function renderLanguageLink({ nativeName, i18n }: PageLanguage): string {
+  return renderLink(`#${i18n.locale}`, nativeName);
 }
 
 function renderSection({ heading, paragraphs, links = [] }: PolicySection, i18n: I18n): string {
@@ -34,10 +39,10 @@ function renderArticle(policy: PrivacyPolicy, i18n: I18n, supportEmail?: string)
   ].join('\n');
 }
 
-/** A self-contained HTML page with the policy once for each of `translators`. */
+/** A self-contained HTML page with the policy once for each of `languages`. */
 export function renderPrivacyPage(
   policy: PrivacyPolicy,
-  translators: I18n[],
+  languages: PageLanguage[],
   supportEmail?: string,
 ): string {
   return `<!doctype html>
@@ -50,9 +55,9 @@ export function renderPrivacyPage(
 body { max-width: 40rem; margin: auto; padding: 1rem; font: 1rem/1.5 system-ui, sans-serif; }
 article { margin-bottom: 4rem; }
 </style>
-<nav>${translators.map(renderLanguageLink).join(' · ')}</nav>
+<nav>${languages.map(renderLanguageLink).join(' · ')}</nav>
 <main>
-${translators.map((i18n) => renderArticle(policy, i18n, supportEmail)).join('\n')}
+${languages.map(({ i18n }) => renderArticle(policy, i18n, supportEmail)).join('\n')}
 </main>
 </html>`;
 }
