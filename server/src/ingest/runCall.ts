@@ -3,7 +3,6 @@ import type { Logger } from '../logger';
 import type { ProviderRequest } from '../providers/endpoint';
 import { ProviderError } from '../providers/ProviderError';
 import { redactSecrets } from '../secrets';
-import type { Settings } from '../settings';
 import type { Batch } from '../datasets/batch';
 import { writeBatches } from '../datasets/writeBatches';
 import { pauseBucket } from './bucketStore';
@@ -70,7 +69,7 @@ function createCallLogger(logger: Logger, { state, kind, range }: Call): Logger 
 
 /**
  * Makes a claimed call and records its outcome. If `signal` aborts the request, the task is released
- * unchanged. Rejects only when PostgreSQL cannot be written to; the task's lease then expires.
+ * and stays due. Rejects only when PostgreSQL cannot be written to; the task's lease then expires.
  */
 export async function runCall(
   workerContext: IngestContext,
@@ -78,7 +77,7 @@ export async function runCall(
   signal?: AbortSignal,
 ): Promise<void> {
   const context = { ...workerContext, logger: createCallLogger(workerContext.logger, call) };
-  const { pool, pacing } = context;
+  const { pool, clock, pacing } = context;
   const responses: HttpResponse[] = [];
   async function sendRequest(request: ProviderRequest): Promise<HttpResponse> {
     const response = await fetchResponse(request, { timeoutMs: pacing.requestTimeoutMs, signal });
@@ -92,7 +91,10 @@ export async function runCall(
     const refusal =
       responses.find(({ retryAfter }) => retryAfter) ??
       responses.find(({ status }) => status >= 400);
-    if (signal?.aborted && !refusal) await saveTask(pool, call, call.state[call.kind]);
-    else await recordFailure(context, call, toPublicError(context, error), refusal);
+    if (signal?.aborted && !refusal) {
+      await saveTask(pool, call, { ...call.state[call.kind], dueMs: clock.now() });
+    } else {
+      await recordFailure(context, call, toPublicError(context, error), refusal);
+    }
   }
 }
