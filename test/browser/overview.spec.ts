@@ -65,7 +65,7 @@ test('three taps copy a ranked, sourced sentence', async ({ page, context }) => 
 
   await expect(page.getByText('Copied to the clipboard.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^Sample data: Gas storage in Germany was \d+\.\d% full on gas day 5 January 2027, the \d+\w\w highest of 18 ranked EU states\. Source: GIE AGSI, via Wattvane\.$/,
+    /^Sample data: Germany: gas storage was \d+\.\d% full on gas day 5 January 2027\. That is the \d+\w\w highest of 18 ranked EU states\. Source: GIE AGSI, via Wattvane\.$/,
   );
 });
 
@@ -79,6 +79,8 @@ test('a ranking downloads as a PNG of its whole preview', async ({ page }) => {
   const preview = page.getByTestId('export-image');
   await expect(preview).toContainText(/Sample data.*Petrol price.*Source: EU Oil Bulletin/);
   const previewHeight = (await preview.boundingBox())!.height;
-  expect(fileName).toBe('wattvane-sample-data-petrol-price-eu-member-states.png');
+  expect(fileName).toBe(
+    'wattvane-sample-data-petrol-price-eu-member-states-week-of-4-january-2027.png',
+  );
   expect(content.readUInt32BE(PNG_HEIGHT_OFFSET) / previewHeight).toBeCloseTo(3, 1);
 });

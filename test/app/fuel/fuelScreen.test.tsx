@@ -17,15 +17,15 @@ test('shows the change in a week and a year, and the gap to the EU average', asy
 
   const card = getCard('petrol');
   expect(card.getByText('1.742 EUR/L')).toBeVisible();
-  expect(card.getByTestId('stat-In a week')).toHaveTextContent(/\+0\.012/);
-  expect(card.getByTestId('stat-In a year')).toHaveTextContent(/−0\.058/);
-  expect(card.getByTestId('stat-Vs EU average')).toHaveTextContent(/\+0\.042/);
+  expect(card.getByTestId('stat-week-change')).toHaveTextContent(/\+0\.012/);
+  expect(card.getByTestId('stat-year-change')).toHaveTextContent(/−0\.058/);
+  expect(card.getByTestId('stat-eu-gap')).toHaveTextContent(/\+0\.042/);
 });
 
 test('a missing price a year ago gives no change', async () => {
   await renderScreen('Fuel', { handlers: { getFuel } });
 
-  expect(getCard('diesel').getByTestId('stat-In a year')).toHaveTextContent('In a year–');
+  expect(getCard('diesel').getByTestId('stat-year-change')).toHaveTextContent('In a year–');
 });
 
 test('the export follows the range', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildGasDays, buildOverviewRow, NEWEST_GAS_DAY } from '../support/fixtures';
 import { exportCsvLines, pressAndWait, renderScreen } from '../support/openScreen';
-import { getCard, pressControl } from '../support/renderApp';
+import { getCard, pressControl, startApp } from '../support/renderApp';
 import { buildFills, FIVE_WINTERS } from '../support/seriesFixtures';
 import { failRequest, type Handlers } from '../support/StandInEnergyApi';
 
@@ -36,15 +36,15 @@ test('a fill over 100% keeps its number', async () => {
 
 test('says whether storage is low for the date, in a sentence to share', async () => {
   const { sharing } = await renderScreen('Gas', { handlers: { getGas: getFiveWinters } });
-  expect(screen.getByTestId('stat-Vs last year')).toHaveTextContent(/−4\.2 points/);
-  expect(screen.getByTestId('stat-Vs five-year average')).toHaveTextContent(/−10\.2 points/);
+  expect(screen.getByTestId('stat-year-gap')).toHaveTextContent(/−4\.2 points/);
+  expect(screen.getByTestId('stat-mean-gap')).toHaveTextContent(/−10\.2 points/);
 
   await pressControl('Explain For the time of year');
   await pressControl('Share sentence');
 
   expect(sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining(
-      'Gas storage in Germany was 61.8% full on gas day 5 January 2027, 10.2 points below the five-year average and 4.2 points below a year earlier.',
+      'Germany: gas storage was 61.8% full on gas day 5 January 2027, 4.2 points below a year earlier. That was 10.2 points below the five-year average.',
     ),
   );
 });
@@ -92,7 +92,7 @@ test("browsing from the list leaves the user's country alone", async () => {
 
 test('Finland is told that it has no storage, and is offered the EU', async () => {
   await renderScreen('Gas', { regionCode: 'FI' });
-  expect(screen.getByText('Finland has no underground gas storage.')).toBeVisible();
+  expect(screen.getByText('Finland: no underground gas storage.')).toBeVisible();
 
   await pressAndWait('Show the EU as a whole');
 
@@ -112,4 +112,24 @@ test('the gas day keeps its label in Los Angeles', async () => {
   await renderScreen('Gas', { timeZone: 'America/Los_Angeles' });
 
   expect(getCard('storage-level').getByText(/^Gas day 5 Jan/)).toBeVisible();
+});
+
+test('the list leaves out countries outside the EU', async () => {
+  await renderScreen('Gas', {
+    handlers: { getOverview: () => [...getOverview(), buildOverviewRow('NO')] },
+  });
+
+  expect(screen.getByText('No storage: Finland.')).toBeVisible();
+});
+
+test("a loading row of the Dashboard's card shows a placeholder, not a dash", async () => {
+  await startApp({
+    handlers: {
+      getGas: ({ area }) => (area === 'EU' ? buildGasDays(area) : new Promise(() => {})),
+    },
+  });
+  await screen.findByText('84.2%');
+
+  expect(getCard('gas-storage').getByLabelText('Loading')).toBeVisible();
+  expect(getCard('gas-storage').queryByText('–')).toBeNull();
 });

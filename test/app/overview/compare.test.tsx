@@ -3,6 +3,7 @@ import { buildGasDays, buildPrices } from '../support/fixtures';
 import { renderOverview } from '../support/overviewScreen';
 import { getCard, pressControl, waitForData } from '../support/renderApp';
 import { failRequest } from '../support/StandInEnergyApi';
+import { addZonePrice, buildOverview } from '../support/overviewFixtures';
 
 const TODAY_START = '2027-01-06T23:00:00Z';
 
@@ -57,8 +58,8 @@ test('the price is that of the zone that the user chose', async () => {
   await renderCompare({
     preferences: { pinned: ['DK'], zones: { DK: 'DK2' } },
     handlers: {
-      getPrices: ({ country, zone }) =>
-        buildPrices(country, TODAY_START, Array(24).fill(zone === 'DK2' ? 120 : 60)),
+      getOverview: () =>
+        addZonePrice(buildOverview({ price: { DK: 60 } }), 'DK', 'DK2', { value: 120 }),
     },
   });
 
@@ -74,7 +75,7 @@ test('a figure is quoted with its qualifier and its own sources', async () => {
   await pressControl('Share sentence');
 
   expect(sharing.shareText).toHaveBeenCalledWith(
-    'On gas day 5 January 2027, stored gas alone in Germany equalled 39 days of supply, the 3rd highest of 4 ranked EU states (estimate). Source: GIE AGSI, Eurostat, via Wattvane.',
+    'Germany: on gas day 5 January 2027, stored gas alone equalled 39 days of supply. That is the 3rd highest of 4 ranked EU states (estimate). Source: GIE AGSI, Eurostat, via Wattvane.',
   );
 });
 

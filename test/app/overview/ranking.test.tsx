@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildGasDays } from '../support/fixtures';
-import { buildOverview, getOverview } from '../support/overviewFixtures';
+import { addZonePrice, buildOverview, getOverview } from '../support/overviewFixtures';
 import { getRow, listRowCodes, openOverview, renderOverview } from '../support/overviewScreen';
 import { getCard, pressControl, restartApp, waitForData } from '../support/renderApp';
 import { failRequest } from '../support/StandInEnergyApi';
@@ -102,7 +102,7 @@ test('a failed request is retried', async () => {
 test('a user outside the EU is told why no row is theirs', async () => {
   await renderOverview({ regionCode: 'CH' });
 
-  expect(screen.getByText('Switzerland is not in the EU')).toBeVisible();
+  expect(screen.getByText('Switzerland: not in the EU')).toBeVisible();
   expect(screen.queryByText('Your country')).toBeNull();
 });
 
@@ -113,7 +113,7 @@ test("the shared sentence gives the user's country, its rank and the metric's so
   await pressControl('Share sentence');
 
   expect(sharing.shareText).toHaveBeenCalledWith(
-    'Gas storage in Germany was 61.8% full on gas day 5 January 2027, the 3rd highest of 4 ranked EU states. Source: GIE AGSI, via Wattvane.',
+    'Germany: gas storage was 61.8% full on gas day 5 January 2027. That is the 3rd highest of 4 ranked EU states. Source: GIE AGSI, via Wattvane.',
   );
 });
 
@@ -168,4 +168,43 @@ test('unpinning in Country Detail removes the star', async () => {
   await pressControl('Back');
 
   expect(screen.getByLabelText('France, 4th, 55.7%')).toBeVisible();
+});
+
+test("the user's row has the price of their chosen zone", async () => {
+  const rows = addZonePrice(buildOverview({ price: { DK: 60, DE: 80 } }), 'DK', 'DK2', {
+    value: 120,
+  });
+  await renderOverview({
+    regionCode: 'DK',
+    preferences: { zones: { DK: 'DK2' } },
+    handlers: { getOverview: () => rows },
+  });
+
+  await pressControl('Price');
+
+  expect(
+    screen.getByLabelText('Denmark, 2nd, 12.00 ct/kWh, East Denmark, Copenhagen, your country'),
+  ).toBeVisible();
+});
+
+test('in Helsinki at 00:31, the last whole day goes by its date', async () => {
+  await renderOverview({ now: '2027-01-07T22:31:00Z', timeZone: 'Europe/Helsinki' });
+
+  await pressControl('Renewables');
+
+  expect(screen.getByRole('radio', { name: 'All of 6 Jan' })).toBeVisible();
+});
+
+test("the image keeps an unranked state's value and its reason", async () => {
+  const rows = buildOverview({
+    renewableShare: { DE: 60, NL: { value: 44.6, reason: 'incomplete' } },
+  });
+  await renderOverview({ handlers: { getOverview: () => rows } });
+
+  await pressControl('Renewables');
+  await pressControl('Share ranking');
+
+  const image = within(screen.getByTestId('export-image'));
+  expect(image.getByText('44.6%')).toBeVisible();
+  expect(image.getByText('Netherlands: Incomplete, of reported generation')).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
-import type { RankingMetric } from '../../../src/domain/ranking/ranking';
+import { getCountry } from '../../../src/domain/places/countries';
+import type { OverviewFigure, OverviewRow } from '../../../src/domain/ranking/OverviewRow';
+import { rankCountries, type RankingMetric } from '../../../src/domain/ranking/ranking';
 import { buildOverviewRow, NEWEST_GAS_DAY } from './fixtures';
 
 export const RANKING_PERIODS: Record<RankingMetric, string> = {
@@ -49,3 +50,28 @@ export function getOverview() {
 }
 
 export const TEN_PINS = ['BE', 'BG', 'HR', 'CY', 'CZ', 'DK', 'EE', 'FI', 'GR', 'HU'];
+
+export function buildRanking(metric: RankingMetric, figures: Record<string, FigureInput>) {
+  return rankCountries(buildOverview({ [metric]: figures }), metric);
+}
+
+export function buildTrend(code: string, days: [date: string, value: number, ...Qualifier[]][]) {
+  return {
+    country: getCountry(code),
+    zone: null,
+    sourceIds: [code === 'DE' ? 'entsoe' : 'energy-charts'],
+    days: days.map(([date, value, ...qualifiers]) => ({ date, value, qualifiers })),
+  };
+}
+
+/** Gives one country's row a second zone, whose price differs from the default zone's by `figure`. */
+export function addZonePrice(
+  rows: readonly OverviewRow[],
+  country: string,
+  zone: string,
+  figure: Partial<OverviewFigure>,
+) {
+  return rows.map((row) =>
+    row.country === country ? { ...row, zonePrices: [{ ...row.price, ...figure, zone }] } : row,
+  );
+}

@@ -3,7 +3,8 @@ import { describe, it } from 'node:test';
 import { readOverview } from '../../../server/src/overview/readOverview';
 import { overviewRowSchema } from '../../../src/domain/ranking/OverviewRow';
 import { createGenerationBatch, createPriceBatch, repeatValue, RESTRICTED } from './batches';
-import { NOW_MS, readOverviewRow, setUpTestStore, writeSampleReplies } from './testStore';
+import { NOW_MS, readOverviewRow, setUpTestStore, writeSampleResponses } from './testStore';
+import { COUNTRIES } from '../../../src/domain/places/countries';
 
 const YESTERDAY_START = '2026-11-08T23:00Z';
 const TODAY_START = '2026-11-09T23:00Z';
@@ -21,13 +22,28 @@ describe('readOverview', () => {
   }
 
   it('has a valid row for each of the 27 states, and names its sources', async () => {
-    await writeSampleReplies(store.pool);
+    await writeSampleResponses(store.pool);
     const { rows, sources } = await readOverview(store.pool, {
       nowMs: NOW_MS,
       includeRestricted: false,
     });
     assert.deepEqual(overviewRowSchema.array().length(27).parse(rows), rows);
     assert.deepEqual(sources, ['energy-charts', 'eurostat', 'gie', 'oil-bulletin']);
+  });
+
+  it('gives Norway and Switzerland the hour that the member states decide', async () => {
+    await writeMix('DE', TODAY_START, 6);
+    await writeMix('NO', TODAY_START, 8);
+    await writeMix('CH', TODAY_START, 8);
+    const { rows } = await readOverview(store.pool, {
+      countries: COUNTRIES,
+      nowMs: NOW_MS,
+      includeRestricted: false,
+    });
+    assert.deepEqual(
+      rows.flatMap(({ renewableShare }) => renewableShare.period ?? []),
+      Array(3).fill('2026-11-10T04:00:00.000Z'),
+    );
   });
 
   it('tells missing data apart from what a state does not have', async () => {

@@ -5,7 +5,6 @@ import type { FuelTrend } from '../../../domain/fuel/fuelTrend';
 import { EU_AREA } from '../../../domain/places/areas';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { countDaysBetween } from '../../../domain/time/calendar';
-import { a } from '../../../domain/zz/a';
 import type { Formatter } from '../../i18n/Formatter';
 import { joinParts } from '../../i18n/joinParts';
 import { translate } from '../../i18n/translate';

@@ -5,7 +5,6 @@ import type { Ranking, RankingEntry, RankingMetric } from '../../../domain/ranki
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { groupBy } from '../../../domain/shared/groupBy';
 import { isPartialDay } from '../../../domain/time/dayCoverage';
-import { a } from '../../../domain/zz/a';
 import type { Formatter } from '../../i18n/Formatter';
 import { joinParts } from '../../i18n/joinParts';
 import { appendUnit } from '../../i18n/numberFormatter';

@@ -6,7 +6,6 @@ import { convertPrice } from '../../../domain/prices/priceUnit';
 import type { OverviewFigure } from '../../../domain/ranking/OverviewRow';
 import type { RankingMetric } from '../../../domain/ranking/ranking';
 import { POWER_PROVIDERS } from '../../../domain/sources/providerPreference';
-import { a } from '../../../domain/zz/a';
 import { createFormatter } from '../../i18n/Formatter';
 import { getAreaName } from '../../i18n/placeNames';
 import { toCsvNumber } from '../Common/csvNumber';

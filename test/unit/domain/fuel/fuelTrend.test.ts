@@ -1,5 +1,4 @@
 import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
-import { getTrendChangePeriod } from '../../../../src/presentation/presenters/Fuel/fuelTrendFigures';
 import { FUELS } from '../../../../src/domain/fuel/fuel';
 import { getFuelTrend } from '../../../../src/domain/fuel/fuelTrend';
 
@@ -40,11 +39,11 @@ describe('getFuelTrend', () => {
     ).toEqual([0.012, -0.058, 0.042]);
   });
 
-  test('draws a skipped week as a gap, and says since when the price changed', () => {
+  test('draws a skipped week as a gap, and compares with the week before it', () => {
     const trend = getPetrolTrend({ '2026-12-21': 1.73, '2027-01-04': 1.742 });
 
     expect(trend.weeks.slice(-3).map((week) => week.eurPerL)).toEqual([1.73, null, 1.742]);
-    expect(getTrendChangePeriod(trend)).toBe('since 21 Dec');
+    expect(trend.previous?.weekDate).toBe('2026-12-21');
   });
 
   test('takes a neighbouring week for a year ago, but none further away', () => {

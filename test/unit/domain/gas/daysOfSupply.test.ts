@@ -1,4 +1,4 @@
-import { formatDaysOfSupply, getDaysOfSupply } from '../../../../src/domain/gas/daysOfSupply';
+import { getDaysOfSupply } from '../../../../src/domain/gas/daysOfSupply';
 import { buildGasDays } from '../../../app/support/fixtures';
 
 test.each([
@@ -31,12 +31,4 @@ test('days before the 30-day window do not count', () => {
 
 test('a divisor of 0 gives no number of days', () => {
   expect(getDaysOfSupply(buildGasDays('DE', { consumptionTWhPerDay: 0 }))?.days).toBeNull();
-});
-
-test.each([
-  [1.2, '1 day'],
-  [365, '365 days'],
-  [365.1, 'over a year'],
-])('%p days read %p', (days, expected) => {
-  expect(formatDaysOfSupply(days)).toBe(expected);
 });

@@ -1,4 +1,3 @@
-import { describeSeasonalGap } from '../../../../src/presentation/presenters/Gas/gasHistoryFigures';
 import {
   getFillStatus,
   getGasHistory,
@@ -26,12 +25,6 @@ describe('getSeasonalGap', () => {
       meanPct: 72,
       pointsVsMean: -10.2,
     });
-  });
-
-  test('names a mean of fewer years by their number', () => {
-    const gap = getSeasonalGap(buildHistory({ ...FIVE_WINTERS, '2022-01-05': null }))!;
-
-    expect(describeSeasonalGap(gap).headline).toBe('15.7 points below the four-year average');
   });
 
   test('is null without earlier years', () => {
@@ -134,9 +127,9 @@ describe('getFillStatus inside the target window', () => {
     const history = buildHistory({ '2026-10-03': 90.2, '2026-10-04': 91, '2026-11-30': 78 });
 
     expect(getFillStatus(history.newest, history)).toEqual({
-      label: 'Below target',
+      level: 'below',
       tone: 'neutral',
-      note: 'Reached 90% on 3 Oct.',
+      note: { kind: 'reached', gasDay: '2026-10-03' },
     });
   });
 

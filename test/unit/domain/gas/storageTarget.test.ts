@@ -10,13 +10,13 @@ const BELOW_IN_WINDOW = {
 };
 
 test.each([
-  [79.96, 'Below target'],
-  [80, 'Met 80%'],
-  [89.96, 'Met 80%'],
-  [90, 'Met 90%'],
-  [103, 'Met 90%'],
-])('a fill of %p is %p', (fullPct, label) => {
-  expect(getTargetStatus({ ...BELOW_IN_WINDOW, fullPct }).label).toBe(label);
+  [79.96, 'below'],
+  [80, 'met-lower'],
+  [89.96, 'met-lower'],
+  [90, 'met-upper'],
+  [103, 'met-upper'],
+])('a fill of %p is %p', (fullPct, level) => {
+  expect(getTargetStatus({ ...BELOW_IN_WINDOW, fullPct }).level).toBe(level);
 });
 
 test.each([
@@ -31,7 +31,7 @@ test.each([
 test('"Below target" is neutral once 90% was reached in the window', () => {
   expect(getTargetStatus({ ...BELOW_IN_WINDOW, reachedOn: '2026-10-03' })).toMatchObject({
     tone: 'neutral',
-    note: 'Reached 90% on 3 Oct.',
+    note: { kind: 'reached', gasDay: '2026-10-03' },
   });
 });
 

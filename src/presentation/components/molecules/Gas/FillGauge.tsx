@@ -1,7 +1,7 @@
+import Svg, { G, Path } from 'react-native-svg';
 import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
 import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';

@@ -1,0 +1,57 @@
+import type { IncompleteReason } from '../../../../src/domain/generation/GenerationSample';
+import {
+  isWholeDay,
+  listDailyShares,
+  overlayTrends,
+} from '../../../../src/domain/ranking/trendOverlay';
+import { buildGeneration } from '../../../app/support/fixtures';
+import { buildTrend } from '../../../app/support/overviewFixtures';
+
+const overlay = overlayTrends('gasFill', [
+  buildTrend('DE', [['2027-01-07', 90]]),
+  buildTrend('NL', [
+    ['2027-01-04', 40],
+    ['2027-01-06', 45],
+  ]),
+  buildTrend('FR', [['2026-11-01', 30]]),
+])!;
+
+test('spans the 30 days up to the newest value', () => {
+  expect([overlay.dates[0], overlay.dates.at(-1)]).toEqual(['2026-12-09', '2027-01-07']);
+});
+
+test('aligns lines by date, and keeps a missing day as a gap', () => {
+  expect(overlay.lines[1]?.days.slice(-4).map((day) => day.value)).toEqual([40, null, 45, null]);
+});
+
+test('draws no line for a country with no value in those days', () => {
+  expect(overlay.lines.map((line) => line.country.code)).toEqual(['DE', 'NL']);
+});
+
+test('is null when no country has a value', () => {
+  expect(overlayTrends('gasFill', [buildTrend('DE', [])])).toBeNull();
+});
+
+describe('listDailyShares', () => {
+  function getDay(country: string, incompleteReason?: IncompleteReason) {
+    const samples = buildGeneration(country, { hydro: 400, gas: 600 }, '2027-01-05T23:00:00Z').map(
+      (sample) => ({
+        ...sample,
+        minutes: 1440,
+        incomplete: incompleteReason && true,
+        incompleteReason,
+      }),
+    );
+    return listDailyShares(samples, '2027-01-07').find(({ date }) => date === '2027-01-06')!;
+  }
+
+  test('takes the incomplete mark from the rows, whatever the country', () => {
+    expect(getDay('IT', 'sudden-drop').qualifiers).toEqual(['incomplete']);
+    expect(getDay('IE').qualifiers).toEqual([]);
+  });
+
+  test('counts a day with a sudden drop as not whole', () => {
+    expect(isWholeDay(getDay('IT', 'sudden-drop'))).toBe(false);
+    expect(isWholeDay(getDay('NL', 'unreported-source'))).toBe(true);
+  });
+});
