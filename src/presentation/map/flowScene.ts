@@ -18,10 +18,10 @@ const MAX_BADGE_RADIUS = 9;
 const BADGE_HIT_RADIUS = 14;
 
 /** Too small for a finger to hit their land, so their badges get a full touch target. */
-const SMALL_AREAS = new Set(['CY', 'LU', 'MT', 'SI']);
+const SMALL_AREA_CODES = new Set(['CY', 'LU', 'MT', 'SI']);
 
 /** San Marino's badge would cover Italy's. */
-const UNLABELLED_AREA = 'SM';
+const UNLABELLED_AREA_CODE = 'SM';
 
 const DRAWING_ORDER: LineTone[] = ['missing', 'dimmed', 'plain', 'export', 'import'];
 
@@ -61,7 +61,7 @@ function listAreaMarkers(
   selectedArea: string | null,
 ): SceneMarker[] {
   const linkedCodes = new Set(flows.flatMap((flow) => [flow.fromArea, flow.toArea]));
-  linkedCodes.delete(UNLABELLED_AREA);
+  linkedCodes.delete(UNLABELLED_AREA_CODE);
   const areas = [...NEIGHBOURS.filter(({ code }) => linkedCodes.has(code)), ...COUNTRIES];
   areas.sort((a, b) => Number(a.code === selectedArea) - Number(b.code === selectedArea));
   return areas.map(({ code, centroid }) => ({
@@ -70,7 +70,7 @@ function listAreaMarkers(
     shape: 'area',
     text: code,
     radius: code === selectedArea ? radius + 2 : radius,
-    hitRadius: SMALL_AREAS.has(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
+    hitRadius: SMALL_AREA_CODES.has(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
     targetIds: [code],
     isSelected: code === selectedArea,
   }));

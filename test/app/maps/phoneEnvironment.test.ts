@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createPhoneServices } from '../../../src/entry/createPhoneServices';
 import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
@@ -6,6 +7,7 @@ import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 
 function getSceneMap(hasGoogleMapsKey: boolean | undefined) {
+  (getCalendars as jest.Mock).mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example';
   Constants.expoConfig!.extra = { hasGoogleMapsKey };
   return createPhoneServices().SceneMap;

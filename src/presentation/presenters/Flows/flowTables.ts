@@ -8,7 +8,8 @@ import { listEnglishBalanceNotes, listFlowQualifiers, VERDICT_LABELS } from './f
 import { formatFullFlowPeriod } from './flowPeriods';
 
 const MEASURES = ['imports', 'exports', 'net'] as const;
-const CSV_UNITS = { power: 'MW', gas: 'GWhPerDay' };
+const CSV_POWER_UNIT = 'MW';
+const CSV_GAS_UNIT = 'GWhPerDay';
 
 function getCsvStatus({ isPartial, verdict }: FlowBalance): string | null {
   return isPartial ? 'partial' : verdict && translateToEnglish(VERDICT_LABELS[verdict]);
@@ -20,7 +21,8 @@ export function tabulateFlowRanking(
   { ranked, unranked }: FlowRanking,
   formatter: Formatter,
 ): DataTable {
-  const measureColumns = MEASURES.map((measure) => measure + CSV_UNITS[day.kind]);
+  const unit = day.kind === 'power' ? CSV_POWER_UNIT : CSV_GAS_UNIT;
+  const measureColumns = MEASURES.map((measure) => measure + unit);
   const cutOff = day.untilMs === null ? {} : { until: new Date(day.untilMs).toISOString() };
   return {
     title: day.kind === 'power' ? t`Net electricity imports` : t`Net gas imports`,

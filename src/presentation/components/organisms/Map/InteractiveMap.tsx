@@ -68,7 +68,7 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
       <LinearGradient colors={[mapPalette.sea, mapPalette.clearSea]} style={styles.topFade} />
       {showEurope && (
         <View style={styles.button}>
-          <IconButton icon="scan-outline" label="Show all of Europe" onPress={showEurope} />
+          <IconButton icon="scan-outline" label={t`Show all of Europe`} onPress={showEurope} />
         </View>
       )}
     </>
