@@ -37,7 +37,7 @@ export async function buildApp({
   const { database, settings } = dependencies;
   const app = fastify({
     loggerInstance: logger,
-    // Access logs are the proxy's job.
+    // The privacy policy promises that no client address is logged.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: () => logger,
     trustProxy: settings.TRUST_PROXY ?? false,
