@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createPhoneServices } from '../../../src/entry/createPhoneServices';
 import { PhoneSceneMap } from '../../../src/presentation/map/phone/PhoneSceneMap';
@@ -8,6 +8,7 @@ jest.mock('expo-constants', () => ({ expoConfig: {} }));
 
 function getSceneMap(hasGoogleMapsKey: boolean | undefined) {
   (getCalendars as jest.Mock).mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
+  (getLocales as jest.Mock).mockReturnValue([{ regionCode: 'DE' }]);
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example';
   Constants.expoConfig!.extra = { hasGoogleMapsKey };
   return createPhoneServices().SceneMap;
