@@ -60,11 +60,11 @@ test("the reset returns to the device's country", async () => {
 
 test('a country without a day-ahead market has no tariff rows', async () => {
   await renderSettings({ regionCode: 'MT', preferences: { countryOverride: 'FR' } });
-  expect(screen.getByText('Your tariff in France')).toBeVisible();
+  expect(screen.getByText('France: your tariff')).toBeVisible();
 
   await pressControl('Reset to device country');
 
-  expect(screen.queryByText(/^Your tariff/)).toBeNull();
+  expect(screen.queryByText(/your tariff/)).toBeNull();
 });
 
 test('at the limit, the pin picker disables the other countries and says why', async () => {

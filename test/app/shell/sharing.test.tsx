@@ -29,7 +29,7 @@ jest.mock('expo-file-system', () => ({
 
 const PNG_BYTES = Buffer.from([0x89, 0x50, 0x4e, 0x47]);
 const PRICE_CREDIT = 'Bundesnetzagentur | SMARD.de, Energy-Charts, via Wattvane';
-const FILE_URI = 'file:///cache/wattvane-day-ahead-price-germany-8-january-2027';
+const FILE_URI = 'file:///cache/wattvane-day-ahead-electricity-price-germany-7-january-2027';
 
 /** Each file as it was when the share sheet opened. */
 let sharedFiles: { uri: string; mimeType?: string; content?: Buffer }[];
