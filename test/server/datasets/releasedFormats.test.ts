@@ -72,13 +72,16 @@ describe('released database formats (written by test/fixtures/dumpDatabase.ts)',
       assert.equal((await writeResponse(pool, 'energy-charts', [withoutSolar])).rowCount, 0);
     });
 
-    it(`${fixtureName} keeps its feed tasks, and reads their history again`, async (context) => {
+    it(`${fixtureName} keeps its feed tasks`, async (context) => {
       const states = await readTargetStates(await openFixture(context, fixtureName), FEEDS);
+      // Release 1.0.0 also covered undelivered days, so its history is read again.
+      const expectedRanges =
+        fixtureName === 'database-1.0.0.sql' ? [] : [{ from: '2026-10-01', to: '2026-10-31' }];
       assert.deepEqual(
         states
           .filter(({ history }) => history.succeededMs !== null)
           .map(({ target, history }) => [target, history.coveredRanges]),
-        [['FR', []]],
+        [['FR', expectedRanges]],
       );
     });
   }
