@@ -1,12 +1,14 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { PROVIDER_IDS, type ProviderId } from '../../src/domain/sources/Provider';
 import type { Clock } from '../../src/domain/time/Clock';
+import type { AddressSetting } from '../../server/src/registry';
+import type { KeySetting } from '../../server/src/secrets';
 import type { Settings } from '../../server/src/settings';
 import { energyChartsStandIn } from './wire/energyChartsStandIn';
-import { entsoeStandIn, STAND_IN_ENTSOE_TOKEN } from './wire/entsoeStandIn';
+import { entsoeStandIn } from './wire/entsoeStandIn';
 import { entsogStandIn } from './wire/entsogStandIn';
 import { eurostatStandIn } from './wire/eurostatStandIn';
-import { gieStandIn, STAND_IN_GIE_KEY } from './wire/gieStandIn';
+import { gieStandIn } from './wire/gieStandIn';
 import { oilBulletinStandIn } from './wire/oilBulletinStandIn';
 import {
   InvalidRequestError,
@@ -17,7 +19,7 @@ import {
 
 const DEFAULT_SAMPLE_SEED = 3;
 
-const STAND_INS: Record<ProviderId, StandInProvider> = {
+const STAND_INS: { [Id in ProviderId]: StandInProvider<Id> } = {
   'energy-charts': energyChartsStandIn,
   entsoe: entsoeStandIn,
   gie: gieStandIn,
@@ -35,20 +37,7 @@ export interface StandInOptions {
 }
 
 /** Every provider address and key. */
-export type ProviderSettings = Required<
-  Pick<
-    Settings,
-    | 'ENERGY_CHARTS_URL'
-    | 'ENTSOE_URL'
-    | 'ENTSOE_TOKEN'
-    | 'GIE_URL'
-    | 'GIE_KEY'
-    | 'ENTSOG_URL'
-    | 'EUROSTAT_URL'
-    | 'OIL_BULLETIN_URL'
-    | 'OIL_BULLETIN_HISTORY_URL'
-  >
->;
+export type ProviderSettings = Required<Pick<Settings, AddressSetting | KeySetting>>;
 
 interface CallCounts {
   /** Every call, refused or not. */
@@ -105,20 +94,11 @@ function mountStandIn(
 
 /** The settings for a server at `origin` that answers for each provider under `/<provider id>`. */
 export function buildProviderSettings(origin: string): ProviderSettings {
-  return {
-    ENERGY_CHARTS_URL: `${origin}/energy-charts`,
-    ENTSOE_URL: `${origin}/entsoe`,
-    ENTSOE_TOKEN: STAND_IN_ENTSOE_TOKEN,
-    GIE_URL: `${origin}/gie`,
-    GIE_KEY: STAND_IN_GIE_KEY,
-    ENTSOG_URL: `${origin}/entsog`,
-    EUROSTAT_URL: `${origin}/eurostat`,
-    OIL_BULLETIN_URL: `${origin}/oil-bulletin/latest`,
-    OIL_BULLETIN_HISTORY_URL: `${origin}/oil-bulletin/history`,
-  };
+  const settings = PROVIDER_IDS.map((id) => STAND_INS[id].buildSettings(`${origin}/${id}`));
+  return Object.assign({}, ...settings);
 }
 
-/** Serves sample data in the six providers' wire formats, on a free loopback port. */
+/** Serves sample data in the providers' wire formats, on a free loopback port. */
 export async function startStandInProviders(options: StandInOptions): Promise<StandInProviders> {
   const server = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
   const counts = Object.fromEntries(

@@ -1,7 +1,7 @@
 import dotenv from 'dotenv';
 import { z } from 'zod';
-
-const OIL_BULLETIN_DOWNLOADS = 'https://energy.ec.europa.eu/document/download';
+import { PROVIDERS, type AddressSetting } from './registry';
+import { KEY_SETTINGS, type KeySetting } from './secrets';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -27,25 +27,22 @@ const trustedProxiesSchema = z
     'expected comma-separated IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
   );
 
+const keySchemas = Object.fromEntries(
+  KEY_SETTINGS.map((name) => [name, z.string().optional()]),
+) as Record<KeySetting, z.ZodOptional<z.ZodString>>;
+
+const addressSchemas = Object.fromEntries(
+  Object.values(PROVIDERS)
+    .flatMap(({ addresses }) => Object.entries<string>(addresses))
+    .map(([name, defaultUrl]) => [name, httpUrlSchema.default(defaultUrl)]),
+) as Record<AddressSetting, z.ZodDefault<z.ZodURL>>;
+
 const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  GIE_KEY: z.string().optional(),
-  ENTSOE_TOKEN: z.string().optional(),
-  ENERGY_CHARTS_URL: httpUrlSchema.default('https://api.energy-charts.info'),
-  ENTSOE_URL: httpUrlSchema.default('https://web-api.tp.entsoe.eu/api'),
-  GIE_URL: httpUrlSchema.default('https://agsi.gie.eu/api'),
-  ENTSOG_URL: httpUrlSchema.default('https://transparency.entsog.eu/api/v1'),
-  EUROSTAT_URL: httpUrlSchema.default(
-    'https://ec.europa.eu/eurostat/api/dissemination/statistics/1.0/data',
-  ),
-  OIL_BULLETIN_URL: httpUrlSchema.default(
-    `${OIL_BULLETIN_DOWNLOADS}/264c2d0f-f161-4ea3-a777-78faae59bea0_en`,
-  ),
-  OIL_BULLETIN_HISTORY_URL: httpUrlSchema.default(
-    `${OIL_BULLETIN_DOWNLOADS}/906e60ca-8b6a-44e7-8589-652854d2fd3f_en`,
-  ),
+  ...keySchemas,
+  ...addressSchemas,
   RESTRICTED_PRICES: z
     .string()
     .toLowerCase()

@@ -1,4 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { AddressSetting } from '../../../server/src/registry';
+import type { KeySetting } from '../../../server/src/secrets';
+import type { Settings } from '../../../server/src/settings';
+import type { ProviderId } from '../../../src/domain/sources/Provider';
 import type { SampleContext } from '../model/SampleContext';
 
 export interface StandInRequest {
@@ -17,7 +21,9 @@ export interface StandInResponse {
 /** Records one call. Returns the provider's refusal, or null if the call is within the limit. */
 export type RateLimiter = (request: StandInRequest, nowMs: number) => StandInResponse | null;
 
-export interface StandInProvider {
+export interface StandInProvider<Id extends ProviderId> {
+  /** The provider's addresses, and its key if it has one, for a stand-in at `baseUrl`. */
+  buildSettings(baseUrl: string): Pick<Settings, AddressSetting<Id> | KeySetting>;
   createRateLimiter(): RateLimiter;
   /** Throws an `InvalidRequestError` for a wrong path, parameter, key or range. */
   handleRequest(

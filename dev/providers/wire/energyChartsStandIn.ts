@@ -80,7 +80,9 @@ function buildBody({ path, query }: StandInRequest, context: SampleContext): str
   }
 }
 
-export const energyChartsStandIn: StandInProvider = {
+export const energyChartsStandIn: StandInProvider<'energy-charts'> = {
+  buildSettings: (baseUrl) => ({ ENERGY_CHARTS_URL: baseUrl }),
+
   createRateLimiter() {
     const limitersByPath: Record<string, RateLimiter> = {
       '/v2/price': createTokenBucketLimiter(CALL_INTERVAL_MS, 2),

@@ -15,7 +15,7 @@ import {
   type StandInRequest,
 } from './StandInProvider';
 
-export const STAND_IN_ENTSOE_TOKEN = 'stand-in-entsoe-token';
+const STAND_IN_ENTSOE_TOKEN = 'stand-in-entsoe-token';
 
 /** The one-month limit refuses some calendar months, so only the shortest month is safe. */
 const MAX_DAYS = { A11: 28, A44: 365, A75: 28 };
@@ -86,7 +86,9 @@ function buildBody(query: Query, context: SampleContext): string | null {
   }
 }
 
-export const entsoeStandIn: StandInProvider = {
+export const entsoeStandIn: StandInProvider<'entsoe'> = {
+  buildSettings: (baseUrl) => ({ ENTSOE_URL: baseUrl, ENTSOE_TOKEN: STAND_IN_ENTSOE_TOKEN }),
+
   createRateLimiter: () => createSlidingWindowLimiter(400, 10 * MINUTE_MS),
 
   handleRequest(request, context) {

@@ -112,7 +112,9 @@ export function buildGasFlowRows(range: DateRange, context: SampleContext): obje
   });
 }
 
-export const entsogStandIn: StandInProvider = {
+export const entsogStandIn: StandInProvider<'entsog'> = {
+  buildSettings: (baseUrl) => ({ ENTSOG_URL: baseUrl }),
+
   // ENTSOG publishes no rate limit.
   createRateLimiter: () => () => null,
 

@@ -135,7 +135,9 @@ export function buildJsonStat(
   };
 }
 
-export const eurostatStandIn: StandInProvider = {
+export const eurostatStandIn: StandInProvider<'eurostat'> = {
+  buildSettings: (baseUrl) => ({ EUROSTAT_URL: baseUrl }),
+
   // Eurostat states no rate limit.
   createRateLimiter: () => () => null,
 

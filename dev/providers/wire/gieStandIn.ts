@@ -54,7 +54,9 @@ function buildPage(query: z.infer<typeof querySchema>, context: SampleContext): 
   };
 }
 
-export const gieStandIn: StandInProvider = {
+export const gieStandIn: StandInProvider<'gie'> = {
+  buildSettings: (baseUrl) => ({ GIE_URL: baseUrl, GIE_KEY: STAND_IN_GIE_KEY }),
+
   createRateLimiter: () => createSlidingWindowLimiter(60, MINUTE_MS),
 
   handleRequest({ path, query, headers }, context) {

@@ -102,7 +102,12 @@ export function buildHistoryWorkbook(
   return writeExcelFile(rows, { sheet: 'Prices with taxes' }).toBuffer();
 }
 
-export const oilBulletinStandIn: StandInProvider = {
+export const oilBulletinStandIn: StandInProvider<'oil-bulletin'> = {
+  buildSettings: (baseUrl) => ({
+    OIL_BULLETIN_URL: `${baseUrl}/latest`,
+    OIL_BULLETIN_HISTORY_URL: `${baseUrl}/history`,
+  }),
+
   createRateLimiter: () => createTokenBucketLimiter(10 * SECOND_MS, 2),
 
   async handleRequest({ path }, context) {

@@ -1,31 +1,43 @@
 import { parseArgs } from 'node:util';
-import { PROVIDER_IDS } from '../../../src/domain/sources/Provider';
+import { PROVIDER_IDS, type DatasetId } from '../../../src/domain/sources/Provider';
+import type { Feed } from '../ingest/Feed';
+import { listDatasets, type Endpoint } from '../providers/endpoint';
 import { FEEDS } from '../registry';
-import type { Endpoint } from '../providers/endpoint';
 
 const USAGE = 'Usage: npm run import -- <provider> <dataset> <file> [--area X] [--dry-run]';
 
 export interface ImportArguments {
   endpoint: Endpoint;
+  dataset: DatasetId;
   file: string;
   target: string | undefined;
   isDryRun: boolean;
 }
 
-function findEndpoint(provider: string, dataset: string): Endpoint {
-  const endpoints = FEEDS.map((feed) => feed.endpoint).filter(
-    (endpoint) => endpoint.provider === provider.toLowerCase(),
-  );
+function findEndpoint(
+  feeds: readonly Feed[],
+  provider: string,
+  datasetName: string,
+): Pick<ImportArguments, 'endpoint' | 'dataset'> {
+  const endpoints = feeds
+    .map((feed) => feed.endpoint)
+    .filter((endpoint) => endpoint.provider === provider.toLowerCase());
   if (endpoints.length === 0) {
     throw new Error(`Unknown provider "${provider}": expected one of ${PROVIDER_IDS.join(', ')}`);
   }
-  const match = endpoints.find((endpoint) => endpoint.dataset === dataset.toLowerCase());
+  const candidates = endpoints.flatMap((endpoint) =>
+    listDatasets(endpoint).map((dataset) => ({ endpoint, dataset })),
+  );
+  const match = candidates.find(({ dataset }) => dataset === datasetName.toLowerCase());
   if (match) return match;
-  const datasets = endpoints.map((endpoint) => endpoint.dataset).join(', ');
-  throw new Error(`Unknown dataset "${dataset}" for ${provider}: expected one of ${datasets}`);
+  const datasets = candidates.map(({ dataset }) => dataset).join(', ');
+  throw new Error(`Unknown dataset "${datasetName}" for ${provider}: expected one of ${datasets}`);
 }
 
-export function parseImportArguments(args: string[]): ImportArguments {
+export function parseImportArguments(
+  args: string[],
+  feeds: readonly Feed[] = FEEDS,
+): ImportArguments {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
@@ -34,7 +46,7 @@ export function parseImportArguments(args: string[]): ImportArguments {
   const [provider, dataset, file, ...extraArguments] = positionals;
   if (!provider || !dataset || !file || extraArguments.length > 0) throw new Error(USAGE);
   return {
-    endpoint: findEndpoint(provider, dataset),
+    ...findEndpoint(feeds, provider, dataset),
     file,
     target: values.area,
     isDryRun: values['dry-run'],

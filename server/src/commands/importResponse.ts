@@ -2,6 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_RESPONSE_BYTES } from '../providers/limits';
 import { previewBatches } from '../datasets/previewBatches';
+import { selectBatches } from '../datasets/batch';
+import type { Feed } from '../ingest/Feed';
 import { parseImportArguments } from './importArguments';
 
 export interface ImportReport {
@@ -16,16 +18,21 @@ async function readResponseFile(filePath: string): Promise<Buffer> {
   return readFile(filePath);
 }
 
-/** Decodes a saved response as the worker would, and stores or prints it. `args` is the command line. */
-export async function importResponse(args: string[], nowMs: number): Promise<ImportReport> {
-  const { endpoint, file, target, isDryRun } = parseImportArguments(args);
+/** Decodes a saved response as the worker would, and stores or prints the dataset that `args` names. */
+export async function importResponse(
+  args: string[],
+  nowMs: number,
+  feeds?: readonly Feed[],
+): Promise<ImportReport> {
+  const { endpoint, dataset, file, target, isDryRun } = parseImportArguments(args, feeds);
   // npm runs scripts in the project root, and names the user's directory in INIT_CWD.
   const body = await readResponseFile(path.resolve(process.env.INIT_CWD ?? '.', file));
   const warnings: string[] = [];
-  const batches = await endpoint.decodeResponse(
+  const decodedBatches = await endpoint.decodeResponse(
     { status: null, body },
     { target, logWarning: (message) => warnings.push(message) },
   );
+  const batches = selectBatches(decodedBatches, dataset);
   if (isDryRun) return { output: JSON.stringify(previewBatches(batches, nowMs)), warnings };
 
   // Loaded here so that a dry run does not wait for the database modules.

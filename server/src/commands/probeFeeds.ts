@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from '../../../src/domain/shared/groupBy';
+import type { DatasetId } from '../../../src/domain/sources/Provider';
+import { selectBatches } from '../datasets/batch';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
 import { fetchResponse, type HttpResponse } from '../ingest/fetchResponse';
 import type { IngestContext } from '../ingest/IngestContext';
 import { getPauseMs } from '../ingest/retryAfter';
+import { listDatasets } from '../providers/endpoint';
 import { redactSecrets } from '../secrets';
-import { previewBatches, type PreviewRow } from '../datasets/previewBatches';
+import { previewBatches } from '../datasets/previewBatches';
 
 /** Germany has data in every feed, so an empty response for it is a failure. */
 const PROBE_AREAS = ['DE', 'DE-LU', 'DE>FR'];
@@ -14,12 +17,13 @@ type ProbeContext = Pick<IngestContext, 'settings' | 'clock' | 'pacing'>;
 
 export interface Probe {
   feed: Feed;
+  dataset: DatasetId;
   target: string;
   outcome: 'ok' | 'failed' | 'not-configured';
   /** Whether a complete HTTP response arrived. Null if no request was sent. */
   isReachable: boolean | null;
   /** Null unless the response was decoded. */
-  rows: PreviewRow[] | null;
+  rows: object[] | null;
   problem: string | null;
 }
 
@@ -29,11 +33,15 @@ function listProbeTargets({ endpoint }: Feed): readonly string[] {
   return area ? [area] : endpoint.targets;
 }
 
+function repeatForDatasets(probe: Omit<Probe, 'dataset'>): Probe[] {
+  return listDatasets(probe.feed.endpoint).map((dataset) => ({ ...probe, dataset }));
+}
+
 async function probeTarget(
   feed: Feed,
   target: string,
   { settings, clock, pacing }: ProbeContext,
-): Promise<{ probe: Probe; pauseMs: number }> {
+): Promise<{ probes: Probe[]; pauseMs: number }> {
   let response: HttpResponse | undefined;
   try {
     const range = getRecentRange(feed, feed.currentDays, clock.now());
@@ -44,15 +52,25 @@ async function probeTarget(
       target,
       logWarning: (message) => warnings.push(redactSecrets(message, settings)),
     });
-    const rows = previewBatches(batches, clock.now());
-    const outcome = rows.length > 0 ? 'ok' : 'failed';
-    const problem = rows.length > 0 ? warnings.join('; ') || null : 'The response holds no data';
-    return { probe: { feed, target, outcome, isReachable: true, rows, problem }, pauseMs: 0 };
+    const probes = listDatasets(feed.endpoint).map((dataset): Probe => {
+      const rows = previewBatches(selectBatches(batches, dataset), clock.now());
+      const outcome = rows.length > 0 ? 'ok' : 'failed';
+      const problem = rows.length > 0 ? warnings.join('; ') || null : 'The response holds no data';
+      return { feed, dataset, target, outcome, isReachable: true, rows, problem };
+    });
+    return { probes, pauseMs: 0 };
   } catch (error) {
     const problem = redactSecrets((error as Error).message, settings);
     const isReachable = response !== undefined;
     return {
-      probe: { feed, target, outcome: 'failed', isReachable, rows: null, problem },
+      probes: repeatForDatasets({
+        feed,
+        target,
+        outcome: 'failed',
+        isReachable,
+        rows: null,
+        problem,
+      }),
       pauseMs: getPauseMs(feed.bucket, error, response, clock.now()),
     };
   }
@@ -68,16 +86,16 @@ async function probeBucket(feeds: Feed[], context: ProbeContext): Promise<Probe[
       const unsentProbe = { feed, target, isReachable: null, rows: null };
       if (!isConfigured(feed, context.settings)) {
         const problem = `${feed.requiredSetting} is not set`;
-        probes.push({ ...unsentProbe, outcome: 'not-configured', problem });
+        probes.push(...repeatForDatasets({ ...unsentProbe, outcome: 'not-configured', problem }));
       } else if (isPaused) {
         const problem = 'Skipped, because the provider asked for a pause';
-        probes.push({ ...unsentProbe, outcome: 'failed', problem });
+        probes.push(...repeatForDatasets({ ...unsentProbe, outcome: 'failed', problem }));
       } else {
         await sleep(delayMs);
-        const { probe, pauseMs } = await probeTarget(feed, target, context);
-        probes.push(probe);
+        const result = await probeTarget(feed, target, context);
+        probes.push(...result.probes);
         delayMs = context.pacing.getCallSpacingMs(feed.bucket);
-        isPaused = pauseMs > delayMs;
+        isPaused = result.pauseMs > delayMs;
       }
     }
   }

@@ -1,19 +1,10 @@
-import type { PreviewRow } from '../datasets/previewBatches';
+import { getDataset } from '../datasets/batch';
 import type { Probe } from './probeFeeds';
 
 const UNKNOWN = '-';
 
 /** Matches the decoders' messages for a missing or invalid key. */
 const KEY_REJECTION_PATTERN = /denied|unauthorized|authentication/i;
-
-function getRowTime(row: PreviewRow): string | null {
-  if ('start' in row) return row.start;
-  if ('timestamp' in row) return row.timestamp;
-  if ('date' in row) return row.date;
-  if ('gasDay' in row) return row.gasDay;
-  if ('weekDate' in row) return row.weekDate;
-  return 'period' in row ? row.period : row.levelDate;
-}
 
 function formatAnswer(answer: boolean | null): string {
   if (answer === null) return UNKNOWN;
@@ -26,14 +17,14 @@ function formatKeyAccepted({ feed, rows, problem }: Probe): string {
   return KEY_REJECTION_PATTERN.test(problem ?? '') ? 'no' : UNKNOWN;
 }
 
-function formatNewestTime({ rows }: Probe): string {
-  const times = rows?.flatMap((row) => getRowTime(row) ?? []) ?? [];
+function formatNewestTime({ dataset, rows }: Probe): string {
+  const times = rows?.flatMap((row) => getDataset(dataset).getRowTime(row) ?? []) ?? [];
   return times.sort().at(-1) ?? UNKNOWN;
 }
 
 const COLUMNS: [heading: string, formatCell: (probe: Probe) => string][] = [
   ['Provider', ({ feed }) => feed.endpoint.provider],
-  ['Dataset', ({ feed }) => feed.endpoint.dataset],
+  ['Dataset', ({ dataset }) => dataset],
   ['Target', ({ target }) => target],
   ['Reachable', ({ isReachable }) => formatAnswer(isReachable)],
   ['Key accepted', formatKeyAccepted],

@@ -1,46 +1,23 @@
-import type { FlowKind } from '../../../src/domain/flows/Flow';
-import type { Batch } from './batch';
+import type { DatasetId } from '../../../src/domain/sources/Provider';
+import type { Queryable } from '../database/pool';
 
 /** The LISTEN channel. Each notification's payload is one `ChangeTopic`, sent on commit. */
 export const CHANGE_CHANNEL = 'data_changes';
 
-export type ChangeTopic =
-  | `prices:${string}`
-  | `generation:${string}`
-  | `flows:${FlowKind}`
-  | 'gas'
-  | 'facilities'
-  | 'coal'
-  | 'oil'
-  | 'household-prices'
-  | 'fuel';
+export type ChangeTopic = DatasetId | `${DatasetId}:${string}`;
 
-export function getPricesTopic(zone: string): ChangeTopic {
-  return `prices:${zone}`;
+/** `partition` is required for a dataset that has `getPartition`. */
+export function getTopic(dataset: DatasetId, partition?: string): ChangeTopic {
+  return partition === undefined ? dataset : `${dataset}:${partition}`;
 }
 
-export function getGenerationTopic(country: string): ChangeTopic {
-  return `generation:${country}`;
-}
-
-export function getFlowsTopic(kind: FlowKind): ChangeTopic {
-  return `flows:${kind}`;
-}
-
-export function getBatchTopic(batch: Batch): ChangeTopic {
-  switch (batch.kind) {
-    case 'prices':
-      return getPricesTopic(batch.zone);
-    case 'generation':
-      return getGenerationTopic(batch.country);
-    case 'power-flows':
-      return getFlowsTopic('power');
-    case 'gas-flows':
-      return getFlowsTopic('gas');
-    case 'gas-storage':
-    case 'gas-consumption':
-      return 'gas';
-    default:
-      return batch.kind;
+/** Serialises the writers of a topic until commit. The fixed order prevents deadlocks. */
+export async function lockTopics(client: Queryable, topics: readonly ChangeTopic[]): Promise<void> {
+  for (const topic of [...new Set(topics)].sort()) {
+    await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [topic]);
   }
+}
+
+export async function notifyTopic(client: Queryable, topic: ChangeTopic): Promise<void> {
+  await client.query('SELECT pg_notify($1, $2)', [CHANGE_CHANNEL, topic]);
 }

@@ -1,5 +1,6 @@
 import { addDays, type DateRange } from '../../../src/domain/time/calendar';
 import type { Endpoint } from '../providers/endpoint';
+import type { KeySetting } from '../secrets';
 import type { Settings } from '../settings';
 import type { Cadence } from './cadence';
 import type { Freshness } from './overdue';
@@ -10,7 +11,7 @@ export interface Feed {
   endpoint: Endpoint;
   bucket: RateBucket;
   /** Without this setting the feed is "not configured" and is never called. */
-  requiredSetting?: 'GIE_KEY' | 'ENTSOE_TOKEN';
+  requiredSetting?: KeySetting;
   cadence: Cadence;
   /** Decides when /sources reports a target as overdue. */
   freshness: Freshness;

@@ -2,19 +2,17 @@ import type { FeedStatus } from '../../../src/domain/sources/FeedStatus';
 import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
 import { getWorstState, type FeedState } from '../../../src/domain/sources/providerState';
 import type { Queryable } from '../database/pool';
-import { ALL_AREAS } from '../providers/endpoint';
+import { getDataset } from '../datasets/batch';
+import { ALL_AREAS, listDatasets } from '../providers/endpoint';
 import type { Settings } from '../settings';
 import { listMissingHistory } from './callRanges';
 import { clipRanges } from './coverage';
+import { readDatasetStates, type DatasetState } from './datasetStates';
 import { isConfigured, type Feed } from './Feed';
 import { describeFeedProblem } from './feedProblems';
 import { FEEDS } from '../registry';
 import { findLatest, type TargetState } from './FeedTask';
 import { isCallOverdue, isDataOverdue } from './overdue';
-import { readTargetStates } from './taskStore';
-
-/** The datasets whose targets are single zones or countries. */
-const PER_AREA_DATASETS: readonly DatasetId[] = ['prices', 'generation', 'gas'];
 
 function formatInstant(instantMs: number | null): string | null {
   return instantMs === null ? null : new Date(instantMs).toISOString();
@@ -26,18 +24,17 @@ function getCurrentState(state: TargetState, nowMs: number): FeedState {
   return current.succeededMs === null ? 'loading' : 'ok';
 }
 
-function listOverdueAreas(feed: Feed, overdueTargets: string[]): string[] {
-  const { dataset, targets } = feed.endpoint;
-  if (dataset === 'flows' || PER_AREA_DATASETS.includes(dataset)) return overdueTargets;
-  return overdueTargets.length === targets.length ? [ALL_AREAS] : [];
+function listOverdueAreas({ dataset, states }: DatasetState, overdueTargets: string[]): string[] {
+  if (getDataset(dataset).targetKind !== 'document') return overdueTargets;
+  return overdueTargets.length === states.length ? [ALL_AREAS] : [];
 }
 
 function assessFeed(
-  feed: Feed,
-  states: TargetState[],
+  datasetState: DatasetState,
   settings: Settings,
   nowMs: number,
 ): Pick<FeedStatus, 'state' | 'problem' | 'overdueAreas'> {
+  const { feed, states } = datasetState;
   if (!isConfigured(feed, settings)) {
     return {
       state: 'not-configured',
@@ -54,26 +51,22 @@ function assessFeed(
       ? 'failing'
       : getWorstState(states.map((state) => getCurrentState(state, nowMs))),
     problem: describeFeedProblem(states, nowMs),
-    overdueAreas: listOverdueAreas(feed, overdueTargets),
+    overdueAreas: listOverdueAreas(datasetState, overdueTargets),
   };
 }
 
-function buildStatus(
-  feed: Feed,
-  states: TargetState[],
-  settings: Settings,
-  nowMs: number,
-): FeedStatus {
+function buildStatus(datasetState: DatasetState, settings: Settings, nowMs: number): FeedStatus {
+  const { feed, states } = datasetState;
   const tasks = states.flatMap((state) => [state.current, state.history]);
   const lastSuccessMs = findLatest(tasks.map((task) => task.succeededMs));
   return {
     provider: feed.endpoint.provider,
-    dataset: feed.endpoint.dataset,
+    dataset: datasetState.dataset,
     credit: typeof feed.credit === 'string' ? feed.credit : feed.credit(lastSuccessMs ?? nowMs),
     licence: feed.licence,
     lastSuccessAt: formatInstant(lastSuccessMs),
     newestAt: formatInstant(findLatest(tasks.map((task) => task.newestMs))),
-    ...assessFeed(feed, states, settings, nowMs),
+    ...assessFeed(datasetState, settings, nowMs),
   };
 }
 
@@ -88,18 +81,15 @@ export async function readFeedStatuses(
   nowMs: number,
   feeds: readonly Feed[] = FEEDS,
 ): Promise<FeedStatus[]> {
-  const states = await readTargetStates(database, feeds);
-  return feeds.map((feed) => {
-    const feedStates = states.filter((state) => state.feed === feed);
-    return buildStatus(feed, feedStates, settings, nowMs);
-  });
+  const datasetStates = await readDatasetStates(database, feeds);
+  return datasetStates.map((datasetState) => buildStatus(datasetState, settings, nowMs));
 }
 
 export interface AvailabilityQuery {
   dataset: DatasetId;
-  /** Tells power flows from gas flows. Defaults to every provider of the dataset. */
+  /** Defaults to every provider of the dataset. */
   providers?: readonly ProviderId[];
-  /** The bidding zone for prices, or the country (or `EU`) for generation and gas. */
+  /** The bidding zone, country or `EU`, for a dataset whose targets are areas. */
   area?: string;
   /** The newest day asked for, so that a day which backfill has not reached counts as loading. */
   date?: string;
@@ -124,24 +114,27 @@ export async function readAvailability(
   settings: Settings,
   { dataset, providers, area, date }: AvailabilityQuery,
   nowMs: number,
+  feeds: readonly Feed[] = FEEDS,
 ): Promise<FeedState> {
-  const feeds = FEEDS.filter(
+  const datasetFeeds = feeds.filter(
     ({ endpoint }) =>
-      endpoint.dataset === dataset && (providers?.includes(endpoint.provider) ?? true),
+      listDatasets(endpoint).includes(dataset) && (providers?.includes(endpoint.provider) ?? true),
   );
-  const target = PER_AREA_DATASETS.includes(dataset) ? area : undefined;
-  const states = (await readTargetStates(database, feeds)).filter(
-    (state) => target === undefined || state.target === target,
-  );
-  if (states.length === 0) return 'ok';
+  const target = getDataset(dataset).targetKind === 'area' ? area : undefined;
+  const candidates = (await readDatasetStates(database, datasetFeeds))
+    .filter((datasetState) => datasetState.dataset === dataset)
+    .map(({ feed, states }) => ({
+      feed,
+      states: states.filter((state) => target === undefined || state.target === target),
+    }))
+    .filter(({ states }) => states.length > 0);
+  if (candidates.length === 0) return 'ok';
 
-  const sources = feeds
-    .filter((feed) => isConfigured(feed, settings))
-    .map((feed) => states.filter((state) => state.feed === feed))
-    .filter((feedStates) => feedStates.length > 0)
-    .map((feedStates) => ({
-      state: getWorstState(feedStates.map((state) => getStateOnDate(state, date, nowMs))),
-      hasData: feedStates.some(({ current }) => current.newestMs !== null),
+  const sources = candidates
+    .filter(({ feed }) => isConfigured(feed, settings))
+    .map(({ states }) => ({
+      state: getWorstState(states.map((state) => getStateOnDate(state, date, nowMs))),
+      hasData: states.some(({ current }) => current.newestMs !== null),
     }));
   if (sources.length === 0) return 'not-configured';
   // One working provider with data for the area settles the question, whatever the other's state.

@@ -1,29 +1,15 @@
 // When a target's data, or its next call, is later than the schedule explains. No I/O.
-import { addDays } from '../../../src/domain/time/calendar';
 import { HOUR_MS } from '../../../src/domain/time/durations';
-import {
-  getMarketDate,
-  getMarketDaySpan,
-  getMarketHour,
-} from '../../../src/domain/time/marketTime';
 import { getNewestMs, hasBeenClaimed, type TargetState } from './FeedTask';
 
 /** Gives the earliest start that the target's newest row may have at `nowMs`. */
 export type Freshness = (nowMs: number, target: string) => number;
-
-/** From this hour, Central European time, tomorrow's prices are expected. */
-const PRICE_DEADLINE_HOUR = 18;
 
 /** Over twice the time that the slowest bucket needs to call all its targets. */
 const MAX_CALL_DELAY_MS = 2 * HOUR_MS;
 
 export function expectWithin(maxAgeMs: number): Freshness {
   return (nowMs) => nowMs - maxAgeMs;
-}
-
-export function expectDayAheadPrices(nowMs: number): number {
-  const dayOffset = getMarketHour(nowMs) >= PRICE_DEADLINE_HOUR ? 1 : 0;
-  return getMarketDaySpan(addDays(getMarketDate(nowMs), dayOffset)).endMs - HOUR_MS;
 }
 
 /** Whether the provider has answered, yet the target's newest row is too old or does not exist. */

@@ -1,12 +1,16 @@
+import type { DatasetId } from '../../../src/domain/sources/Provider';
+import type { Queryable } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
 import type { Logger } from '../logger';
 import type { ProviderRequest } from '../providers/endpoint';
 import { ProviderError } from '../providers/ProviderError';
 import { redactSecrets } from '../secrets';
-import type { Batch } from '../datasets/batch';
+import { getBatchTopic, selectBatches, type Batch } from '../datasets/batch';
+import { lockTopics } from '../datasets/changes';
 import { writeBatches } from '../datasets/writeBatches';
 import { pauseBucket } from './bucketStore';
 import { listHistoryRanges } from './callRanges';
+import { saveSecondaryResult } from './datasetStates';
 import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
 import { fetchBatches } from './fetchBatches';
@@ -14,19 +18,33 @@ import { fetchResponse, type HttpResponse } from './fetchResponse';
 import type { IngestContext } from './IngestContext';
 import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';
-import { applyFailure, applySuccess } from './taskTransitions';
+import { applyFailure, applySuccess, type CallResult } from './taskTransitions';
 
 /** Commits a response's rows together with its task's new state. */
 async function recordSuccess(context: IngestContext, call: Call, batches: Batch[]): Promise<void> {
   const { pool, settings, clock, logger } = context;
+  const { endpoint } = call.state.feed;
   const nowMs = clock.now();
-  const { rowCount, task } = await runInTransaction(pool, async (client) => {
-    const written = await writeBatches(client, call.state.feed.endpoint.provider, batches, nowMs);
+
+  async function writeDataset(client: Queryable, dataset: DatasetId): Promise<CallResult> {
+    const datasetBatches = selectBatches(batches, dataset);
+    const written = await writeBatches(client, endpoint.provider, datasetBatches, nowMs);
     const newestMs = written.newestAt === null ? null : Date.parse(written.newestAt);
     const problem = redactSecrets(written.problems.join('; '), settings) || null;
-    const nextTask = applySuccess(call, { ...written, batches, newestMs, problem }, nowMs);
+    return { ...written, batches: datasetBatches, newestMs, problem };
+  }
+
+  const { rowCount, task } = await runInTransaction(pool, async (client) => {
+    // All at once, because two endpoints can write the same datasets in opposite orders.
+    await lockTopics(client, batches.map(getBatchTopic));
+    const result = await writeDataset(client, endpoint.dataset);
+    const nextTask = applySuccess(call, result, nowMs);
     await saveTask(client, call, nextTask);
-    return { rowCount: written.rowCount, task: nextTask };
+
+    for (const dataset of endpoint.secondaryDatasets ?? []) {
+      await saveSecondaryResult(client, call, dataset, await writeDataset(client, dataset), nowMs);
+    }
+    return { rowCount: result.rowCount, task: nextTask };
   });
 
   if (task.problem) logger.warn({ problem: task.problem }, 'Stored a response that has a problem');

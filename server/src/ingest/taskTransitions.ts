@@ -92,18 +92,23 @@ function updateGaps({ state, range }: Call, history: FeedTask, nowMs: number): F
   return { ...history, gaps: recordAttempt(history.gaps, attempt, missingRanges) };
 }
 
-export function applySuccess(call: Call, result: CallResult, nowMs: number): FeedTask {
-  const { feed, target, [call.kind]: task } = call.state;
-  const { batches, rowCount, newestMs, deliveredDates, problem } = result;
-  const answeredTask = {
+/** Records what a response held, without scheduling the next call. */
+export function applyResult(task: FeedTask, result: CallResult, nowMs: number): FeedTask {
+  return {
     ...task,
     leasedUntilMs: null,
     succeededMs: nowMs,
-    newestMs: findLatest([task.newestMs, newestMs]),
+    newestMs: findLatest([task.newestMs, result.newestMs]),
     failureCount: 0,
-    emptyCount: rowCount === 0 ? task.emptyCount + 1 : 0,
-    problem,
+    emptyCount: result.rowCount === 0 ? task.emptyCount + 1 : 0,
+    problem: result.problem,
   };
+}
+
+export function applySuccess(call: Call, result: CallResult, nowMs: number): FeedTask {
+  const { feed, target, [call.kind]: task } = call.state;
+  const { batches, rowCount, deliveredDates } = result;
+  const answeredTask = applyResult(task, result, nowMs);
   const coveredTask = extendCoverage(call, answeredTask, deliveredDates, nowMs);
   if (call.kind === 'history') return updateGaps(call, { ...coveredTask, dueMs: nowMs }, nowMs);
 

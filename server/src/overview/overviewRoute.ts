@@ -3,7 +3,7 @@ import { overviewRowSchema } from '../../../src/domain/ranking/OverviewRow';
 import type { Country } from '../../../src/domain/places/Country';
 import { EU_AREA } from '../../../src/domain/places/areas';
 import { COUNTRIES, EU_COUNTRIES } from '../../../src/domain/places/countries';
-import { getGenerationTopic, getPricesTopic, type ChangeTopic } from '../datasets/changes';
+import { getTopic, type ChangeTopic } from '../datasets/changes';
 import { readOverview } from './readOverview';
 import { defineDataRoute } from '../api/DataRoute';
 import { createChoiceParameter } from '../api/parameters';
@@ -11,10 +11,11 @@ import { createChoiceParameter } from '../api/parameters';
 function listTopics(countries: readonly Country[]): ChangeTopic[] {
   return [
     'gas',
+    'gas-consumption',
     'household-prices',
     'fuel',
-    ...countries.map(({ code }) => getGenerationTopic(code)),
-    ...countries.flatMap(({ zones }) => zones.map(({ code }) => getPricesTopic(code))),
+    ...countries.map(({ code }) => getTopic('generation', code)),
+    ...countries.flatMap(({ zones }) => zones.map(({ code }) => getTopic('prices', code))),
   ];
 }
 

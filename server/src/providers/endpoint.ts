@@ -25,10 +25,13 @@ export interface DecodeContext {
   logWarning(message: string): void;
 }
 
-/** How to ask one provider for one dataset, and how to read the response. It performs no I/O. */
+/** How to ask one provider for one kind of document, and how to read the response. It performs no I/O. */
 export interface Endpoint {
   provider: ProviderId;
+  /** The dataset that names the feed, and whose rows decide its schedule and backfill. */
   dataset: DatasetId;
+  /** Other datasets that the same response yields. They cause no request of their own. */
+  secondaryDatasets?: readonly DatasetId[];
   /** What one request covers: a zone, a country, one direction of a border, or everything. */
   targets: readonly string[];
   /** `range` is in whole Central European days, or in gas days. */
@@ -42,4 +45,8 @@ export interface Endpoint {
   decodeFallbackResponses?(responses: readonly ProviderResponse[], context: DecodeContext): Batch[];
   /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
   decodeResponse(response: ProviderResponse, context: DecodeContext): Batch[] | Promise<Batch[]>;
+}
+
+export function listDatasets({ dataset, secondaryDatasets = [] }: Endpoint): DatasetId[] {
+  return [dataset, ...secondaryDatasets];
 }

@@ -24,19 +24,55 @@ export type DatasetId =
 /** An entry of the `Data-Source` header: a provider, or the bundled table of oil ports. */
 export type DataSourceId = ProviderId | 'nga-wpi';
 
-const DATA_SOURCE_NAMES = new Map<string, string>([
-  ['energy-charts', 'Energy-Charts'],
-  ['entsoe', 'ENTSO-E'],
-  ['gie', 'GIE AGSI'],
-  ['entsog', 'ENTSOG'],
-  ['eurostat', 'Eurostat'],
-  ['oil-bulletin', 'EU Oil Bulletin'],
-  ['nga-wpi', 'NGA World Port Index'],
-] satisfies [DataSourceId, string][]);
+/** Whom to credit. These are proper names that the providers' terms prescribe, and are never translated. */
+export interface ProviderCredit {
+  /** Stands beside a figure. */
+  name: string;
+  /** Stands in a full credit, in /sources and in Settings. */
+  citation: string;
+  url: string;
+  /** The original publisher of a dataset, which is credited before the provider. */
+  origins?: Partial<Record<DatasetId, string>>;
+}
+
+export const PROVIDER_CREDITS = {
+  'energy-charts': {
+    name: 'Energy-Charts',
+    citation: 'Energy-Charts.info',
+    url: 'https://www.energy-charts.info/',
+    origins: { prices: 'Bundesnetzagentur | SMARD.de' },
+  },
+  entsoe: {
+    name: 'ENTSO-E',
+    citation: 'ENTSO-E Transparency Platform',
+    url: 'https://transparency.entsoe.eu/',
+  },
+  gie: { name: 'GIE AGSI', citation: 'GIE AGSI+', url: 'https://agsi.gie.eu/' },
+  entsog: { name: 'ENTSOG', citation: 'ENTSOG TP', url: 'https://transparency.entsog.eu/' },
+  eurostat: { name: 'Eurostat', citation: 'Eurostat', url: 'https://ec.europa.eu/eurostat/' },
+  'oil-bulletin': {
+    name: 'EU Oil Bulletin',
+    citation: 'European Commission, Weekly Oil Bulletin',
+    url: 'https://energy.ec.europa.eu/data-and-analysis/weekly-oil-bulletin_en',
+  },
+} as const satisfies Record<ProviderId, ProviderCredit>;
+
+const CREDITS_BY_ID = new Map<string, Pick<ProviderCredit, 'name' | 'origins'>>([
+  ...Object.entries(PROVIDER_CREDITS),
+  ['nga-wpi', { name: 'NGA World Port Index' }],
+]);
 
 /** An id that this release does not know is shown as it came. */
 export function getDataSourceName(id: string): string {
-  return DATA_SOURCE_NAMES.get(id) ?? id;
+  return CREDITS_BY_ID.get(id)?.name ?? id;
+}
+
+/** The names that a shared sentence, CSV row or image credits for data of `dataset`. */
+export function listCreditNames(sourceIds: readonly string[], dataset?: DatasetId): string[] {
+  return sourceIds.flatMap((id) => {
+    const origin = dataset && CREDITS_BY_ID.get(id)?.origins?.[dataset];
+    return origin ? [origin, getDataSourceName(id)] : getDataSourceName(id);
+  });
 }
 
 /** Splits a comma-separated list, as in the `Data-Source` header. */

@@ -180,7 +180,7 @@ describe('an unknown parameter', () => {
 describe('a known parameter', () => {
   it('"from" on /fuel also applies before the default five years', async () => {
     const week = { country: 'AT', weekDate: '2015-01-05', petrolEurPerL: 1.2, dieselEurPerL: 1.1 };
-    await storeBatches(api.database.pool, 'oil-bulletin', [{ kind: 'fuel', rows: [week] }]);
+    await storeBatches(api.database.pool, 'oil-bulletin', [{ dataset: 'fuel', rows: [week] }]);
     assert.deepEqual((await api.get('/fuel?country=AT&from=2015-01-01')).data, [week]);
   });
 });

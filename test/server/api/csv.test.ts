@@ -16,7 +16,7 @@ let api: SeededApi;
 before(async () => {
   api = await startSeededApi();
   await storeBatches(api.database.pool, 'gie', [
-    { kind: 'facilities', rows: [UNSAFE_TEXT_FACILITY], closedIds: [] },
+    { dataset: 'facilities', rows: [UNSAFE_TEXT_FACILITY], closedIds: [] },
   ]);
 });
 after(() => api.stop());

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import type { Batch } from '../../../server/src/datasets/batch';
+import { getBatchTopic, type Batch } from '../../../server/src/datasets/batch';
 import type { OverviewRow } from '../../../src/domain/ranking/OverviewRow';
 import type { ProviderId } from '../../../src/domain/sources/Provider';
 import {
@@ -53,7 +53,7 @@ const CHANGES: Change[] = [
   {
     provider: 'eurostat',
     batch: {
-      kind: 'gas-consumption',
+      dataset: 'gas-consumption',
       rows: [{ area: 'DE', period: '2026-02', consumptionTWh: 140 }],
     },
     affectedPaths: ['/gas?area=DE', '/overview'],
@@ -61,20 +61,21 @@ const CHANGES: Change[] = [
   {
     provider: 'entsog',
     batch: {
-      kind: 'gas-flows',
+      dataset: 'flows',
+      kind: 'gas',
       rows: [{ pointId: 'point-1', fromArea: 'NO', toArea: 'DE', gasDay: YESTERDAY, gwhPerDay: 1 }],
     },
     affectedPaths: ['/flows?kind=gas'],
   },
   {
     provider: 'gie',
-    batch: { kind: 'facilities', rows: [createFacility({ level: 11 })], closedIds: [] },
+    batch: { dataset: 'facilities', rows: [createFacility({ level: 11 })], closedIds: [] },
     affectedPaths: ['/facilities?kind=gas_storage'],
   },
   {
     provider: 'eurostat',
     batch: {
-      kind: 'coal',
+      dataset: 'coal',
       rows: [
         {
           country: 'DE',
@@ -90,7 +91,7 @@ const CHANGES: Change[] = [
   {
     provider: 'eurostat',
     batch: {
-      kind: 'oil',
+      dataset: 'oil',
       rows: [{ country: 'DE', period: '2026-01', thousandTonnes: 5, emergencyDays: null }],
     },
     affectedPaths: ['/oil'],
@@ -98,7 +99,7 @@ const CHANGES: Change[] = [
   {
     provider: 'eurostat',
     batch: {
-      kind: 'household-prices',
+      dataset: 'household-prices',
       rows: [{ country: 'ES', period: '2025-S1', eurPerKWh: 0.26, estimated: false }],
     },
     affectedPaths: ['/overview'],
@@ -106,7 +107,7 @@ const CHANGES: Change[] = [
   {
     provider: 'oil-bulletin',
     batch: {
-      kind: 'fuel',
+      dataset: 'fuel',
       rows: [{ country: 'DE', weekDate: '2026-03-16', petrolEurPerL: 2, dieselEurPerL: 2 }],
     },
     affectedPaths: ['/fuel?country=DE', '/overview'],
@@ -124,7 +125,7 @@ after(() => secondApi.stop().then(api.stop));
 
 describe('a write', () => {
   for (const { provider, batch, affectedPaths } of CHANGES) {
-    it(`of ${batch.kind} reaches ${affectedPaths.join(' and ')} on every server`, async () => {
+    it(`of ${getBatchTopic(batch)} reaches ${affectedPaths.join(' and ')} on every server`, async () => {
       const requests = [api, secondApi].flatMap((server) =>
         affectedPaths.map((path) => () => server.get(path)),
       );

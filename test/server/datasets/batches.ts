@@ -1,10 +1,8 @@
-import type {
-  Batch,
-  GasStorageReading,
-  GenerationBatch,
-  PowerFlowBatch,
-  PriceBatch,
-} from '../../../server/src/datasets/batch';
+import type { Batch } from '../../../server/src/datasets/batch';
+import type { GasStorageReading } from '../../../server/src/datasets/gas/GasStorageBatch';
+import type { GenerationBatch } from '../../../server/src/datasets/generation/GenerationBatch';
+import type { PowerFlowBatch } from '../../../server/src/datasets/flows/FlowBatch';
+import type { PriceBatch } from '../../../server/src/datasets/prices/PriceBatch';
 import type { Facility } from '../../../src/domain/reserves/Facility';
 import { ENERGY_SOURCES, type EnergySource } from '../../../src/domain/generation/GenerationSample';
 import type { ProviderId } from '../../../src/domain/sources/Provider';
@@ -34,7 +32,7 @@ export function createPriceBatch(
   minutes = 60,
 ): PriceBatch {
   const points = createPoints(start, minutes, values);
-  return { kind: 'prices', zone, licence: 'CC BY 4.0', isOpen: true, points };
+  return { dataset: 'prices', zone, licence: 'CC BY 4.0', isOpen: true, points };
 }
 
 /** One series per energy source, named after it. */
@@ -49,7 +47,7 @@ export function createGenerationBatch(
     if (!values) return [];
     return { name: source, source, isStorage: false, points: createPoints(start, minutes, values) };
   });
-  return { kind: 'generation', country, series };
+  return { dataset: 'generation', country, series };
 }
 
 export function createPowerFlowBatch(
@@ -58,7 +56,13 @@ export function createPowerFlowBatch(
   start: string,
   values: Values,
 ): PowerFlowBatch {
-  return { kind: 'power-flows', fromArea, toArea, points: createPoints(start, 60, values) };
+  return {
+    dataset: 'flows',
+    kind: 'power',
+    fromArea,
+    toArea,
+    points: createPoints(start, 60, values),
+  };
 }
 
 export function createGasDay(
@@ -119,7 +123,8 @@ export const SAMPLE_RESPONSES: readonly { provider: ProviderId; batch: Batch }[]
   {
     provider: 'entsog',
     batch: {
-      kind: 'gas-flows',
+      dataset: 'flows',
+      kind: 'gas',
       rows: [
         {
           pointId: 'ITP-00140',
@@ -131,19 +136,19 @@ export const SAMPLE_RESPONSES: readonly { provider: ProviderId; batch: Batch }[]
       ],
     },
   },
-  { provider: 'gie', batch: { kind: 'gas-storage', rows: [createGasDay('DE', '2026-11-08')] } },
+  { provider: 'gie', batch: { dataset: 'gas', rows: [createGasDay('DE', '2026-11-08')] } },
   {
     provider: 'eurostat',
     batch: {
-      kind: 'gas-consumption',
+      dataset: 'gas-consumption',
       rows: [{ area: 'DE', period: '2025-11', consumptionTWh: 90 }],
     },
   },
-  { provider: 'gie', batch: { kind: 'facilities', rows: [createFacility()], closedIds: [] } },
+  { provider: 'gie', batch: { dataset: 'facilities', rows: [createFacility()], closedIds: [] } },
   {
     provider: 'eurostat',
     batch: {
-      kind: 'coal',
+      dataset: 'coal',
       rows: [
         {
           country: 'PL',
@@ -159,7 +164,7 @@ export const SAMPLE_RESPONSES: readonly { provider: ProviderId; batch: Batch }[]
   {
     provider: 'eurostat',
     batch: {
-      kind: 'oil',
+      dataset: 'oil',
       rows: [
         {
           country: 'FR',
@@ -175,14 +180,14 @@ export const SAMPLE_RESPONSES: readonly { provider: ProviderId; batch: Batch }[]
   {
     provider: 'eurostat',
     batch: {
-      kind: 'household-prices',
+      dataset: 'household-prices',
       rows: [{ country: 'ES', period: '2025-S2', eurPerKWh: 0.25, estimated: true }],
     },
   },
   {
     provider: 'oil-bulletin',
     batch: {
-      kind: 'fuel',
+      dataset: 'fuel',
       rows: [{ country: 'DE', weekDate: '2026-11-02', petrolEurPerL: 1.8, dieselEurPerL: null }],
     },
   },

@@ -10,7 +10,7 @@ describe('facilities', () => {
   const site = createFacility();
 
   const writeSites = (rows: Facility[], closedIds: string[] = []) =>
-    store.write('gie', { kind: 'facilities', rows, closedIds });
+    store.write('gie', { dataset: 'facilities', rows, closedIds });
   const readSites = async () => (await readFacilities(store.pool)).rows;
 
   it("keeps a provider's text as text", async () => {
@@ -76,7 +76,7 @@ describe('facilities', () => {
   it('does not close a site from a listing that is older than its level', async () => {
     await writeSites([site]);
     await store.write('gie', {
-      kind: 'facilities',
+      dataset: 'facilities',
       rows: [],
       closedIds: [site.id],
       gasDay: '2022-05-01',
@@ -92,7 +92,7 @@ describe('facilities', () => {
     it(`${behaviour} when the site is listed without data`, async () => {
       await writeSites([createFacility({ estimated })]);
       await store.write('gie', {
-        kind: 'facilities',
+        dataset: 'facilities',
         rows: [],
         closedIds: [],
         unreportedIds: [site.id],

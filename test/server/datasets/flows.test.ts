@@ -39,7 +39,7 @@ describe('flows', () => {
       gasDay,
       gwhPerDay: 0,
     }));
-    return store.write('entsog', { kind: 'gas-flows', rows });
+    return store.write('entsog', { dataset: 'flows', kind: 'gas', rows });
   }
 
   it('serves a reported zero, and null for the direction that is missing', async () => {

@@ -12,7 +12,7 @@ describe('fuel', () => {
     dieselEurPerL: number | null,
   ) =>
     store.write('oil-bulletin', {
-      kind: 'fuel',
+      dataset: 'fuel',
       rows: [{ country: 'DE', weekDate, petrolEurPerL, dieselEurPerL }],
     });
   const readWeeks = async () => (await readFuel(store.pool, { country: 'DE', nowMs: NOW_MS })).rows;

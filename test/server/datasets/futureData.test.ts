@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { Batch } from '../../../server/src/datasets/batch';
+import { getBatchTopic, type Batch } from '../../../server/src/datasets/batch';
 import { previewBatches } from '../../../server/src/datasets/previewBatches';
 import { readTableDigests } from '../ingest/support/tableDigests';
 import { createGasDay, createPowerFlowBatch } from './batches';
@@ -9,10 +9,10 @@ import { NOW_MS, setUpTestStore } from './testStore';
 /** Each has the first period that ends after `NOW_MS`. */
 const FUTURE_BATCHES: Batch[] = [
   createPowerFlowBatch('SE', 'DK', '2026-11-10T12:00Z', [0]),
-  { kind: 'gas-storage', rows: [createGasDay('DE', '2026-11-10')] },
-  { kind: 'gas-consumption', rows: [{ area: 'DE', period: '2026-11', consumptionTWh: 90 }] },
+  { dataset: 'gas', rows: [createGasDay('DE', '2026-11-10')] },
+  { dataset: 'gas-consumption', rows: [{ area: 'DE', period: '2026-11', consumptionTWh: 90 }] },
   {
-    kind: 'coal',
+    dataset: 'coal',
     rows: [
       {
         country: 'PL',
@@ -24,15 +24,15 @@ const FUTURE_BATCHES: Batch[] = [
     ],
   },
   {
-    kind: 'oil',
+    dataset: 'oil',
     rows: [{ country: 'FR', period: '2026-11', thousandTonnes: 1, emergencyDays: 1 }],
   },
   {
-    kind: 'household-prices',
+    dataset: 'household-prices',
     rows: [{ country: 'ES', period: '2026-S2', eurPerKWh: 0.25, estimated: false }],
   },
   {
-    kind: 'fuel',
+    dataset: 'fuel',
     rows: [{ country: 'DE', weekDate: '2026-11-16', petrolEurPerL: 1.8, dieselEurPerL: 1.7 }],
   },
 ];
@@ -41,12 +41,12 @@ describe('a measure whose period has not ended', () => {
   const store = setUpTestStore();
 
   for (const batch of FUTURE_BATCHES) {
-    it(`is not stored for ${batch.kind}`, async () => {
+    it(`is not stored for ${getBatchTopic(batch)}`, async () => {
       await store.write('entsoe', batch);
       assert.deepEqual(await readTableDigests(store.pool), {});
     });
 
-    it(`is not previewed for ${batch.kind}`, () => {
+    it(`is not previewed for ${getBatchTopic(batch)}`, () => {
       assert.deepEqual(previewBatches([batch], NOW_MS), []);
     });
   }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { GasStorageReading } from '../../../server/src/datasets/batch';
+import type { GasStorageReading } from '../../../server/src/datasets/gas/GasStorageBatch';
 import { readGasStorage } from '../../../server/src/datasets/gas/readGasStorage';
 import { createGasDay } from './batches';
 import { setUpTestStore } from './testStore';
@@ -10,8 +10,7 @@ const NO_DATA = { gasInStorageTWh: null, fullPct: null, injectionTWh: null, with
 describe('gas storage', () => {
   const store = setUpTestStore();
 
-  const writeDays = (...rows: GasStorageReading[]) =>
-    store.write('gie', { kind: 'gas-storage', rows });
+  const writeDays = (...rows: GasStorageReading[]) => store.write('gie', { dataset: 'gas', rows });
   const readDays = (from: string, to = from) =>
     readGasStorage(store.pool, { area: 'DE', from, to });
 
@@ -36,7 +35,7 @@ describe('gas storage', () => {
   it("takes each day's consumption from Eurostat's month, or that of a year before", async () => {
     await writeDays(createGasDay('DE', '2025-10-31'), createGasDay('DE', '2025-11-01'));
     await store.write('eurostat', {
-      kind: 'gas-consumption',
+      dataset: 'gas-consumption',
       rows: [
         { area: 'DE', period: '2024-10', consumptionTWh: 31 },
         { area: 'FR', period: '2025-10', consumptionTWh: 999 },

@@ -98,7 +98,7 @@ describe('readOverview', () => {
       { country: 'ES', period: '2025-S1', eurPerKWh: 0.2, estimated: false },
       { country: 'ES', period: '2025-S2', eurPerKWh: 0.25, estimated: true },
     ];
-    await store.write('eurostat', { kind: 'household-prices', rows });
+    await store.write('eurostat', { dataset: 'household-prices', rows });
     assert.deepEqual((await readRow('ES')).householdPrice, {
       value: 0.25,
       period: '2025-S2',
@@ -174,7 +174,7 @@ describe('readOverview', () => {
       { country: 'AT', weekDate: '2026-11-02', petrolEurPerL: 1.7, dieselEurPerL: 1.7 },
       { country: 'DE', weekDate: '2026-11-02', petrolEurPerL: 1.8, dieselEurPerL: 1.8 },
     ];
-    await store.write('oil-bulletin', { kind: 'fuel', rows });
+    await store.write('oil-bulletin', { dataset: 'fuel', rows });
     const { petrol, diesel } = await readRow('FR');
     assert.deepEqual(petrol, { value: 1.6, period: '2026-10-26', estimate: false, reason: null });
     assert.deepEqual(diesel, {

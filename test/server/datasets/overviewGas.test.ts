@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { GasStorageReading } from '../../../server/src/datasets/batch';
+import type { GasStorageReading } from '../../../server/src/datasets/gas/GasStorageBatch';
 import { readGasStorage } from '../../../server/src/datasets/gas/readGasStorage';
 import { getDaysOfSupply } from '../../../src/domain/gas/daysOfSupply';
 import { removeBinaryError } from '../../../src/domain/shared/precision';
@@ -12,8 +12,7 @@ describe("readOverview's gas figures", () => {
   const store = setUpTestStore();
 
   const readRow = (country: string) => readOverviewRow(store.pool, country);
-  const writeDays = (...rows: GasStorageReading[]) =>
-    store.write('gie', { kind: 'gas-storage', rows });
+  const writeDays = (...rows: GasStorageReading[]) => store.write('gie', { dataset: 'gas', rows });
 
   it('takes a state that is ahead at the gas day that most share', async () => {
     await writeDays(
@@ -56,7 +55,7 @@ describe("readOverview's gas figures", () => {
       { area: 'DE', period: '2025-11', consumptionTWh: 97.3 },
       { area: 'DE', period: '2026-10', consumptionTWh: 61.7 },
     ];
-    await store.write('eurostat', { kind: 'gas-consumption', rows: months });
+    await store.write('eurostat', { dataset: 'gas-consumption', rows: months });
     const { rows } = await readGasStorage(store.pool, {
       area: 'DE',
       from: '2026-10-10',

@@ -4,6 +4,7 @@ import { previewBatches } from '../../../server/src/datasets/previewBatches';
 import { createGenerationBatch, createPriceBatch, SAMPLE_RESPONSES } from './batches';
 import { SAMPLE_READERS } from './sampleReaders';
 import { NOW_MS, setUpTestStore } from './testStore';
+import { getBatchTopic } from '../../../server/src/datasets/batch';
 
 const START = '2026-11-10T10:00:00.000Z';
 
@@ -11,9 +12,9 @@ describe('previewBatches', () => {
   const store = setUpTestStore();
 
   for (const { provider, batch } of SAMPLE_RESPONSES) {
-    const readSample = SAMPLE_READERS[batch.kind];
+    const readSample = SAMPLE_READERS[getBatchTopic(batch)];
     if (!readSample) continue;
-    it(`gives the ${batch.kind} rows that an empty store would serve`, async () => {
+    it(`gives the ${getBatchTopic(batch)} rows that an empty store would serve`, async () => {
       await store.write(provider, batch);
       const { rows } = await readSample(store.pool);
       assert.notEqual(rows.length, 0);
@@ -39,6 +40,6 @@ describe('previewBatches', () => {
     const rows = [
       { pointId: 'ITP-00140', fromArea: 'DE', toArea: 'AT', gasDay: '2026-11-10', gwhPerDay: 5 },
     ];
-    assert.deepEqual(previewBatches([{ kind: 'gas-flows', rows }], NOW_MS), []);
+    assert.deepEqual(previewBatches([{ dataset: 'flows', kind: 'gas', rows }], NOW_MS), []);
   });
 });

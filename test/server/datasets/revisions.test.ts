@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import type { Batch } from '../../../server/src/datasets/batch';
+import { getBatchTopic, type Batch } from '../../../server/src/datasets/batch';
 import { createFacility, createGasDay } from './batches';
 import { setUpTestStore } from './testStore';
 
@@ -10,7 +10,8 @@ const NEWER_MS = Date.parse('2026-11-09T22:00Z');
 /** Batch factories, by the SQL that selects the value. */
 const DATED_MEASURES: Record<string, (value: number, revisedAtMs?: number) => Batch> = {
   'gwh_per_day FROM gas_flow_days': (gwhPerDay, revisedAtMs) => ({
-    kind: 'gas-flows',
+    dataset: 'flows',
+    kind: 'gas',
     rows: [
       {
         pointId: 'ITP-00140',
@@ -23,21 +24,21 @@ const DATED_MEASURES: Record<string, (value: number, revisedAtMs?: number) => Ba
     ],
   }),
   'full_pct FROM gas_storage_days': (fullPct, revisedAtMs) => ({
-    kind: 'gas-storage',
+    dataset: 'gas',
     rows: [createGasDay('DE', '2026-11-08', { fullPct, revisedAtMs })],
   }),
   'level FROM gas_storage_facilities': (level, revisedAtMs) => ({
-    kind: 'facilities',
+    dataset: 'facilities',
     rows: [{ ...createFacility({ level }), revisedAtMs }],
     closedIds: [],
   }),
   'consumption_twh FROM gas_consumption_months': (consumptionTWh, revisedAtMs) => ({
-    kind: 'gas-consumption',
+    dataset: 'gas-consumption',
     rows: [{ area: 'DE', period: '2026-07', consumptionTWh }],
     revisedAtMs,
   }),
   'stock_thousand_tonnes FROM coal_months': (stockThousandTonnes, revisedAtMs) => ({
-    kind: 'coal',
+    dataset: 'coal',
     rows: [
       {
         country: 'PL',
@@ -50,12 +51,12 @@ const DATED_MEASURES: Record<string, (value: number, revisedAtMs?: number) => Ba
     revisedAtMs,
   }),
   'thousand_tonnes FROM oil_months': (thousandTonnes, revisedAtMs) => ({
-    kind: 'oil',
+    dataset: 'oil',
     rows: [{ country: 'FR', period: '2026-07', thousandTonnes, emergencyDays: null }],
     revisedAtMs,
   }),
   'eur_per_kwh FROM household_prices': (eurPerKWh, revisedAtMs) => ({
-    kind: 'household-prices',
+    dataset: 'household-prices',
     rows: [{ country: 'ES', period: '2025-S2', eurPerKWh, estimated: false }],
     revisedAtMs,
   }),
@@ -76,7 +77,7 @@ describe('revisions', () => {
       ['revises an undated row', undefined, OLDER_MS, 2],
       ['revises a row whose revision time was in the future', Date.parse('2062'), NEWER_MS, 2],
     ] as const) {
-      it(`${createBatch(1).kind} ${behaviour}`, async () => {
+      it(`${getBatchTopic(createBatch(1))} ${behaviour}`, async () => {
         await store.write('gie', createBatch(1, firstMs));
         await store.write('gie', createBatch(2, secondMs));
         assert.deepEqual(await readValues(selection), [expected]);
@@ -88,8 +89,8 @@ describe('revisions', () => {
     const month = { country: 'FR', period: '2026-07', thousandTonnes: null, emergencyDays: null };
     await store.write(
       'eurostat',
-      { kind: 'oil', rows: [{ ...month, thousandTonnes: 20_000 }], revisedAtMs: NEWER_MS },
-      { kind: 'oil', rows: [{ ...month, emergencyDays: 95 }], revisedAtMs: OLDER_MS },
+      { dataset: 'oil', rows: [{ ...month, thousandTonnes: 20_000 }], revisedAtMs: NEWER_MS },
+      { dataset: 'oil', rows: [{ ...month, emergencyDays: 95 }], revisedAtMs: OLDER_MS },
     );
     assert.deepEqual(
       await readValues('thousand_tonnes, emergency_days FROM oil_months'),

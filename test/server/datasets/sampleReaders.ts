@@ -1,5 +1,4 @@
 import type { Queryable } from '../../../server/src/database/pool';
-import type { Batch } from '../../../server/src/datasets/batch';
 import { readCoal } from '../../../server/src/datasets/coal/coalStore';
 import { readFacilities } from '../../../server/src/datasets/facilities/facilityStore';
 import { readFuel } from '../../../server/src/datasets/fuel/fuelStore';
@@ -12,6 +11,7 @@ import { readPrices } from '../../../server/src/datasets/prices/readPrices';
 import type { FlowKind } from '../../../src/domain/flows/Flow';
 import { getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import { NOW_MS } from './testStore';
+import type { ChangeTopic } from '../../../server/src/datasets/changes';
 
 type Reader = (database: Queryable) => Promise<{ rows: object[] }>;
 
@@ -21,19 +21,19 @@ async function readReportedFlows(database: Queryable, kind: FlowKind) {
 }
 
 /** Reads back each batch of `SAMPLE_RESPONSES`. Gas consumption shows only in the gas storage rows. */
-export const SAMPLE_READERS: Partial<Record<Batch['kind'], Reader>> = {
-  prices: (database) =>
+export const SAMPLE_READERS: Partial<Record<ChangeTopic, Reader>> = {
+  'prices:FR': (database) =>
     readPrices(database, {
       country: 'FR',
       zone: 'FR',
       span: getMarketDaySpan('2026-11-10'),
       includeRestricted: false,
     }),
-  generation: (database) => readGeneration(database, { country: 'DE', range: '24h', toMs: NOW_MS }),
-  'power-flows': (database) => readReportedFlows(database, 'power'),
-  'gas-flows': (database) => readReportedFlows(database, 'gas'),
-  'gas-storage': (database) =>
-    readGasStorage(database, { area: 'DE', from: '2026-11-01', to: '2026-11-10' }),
+  'generation:DE': (database) =>
+    readGeneration(database, { country: 'DE', range: '24h', toMs: NOW_MS }),
+  'flows:power': (database) => readReportedFlows(database, 'power'),
+  'flows:gas': (database) => readReportedFlows(database, 'gas'),
+  gas: (database) => readGasStorage(database, { area: 'DE', from: '2026-11-01', to: '2026-11-10' }),
   facilities: readFacilities,
   coal: (database) => readCoal(database, {}),
   oil: (database) => readOil(database, {}),

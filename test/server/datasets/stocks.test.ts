@@ -33,7 +33,7 @@ describe('coal', () => {
       deliveriesThousandTonnes: deliveries,
       ...flags,
     }));
-    return store.write('eurostat', { kind: 'coal', rows });
+    return store.write('eurostat', { dataset: 'coal', rows });
   }
 
   it("serves each country's own last twelve months, without the EU's total", async () => {
@@ -81,7 +81,7 @@ describe('oil', () => {
       emergencyDays: null,
       ...measures,
     }));
-    return store.write('eurostat', { kind: 'oil', rows });
+    return store.write('eurostat', { dataset: 'oil', rows });
   }
 
   it('joins the two measures, which end in different months', async () => {

@@ -40,7 +40,7 @@ describe('writeBatches', () => {
       'flows:power',
       'flows:gas',
       'gas',
-      'gas',
+      'gas-consumption',
       'facilities',
       'coal',
       'oil',

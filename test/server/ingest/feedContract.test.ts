@@ -9,7 +9,7 @@ import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import type { Fault } from './support/faultProxy';
-import { FEED_CONTRACTS } from './support/feedContracts';
+import { FEED_CONTRACTS } from '../providers/cases/allCases';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
 import { readTableDigests } from './support/tableDigests';
@@ -39,9 +39,9 @@ before(async () => {
 after(() => database.drop());
 
 /** For each series or table in the batch, the keys of its entries in the order decoded. */
-function listKeySequences(batch: Batch): string[][] {
+function listKeySequences(batch: Batch, keyFields = KEY_FIELDS): string[][] {
   if ('rows' in batch) {
-    return [batch.rows.map((row) => KEY_FIELDS.map((field) => Reflect.get(row, field)).join())];
+    return [batch.rows.map((row) => keyFields.map((field) => Reflect.get(row, field)).join())];
   }
   const seriesList = 'series' in batch ? batch.series : [batch];
   return seriesList.map(({ points }) =>
@@ -52,7 +52,7 @@ function listKeySequences(batch: Batch): string[][] {
 for (const feedName of FEEDS.map(getFeedName)) {
   describe(feedName, () => {
     const contract = FEED_CONTRACTS[feedName];
-    assert.ok(contract, `Add "${feedName}" to FEED_CONTRACTS`);
+    assert.ok(contract, `Add "${feedName}" to its provider's file in providers/cases`);
     const { target, measureSql, omitMeasure, zeroMeasure, dayMinutesSql, gasDaysSql } = contract;
 
     async function fetchOnce(
@@ -77,7 +77,8 @@ for (const feedName of FEEDS.map(getFeedName)) {
     }
 
     test('decodes rows oldest first and without duplicates', async (t) => {
-      const keySequences = (await fetchOnce(t)).batches.flatMap(listKeySequences);
+      const { batches } = await fetchOnce(t);
+      const keySequences = batches.flatMap((batch) => listKeySequences(batch, contract.keyFields));
 
       assert.ok(keySequences.flat().length > 1);
       assert.deepEqual(

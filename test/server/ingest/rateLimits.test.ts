@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { claimCall } from '../../../server/src/ingest/claimCall';
-import { RATE_BUCKETS } from '../../../server/src/ingest/RateBucket';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { respondWith } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
+import { gieGasFeed } from '../../../server/src/providers/gie/feeds';
 
 let database: TestDatabase;
 before(async () => {
@@ -18,7 +18,7 @@ test('of many simultaneous claims, one gets the slot', async (t) => {
   const { context } = await startHarness(t, database, { feeds: [selectFeed('gie gas')] });
 
   const claims = await Promise.all(
-    Array.from({ length: 8 }, () => claimCall(context, RATE_BUCKETS.gie)),
+    Array.from({ length: 8 }, () => claimCall(context, gieGasFeed.bucket)),
   );
 
   assert.equal(claims.filter((claim) => claim.call).length, 1);
@@ -29,7 +29,7 @@ test('a bucket leases different targets, up to its limit of concurrent calls', a
   const { context } = await startHarness(t, database, options);
 
   const claims = await Promise.all(
-    Array.from({ length: 8 }, () => claimCall(context, RATE_BUCKETS.gie)),
+    Array.from({ length: 8 }, () => claimCall(context, gieGasFeed.bucket)),
   );
 
   assert.deepEqual(claims.flatMap(({ call }) => call?.state.target ?? []).sort(), [
@@ -43,12 +43,12 @@ test('the task of a call that never ends can be claimed again after three minute
   const { context, clock } = await startHarness(t, database, {
     feeds: [selectFeed('gie gas', ['DE'])],
   });
-  await claimCall(context, RATE_BUCKETS.gie);
+  await claimCall(context, gieGasFeed.bucket);
 
   clock.nowMs += 3 * MINUTE_MS - 1;
-  const earlyClaim = await claimCall(context, RATE_BUCKETS.gie);
+  const earlyClaim = await claimCall(context, gieGasFeed.bucket);
   clock.nowMs += 1;
-  const lateClaim = await claimCall(context, RATE_BUCKETS.gie);
+  const lateClaim = await claimCall(context, gieGasFeed.bucket);
 
   assert.equal(earlyClaim.call, undefined);
   assert.equal(lateClaim.call?.state.target, 'DE');

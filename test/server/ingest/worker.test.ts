@@ -4,7 +4,6 @@ import { after, afterEach, before, test } from 'node:test';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { createPool } from '../../../server/src/database/pool';
 import { PRODUCTION_PACING } from '../../../server/src/ingest/pacing';
-import { RATE_BUCKETS } from '../../../server/src/ingest/RateBucket';
 import { startWorker, type Worker } from '../../../server/src/ingest/startWorker';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { waitUntil } from '../api/support/waitUntil';
@@ -13,6 +12,7 @@ import { HANG, type Exchange } from './support/faultProxy';
 import { IMMEDIATE_WORKER_PACING as pacing } from './support/immediatePacing';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
+import { energyChartsPricesFeed } from '../../../server/src/providers/energy-charts/feeds';
 
 let database: TestDatabase;
 const cleanups: (() => Promise<void>)[] = [];
@@ -56,7 +56,7 @@ test('three workers share one rate limit and fetch each target once', async (t) 
   for (let slotCount = 1; slotCount <= zones.length; slotCount += 1) {
     await waitForSuccessCount(slotCount);
     callCounts.push(harness.providers.counts['energy-charts'].calls);
-    harness.clock.nowMs += RATE_BUCKETS.energyChartsPrices.spacingMs;
+    harness.clock.nowMs += energyChartsPricesFeed.bucket.spacingMs;
   }
 
   assert.deepEqual(callCounts, [1, 2, 3, 4, 5, 6, 7, 8]);

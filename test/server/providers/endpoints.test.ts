@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { AUTUMN_CLOCK_CHANGE, SETTINGS, matchError, toBuffer } from './support/decode';
-import { SAMPLE_RESPONSES } from './support/sampleResponses';
+import { SAMPLE_RESPONSES } from './cases/allCases';
 
 const HTML_PAGE = '<!DOCTYPE html><html><body>Down for maintenance</body></html>';
 

@@ -10,6 +10,7 @@ import {
   AUTUMN_CLOCK_CHANGE,
   SETTINGS,
   createDecoder,
+  createFlowDecoder,
   listValues,
   matchError,
   type DecodeOptions,
@@ -105,7 +106,7 @@ describe('Energy-Charts generation', () => {
 });
 
 describe('Energy-Charts flows', () => {
-  const { decodeAll } = createDecoder(energyChartsFlows, 'power-flows');
+  const { decodeAll } = createFlowDecoder(energyChartsFlows, 'power');
 
   async function decodeByDirection(response: object, options?: DecodeOptions) {
     const batches = await decodeAll(response, options);

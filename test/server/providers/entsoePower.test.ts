@@ -5,6 +5,7 @@ import {
   AUTUMN_CLOCK_CHANGE,
   SETTINGS,
   createDecoder,
+  createFlowDecoder,
   listValues,
   matchError,
   parseQuery,
@@ -93,7 +94,7 @@ describe('ENTSO-E generation', () => {
 });
 
 describe('ENTSO-E flows', () => {
-  const { decodeOne } = createDecoder(entsoeFlows, 'power-flows');
+  const { decodeOne } = createFlowDecoder(entsoeFlows, 'power');
 
   async function decodeDirection(fromArea: string, toArea: string, target?: string) {
     const batch = await decodeOne(buildFlowDocument(fromArea, toArea, buildSeries({ 1: 5 })), {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { entsogFlows } from '../../../server/src/providers/entsog/endpoints';
-import { SETTINGS, createDecoder, matchError } from './support/decode';
+import { SETTINGS, createFlowDecoder, matchError } from './support/decode';
 import { buildFlowResponse, buildFlowRow } from './support/entsogFixtures';
 
-const { decodeAll, decodeOne } = createDecoder(entsogFlows, 'gas-flows');
+const { decodeAll, decodeOne } = createFlowDecoder(entsogFlows, 'gas');
 
 async function decodeRow(overrides: object) {
   return (await decodeOne(buildFlowResponse(buildFlowRow(overrides)))).rows[0]!;

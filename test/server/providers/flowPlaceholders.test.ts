@@ -3,11 +3,11 @@ import { describe, it } from 'node:test';
 import { energyChartsFlows } from '../../../server/src/providers/energy-charts/endpoints';
 import { findAreaByEic, getEic } from '../../../server/src/providers/entsoe/eics';
 import { listDailyPowerFlows } from '../../../src/domain/flows/dailyFlows';
-import { createDecoder } from './support/decode';
+import { createFlowDecoder } from './support/decode';
 import { buildV2Flows } from './support/energyChartsFixtures';
 
 describe('a whole day of zeros from Energy-Charts', () => {
-  const { decodeAll } = createDecoder(energyChartsFlows, 'power-flows');
+  const { decodeAll } = createFlowDecoder(energyChartsFlows, 'power');
 
   /** The neighbour sends 0 GW on the first day and 1 GW on the second. */
   async function decodeDailyImports(neighbour: string, country: string) {

@@ -6,7 +6,7 @@ import type { Batch } from '../../../server/src/datasets/batch';
 import type { SeriesPoint } from '../../../src/domain/shared/Series';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { mutateBody } from './support/mutations';
-import { SAMPLE_RESPONSES } from './support/sampleResponses';
+import { SAMPLE_RESPONSES } from './cases/allCases';
 
 const FUZZ_PARAMETERS = {
   numRuns: Number(process.env.FUZZ_RUNS ?? 300),

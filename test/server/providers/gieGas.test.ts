@@ -11,7 +11,7 @@ import {
   buildTree,
 } from './support/gieFixtures';
 
-const { decodeAll, decodeOne } = createDecoder(gieGas, 'gas-storage');
+const { decodeAll, decodeOne } = createDecoder(gieGas, 'gas');
 
 const RANGE = { from: '2026-01-01', to: '2026-04-10' };
 

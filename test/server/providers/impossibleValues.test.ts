@@ -9,7 +9,7 @@ import { gieGas } from '../../../server/src/providers/gie/endpoints';
 import { previewBatches } from '../../../server/src/datasets/previewBatches';
 import { listDates } from '../../../src/domain/time/calendar';
 import { DAY_MS } from '../../../src/domain/time/durations';
-import { createDecoder, listValues, matchError } from './support/decode';
+import { createDecoder, createFlowDecoder, listValues, matchError } from './support/decode';
 import {
   buildV2Flows,
   buildV2Generation,
@@ -43,7 +43,7 @@ describe('a rare impossible value', () => {
   });
 
   it('in a net flow is missing in both directions', async () => {
-    const { decodeAll } = createDecoder(energyChartsFlows, 'power-flows');
+    const { decodeAll } = createFlowDecoder(energyChartsFlows, 'power');
     const batches = await decodeAll(buildV2Flows({ France: buildDay(1, [999]) }));
     assert.deepEqual(
       batches.map((batch) => listValues(batch).slice(0, 2)),
@@ -58,7 +58,7 @@ describe('a rare impossible value', () => {
     const days = listDates({ from: '2026-09-01', to: '2026-09-30' }).map((gasDayStart, index) =>
       buildRow('BE', { gasDayStart, injection: index === 0 ? '-3' : '3' }),
     );
-    const { rows } = await createDecoder(gieGas, 'gas-storage').decodeOne(buildReport(days));
+    const { rows } = await createDecoder(gieGas, 'gas').decodeOne(buildReport(days));
     assert.equal(rows.length, 29);
   });
 

@@ -6,7 +6,7 @@ import {
 } from '../../../../src/domain/reserves/coalStocks';
 import { addMonths } from '../../../../src/domain/time/calendar';
 import type { Queryable } from '../../database/pool';
-import type { CoalBatch } from '../batch';
+import type { CoalBatch } from './CoalBatch';
 import {
   toLabelledResult,
   toReadResult,

@@ -1,6 +1,6 @@
 import type { Facility } from '../../../../src/domain/reserves/Facility';
 import type { Queryable } from '../../database/pool';
-import type { FacilityBatch } from '../batch';
+import type { FacilityBatch } from './FacilityBatch';
 import {
   toLabelledResult,
   toReadResult,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { flowKindSchema, flowSchema } from '../../../../src/domain/flows/Flow';
 import { POWER_PROVIDERS } from '../../../../src/domain/sources/providerPreference';
 import { getGasDay } from '../../../../src/domain/time/marketTime';
-import { getFlowsTopic } from '../changes';
+import { getTopic } from '../changes';
 import { readFlows } from './readFlows';
 import { defineDataRoute } from '../../api/DataRoute';
 import { createChoiceParameter, dateParameter } from '../../api/parameters';
@@ -24,7 +24,7 @@ export const flowsRoute = defineDataRoute({
   }),
   rowSchema: flowSchema,
   createQuery: ({ kind, date }, { database, nowMs }) => ({
-    topics: [getFlowsTopic(kind)],
+    topics: [getTopic('flows', kind)],
     // A date before the running gas day has also ended as a market day.
     expiry: date && date < getGasDay(nowMs) ? 'never' : DAY_EXPIRIES[kind],
     feed: { dataset: 'flows', providers: kind === 'power' ? POWER_PROVIDERS : ['entsog'], date },

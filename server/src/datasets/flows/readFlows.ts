@@ -22,7 +22,7 @@ import {
   getMarketDayStart,
 } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
-import type { GasFlowReading } from '../batch';
+import type { GasFlowReading } from './FlowBatch';
 import { toReadResult, type ReadResult } from '../shared/results';
 
 /** How many stored days are searched for a complete one. */

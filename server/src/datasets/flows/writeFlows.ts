@@ -14,7 +14,7 @@ import { listRunningMeans, type RunningMeans } from '../../../../src/domain/flow
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import { getMarketDaySpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
-import type { GasFlowBatch, GasFlowReading, PowerFlowBatch } from '../batch';
+import type { GasFlowBatch, GasFlowReading, PowerFlowBatch } from './FlowBatch';
 import { listDeliveredDates, toLabelledResult, type BatchResult } from '../shared/results';
 import { trackRevisions } from '../shared/revision';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';

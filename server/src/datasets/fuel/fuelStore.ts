@@ -2,7 +2,7 @@ import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
 import { addYears } from '../../../../src/domain/time/calendar';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
-import type { FuelBatch } from '../batch';
+import type { FuelBatch } from './FuelBatch';
 import {
   toLabelledResult,
   toReadResult,

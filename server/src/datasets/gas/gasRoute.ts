@@ -35,7 +35,7 @@ export const gasRoute = defineDataRoute({
     if (from) assertValidRange({ from, to });
     if (!hasGasStorage(area)) return EMPTY_QUERY;
     return {
-      topics: ['gas'],
+      topics: ['gas', 'gas-consumption'],
       expiry: requestedTo ? 'never' : 'market-day',
       feed: { dataset: 'gas', area, date: to },
       read: () =>

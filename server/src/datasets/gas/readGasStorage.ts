@@ -5,7 +5,8 @@ import { SUPPLY_WINDOW_DAYS } from '../../../../src/domain/gas/daysOfSupply';
 import { addDailyConsumption } from '../../../../src/domain/gas/gasConsumption';
 import { addDays, addMonths, getMonth, type DateRange } from '../../../../src/domain/time/calendar';
 import type { Queryable } from '../../database/pool';
-import type { GasConsumptionReading, GasStorageReading } from '../batch';
+import type { GasConsumptionReading } from '../gas-consumption/GasConsumptionBatch';
+import type { GasStorageReading } from './GasStorageBatch';
 import { toReadResult, type ReadResult } from '../shared/results';
 
 /** `from` and `to` are gas days. */

@@ -1,12 +1,7 @@
 import type { Queryable } from '../../database/pool';
-import type {
-  GasConsumptionBatch,
-  GasConsumptionReading,
-  GasStorageBatch,
-  GasStorageReading,
-} from '../batch';
+import type { GasStorageBatch, GasStorageReading } from './GasStorageBatch';
 import { toLabelledResult, type BatchResult } from '../shared/results';
-import { listRevisedRows, trackRevisions, type Revised } from '../shared/revision';
+import { trackRevisions } from '../shared/revision';
 import { upsertRows } from '../shared/upsert';
 
 const DAILY_MEASURES = ['gas_in_storage_twh', 'full_pct', 'injection_twh', 'withdrawal_twh'];
@@ -42,15 +37,6 @@ const GAS_STORAGE_DAYS = trackRevisions<GasStorageReading>({
     OR (NOT excluded.is_estimated AND (${HAS_MEASURE}))`,
 });
 
-const GAS_CONSUMPTION_MONTHS = trackRevisions<GasConsumptionReading & Revised>({
-  name: 'gas_consumption_months',
-  keyColumns: [
-    ['area', 'text', (row) => row.area],
-    ['period', 'text', (row) => row.period],
-  ],
-  valueColumns: [['consumption_twh', 'float8', (row) => row.consumptionTWh]],
-});
-
 function hasDailyMeasure(row: GasStorageReading): boolean {
   const measures = [row.gasInStorageTWh, row.fullPct, row.injectionTWh, row.withdrawalTWh];
   return measures.some((measure) => measure !== null);
@@ -66,13 +52,4 @@ export async function writeGasStorage(
     .filter((row) => row.fullPct !== null && !row.estimated)
     .map((row) => row.gasDay);
   return { ...toLabelledResult(reportedDays, hasChanged), deliveredDates: confirmedDays };
-}
-
-export async function writeGasConsumption(
-  client: Queryable,
-  batch: GasConsumptionBatch,
-): Promise<BatchResult> {
-  const rows = listRevisedRows(batch);
-  const months = rows.map((row) => row.period);
-  return toLabelledResult(months, await upsertRows(client, GAS_CONSUMPTION_MONTHS, rows));
 }

@@ -5,7 +5,7 @@ import {
 } from '../../../../src/domain/generation/GenerationSample';
 import { getCountry } from '../../../../src/domain/places/countries';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
-import { getGenerationTopic } from '../changes';
+import { getTopic } from '../changes';
 import { readGeneration } from './readGeneration';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
 import {
@@ -41,7 +41,7 @@ export const generationRoute = defineDataRoute({
     if (!getCountry(country).hasGeneration) return EMPTY_QUERY;
     const toMs = to === undefined ? nowMs : parseLastInstant(to);
     return {
-      topics: [getGenerationTopic(country)],
+      topics: [getTopic('generation', country)],
       expiry: to ? 'never' : 'staggered',
       feed: { dataset: 'generation', area: country, date: getMarketDate(toMs) },
       read: () => readGeneration(database, { country, range, toMs }),

@@ -1,6 +1,5 @@
 import type pg from 'pg';
-import { getGenerationTopic } from '../changes';
-import { lockTopics } from '../writeBatches';
+import { getTopic, lockTopics } from '../changes';
 import type { GenerationKey } from './generationReports';
 import { rejudgeDays } from './reviseDays';
 
@@ -15,7 +14,7 @@ export async function judgePendingDays(client: pg.Client): Promise<void> {
   );
   for (const { firstDate, ...key } of rows) {
     await client.query('BEGIN');
-    await lockTopics(client, [getGenerationTopic(key.country)]);
+    await lockTopics(client, [getTopic('generation', key.country)]);
     await rejudgeDays(client, key, firstDate);
     await client.query('COMMIT');
   }

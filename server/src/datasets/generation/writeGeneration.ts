@@ -1,4 +1,3 @@
-import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import {
   alignSeries,
   removeFuturePoints,
@@ -14,9 +13,10 @@ import { addDays } from '../../../../src/domain/time/calendar';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { quoteText } from '../../providers/shared/text';
-import type { GenerationBatch } from '../batch';
+import type { GenerationBatch } from './GenerationBatch';
 import { EMPTY_BATCH_RESULT, listDeliveredDates, type BatchResult } from '../shared/results';
 import { rejudgeDays, reviseDays } from './reviseDays';
+import type { WriteContext } from '../Dataset';
 
 /** Leaves out the intervals for which the stored version was kept. */
 function selectIncomingIntervals(
@@ -48,9 +48,8 @@ function listProblems(incoming: readonly ReportedInterval[]): string[] {
  */
 export async function writeGeneration(
   client: Queryable,
-  provider: ProviderId,
   { country, series }: GenerationBatch,
-  nowMs: number,
+  { provider, nowMs }: WriteContext,
 ): Promise<BatchResult> {
   const incoming = alignSeries(removeFuturePoints(series, nowMs));
   const [oldest, newest] = [incoming.at(0), incoming.at(-1)];

@@ -1,6 +1,6 @@
 import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPrice';
 import type { Queryable } from '../../database/pool';
-import type { HouseholdPriceBatch } from '../batch';
+import type { HouseholdPriceBatch } from './HouseholdPriceBatch';
 import { toLabelledResult, type BatchResult } from '../shared/results';
 import { listRevisedRows, trackRevisions, type Revised } from '../shared/revision';
 import { upsertRows } from '../shared/upsert';

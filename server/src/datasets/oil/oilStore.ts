@@ -1,7 +1,7 @@
 import type { OilStock } from '../../../../src/domain/reserves/OilStock';
 import { selectReportedOilStocks } from '../../../../src/domain/reserves/oilStocks';
 import type { Queryable } from '../../database/pool';
-import type { OilBatch } from '../batch';
+import type { OilBatch } from './OilBatch';
 import {
   toLabelledResult,
   toReadResult,

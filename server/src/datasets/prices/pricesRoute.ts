@@ -7,7 +7,7 @@ import { addDays } from '../../../../src/domain/time/calendar';
 import { DAY_MS, HOUR_MS } from '../../../../src/domain/time/durations';
 import { getMarketDate, type TimeSpan } from '../../../../src/domain/time/marketTime';
 import { createParameterProblem, HttpProblem } from '../../api/HttpProblem';
-import { getPricesTopic } from '../changes';
+import { getTopic } from '../changes';
 import { readPrices } from './readPrices';
 import { readNormallyOpenSources } from './zoneLicences';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
@@ -87,7 +87,7 @@ export const pricesRoute = defineDataRoute({
     if (zone === null) return EMPTY_QUERY;
     const includeRestricted = settings.RESTRICTED_PRICES === 'serve';
     return {
-      topics: [getPricesTopic(zone)],
+      topics: [getTopic('prices', zone)],
       expiry: query.to ? 'never' : 'market-day',
       feed: { dataset: 'prices', area: zone, date: getMarketDate(span.endMs - 1) },
       async read() {

@@ -15,10 +15,11 @@ import {
 } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { quoteText } from '../../providers/shared/text';
-import type { PriceBatch } from '../batch';
+import type { PriceBatch } from './PriceBatch';
 import { EMPTY_BATCH_RESULT, listDeliveredDates, type BatchResult } from '../shared/results';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';
 import { readNormallyOpenSources } from './zoneLicences';
+import type { WriteContext } from '../Dataset';
 
 const PRICES: Table<LicensedPrice & { zone: string }> = {
   name: 'prices',
@@ -123,9 +124,8 @@ async function hasLicenceChanged(
 
 export async function writePrices(
   client: Queryable,
-  provider: ProviderId,
   batch: PriceBatch,
-  nowMs: number,
+  { provider, nowMs }: WriteContext,
 ): Promise<BatchResult> {
   const { zone, licence, isOpen, points } = batch;
   const reported = points.flatMap((point): LicensedPrice[] => {

@@ -3,7 +3,7 @@ import { canBorderBeIdle } from '../../../../src/domain/places/powerBorders';
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { DAY_MS } from '../../../../src/domain/time/durations';
 import { groupByMarketDate } from '../../../../src/domain/time/intervals';
-import type { PowerFlowBatch } from '../../datasets/batch';
+import type { PowerFlowBatch } from '../../datasets/flows/FlowBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { findCountryCodeByName, parseCountryCode, resolveArea } from '../shared/areas';
@@ -95,7 +95,7 @@ function buildDirection(
     minutes,
     value: value === null ? null : shiftDecimal(Math.max(0, sign * value), 3),
   }));
-  return { kind: 'power-flows', fromArea, toArea, points };
+  return { dataset: 'flows', kind: 'power', fromArea, toArea, points };
 }
 
 /** A fetched response gives the borders that its country reports. A saved one gives all. */

@@ -1,6 +1,6 @@
 import type { EnergySource } from '../../../../src/domain/generation/GenerationSample';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
-import type { GenerationBatch } from '../../datasets/batch';
+import type { GenerationBatch } from '../../datasets/generation/GenerationBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';

@@ -1,4 +1,4 @@
-import type { PriceBatch } from '../../datasets/batch';
+import type { PriceBatch } from '../../datasets/prices/PriceBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -28,7 +28,7 @@ export function decodePrices(response: ProviderResponse, context: DecodeContext)
 
   const licence = chart.licence ?? 'Not stated';
   const batch: PriceBatch = {
-    kind: 'prices',
+    dataset: 'prices',
     zone,
     licence: sanitizeText(licence),
     isOpen: isOpenLicence(licence),

@@ -1,4 +1,4 @@
-import type { PowerFlowBatch } from '../../datasets/batch';
+import type { PowerFlowBatch } from '../../datasets/flows/FlowBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { createWrongAreaError, findCountryCodeOfArea } from '../shared/areas';
@@ -34,5 +34,5 @@ export function decodeFlows(response: ProviderResponse, context: DecodeContext):
   };
   return clearImpossiblePoints([flow], () => VALUE_RANGES.powerFlow, context)
     .filter(hasValues)
-    .map(({ points }) => ({ kind: 'power-flows', ...direction, points }));
+    .map(({ points }) => ({ dataset: 'flows', kind: 'power', ...direction, points }));
 }

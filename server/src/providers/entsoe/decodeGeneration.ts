@@ -3,7 +3,7 @@ import { sumZones } from '../../../../src/domain/generation/sumZones';
 import { getCountry } from '../../../../src/domain/places/countries';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
-import type { GenerationBatch } from '../../datasets/batch';
+import type { GenerationBatch } from '../../datasets/generation/GenerationBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { createWrongAreaError, parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';

@@ -1,4 +1,4 @@
-import type { PriceBatch } from '../../datasets/batch';
+import type { PriceBatch } from '../../datasets/prices/PriceBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -49,6 +49,6 @@ export function decodePrices(response: ProviderResponse, context: DecodeContext)
   const points = mergePoints(auctionSeries, context, selectAuctionStep);
   assertPossiblePoints(points, VALUE_RANGES.price, `the ${zone} price`);
 
-  const batch: PriceBatch = { kind: 'prices', zone, licence: LICENCE, isOpen: false, points };
+  const batch: PriceBatch = { dataset: 'prices', zone, licence: LICENCE, isOpen: false, points };
   return hasValues(batch) ? [batch] : [];
 }

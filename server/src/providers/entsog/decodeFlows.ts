@@ -1,7 +1,7 @@
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { HOUR_MS } from '../../../../src/domain/time/durations';
-import type { GasFlowBatch, GasFlowReading } from '../../datasets/batch';
+import type { GasFlowBatch, GasFlowReading } from '../../datasets/flows/FlowBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -67,5 +67,5 @@ export function decodeFlows(response: ProviderResponse, context: DecodeContext):
     (rowA, rowB) => (READING_RULES.getKey(rowA) < READING_RULES.getKey(rowB) ? -1 : 1),
   );
   warnAboutUnknownPoints(flowRows, context);
-  return rows.length > 0 ? [{ kind: 'gas-flows', rows }] : [];
+  return rows.length > 0 ? [{ dataset: 'flows', kind: 'gas', rows }] : [];
 }

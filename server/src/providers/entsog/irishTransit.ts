@@ -1,7 +1,7 @@
 // Moffat's meter includes the gas that leaves the pipeline at Twynholm for Northern Ireland.
 import { subtractDecimal } from '../../../../src/domain/shared/decimal';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
-import type { GasFlowReading } from '../../datasets/batch';
+import type { GasFlowReading } from '../../datasets/flows/FlowBatch';
 
 export const MOFFAT_ID = 'ITP-00495';
 

@@ -1,5 +1,8 @@
 import { findCountry } from '../../../../src/domain/places/countries';
-import type { GasConsumptionBatch, GasConsumptionReading } from '../../datasets/batch';
+import type {
+  GasConsumptionBatch,
+  GasConsumptionReading,
+} from '../../datasets/gas-consumption/GasConsumptionBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -35,6 +38,6 @@ export function decodeGasConsumption(
     }));
   const rows = normalizeRows(readings, READING_RULES, context);
   return rows.length > 0
-    ? [{ kind: 'gas-consumption', rows, revisedAtMs: dataset.revisedAtMs }]
+    ? [{ dataset: 'gas-consumption', rows, revisedAtMs: dataset.revisedAtMs }]
     : [];
 }

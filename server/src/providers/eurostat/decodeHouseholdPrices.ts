@@ -1,5 +1,5 @@
 import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPrice';
-import type { HouseholdPriceBatch } from '../../datasets/batch';
+import type { HouseholdPriceBatch } from '../../datasets/household-prices/HouseholdPriceBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -30,6 +30,6 @@ export function decodeHouseholdPrices(
     }));
   const rows = normalizeRows(prices, PRICE_RULES, context);
   return rows.length > 0
-    ? [{ kind: 'household-prices', rows, revisedAtMs: dataset.revisedAtMs }]
+    ? [{ dataset: 'household-prices', rows, revisedAtMs: dataset.revisedAtMs }]
     : [];
 }

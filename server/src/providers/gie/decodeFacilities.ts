@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../../../src/domain/places/Country';
 import type { Facility } from '../../../../src/domain/reserves/Facility';
-import type { FacilityBatch } from '../../datasets/batch';
+import type { FacilityBatch } from '../../datasets/facilities/FacilityBatch';
 import type { Revised } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
@@ -130,7 +130,7 @@ export function decodeFacilities(
   const facilities = currentRows.filter(isOpen).flatMap((row) => buildFacility(row, context) ?? []);
   return [
     {
-      kind: 'facilities',
+      dataset: 'facilities',
       rows: normalizeRows(facilities, FACILITY_RULES, context),
       closedIds: currentRows.filter(isClosed).map((row) => row.code),
       unreportedIds: currentRows.filter(isUnreported).map((row) => row.code),

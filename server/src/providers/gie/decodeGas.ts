@@ -1,6 +1,6 @@
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { EU_AREA } from '../../../../src/domain/places/areas';
-import type { GasStorageBatch, GasStorageReading } from '../../datasets/batch';
+import type { GasStorageBatch, GasStorageReading } from '../../datasets/gas/GasStorageBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -82,5 +82,5 @@ export function decodeGas(response: ProviderResponse, context: DecodeContext): G
     throw new ProviderError('transient', 'The response has no row for a country or for the EU');
   }
   const selected = context.target ? selectTarget(readings, context.target) : readings;
-  return [{ kind: 'gas-storage', rows: normalizeRows(selected, READING_RULES, context) }];
+  return [{ dataset: 'gas', rows: normalizeRows(selected, READING_RULES, context) }];
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FuelPrice } from '../../../../src/domain/fuel/FuelPrice';
-import type { FuelBatch } from '../../datasets/batch';
+import type { FuelBatch } from '../../datasets/fuel/FuelBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -61,5 +61,5 @@ export async function decodeFuel(
     throw new ProviderError('transient', 'The workbook has headers but no prices');
   }
   assertNoConflicts(prices);
-  return [{ kind: 'fuel', rows: normalizeRows(prices, PRICE_RULES, context) }];
+  return [{ dataset: 'fuel', rows: normalizeRows(prices, PRICE_RULES, context) }];
 }

@@ -1,5 +1,5 @@
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
-import type { GenerationBatch } from '../../datasets/batch';
+import type { GenerationBatch } from '../../datasets/generation/GenerationBatch';
 import type { DecodeContext } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { sanitizeText } from './text';
@@ -29,5 +29,5 @@ export function buildGenerationBatches(
     .map((series) => ({ ...series, name: sanitizeText(series.name) }));
   const series = [...knownSeries, ...unknownSeries];
   if (!series.some(hasValues)) return [];
-  return [{ kind: 'generation', country, series: series.map(removeNegativeOutput) }];
+  return [{ dataset: 'generation', country, series: series.map(removeNegativeOutput) }];
 }

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { getDataSourceName } from '../../../domain/sources/Provider';
-import { listCreditNames } from '../Sources/sourceCredits';
+import { getDataSourceName, listCreditNames } from '../../../domain/sources/Provider';
 import type { Attribution, Figure } from './Figure';
 import { getQualifierLabel } from './qualifiers';
 

@@ -1,5 +1,5 @@
 import { formatCsv } from '../../../domain/shared/csv';
-import { listCreditNames } from '../Sources/sourceCredits';
+import { listCreditNames } from '../../../domain/sources/Provider';
 import { APP_NAME } from './attribution';
 import type { Attribution, DataTable } from './Figure';
 import { formatCsvQualifiers } from './qualifiers';

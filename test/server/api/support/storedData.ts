@@ -28,7 +28,7 @@ function listQuarters(from: string, to: string, value: number) {
 
 export function createPrices(zone: string, date: string, eurPerMWh: number, isOpen = true): Batch {
   const licence = isOpen ? 'CC BY 4.0' : 'Private use only';
-  return { kind: 'prices', zone, licence, isOpen, points: listQuarters(date, date, eurPerMWh) };
+  return { dataset: 'prices', zone, licence, isOpen, points: listQuarters(date, date, eurPerMWh) };
 }
 
 /** 4,000 MW of wind and 6,000 MW of gas from `from` until 09:45 UTC today. */
@@ -36,7 +36,7 @@ export function createGeneration(country: string, from: string): Batch {
   const listPoints = (mw: number) =>
     listQuarters(from, TODAY, mw).filter(({ startMs }) => startMs < NOW_MS - 20 * MINUTE_MS);
   return {
-    kind: 'generation',
+    dataset: 'generation',
     country,
     series: [
       { name: 'Wind onshore', source: 'wind_onshore', isStorage: false, points: listPoints(4000) },
@@ -57,7 +57,7 @@ export function createGasStorage(area: string, fullPct: number, from = YESTERDAY
     estimated: false,
     yearlyUseTWh: 730,
   }));
-  return { kind: 'gas-storage', rows };
+  return { dataset: 'gas', rows };
 }
 
 export function createFacility(overrides: Partial<Facility> = {}): Facility {
@@ -98,7 +98,8 @@ export async function storeEveryDataset(pool: pg.Pool) {
   ]);
   await storeBatches(pool, 'entsoe', [
     {
-      kind: 'power-flows',
+      dataset: 'flows',
+      kind: 'power',
       fromArea: 'FR',
       toArea: 'DE',
       points: listQuarters(YESTERDAY, YESTERDAY, 2000),
@@ -106,7 +107,8 @@ export async function storeEveryDataset(pool: pg.Pool) {
   ]);
   await storeBatches(pool, 'entsog', [
     {
-      kind: 'gas-flows',
+      dataset: 'flows',
+      kind: 'gas',
       rows: [
         { pointId: 'point-1', fromArea: 'NO', toArea: 'DE', gasDay: YESTERDAY, gwhPerDay: 900 },
       ],
@@ -115,13 +117,13 @@ export async function storeEveryDataset(pool: pg.Pool) {
   await storeBatches(pool, 'gie', [
     createGasStorage('DE', 84.2, '2026-01-01'),
     createGasStorage('EU', 70),
-    { kind: 'facilities', rows: [createFacility()], closedIds: [] },
+    { dataset: 'facilities', rows: [createFacility()], closedIds: [] },
   ]);
   const period = '2025-12';
   await storeBatches(pool, 'eurostat', [
-    { kind: 'gas-consumption', rows: [{ area: 'DE', period: '2026-01', consumptionTWh: 93 }] },
+    { dataset: 'gas-consumption', rows: [{ area: 'DE', period: '2026-01', consumptionTWh: 93 }] },
     {
-      kind: 'coal',
+      dataset: 'coal',
       rows: (['hard', 'brown'] as const).flatMap((fuel) =>
         ['DE', 'PL'].map((country) => ({
           country,
@@ -133,7 +135,7 @@ export async function storeEveryDataset(pool: pg.Pool) {
       ),
     },
     {
-      kind: 'oil',
+      dataset: 'oil',
       rows: ['DE', 'PL'].map((country) => ({
         country,
         period,
@@ -145,7 +147,7 @@ export async function storeEveryDataset(pool: pg.Pool) {
   ]);
   await storeBatches(pool, 'oil-bulletin', [
     {
-      kind: 'fuel',
+      dataset: 'fuel',
       rows: [
         { country: 'DE', weekDate: '2026-03-09', petrolEurPerL: 1.8, dieselEurPerL: 1.7 },
         { country: 'DE', weekDate: '2026-03-16', petrolEurPerL: 1.9, dieselEurPerL: null },

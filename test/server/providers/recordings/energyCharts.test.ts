@@ -5,7 +5,7 @@ import {
   energyChartsPrices,
 } from '../../../../server/src/providers/energy-charts/endpoints';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
-import { createDecoder, listValues } from '../support/decode';
+import { createDecoder, createFlowDecoder, listValues } from '../support/decode';
 import {
   assertExtent,
   assertRounded,
@@ -18,7 +18,7 @@ import {
 
 const prices = createDecoder(energyChartsPrices, 'prices');
 const generation = createDecoder(energyChartsGeneration, 'generation');
-const flows = createDecoder(energyChartsFlows, 'power-flows');
+const flows = createFlowDecoder(energyChartsFlows, 'power');
 
 function getTarget({ request }: Recording) {
   return { target: /(?:bzn|country)=([\w-]+)/.exec(request)?.[1] };

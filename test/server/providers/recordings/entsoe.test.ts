@@ -5,7 +5,7 @@ import {
   entsoePrices,
 } from '../../../../server/src/providers/entsoe/endpoints';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
-import { createDecoder, listValues, matchError } from '../support/decode';
+import { createDecoder, createFlowDecoder, listValues, matchError } from '../support/decode';
 import {
   assertExtent,
   assertRounded,
@@ -18,7 +18,7 @@ import {
 
 const prices = createDecoder(entsoePrices, 'prices');
 const generation = createDecoder(entsoeGeneration, 'generation');
-const flows = createDecoder(entsoeFlows, 'power-flows');
+const flows = createFlowDecoder(entsoeFlows, 'power');
 
 function checkPoints(batch: { points: SeriesPoint[] }, expect: Recording['expect']) {
   assertExtent(batch.points, expect.pointsAfterExpanding, expect.first, expect.last);

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { entsogFlows } from '../../../../server/src/providers/entsog/endpoints';
 import { GAS_POINTS } from '../../../../src/domain/places/gasPoints';
-import { createDecoder, matchError } from '../support/decode';
+import { createFlowDecoder, matchError } from '../support/decode';
 import { assertRounded, describeRecordings, sumValues } from '../support/recordings';
 
-const { decodeAll } = createDecoder(entsogFlows, 'gas-flows');
+const { decodeAll } = createFlowDecoder(entsogFlows, 'gas');
 
 /** The index gives Moffat's gross flow. Ireland's import, by that figure, is without Twynholm's. */
 const IRISH_IMPORTS: Record<number, number> = { 258.186: 191.398, 99.5: 59.3975 };

@@ -9,7 +9,7 @@ import {
   type Recording,
 } from '../support/recordings';
 
-const gas = createDecoder(gieGas, 'gas-storage');
+const gas = createDecoder(gieGas, 'gas');
 const facilities = createDecoder(gieFacilities, 'facilities');
 
 async function checkFacility({ body, expect }: Recording) {

@@ -1,6 +1,6 @@
 // Runs as a child process with a heap limit. Prints one line for each job in its JSON argument.
 import { readFile } from 'node:fs/promises';
-import { SAMPLE_RESPONSES } from './sampleResponses';
+import { SAMPLE_RESPONSES } from '../cases/allCases';
 
 export interface DecodeJob {
   /** The provider and the dataset, separated by a space. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDataSourceName, type ProviderId } from '../../../../domain/sources/Provider';
-import { PROVIDER_CREDITS } from '../../../presenters/Sources/sourceCredits';
+import { formatProviderCredit } from '../../../presenters/Sources/sourceCredits';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
@@ -9,7 +9,6 @@ import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { getSourceStateLabel, SourceStateTag } from './SourceStateTag';
 import type { SourceState } from '../../../presenters/Sources/sourceState';
-import { translate } from '../../../i18n/translate';
 
 interface Props {
   providerId: ProviderId;
@@ -19,7 +18,7 @@ interface Props {
 
 export function ProviderRow({ providerId, state, onPress }: Props): ReactElement {
   const name = getDataSourceName(providerId);
-  const credit = translate(PROVIDER_CREDITS[providerId].credit);
+  const credit = formatProviderCredit(providerId);
   return (
     <Touchable
       label={`${name}, ${getSourceStateLabel(state)}. ${credit}`}

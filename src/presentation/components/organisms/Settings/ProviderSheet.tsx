@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { FeedStatus } from '../../../../domain/sources/FeedStatus';
-import { getDataSourceName, type ProviderId } from '../../../../domain/sources/Provider';
-import { translate } from '../../../i18n/translate';
-import { PROVIDER_CREDITS } from '../../../presenters/Sources/sourceCredits';
+import {
+  getDataSourceName,
+  PROVIDER_CREDITS,
+  type ProviderId,
+} from '../../../../domain/sources/Provider';
+import { formatProviderCredit } from '../../../presenters/Sources/sourceCredits';
 import { AppText } from '../../atoms/Common/AppText';
 import { ExternalLink } from '../../molecules/Common/ExternalLink';
 import { FeedPanel } from '../../molecules/Settings/FeedPanel';
@@ -20,10 +23,12 @@ interface Props {
 /** Each of a provider's feeds, and the link to its site. */
 export function ProviderSheet({ providerId, feeds, isLive, onClose }: Props): ReactElement {
   const provider = getDataSourceName(providerId);
-  const { credit, url } = PROVIDER_CREDITS[providerId];
+  const { url } = PROVIDER_CREDITS[providerId];
   return (
     <Sheet title={provider} onClose={onClose}>
-      {feeds.length === 0 && <AppText variant="paragraph">{translate(credit)}</AppText>}
+      {feeds.length === 0 && (
+        <AppText variant="paragraph">{formatProviderCredit(providerId)}</AppText>
+      )}
       {feeds.map((feed) => (
         <FeedPanel key={feed.dataset} feed={feed} isLive={isLive} />
       ))}

@@ -1,0 +1,29 @@
+import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
+import type { DataRoute } from '../api/DataRoute';
+import type { Queryable } from '../database/pool';
+import type { BatchResult } from './shared/results';
+
+export interface WriteContext {
+  provider: ProviderId;
+  nowMs: number;
+}
+
+/** All that the worker, the API and the commands know about one kind of data. */
+export interface Dataset<DatasetBatch extends { dataset: DatasetId }, Row = object> {
+  /**
+   * What a target of its feeds is. A route's 503 follows the one target of its `area`. /sources
+   * names overdue areas and borders, and reports documents only when all are overdue.
+   */
+  targetKind: 'area' | 'border' | 'document';
+  /** Divides the change topic and the write lock, such as by country. */
+  getPartition?(batch: DatasetBatch): string;
+  /** Runs before `write` and `preview`. Omitted where those apply a rule of their own. */
+  dropFutureData?(batch: DatasetBatch, nowMs: number): DatasetBatch;
+  /** `client` is in a transaction that holds the lock of the batch's topic. */
+  write(client: Queryable, batch: DatasetBatch, context: WriteContext): Promise<BatchResult>;
+  /** The batch's rows after the rules, with the API's field names and without a database. */
+  preview(batch: DatasetBatch, nowMs: number): Row[];
+  /** The instant, date or period of a row of `preview`. */
+  getRowTime(row: Row): string | null;
+  routes: readonly DataRoute[];
+}

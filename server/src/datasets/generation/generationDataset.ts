@@ -1,0 +1,27 @@
+import type { GenerationSample } from '../../../../src/domain/generation/GenerationSample';
+import { getCountry } from '../../../../src/domain/places/countries';
+import { removeFuturePoints } from '../../../../src/domain/generation/generationIntervals';
+import { toGenerationSamples } from '../../../../src/domain/generation/generationRollup';
+import { listAcceptedMixes } from '../../../../src/domain/generation/generationVerdict';
+import { judgeSeries } from '../../../../src/domain/generation/judgeGeneration';
+import type { Dataset } from '../Dataset';
+import type { GenerationBatch } from './GenerationBatch';
+import { generationRoute } from './generationRoute';
+import { writeGeneration } from './writeGeneration';
+
+function previewGeneration(
+  { country, series }: GenerationBatch,
+  nowMs: number,
+): GenerationSample[] {
+  const intervals = judgeSeries(removeFuturePoints(series, nowMs), getCountry(country));
+  return toGenerationSamples(country, listAcceptedMixes(intervals));
+}
+
+export const generationDataset: Dataset<GenerationBatch, GenerationSample> = {
+  targetKind: 'area',
+  getPartition: (batch) => batch.country,
+  write: writeGeneration,
+  preview: previewGeneration,
+  getRowTime: (row) => row.timestamp,
+  routes: [generationRoute],
+};
