@@ -33,7 +33,6 @@ describe('GIE facilities', () => {
       levelDate: '2026-09-14',
       pooled: false,
       estimated: false,
-      revisedAtMs: undefined,
     });
   });
 

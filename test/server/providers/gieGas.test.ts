@@ -45,7 +45,6 @@ describe('GIE gas storage', () => {
       withdrawalTWh: 0,
       estimated: false,
       yearlyUseTWh: 150.5,
-      revisedAtMs: undefined,
     });
   });
 

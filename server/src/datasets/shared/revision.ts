@@ -1,8 +1,13 @@
 import { toTimestamp, type Column, type Table } from './upsert';
 
 export interface Revised {
-  /** When the provider last changed the data. Undefined if it does not say. */
+  /** When the provider last changed the data. Absent if it does not say. */
   revisedAtMs?: number;
+}
+
+/** The field to spread into a row or batch. An unknown or invalid time gives none. */
+export function toRevision(revisedAtMs: number | undefined): Revised {
+  return Number.isFinite(revisedAtMs) ? { revisedAtMs } : {};
 }
 
 function getRevisionTime({ revisedAtMs }: Revised): string | null {

@@ -2,6 +2,7 @@ import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { HOUR_MS } from '../../../../src/domain/time/durations';
 import type { GasFlowBatch, GasFlowReading } from '../../datasets/flows/FlowBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -54,7 +55,7 @@ function buildReading(row: FlowRow): GasFlowReading | null {
     toArea: isEntry ? point.areaA : point.areaB,
     gasDay: row.periodFrom.slice(0, 10),
     gwhPerDay: shiftDecimal(row.value, -6),
-    revisedAtMs: Date.parse(row.lastUpdateDateTime ?? '') || undefined,
+    ...toRevision(Date.parse(row.lastUpdateDateTime ?? '')),
   };
 }
 

@@ -2,6 +2,7 @@
 import { subtractDecimal } from '../../../../src/domain/shared/decimal';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import type { GasFlowReading } from '../../datasets/flows/FlowBatch';
+import { toRevision } from '../../datasets/shared/revision';
 
 export const MOFFAT_ID = 'ITP-00495';
 
@@ -22,7 +23,7 @@ function listMoffatReadings(dayReadings: GasFlowReading[]): GasFlowReading[] {
   const irishImport = {
     ...gross,
     gwhPerDay: subtractDecimal(gross.gwhPerDay, transit.gwhPerDay)!,
-    revisedAtMs: lastRevised.revisedAtMs,
+    ...toRevision(lastRevised.revisedAtMs),
   };
   return [irishImport, ...dayReadings.filter(({ fromArea }) => fromArea === 'IE')];
 }

@@ -1,5 +1,6 @@
 import type { CoalReading } from '../../../../src/domain/reserves/coalStocks';
 import type { CoalBatch } from '../../datasets/coal/CoalBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -47,5 +48,5 @@ export function decodeCoal(response: ProviderResponse, context: DecodeContext): 
 
   const readings = buildReadings(selectObservations(dataset, COAL_QUERY, context));
   const rows = normalizeRows(readings, READING_RULES, context);
-  return rows.length > 0 ? [{ dataset: 'coal', rows, revisedAtMs: dataset.revisedAtMs }] : [];
+  return rows.length > 0 ? [{ dataset: 'coal', rows, ...toRevision(dataset.revisedAtMs) }] : [];
 }

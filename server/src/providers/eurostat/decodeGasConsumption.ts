@@ -3,6 +3,7 @@ import type {
   GasConsumptionBatch,
   GasConsumptionReading,
 } from '../../datasets/gas-consumption/GasConsumptionBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -38,6 +39,6 @@ export function decodeGasConsumption(
     }));
   const rows = normalizeRows(readings, READING_RULES, context);
   return rows.length > 0
-    ? [{ dataset: 'gas-consumption', rows, revisedAtMs: dataset.revisedAtMs }]
+    ? [{ dataset: 'gas-consumption', rows, ...toRevision(dataset.revisedAtMs) }]
     : [];
 }

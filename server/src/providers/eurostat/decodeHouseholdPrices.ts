@@ -1,5 +1,6 @@
 import type { HouseholdPrice } from '../../../../src/domain/prices/HouseholdPrice';
 import type { HouseholdPriceBatch } from '../../datasets/household-prices/HouseholdPriceBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { normalizeRows, type RowRules } from '../shared/values';
@@ -30,6 +31,6 @@ export function decodeHouseholdPrices(
     }));
   const rows = normalizeRows(prices, PRICE_RULES, context);
   return rows.length > 0
-    ? [{ dataset: 'household-prices', rows, revisedAtMs: dataset.revisedAtMs }]
+    ? [{ dataset: 'household-prices', rows, ...toRevision(dataset.revisedAtMs) }]
     : [];
 }

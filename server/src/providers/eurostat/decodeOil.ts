@@ -2,6 +2,7 @@ import BigNumber from 'bignumber.js';
 import type { OilStock } from '../../../../src/domain/reserves/OilStock';
 import { selectReportedOilStocks } from '../../../../src/domain/reserves/oilStocks';
 import type { OilBatch } from '../../datasets/oil/OilBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -94,5 +95,5 @@ export function decodeOil(response: ProviderResponse, context: DecodeContext): O
     ? buildEmergencyRows
     : buildStockRows;
   const rows = normalizeRows(buildRows(dataset, context), STOCK_RULES, context);
-  return rows.length > 0 ? [{ dataset: 'oil', rows, revisedAtMs: dataset.revisedAtMs }] : [];
+  return rows.length > 0 ? [{ dataset: 'oil', rows, ...toRevision(dataset.revisedAtMs) }] : [];
 }

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../../../../src/domain/places/Country';
 import type { Facility } from '../../../../src/domain/reserves/Facility';
 import type { FacilityBatch } from '../../datasets/facilities/FacilityBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { Revised } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
@@ -106,7 +107,7 @@ function buildFacility(row: FacilityRow, context: DecodeContext): (Facility & Re
     levelDate: row.gasInStorage === null ? null : row.gasDayStart,
     pooled: site?.pooled ?? POOL_NAME_PATTERN.test(name),
     estimated: row.status === 'E',
-    revisedAtMs: row.updatedAt,
+    ...toRevision(row.updatedAt),
   };
 }
 

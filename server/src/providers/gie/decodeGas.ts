@@ -1,6 +1,7 @@
 import { shiftDecimal } from '../../../../src/domain/shared/decimal';
 import { EU_AREA } from '../../../../src/domain/places/areas';
 import type { GasStorageBatch, GasStorageReading } from '../../datasets/gas/GasStorageBatch';
+import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
@@ -44,7 +45,7 @@ function buildReading(area: string, row: ReportRow): GasStorageReading {
     estimated: row.status === 'E',
     // An area with storage uses gas, so a yearly use of 0 stands for "unknown".
     yearlyUseTWh: measures?.consumption || null,
-    revisedAtMs: row.updatedAt,
+    ...toRevision(row.updatedAt),
   };
 }
 
