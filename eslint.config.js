@@ -74,9 +74,9 @@ module.exports = defineConfig([
             // Codes, keys, file extensions and icon names: one token that starts in lower case.
             '^[a-z/:.-][\\w/:.-]*$',
             // Range codes, URLs with their parameters, and SVG path commands.
-            '^\\d+[hdy]$',
+            '^\\d+[hdmy]$',
             '^(https://|&\\w+=)',
-            '^M[HVQZ\\d, ]+$',
+            '^M[HLVQZ\\d, ]+$',
             // Unit symbols, which every language shares.
             '^[^a-zA-Z]*(([kMGT]Wh?|[KM]B|CSV|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
           ],

@@ -11,7 +11,7 @@ import type { Qualifier } from '../shared/Qualifier';
 import { addDays, listDates } from '../time/calendar';
 
 export const MAX_OVERLAID_COUNTRIES = 4;
-export const OVERLAY_DAY_COUNT = 30;
+const OVERLAY_DAY_COUNT = 30;
 
 export type TrendMetric = Extract<RankingMetric, 'price' | 'renewableShareYesterday' | 'gasFill'>;
 

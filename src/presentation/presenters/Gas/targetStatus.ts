@@ -1,10 +1,11 @@
 import type { MessageDescriptor } from '@lingui/core';
-import { msg, t } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import type { TargetLevel, TargetNote, TargetStatus } from '../../../domain/gas/storageTarget';
 import type { CsvCell } from '../../../domain/shared/csv';
 import type { Formatter } from '../../i18n/Formatter';
-import { createDateFormatter } from '../../i18n/dateFormatter';
+import { createDateFormatter, type DateFormatter } from '../../i18n/dateFormatter';
 import { translate } from '../../i18n/translate';
+import { translateToEnglish } from '../../i18n/translateToEnglish';
 
 const LEVEL_LABELS: Record<TargetLevel, MessageDescriptor> = {
   'met-upper': msg({ message: 'Met 90%', comment: 'Gas storage has reached this target' }),
@@ -13,46 +14,36 @@ const LEVEL_LABELS: Record<TargetLevel, MessageDescriptor> = {
   'no-storage': msg({ message: 'No storage', comment: 'The country has no gas storage' }),
 };
 
-const CSV_LEVELS: Record<TargetLevel, string> = {
-  'met-upper': 'Met 90%',
-  'met-lower': 'Met 80%',
-  below: 'Below target',
-  'no-storage': 'No storage',
-};
-
-const CSV_NOTES: Record<TargetNote['kind'], string> = {
-  window: 'The 90% target is due between 1 Oct and 1 Dec.',
-  'duty-capped': 'Storage holds at least 35% of yearly use, where the duty is capped.',
-  reached: 'Reached 90% on',
-};
-
 export function getTargetLabel(level: TargetLevel): string {
   return translate(LEVEL_LABELS[level]);
 }
 
-export function formatTargetNote(note: TargetNote, formatter: Formatter): string {
+function getNoteMessage(note: TargetNote, { formatDate }: DateFormatter): MessageDescriptor {
   switch (note.kind) {
     case 'window':
-      return t`The 90% target is due between 1 Oct and 1 Dec.`;
+      return msg`The 90% target is due between 1 Oct and 1 Dec.`;
     case 'duty-capped':
-      return t({
+      return msg({
         message: 'Storage holds at least 35% of yearly use, where the duty is capped.',
         comment: 'The duty is the legal obligation to fill gas storage',
       });
     case 'reached': {
-      const date = formatter.formatDate(note.gasDay);
-      return t`Reached 90% on ${date}.`;
+      const date = formatDate(note.gasDay);
+      return msg`Reached 90% on ${date}.`;
     }
   }
 }
 
-function formatCsvNote(note: TargetNote): string {
-  if (note.kind !== 'reached') return CSV_NOTES[note.kind];
-  return `${CSV_NOTES.reached} ${createDateFormatter('en').formatDate(note.gasDay)}.`;
+export function formatTargetNote(note: TargetNote, formatter: Formatter): string {
+  return translate(getNoteMessage(note, formatter));
 }
 
 /** The `status` and `statusNote` cells, which are English in every language. */
 export function listStatusCells(status: TargetStatus | null): CsvCell[] {
   if (!status) return [null, null];
-  return [CSV_LEVELS[status.level], status.note && formatCsvNote(status.note)];
+  const noteMessage = status.note && getNoteMessage(status.note, createDateFormatter('en'));
+  return [
+    translateToEnglish(LEVEL_LABELS[status.level]),
+    noteMessage && translateToEnglish(noteMessage),
+  ];
 }

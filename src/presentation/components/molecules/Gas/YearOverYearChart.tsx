@@ -62,7 +62,14 @@ export const YearOverYearChart = memo(function YearOverYearChart({
       }))}
       bands={[
         ...toBands(getPastRangeName(comparison), chartColors.pastRange, pastRanges),
-        ...toBands('Past years replayed', chartColors.outlook, outlookRanges),
+        ...toBands(
+          t({
+            message: 'Past years replayed',
+            comment: "Legend: past years' changes applied to today's level",
+          }),
+          chartColors.outlook,
+          outlookRanges,
+        ),
       ]}
       formatValue={(fullPct) => formatFill(fullPct, formatter)}
       height={216}
