@@ -4,7 +4,7 @@ import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { startTestApi, type TestApi } from './support/testApi';
 
 const CLIENT_ADDRESS = '203.0.113.7';
-const CLIENT_HEADERS = { 'x-forwarded-for': CLIENT_ADDRESS };
+const REQUEST_OPTIONS = { headers: { 'x-forwarded-for': CLIENT_ADDRESS } };
 
 describe("the privacy policy's statements on logging", () => {
   let database: TestDatabase;
@@ -17,13 +17,13 @@ describe("the privacy policy's statements on logging", () => {
 
   it('a successful request is not logged', async () => {
     const oldLineCount = api.logLines.length;
-    assert.equal((await api.get('/sources', CLIENT_HEADERS)).status, 200);
+    assert.equal((await api.get('/sources', REQUEST_OPTIONS)).status, 200);
     assert.deepEqual(api.logLines.slice(oldLineCount), []);
   });
 
   it("a failed request is logged without the client's address", async () => {
-    await database.pool.query('DROP TABLE gas_storage CASCADE');
-    await api.get('/gas?area=EU', CLIENT_HEADERS);
+    await database.pool.query('DROP TABLE gas_storage_days CASCADE');
+    await api.get('/gas?area=EU', REQUEST_OPTIONS);
     const log = api.logLines.join('');
     assert.match(log, /Cannot read the data/);
     assert.ok(!log.includes(CLIENT_ADDRESS));
