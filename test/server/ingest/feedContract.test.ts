@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test, type TestContext } from 'node:test';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import { getFeedName } from '../../../server/src/ingest/Feed';
+import { listDatasets } from '../../../server/src/providers/endpoint';
 import { FEEDS } from '../../../server/src/registry';
 import type { Batch } from '../../../server/src/datasets/batch';
 import { addDays, listDates } from '../../../src/domain/time/calendar';
@@ -84,6 +85,15 @@ for (const feedName of FEEDS.map(getFeedName)) {
       assert.deepEqual(
         keySequences,
         keySequences.map((keys) => [...new Set(keys)].sort()),
+      );
+    });
+
+    test('decodes exactly the datasets that it declares', async (t) => {
+      const { batches } = await fetchOnce(t);
+
+      assert.deepEqual(
+        new Set(batches.map(({ dataset }) => dataset)),
+        new Set(listDatasets(selectFeed(feedName).endpoint)),
       );
     });
 
