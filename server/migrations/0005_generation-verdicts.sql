@@ -1,6 +1,6 @@
 -- Up Migration
 
--- What the next day's verdicts depend on. A day without it is judged after the migrations have run.
+-- What the next day's verdicts depend on. The worker judges a day without it in the background.
 ALTER TABLE generation_reports ADD COLUMN baseline jsonb;
 
 ALTER TABLE generation_mixes

@@ -1,14 +1,12 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
-import { judgePendingDays } from '../datasets/generation/judgePendingDays';
 import { runWithConnection } from './connection';
 
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
 
 /**
  * Applies the pending migrations in one transaction and returns their names. A concurrent call
- * waits for the first and then finds nothing to apply. The generation days that a migration left
- * unjudged are then judged, which SQL cannot do.
+ * waits for the first and then finds nothing to apply.
  */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const migrations = await runWithConnection(databaseUrl, (dbClient) =>
@@ -22,6 +20,5 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
       log: () => {},
     }),
   );
-  await runWithConnection(databaseUrl, judgePendingDays);
   return migrations.map((migration) => migration.name);
 }

@@ -26,4 +26,9 @@ export interface Dataset<DatasetBatch extends { dataset: DatasetId }, Row = obje
   /** The instant, date or period of a row of `preview`. */
   getRowTime(row: Row): string | null;
   routes: readonly DataRoute[];
+  /**
+   * Does a short part of the work on stored rows that a migration cannot do in SQL. A worker repeats
+   * it from its start, one transaction a step, until it returns false for "nothing was pending".
+   */
+  runBackgroundStep?(client: Queryable): Promise<boolean>;
 }

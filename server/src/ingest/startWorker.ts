@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Runner } from 'graphile-worker';
 import { FEEDS } from '../registry';
+import { runBackgroundWork } from './backgroundWork';
 import type { IngestContext } from './IngestContext';
 import { startJobRunner } from './jobRunner';
 import { rescheduleFailingTasks } from './taskStore';
@@ -70,18 +71,19 @@ async function superviseRunner(
 }
 
 /**
- * Keeps every configured feed current, and retries for as long as it cannot write. The database
- * must be migrated. Any number may run.
+ * Keeps every configured feed current, does the datasets' background work, and retries for as long
+ * as it cannot write. The database must be migrated. Any number may run.
  */
 export async function startWorker({ feeds = FEEDS, ...options }: WorkerOptions): Promise<Worker> {
   const context = { ...options, feeds };
   const stopController = new AbortController();
   const runner = await tryStartRunner(context, stopController.signal);
   const supervision = superviseRunner(runner, context, stopController.signal);
+  const backgroundWork = runBackgroundWork(context, stopController.signal);
   return {
     async stop() {
       stopController.abort();
-      await supervision;
+      await Promise.all([supervision, backgroundWork]);
     },
   };
 }

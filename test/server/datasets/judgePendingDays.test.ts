@@ -1,15 +1,27 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { afterEach, beforeEach, describe, it } from 'node:test';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { readGeneration } from '../../../server/src/datasets/generation/readGeneration';
-import { addDays } from '../../../src/domain/time/calendar';
+import { addDays, listDates } from '../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { getMarketDayStart } from '../../../src/domain/time/marketTime';
 import { createEmptyTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { repeatValue } from './batches';
+import { runInTransaction } from '../../../server/src/database/transaction';
+import { CHANGE_CHANNEL } from '../../../server/src/datasets/changes';
+import { judgePendingDays } from '../../../server/src/datasets/generation/judgePendingDays';
+import { rejudgeDays } from '../../../server/src/datasets/generation/reviseDays';
+import { runBackgroundWork } from '../../../server/src/ingest/backgroundWork';
+import { startWorker } from '../../../server/src/ingest/startWorker';
+import { createLogger } from '../../../server/src/logger';
+import { parseSettings } from '../../../server/src/settings';
+import { waitUntil } from '../api/support/waitUntil';
+import { IMMEDIATE_WORKER_PACING } from '../ingest/support/immediatePacing';
+import { readTableDigests } from '../ingest/support/tableDigests';
 
 const FIXTURE_PATH = path.join(__dirname, '../../fixtures/database-1.0.0.sql');
 
@@ -45,7 +57,22 @@ describe('generation that release 1.0.0 stored', () => {
     return rows.find((row) => Date.parse(row.timestamp) === getMarketDayStart(date))!;
   }
 
-  before(async () => {
+  async function listPendingDates(): Promise<string[]> {
+    const { rows } = await database.pool.query(
+      'SELECT DISTINCT market_date FROM generation_reports WHERE baseline IS NULL ORDER BY 1',
+    );
+    return rows.map((row) => row.market_date);
+  }
+
+  const createContext = () => ({
+    pool: database.pool,
+    pacing: IMMEDIATE_WORKER_PACING,
+    logger: createLogger({}, { level: 'error' }),
+  });
+  const runStep = () => runInTransaction(database.pool, judgePendingDays);
+  const runAllSteps = () => runBackgroundWork(createContext());
+
+  beforeEach(async () => {
     database = await createEmptyTestDatabase();
     await runWithConnection(database.url, (client) =>
       client.query(readFileSync(FIXTURE_PATH, 'utf8')),
@@ -63,18 +90,73 @@ describe('generation that release 1.0.0 stored', () => {
     await insertReleasedDay('IT', '2026-12-19', repeatValue(20_000, 96));
     await migrateDatabase(database.url);
   });
-  after(() => database.drop());
+  afterEach(() => database.drop());
+
+  it('is not judged by the migrations', async () => {
+    assert.deepEqual(await listPendingDates(), [
+      '2026-09-01',
+      '2026-11-10',
+      '2026-12-18',
+      '2026-12-19',
+    ]);
+  });
+
+  it('is judged by a running worker', async () => {
+    const worker = await startWorker({
+      ...createContext(),
+      settings: parseSettings({}),
+      clock: Date,
+      feeds: [],
+    });
+    await waitUntil(
+      'no day is pending',
+      async () => (await listPendingDates()).length === 0,
+    ).finally(worker.stop);
+    assert.equal((await readDay('NL', '2026-12-18')).mw, 12_325);
+  });
+
+  it('is judged newest first, across countries', async () => {
+    await runStep();
+    await runStep();
+    assert.deepEqual(await listPendingDates(), ['2026-09-01', '2026-11-10']);
+  });
+
+  it('is announced as changed', async () => {
+    await runWithConnection(database.url, async (listener) => {
+      await listener.query(`LISTEN ${CHANGE_CHANNEL}`);
+      const [[{ payload }]] = await Promise.all([once(listener, 'notification'), runStep()]);
+      assert.match(payload, /^generation:(NL|IT)$/);
+    });
+  });
+
+  it('gets the same verdicts as when judged oldest first', async () => {
+    // The drop spans the boundary between two steps, 2026-12-04.
+    for (const date of listDates({ from: '2026-10-28', to: '2026-12-31' })) {
+      const isDrop = date === '2026-12-03' || date === '2026-12-04';
+      await insertReleasedDay('FR', date, repeatValue(isDrop ? 4300 : 20_000, 96));
+    }
+    await runAllSteps();
+    const digests = await readTableDigests(database.pool);
+
+    await database.pool.query("UPDATE generation_reports SET baseline = NULL WHERE country = 'FR'");
+    await rejudgeDays(database.pool, { country: 'FR', provider: 'entsoe' }, '2026-10-28');
+
+    assert.deepEqual(digests, await readTableDigests(database.pool));
+  });
 
   it('loses its zero placeholders without a call to the provider', async () => {
+    await runAllSteps();
     const { mw, minutes } = await readDay('NL', '2026-12-18');
     assert.deepEqual({ mw, minutes }, { mw: 12_325, minutes: 57 * 15 });
   });
 
   it("gains the country table's mark", async () => {
+    await runAllSteps();
     assert.equal((await readDay('NL', '2026-09-01')).incompleteReason, 'unreported-source');
   });
 
   it('gains the mark of a partial total', async () => {
+    await runAllSteps();
     assert.equal((await readDay('IT', '2026-12-18')).incompleteReason, 'sudden-drop');
   });
 });

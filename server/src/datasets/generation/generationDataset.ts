@@ -7,6 +7,7 @@ import { judgeSeries } from '../../../../src/domain/generation/judgeGeneration';
 import type { Dataset } from '../Dataset';
 import type { GenerationBatch } from './GenerationBatch';
 import { generationRoute } from './generationRoute';
+import { judgePendingDays } from './judgePendingDays';
 import { writeGeneration } from './writeGeneration';
 
 function previewGeneration(
@@ -24,4 +25,5 @@ export const generationDataset: Dataset<GenerationBatch, GenerationSample> = {
   preview: previewGeneration,
   getRowTime: (row) => row.timestamp,
   routes: [generationRoute],
+  runBackgroundStep: judgePendingDays,
 };
