@@ -1,7 +1,4 @@
 import type { Endpoint } from '../../../../server/src/providers/endpoint';
-import * as energyCharts from '../../../../server/src/providers/energy-charts/endpoints';
-import * as entsoe from '../../../../server/src/providers/entsoe/endpoints';
-import * as eurostat from '../../../../server/src/providers/eurostat/endpoints';
 import { toBuffer } from './decode';
 
 export interface SampleResponse {
