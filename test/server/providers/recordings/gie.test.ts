@@ -35,8 +35,8 @@ async function checkFacility({ body, expect }: Recording) {
 async function checkStorage({ body, expect }: Recording) {
   const { rows } = await gas.decodeOne(body);
   const listedRows: Recording['expect'][] = expect.values ?? [
-    expect.firstInResponse,
-    expect.lastInResponse,
+    expect.firstInReply,
+    expect.lastInReply,
   ];
   const areaRows = listedRows.filter((row) => row.code !== 'ne');
   assert.equal(rows.length, expect.rows - (listedRows.length - areaRows.length));
