@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { Tariff } from '../../../domain/preferences/Preferences';
 import { tariffInputSchema, type TariffInputError } from '../../../domain/planning/tariff';
 import { usePreference } from '../Preferences/usePreference';
@@ -8,6 +7,7 @@ import type { ZodError } from 'zod';
 import { countDecimals } from '../../../domain/shared/decimal';
 import { formatTariffError } from '../../presenters/Prices/tariffErrors';
 import { useFormatter } from '../App/useFormatter';
+import { announceText } from '../../announcements';
 
 export type TariffField = keyof Tariff;
 
@@ -61,9 +61,7 @@ export function useTariffForm(countryCode: string): TariffForm {
     const messages = { feesCtPerKWh: formatError(fees.error), vatPct: formatError(vat.error) };
     const reason = (messages.feesCtPerKWh ?? messages.vatPct)!;
     setErrors(messages);
-    AccessibilityInfo.announceForAccessibility(
-      t({ message: `Not saved. ${reason}`, comment: '{reason} is a whole sentence' }),
-    );
+    announceText(t({ message: `Not saved. ${reason}`, comment: '{reason} is a whole sentence' }));
     return false;
   }
 
