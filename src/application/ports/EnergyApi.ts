@@ -3,6 +3,8 @@ import type { Facility, FacilityKind } from '../../domain/reserves/Facility';
 import type { FeedStatus } from '../../domain/sources/FeedStatus';
 import type { Flow, FlowKind } from '../../domain/flows/Flow';
 import type { FuelPrice } from '../../domain/fuel/FuelPrice';
+import type { GasImport, GasImportStep } from '../../domain/gas/GasImport';
+import type { LngDay } from '../../domain/gas/LngDay';
 import type { GasStorageDay } from '../../domain/gas/GasStorageDay';
 import type { GenerationRange, GenerationSample } from '../../domain/generation/GenerationSample';
 import type { OilStock } from '../../domain/reserves/OilStock';
@@ -43,7 +45,13 @@ export interface EnergyApi {
     range: GenerationRange;
   }): Promise<ApiResponse<GenerationSample>>;
   getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiResponse<GasStorageDay>>;
-  getFlows(parameters: { kind: FlowKind; date?: string }): Promise<ApiResponse<Flow>>;
+  getGasImports(
+    parameters: { step?: GasImportStep } & Partial<DateRange>,
+  ): Promise<ApiResponse<GasImport>>;
+  getLng(parameters: { area: string } & Partial<DateRange>): Promise<ApiResponse<LngDay>>;
+  getFlows(
+    parameters: { kind: FlowKind; country?: string; date?: string } & Partial<DateRange>,
+  ): Promise<ApiResponse<Flow>>;
   getFacilities(parameters: { kind: FacilityKind }): Promise<ApiResponse<Facility>>;
   getCoal(parameters: { country?: string }): Promise<ApiResponse<CoalStock>>;
   getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;

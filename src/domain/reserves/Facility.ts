@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, measureSchema } from '../shared/fields';
 
-export const facilityKindSchema = z.enum(['gas_storage', 'oil_terminal']);
+export const facilityKindSchema = z.enum(['gas_storage', 'oil_terminal', 'lng_terminal']);
 
 /** `level` is in `capacityUnit`, like `capacity`. */
 export const facilitySchema = z.object({
@@ -18,6 +18,8 @@ export const facilitySchema = z.object({
   levelDate: dateSchema.nullable(),
   pooled: z.boolean().optional(),
   estimated: z.boolean().optional(),
+  /** What an LNG terminal sent into the grid on `levelDate`. */
+  sendOutTWh: measureSchema.optional(),
 });
 
 export type FacilityKind = z.infer<typeof facilityKindSchema>;

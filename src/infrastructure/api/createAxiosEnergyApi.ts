@@ -57,6 +57,8 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
     getPrices: (parameters) => getRows('/prices', parameters),
     getGeneration: (parameters) => getRows('/generation', parameters),
     getGas: (parameters) => getRows('/gas', parameters),
+    getGasImports: (parameters) => getRows('/gas-imports', parameters),
+    getLng: (parameters) => getRows('/lng', parameters),
     getFlows: (parameters) => getRows('/flows', parameters),
     getFacilities: (parameters) => getRows('/facilities', parameters),
     getCoal: (parameters) => getRows('/coal', parameters),

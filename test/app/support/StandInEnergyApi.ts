@@ -24,6 +24,8 @@ const DEFAULT_HANDLERS: Handlers = {
     buildGeneration(country, { solar: 1000, wind_onshore: 3000, gas: 6000 }),
   getGas: ({ area }) => buildGasDays(area, area === 'EU' ? { fullPct: 64.3 } : {}),
   getFuel: ({ country }) => buildFuelPrices(country),
+  getGasImports: () => [],
+  getLng: () => [],
   getFlows: () => [],
   getFacilities: () => [],
   getCoal: () => [],
@@ -40,6 +42,8 @@ export class StandInEnergyApi implements EnergyApi {
   getPrices = this.createMethod('getPrices');
   getGeneration = this.createMethod('getGeneration');
   getGas = this.createMethod('getGas');
+  getGasImports = this.createMethod('getGasImports');
+  getLng = this.createMethod('getLng');
   getFlows = this.createMethod('getFlows');
   getFacilities = this.createMethod('getFacilities');
   getCoal = this.createMethod('getCoal');
