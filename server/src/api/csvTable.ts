@@ -4,13 +4,15 @@ import { formatCsv, type CsvCell } from '../../../src/domain/shared/csv';
 type FieldPath = string[];
 
 function listFieldPaths(schema: z.ZodObject): FieldPath[] {
-  return Object.entries(schema.shape).flatMap(([name, field]) =>
-    field instanceof z.ZodObject ? listFieldPaths(field).map((path) => [name, ...path]) : [[name]],
-  );
+  return Object.entries(schema.shape).flatMap(([name, field]) => {
+    const required = field instanceof z.ZodOptional ? field.unwrap() : field;
+    if (!(required instanceof z.ZodObject)) return [[name]];
+    return listFieldPaths(required).map((path) => [name, ...path]);
+  });
 }
 
 function readCell(row: object, path: FieldPath): CsvCell {
-  const value = path.reduce<unknown>((parent, name) => Reflect.get(parent as object, name), row);
+  const value = path.reduce<unknown>((parent, name) => Reflect.get(parent ?? {}, name), row);
   if (!Array.isArray(value)) return (value ?? null) as CsvCell;
   return typeof value[0] === 'object' ? JSON.stringify(value) : value.join(' ');
 }

@@ -6,11 +6,18 @@ import type { FuelPrice } from '../../domain/fuel/FuelPrice';
 import type { GasImport, GasImportStep } from '../../domain/gas/GasImport';
 import type { LngDay } from '../../domain/gas/LngDay';
 import type { GasStorageDay } from '../../domain/gas/GasStorageDay';
-import type { GenerationRange, GenerationSample } from '../../domain/generation/GenerationSample';
+import type {
+  GenerationRange,
+  GenerationSample,
+  GenerationStep,
+} from '../../domain/generation/GenerationSample';
 import type { OilStock } from '../../domain/reserves/OilStock';
 import type { OverviewRow } from '../../domain/ranking/OverviewRow';
 import type { PricePoint } from '../../domain/prices/PricePoint';
 import type { DateRange } from '../../domain/time/calendar';
+import type { CarbonSample } from '../../domain/generation/CarbonSample';
+import type { ForecastSample } from '../../domain/generation/ForecastSample';
+import type { LoadSample } from '../../domain/generation/LoadSample';
 
 export interface ApiResponse<Row> {
   rows: Row[];
@@ -24,6 +31,13 @@ interface PriceParameters extends DateRange {
   country: string;
   zone: string;
   step?: 'day';
+}
+
+/** Takes either `range`, or `from` with a `step` that defaults to `hour`. `to` defaults to now. */
+export interface GenerationParameters extends Partial<DateRange> {
+  country: string;
+  range?: GenerationRange;
+  step?: GenerationStep;
 }
 
 /** The request never reached the server. An error status is an ordinary error. */
@@ -40,10 +54,10 @@ export interface EnergyApi {
   /** Resolves if the server can be reached. It reads no data. */
   checkHealth(): Promise<void>;
   getPrices(parameters: PriceParameters): Promise<ApiResponse<PricePoint>>;
-  getGeneration(parameters: {
-    country: string;
-    range: GenerationRange;
-  }): Promise<ApiResponse<GenerationSample>>;
+  getGeneration(parameters: GenerationParameters): Promise<ApiResponse<GenerationSample>>;
+  getLoad(parameters: GenerationParameters): Promise<ApiResponse<LoadSample>>;
+  getCarbon(parameters: GenerationParameters): Promise<ApiResponse<CarbonSample>>;
+  getForecast(parameters: { country: string }): Promise<ApiResponse<ForecastSample>>;
   getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiResponse<GasStorageDay>>;
   getGasImports(
     parameters: { step?: GasImportStep } & Partial<DateRange>,
@@ -56,6 +70,10 @@ export interface EnergyApi {
   getCoal(parameters: { country?: string }): Promise<ApiResponse<CoalStock>>;
   getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;
   getFuel(parameters: { country: string; from?: string }): Promise<ApiResponse<FuelPrice>>;
-  getOverview(parameters: { area: 'EU' | 'all' }): Promise<ApiResponse<OverviewRow>>;
+  /** Takes either `area`, or `country` with codes separated by commas. */
+  getOverview(parameters: {
+    area?: 'EU' | 'all';
+    country?: string;
+  }): Promise<ApiResponse<OverviewRow>>;
   getSources(): Promise<ApiResponse<FeedStatus>>;
 }

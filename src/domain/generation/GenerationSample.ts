@@ -47,7 +47,10 @@ export const generationSampleSchema = z.object({
 
 export const GENERATION_RANGES = ['24h', '7d', '30d', '1y'] as const;
 
+export const GENERATION_STEPS = ['hour', 'day', 'month'] as const;
+
 export type EnergySource = (typeof ENERGY_SOURCES)[number];
 export type IncompleteReason = (typeof INCOMPLETE_REASONS)[number];
 export type GenerationRange = (typeof GENERATION_RANGES)[number];
+export type GenerationStep = (typeof GENERATION_STEPS)[number];
 export type GenerationSample = z.infer<typeof generationSampleSchema>;

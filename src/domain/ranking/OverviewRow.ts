@@ -19,6 +19,11 @@ const dailyFigureSchema = z.object({
   estimate: z.boolean(),
   // A reason that this release does not know still keeps the figure out of the ranking.
   reason: unrankedReasonSchema.nullable().catch('no-data'),
+  change: z
+    .number()
+    .optional()
+    .describe('`value` minus that of `previousPeriod`. Absent if the two cannot be compared'),
+  previousPeriod: z.string().optional().describe('The period before. Present with `change`'),
 });
 
 // A figure has these only where it has a value.
@@ -37,6 +42,11 @@ const detailedFigureSchema = dailyFigureSchema.extend({
 });
 
 const priceFigureSchema = dailyFigureSchema.extend({ ...SOURCE_FIELDS, ...COVERAGE_FIELDS });
+
+const carbonFigureSchema = dailyFigureSchema.extend({
+  ...SOURCE_FIELDS,
+  otherPct: z.number().optional().describe('The share of generation that is left out as `other`'),
+});
 
 export const overviewRowSchema = z.object({
   country: z.string(),
@@ -70,8 +80,17 @@ export const overviewRowSchema = z.object({
     .array(priceFigureSchema.extend({ zone: z.string() }))
     .optional()
     .describe('As price, for every bidding zone of the country, the default first'),
+  carbon: carbonFigureSchema
+    .extend({ period: instantSchema.nullable() })
+    .optional()
+    .describe('Estimated carbon intensity of generation in g/kWh, in the hour of renewableShare'),
+  carbonYesterday: carbonFigureSchema
+    .extend(COVERAGE_FIELDS)
+    .optional()
+    .describe('As carbon, on the day of renewableShareYesterday'),
 });
 
 export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;
-export type OverviewFigure = z.infer<typeof detailedFigureSchema>;
+export type OverviewFigure = z.infer<typeof detailedFigureSchema> &
+  z.infer<typeof carbonFigureSchema>;
 export type OverviewRow = z.infer<typeof overviewRowSchema>;

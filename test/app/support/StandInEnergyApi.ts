@@ -26,6 +26,9 @@ const DEFAULT_HANDLERS: Handlers = {
   getFuel: ({ country }) => buildFuelPrices(country),
   getGasImports: () => [],
   getLng: () => [],
+  getLoad: () => [],
+  getCarbon: () => [],
+  getForecast: () => [],
   getFlows: () => [],
   getFacilities: () => [],
   getCoal: () => [],
@@ -41,6 +44,9 @@ export class StandInEnergyApi implements EnergyApi {
 
   getPrices = this.createMethod('getPrices');
   getGeneration = this.createMethod('getGeneration');
+  getLoad = this.createMethod('getLoad');
+  getCarbon = this.createMethod('getCarbon');
+  getForecast = this.createMethod('getForecast');
   getGas = this.createMethod('getGas');
   getGasImports = this.createMethod('getGasImports');
   getLng = this.createMethod('getLng');
