@@ -18,6 +18,7 @@ import type { DateRange } from '../../domain/time/calendar';
 import type { CarbonSample } from '../../domain/generation/CarbonSample';
 import type { ForecastSample } from '../../domain/generation/ForecastSample';
 import type { LoadSample } from '../../domain/generation/LoadSample';
+import type { ExchangeRate } from '../../domain/money/ExchangeRate';
 
 export interface ApiResponse<Row> {
   rows: Row[];
@@ -30,7 +31,7 @@ export interface ApiResponse<Row> {
 interface PriceParameters extends DateRange {
   country: string;
   zone: string;
-  step?: 'day';
+  step?: 'day' | 'month';
 }
 
 /** Takes either `range`, or `from` with a `step` that defaults to `hour`. `to` defaults to now. */
@@ -71,6 +72,8 @@ export interface EnergyApi {
   getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;
   getFuel(parameters: { country: string; from?: string }): Promise<ApiResponse<FuelPrice>>;
   /** Takes either `area`, or `country` with codes separated by commas. */
+  /** The newest 90 days. */
+  getRates(parameters: { currency?: string }): Promise<ApiResponse<ExchangeRate>>;
   getOverview(parameters: {
     area?: 'EU' | 'all';
     country?: string;

@@ -67,6 +67,7 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
     getCoal: (parameters) => getRows('/coal', parameters),
     getOil: (parameters) => getRows('/oil', parameters),
     getFuel: (parameters) => getRows('/fuel', parameters),
+    getRates: (parameters) => getRows('/rates', parameters),
     getOverview: (parameters) => getRows('/overview', parameters),
     getSources: () => getRows('/sources'),
   };

@@ -33,6 +33,7 @@ const DEFAULT_HANDLERS: Handlers = {
   getFacilities: () => [],
   getCoal: () => [],
   getOil: () => [],
+  getRates: () => [],
   getOverview: () => [],
   getSources: () => [],
 };
@@ -55,6 +56,7 @@ export class StandInEnergyApi implements EnergyApi {
   getCoal = this.createMethod('getCoal');
   getOil = this.createMethod('getOil');
   getFuel = this.createMethod('getFuel');
+  getRates = this.createMethod('getRates');
   getOverview = this.createMethod('getOverview');
   getSources = this.createMethod('getSources');
 
