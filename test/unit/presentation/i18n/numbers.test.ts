@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { formatCsv } from '../../../../src/domain/shared/csv';
-import {
+import { createTestFormatter, formatter } from '../../../support/englishFormatter';
+
+const {
   formatChange,
   formatNumber,
   formatPercent,
+  formatPriceWithUnit,
   formatQuantity,
   formatSigned,
   formatTWh,
-} from '../../../../src/domain/format/numbers';
-import { formatPriceWithUnit } from '../../../../src/domain/format/prices';
+} = formatter;
 
 test.each([
   [1.005, '1.01'],
@@ -55,6 +57,19 @@ test('a percentage label is on the same side of each threshold as its value', ()
     }),
     { seed: 1, numRuns: 500, examples: [[49.96], [49.95], [50]] },
   );
+});
+
+test.each([
+  ['de-DE', '47.979,5', '61,8\u00a0%'],
+  ['fr-FR', '47\u202f979,5', '61,8\u00a0%'],
+])('separators and the percent sign follow %s', (locale, ...expected) => {
+  const localFormatter = createTestFormatter({ locale });
+  const percent = localFormatter.formatPercent(61.8).replace('\u202f', '\u00a0');
+  expect([localFormatter.formatNumber(47979.45, 1), percent]).toEqual(expected);
+});
+
+test('Swiss German keeps the decimal point', () => {
+  expect(createTestFormatter({ locale: 'de-CH' }).formatNumber(1.801, 3)).toBe('1.801');
 });
 
 test('CSV escapes formulas, keeps negative numbers and leaves missing values empty', () => {
