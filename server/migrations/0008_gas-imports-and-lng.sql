@@ -1,3 +1,5 @@
+-- Up Migration
+
 CREATE TABLE gas_import_flows (
   gas_day date NOT NULL,
   point_id text NOT NULL,
