@@ -1,4 +1,5 @@
 import type { DatasetId, ProviderId } from '../../../src/domain/sources/Provider';
+import type { DateRange } from '../../../src/domain/time/calendar';
 import type { DataRoute } from '../api/DataRoute';
 import type { Queryable } from '../database/pool';
 import type { BatchResult } from './shared/results';
@@ -6,6 +7,15 @@ import type { BatchResult } from './shared/results';
 export interface WriteContext {
   provider: ProviderId;
   nowMs: number;
+}
+
+export interface Compaction {
+  provider: ProviderId;
+  target: string;
+  /** Old days that a call has requested, or that have just become old. */
+  range: DateRange;
+  /** The newest day that is old enough to lose its intervals. */
+  lastDate: string;
 }
 
 /** All that the worker, the API and the commands know about one kind of data. */
@@ -26,6 +36,8 @@ export interface Dataset<DatasetBatch extends { dataset: DatasetId }, Row = obje
   /** The instant, date or period of a row of `preview`. */
   getRowTime(row: Row): string | null;
   routes: readonly DataRoute[];
+  /** Reduces old days to their daily means, in the transaction of the worker's write. */
+  compactDays?(client: Queryable, compaction: Compaction): Promise<void>;
   /**
    * Does a short part of the work on stored rows that a migration cannot do in SQL. A worker repeats
    * it from its start, one transaction a step, until it returns false for "nothing was pending".

@@ -111,19 +111,27 @@ export function rollUpDays(intervals: readonly MixInterval[]): MixInterval[] {
   );
 }
 
+/** The API's fields for the interval's incomplete time. Each is absent where it does not apply. */
+export function getIncompleteFields(
+  interval: MixInterval,
+): Pick<GenerationSample, 'incomplete' | 'incompleteReason' | 'incompleteMinutes'> {
+  const { incompleteReason } = interval;
+  const incompleteMinutes = getIncompleteMinutes(interval);
+  return {
+    ...(incompleteReason && { incomplete: true, incompleteReason }),
+    ...(incompleteMinutes > 0 && { incompleteMinutes }),
+  };
+}
+
 /** One sample per interval and reported source. */
 export function toGenerationSamples(
   country: string,
   intervals: readonly MixInterval[],
 ): GenerationSample[] {
   return intervals.flatMap((interval) => {
-    const { startMs, minutes, mix, incompleteReason } = interval;
+    const { startMs, minutes, mix } = interval;
     const timestamp = new Date(startMs).toISOString();
-    const incompleteMinutes = getIncompleteMinutes(interval);
-    const flags = {
-      ...(incompleteReason && { incomplete: true, incompleteReason }),
-      ...(incompleteMinutes > 0 && { incompleteMinutes }),
-    };
+    const flags = getIncompleteFields(interval);
     return ENERGY_SOURCES.flatMap((source) => {
       const mw = mix[source];
       return mw === undefined ? [] : { country, timestamp, source, mw, minutes, ...flags };
