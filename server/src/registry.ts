@@ -11,6 +11,7 @@ import { generationDataset } from './datasets/generation/generationDataset';
 import { householdPricesDataset } from './datasets/household-prices/householdPricesDataset';
 import { oilDataset } from './datasets/oil/oilDataset';
 import { pricesDataset } from './datasets/prices/pricesDataset';
+import { ratesDataset } from './datasets/rates/ratesDataset';
 import type { Feed } from './ingest/Feed';
 import {
   energyChartsFlowsFeed,
@@ -33,6 +34,12 @@ import { gieFacilitiesFeed, gieGasFeed } from './providers/gie/feeds';
 import { GIE_ADDRESSES } from './providers/gie/provider';
 import { oilBulletinFuelFeed } from './providers/oil-bulletin/feeds';
 import { OIL_BULLETIN_ADDRESSES } from './providers/oil-bulletin/provider';
+import { ECB_ADDRESSES } from './providers/ecb/provider';
+import { ecbRatesFeed } from './providers/ecb/ratesFeed';
+import { energinetPricesFeed } from './providers/energinet/pricesFeed';
+import { ENERGINET_ADDRESSES } from './providers/energinet/provider';
+import { omiePricesFeed } from './providers/omie/pricesFeed';
+import { OMIE_ADDRESSES } from './providers/omie/provider';
 
 interface Provider {
   /** The name and default of each address setting. */
@@ -52,6 +59,7 @@ export const DATASETS = {
   oil: oilDataset,
   'household-prices': householdPricesDataset,
   fuel: fuelDataset,
+  rates: ratesDataset,
 } satisfies { [Id in DatasetId]: Dataset<{ dataset: Id }> };
 
 export const PROVIDERS = {
@@ -75,6 +83,9 @@ export const PROVIDERS = {
     ],
   },
   'oil-bulletin': { addresses: OIL_BULLETIN_ADDRESSES, feeds: [oilBulletinFuelFeed] },
+  omie: { addresses: OMIE_ADDRESSES, feeds: [omiePricesFeed] },
+  energinet: { addresses: ENERGINET_ADDRESSES, feeds: [energinetPricesFeed] },
+  ecb: { addresses: ECB_ADDRESSES, feeds: [ecbRatesFeed] },
 } satisfies Record<ProviderId, Provider>;
 
 /** The names of the address settings of the providers `Id`. */

@@ -15,14 +15,16 @@ export interface Feed {
   cadence: Cadence;
   /** Decides when /sources reports a target as overdue. */
   freshness: Freshness;
+  /** Set if the provider covers only some targets. One that has never had data is then no problem. */
+  hasOptionalTargets?: boolean;
   /** The newest day that the provider can have. */
   getLastDay(nowMs: number): string;
   /** The days that a current call asks for. */
   currentDays: number;
   /** The days that the provider may still revise, which are read once a day. Defaults to `currentDays`. */
   revisionDays?: number;
-  /** The days to backfill, and the most that one call asks for. */
-  history?: { days: number; chunkDays: number };
+  /** The days to backfill, the most that one call asks for, and the provider's first day if known. */
+  history?: { days: number; chunkDays: number; startDate?: string };
   /** A function receives the time of the last download, for a provider whose citation has it. */
   credit: string | ((downloadedMs: number) => string);
   licence: string;

@@ -1,9 +1,12 @@
-import { addDays, type DateRange } from '../../../src/domain/time/calendar';
+import { addDays, countDaysBetween, type DateRange } from '../../../src/domain/time/calendar';
 import { clipRanges, groupIntoChunks, mergeRanges, subtractRanges } from './coverage';
 import { getRecentRange, getRevisionWindow } from './Feed';
-import { isHealthy, type TargetState } from './FeedTask';
-import { getRetryTime } from './gaps';
+import { isHealthy, type Call, type TargetState } from './FeedTask';
+import { getRetryTime, type Gap } from './gaps';
 import { isDataOverdue } from './overdue';
+
+/** An older gap is retried only after all history has been requested once. */
+const URGENT_GAP_DAYS = 31;
 
 /**
  * The days that the target's next current call asks for. The first call of a day reads the revision
@@ -26,8 +29,9 @@ export function listMissingHistory(state: TargetState, nowMs: number): DateRange
   const { feed, current, history } = state;
   if (!feed.history) return [];
   const provisionalRanges = [...current.provisionalRanges, ...history.provisionalRanges];
+  const range = getRecentRange(feed, feed.history.days, nowMs);
   return subtractRanges(
-    [getRecentRange(feed, feed.history.days, nowMs)],
+    clipRanges([range], { ...range, from: feed.history.startDate ?? range.from }),
     [
       getRecentRange(feed, feed.currentDays, nowMs),
       ...clipRanges(provisionalRanges, getRevisionWindow(feed, nowMs)),
@@ -48,6 +52,32 @@ function getProbeStart({ feed, current, history }: TargetState, nowMs: number): 
     [current, history].flatMap((task) => [...task.coveredRanges, ...task.provisionalRanges]),
   );
   return addDays(oldestRange.from, -(feed.history?.chunkDays ?? 0));
+}
+
+/** Whether a backfill call asks only for days before the oldest one that is final. */
+export function isBeforeDeliveredHistory({ kind, range, state }: Call): boolean {
+  const [oldestRange] = mergeRanges([
+    ...state.current.coveredRanges,
+    ...state.history.coveredRanges,
+  ]);
+  return kind === 'history' && oldestRange !== undefined && range.to < oldestRange.from;
+}
+
+/** The gaps in which some days can be why the provider refuses the others. */
+function listRefusedGaps(gaps: Gap[]): Gap[] {
+  const failingGaps = gaps.filter(
+    ({ problem, attemptCount }) => problem !== null && attemptCount > 1,
+  );
+  // Only the newest rejected gap can hold the provider's first day.
+  const rejectedGaps = gaps
+    .filter((gap) => gap.isRejected)
+    .sort((a, b) => a.to.localeCompare(b.to));
+  return [...failingGaps, ...rejectedGaps.slice(-1)];
+}
+
+function halveRange(range: DateRange): DateRange[] {
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  return groupIntoChunks([range], Math.ceil(dayCount / 2));
 }
 
 /** The target's gaps whose retry is not due yet. */
@@ -71,11 +101,19 @@ export function listDeferredRanges(
  * current calls succeed, and as of the last one, since the next one can cover days too.
  */
 export function listHistoryRanges(state: TargetState, nowMs: number): DateRange[] {
-  const { feed, current } = state;
+  const { feed, current, history } = state;
   if (!feed.history || !isHealthy(current)) return [];
-  const dueRanges = subtractRanges(
-    listMissingHistory(state, current.succeededMs),
-    listDeferredRanges(state, nowMs),
-  );
-  return groupIntoChunks(dueRanges, feed.history.chunkDays);
+  const missingRanges = listMissingHistory(state, current.succeededMs);
+  const isFirstPass = subtractRanges(missingRanges, history.gaps).length > 0;
+  const urgentRange = getRecentRange(feed, URGENT_GAP_DAYS, nowMs);
+  const dueRanges = subtractRanges(missingRanges, [
+    ...listDeferredRanges(state, nowMs),
+    ...history.gaps.filter((gap) => isFirstPass && gap.to < urgentRange.from),
+  ]);
+
+  const refusedRanges = listRefusedGaps(history.gaps).flatMap((gap) => clipRanges(dueRanges, gap));
+  return [
+    ...refusedRanges.flatMap(halveRange),
+    ...groupIntoChunks(subtractRanges(dueRanges, refusedRanges), feed.history.chunkDays),
+  ].sort((a, b) => b.to.localeCompare(a.to));
 }

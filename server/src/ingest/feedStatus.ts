@@ -11,7 +11,7 @@ import { readDatasetStates, type DatasetState } from './datasetStates';
 import { isConfigured, type Feed } from './Feed';
 import { describeFeedProblem } from './feedProblems';
 import { FEEDS } from '../registry';
-import { findLatest, type TargetState } from './FeedTask';
+import { findLatest, getNewestMs, type TargetState } from './FeedTask';
 import { isCallOverdue, isDataOverdue } from './overdue';
 
 function formatInstant(instantMs: number | null): string | null {
@@ -24,9 +24,27 @@ function getCurrentState(state: TargetState, nowMs: number): FeedState {
   return current.succeededMs === null ? 'loading' : 'ok';
 }
 
-function listOverdueAreas({ dataset, states }: DatasetState, overdueTargets: string[]): string[] {
-  if (getDataset(dataset).targetKind !== 'document') return overdueTargets;
+function listTargetAreas({ endpoint }: Feed, target: string): readonly string[] {
+  return endpoint.areas ?? [target];
+}
+
+function listOverdueAreas(
+  { feed, dataset, states }: DatasetState,
+  overdueTargets: string[],
+): string[] {
+  if (getDataset(dataset).targetKind !== 'document') {
+    return overdueTargets.flatMap((target) => listTargetAreas(feed, target));
+  }
   return overdueTargets.length === states.length ? [ALL_AREAS] : [];
+}
+
+/** Leaves out the optional targets that have answered and never had data, unless that is all of them. */
+function selectExpectedStates({ feed, states }: DatasetState): TargetState[] {
+  if (!feed.hasOptionalTargets) return states;
+  const expectedStates = states.filter(
+    (state) => getNewestMs(state) !== null || state.current.succeededMs === null,
+  );
+  return expectedStates.length > 0 ? expectedStates : states;
 }
 
 function assessFeed(
@@ -34,7 +52,8 @@ function assessFeed(
   settings: Settings,
   nowMs: number,
 ): Pick<FeedStatus, 'state' | 'problem' | 'overdueAreas'> {
-  const { feed, states } = datasetState;
+  const { feed } = datasetState;
+  const states = selectExpectedStates(datasetState);
   if (!isConfigured(feed, settings)) {
     return {
       state: 'not-configured',
@@ -125,7 +144,9 @@ export async function readAvailability(
     .filter((datasetState) => datasetState.dataset === dataset)
     .map(({ feed, states }) => ({
       feed,
-      states: states.filter((state) => target === undefined || state.target === target),
+      states: states.filter(
+        (state) => target === undefined || listTargetAreas(feed, state.target).includes(target),
+      ),
     }))
     .filter(({ states }) => states.length > 0);
   if (candidates.length === 0) return 'ok';

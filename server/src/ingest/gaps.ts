@@ -15,6 +15,8 @@ export interface Attempt extends DateRange {
   isDuringOutage: boolean;
   /** Why the call failed. Null if the provider answered. */
   problem: string | null;
+  /** Whether the provider rejected the range, which lay before every day that it had delivered. */
+  isRejected?: boolean;
 }
 
 /** Missing days, with the last attempt to get them. */

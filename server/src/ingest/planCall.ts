@@ -1,7 +1,7 @@
 // Decides, without I/O, which call a rate bucket makes next.
 import { getCurrentRange, listHistoryRanges } from './callRanges';
 import { hasBeenClaimed, isLeased, type Call, type TargetState, type TaskKind } from './FeedTask';
-import { getTargetRank } from './targetRank';
+import { getTargetRank, isBackfilledFirst } from './targetRank';
 
 const CURRENT_CALLS_PER_HISTORY_CALL = 3;
 
@@ -26,7 +26,12 @@ function planCurrentCall(states: TargetState[], nowMs: number): Call | undefined
 }
 
 function planHistoryCall(states: TargetState[], nowMs: number): Call | undefined {
-  for (const state of listDueStates(states, 'history', nowMs)) {
+  const isFirst = ({ target, history }: TargetState): boolean =>
+    isBackfilledFirst(target) && history.failureCount === 0;
+  const dueStates = listDueStates(states, 'history', nowMs).sort(
+    (a, b) => Number(isFirst(b)) - Number(isFirst(a)),
+  );
+  for (const state of dueStates) {
     const [range] = listHistoryRanges(state, nowMs);
     if (range) return { state, kind: 'history', range };
   }

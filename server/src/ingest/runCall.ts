@@ -9,7 +9,8 @@ import { getBatchTopic, selectBatches, type Batch } from '../datasets/batch';
 import { lockTopics } from '../datasets/changes';
 import { writeBatches } from '../datasets/writeBatches';
 import { pauseBucket } from './bucketStore';
-import { listHistoryRanges } from './callRanges';
+import { isBeforeDeliveredHistory, listHistoryRanges } from './callRanges';
+import { compactOldDays } from './compactOldDays';
 import { saveSecondaryResult } from './datasetStates';
 import { getFeedName } from './Feed';
 import type { Call } from './FeedTask';
@@ -18,7 +19,15 @@ import { fetchResponse, type HttpResponse } from './fetchResponse';
 import type { IngestContext } from './IngestContext';
 import { getPauseMs } from './retryAfter';
 import { saveTask } from './taskStore';
-import { applyFailure, applySuccess, type CallResult } from './taskTransitions';
+import {
+  applyFailure,
+  applyStartOfHistory,
+  applySuccess,
+  type CallResult,
+} from './taskTransitions';
+
+/** How a provider can answer for days before its start of history. */
+const REJECTION_STATUSES = [400, 404, 422];
 
 /** Commits a response's rows together with its task's new state. */
 async function recordSuccess(context: IngestContext, call: Call, batches: Batch[]): Promise<void> {
@@ -44,6 +53,7 @@ async function recordSuccess(context: IngestContext, call: Call, batches: Batch[
     for (const dataset of endpoint.secondaryDatasets ?? []) {
       await saveSecondaryResult(client, call, dataset, await writeDataset(client, dataset), nowMs);
     }
+    await compactOldDays(client, call, nowMs);
     return { rowCount: result.rowCount, task: nextTask };
   });
 
@@ -74,6 +84,13 @@ async function recordFailure(
   const { pool, clock, pacing, logger } = context;
   const { bucket } = call.state.feed;
   const nowMs = clock.now();
+  const isRejection =
+    error.kind !== 'rate-limited' && response && REJECTION_STATUSES.includes(response.status);
+  if (isRejection && isBeforeDeliveredHistory(call)) {
+    logger.info({ status: response.status }, 'The range is probably before the start of history');
+    await saveTask(pool, call, applyStartOfHistory(call, nowMs));
+    return;
+  }
   logger.warn({ problem: error.message, status: response?.status }, 'Feed call failed');
 
   const pauseMs = getPauseMs(bucket, error, response, nowMs);
@@ -104,7 +121,7 @@ export async function runCall(
   }
 
   try {
-    await recordSuccess(context, call, await fetchBatches(context, call, sendRequest));
+    await recordSuccess(context, call, await fetchBatches(context, call, sendRequest, signal));
   } catch (error) {
     const refusal =
       responses.find(({ retryAfter }) => retryAfter) ??

@@ -18,3 +18,10 @@ const RANKS = new Map([...DASHBOARD_TARGETS].map((target, index) => [target, ind
 export function getTargetRank(target: string): number {
   return RANKS.get(target) ?? RANKS.size;
 }
+
+/** What the app shows first: Germany, and the EU's gas storage. */
+const FIRST_HISTORY_TARGETS = new Set([EU_AREA, 'DE', getCountry('DE').biddingZone]);
+
+export function isBackfilledFirst(target: string): boolean {
+  return FIRST_HISTORY_TARGETS.has(target);
+}

@@ -77,12 +77,18 @@ function extendCoverage(
 }
 
 /** Records the days of a backfill call that `history`, its task's new state, still lacks. */
-function updateGaps({ state, range }: Call, history: FeedTask, nowMs: number): FeedTask {
+function updateGaps(
+  { state, range }: Call,
+  history: FeedTask,
+  nowMs: number,
+  isRejected = false,
+): FeedTask {
   const attempt = {
     ...range,
     attemptedMs: nowMs,
     isDuringOutage: isDuringOutage(state, nowMs),
     problem: history.failureCount > 0 ? history.problem : null,
+    ...(isRejected && { isRejected }),
   };
   // The same reference time as in planning, so that no planned day is left without a gap.
   const missingRanges = listMissingHistory(
@@ -116,6 +122,13 @@ export function applySuccess(call: Call, result: CallResult, nowMs: number): Fee
   if (rowCount > 0) return { ...coveredTask, dueMs };
   const delayMs = getBackoffMs(FIRST_EMPTY_DELAY_MS, coveredTask.emptyCount, MAX_EMPTY_DELAY_MS);
   return { ...coveredTask, dueMs: Math.max(dueMs, nowMs + delayMs) };
+}
+
+/** Records a backfill call that was rejected for days before the provider's history, as no failure. */
+export function applyStartOfHistory(call: Call, nowMs: number): FeedTask {
+  const result = { batches: [], rowCount: 0, newestMs: null, deliveredDates: [], problem: null };
+  const history = { ...applyResult(call.state.history, result, nowMs), dueMs: nowMs };
+  return updateGaps(call, history, nowMs, true);
 }
 
 /** A permanent failure is retried too, since the fault can be the provider's and be repaired. */

@@ -17,8 +17,9 @@ import { addDays } from '../../../src/domain/time/calendar';
 import { DAY_MS, floorInstant, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import type { Queryable } from '../database/pool';
-import { readMixes, type StoredMix } from '../datasets/generation/generationMixes';
-import { chooseGenerationProviders } from '../datasets/generation/readGeneration';
+import { GENERATION_MIXES, type StoredMix } from '../datasets/generation/generationMixes';
+import { chooseRangeProviders } from '../datasets/rollups/readRange';
+import { readRollups } from '../datasets/rollups/RollupTable';
 import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 /** The mix that a state's figure is taken from. */
@@ -41,12 +42,15 @@ async function readRankingHours(
   countryCodes: readonly string[],
   nowMs: number,
 ): Promise<ChosenMix[]> {
-  const providers = await chooseGenerationProviders(database, countryCodes, '24h', nowMs);
+  const providers = await chooseRangeProviders(database, GENERATION_MIXES, countryCodes, {
+    range: '24h',
+    toMs: nowMs,
+  });
   const selections = providers.map((choice) => {
     const endMs = floorInstant(choice.reportedUntilMs, HOUR_MS);
     return { ...choice, startMs: endMs - DAY_MS, endMs };
   });
-  const wholeHours = (await readMixes(database, 'hour', selections))
+  const wholeHours = (await readRollups(database, GENERATION_MIXES, 'hour', selections))
     .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
     .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
   const candidateHours = selectCandidateHours(wholeHours);
@@ -71,9 +75,12 @@ async function readYesterday(
   const yesterday = addDays(getMarketDate(nowMs), -1);
   const span = getMarketDaySpan(yesterday);
   const requiredMinutes = getRequiredMinutes(yesterday);
-  const providers = await chooseGenerationProviders(database, countryCodes, '7d', nowMs);
+  const providers = await chooseRangeProviders(database, GENERATION_MIXES, countryCodes, {
+    range: '7d',
+    toMs: nowMs,
+  });
   const selections = providers.map((choice) => ({ ...choice, ...span }));
-  return (await readMixes(database, 'day', selections)).map((day) => ({
+  return (await readRollups(database, GENERATION_MIXES, 'day', selections)).map((day) => ({
     ...day,
     period: yesterday,
     reason: day.minutes < requiredMinutes ? 'partial' : null,

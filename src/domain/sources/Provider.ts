@@ -5,6 +5,9 @@ export const PROVIDER_IDS = [
   'entsog',
   'eurostat',
   'oil-bulletin',
+  'omie',
+  'energinet',
+  'ecb',
 ] as const;
 
 export type ProviderId = (typeof PROVIDER_IDS)[number];
@@ -19,7 +22,8 @@ export type DatasetId =
   | 'coal'
   | 'oil'
   | 'household-prices'
-  | 'fuel';
+  | 'fuel'
+  | 'rates';
 
 /** An entry of the `Data-Source` header: a provider, or the bundled table of oil ports. */
 export type DataSourceId = ProviderId | 'nga-wpi';
@@ -55,6 +59,13 @@ export const PROVIDER_CREDITS = {
     citation: 'European Commission, Weekly Oil Bulletin',
     url: 'https://energy.ec.europa.eu/data-and-analysis/weekly-oil-bulletin_en',
   },
+  omie: { name: 'OMIE (omie.es)', citation: 'OMIE (omie.es)', url: 'https://www.omie.es/' },
+  energinet: {
+    name: 'Energinet (www.energidataservice.dk)',
+    citation: 'Energinet (www.energidataservice.dk)',
+    url: 'https://www.energidataservice.dk/',
+  },
+  ecb: { name: 'ECB', citation: 'European Central Bank', url: 'https://www.ecb.europa.eu/' },
 } as const satisfies Record<ProviderId, ProviderCredit>;
 
 const CREDITS_BY_ID = new Map<string, Pick<ProviderCredit, 'name' | 'origins'>>([

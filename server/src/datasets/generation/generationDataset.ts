@@ -4,7 +4,9 @@ import { removeFuturePoints } from '../../../../src/domain/generation/generation
 import { toGenerationSamples } from '../../../../src/domain/generation/generationRollup';
 import { listAcceptedMixes } from '../../../../src/domain/generation/generationVerdict';
 import { judgeSeries } from '../../../../src/domain/generation/judgeGeneration';
+import { carbonRoute } from '../carbon/carbonRoute';
 import type { Dataset } from '../Dataset';
+import { compactGeneration } from './compactedDays';
 import type { GenerationBatch } from './GenerationBatch';
 import { generationRoute } from './generationRoute';
 import { judgePendingDays } from './judgePendingDays';
@@ -24,6 +26,7 @@ export const generationDataset: Dataset<GenerationBatch, GenerationSample> = {
   write: writeGeneration,
   preview: previewGeneration,
   getRowTime: (row) => row.timestamp,
-  routes: [generationRoute],
+  routes: [generationRoute, carbonRoute],
+  compactDays: compactGeneration,
   runBackgroundStep: judgePendingDays,
 };

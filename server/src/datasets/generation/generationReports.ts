@@ -1,4 +1,3 @@
-import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import type { SeriesDescriptor } from '../../../../src/domain/generation/generationIntervals';
 import type {
   Baseline,
@@ -9,11 +8,7 @@ import type { JudgedDay } from '../../../../src/domain/generation/judgeGeneratio
 import type { DateRange } from '../../../../src/domain/time/calendar';
 import type { Queryable } from '../../database/pool';
 import { upsertRows, type Table } from '../shared/upsert';
-
-export interface GenerationKey {
-  country: string;
-  provider: ProviderId;
-}
+import type { SeriesKey } from '../rollups/RollupTable';
 
 export interface StoredDay extends Omit<JudgedDay, 'baseline'> {
   /** Null until the day is judged. */
@@ -33,7 +28,7 @@ interface DayReport {
   }[];
 }
 
-const GENERATION_REPORTS: Table<GenerationKey & JudgedDay> = {
+const GENERATION_REPORTS: Table<SeriesKey & JudgedDay> = {
   name: 'generation_reports',
   keyColumns: [
     ['country', 'text', (row) => row.country],
@@ -82,12 +77,12 @@ function listReportIntervals(report: DayReport): JudgedInterval[] {
 
 export async function readStoredDays(
   client: Queryable,
-  { country, provider }: GenerationKey,
+  { country, provider }: SeriesKey,
   { from, to }: DateRange,
 ): Promise<StoredDay[]> {
   const { rows } = await client.query<Omit<StoredDay, 'intervals'> & { report: DayReport }>(
     `SELECT to_char(market_date, 'YYYY-MM-DD') AS date, report, baseline FROM generation_reports
-     WHERE country = $1 AND provider = $2 AND market_date BETWEEN $3 AND $4
+     WHERE country = $1 AND provider = $2 AND market_date BETWEEN $3 AND $4 AND report IS NOT NULL
      ORDER BY market_date`,
     [country, provider, from, to],
   );
@@ -97,7 +92,7 @@ export async function readStoredDays(
 /** The baseline at the end of the newest stored day before `date`. */
 export async function readBaselineBefore(
   client: Queryable,
-  { country, provider }: GenerationKey,
+  { country, provider }: SeriesKey,
   date: string,
 ): Promise<Baseline | undefined> {
   const { rows } = await client.query<Pick<StoredDay, 'baseline'>>(
@@ -109,15 +104,15 @@ export async function readBaselineBefore(
   return rows[0]?.baseline ?? undefined;
 }
 
-/** The oldest stored day on or after `date`. */
+/** The oldest day with stored intervals on or after `date`. */
 export async function findNextReportDate(
   client: Queryable,
-  { country, provider }: GenerationKey,
+  { country, provider }: SeriesKey,
   date: string,
 ): Promise<string | null> {
   const { rows } = await client.query<{ date: string | null }>(
     `SELECT to_char(min(market_date), 'YYYY-MM-DD') AS date FROM generation_reports
-     WHERE country = $1 AND provider = $2 AND market_date >= $3`,
+     WHERE country = $1 AND provider = $2 AND market_date >= $3 AND report IS NOT NULL`,
     [country, provider, date],
   );
   return rows[0]!.date;
@@ -125,7 +120,7 @@ export async function findNextReportDate(
 
 export async function saveReports(
   client: Queryable,
-  key: GenerationKey,
+  key: SeriesKey,
   days: readonly JudgedDay[],
 ): Promise<void> {
   await upsertRows(

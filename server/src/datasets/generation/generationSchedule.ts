@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
 import { pollEvery } from '../../ingest/cadence';
 import { expectWithin } from '../../ingest/overdue';
-import { YEAR_DAYS } from '../../ingest/scheduleDays';
+import { POWER_HISTORY_DAYS } from '../../ingest/scheduleDays';
 
 export const GENERATION_SCHEDULE = {
   cadence: pollEvery(30 * MINUTE_MS),
@@ -10,5 +10,5 @@ export const GENERATION_SCHEDULE = {
   getLastDay: getMarketDate,
   currentDays: 3,
   revisionDays: 7,
-  history: { days: YEAR_DAYS + 1, chunkDays: 61 },
+  history: { days: POWER_HISTORY_DAYS, chunkDays: 61 },
 };

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/pool';
 import { getTopic, lockTopics, notifyTopic } from '../changes';
-import type { GenerationKey } from './generationReports';
+import type { SeriesKey } from '../rollups/RollupTable';
 import { rejudgeDays } from './reviseDays';
 
 const STEP_DAYS = 28;
@@ -10,10 +10,10 @@ const SELECT_NEXT_STEP = `
   SELECT country, provider, to_char(min(market_date), 'YYYY-MM-DD') AS "firstDate"
   FROM (
     SELECT country, provider, market_date AS newest_date FROM generation_reports
-    WHERE baseline IS NULL ORDER BY market_date DESC LIMIT 1
+    WHERE baseline IS NULL AND report IS NOT NULL ORDER BY market_date DESC LIMIT 1
   ) AS newest
   JOIN generation_reports USING (country, provider)
-  WHERE baseline IS NULL AND market_date > newest_date - $1::integer
+  WHERE baseline IS NULL AND report IS NOT NULL AND market_date > newest_date - $1::integer
   GROUP BY country, provider`;
 
 /**
@@ -22,7 +22,7 @@ const SELECT_NEXT_STEP = `
  * was pending.
  */
 export async function judgePendingDays(client: Queryable): Promise<boolean> {
-  const { rows } = await client.query<GenerationKey & { firstDate: string }>(SELECT_NEXT_STEP, [
+  const { rows } = await client.query<SeriesKey & { firstDate: string }>(SELECT_NEXT_STEP, [
     STEP_DAYS,
   ]);
   if (!rows[0]) return false;

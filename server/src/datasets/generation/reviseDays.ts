@@ -5,14 +5,16 @@ import { judgeDays, type JudgedDay } from '../../../../src/domain/generation/jud
 import { getCountry } from '../../../../src/domain/places/countries';
 import { addDays, type DateRange } from '../../../../src/domain/time/calendar';
 import type { Queryable } from '../../database/pool';
-import { replaceMixes } from './generationMixes';
+import type { SeriesKey } from '../rollups/RollupTable';
+import { replaceDays } from '../rollups/writeRollups';
+import { findThinnerDays } from './compactedDays';
+import { GENERATION_MIXES } from './generationMixes';
 import {
   findNextReportDate,
   readBaselineBefore,
   readStoredDays,
   saveReports,
   serializeReport,
-  type GenerationKey,
   type StoredDay,
 } from './generationReports';
 
@@ -34,25 +36,33 @@ function hasSameReport(day: JudgedDay, stored: StoredDay | undefined): boolean {
 /** Applies `incoming` to the stored days of `range`, judges them, and saves those that differ. */
 export async function reviseDays(
   client: Queryable,
-  key: GenerationKey,
+  key: SeriesKey,
   range: DateRange,
   incoming: readonly ReportedInterval[] = [],
 ): Promise<Revision> {
   const storedDays = await readStoredDays(client, key, range);
-  const days = judgeDays(incoming, {
+  const judgedDays = judgeDays(incoming, {
     country: getCountry(key.country),
     stored: storedDays.flatMap((day) => day.intervals),
     baseline: await readBaselineBefore(client, key, range.from),
   });
 
   const storedByDate = new Map(storedDays.map((day) => [day.date, day]));
+  const thinnerDays = await findThinnerDays(
+    client,
+    key,
+    judgedDays.filter(({ date }) => !storedByDate.has(date)),
+  );
+  const days = judgedDays.filter((day) => !thinnerDays.includes(day));
+
   const hasNewBaseline = ({ date, baseline }: JudgedDay): boolean =>
     !isDeepStrictEqual(baseline, storedByDate.get(date)?.baseline);
   const changedDays = days.filter((day) => !hasSameReport(day, storedByDate.get(day.date)));
 
   await saveReports(client, key, [...new Set([...changedDays, ...days.filter(hasNewBaseline)])]);
-  await replaceMixes(
+  await replaceDays(
     client,
+    GENERATION_MIXES,
     key,
     changedDays.map((day) => day.date),
     changedDays.flatMap((day) => listAcceptedMixes(day.intervals)),
@@ -70,7 +80,7 @@ export async function reviseDays(
  */
 export async function rejudgeDays(
   client: Queryable,
-  key: GenerationKey,
+  key: SeriesKey,
   firstDate: string,
 ): Promise<boolean> {
   let hasChanged = false;

@@ -1,10 +1,12 @@
 import type { EnergySource } from '../../../../src/domain/generation/GenerationSample';
 import type { GenerationSeries } from '../../../../src/domain/shared/Series';
 import type { GenerationBatch } from '../../datasets/generation/GenerationBatch';
+import type { LoadBatch } from '../../datasets/load/LoadBatch';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { parseCountryCode, resolveArea } from '../shared/areas';
 import { buildGenerationBatches } from '../shared/generation';
 import { normalizeLabel, quoteText } from '../shared/text';
+import { decodeLoad } from './decodeLoad';
 import { readChart, readPoints } from './readChart';
 
 const SOURCES_BY_SERIES_NAME = new Map<string, EnergySource>([
@@ -54,7 +56,7 @@ const KNOWN_NAMES_BY_LABEL = new Map(
 export function decodeGeneration(
   response: ProviderResponse,
   context: DecodeContext,
-): GenerationBatch[] {
+): (GenerationBatch | LoadBatch)[] {
   const chart = readChart(response, 'public_power', context);
   if (!chart) return [];
 
@@ -73,5 +75,8 @@ export function decodeGeneration(
     const points = readPoints(chart, column, 'MW');
     series.push({ name, source, isStorage: STORAGE_SERIES_NAMES.has(name), points });
   }
-  return buildGenerationBatches(country, series, context);
+  return [
+    ...buildGenerationBatches(country, series, context),
+    ...decodeLoad(chart, country, context),
+  ];
 }

@@ -9,6 +9,7 @@ import { FLOW_REPORTERS } from './borderReporters';
 import { decodeFlows } from './decodeFlows';
 import { decodeGeneration } from './decodeGeneration';
 import { decodePrices } from './decodePrices';
+import { V1_OPEN_ZONES } from './openZones';
 import type { ChartName } from './schemas';
 
 function formatInstant(instantMs: number): string {
@@ -24,11 +25,13 @@ export function buildChartRequest(
   areaQuery: Record<string, string>,
   range: DateRange,
   settings: Settings,
+  apiVersion: 1 | 2 = 2,
 ): ProviderRequest {
   const start = formatInstant(getMarketDayStart(range.from));
   const end = formatInstant(getMarketDayStart(addDays(range.to, 1)) - MINUTE_MS);
   const query = { ...areaQuery, start, end };
-  return { url: buildUrl(settings.ENERGY_CHARTS_URL, `/v2/${chartName}`, query) };
+  const path = apiVersion === 1 ? `/${chartName}` : `/v2/${chartName}`;
+  return { url: buildUrl(settings.ENERGY_CHARTS_URL, path, query) };
 }
 
 export const energyChartsPrices: Endpoint = {
@@ -37,12 +40,18 @@ export const energyChartsPrices: Endpoint = {
   targets: ZONE_CODES,
   buildRequest: (zone, range, settings) =>
     buildChartRequest('price', { bzn: zone }, range, settings),
+  needsFallback: (batches) => batches.some((batch) => batch.dataset === 'prices' && !batch.isOpen),
+  buildFallbackRequests: (zone, range, settings) =>
+    V1_OPEN_ZONES.includes(zone)
+      ? [buildChartRequest('price', { bzn: zone }, range, settings, 1)]
+      : [],
   decodeResponse: decodePrices,
 };
 
 export const energyChartsGeneration: Endpoint = {
   provider: 'energy-charts',
   dataset: 'generation',
+  secondaryDatasets: ['load'],
   targets: GENERATION_COUNTRY_CODES,
   buildRequest: (country, range, settings) =>
     buildChartRequest('public_power', { country: country.toLowerCase() }, range, settings),

@@ -4,7 +4,7 @@ import { instantSchema, measureSchema } from '../../../../src/domain/shared/fiel
 import { SECOND_MS } from '../../../../src/domain/time/durations';
 import { createArraySchema, measuresByKeySchema } from '../shared/json';
 
-export type ChartName = 'price' | 'public_power' | 'cbpf';
+export type ChartName = 'price' | 'public_power' | 'cbpf' | 'signal';
 
 export const PRICE_SERIES_ID = 'day_ahead_price';
 
@@ -70,6 +70,14 @@ export const V1_SCHEMAS: Record<ChartName, z.ZodType<ChartTable>> = {
   cbpf: z
     .object({ countries: v1SeriesListSchema, ...v1Fields })
     .transform((response, context) => buildV1Table(response, response.countries ?? [], context)),
+  signal: z
+    .object({ share: v1ValuesSchema.nullable(), substitute: z.boolean().nullish(), ...v1Fields })
+    .transform((response, context) =>
+      // A substitute is a guess from history, and no forecast.
+      response.substitute
+        ? { startsMs: [], columns: [] }
+        : buildV1Table(response, [{ name: 'share', data: response.share ?? [] }], context),
+    ),
 };
 
 export const v2Schema: z.ZodType<ChartTable> = z

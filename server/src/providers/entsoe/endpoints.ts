@@ -40,13 +40,20 @@ function buildFlowRequest(
   return buildDocumentRequest(query, range, settings);
 }
 
-function buildGenerationRequest(
-  area: string,
-  range: DateRange,
-  settings: Settings,
-): ProviderRequest {
-  const query = { documentType: 'A75', processType: 'A16', in_Domain: getEic(area) };
-  return buildDocumentRequest(query, range, settings);
+/** Requests a country as a whole, and each of its zones if that gives no data. */
+export function defineCountryRequests(
+  buildQuery: (area: string) => Record<string, string>,
+): Pick<Endpoint, 'buildRequest' | 'buildFallbackRequests'> {
+  return {
+    buildRequest: (country, range, settings) =>
+      buildDocumentRequest(buildQuery(country), range, settings),
+    buildFallbackRequests(country, range, settings) {
+      const { zones } = getCountry(country);
+      // A country's only zone is the country itself or, for DE-LU and IE(SEM), a larger area.
+      if (zones.length <= 1) return [];
+      return zones.map(({ code }) => buildDocumentRequest(buildQuery(code), range, settings));
+    },
+  };
 }
 
 export const entsoePrices: Endpoint = {
@@ -69,14 +76,11 @@ export const entsoeGeneration: Endpoint = {
   provider: 'entsoe',
   dataset: 'generation',
   targets: GENERATION_COUNTRY_CODES,
-  buildRequest: buildGenerationRequest,
-  // A country's only zone is the country itself or, for DE-LU and IE(SEM), a larger area.
-  buildFallbackRequests(country, range, settings) {
-    const { zones } = getCountry(country);
-    return zones.length > 1
-      ? zones.map(({ code }) => buildGenerationRequest(code, range, settings))
-      : [];
-  },
+  ...defineCountryRequests((area) => ({
+    documentType: 'A75',
+    processType: 'A16',
+    in_Domain: getEic(area),
+  })),
   decodeResponse: decodeGeneration,
   decodeFallbackResponses: decodeZoneGeneration,
 };

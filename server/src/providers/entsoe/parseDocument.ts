@@ -29,6 +29,7 @@ export interface TimeSeries {
 export interface MarketDocument {
   rootName: string;
   type?: string;
+  processType?: string;
   /** `Reason/text` of an acknowledgement. */
   reason?: string;
   series: TimeSeries[];
@@ -73,6 +74,7 @@ export function parseDocument(body: Buffer): MarketDocument {
       else if (name === 'Period') periods.push(period);
       else if (name === 'TimeSeries') closeSeries();
       else if (name === 'type' && depth === 2) document.type = text;
+      else if (name === 'process.processType') document.processType = text;
       else if (name === 'text') document.reason ??= text;
       else if (isSeriesField(name)) fields[name] = text;
     },

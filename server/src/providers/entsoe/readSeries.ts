@@ -10,6 +10,7 @@ const ACKNOWLEDGEMENT_ROOT = 'Acknowledgement_MarketDocument';
 const DOCUMENT_NAMES = {
   A11: 'physical flows',
   A44: 'day-ahead prices',
+  A65: 'total load',
   A75: 'generation per type',
 };
 
@@ -28,6 +29,7 @@ function assertNoDataReason(reason = ''): void {
 export function readSeries(
   response: ProviderResponse,
   expectedType: keyof typeof DOCUMENT_NAMES,
+  expectedProcessType?: string,
 ): TimeSeries[] {
   const isRejection =
     response.status === 400 && previewBody(response).includes(ACKNOWLEDGEMENT_ROOT);
@@ -44,6 +46,10 @@ export function readSeries(
   if (document.type !== expectedType) {
     const expected = `${expectedType} (${DOCUMENT_NAMES[expectedType]})`;
     const message = `Expected the document type ${expected}, got ${quoteText(document.type)}`;
+    throw new ProviderError('permanent', message);
+  }
+  if (expectedProcessType && document.processType !== expectedProcessType) {
+    const message = `Expected the process type ${expectedProcessType}, got ${quoteText(document.processType)}`;
     throw new ProviderError('permanent', message);
   }
   return document.series;

@@ -20,6 +20,12 @@ const CREDIT_FORMATTERS: CreditFormatters = {
   eurostat: ({ citation }) =>
     t`Gas use, coal and oil stocks and household prices: ${citation}. Units converted and days of cover computed by this app.`,
   'oil-bulletin': ({ citation }) => t`Fuel prices: ${citation}. Converted to EUR per litre.`,
+  omie: ({ citation }) =>
+    t`Prices for Spain and Portugal: ${citation}. Hourly and daily means computed by this app.`,
+  energinet: ({ citation }) =>
+    t`Nordic and German prices: ${citation}. CC BY 4.0. Hourly and daily means computed by this app.`,
+  ecb: ({ citation }) =>
+    t`Exchange rates: ${citation}, which publishes them free of charge. Converted by this app.`,
 };
 
 /** What the app takes from a provider, around the citation that /sources also gives. */
@@ -55,6 +61,7 @@ const DATASET_NAMES = new Map(
     oil: msg`Oil stocks`,
     'household-prices': msg`Household prices`,
     fuel: msg`Fuel prices`,
+    rates: msg`Exchange rates`,
   } satisfies Record<DatasetId, MessageDescriptor>),
 );
 

@@ -1,0 +1,46 @@
+import { sum } from 'd3-array';
+import type { LoadSample } from '../../../../src/domain/generation/LoadSample';
+import { groupBy } from '../../../../src/domain/shared/groupBy';
+import type { SeriesPoint } from '../../../../src/domain/shared/Series';
+import { floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
+import type { Mean, RollupTable } from '../rollups/RollupTable';
+import { toTimestamp } from '../shared/upsert';
+
+const KW_PER_MW = 1000;
+
+export interface LoadInterval extends Mean {
+  mw: number;
+}
+
+function averageLoad(startMs: number, parts: readonly LoadInterval[]): LoadInterval {
+  const minutes = sum(parts, (part) => part.minutes);
+  const mw = sum(parts, (part) => part.mw * part.minutes) / minutes;
+  return { startMs, minutes, mw: Math.round(mw * KW_PER_MW) / KW_PER_MW };
+}
+
+export const LOAD_MEANS: RollupTable<LoadInterval, { mw: number }> = {
+  name: 'load_means',
+  valueColumns: [['mw', 'float8', ({ mw }) => mw]],
+  coverageCondition: 'true',
+  parseValues: ({ mw }) => ({ mw }),
+  rollUpHours(intervals) {
+    const intervalsByHour = groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS));
+    return [...intervalsByHour].map(([startMs, parts]) => averageLoad(startMs, parts));
+  },
+  rollUp: averageLoad,
+};
+
+export function listLoadIntervals(points: readonly SeriesPoint[]): LoadInterval[] {
+  return points.flatMap(({ startMs, minutes, value: mw }) =>
+    mw === null ? [] : { startMs, minutes, mw },
+  );
+}
+
+export function toLoadSamples(country: string, intervals: readonly LoadInterval[]): LoadSample[] {
+  return intervals.map(({ startMs, minutes, mw }) => ({
+    country,
+    timestamp: toTimestamp(startMs),
+    mw,
+    minutes,
+  }));
+}
