@@ -4,12 +4,15 @@ import type { Clock } from '../../src/domain/time/Clock';
 import type { AddressSetting } from '../../server/src/registry';
 import type { KeySetting } from '../../server/src/secrets';
 import type { Settings } from '../../server/src/settings';
+import { ecbStandIn } from './wire/ecbStandIn';
+import { energinetStandIn } from './wire/energinetStandIn';
 import { energyChartsStandIn } from './wire/energyChartsStandIn';
 import { entsoeStandIn } from './wire/entsoeStandIn';
 import { entsogStandIn } from './wire/entsogStandIn';
 import { eurostatStandIn } from './wire/eurostatStandIn';
 import { gieStandIn } from './wire/gieStandIn';
 import { oilBulletinStandIn } from './wire/oilBulletinStandIn';
+import { omieStandIn } from './wire/omieStandIn';
 import {
   InvalidRequestError,
   type StandInProvider,
@@ -26,6 +29,9 @@ const STAND_INS: { [Id in ProviderId]: StandInProvider<Id> } = {
   entsog: entsogStandIn,
   eurostat: eurostatStandIn,
   'oil-bulletin': oilBulletinStandIn,
+  omie: omieStandIn,
+  energinet: energinetStandIn,
+  ecb: ecbStandIn,
 };
 
 export interface StandInOptions {

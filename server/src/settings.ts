@@ -1,5 +1,6 @@
 import dotenv from 'dotenv';
 import { z } from 'zod';
+import { PRICE_PROVIDERS } from '../../src/domain/prices/priceMerge';
 import { PROVIDERS, type AddressSetting } from './registry';
 import { KEY_SETTINGS, type KeySetting } from './secrets';
 
@@ -27,6 +28,12 @@ const trustedProxiesSchema = z
     'expected comma-separated IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
   );
 
+const priceProvidersSchema = z
+  .string()
+  .toLowerCase()
+  .transform((list) => list.split(/\s*,\s*/))
+  .pipe(z.array(z.enum(PRICE_PROVIDERS, `expected one of ${PRICE_PROVIDERS.join(', ')}`)));
+
 const keySchemas = Object.fromEntries(
   KEY_SETTINGS.map((name) => [name, z.string().optional()]),
 ) as Record<KeySetting, z.ZodOptional<z.ZodString>>;
@@ -48,6 +55,7 @@ const settingsSchema = z.object({
     .toLowerCase()
     .pipe(z.enum(['withhold', 'serve']))
     .default('withhold'),
+  WITHHELD_PRICE_PROVIDERS: priceProvidersSchema.default([]),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
   TRUST_PROXY: trustedProxiesSchema.optional(),
 });

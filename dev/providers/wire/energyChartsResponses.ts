@@ -1,4 +1,4 @@
-// Energy-Charts v2 responses. Each builder gives null when nothing is published for the span.
+// Energy-Charts responses. Each builder gives null when nothing is published for the span.
 import { sum } from 'd3-array';
 import type { Country } from '../../../src/domain/places/Country';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
@@ -22,7 +22,10 @@ const PUBLICATION_LAG_MS = 150 * MINUTE_MS;
 
 const OPEN_LICENCE = 'CC BY 4.0 (creativecommons.org/licenses/by/4.0)';
 const RESTRICTED_LICENCE = 'These prices are for private and internal use only.';
-const OPEN_PRICE_ZONES = new Set(['AT', 'BE', 'CH', 'CZ', 'DE-LU', 'FR', 'HU', 'NL', 'SI']);
+// prettier-ignore
+const OPEN_PRICE_ZONES = new Set([
+  'AT', 'BE', 'CH', 'CZ', 'DE-LU', 'DK1', 'DK2', 'FR', 'HU', 'IT-North', 'NL', 'NO2', 'PL', 'SE4', 'SI',
+]);
 
 const EASTERN_TIME_COUNTRIES = new Set(['BG', 'CY', 'EE', 'FI', 'GR', 'LT', 'LV', 'RO']);
 const WESTERN_TIME_COUNTRIES = new Set(['IE', 'PT']);
@@ -100,26 +103,54 @@ function buildEnvelope(table: Table, nowMs: number): string | null {
   });
 }
 
-export function buildPriceResponse(
+function getPriceLicence(zone: string): string {
+  return OPEN_PRICE_ZONES.has(zone)
+    ? `${OPEN_LICENCE} from Bundesnetzagentur | SMARD.de`
+    : RESTRICTED_LICENCE;
+}
+
+function listPriceRows(
   zone: string,
   span: TimeSpan,
   context: SampleContext,
-): string | null {
-  const rows = listMarketDates(span, getNewestPriceDate(context.nowMs))
+): { stepMs: number; startMs: number; price: number | null }[] {
+  return listMarketDates(span, getNewestPriceDate(context.nowMs))
     .map((date) => getSamplePrices(zone, date, context.seed))
     .flatMap(({ stepMs, startsMs, values }) =>
       startsMs.map((startMs, index) => ({ stepMs, startMs, price: values[index] ?? null })),
     )
     .filter(({ startMs }) => startMs >= span.startMs && startMs < span.endMs);
+}
+
+export function buildV1PriceResponse(
+  zone: string,
+  span: TimeSpan,
+  context: SampleContext,
+): string | null {
+  const rows = listPriceRows(zone, span, context);
+  if (rows.length === 0) return null;
+  return JSON.stringify({
+    license_info: getPriceLicence(zone),
+    unix_seconds: rows.map((row) => moment(row.startMs).unix()),
+    price: rows.map((row) => row.price),
+    unit: 'EUR / MWh',
+    deprecated: false,
+  });
+}
+
+export function buildPriceResponse(
+  zone: string,
+  span: TimeSpan,
+  context: SampleContext,
+): string | null {
+  const rows = listPriceRows(zone, span, context);
   const [firstStepMs = null, ...otherStepsMs] = new Set(rows.map((row) => row.stepMs));
   const table: Table = {
     endpoint: 'price',
     country: getZoneCountry(zone),
     zone,
     unit: 'EUR / MWh',
-    licence: OPEN_PRICE_ZONES.has(zone)
-      ? `${OPEN_LICENCE} from Bundesnetzagentur | SMARD.de`
-      : RESTRICTED_LICENCE,
+    licence: getPriceLicence(zone),
     stepMs: otherStepsMs.length === 0 ? firstStepMs : null,
     startsMs: rows.map((row) => row.startMs),
     columns: [

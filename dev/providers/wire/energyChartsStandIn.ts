@@ -9,6 +9,7 @@ import {
   buildPhysicalFlowResponse,
   buildPriceResponse,
   buildPublicPowerResponse,
+  buildV1PriceResponse,
   getCountryTimeZone,
 } from './energyChartsResponses';
 import { createTokenBucketLimiter } from './rateLimits';
@@ -59,13 +60,11 @@ function parseCountry(query: URLSearchParams): Country {
 
 function buildBody({ path, query }: StandInRequest, context: SampleContext): string | null {
   switch (path) {
+    case '/price':
     case '/v2/price': {
       const zone = parseZone(query);
-      return buildPriceResponse(
-        zone,
-        parseSpan(query, getZoneCountry(zone), context.nowMs),
-        context,
-      );
+      const buildResponse = path === '/price' ? buildV1PriceResponse : buildPriceResponse;
+      return buildResponse(zone, parseSpan(query, getZoneCountry(zone), context.nowMs), context);
     }
     case '/v2/public_power': {
       const country = parseCountry(query);
@@ -84,8 +83,10 @@ export const energyChartsStandIn: StandInProvider<'energy-charts'> = {
   buildSettings: (baseUrl) => ({ ENERGY_CHARTS_URL: baseUrl }),
 
   createRateLimiter() {
+    const priceLimiter = createTokenBucketLimiter(CALL_INTERVAL_MS, 2);
     const limitersByPath: Record<string, RateLimiter> = {
-      '/v2/price': createTokenBucketLimiter(CALL_INTERVAL_MS, 2),
+      '/price': priceLimiter,
+      '/v2/price': priceLimiter,
       '/v2/public_power': createTokenBucketLimiter(CALL_INTERVAL_MS, 4),
       '/v2/cbpf': createTokenBucketLimiter(CALL_INTERVAL_MS, 4),
     };

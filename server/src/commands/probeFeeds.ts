@@ -5,8 +5,9 @@ import { selectBatches } from '../datasets/batch';
 import { getRecentRange, isConfigured, type Feed } from '../ingest/Feed';
 import { fetchResponse, type HttpResponse } from '../ingest/fetchResponse';
 import type { IngestContext } from '../ingest/IngestContext';
+import { requestBatches } from '../ingest/requestBatches';
 import { getPauseMs } from '../ingest/retryAfter';
-import { listDatasets } from '../providers/endpoint';
+import { listDatasets, type ProviderRequest } from '../providers/endpoint';
 import { redactSecrets } from '../secrets';
 import { previewBatches } from '../datasets/previewBatches';
 
@@ -43,13 +44,23 @@ async function probeTarget(
   { settings, clock, pacing }: ProbeContext,
 ): Promise<{ probes: Probe[]; pauseMs: number }> {
   let response: HttpResponse | undefined;
+  async function sendRequests(requests: ProviderRequest[]): Promise<HttpResponse[]> {
+    const responses: HttpResponse[] = [];
+    for (const request of requests) {
+      if (response) await sleep(pacing.getCallSpacingMs(feed.bucket));
+      response = await fetchResponse(request, { timeoutMs: pacing.requestTimeoutMs });
+      responses.push(response);
+    }
+    return responses;
+  }
+
   try {
     const range = getRecentRange(feed, feed.currentDays, clock.now());
-    const request = feed.endpoint.buildRequest(target, range, settings);
-    response = await fetchResponse(request, { timeoutMs: pacing.requestTimeoutMs });
     const warnings: string[] = [];
-    const batches = await feed.endpoint.decodeResponse(response, {
+    const batches = await requestBatches(feed.endpoint, range, {
       target,
+      settings,
+      sendRequests,
       logWarning: (message) => warnings.push(redactSecrets(message, settings)),
     });
     const probes = listDatasets(feed.endpoint).map((dataset): Probe => {

@@ -24,7 +24,7 @@ export interface Feed {
   /** The days that the provider may still revise, which are read once a day. Defaults to `currentDays`. */
   revisionDays?: number;
   /** The days to backfill, the most that one call asks for, and the provider's first day if known. */
-  history?: { days: number; chunkDays: number; startDate?: string };
+  history?: { days: number; chunkDays: number; firstDay?: string };
   /** A function receives the time of the last download, for a provider whose citation has it. */
   credit: string | ((downloadedMs: number) => string);
   licence: string;

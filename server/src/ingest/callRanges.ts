@@ -31,7 +31,7 @@ export function listMissingHistory(state: TargetState, nowMs: number): DateRange
   const provisionalRanges = [...current.provisionalRanges, ...history.provisionalRanges];
   const range = getRecentRange(feed, feed.history.days, nowMs);
   return subtractRanges(
-    clipRanges([range], { ...range, from: feed.history.startDate ?? range.from }),
+    clipRanges([range], { ...range, from: feed.history.firstDay ?? range.from }),
     [
       getRecentRange(feed, feed.currentDays, nowMs),
       ...clipRanges(provisionalRanges, getRevisionWindow(feed, nowMs)),

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '../../../src/domain/time/durations';
 import { runInTransaction } from '../database/transaction';
 import type { Batch } from '../datasets/batch';
@@ -8,6 +7,7 @@ import { lockBucket, saveBucket } from './bucketStore';
 import type { Call } from './FeedTask';
 import type { IngestContext } from './IngestContext';
 import type { RateBucket } from './RateBucket';
+import { requestBatches } from './requestBatches';
 
 /** A longer wait for a slot could outlast the task's lease. */
 const MAX_SLOT_WAIT_MS = 35 * SECOND_MS;
@@ -26,7 +26,7 @@ function reserveSlots(
     if (waitMs > MAX_SLOT_WAIT_MS) {
       throw new ProviderError(
         'transient',
-        'The provider asked for a pause before the fallback request',
+        'The provider asked for a pause before the next request of this call',
       );
     }
     await saveBucket(client, bucket, {
@@ -37,34 +37,29 @@ function reserveSlots(
   });
 }
 
-/**
- * Sends the call's request, and the endpoint's fallback requests if that gives no data. Every call
- * starts with the main request, because a provider can lack it for some days only.
- */
-export async function fetchBatches(
+/** Sends the call's first request in the slot that was claimed for it, and each other in a new one. */
+export function fetchBatches(
   context: IngestContext,
   { state: { feed, target }, range }: Call,
   sendRequest: (request: ProviderRequest) => Promise<ProviderResponse>,
+  signal?: AbortSignal,
 ): Promise<Batch[]> {
-  const { settings, logger } = context;
-  const { endpoint } = feed;
-  const decodeContext = { target, logWarning: (message: string) => logger.warn(message) };
-  const decodeResponse = async (response: ProviderResponse): Promise<Batch[]> =>
-    endpoint.decodeResponse(response, decodeContext);
+  const { settings, pacing, logger } = context;
+  let isClaimedSlotUsed = false;
+  async function sendRequests(requests: ProviderRequest[]): Promise<ProviderResponse[]> {
+    const delaysMs = isClaimedSlotUsed
+      ? await reserveSlots(context, feed.bucket, requests.length)
+      : [];
+    isClaimedSlotUsed = true;
+    return Promise.all(
+      requests.map(async (request, index) => {
+        const delayMs = delaysMs[index] ?? 0;
+        if (delayMs > 0) await pacing.waitForSlot(delayMs, signal);
+        return sendRequest(request);
+      }),
+    );
+  }
 
-  const batches = await decodeResponse(
-    await sendRequest(endpoint.buildRequest(target, range, settings)),
-  );
-  if (batches.length > 0) return batches;
-  const requests = endpoint.buildFallbackRequests?.(target, range, settings) ?? [];
-  if (requests.length === 0) return [];
-
-  const delaysMs = await reserveSlots(context, feed.bucket, requests.length);
-  const responses = await Promise.all(
-    requests.map((request, index) => sleep(delaysMs[index]).then(() => sendRequest(request))),
-  );
-  return (
-    endpoint.decodeFallbackResponses?.(responses, decodeContext) ??
-    (await Promise.all(responses.map(decodeResponse))).flat()
-  );
+  const logWarning = (message: string): void => logger.warn(message);
+  return requestBatches(feed.endpoint, range, { target, settings, logWarning, sendRequests });
 }

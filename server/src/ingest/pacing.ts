@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '../../../src/domain/time/durations';
 import type { RateBucket } from './RateBucket';
 
@@ -8,6 +9,8 @@ export interface Pacing {
    * frozen clock needs 0.
    */
   getCallSpacingMs(bucket: RateBucket): number;
+  /** Waits for a reserved slot within a call. Resolves early once `signal` aborts. */
+  waitForSlot(delayMs: number, signal?: AbortSignal): Promise<unknown>;
   /** How often the job queue is polled. */
   pollIntervalMs: number;
   /** How often an idle bucket checks for due work. */
@@ -20,6 +23,7 @@ export interface Pacing {
 
 export const PRODUCTION_PACING: Pacing = {
   getCallSpacingMs: (bucket) => bucket.spacingMs,
+  waitForSlot: (delayMs, signal) => Promise.allSettled([sleep(delayMs, undefined, { signal })]),
   pollIntervalMs: 250,
   tickIntervalMs: 10 * SECOND_MS,
   requestTimeoutMs: 90 * SECOND_MS,

@@ -7,6 +7,7 @@ import { getTopic, type ChangeTopic } from '../datasets/changes';
 import { readOverview } from './readOverview';
 import { defineDataRoute } from '../api/DataRoute';
 import { createChoiceParameter } from '../api/parameters';
+import { getPriceAccess } from '../datasets/prices/priceAccess';
 
 function listTopics(countries: readonly Country[]): ChangeTopic[] {
   return [
@@ -32,11 +33,11 @@ export const overviewRoute = defineDataRoute({
   rowSchema: overviewRowSchema,
   createQuery: ({ area }, { database, settings, nowMs }) => {
     const countries = area === 'all' ? COUNTRIES : EU_COUNTRIES;
-    const includeRestricted = settings.RESTRICTED_PRICES === 'serve';
+    const priceAccess = getPriceAccess(settings);
     return {
       topics: listTopics(countries),
       feed: { dataset: 'generation' },
-      read: () => readOverview(database, { countries, nowMs, includeRestricted }),
+      read: () => readOverview(database, { countries, nowMs, priceAccess }),
       isEmpty: ({ rows, sources }) =>
         sources.length === 0 && rows.every(({ price }) => price.reason !== 'withheld'),
     };

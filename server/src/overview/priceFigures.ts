@@ -1,58 +1,60 @@
 import type { Country } from '../../../src/domain/places/Country';
 import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
-import type { ProviderId } from '../../../src/domain/sources/Provider';
-import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
+import { isPartialDay } from '../../../src/domain/time/dayCoverage';
 import { createMissingFigure } from '../../../src/domain/ranking/ranking';
 import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import type { Queryable } from '../database/pool';
 import { readNewestHouseholdPrices } from '../datasets/household-prices/householdPriceStore';
 import { readNormallyOpenSources } from '../datasets/prices/zoneLicences';
 import type { FigureGroup } from './figures';
-
-interface DailyMeanRecord {
-  zone: string;
-  includesRestricted: boolean;
-  minutes: number;
-  eurPerMWh: number;
-  providers: ProviderId[];
-}
+import type { PriceAccess } from '../../../src/domain/prices/priceMerge';
+import { subtractDecimal } from '../../../src/domain/shared/decimal';
+import { addDays } from '../../../src/domain/time/calendar';
+import { readPriceRollups, readZonesWithPrices } from '../datasets/prices/priceRollups';
 
 export async function readPriceFigures(
   database: Queryable,
   countries: readonly Country[],
   nowMs: number,
-  includeRestricted: boolean,
+  priceAccess: PriceAccess,
 ): Promise<FigureGroup<'price' | 'zonePrices'>> {
   const zoneCodes = [...new Set(countries.flatMap(({ zones }) => zones.map(({ code }) => code)))];
   const today = getMarketDate(nowMs);
+  const yesterday = addDays(today, -1);
   const span = getMarketDaySpan(today);
-  const { rows: means } = await database.query<DailyMeanRecord>(
-    `SELECT zone, includes_restricted AS "includesRestricted", minutes,
-            eur_per_mwh AS "eurPerMWh", providers
-     FROM price_days
-     WHERE zone = ANY($1) AND start_at = $2`,
-    [zoneCodes, new Date(span.startMs)],
+  const days = await readPriceRollups(database, {
+    zones: zoneCodes,
+    span: { ...span, startMs: getMarketDaySpan(yesterday).startMs },
+    step: 'day',
+    priceAccess,
+  });
+  const means = days.filter(({ startMs }) => startMs === span.startMs);
+  const wholeMeansYesterday = days.filter(
+    ({ startMs, minutes }) => startMs < span.startMs && !isPartialDay(yesterday, minutes),
   );
-  const openSources = await readNormallyOpenSources(database, zoneCodes, span);
-  const servedMeans = means.filter((mean) => mean.includesRestricted === includeRestricted);
-  const requiredMinutes = getRequiredMinutes(today);
+  const zonesWithPrices = await readZonesWithPrices(database, zoneCodes, span);
+  const { withheldProviders } = priceAccess;
+  const openSources = await readNormallyOpenSources(database, zoneCodes, span, withheldProviders);
 
   function getPriceFigure(biddingZone: string | null): OverviewFigure {
     if (biddingZone === null) return createMissingFigure('no-market');
-    const mean = servedMeans.find(({ zone }) => zone === biddingZone);
+    const mean = means.find(({ zone }) => zone === biddingZone);
     if (!mean) {
       const isWithheld =
-        means.some(({ zone }) => zone === biddingZone) &&
+        zonesWithPrices.includes(biddingZone) &&
         !openSources.some(({ zone }) => zone === biddingZone);
       return createMissingFigure(isWithheld ? 'withheld' : 'no-data');
     }
-    const reason = mean.minutes < requiredMinutes ? 'partial' : null;
     const { eurPerMWh: value, providers: sources, minutes } = mean;
-    return { value, period: today, estimate: false, reason, sources, minutes };
+    const figure = { value, period: today, estimate: false, reason: null, sources, minutes };
+    if (isPartialDay(today, minutes)) return { ...figure, reason: 'partial' };
+    const previous = wholeMeansYesterday.find(({ zone }) => zone === biddingZone);
+    const change = subtractDecimal(value, previous?.eurPerMWh ?? null);
+    return change === null ? figure : { ...figure, change, previousPeriod: yesterday };
   }
 
   return {
-    sources: servedMeans.flatMap((mean) => mean.providers),
+    sources: means.flatMap((mean) => mean.providers),
     getFigures: ({ biddingZone, zones }) => ({
       price: getPriceFigure(biddingZone),
       zonePrices: zones.map(({ code }) => ({ zone: code, ...getPriceFigure(code) })),

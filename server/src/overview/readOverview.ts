@@ -7,24 +7,25 @@ import { readHouseholdPriceFigures, readPriceFigures } from './priceFigures';
 import { readRenewableFigures } from './renewableFigures';
 import { toReadResult, type ReadResult } from '../datasets/shared/results';
 import type { Country } from '../../../src/domain/places/Country';
+import type { PriceAccess } from '../../../src/domain/prices/priceMerge';
 
 export interface OverviewQuery {
   /** Defaults to the member states. */
   countries?: readonly Country[];
   nowMs: number;
-  includeRestricted: boolean;
+  priceAccess: PriceAccess;
 }
 
 /** One row per country. `sources` is empty when no country has any figure. */
 export async function readOverview(
   database: Queryable,
-  { countries = EU_COUNTRIES, nowMs, includeRestricted }: OverviewQuery,
+  { countries = EU_COUNTRIES, nowMs, priceAccess }: OverviewQuery,
 ): Promise<ReadResult<OverviewRow>> {
   const countryCodes = countries.map(({ code }) => code);
   const groups = await Promise.all([
     readGasFigures(database, nowMs),
     readRenewableFigures(database, countryCodes, nowMs),
-    readPriceFigures(database, countries, nowMs, includeRestricted),
+    readPriceFigures(database, countries, nowMs, priceAccess),
     readHouseholdPriceFigures(database, countryCodes),
     readFuelFigures(database),
   ]);

@@ -34,6 +34,8 @@ export interface Endpoint {
   secondaryDatasets?: readonly DatasetId[];
   /** What one request covers: a zone, a country, one direction of a border, or everything. */
   targets: readonly string[];
+  /** What the target `ALL_AREAS` covers, where that is only some of the dataset's areas. */
+  areas?: readonly string[];
   /** `range` is in whole Central European days, or in gas days. */
   buildRequest(target: string, range: DateRange, settings: Settings): ProviderRequest;
   /**
@@ -41,10 +43,17 @@ export interface Endpoint {
    * Empty where the target has none.
    */
   buildFallbackRequests?(target: string, range: DateRange, settings: Settings): ProviderRequest[];
+  /** Replaces that condition. The main response's `batches` are kept if the fallback gives none. */
+  needsFallback?(batches: readonly Batch[]): boolean;
   /** Decodes their responses together, in the order of the requests. By default each is decoded alone. */
   decodeFallbackResponses?(responses: readonly ProviderResponse[], context: DecodeContext): Batch[];
   /** Gives no batches for "no data", and throws a `ProviderError` for any other failure. */
   decodeResponse(response: ProviderResponse, context: DecodeContext): Batch[] | Promise<Batch[]>;
+  /**
+   * Set where a response holds one day. A call then requests each day of its range in turn, and this
+   * joins their batches. `problems` describes the days whose response was refused.
+   */
+  joinDailyBatches?(batches: Batch[], problems: string[]): Batch[];
 }
 
 export function listDatasets({ dataset, secondaryDatasets = [] }: Endpoint): DatasetId[] {

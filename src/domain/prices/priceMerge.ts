@@ -1,69 +1,90 @@
-import BigNumber from 'bignumber.js';
+import { groupBy } from '../shared/groupBy';
 import type { ProviderId } from '../sources/Provider';
-import { groupByMarketDate, splitIntoSegments } from '../time/intervals';
-import { countMinutes, getMarketDaySpan } from '../time/marketTime';
-import { getMeanPrice, type PriceInterval } from './prices';
+import { splitIntoSegments } from '../time/intervals';
+import { countMinutes } from '../time/marketTime';
+import type { PriceInterval } from './prices';
 
-const MEAN_PRICE_DECIMALS = 6;
+/** Among open prices, the provider listed first wins. */
+export const PRICE_PROVIDERS: readonly ProviderId[] = [
+  'omie',
+  'energy-charts',
+  'energinet',
+  'entsoe',
+];
 
 export interface LicensedPrice extends PriceInterval {
   provider: ProviderId;
-  licence: string;
-  /** Whether the licence is CC BY. */
+  /** Whether its licence allows publication. */
   isOpen: boolean;
 }
 
-export interface DailyMeanPrice {
-  startMs: number;
-  minutes: number;
-  eurPerMWh: number;
-  providers: ProviderId[];
+/** Which stored prices a server may publish. */
+export interface PriceAccess {
+  includeRestricted: boolean;
+  /** None of their prices is published, whatever its licence. */
+  withheldProviders: readonly ProviderId[];
 }
 
-function shouldReplace(stored: LicensedPrice, incoming: LicensedPrice): boolean {
-  if (stored.isOpen !== incoming.isOpen) return incoming.isOpen;
-  if (stored.provider === incoming.provider) return true;
-  if (countMinutes(stored) !== countMinutes(incoming)) {
-    return countMinutes(incoming) < countMinutes(stored);
+function shouldReplace(earlier: LicensedPrice, later: LicensedPrice): boolean {
+  if (earlier.isOpen !== later.isOpen) return later.isOpen;
+  if (earlier.provider === later.provider) return true;
+  if (later.isOpen) {
+    return PRICE_PROVIDERS.indexOf(later.provider) < PRICE_PROVIDERS.indexOf(earlier.provider);
   }
-  return stored.eurPerMWh !== incoming.eurPerMWh;
+  if (countMinutes(earlier) !== countMinutes(later)) {
+    return countMinutes(later) < countMinutes(earlier);
+  }
+  return earlier.eurPerMWh !== later.eurPerMWh;
 }
 
 /**
- * Merges a reply into a zone's stored prices. Where they overlap, an open price beats a restricted
- * one. Under equal licences a provider revises its own price, and replaces another's only with a
- * shorter interval or a different price for an equally long one. A price that is replaced in part
- * keeps the rest of its interval.
+ * One price for each time, oldest first, from `prices` in the order of their arrival. An open price
+ * beats a restricted one, and under equal licences a provider revises its own price. Between
+ * providers, `PRICE_PROVIDERS` decides among open prices; a restricted price replaces another only
+ * with a shorter interval, or a different price for an equally long one. A price that is replaced in
+ * part keeps the rest of its interval.
+ */
+function resolveOverlaps(prices: readonly LicensedPrice[]): LicensedPrice[] {
+  const resolved: LicensedPrice[] = [];
+  let previousPrice: LicensedPrice | undefined;
+  for (const { startMs, endMs, items } of splitIntoSegments(prices)) {
+    const price = items.reduce((current, next) => (shouldReplace(current, next) ? next : current));
+    const lastResolved = resolved.at(-1);
+    if (lastResolved && price === previousPrice) lastResolved.endMs = endMs;
+    else resolved.push({ ...price, startMs, endMs });
+    previousPrice = price;
+  }
+  return resolved;
+}
+
+/**
+ * A zone's prices to store after a response: each provider's open prices, which can overlap another
+ * provider's, and one restricted price for each time that has no open one.
  */
 export function mergePrices(
   stored: readonly LicensedPrice[],
   incoming: readonly LicensedPrice[],
 ): LicensedPrice[] {
-  const merged: LicensedPrice[] = [];
-  let previousPrice: LicensedPrice | undefined;
-  for (const { startMs, endMs, items } of splitIntoSegments([...stored, ...incoming])) {
-    const price = items.reduce((current, next) => (shouldReplace(current, next) ? next : current));
-    const lastMerged = merged.at(-1);
-    if (lastMerged && price === previousPrice) lastMerged.endMs = endMs;
-    else merged.push({ ...price, startMs, endMs });
-    previousPrice = price;
-  }
-  return merged;
+  const prices = [...stored, ...incoming];
+  const openByProvider = groupBy(
+    prices.filter((price) => price.isOpen),
+    (price) => price.provider,
+  );
+  return [
+    ...[...openByProvider.values()].flatMap(resolveOverlaps),
+    ...resolveOverlaps(prices).filter((price) => !price.isOpen),
+  ];
 }
 
-/** The time-weighted mean of each Central European day that has a price. */
-export function listDailyMeanPrices(prices: readonly LicensedPrice[]): DailyMeanPrice[] {
-  return [...groupByMarketDate(prices)].flatMap(([date, dayPrices]) => {
-    const mean = getMeanPrice(dayPrices, getMarketDaySpan(date));
-    if (!mean) return [];
-    return {
-      startMs: mean.startMs,
-      minutes: mean.coveredMinutes,
-      // Truncation, unlike rounding, cannot change how the mean later rounds to cents.
-      eurPerMWh: new BigNumber(mean.eurPerMWh)
-        .decimalPlaces(MEAN_PRICE_DECIMALS, BigNumber.ROUND_DOWN)
-        .toNumber(),
-      providers: [...new Set(dayPrices.map((price) => price.provider))].sort(),
-    };
-  });
+/** The prices to publish from a zone's stored ones, oldest first and without overlaps. */
+export function selectServedPrices(
+  stored: readonly LicensedPrice[],
+  { includeRestricted, withheldProviders }: PriceAccess,
+): LicensedPrice[] {
+  return resolveOverlaps(
+    stored.filter(
+      ({ isOpen, provider }) =>
+        (isOpen || includeRestricted) && !withheldProviders.includes(provider),
+    ),
+  );
 }

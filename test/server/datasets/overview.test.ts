@@ -3,7 +3,13 @@ import { describe, it } from 'node:test';
 import { readOverview } from '../../../server/src/overview/readOverview';
 import { overviewRowSchema } from '../../../src/domain/ranking/OverviewRow';
 import { createGenerationBatch, createPriceBatch, repeatValue, RESTRICTED } from './batches';
-import { NOW_MS, readOverviewRow, setUpTestStore, writeSampleResponses } from './testStore';
+import {
+  NOW_MS,
+  readOverviewRow,
+  setUpTestStore,
+  writeSampleResponses,
+  OPEN_ACCESS,
+} from './testStore';
 import { COUNTRIES } from '../../../src/domain/places/countries';
 
 const YESTERDAY_START = '2026-11-08T23:00Z';
@@ -25,7 +31,7 @@ describe('readOverview', () => {
     await writeSampleResponses(store.pool);
     const { rows, sources } = await readOverview(store.pool, {
       nowMs: NOW_MS,
-      includeRestricted: false,
+      priceAccess: OPEN_ACCESS,
     });
     assert.deepEqual(overviewRowSchema.array().length(27).parse(rows), rows);
     assert.deepEqual(sources, ['energy-charts', 'eurostat', 'gie', 'oil-bulletin']);
@@ -38,7 +44,7 @@ describe('readOverview', () => {
     const { rows } = await readOverview(store.pool, {
       countries: COUNTRIES,
       nowMs: NOW_MS,
-      includeRestricted: false,
+      priceAccess: OPEN_ACCESS,
     });
     assert.deepEqual(
       rows.flatMap(({ renewableShare }) => renewableShare.period ?? []),

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { readPrices, type PriceQuery } from '../../../server/src/datasets/prices/readPrices';
 import { getMarketDaySpan } from '../../../src/domain/time/marketTime';
 import { createPriceBatch, repeatValue, RESTRICTED } from './batches';
-import { setUpTestStore } from './testStore';
+import { setUpTestStore, OPEN_ACCESS } from './testStore';
 
 const DAY_START = '2026-11-09T23:00:00.000Z';
 
@@ -15,7 +15,7 @@ describe('prices', () => {
       country: 'FR',
       zone: 'FR',
       span: getMarketDaySpan('2026-11-10'),
-      includeRestricted: false,
+      priceAccess: OPEN_ACCESS,
       ...overrides,
     });
   const readValues = async (overrides: Partial<PriceQuery> = {}) =>
@@ -68,7 +68,16 @@ describe('prices', () => {
       await store.write('energy-charts', createPriceBatch('FR', start, values));
       const { rows } = await readDay({ span, step: 'day' });
       assert.deepEqual(rows, [
-        { country: 'FR', start, eurPerMWh: 1, zone: 'FR', minutes: hourCount * 60 },
+        {
+          country: 'FR',
+          start,
+          eurPerMWh: 1,
+          zone: 'FR',
+          minutes: hourCount * 60,
+          minEurPerMWh: 0,
+          maxEurPerMWh: hourCount,
+          negativeMinutes: 0,
+        },
       ]);
     });
   }
@@ -80,10 +89,24 @@ describe('prices', () => {
     });
 
     it(`serves only the open part of a mixed day at step ${step}`, async () => {
-      await writeRestricted([10, 900]);
+      await writeRestricted([10, 900, -900]);
       await writeOpen([10]);
+      const rollupFields = step === 'day' && {
+        minEurPerMWh: 10,
+        maxEurPerMWh: 10,
+        negativeMinutes: 0,
+      };
       assert.deepEqual(await readDay({ step }), {
-        rows: [{ country: 'FR', start: DAY_START, eurPerMWh: 10, zone: 'FR', minutes: 60 }],
+        rows: [
+          {
+            country: 'FR',
+            start: DAY_START,
+            eurPerMWh: 10,
+            zone: 'FR',
+            minutes: 60,
+            ...rollupFields,
+          },
+        ],
         sources: ['energy-charts'],
         isWithheld: false,
       });
@@ -98,7 +121,9 @@ describe('prices', () => {
   it('fills gaps with restricted prices, and never replaces an open one', async () => {
     await writeOpen([10]);
     await writeRestricted([11, 20]);
-    const { rows, sources } = await readDay({ includeRestricted: true });
+    const { rows, sources } = await readDay({
+      priceAccess: { ...OPEN_ACCESS, includeRestricted: true },
+    });
     assert.deepEqual(
       rows.map((row) => row.eurPerMWh),
       [10, 20],

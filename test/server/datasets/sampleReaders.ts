@@ -10,7 +10,7 @@ import { readGeneration } from '../../../server/src/datasets/generation/readGene
 import { readPrices } from '../../../server/src/datasets/prices/readPrices';
 import type { FlowKind } from '../../../src/domain/flows/Flow';
 import { getMarketDaySpan } from '../../../src/domain/time/marketTime';
-import { NOW_MS } from './testStore';
+import { NOW_MS, OPEN_ACCESS } from './testStore';
 import type { ChangeTopic } from '../../../server/src/datasets/changes';
 
 type Reader = (database: Queryable) => Promise<{ rows: object[] }>;
@@ -27,7 +27,7 @@ export const SAMPLE_READERS: Partial<Record<ChangeTopic, Reader>> = {
       country: 'FR',
       zone: 'FR',
       span: getMarketDaySpan('2026-11-10'),
-      includeRestricted: false,
+      priceAccess: OPEN_ACCESS,
     }),
   'generation:DE': (database) =>
     readGeneration(database, { country: 'DE', range: '24h', toMs: NOW_MS }),

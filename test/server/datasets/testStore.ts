@@ -12,6 +12,9 @@ import { SAMPLE_RESPONSES } from './batches';
 
 export const NOW_MS = Date.parse('2026-11-10T12:00Z');
 
+/** A server's default. */
+export const OPEN_ACCESS = { includeRestricted: false, withheldProviders: [] };
+
 export function writeResponse(pool: pg.Pool, provider: ProviderId, batches: Batch[]) {
   return runInTransaction(pool, (client) => writeBatches(client, provider, batches, NOW_MS));
 }
@@ -48,7 +51,10 @@ export async function readOverviewRow(
   country: string,
   includeRestricted = false,
 ) {
-  const { rows } = await readOverview(database, { nowMs: NOW_MS, includeRestricted });
+  const { rows } = await readOverview(database, {
+    nowMs: NOW_MS,
+    priceAccess: { ...OPEN_ACCESS, includeRestricted },
+  });
   const row = rows.find((candidate) => candidate.country === country);
   assert.ok(row, `The overview has no row for ${country}`);
   return row;

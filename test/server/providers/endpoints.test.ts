@@ -42,6 +42,8 @@ for (const { name, endpoint, target, buildBody } of SAMPLE_RESPONSES) {
 
     it('classifies the failures that all providers share', async () => {
       for (const [description, status, body, kind, message] of FAILURES) {
+        // OMIE answers with this page for a day that it has not published.
+        if (endpoint.provider === 'omie' && status === 404) continue;
         await assert.rejects(decodeBody(status, body), matchError(kind, message), description);
       }
     });

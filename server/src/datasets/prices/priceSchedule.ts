@@ -10,6 +10,7 @@ import {
 import type { DecodedResponse } from '../../ingest/cadence';
 import { getTomorrow, YEAR_DAYS } from '../../ingest/scheduleDays';
 import type { Batch } from '../batch';
+import type { PriceBatch } from './PriceBatch';
 
 /** The day-ahead auction publishes shortly before this hour, Central European time. */
 const AUCTION_RESULT_HOUR = 13;
@@ -21,13 +22,17 @@ const LAST_PRICE_READ_LEAD_MS = 45 * MINUTE_MS;
 /** From this hour, Central European time, tomorrow's prices are expected. */
 const PRICE_DEADLINE_HOUR = 18;
 
-function hasWholePriceDay(batches: Batch[], date: string): boolean {
+function hasWholeDay({ points }: PriceBatch, date: string): boolean {
   const day = getMarketDaySpan(date);
-  const pricedMinutes = batches
-    .flatMap((batch) => (batch.dataset === 'prices' ? batch.points : []))
+  const pricedMinutes = points
     .filter(({ startMs, value }) => value !== null && startMs >= day.startMs && startMs < day.endMs)
     .reduce((sum, point) => sum + point.minutes, 0);
   return pricedMinutes >= countMinutes(day);
+}
+
+function isWholeInEveryZone(batches: Batch[], date: string): boolean {
+  const zoneBatches = batches.filter((batch) => batch.dataset === 'prices');
+  return zoneBatches.length > 0 && zoneBatches.every((batch) => hasWholeDay(batch, date));
 }
 
 /**
@@ -38,7 +43,7 @@ function pollDayAheadPrices({ batches, nowMs }: DecodedResponse): number {
   const today = getMarketDate(nowMs);
   const auctionResultMs = getMarketInstant(today, AUCTION_RESULT_HOUR);
   const expectedDates = nowMs < auctionResultMs ? [today] : [today, addDays(today, 1)];
-  if (!expectedDates.every((date) => hasWholePriceDay(batches, date))) {
+  if (!expectedDates.every((date) => isWholeInEveryZone(batches, date))) {
     return nowMs + PRICE_POLL_INTERVAL_MS;
   }
   const lastReadMs = getMarketDaySpan(today).endMs - LAST_PRICE_READ_LEAD_MS;

@@ -1,8 +1,12 @@
+import { selectServedPrices, type PriceAccess } from '../../../../src/domain/prices/priceMerge';
 import type { PricePoint } from '../../../../src/domain/prices/PricePoint';
-import type { ProviderId } from '../../../../src/domain/sources/Provider';
-import type { TimeSpan } from '../../../../src/domain/time/marketTime';
+import { floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
+import { countMinutes, type TimeSpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { toReadResult, type ReadResult } from '../shared/results';
+import { toTimestamp } from '../shared/upsert';
+import { readStoredPrices } from './priceIntervals';
+import { readPriceRollups, readZonesWithPrices, type RollupQuery } from './priceRollups';
 
 export interface PriceQuery {
   /** Copied into each row, since two countries can share a zone. */
@@ -11,68 +15,62 @@ export interface PriceQuery {
   /** Selects the intervals or Central European days that start inside it. */
   span: TimeSpan;
   /** The providers' own intervals by default. */
-  step?: 'interval' | 'day';
-  includeRestricted: boolean;
+  step?: 'interval' | RollupQuery['step'];
+  priceAccess: PriceAccess;
 }
 
 export interface PriceResult extends ReadResult<PricePoint> {
-  /** Whether the span has prices, all of which are restricted and were left out. */
+  /** Whether the span has prices, none of which `priceAccess` allows. */
   isWithheld: boolean;
 }
 
-interface PriceRecord {
-  startAt: Date;
-  minutes: number;
-  eurPerMWh: number;
-  providers: ProviderId[];
-}
-
-const SELECT_BY_STEP = {
-  interval: `
-    SELECT start_at AS "startAt", minutes, eur_per_mwh AS "eurPerMWh", ARRAY[provider] AS providers
-    FROM prices
-    WHERE zone = $1 AND start_at >= $2 AND start_at < $3 AND (is_open OR $4)
-    ORDER BY start_at`,
-  day: `
-    SELECT start_at AS "startAt", minutes, eur_per_mwh AS "eurPerMWh", providers
-    FROM price_days
-    WHERE zone = $1 AND start_at >= $2 AND start_at < $3 AND includes_restricted = $4
-    ORDER BY start_at`,
-};
-
-async function hasOnlyRestrictedPrices(
+async function readIntervals(
   database: Queryable,
-  zone: string,
-  span: TimeSpan,
-): Promise<boolean> {
-  const { rows } = await database.query<{ hasOpenPrice: boolean | null }>(
-    `SELECT bool_or(is_open) AS "hasOpenPrice"
-     FROM prices
-     WHERE zone = $1 AND start_at >= $2 AND start_at < $3`,
-    [zone, new Date(span.startMs), new Date(span.endMs)],
-  );
-  return rows[0]?.hasOpenPrice === false;
+  { country, zone, span, priceAccess }: PriceQuery,
+): Promise<PriceResult> {
+  // Whole hours, so that the bounds of `span` never change which of two overlapping prices wins.
+  const stored = await readStoredPrices(database, zone, {
+    startMs: floorInstant(span.startMs, HOUR_MS),
+    endMs: floorInstant(span.endMs - 1, HOUR_MS) + HOUR_MS,
+  });
+  const startsInSpan = ({ startMs }: TimeSpan): boolean =>
+    startMs >= span.startMs && startMs < span.endMs;
+  const prices = selectServedPrices(stored, priceAccess).filter(startsInSpan);
+  const rows = prices.map((price) => ({
+    country,
+    start: toTimestamp(price.startMs),
+    eurPerMWh: price.eurPerMWh,
+    zone,
+    minutes: countMinutes(price),
+  }));
+  const providers = prices.map((price) => price.provider);
+  const isWithheld = rows.length === 0 && stored.some(startsInSpan);
+  return { ...toReadResult(rows, providers), isWithheld };
 }
 
-export async function readPrices(database: Queryable, query: PriceQuery): Promise<PriceResult> {
-  const { country, zone, span, step = 'interval', includeRestricted } = query;
-  const { rows: records } = await database.query<PriceRecord>(SELECT_BY_STEP[step], [
-    zone,
-    new Date(span.startMs),
-    new Date(span.endMs),
-    includeRestricted,
-  ]);
-  const rows = records.map(({ startAt, eurPerMWh, minutes }) => ({
+async function readPeriods(
+  database: Queryable,
+  { country, zone, span, priceAccess }: PriceQuery,
+  step: RollupQuery['step'],
+): Promise<PriceResult> {
+  const rollups = await readPriceRollups(database, { zones: [zone], span, step, priceAccess });
+  const rows = rollups.map((rollup) => ({
     country,
-    start: startAt.toISOString(),
-    eurPerMWh,
+    start: toTimestamp(rollup.startMs),
+    eurPerMWh: rollup.eurPerMWh,
     zone,
-    minutes,
+    minutes: rollup.minutes,
+    minEurPerMWh: rollup.minEurPerMWh,
+    maxEurPerMWh: rollup.maxEurPerMWh,
+    negativeMinutes: rollup.negativeMinutes,
   }));
-  const providers = records.flatMap((record) => record.providers);
+  const providers = rollups.flatMap((rollup) => rollup.providers);
   const isWithheld =
-    rows.length === 0 &&
-    !includeRestricted &&
-    (await hasOnlyRestrictedPrices(database, zone, span));
+    rows.length === 0 && (await readZonesWithPrices(database, [zone], span)).length > 0;
   return { ...toReadResult(rows, providers), isWithheld };
+}
+
+export function readPrices(database: Queryable, query: PriceQuery): Promise<PriceResult> {
+  const { step = 'interval' } = query;
+  return step === 'interval' ? readIntervals(database, query) : readPeriods(database, query, step);
 }

@@ -55,7 +55,7 @@ export async function startHarness(
     pool: database.pool,
     settings,
     clock,
-    pacing: { ...PRODUCTION_PACING, ...options.pacing },
+    pacing: { ...PRODUCTION_PACING, waitForSlot: async () => {}, ...options.pacing },
     logger: createLogger(settings, { level: 'debug', destination }),
     feeds,
   };

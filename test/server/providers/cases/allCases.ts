@@ -1,10 +1,13 @@
 import type { ProviderId } from '../../../../src/domain/sources/Provider';
+import { ecbCases } from './ecb';
+import { energinetCases } from './energinet';
 import { energyChartsCases } from './energyCharts';
 import { entsoeCases } from './entsoe';
 import { entsogCases } from './entsog';
 import { eurostatCases } from './eurostat';
 import { gieCases } from './gie';
 import { oilBulletinCases } from './oilBulletin';
+import { omieCases } from './omie';
 import type { ProviderCases } from './ProviderCases';
 
 const CASES_BY_PROVIDER: Record<ProviderId, ProviderCases> = {
@@ -14,6 +17,9 @@ const CASES_BY_PROVIDER: Record<ProviderId, ProviderCases> = {
   entsog: entsogCases,
   eurostat: eurostatCases,
   'oil-bulletin': oilBulletinCases,
+  omie: omieCases,
+  energinet: energinetCases,
+  ecb: ecbCases,
 };
 
 const CASES = Object.values(CASES_BY_PROVIDER);

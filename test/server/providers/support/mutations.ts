@@ -26,6 +26,7 @@ const EDGE_CASES = [
 
 const JSON_TOKEN = /("(?:[^"\\]|\\.)*"|-?\d[\d.e+-]*|null|true|false)/;
 const XML_TOKEN = /((?<=>)[^<\n]+(?=<)|(?<==")[^"]*)/;
+const CSV_CELL = /([^;\r\n]+)/;
 const XML_ELEMENT = /(<[^/<>]+>[^<]*<\/[^<>]+>)/;
 
 const textArbitrary = fc.oneof(
@@ -77,6 +78,8 @@ const CONTENT_MUTATORS: Record<SampleResponse['format'], (body: Buffer) => fc.Ar
     replaceTokens(body.toString(), JSON_TOKEN, jsonArbitrary).map((json) => Buffer.from(json)),
   xml: (body) => mutateXml(body.toString()).map((xml) => Buffer.from(xml)),
   xlsx: mutateWorkbook,
+  csv: (body) =>
+    replaceTokens(body.toString(), CSV_CELL, textArbitrary).map((csv) => Buffer.from(csv)),
 };
 
 /** Mostly edits that keep the syntax valid, so that they reach the code behind the parser. */

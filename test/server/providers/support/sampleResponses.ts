@@ -5,7 +5,7 @@ export interface SampleResponse {
   name: string;
   endpoint: Endpoint;
   target?: string;
-  format: 'json' | 'xml' | 'xlsx';
+  format: 'json' | 'xml' | 'xlsx' | 'csv';
   buildBody(): Promise<Buffer>;
 }
 
