@@ -98,19 +98,30 @@ function buildDirection(
   return { dataset: 'flows', kind: 'power', fromArea, toArea, points };
 }
 
-/** A fetched response gives the borders that its country reports. A saved one gives all. */
+/**
+ * A saved response gives all its borders that have a value. A fetched one gives exactly the borders
+ * that its country reports: the empty batches of a missing border keep its days undelivered.
+ */
 export function decodeFlows(response: ProviderResponse, context: DecodeContext): PowerFlowBatch[] {
   const chart = readChart(response, 'cbpf', context);
   if (!chart) return [];
 
   const country = resolveArea(chart.country, context.target, parseCountryCode);
-  const reportedNeighbours = listReportedNeighbours(country);
-  return clearTrailingZeros(readNetImports(chart, country, context), chart)
-    .filter(({ neighbour }) => !isFetched(response) || reportedNeighbours.includes(neighbour))
-    .map((netImport) => clearZeroDays(netImport, country))
-    .flatMap(({ neighbour, points }) => [
+  const pointsByNeighbour = new Map(
+    clearTrailingZeros(readNetImports(chart, country, context), chart)
+      .map((netImport) => clearZeroDays(netImport, country))
+      .filter(hasValues)
+      .map(({ neighbour, points }) => [neighbour, points]),
+  );
+  const neighbours = isFetched(response)
+    ? listReportedNeighbours(country)
+    : [...pointsByNeighbour.keys()];
+  const batches = neighbours.flatMap((neighbour) => {
+    const points = pointsByNeighbour.get(neighbour) ?? [];
+    return [
       buildDirection(neighbour, country, points, 1),
       buildDirection(country, neighbour, points, -1),
-    ])
-    .filter(hasValues);
+    ];
+  });
+  return batches.some(hasValues) ? batches : [];
 }
