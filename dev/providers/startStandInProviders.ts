@@ -10,6 +10,7 @@ import { energyChartsStandIn } from './wire/energyChartsStandIn';
 import { entsoeStandIn } from './wire/entsoeStandIn';
 import { entsogStandIn } from './wire/entsogStandIn';
 import { eurostatStandIn } from './wire/eurostatStandIn';
+import { gieAlsiStandIn } from './wire/gieAlsiStandIn';
 import { gieStandIn } from './wire/gieStandIn';
 import { oilBulletinStandIn } from './wire/oilBulletinStandIn';
 import { omieStandIn } from './wire/omieStandIn';
@@ -26,6 +27,7 @@ const STAND_INS: { [Id in ProviderId]: StandInProvider<Id> } = {
   'energy-charts': energyChartsStandIn,
   entsoe: entsoeStandIn,
   gie: gieStandIn,
+  'gie-alsi': gieAlsiStandIn,
   entsog: entsogStandIn,
   eurostat: eurostatStandIn,
   'oil-bulletin': oilBulletinStandIn,

@@ -7,8 +7,11 @@ import { flowsDataset } from './datasets/flows/flowsDataset';
 import { fuelDataset } from './datasets/fuel/fuelDataset';
 import { gasDataset } from './datasets/gas/gasDataset';
 import { gasConsumptionDataset } from './datasets/gas-consumption/gasConsumptionDataset';
+import { gasImportsDataset } from './datasets/gas-imports/gasImportsDataset';
 import { generationDataset } from './datasets/generation/generationDataset';
 import { householdPricesDataset } from './datasets/household-prices/householdPricesDataset';
+import { lngDataset } from './datasets/lng/lngDataset';
+import { lngTerminalsDataset } from './datasets/lng-terminals/lngTerminalsDataset';
 import { oilDataset } from './datasets/oil/oilDataset';
 import { pricesDataset } from './datasets/prices/pricesDataset';
 import { ratesDataset } from './datasets/rates/ratesDataset';
@@ -22,6 +25,7 @@ import { ENERGY_CHARTS_ADDRESSES } from './providers/energy-charts/provider';
 import { entsoeFlowsFeed, entsoeGenerationFeed, entsoePricesFeed } from './providers/entsoe/feeds';
 import { ENTSOE_ADDRESSES } from './providers/entsoe/provider';
 import { entsogFlowsFeed } from './providers/entsog/feeds';
+import { entsogGasImportsFeed } from './providers/entsog/gasImportsFeed';
 import { ENTSOG_ADDRESSES } from './providers/entsog/provider';
 import {
   eurostatCoalFeed,
@@ -32,6 +36,9 @@ import {
 import { EUROSTAT_ADDRESSES } from './providers/eurostat/provider';
 import { gieFacilitiesFeed, gieGasFeed } from './providers/gie/feeds';
 import { GIE_ADDRESSES } from './providers/gie/provider';
+import { gieAlsiLngFeed } from './providers/gie-alsi/lngFeed';
+import { gieAlsiLngTerminalsFeed } from './providers/gie-alsi/lngTerminalsFeed';
+import { GIE_ALSI_ADDRESSES } from './providers/gie-alsi/provider';
 import { oilBulletinFuelFeed } from './providers/oil-bulletin/feeds';
 import { OIL_BULLETIN_ADDRESSES } from './providers/oil-bulletin/provider';
 import { ECB_ADDRESSES } from './providers/ecb/provider';
@@ -52,6 +59,9 @@ export const DATASETS = {
   prices: pricesDataset,
   generation: generationDataset,
   gas: gasDataset,
+  'gas-imports': gasImportsDataset,
+  lng: lngDataset,
+  'lng-terminals': lngTerminalsDataset,
   flows: flowsDataset,
   facilities: facilitiesDataset,
   'gas-consumption': gasConsumptionDataset,
@@ -72,7 +82,8 @@ export const PROVIDERS = {
     feeds: [entsoePricesFeed, entsoeGenerationFeed, entsoeFlowsFeed],
   },
   gie: { addresses: GIE_ADDRESSES, feeds: [gieGasFeed, gieFacilitiesFeed] },
-  entsog: { addresses: ENTSOG_ADDRESSES, feeds: [entsogFlowsFeed] },
+  'gie-alsi': { addresses: GIE_ALSI_ADDRESSES, feeds: [gieAlsiLngFeed, gieAlsiLngTerminalsFeed] },
+  entsog: { addresses: ENTSOG_ADDRESSES, feeds: [entsogFlowsFeed, entsogGasImportsFeed] },
   eurostat: {
     addresses: EUROSTAT_ADDRESSES,
     feeds: [

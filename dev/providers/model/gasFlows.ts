@@ -2,6 +2,7 @@ import { GAS_POINTS, type GasPoint } from '../../../src/domain/places/gasPoints'
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
 import { MISSING_GAS_POINT } from './anomalies';
+import { clamp } from './math';
 import { createNoise, getRandomConstant } from './noise';
 import type { SampleContext } from './SampleContext';
 import { getWinterIndex } from './weather';
@@ -21,7 +22,7 @@ const MEAN_EXPORTS: Record<string, Record<string, number>> = {
   ES: { FR: 35, MA: 27, PT: 10 },
   FI: { EE: 15 },
   FR: { BE: 170, CH: 190, DE: 20 },
-  GB: { BE: 70, IE: 150, NL: 30 },
+  GB: { BE: 260, NL: 110 },
   GR: { BG: 35, IT: 290 },
   HR: { HU: 12, SI: 2 },
   HU: { SK: 85, UA: 70 },
@@ -34,8 +35,21 @@ const MEAN_EXPORTS: Record<string, Record<string, number>> = {
   PL: { UA: 45 },
   RO: { HU: 55, MD: 25 },
   RS: { HU: 215 },
-  TR: { BG: 500, GR: 350 },
 };
+
+/** Mean entries in GWh/d on the borders whose points differ in size or in route. */
+const MEAN_POINT_ENTRIES: Record<string, number> = {
+  'ITP-00549': 540,
+  'ITP-00041': 25,
+  'ITP-00274': 350,
+  'ITP-00046': 8,
+  'ITP-00495': 150,
+  'ITP-00222': 0,
+};
+
+/** LNG grows by this share of its mean each year, from 2025 to 2029. It is at its mean as 2027 starts. */
+const LNG_YEARLY_GROWTH = 0.13;
+const LNG_REFERENCE_MS = Date.parse('2027-01-01');
 
 export interface SampleGasFlow {
   /** Into the point's `areaA`. Null when the operator leaves the value empty. */
@@ -46,8 +60,12 @@ export interface SampleGasFlow {
 /** Returns null for a gas day that the operator has not reported yet. */
 export type GasFlowModel = (gasDaySpan: TimeSpan) => SampleGasFlow | null;
 
+export function getMeanExport(fromArea: string, toArea: string): number {
+  return MEAN_EXPORTS[fromArea]?.[toArea] ?? 0;
+}
+
 function getMeanEntry({ id, areaA, areaB }: GasPoint, seed: number): number {
-  const borderMean = (MEAN_EXPORTS[areaB]?.[areaA] ?? 0) - (MEAN_EXPORTS[areaA]?.[areaB] ?? 0);
+  const borderMean = getMeanExport(areaB, areaA) - getMeanExport(areaA, areaB);
   const ends = [areaA, areaB];
   const borderPoints = GAS_POINTS.filter(
     (point) => point.isRequired && ends.includes(point.areaA) && ends.includes(point.areaB),
@@ -55,10 +73,20 @@ function getMeanEntry({ id, areaA, areaB }: GasPoint, seed: number): number {
   return (borderMean / borderPoints.length) * (1 + 0.15 * getRandomConstant(seed, `size/${id}`));
 }
 
+/** Maps the start of a gas day to that whole day's entry minus exit, in GWh. */
+export function createNetEntryModel(point: GasPoint, seed: number): (startMs: number) => number {
+  const meanEntryGWh = MEAN_POINT_ENTRIES[point.id] ?? getMeanEntry(point, seed);
+  const yearlyGrowth = point.areaB === 'LNG' ? LNG_YEARLY_GROWTH : 0;
+  const getSwing = createNoise(seed, `gas-flow/${point.id}`, 3 * DAY_MS);
+  return (startMs) => {
+    const trend = 1 + yearlyGrowth * clamp((startMs - LNG_REFERENCE_MS) / (365 * DAY_MS), -2, 2);
+    return meanEntryGWh * trend * (1 + 0.1 * getWinterIndex(startMs) + 0.2 * getSwing(startMs));
+  };
+}
+
 export function createGasFlowModel(point: GasPoint, { seed, nowMs }: SampleContext): GasFlowModel {
   const hasValues = point.isRequired && point.id !== MISSING_GAS_POINT;
-  const meanEntryGWh = hasValues ? getMeanEntry(point, seed) : null;
-  const getSwing = createNoise(seed, `gas-flow/${point.id}`, 3 * DAY_MS);
+  const getNetEntry = hasValues ? createNetEntryModel(point, seed) : null;
   // About 70% of the points report within 7 hours, and a tenth also report the running day.
   const slowness = getRandomConstant(seed, `slowness/${point.id}`);
   const lagMs = (slowness < 0.4 ? 7 : 24) * HOUR_MS;
@@ -66,10 +94,9 @@ export function createGasFlowModel(point: GasPoint, { seed, nowMs }: SampleConte
 
   return ({ startMs, endMs }) => {
     if (nowMs <= (reportsRunningDay ? startMs : endMs + lagMs)) return null;
-    if (meanEntryGWh === null) return { entryGWh: null, exitGWh: null };
+    if (!getNetEntry) return { entryGWh: null, exitGWh: null };
     const elapsedShare = Math.min(1, (nowMs - startMs) / (endMs - startMs));
-    const factor = 1 + 0.1 * getWinterIndex(startMs) + 0.2 * getSwing(startMs);
-    const netEntryGWh = meanEntryGWh * factor * elapsedShare;
+    const netEntryGWh = getNetEntry(startMs) * elapsedShare;
     return { entryGWh: Math.max(0, netEntryGWh), exitGWh: Math.max(0, -netEntryGWh) };
   };
 }

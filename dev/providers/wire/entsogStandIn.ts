@@ -19,6 +19,8 @@ import {
 } from './StandInProvider';
 
 const MAX_DAY_COUNT = 31;
+/** The longest list that a consumer is known to send. */
+const MAX_POINT_DIRECTIONS = 10;
 const KWH_PER_GWH = 1_000_000;
 
 /** Gas for Northern Ireland, which passes the meters of both Moffat and Twynholm. */
@@ -31,6 +33,10 @@ const querySchema = z.object({
   periodType: z.literal('day'),
   from: z.iso.date(),
   to: z.iso.date(),
+  pointDirection: z
+    .string()
+    .refine((list) => list.split(',').length <= MAX_POINT_DIRECTIONS)
+    .optional(),
   limit: z.coerce.number().int().default(100),
 });
 
@@ -79,7 +85,12 @@ function listMoffatReports(moffat: GasPoint, { entryGWh, exitGWh }: SampleGasFlo
   ];
 }
 
-export function buildGasFlowRows(range: DateRange, context: SampleContext): object[] {
+/** `pointDirection` is the request's filter: a comma-separated list of operator, point and direction. */
+export function buildGasFlowRows(
+  range: DateRange,
+  context: SampleContext,
+  pointDirection?: string,
+): object[] {
   const days = listDates(range).map((gasDay) => {
     const span = { startMs: getGasDayStart(gasDay), endMs: getGasDayStart(addDays(gasDay, 1)) };
     return {
@@ -88,7 +99,8 @@ export function buildGasFlowRows(range: DateRange, context: SampleContext): obje
       periodTo: moment.tz(span.endMs, MARKET_TIME_ZONE).format(),
     };
   });
-  return GAS_POINTS.flatMap((point) => {
+  const isRequested = (key: string): boolean => pointDirection?.includes(key) ?? true;
+  const rows = GAS_POINTS.filter(({ id }) => isRequested(id)).flatMap((point) => {
     const getFlow = createGasFlowModel(point, context);
     return days.flatMap(({ span, periodFrom, periodTo }) => {
       const flow = getFlow(span);
@@ -110,6 +122,7 @@ export function buildGasFlowRows(range: DateRange, context: SampleContext): obje
       }));
     });
   });
+  return rows.filter((row) => isRequested(row.operatorKey + row.pointKey + row.directionKey));
 }
 
 export const entsogStandIn: StandInProvider<'entsog'> = {
@@ -123,13 +136,16 @@ export const entsogStandIn: StandInProvider<'entsog'> = {
     if (!parameters || !['/operationaldatas', '/operationalData'].includes(path)) {
       throw new InvalidRequestError(NO_RESULT_RESPONSE);
     }
-    const { from, to, limit } = parameters;
+    const { from, to, limit, pointDirection } = parameters;
     if (countDaysBetween(from, to) >= MAX_DAY_COUNT) {
       throw new InvalidRequestError(
         createResponse(504, 'text/html', '<h1>504 Gateway Time-out</h1>'),
       );
     }
-    const rows = buildGasFlowRows({ from, to }, context).slice(0, limit < 0 ? undefined : limit);
+    const rows = buildGasFlowRows({ from, to }, context, pointDirection).slice(
+      0,
+      limit < 0 ? undefined : limit,
+    );
     if (rows.length === 0) return NO_RESULT_RESPONSE;
     const meta = { limit, offset: 0, count: rows.length, query: parameters, timezone: 'CET' };
     return createJsonResponse(200, { meta, [path.slice(1)]: rows });

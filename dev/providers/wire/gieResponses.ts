@@ -1,11 +1,11 @@
 import { EU_AREA } from '../../../src/domain/places/areas';
-import { addDays } from '../../../src/domain/time/calendar';
 import { findStorageSite } from '../../../server/src/providers/gie/storageSites';
 import { createStorageModel, getNewestStorageDay, getYearlyGasUse } from '../model/gasStorage';
 import { roundTo } from '../model/math';
 import type { SampleContext } from '../model/SampleContext';
 import { SAMPLE_FACILITIES, type SampleFacility } from '../model/storageFacilities';
 import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
+import { buildRowIdentity } from './giePlatform';
 
 const GWH_PER_TWH = 1000;
 
@@ -92,22 +92,14 @@ export function buildStorageRows(
   gasDays: string[],
   { seed, nowMs }: SampleContext,
 ): object[] {
-  const { name, code, url, facilities, yearlyUseTWh } = node;
+  const { code, facilities, yearlyUseTWh } = node;
   const getStorageDay = createStorageModel(seed, facilities);
   const newestDay = getNewestStorageDay(nowMs);
   const formatMeasure = (value: number, decimals: number): string =>
     String(roundTo(value, decimals));
 
   return gasDays.map((gasDayStart) => {
-    const gasDayEnd = addDays(gasDayStart, 1);
-    const identity = {
-      name,
-      code,
-      url,
-      updatedAt: `${gasDayEnd} 18:20:02`,
-      gasDayStart,
-      gasDayEnd,
-    };
+    const identity = buildRowIdentity(node, gasDayStart);
     if (facilities.length === 0) return { ...identity, ...MISSING_MEASURES, info: [] };
     const { levelTWh, capacityTWh, injectionTWh, withdrawalTWh } = getStorageDay(
       Date.parse(gasDayStart),

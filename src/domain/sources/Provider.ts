@@ -2,6 +2,7 @@ export const PROVIDER_IDS = [
   'energy-charts',
   'entsoe',
   'gie',
+  'gie-alsi',
   'entsog',
   'eurostat',
   'oil-bulletin',
@@ -17,6 +18,9 @@ export type DatasetId =
   | 'generation'
   | 'flows'
   | 'gas'
+  | 'gas-imports'
+  | 'lng'
+  | 'lng-terminals'
   | 'facilities'
   | 'gas-consumption'
   | 'coal'
@@ -52,6 +56,7 @@ export const PROVIDER_CREDITS = {
     url: 'https://transparency.entsoe.eu/',
   },
   gie: { name: 'GIE AGSI', citation: 'GIE AGSI+', url: 'https://agsi.gie.eu/' },
+  'gie-alsi': { name: 'GIE ALSI', citation: 'GIE ALSI', url: 'https://alsi.gie.eu/' },
   entsog: { name: 'ENTSOG', citation: 'ENTSOG TP', url: 'https://transparency.entsog.eu/' },
   eurostat: { name: 'Eurostat', citation: 'Eurostat', url: 'https://ec.europa.eu/eurostat/' },
   'oil-bulletin': {

@@ -16,7 +16,8 @@ import { getMarketDaySpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import type { GasFlowBatch, GasFlowReading, PowerFlowBatch } from './FlowBatch';
 import { listDeliveredDates, toLabelledResult, type BatchResult } from '../shared/results';
-import { trackRevisions } from '../shared/revision';
+import { upsertImportFlows } from '../gas-imports/writeGasImports';
+import { defineGasFlowTable } from './gasFlowTable';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';
 
 /** A correction can lack a few intervals. A response with less of the stored time is ignored. */
@@ -44,16 +45,7 @@ const POWER_FLOW_DAYS: Table<PowerFlowRow> = {
   updateCondition: `100 * excluded.minutes >= ${MIN_PERCENT_OF_STORED_MINUTES} * stored.minutes`,
 };
 
-const GAS_FLOW_DAYS = trackRevisions<GasFlowReading>({
-  name: 'gas_flow_days',
-  keyColumns: [
-    ['gas_day', 'date', (row) => row.gasDay],
-    ['point_id', 'text', (row) => row.pointId],
-    ['from_area', 'text', (row) => row.fromArea],
-    ['to_area', 'text', (row) => row.toArea],
-  ],
-  valueColumns: [['gwh_per_day', 'float8', (row) => row.gwhPerDay]],
-});
+const GAS_FLOW_DAYS = defineGasFlowTable('gas_flow_days');
 
 export async function writePowerFlows(
   client: Queryable,
@@ -83,11 +75,13 @@ function listCompleteGasDays(rows: readonly GasFlowReading[]): string[] {
     .map(({ date }) => date);
 }
 
+/** Also updates the imports by route, so that /gas-imports has each revision that /flows has. */
 export async function writeGasFlows(
   client: Queryable,
   { rows }: GasFlowBatch,
 ): Promise<BatchResult> {
   const gasDays = rows.map((row) => row.gasDay);
-  const hasChanged = await upsertRows(client, GAS_FLOW_DAYS, rows);
+  const hasFlowChanged = await upsertRows(client, GAS_FLOW_DAYS, rows);
+  const hasChanged = (await upsertImportFlows(client, rows)) || hasFlowChanged;
   return { ...toLabelledResult(gasDays, hasChanged), deliveredDates: listCompleteGasDays(rows) };
 }

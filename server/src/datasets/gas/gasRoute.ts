@@ -2,26 +2,16 @@ import { z } from 'zod';
 import { gasStorageDaySchema } from '../../../../src/domain/gas/GasStorageDay';
 import { hasGasStorage } from '../../../../src/domain/places/areas';
 import { SUPPLY_WINDOW_DAYS } from '../../../../src/domain/gas/daysOfSupply';
-import { addYears, type DateRange } from '../../../../src/domain/time/calendar';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
-import { createParameterProblem } from '../../api/HttpProblem';
 import { readGasStorage, readRecentGasStorage } from './readGasStorage';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
 import { areaParameter, dateParameter } from '../../api/parameters';
-
-const MAX_YEAR_COUNT = 10;
-
-function assertValidRange({ from, to }: DateRange): void {
-  if (from > to) throw createParameterProblem('from', 'expected a date on or before "to"');
-  if (from < addYears(to, -MAX_YEAR_COUNT)) {
-    throw createParameterProblem('from', `expected at most ${MAX_YEAR_COUNT} years up to "to"`);
-  }
-}
+import { assertGasDayRange, MAX_GAS_YEAR_COUNT } from '../shared/gasDayRange';
 
 export const gasRoute = defineDataRoute({
   path: '/gas',
   summary: 'Gas storage',
-  description: `Underground storage per gas day, which runs from 06:00 Central European time. At most ${MAX_YEAR_COUNT} years.`,
+  description: `Underground storage per gas day, which runs from 06:00 Central European time. At most ${MAX_GAS_YEAR_COUNT} years.`,
   parameters: z.object({
     area: areaParameter,
     from: dateParameter
@@ -32,7 +22,7 @@ export const gasRoute = defineDataRoute({
   rowSchema: gasStorageDaySchema,
   createQuery({ area, from, to: requestedTo }, { database, nowMs }) {
     const to = requestedTo ?? getMarketDate(nowMs);
-    if (from) assertValidRange({ from, to });
+    if (from) assertGasDayRange({ from, to });
     if (!hasGasStorage(area)) return EMPTY_QUERY;
     return {
       topics: ['gas', 'gas-consumption'],

@@ -1,15 +1,13 @@
-import { shiftDecimal } from '../../../../src/domain/shared/decimal';
-import { EU_AREA } from '../../../../src/domain/places/areas';
 import type { GasStorageBatch, GasStorageReading } from '../../datasets/gas/GasStorageBatch';
 import { toRevision } from '../../datasets/shared/revision';
 import type { DecodeContext, ProviderResponse } from '../endpoint';
 import { VALUE_RANGES } from '../limits';
 import { ProviderError } from '../ProviderError';
-import { createWrongAreaError } from '../shared/areas';
 import { isFetched } from '../shared/response';
-import { quoteText } from '../shared/text';
 import { normalizeRows, type RowRules } from '../shared/values';
-import { findCountryCode, readReport, type ReportRow } from './readReport';
+import { convertGWhToTWh, findAreaCode, selectTarget } from './areaReadings';
+import { checkPageCount } from './envelope';
+import { readReport, type ReportRow } from './readReport';
 
 const READING_RULES: RowRules<GasStorageReading> = {
   getKey: ({ gasDay, area }) => `${gasDay} ${area}`,
@@ -22,14 +20,6 @@ const READING_RULES: RowRules<GasStorageReading> = {
     yearlyUseTWh: VALUE_RANGES.yearlyGasUse,
   },
 };
-
-function findAreaCode(gieCode: string): string | undefined {
-  return gieCode.toUpperCase() === EU_AREA ? EU_AREA : findCountryCode(gieCode);
-}
-
-function convertGWhToTWh(gigawattHours: number | null): number | null {
-  return gigawattHours === null ? null : shiftDecimal(gigawattHours, -3);
-}
 
 function buildReading(area: string, row: ReportRow): GasStorageReading {
   // A row with status N can still hold zeros.
@@ -59,21 +49,9 @@ function buildReadings(rows: ReportRow[]): GasStorageReading[] {
   });
 }
 
-function selectTarget(readings: GasStorageReading[], target: string): GasStorageReading[] {
-  const targetArea = findAreaCode(target);
-  const selected = readings.filter(({ area }) => area === targetArea);
-  if (selected.length > 0) return selected;
-  const statedAreas = new Set(readings.map(({ area }) => area));
-  throw createWrongAreaError([...statedAreas].join(', '), targetArea ?? quoteText(target));
-}
-
 export function decodeGas(response: ProviderResponse, context: DecodeContext): GasStorageBatch[] {
   const report = readReport(response);
-  if (report.pageCount > 1) {
-    const message = `The response is only one of ${report.pageCount} pages`;
-    if (isFetched(response)) throw new ProviderError('transient', message);
-    context.logWarning(message);
-  }
+  checkPageCount(report.pageCount, response, context);
   if (report.rows.length === 0) return [];
 
   // GIE sometimes answers a country's range with one day's tree, which must not pass as that range.

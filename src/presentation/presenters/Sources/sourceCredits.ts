@@ -16,6 +16,8 @@ const CREDIT_FORMATTERS: CreditFormatters = {
   entsoe: ({ citation }) => t`Generation, power flows and prices: ${citation}.`,
   gie: ({ citation }) =>
     t`Gas storage levels and sites: ${citation}, by Gas Infrastructure Europe.`,
+  'gie-alsi': ({ citation }) =>
+    t`LNG tanks, send-out and terminals: ${citation}, by Gas Infrastructure Europe.`,
   entsog: ({ citation }) => t`Gas flows: ${citation}, transparency.entsog.eu.`,
   eurostat: ({ citation }) =>
     t`Gas use, coal and oil stocks and household prices: ${citation}. Units converted and days of cover computed by this app.`,
@@ -40,6 +42,10 @@ export const BUNDLED_DATA_CREDITS = [
   },
   { name: 'SciGRID_gas', credit: msg`Positions of gas storage sites, by DLR. CC BY 4.0.` },
   {
+    name: 'Global Energy Monitor',
+    credit: msg`Positions of some LNG terminals, from the Global Gas Infrastructure Tracker of December 2025. Not an official body. CC BY 4.0.`,
+  },
+  {
     name: 'NGA World Port Index',
     credit: msg`Port locations. Official but not European: a US government work, in the public domain.`,
   },
@@ -55,6 +61,9 @@ const DATASET_NAMES = new Map(
     generation: msg`Generation`,
     flows: msg`Cross-border flows`,
     gas: msg`Storage levels`,
+    'gas-imports': msg`Gas imports by route`,
+    lng: msg`LNG tanks and send-out`,
+    'lng-terminals': msg`LNG terminals`,
     facilities: msg`Storage sites`,
     'gas-consumption': msg`Gas use`,
     coal: msg`Coal stocks`,

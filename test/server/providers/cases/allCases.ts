@@ -6,6 +6,7 @@ import { entsoeCases } from './entsoe';
 import { entsogCases } from './entsog';
 import { eurostatCases } from './eurostat';
 import { gieCases } from './gie';
+import { gieAlsiCases } from './gieAlsi';
 import { oilBulletinCases } from './oilBulletin';
 import { omieCases } from './omie';
 import type { ProviderCases } from './ProviderCases';
@@ -14,6 +15,7 @@ const CASES_BY_PROVIDER: Record<ProviderId, ProviderCases> = {
   'energy-charts': energyChartsCases,
   entsoe: entsoeCases,
   gie: gieCases,
+  'gie-alsi': gieAlsiCases,
   entsog: entsogCases,
   eurostat: eurostatCases,
   'oil-bulletin': oilBulletinCases,
