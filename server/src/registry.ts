@@ -4,6 +4,7 @@ import type { Dataset } from './datasets/Dataset';
 import { coalDataset } from './datasets/coal/coalDataset';
 import { facilitiesDataset } from './datasets/facilities/facilitiesDataset';
 import { flowsDataset } from './datasets/flows/flowsDataset';
+import { forecastDataset } from './datasets/forecast/forecastDataset';
 import { fuelDataset } from './datasets/fuel/fuelDataset';
 import { gasDataset } from './datasets/gas/gasDataset';
 import { gasConsumptionDataset } from './datasets/gas-consumption/gasConsumptionDataset';
@@ -12,6 +13,7 @@ import { generationDataset } from './datasets/generation/generationDataset';
 import { householdPricesDataset } from './datasets/household-prices/householdPricesDataset';
 import { lngDataset } from './datasets/lng/lngDataset';
 import { lngTerminalsDataset } from './datasets/lng-terminals/lngTerminalsDataset';
+import { loadDataset } from './datasets/load/loadDataset';
 import { oilDataset } from './datasets/oil/oilDataset';
 import { pricesDataset } from './datasets/prices/pricesDataset';
 import { ratesDataset } from './datasets/rates/ratesDataset';
@@ -21,8 +23,10 @@ import {
   energyChartsGenerationFeed,
   energyChartsPricesFeed,
 } from './providers/energy-charts/feeds';
+import { energyChartsForecastFeed } from './providers/energy-charts/forecastFeed';
 import { ENERGY_CHARTS_ADDRESSES } from './providers/energy-charts/provider';
 import { entsoeFlowsFeed, entsoeGenerationFeed, entsoePricesFeed } from './providers/entsoe/feeds';
+import { entsoeLoadFeed } from './providers/entsoe/loadFeed';
 import { ENTSOE_ADDRESSES } from './providers/entsoe/provider';
 import { entsogFlowsFeed } from './providers/entsog/feeds';
 import { entsogGasImportsFeed } from './providers/entsog/gasImportsFeed';
@@ -58,6 +62,8 @@ interface Provider {
 export const DATASETS = {
   prices: pricesDataset,
   generation: generationDataset,
+  load: loadDataset,
+  forecast: forecastDataset,
   gas: gasDataset,
   'gas-imports': gasImportsDataset,
   lng: lngDataset,
@@ -75,11 +81,16 @@ export const DATASETS = {
 export const PROVIDERS = {
   'energy-charts': {
     addresses: ENERGY_CHARTS_ADDRESSES,
-    feeds: [energyChartsPricesFeed, energyChartsGenerationFeed, energyChartsFlowsFeed],
+    feeds: [
+      energyChartsPricesFeed,
+      energyChartsGenerationFeed,
+      energyChartsFlowsFeed,
+      energyChartsForecastFeed,
+    ],
   },
   entsoe: {
     addresses: ENTSOE_ADDRESSES,
-    feeds: [entsoePricesFeed, entsoeGenerationFeed, entsoeFlowsFeed],
+    feeds: [entsoePricesFeed, entsoeGenerationFeed, entsoeLoadFeed, entsoeFlowsFeed],
   },
   gie: { addresses: GIE_ADDRESSES, feeds: [gieGasFeed, gieFacilitiesFeed] },
   'gie-alsi': { addresses: GIE_ALSI_ADDRESSES, feeds: [gieAlsiLngFeed, gieAlsiLngTerminalsFeed] },

@@ -16,6 +16,8 @@ export type ProviderId = (typeof PROVIDER_IDS)[number];
 export type DatasetId =
   | 'prices'
   | 'generation'
+  | 'load'
+  | 'forecast'
   | 'flows'
   | 'gas'
   | 'gas-imports'

@@ -59,6 +59,8 @@ const DATASET_NAMES = new Map(
   Object.entries({
     prices: msg`Day-ahead prices`,
     generation: msg`Generation`,
+    load: msg`Electricity demand`,
+    forecast: msg`Renewable forecast`,
     flows: msg`Cross-border flows`,
     gas: msg`Storage levels`,
     'gas-imports': msg`Gas imports by route`,
