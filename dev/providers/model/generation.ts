@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
 import { GENERATION_GAP, LAGGING_SERIES, LATE_GENERATION, PARTIAL_GENERATION } from './anomalies';
 import { createDispatchModel, type Dispatch } from './dispatch';
+import { clipToHistory, HOURLY_GENERATION_UNTIL_MS, RETIRED_SERIES } from './history';
 import { roundTo } from './math';
 import type { SampleContext } from './SampleContext';
 import { listIntervalStarts, truncateSpan, type SampleSeries } from './SampleSeries';
@@ -49,6 +50,11 @@ function getReportedOutput(
   return outputMw[technology];
 }
 
+function getRetiredOutput(startMs: number): number | null {
+  if (startMs >= RETIRED_SERIES.removalMs) return null;
+  return startMs < RETIRED_SERIES.shutdownMs ? RETIRED_SERIES.outputMw : 0;
+}
+
 /** Generation in MW, as far as a provider that runs `providerLagMs` behind has published it. */
 export function getSampleGeneration(
   country: Country,
@@ -57,8 +63,11 @@ export function getSampleGeneration(
   { seed, nowMs }: SampleContext,
 ): SampleGeneration {
   const lagMs = country.code === LATE_GENERATION.country ? LATE_GENERATION.lagMs : providerLagMs;
-  const stepMs = QUARTER_HOURLY_COUNTRIES.has(country.code) ? 15 * MINUTE_MS : HOUR_MS;
-  const startsMs = listIntervalStarts(truncateSpan(span, nowMs - lagMs), stepMs);
+  const isQuarterHourly =
+    QUARTER_HOURLY_COUNTRIES.has(country.code) && span.endMs > HOURLY_GENERATION_UNTIL_MS;
+  const stepMs = isQuarterHourly ? 15 * MINUTE_MS : HOUR_MS;
+  const publishedSpan = truncateSpan(clipToHistory(country.code, span), nowMs - lagMs);
+  const startsMs = listIntervalStarts(publishedSpan, stepMs);
   const getDispatch = createDispatchModel(seed, country);
   const intervals = startsMs.map((startMs) => ({
     endMs: startMs + stepMs,
@@ -66,10 +75,13 @@ export function getSampleGeneration(
     dispatch: isInGap(country, startMs) ? null : getDispatch(startMs + stepMs / 2),
   }));
 
-  function buildSeries(selectValue: (dispatch: Dispatch) => number, extraLagMs = 0): SampleSeries {
+  function buildSeries(
+    selectValue: (dispatch: Dispatch, reportedShare: number) => number,
+    extraLagMs = 0,
+  ): SampleSeries {
     const values = intervals.map(({ endMs, reportedShare, dispatch }) =>
       dispatch && endMs <= nowMs - lagMs - extraLagMs
-        ? roundTo(selectValue(dispatch) * reportedShare, 1)
+        ? roundTo(selectValue(dispatch, reportedShare), 1)
         : null,
     );
     return { stepMs, startsMs, values };
@@ -79,15 +91,25 @@ export function getSampleGeneration(
     const endsEarly =
       country.code === LAGGING_SERIES.country && LAGGING_SERIES.technologies.includes(technology);
     return buildSeries(
-      (dispatch) => getReportedOutput(country, technology, dispatch),
+      (dispatch, reportedShare) => getReportedOutput(country, technology, dispatch) * reportedShare,
       endsEarly ? LAGGING_SERIES.extraLagMs : 0,
     );
   }
 
   const meanOutput = getMeanOutput(country.code);
   const technologies = TECHNOLOGIES.filter((technology) => meanOutput[technology] > 0);
+  const outputs = new Map(
+    technologies.map((technology) => [technology, buildOutputSeries(technology)]),
+  );
+  if (country.code === RETIRED_SERIES.country && span.startMs < RETIRED_SERIES.removalMs) {
+    outputs.set(RETIRED_SERIES.technology, {
+      stepMs,
+      startsMs,
+      values: startsMs.map(getRetiredOutput),
+    });
+  }
   return {
-    outputs: new Map(technologies.map((technology) => [technology, buildOutputSeries(technology)])),
+    outputs,
     pumping: meanOutput.pumpedStorage > 0 ? buildSeries(({ pumpingMw }) => pumpingMw) : null,
     load: buildSeries(({ loadMw }) => loadMw),
   };

@@ -17,6 +17,15 @@ export const TECHNOLOGIES = [
 
 export type Technology = (typeof TECHNOLOGIES)[number];
 
+export const RENEWABLE_TECHNOLOGIES: Technology[] = [
+  'solar',
+  'windOnshore',
+  'windOffshore',
+  'runOfRiver',
+  'reservoir',
+  'biomass',
+];
+
 /** Rough yearly mean output in MW, in the order of `TECHNOLOGIES`. */
 // prettier-ignore
 const MEAN_OUTPUT_ROWS: Record<string, number[]> = {

@@ -15,7 +15,7 @@ import {
 } from '../model/prices';
 import type { SampleContext } from '../model/SampleContext';
 import { listIntervalStarts, truncateSpan } from '../model/SampleSeries';
-import type { Technology } from '../model/technologies';
+import { RENEWABLE_TECHNOLOGIES, type Technology } from '../model/technologies';
 import { getProviderCountryName } from '../../../server/src/providers/shared/countryNames';
 
 const PUBLICATION_LAG_MS = 150 * MINUTE_MS;
@@ -180,7 +180,6 @@ export function buildPublicPowerResponse(
   const deriveFromLoad = (derive: (loadMw: number, index: number) => number): Column['values'] =>
     load.values.map((loadMw, index) => loadMw && roundTo(derive(loadMw, index), 1));
   const variable: Technology[] = ['solar', 'windOnshore', 'windOffshore'];
-  const renewable: Technology[] = [...variable, 'runOfRiver', 'reservoir', 'biomass'];
 
   const columns: Column[] = [
     {
@@ -196,7 +195,9 @@ export function buildPublicPowerResponse(
     {
       name: 'Renewable share of load',
       unit: '%',
-      values: deriveFromLoad((loadMw, index) => (100 * sumOutputs(renewable, index)) / loadMw),
+      values: deriveFromLoad(
+        (loadMw, index) => (100 * sumOutputs(RENEWABLE_TECHNOLOGIES, index)) / loadMw,
+      ),
     },
   ];
   if (pumping) {

@@ -3,6 +3,7 @@ import { COUNTRIES } from '../../../src/domain/places/countries';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import type { TimeSpan } from '../../../src/domain/time/marketTime';
 import { moment } from '../../../src/domain/time/zonedMoment';
+import { clipToHistory } from '../model/history';
 import { getZoneCountry, SAMPLE_ZONES } from '../model/prices';
 import type { SampleContext } from '../model/SampleContext';
 import {
@@ -12,6 +13,7 @@ import {
   buildV1PriceResponse,
   getCountryTimeZone,
 } from './energyChartsResponses';
+import { buildSignalResponse, getSignalSpan } from './energyChartsSignal';
 import { createTokenBucketLimiter } from './rateLimits';
 import {
   createJsonResponse,
@@ -64,7 +66,11 @@ function buildBody({ path, query }: StandInRequest, context: SampleContext): str
     case '/v2/price': {
       const zone = parseZone(query);
       const buildResponse = path === '/price' ? buildV1PriceResponse : buildPriceResponse;
-      return buildResponse(zone, parseSpan(query, getZoneCountry(zone), context.nowMs), context);
+      return buildResponse(
+        zone,
+        clipToHistory(zone, parseSpan(query, getZoneCountry(zone), context.nowMs)),
+        context,
+      );
     }
     case '/v2/public_power': {
       const country = parseCountry(query);
@@ -73,6 +79,10 @@ function buildBody({ path, query }: StandInRequest, context: SampleContext): str
     case '/v2/cbpf': {
       const country = parseCountry(query);
       return buildPhysicalFlowResponse(country, parseSpan(query, country, context.nowMs), context);
+    }
+    case '/signal': {
+      const country = parseCountry(query);
+      return buildSignalResponse(country, getSignalSpan(country, context.nowMs), context);
     }
     default:
       throw new InvalidRequestError(createJsonResponse(404, { detail: 'Not Found' }));
@@ -88,6 +98,7 @@ export const energyChartsStandIn: StandInProvider<'energy-charts'> = {
       '/price': priceLimiter,
       '/v2/price': priceLimiter,
       '/v2/public_power': createTokenBucketLimiter(CALL_INTERVAL_MS, 4),
+      '/signal': createTokenBucketLimiter(3 * SECOND_MS, 40),
       '/v2/cbpf': createTokenBucketLimiter(CALL_INTERVAL_MS, 4),
     };
     return (request, nowMs) => limitersByPath[request.path]?.(request, nowMs) ?? null;

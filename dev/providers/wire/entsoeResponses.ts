@@ -59,21 +59,26 @@ interface TimeSeriesElement extends XmlElement {
 }
 
 function buildMarketDocument(
-  type: 'A11' | 'A44' | 'A75',
+  type: 'A11' | 'A44' | 'A65' | 'A75',
   span: TimeSpan,
   seriesElements: TimeSeriesElement[],
   nowMs: number,
 ): string | null {
   const reportedElements = seriesElements.filter((element) => element.Period.length > 0);
   if (reportedElements.length === 0) return null;
-  return buildDocument(type === 'A75' ? 'GL_MarketDocument' : 'Publication_MarketDocument', nowMs, {
-    revisionNumber: 1,
-    type,
-    ...(type === 'A75'
-      ? { 'process.processType': 'A16', 'time_Period.timeInterval': buildIntervalElement(span) }
-      : { 'period.timeInterval': buildIntervalElement(span) }),
-    TimeSeries: reportedElements.map((element, index) => ({ mRID: index + 1, ...element })),
-  });
+  const isGenerationOrLoad = type === 'A65' || type === 'A75';
+  return buildDocument(
+    isGenerationOrLoad ? 'GL_MarketDocument' : 'Publication_MarketDocument',
+    nowMs,
+    {
+      revisionNumber: 1,
+      type,
+      ...(isGenerationOrLoad
+        ? { 'process.processType': 'A16', 'time_Period.timeInterval': buildIntervalElement(span) }
+        : { 'period.timeInterval': buildIntervalElement(span) }),
+      TimeSeries: reportedElements.map((element, index) => ({ mRID: index + 1, ...element })),
+    },
+  );
 }
 
 function listPublishedAuctions({ zone, span }: PriceQuery, nowMs: number): Auction[] {
@@ -138,6 +143,24 @@ export function buildGenerationDocument(
     seriesElements.push(buildSeriesElement('outBiddingZone_Domain.mRID', 'pumpedStorage', pumping));
   }
   return buildMarketDocument('A75', span, seriesElements, context.nowMs);
+}
+
+/** A65: the actual total load. */
+export function buildLoadDocument(
+  country: Country,
+  span: TimeSpan,
+  context: SampleContext,
+): string | null {
+  const { load } = getSampleGeneration(country, span, PUBLICATION_LAG_MS, context);
+  const seriesElement = {
+    businessType: 'A04',
+    objectAggregation: 'A01',
+    'outBiddingZone_Domain.mRID': buildEicElement(getEic(country.code)),
+    'quantity_Measure_Unit.name': 'MAW',
+    curveType: 'A03',
+    Period: buildPeriodElements(load, 'quantity'),
+  };
+  return buildMarketDocument('A65', span, [seriesElement], context.nowMs);
 }
 
 /** A11: one direction of a border. */

@@ -3,9 +3,15 @@ import { findCountry } from '../../../src/domain/places/countries';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/durations';
 import { moment } from '../../../src/domain/time/zonedMoment';
 import { findAreaByEic } from '../../../server/src/providers/entsoe/eics';
+import { clipToHistory } from '../model/history';
 import { SAMPLE_ZONES } from '../model/prices';
 import type { SampleContext } from '../model/SampleContext';
-import { buildFlowDocument, buildGenerationDocument, buildPriceDocument } from './entsoeResponses';
+import {
+  buildFlowDocument,
+  buildGenerationDocument,
+  buildLoadDocument,
+  buildPriceDocument,
+} from './entsoeResponses';
 import { buildAcknowledgement } from './entsoeXml';
 import { createSlidingWindowLimiter } from './rateLimits';
 import {
@@ -18,7 +24,7 @@ import {
 const STAND_IN_ENTSOE_TOKEN = 'stand-in-entsoe-token';
 
 /** The one-month limit refuses some calendar months, so only the shortest month is safe. */
-const MAX_DAYS = { A11: 28, A44: 365, A75: 28 };
+const MAX_DAYS = { A11: 28, A44: 365, A65: 28, A75: 28 };
 
 const SEQUENCE_PARAMETER = 'classificationSequence_AttributeInstanceComponent.position';
 
@@ -27,15 +33,21 @@ const instantSchema = z
   .transform((text) => moment.utc(text, 'YYYYMMDDHHmm', true).valueOf())
   .pipe(z.number());
 
-const commonSchema = z.strictObject({
+const periodSchema = z.strictObject({
   securityToken: z.string().optional(),
   periodStart: instantSchema,
   periodEnd: instantSchema,
-  in_Domain: z.string(),
 });
+
+const commonSchema = periodSchema.extend({ in_Domain: z.string() });
 
 const querySchema = z.discriminatedUnion('documentType', [
   commonSchema.extend({ documentType: z.literal('A11'), out_Domain: z.string() }),
+  periodSchema.extend({
+    documentType: z.literal('A65'),
+    processType: z.literal('A16'),
+    outBiddingZone_Domain: z.string(),
+  }),
   commonSchema.extend({ documentType: z.literal('A75'), processType: z.literal('A16') }),
   commonSchema
     .extend({
@@ -72,7 +84,13 @@ function buildBody(query: Query, context: SampleContext): string | null {
     case 'A44': {
       const zone = SAMPLE_ZONES.find((code) => code === findAreaByEic(query.in_Domain));
       const { [SEQUENCE_PARAMETER]: sequence, offset } = query;
-      return zone ? buildPriceDocument({ zone, span, sequence, offset }, context) : null;
+      return zone
+        ? buildPriceDocument({ zone, span: clipToHistory(zone, span), sequence, offset }, context)
+        : null;
+    }
+    case 'A65': {
+      const country = findCountry(findAreaByEic(query.outBiddingZone_Domain));
+      return country?.hasGeneration ? buildLoadDocument(country, span, context) : null;
     }
     case 'A75': {
       const country = findCountry(findAreaByEic(query.in_Domain));

@@ -9,5 +9,5 @@ export const POWER_FLOW_SCHEDULE = {
   getLastDay: getMarketDate,
   currentDays: 2,
   revisionDays: 7,
-  history: { days: 32, chunkDays: 30 },
+  history: { days: 401, chunkDays: 30 },
 };

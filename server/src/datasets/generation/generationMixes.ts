@@ -6,6 +6,7 @@ import {
 import type { GenerationMix } from '../../../../src/domain/generation/generation';
 import {
   getIncompleteMinutes,
+  rollUpDays,
   rollUpHours,
   rollUpIntervals,
   type MixInterval,
@@ -46,6 +47,7 @@ export const GENERATION_MIXES: RollupTable<MixInterval, MixValues> = {
       ...(incompleteMinutes > 0 && { incompleteMinutes }),
     };
   },
+  rollUpDays,
   rollUpHours,
   rollUp: rollUpIntervals,
 };

@@ -3,6 +3,8 @@ import type { LoadSample } from '../../../../src/domain/generation/LoadSample';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
+import { groupByMarketDate } from '../../../../src/domain/time/intervals';
+import { getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import type { Mean, RollupTable } from '../rollups/RollupTable';
 import { toTimestamp } from '../shared/upsert';
 
@@ -27,6 +29,10 @@ export const LOAD_MEANS: RollupTable<LoadInterval, { mw: number }> = {
     const intervalsByHour = groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS));
     return [...intervalsByHour].map(([startMs, parts]) => averageLoad(startMs, parts));
   },
+  rollUpDays: (intervals) =>
+    [...groupByMarketDate(intervals)].map(([date, parts]) =>
+      averageLoad(getMarketDayStart(date), parts),
+    ),
   rollUp: averageLoad,
 };
 

@@ -8,7 +8,7 @@ import {
   getMarketInstant,
 } from '../../../../src/domain/time/marketTime';
 import type { DecodedResponse } from '../../ingest/cadence';
-import { getTomorrow, YEAR_DAYS } from '../../ingest/scheduleDays';
+import { getTomorrow, POWER_HISTORY_DAYS } from '../../ingest/scheduleDays';
 import type { Batch } from '../batch';
 import type { PriceBatch } from './PriceBatch';
 
@@ -62,5 +62,5 @@ export const PRICE_SCHEDULE = {
   getLastDay: getTomorrow,
   currentDays: 3,
   revisionDays: 7,
-  history: { days: YEAR_DAYS + 2, chunkDays: 92 },
+  history: { days: POWER_HISTORY_DAYS + 1, chunkDays: 92 },
 };

@@ -25,6 +25,7 @@ export interface RollupTable<Interval extends Mean, Values = object> {
   /** `values` has the names of `valueColumns`. */
   parseValues(values: Values): Omit<Interval, keyof Mean>;
   rollUpHours(intervals: readonly Interval[]): Interval[];
+  rollUpDays(intervals: readonly Interval[]): Interval[];
   /** The mean of reported intervals, or of daily means. */
   rollUp(startMs: number, parts: readonly Interval[]): Interval;
 }

@@ -1,5 +1,4 @@
 import type { DateRange } from '../../../../src/domain/time/calendar';
-import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import {
   getMarketDate,
   getMarketDaySpan,
@@ -78,9 +77,7 @@ export async function replaceDays<Interval extends Mean>(
   await upsertRollups(client, table, key, {
     interval: intervals,
     hour: table.rollUpHours(intervals),
-    day: [...groupByMarketDate(intervals)].map(([date, parts]) =>
-      table.rollUp(getMarketDayStart(date), parts),
-    ),
+    day: table.rollUpDays(intervals),
   });
 
   const { startMs } = getMonthSpan(getMarketDayStart(dates[0]!));
