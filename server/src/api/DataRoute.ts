@@ -26,6 +26,12 @@ export interface DataQuery<Row> {
   isEmpty?(result: ReadResult<Row>): boolean;
 }
 
+/** Some rows of the route's response to other `parameters`. */
+export interface RowSubset<Parameters, Row> {
+  parameters: Parameters;
+  includesRow(row: Row): boolean;
+}
+
 /** A route that returns rows. Formats, caching, errors and documentation are added for it. */
 export interface DataRoute<
   Parameters extends z.ZodObject = z.ZodObject,
@@ -38,6 +44,10 @@ export interface DataRoute<
   rowSchema: RowSchema;
   /** Descriptions of error statuses that only this route has. */
   problems?: Record<number, string>;
+  /** Runs on every request. A subset is cut from the whole response, which is built only once. */
+  getSubset?(
+    parameters: z.output<Parameters>,
+  ): RowSubset<z.output<Parameters>, z.output<RowSchema>> | undefined;
   /** Runs on a cache miss. Throws an `HttpProblem` for parameters that do not fit together. */
   createQuery(
     parameters: z.output<Parameters>,

@@ -3,7 +3,7 @@ import { readAvailability } from '../ingest/feedStatus';
 import type { DataQuery, QueryContext } from './DataRoute';
 import { formatRowsAsCsv } from './csvTable';
 import { HttpProblem } from './HttpProblem';
-import { prepareContent, type ContentEncoding } from './preparedResponse';
+import { prepareContent, type ContentEncoding, type PreparedResponse } from './preparedResponse';
 import type { BuildResult } from './responseCache';
 
 const CONTENT_TYPES = {
@@ -23,10 +23,19 @@ export interface Representation {
   encoding: ContentEncoding | null;
 }
 
+export function prepareRows(
+  rows: readonly object[],
+  sources: readonly string[],
+  { rowSchema, format, encoding }: Representation,
+): Promise<PreparedResponse> {
+  const text = format === 'csv' ? formatRowsAsCsv(rowSchema, rows) : JSON.stringify(rows);
+  return prepareContent({ text, contentType: CONTENT_TYPES[format], sources }, encoding);
+}
+
 /** Reads, checks, serialises and compresses the rows. Throws a 503 if their feed has yet to deliver. */
 export async function buildResponse(
   query: DataQuery<object>,
-  { rowSchema, format, encoding }: Representation,
+  representation: Representation,
   { database, settings, nowMs }: QueryContext,
 ): Promise<BuildResult> {
   const result = await query.read();
@@ -41,11 +50,9 @@ export async function buildResponse(
     }
   }
 
-  const rows = result.rows.map((row) => rowSchema.parse(row));
-  const text = format === 'csv' ? formatRowsAsCsv(rowSchema, rows) : JSON.stringify(rows);
-  const content = { text, contentType: CONTENT_TYPES[format], sources: result.sources };
+  const rows = result.rows.map((row) => representation.rowSchema.parse(row));
   return {
-    response: await prepareContent(content, encoding),
+    response: await prepareRows(rows, result.sources, representation),
     isVolatile: query.topics === 'volatile' || (isEmpty && query.feed !== undefined),
   };
 }

@@ -35,6 +35,16 @@ function createTimeParameter(formats: z.ZodType[], expectation: string): z.ZodSt
 
 export const countryParameter = createChoiceParameter(COUNTRY_CODES);
 
+const COUNTRY_LIST_ERROR = `expected a comma-separated list of ${COUNTRY_CODES.join(', ')}`;
+
+/** Country codes in any order and letter case. The result is sorted, and has no duplicates. */
+export const countryListParameter = z
+  .string({ error: COUNTRY_LIST_ERROR })
+  .transform((text) =>
+    [...new Set(text.split(',').map((code) => code.trim().toUpperCase()))].sort(),
+  )
+  .refine((codes) => codes.every((code) => COUNTRY_CODES.includes(code)), COUNTRY_LIST_ERROR);
+
 export const areaParameter = createChoiceParameter([EU_AREA, ...COUNTRY_CODES]);
 
 export const dateParameter = createTimeParameter([dateSchema], 'a date such as 2026-03-20');

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { parseDataSourceIds } from '../../../src/domain/sources/Provider';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time/durations';
 import { COMMON_HEADERS } from './commonHeaders';
 import { PROBLEM_CONTENT_TYPE, type HttpProblem } from './HttpProblem';
@@ -87,6 +88,10 @@ export async function prepareContent(
     body,
     notModified: { entityTag, headers: toHeaderList(notModifiedHeaders) },
   };
+}
+
+export function readSources({ headers }: PreparedResponse): string[] {
+  return parseDataSourceIds(headers[headers.indexOf('data-source') + 1]!);
 }
 
 /** `extraHeaders` are those that hooks have set, such as the rate limit's `Retry-After`. */

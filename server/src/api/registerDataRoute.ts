@@ -16,8 +16,10 @@ import {
   limitProxyLifetime,
   prepareProblem,
   sendPreparedResponse,
+  type ContentEncoding,
 } from './preparedResponse';
-import type { BuildResult, ResponseCache } from './responseCache';
+import type { BuildResult, ResponseBuild, ResponseCache } from './responseCache';
+import { prepareSubset } from './rowSubsets';
 
 const COMMON_PROBLEMS = {
   400: 'A parameter is missing, invalid or unknown',
@@ -26,6 +28,8 @@ const COMMON_PROBLEMS = {
 };
 
 const formatParameter = createChoiceParameter(['json', 'csv']).default('json');
+
+type Querystring = Pick<Representation, 'format'>;
 
 export interface DataRouteDependencies {
   database: Queryable;
@@ -76,36 +80,58 @@ export function registerDataRoute(
   { database, settings, clock, cache, buildQueue, waitForBacklog }: DataRouteDependencies,
 ): void {
   const rowSchema = z.compile(route.rowSchema);
-  app.get<{ Querystring: Pick<Representation, 'format'> }>(route.path, {
+
+  /** Validation has ordered and normalised the parameters. */
+  function getCacheKey(parameters: Querystring, encoding: ContentEncoding | null): string {
+    return `${route.path} ${JSON.stringify(parameters)} ${encoding}`;
+  }
+
+  function getBuild(
+    request: FastifyRequest,
+    parameters: Querystring,
+    encoding: ContentEncoding | null,
+    nowMs: number,
+  ): ResponseBuild {
+    const key = getCacheKey(parameters, encoding);
+    const build = cache.getOrBuild(key, nowMs, () => {
+      const context = { database, settings, nowMs: floorInstant(nowMs, CLOCK_STEP_MS) };
+      const clientId = getClientId(request);
+      // Thrown before an entry exists, so that refusals cannot evict responses.
+      buildQueue.assertCapacity(clientId);
+      const query = route.createQuery(parameters, context);
+      const representation = { rowSchema, format: parameters.format, encoding };
+      return {
+        topics: query.topics === 'volatile' ? [] : query.topics,
+        validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
+        result: buildQueue
+          .addBuild(key, clientId, async () => {
+            await waitForBacklog();
+            return buildResponse(query, representation, context);
+          })
+          .catch((error) => convertFailure(error, app.log)),
+      };
+    });
+    // Otherwise this request could wait at the end of another client's queue.
+    if (buildQueue.hasBuild(key)) buildQueue.joinBuild(key, getClientId(request));
+    return build;
+  }
+
+  app.get<{ Querystring: Querystring }>(route.path, {
     schema: buildRouteSchema(route),
     async handler(request, reply) {
       const encoding = chooseEncoding(request);
-      // Validation has ordered and normalised the parameters.
-      const key = `${route.path} ${JSON.stringify(request.query)} ${encoding}`;
       const nowMs = clock.now();
+      const subset = route.getSubset?.(request.query);
+      const { result, validity } = subset
+        ? getBuild(request, { ...subset.parameters, format: 'json' }, null, nowMs)
+        : getBuild(request, request.query, encoding, nowMs);
 
-      const { result, validity } = cache.getOrBuild(key, nowMs, () => {
-        const context = { database, settings, nowMs: floorInstant(nowMs, CLOCK_STEP_MS) };
-        const clientId = getClientId(request);
-        // Thrown before an entry exists, so that refusals cannot evict responses.
-        buildQueue.assertCapacity(clientId);
-        const query = route.createQuery(request.query, context);
+      let { response } = await result;
+      if (subset) {
+        const key = getCacheKey(request.query, encoding);
         const representation = { rowSchema, format: request.query.format, encoding };
-        return {
-          topics: query.topics === 'volatile' ? [] : query.topics,
-          validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
-          result: buildQueue
-            .addBuild(key, clientId, async () => {
-              await waitForBacklog();
-              return buildResponse(query, representation, context);
-            })
-            .catch((error) => convertFailure(error, app.log)),
-        };
-      });
-      // Otherwise this request could wait at the end of another client's queue.
-      if (buildQueue.hasBuild(key)) buildQueue.joinBuild(key, getClientId(request));
-
-      const { response } = await result;
+        response = await prepareSubset(response, key, subset.includesRow, representation);
+      }
       sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));
     },
   });

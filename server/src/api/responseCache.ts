@@ -18,7 +18,7 @@ export interface BuildResult {
   isVolatile: boolean;
 }
 
-interface ResponseBuild {
+export interface ResponseBuild {
   /** The change topics that invalidate the result. */
   topics: readonly string[];
   /** The wall-clock time in which the result may be served. */

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
 import type { FuelPrice } from '../../../src/domain/fuel/FuelPrice';
 import type { Fuel } from '../../../src/domain/fuel/fuel';
@@ -8,6 +9,7 @@ import {
 } from '../../../src/domain/ranking/rankingPeriod';
 import type { Queryable } from '../database/pool';
 import { readNewestFuelPrices } from '../datasets/fuel/fuelStore';
+import { addChange } from './change';
 import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
 
 /** How many of each state's newest bulletins are searched for a shared week. */
@@ -24,7 +26,11 @@ function mapFiguresByCountry(
   for (const [country, choice] of chooseObservations(observations, RANKING_TOLERANCE_MS.week)) {
     const { value, period } = choice.observation;
     const reason = choice.isRanked ? null : 'other-period';
-    figures.set(country, { value, period, estimate: false, reason });
+    const earlierWeeks = observations.filter(
+      (week) => week.country === country && week.period < period,
+    );
+    const previous = greatest(earlierWeeks, (week) => week.period);
+    figures.set(country, addChange({ value, period, estimate: false, reason }, previous));
   }
   return figures;
 }

@@ -19,6 +19,7 @@ import {
   readGasStorageAreas,
   type GasStorageQuery,
 } from '../datasets/gas/readGasStorage';
+import { addChange } from './change';
 import type { FigureGroup } from './figures';
 
 /** How far before each state's newest gas day a shared one is searched for. */
@@ -95,6 +96,22 @@ function getGasFigures(days: readonly GasStorageDay[], isRanked: boolean): GasFi
   };
 }
 
+/** Compares each daily figure with that of the gas day before, which is the last of `earlierDays`. */
+function addGasChanges(figures: GasFigures, earlierDays: readonly GasStorageDay[]): GasFigures {
+  const earlierFigures = getGasFigures(earlierDays, false);
+  function compareFigure(name: GasFigureName): OverviewFigure {
+    const [figure, earlier] = [figures[name], earlierFigures[name]];
+    const isDayBefore = figure.period !== null && earlier.period === addDays(figure.period, -1);
+    return isDayBefore ? addChange(figure, earlier) : figure;
+  }
+  return {
+    ...figures,
+    gasFill: compareFigure('gasFill'),
+    gasInStorage: compareFigure('gasInStorage'),
+    daysOfSupply: compareFigure('daysOfSupply'),
+  };
+}
+
 export async function readGasFigures(
   database: Queryable,
   nowMs: number,
@@ -127,7 +144,7 @@ export async function readGasFigures(
       const [days, choice] = [daysByCountry.get(code), choices.get(code)];
       if (!days || !choice) return createMissingGasFigures('no-data');
       const shownDays = days.filter((day) => day.gasDay <= choice.observation.period);
-      return getGasFigures(shownDays, choice.isRanked);
+      return addGasChanges(getGasFigures(shownDays, choice.isRanked), shownDays.slice(0, -1));
     },
   };
 }

@@ -6,6 +6,7 @@ import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/market
 import type { Queryable } from '../database/pool';
 import { readNewestHouseholdPrices } from '../datasets/household-prices/householdPriceStore';
 import { readNormallyOpenSources } from '../datasets/prices/zoneLicences';
+import { addChange } from './change';
 import type { FigureGroup } from './figures';
 import type { PriceAccess } from '../../../src/domain/prices/priceMerge';
 import { subtractDecimal } from '../../../src/domain/shared/decimal';
@@ -66,14 +67,17 @@ export async function readHouseholdPriceFigures(
   database: Queryable,
   countryCodes: readonly string[],
 ): Promise<FigureGroup<'householdPrice'>> {
-  const prices = await readNewestHouseholdPrices(database, countryCodes);
+  const prices = await readNewestHouseholdPrices(database, countryCodes, 2);
   return {
     sources: prices.length > 0 ? ['eurostat'] : [],
     getFigures({ code }) {
-      const price = prices.find(({ country }) => country === code);
+      const [price, previous] = prices.filter(({ country }) => country === code);
       if (!price) return { householdPrice: createMissingFigure('no-data') };
       const { eurPerKWh: value, period, estimated: estimate } = price;
-      return { householdPrice: { value, period, estimate, reason: null } };
+      const previousFigure = previous && { value: previous.eurPerKWh, period: previous.period };
+      return {
+        householdPrice: addChange({ value, period, estimate, reason: null }, previousFigure),
+      };
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Queryable } from '../database/pool';
 import { readFuelFigures } from './fuelFigures';
 import { readGasFigures } from './gasFigures';
 import { readHouseholdPriceFigures, readPriceFigures } from './priceFigures';
-import { readRenewableFigures } from './renewableFigures';
+import { readGenerationFigures } from './generationFigures';
 import { toReadResult, type ReadResult } from '../datasets/shared/results';
 import type { Country } from '../../../src/domain/places/Country';
 import type { PriceAccess } from '../../../src/domain/prices/priceMerge';
@@ -24,16 +24,16 @@ export async function readOverview(
   const countryCodes = countries.map(({ code }) => code);
   const groups = await Promise.all([
     readGasFigures(database, nowMs),
-    readRenewableFigures(database, countryCodes, nowMs),
+    readGenerationFigures(database, countryCodes, nowMs),
     readPriceFigures(database, countries, nowMs, priceAccess),
     readHouseholdPriceFigures(database, countryCodes),
     readFuelFigures(database),
   ]);
-  const [gas, renewables, prices, householdPrices, fuel] = groups;
+  const [gas, generation, prices, householdPrices, fuel] = groups;
   const rows = countries.map((country) => ({
     country: country.code,
     ...gas.getFigures(country),
-    ...renewables.getFigures(country),
+    ...generation.getFigures(country),
     ...prices.getFigures(country),
     ...householdPrices.getFigures(country),
     ...fuel.getFigures(country),

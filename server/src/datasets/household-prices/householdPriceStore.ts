@@ -30,10 +30,11 @@ export async function writeHouseholdPrices(
   return toLabelledResult(months, await upsertRows(client, HOUSEHOLD_PRICES, rows));
 }
 
-/** Each country's newest half-year. */
+/** Each country's newest `periodCount` half-years, newest first. */
 export async function readNewestHouseholdPrices(
   database: Queryable,
   countries: readonly string[],
+  periodCount = 1,
 ): Promise<HouseholdPrice[]> {
   const { rows } = await database.query<HouseholdPrice>(
     `SELECT price.*
@@ -43,9 +44,10 @@ export async function readNewestHouseholdPrices(
        FROM household_prices
        WHERE country = requested.country
        ORDER BY period DESC
-       LIMIT 1
-     ) AS price`,
-    [countries],
+       LIMIT $2
+     ) AS price
+     ORDER BY price.period DESC`,
+    [countries, periodCount],
   );
   return rows;
 }

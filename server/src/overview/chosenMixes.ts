@@ -1,12 +1,6 @@
-import {
-  findCurrentInterval,
-  isIncomplete,
-  isRepresentative,
-} from '../../../src/domain/generation/generation';
-import type { Country } from '../../../src/domain/places/Country';
-import type { OverviewFigure, UnrankedReason } from '../../../src/domain/ranking/OverviewRow';
-import { getRequiredMinutes } from '../../../src/domain/time/dayCoverage';
-import { createMissingFigure, createShareFigure } from '../../../src/domain/ranking/ranking';
+import { findCurrentInterval, isRepresentative } from '../../../src/domain/generation/generation';
+import type { UnrankedReason } from '../../../src/domain/ranking/OverviewRow';
+import { isPartialDay } from '../../../src/domain/time/dayCoverage';
 import {
   chooseObservations,
   findRankingPeriod,
@@ -15,17 +9,20 @@ import {
 import { groupBy } from '../../../src/domain/shared/groupBy';
 import { addDays } from '../../../src/domain/time/calendar';
 import { DAY_MS, floorInstant, HOUR_MS, MINUTE_MS } from '../../../src/domain/time/durations';
-import { getMarketDate, getMarketDaySpan } from '../../../src/domain/time/marketTime';
+import { getMarketDate } from '../../../src/domain/time/marketTime';
 import type { Queryable } from '../database/pool';
 import { GENERATION_MIXES, type StoredMix } from '../datasets/generation/generationMixes';
 import { chooseRangeProviders } from '../datasets/rollups/readRange';
 import { readRollups } from '../datasets/rollups/RollupTable';
-import { EU_COUNTRY_CODES, type FigureGroup } from './figures';
+import { getRangeSpan } from '../datasets/rollups/writeRollups';
+import { EU_COUNTRY_CODES } from './figures';
 
 /** The mix that a state's figure is taken from. */
-interface ChosenMix extends StoredMix {
+export interface ChosenMix extends StoredMix {
   period: string;
   reason: UnrankedReason | null;
+  /** The hour or day before, from the same provider. */
+  previous?: ChosenMix;
 }
 
 /** Each state's representative hours, or all its hours if none of them is recent enough to be current. */
@@ -37,7 +34,7 @@ function selectCandidateHours<Hour extends StoredMix>(hours: readonly Hour[]): H
 }
 
 /** Each state's whole hour nearest to the ranking hour, from the provider of its 24h range. */
-async function readRankingHours(
+export async function readRankingHours(
   database: Queryable,
   countryCodes: readonly string[],
   nowMs: number,
@@ -52,7 +49,7 @@ async function readRankingHours(
   });
   const wholeHours = (await readRollups(database, GENERATION_MIXES, 'hour', selections))
     .filter(({ minutes }) => minutes * MINUTE_MS === HOUR_MS)
-    .map((hour) => ({ period: new Date(hour.startMs).toISOString(), ...hour }));
+    .map((hour) => ({ period: new Date(hour.startMs).toISOString(), reason: null, ...hour }));
   const candidateHours = selectCandidateHours(wholeHours);
   // Only member states decide the hour, so that their figures do not depend on `countryCodes`.
   const rankingHour =
@@ -63,60 +60,35 @@ async function readRankingHours(
   ].map(({ observation, isRanked }) => ({
     ...observation,
     reason: isRanked ? null : 'other-period',
+    previous: wholeHours.find(
+      ({ country, startMs }) =>
+        startMs === observation.startMs - HOUR_MS && country === observation.country,
+    ),
   }));
 }
 
 /** Each state's mean of yesterday, from the provider of its 7d range. */
-async function readYesterday(
+export async function readYesterday(
   database: Queryable,
   countryCodes: readonly string[],
   nowMs: number,
 ): Promise<ChosenMix[]> {
   const yesterday = addDays(getMarketDate(nowMs), -1);
-  const span = getMarketDaySpan(yesterday);
-  const requiredMinutes = getRequiredMinutes(yesterday);
+  const span = getRangeSpan({ from: addDays(yesterday, -1), to: yesterday });
   const providers = await chooseRangeProviders(database, GENERATION_MIXES, countryCodes, {
     range: '7d',
     toMs: nowMs,
   });
   const selections = providers.map((choice) => ({ ...choice, ...span }));
-  return (await readRollups(database, GENERATION_MIXES, 'day', selections)).map((day) => ({
-    ...day,
-    period: yesterday,
-    reason: day.minutes < requiredMinutes ? 'partial' : null,
-  }));
-}
-
-function getShareFigure(mixes: readonly ChosenMix[], country: Country): OverviewFigure {
-  const chosen = mixes.find((mix) => mix.country === country.code);
-  if (!chosen) return createMissingFigure('no-data');
-  return createShareFigure(chosen.mix, {
-    period: chosen.period,
-    reason: isIncomplete(chosen) ? 'incomplete' : chosen.reason,
-    sources: [chosen.provider],
+  const storedDays = await readRollups(database, GENERATION_MIXES, 'day', selections);
+  const days = storedDays.map((day): ChosenMix => {
+    const period = getMarketDate(day.startMs);
+    return { ...day, period, reason: isPartialDay(period, day.minutes) ? 'partial' : null };
   });
-}
-
-function getDayShareFigure(days: readonly ChosenMix[], country: Country): OverviewFigure {
-  const figure = getShareFigure(days, country);
-  const minutes = days.find((day) => day.country === country.code)?.minutes;
-  return figure.value === null ? figure : { ...figure, minutes };
-}
-
-export async function readRenewableFigures(
-  database: Queryable,
-  countryCodes: readonly string[],
-  nowMs: number,
-): Promise<FigureGroup<'renewableShare' | 'renewableShareYesterday'>> {
-  const [hours, days] = await Promise.all([
-    readRankingHours(database, countryCodes, nowMs),
-    readYesterday(database, countryCodes, nowMs),
-  ]);
-  return {
-    sources: [...hours, ...days].map((mix) => mix.provider),
-    getFigures: (country) => ({
-      renewableShare: getShareFigure(hours, country),
-      renewableShareYesterday: getDayShareFigure(days, country),
-    }),
-  };
+  return days
+    .filter(({ period }) => period === yesterday)
+    .map((day) => ({
+      ...day,
+      previous: days.find(({ country, period }) => country === day.country && period < yesterday),
+    }));
 }
