@@ -1,4 +1,9 @@
-// Real provider replies, through the production worker, PostgreSQL and the API to the screen.
+// Real provider responses, through the production worker, PostgreSQL and the API to the screen.
+import path from 'node:path';
+import { importResponse } from '../../server/src/commands/importResponse';
+import type { PricePoint } from '../../src/domain/prices/PricePoint';
+import { getMarketDate } from '../../src/domain/time/marketTime';
+import { storeChosenZone } from './support/chosenZone';
 import { test } from './support/recordedApi';
 import { expect } from './support/test';
 
@@ -37,6 +42,48 @@ test.describe('French prices at 00:30 UTC on 2026-10-09', () => {
     await page.goto('/');
     await expect(page.getByTestId('card-electricity-price')).toContainText('7.03 ct/kWh');
     await expect(page.getByTestId('card-electricity-price')).toContainText('70.29 EUR/MWh');
+  });
+});
+
+test.describe("OMIE's prices at 07:30 UTC on 2025-10-01", () => {
+  const date = '2025-10-01';
+  const recording = {
+    file: 'omie/marginalpdbc_20251001.1',
+    requestPattern: /marginalpdbc_20251001\.1/,
+    readyPath: `/prices?country=ES&from=${date}&to=${date}`,
+  };
+  test.use({ startTime: `${date}T07:30:00Z` });
+
+  // The hour's quarters cost 125.5, 105.01 and 92.24, then 60 in Spain and 60.87 in Portugal.
+  for (const [country, expectedPrice] of Object.entries({ ES: '95.69', PT: '95.91' })) {
+    test(`shows the hour's mean for ${country}`, async ({ page, serveRecording }) => {
+      await serveRecording(recording);
+      await storeChosenZone(page, country, country);
+      await page.goto('/');
+      const card = page.getByTestId('card-electricity-price');
+      await expect(card).toContainText(`${expectedPrice} EUR/MWh`);
+      await expect(card).toContainText('OMIE (omie.es)');
+    });
+  }
+
+  test("equal ENTSO-E's in every quarter", async ({ api, request, serveRecording, startTime }) => {
+    const entsoeFile = path.resolve(
+      process.env.RECORDINGS_DIR!,
+      'entsoe/a44-es-60min-to-15min-switch-2025-10-01.xml',
+    );
+    const { output } = await importResponse(
+      ['entsoe', 'prices', entsoeFile, '--dry-run'],
+      Date.parse(startTime),
+    );
+    const entsoeRows: PricePoint[] = JSON.parse(output);
+    const expectedRows = entsoeRows.filter(
+      ({ start }) => getMarketDate(Date.parse(start)) === date,
+    );
+
+    await serveRecording(recording);
+
+    expect(expectedRows).toHaveLength(96);
+    expect(await (await request.get(api.url + recording.readyPath)).json()).toEqual(expectedRows);
   });
 });
 

@@ -2,7 +2,9 @@ import { EU_AREA } from '../../../src/domain/places/areas';
 import { COUNTRIES, getCountry } from '../../../src/domain/places/countries';
 
 /** The countries with open prices, which only the slowest provider supplies. Germany is the default. */
-const FIRST_COUNTRIES = ['DE', 'FR', 'NL', 'BE', 'AT', 'CZ', 'HU', 'CH', 'SI'].map(getCountry);
+const FIRST_COUNTRIES = ['DE', 'FR', 'NL', 'BE', 'AT', 'CZ', 'HU', 'CH', 'SI', 'PL', 'IT'].map(
+  getCountry,
+);
 
 const DASHBOARD_TARGETS = new Set([
   EU_AREA,

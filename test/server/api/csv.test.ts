@@ -47,13 +47,16 @@ describe('format=csv', () => {
     );
     assert.equal(
       data,
-      'country,start,eurPerMWh,zone,minutes\r\nDE,2026-03-18T23:00:00.000Z,-12.5,DE-LU,1440\r\n',
+      'country,start,eurPerMWh,zone,minutes,minEurPerMWh,maxEurPerMWh,negativeMinutes\r\nDE,2026-03-18T23:00:00.000Z,-12.5,DE-LU,1440,-12.5,-12.5,1440\r\n',
     );
   });
 
   it('keeps the header of an empty result', async () => {
     const { data } = await api.get('/prices?country=MT&format=csv');
-    assert.equal(data, 'country,start,eurPerMWh,zone,minutes\r\n');
+    assert.equal(
+      data,
+      'country,start,eurPerMWh,zone,minutes,minEurPerMWh,maxEurPerMWh,negativeMinutes\r\n',
+    );
   });
 
   it("flattens the overview's figures with their qualifiers", async () => {

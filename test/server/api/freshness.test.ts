@@ -32,8 +32,8 @@ const CHANGES: Change[] = [
   },
   {
     provider: 'energy-charts',
-    batch: createPrices('ES', TODAY, 12),
-    affectedPaths: ['/prices?country=ES'],
+    batch: createPrices('FI', TODAY, 12),
+    affectedPaths: ['/prices?country=FI'],
   },
   {
     provider: 'energy-charts',

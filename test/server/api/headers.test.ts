@@ -48,7 +48,7 @@ describe('revalidation', () => {
   });
 
   it('never turns an error into a 304', async () => {
-    const response = await api.get('/prices?country=ES', { headers: { 'If-None-Match': '*' } });
+    const response = await api.get('/prices?country=FI', { headers: { 'If-None-Match': '*' } });
     assert.equal(response.status, 403);
   });
 

@@ -12,13 +12,13 @@ let api: TestApi;
 before(async () => {
   database = await createTestDatabase();
   await storeBatches(database.pool, 'energy-charts', [
-    createPrices('PL', addDays(TODAY, -10), 50),
+    createPrices('RO', addDays(TODAY, -10), 50),
     createPrices('SK', addDays(TODAY, -60), 50),
   ]);
   await storeBatches(
     database.pool,
     'entsoe',
-    ['DE-LU', 'PL', 'SK'].map((zone) => createPrices(zone, TODAY, 70, false)),
+    ['DE-LU', 'RO', 'SK'].map((zone) => createPrices(zone, TODAY, 70, false)),
   );
   api = await startTestApi(database.url);
 });
@@ -26,7 +26,7 @@ after(() => api.stop().then(database.drop));
 
 for (const { description, country, status, reason } of [
   { description: 'is always open', country: 'DE', status: 503, reason: 'no-data' },
-  { description: 'was open ten days ago', country: 'PL', status: 503, reason: 'no-data' },
+  { description: 'was open ten days ago', country: 'RO', status: 503, reason: 'no-data' },
   { description: 'was last open 60 days ago', country: 'SK', status: 403, reason: 'withheld' },
 ]) {
   it(`answers ${status} for restricted prices of a zone that ${description}`, async () => {

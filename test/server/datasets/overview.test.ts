@@ -77,16 +77,16 @@ describe('readOverview', () => {
 
   it('gives a restricted price only where that is allowed', async () => {
     await store.write('entsoe', {
-      ...createPriceBatch('ES', TODAY_START, repeatValue(70, 24)),
+      ...createPriceBatch('FI', TODAY_START, repeatValue(70, 24)),
       ...RESTRICTED,
     });
-    assert.deepEqual((await readRow('ES')).price, {
+    assert.deepEqual((await readRow('FI')).price, {
       value: null,
       period: null,
       estimate: false,
       reason: 'withheld',
     });
-    assert.equal((await readRow('ES', true)).price.value, 70);
+    assert.equal((await readRow('FI', true)).price.value, 70);
   });
 
   it('averages no restricted price into a partly open day', async () => {

@@ -83,7 +83,7 @@ export async function storeBatches(pool: pg.Pool, provider: ProviderId, batches:
   await runInTransaction(pool, (client) => writeBatches(client, provider, batches, NOW_MS));
 }
 
-/** Stores a little of every dataset. Spain's prices are restricted. */
+/** Stores a little of every dataset. Finland's prices are restricted. */
 export async function storeEveryDataset(pool: pg.Pool) {
   await storeBatches(pool, 'energy-charts', [
     createPrices('DE-LU', '2026-03-10', 60),
@@ -93,7 +93,7 @@ export async function storeEveryDataset(pool: pg.Pool) {
     createPrices('DK1', TODAY, 41),
     createPrices('DK2', TODAY, 42),
     createPrices('IT-North', TODAY, 120),
-    createPrices('ES', TODAY, RESTRICTED_PRICE, false),
+    createPrices('FI', TODAY, RESTRICTED_PRICE, false),
     createGeneration('DE', '2026-03-12'),
   ]);
   await storeBatches(pool, 'entsoe', [
@@ -145,6 +145,9 @@ export async function storeEveryDataset(pool: pg.Pool) {
       })),
     },
   ]);
+  await storeBatches(pool, 'ecb', [
+    { dataset: 'rates', rows: [{ date: YESTERDAY, currency: 'DKK', perEuro: 7.47 }] },
+  ]);
   await storeBatches(pool, 'oil-bulletin', [
     {
       dataset: 'fuel',
@@ -167,6 +170,7 @@ export const DATA_PATHS = [
   '/coal?country=DE',
   '/oil?country=DE',
   '/fuel?country=DE',
+  '/rates?currency=DKK',
   '/overview?',
   '/sources?',
 ];
