@@ -22,7 +22,10 @@ describe('/openapi.json', () => {
     const parameters: { name: string; required: boolean }[] = data.paths['/flows'].get.parameters;
     assert.deepEqual(Object.fromEntries(parameters.map(({ name, required }) => [name, required])), {
       kind: true,
+      country: false,
       date: false,
+      from: false,
+      to: false,
       format: false,
     });
   });

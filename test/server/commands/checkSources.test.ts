@@ -110,6 +110,8 @@ describe('npm run check-sources', { concurrency: true }, () => {
     assert.deepEqual(Object.fromEntries(results), {
       ...Object.fromEntries(FEEDS.map((feed) => [getFeedName(feed), 'ok'])),
       'gie gas': 'not-configured: GIE_KEY is not set',
+      'gie-alsi lng': 'not-configured: GIE_KEY is not set',
+      'gie-alsi lng-terminals': 'not-configured: GIE_KEY is not set',
       'gie facilities': 'not-configured: GIE_KEY is not set',
     });
     assert.equal(exitCode, 0);

@@ -17,6 +17,7 @@ const DATASET_PATTERNS: [RegExp, DatasetId][] = [
   [/cbpf|A11|acknowledgement|\/operationaldata/i, 'flows'],
   [/agsi \/api .*facility/, 'facilities'],
   [/agsi \/api /, 'gas'],
+  [/alsi \/api alsi-de/, 'lng'],
   [/nrg_cb_gasm|eurostat error/, 'gas-consumption'],
   [/nrg_cb_sffm/, 'coal'],
   [/nrg_stk_/, 'oil'],
@@ -47,7 +48,7 @@ describe('the import command on recordings', { skip }, () => {
   after(() => database.drop());
 
   for (const provider of PROVIDER_IDS) {
-    const directory = path.resolve(RECORDINGS_DIR!, provider);
+    const directory = path.resolve(RECORDINGS_DIR!, provider === 'gie-alsi' ? 'alsi' : provider);
     const recordings: Recording[] = JSON.parse(
       readFileSync(path.join(directory, 'index.json'), 'utf8'),
     );

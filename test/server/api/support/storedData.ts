@@ -7,6 +7,7 @@ import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import { listDates } from '../../../../src/domain/time/calendar';
 import { MINUTE_MS } from '../../../../src/domain/time/durations';
 import { getMarketDaySpan } from '../../../../src/domain/time/marketTime';
+import { buildImportFlows } from '../../../support/gasImportFlows';
 
 export const NOW_MS = Date.parse('2026-03-20T10:05:00Z');
 export const YESTERDAY = '2026-03-19';
@@ -119,6 +120,13 @@ export async function storeEveryDataset(pool: pg.Pool) {
     createGasStorage('EU', 70),
     { dataset: 'facilities', rows: [createFacility()], closedIds: [] },
   ]);
+  await storeBatches(pool, 'entsog', [
+    { dataset: 'gas-imports', rows: buildImportFlows(YESTERDAY, YESTERDAY) },
+  ]);
+  const lngMeasures = { inventoryTWh: 1, capacityTWh: 4, sendOutTWh: 0.3, sendOutCapacityTWh: 0.8 };
+  await storeBatches(pool, 'gie-alsi', [
+    { dataset: 'lng', rows: [{ area: 'DE', gasDay: YESTERDAY, ...lngMeasures, estimated: false }] },
+  ]);
   const period = '2025-12';
   await storeBatches(pool, 'eurostat', [
     { dataset: 'gas-consumption', rows: [{ area: 'DE', period: '2026-01', consumptionTWh: 93 }] },
@@ -165,6 +173,8 @@ export const DATA_PATHS = [
   '/prices?country=DE',
   '/generation?country=DE',
   '/gas?area=DE',
+  '/gas-imports?step=day',
+  '/lng?area=DE',
   '/flows?kind=power',
   '/facilities?kind=gas_storage',
   '/coal?country=DE',

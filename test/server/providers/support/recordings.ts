@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import type { ProviderId } from '../../../../src/domain/sources/Provider';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 
 /** An entry of a provider's index.json, with the recorded body. */
@@ -17,7 +16,7 @@ export interface Recording {
 
 /** Defines one test for each real response under RECORDINGS_DIR. */
 export function describeRecordings(
-  provider: ProviderId,
+  provider: string,
   checkRecording: (recording: Recording) => Promise<void>,
 ): void {
   const directory = process.env.RECORDINGS_DIR;
