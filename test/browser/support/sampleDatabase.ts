@@ -8,57 +8,17 @@ import { runWithConnection } from '../../../server/src/database/connection';
 import { createDatabase, dropDatabase } from '../../../server/src/database/databases';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
-import { getFeedName, type Feed } from '../../../server/src/ingest/Feed';
-import { FEEDS } from '../../../server/src/registry';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
 import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
-import { getCountry } from '../../../src/domain/places/countries';
 import { TEST_SERVER_URL } from '../../server/support/testDatabase';
+import { SAMPLE_FEED_PASSES } from './sampleFeeds';
 import { sampleClock } from './sampleTime';
-
-/** These countries get a year of prices and generation, and the others five weeks. */
-const LONG_HISTORY_COUNTRIES = ['DE', 'DK', 'FR'];
-const SHORT_HISTORY_DAYS = 36;
-
-/** The other power provider supplies the history that the API serves. */
-const DUPLICATE_HISTORY_FEEDS = [
-  'entsoe prices',
-  'energy-charts generation',
-  'energy-charts flows',
-];
-
-const LONG_HISTORY_TARGETS = new Set(
-  LONG_HISTORY_COUNTRIES.flatMap((code) => [
-    code,
-    ...getCountry(code).zones.map((zone) => zone.code),
-  ]),
-);
 
 export interface SampleDatabase {
   url: string;
   /** Drops the database, unless it is a kept one. */
   release(): Promise<void>;
-}
-
-function hasLongHistory({ endpoint }: Feed): boolean {
-  return endpoint.dataset === 'prices' || endpoint.dataset === 'generation';
-}
-
-function dropDuplicateHistory(feed: Feed): Feed {
-  return DUPLICATE_HISTORY_FEEDS.includes(getFeedName(feed))
-    ? { ...feed, history: undefined }
-    : feed;
-}
-
-function shortenHistory(feed: Feed): Feed {
-  if (!feed.history || !hasLongHistory(feed)) return feed;
-  return { ...feed, history: { ...feed.history, days: SHORT_HISTORY_DAYS } };
-}
-
-function keepLongHistoryTargets(feed: Feed): Feed {
-  const targets = feed.endpoint.targets.filter((target) => LONG_HISTORY_TARGETS.has(target));
-  return { ...feed, endpoint: { ...feed.endpoint, targets } };
 }
 
 /** The sample data lacks one border on purpose. */
@@ -74,13 +34,8 @@ async function fillDatabase(databaseUrl: string): Promise<void> {
   const settings = parseSettings(providers.settings);
   const logger = createLogger(settings, { level: 'warn' });
   const context = { pool, settings, logger, clock: sampleClock };
-  const feeds = FEEDS.map(dropDuplicateHistory);
   try {
-    await runDueCalls({ ...context, feeds: feeds.map(shortenHistory) });
-    await runDueCalls({
-      ...context,
-      feeds: feeds.filter(hasLongHistory).map(keepLongHistoryTargets),
-    });
+    for (const feeds of SAMPLE_FEED_PASSES) await runDueCalls({ ...context, feeds });
     const statuses = await readFeedStatuses(pool, settings, sampleClock.now());
     const failure = statuses.find(
       ({ state, problem }) => state !== 'ok' || !isExpectedProblem(problem),
