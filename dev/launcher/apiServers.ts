@@ -1,10 +1,12 @@
-import { SECOND_MS } from '../../src/domain/time/durations';
+import { fork } from 'node:child_process';
+import path from 'node:path';
+import type { DatasetId } from '../../src/domain/sources/Provider';
 import { getDatabaseUrl, getServerUrl } from '../../server/src/database/address';
 import { createDatabase, resolveDatabaseUrl } from '../../server/src/database/databases';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { createPool } from '../../server/src/database/pool';
 import { FEEDS } from '../../server/src/registry';
-import { PRODUCTION_PACING, type Pacing } from '../../server/src/ingest/pacing';
+import { PRODUCTION_PACING } from '../../server/src/ingest/pacing';
 import { createLogger, type Logger } from '../../server/src/logger';
 import type { Settings } from '../../server/src/settings';
 import { startServer, type RunningServer } from '../../server/src/startServer';
@@ -13,17 +15,25 @@ import { runDueCalls } from './runDueCalls';
 
 const SAMPLE_DATABASE_NAME = 'wattvane_sample';
 
-/** Spreads the history over about five minutes, which leaves Metro most of the processor. */
-const SAMPLE_PACING: Pacing = {
-  ...PRODUCTION_PACING,
-  getCallSpacingMs: (bucket) => Math.max(250, bucket.spacingMs / 15),
-  pollIntervalMs: 50,
-  retryDelayMs: SECOND_MS,
-};
+const DASHBOARD_DATASETS: readonly DatasetId[] = [
+  'prices',
+  'generation',
+  'forecast',
+  'gas',
+  'gas-consumption',
+  'household-prices',
+  'fuel',
+  'rates',
+];
 
-const DASHBOARD_FEEDS = FEEDS.filter(({ endpoint }) => endpoint.dataset !== 'flows').map(
-  (feed) => ({ ...feed, history: undefined }),
-);
+/** The other power provider has the same figures, so these can wait for the worker. */
+const DUPLICATE_FEEDS = ['entsoe prices', 'energy-charts generation'];
+
+const DASHBOARD_FEEDS = FEEDS.filter(
+  (feed) =>
+    DASHBOARD_DATASETS.includes(feed.endpoint.dataset) &&
+    !DUPLICATE_FEEDS.includes(getFeedName(feed)),
+).map((feed) => ({ ...feed, history: undefined }));
 
 async function loadDashboardData(
   databaseUrl: string,
@@ -57,12 +67,23 @@ export async function startSampleServer(baseSettings: Settings): Promise<Running
   const settings = { ...baseSettings, ...providers.settings, DATABASE_URL: databaseUrl };
   const logger = createLogger(settings, { level: 'warn' });
   await loadDashboardData(databaseUrl, settings, logger);
-  const server = await startServer({ settings, clock: Date, pacing: SAMPLE_PACING, logger });
+  await providers.stop();
+  const server = await startServer({
+    settings,
+    clock: Date,
+    pacing: PRODUCTION_PACING,
+    logger,
+    role: 'api',
+  });
+  const worker = fork(path.join(__dirname, 'sampleWorker.ts'), {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
+  });
   return {
     url: server.url,
     async stop() {
+      worker.kill();
       await server.stop();
-      await providers.stop();
     },
   };
 }
