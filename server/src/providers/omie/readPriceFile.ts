@@ -3,17 +3,20 @@ import { dateSchema } from '../../../../src/domain/shared/fields';
 import type { ProviderResponse } from '../endpoint';
 import { ProviderError } from '../ProviderError';
 import { assertDataResponse, createLimitError } from '../shared/response';
-import { quoteText } from '../shared/text';
+import { parseDecimal, quoteText } from '../shared/text';
 import { OMIE_ZONES } from './provider';
 
 /** A real file has about 3 KB. */
-export const MAX_FILE_BYTES = 64 * 1024;
+const MAX_FILE_BYTES = 64 * 1024;
 
 const HEADER = 'MARGINALPDBC';
 const END_MARK = '*';
 
+/** OMIE writes semicolons. A spreadsheet can save the file with one of the others. */
+const DELIMITERS = [';', '\t', ','];
+
 /** Prices are in cents, so a separator before three digits could be a thousands separator. */
-const PRICE_PATTERN = /^-?\d+([.,]\d{1,2})?$/;
+const PRICE_PATTERN = /^[-−]?\d+([.,]\d{1,2}|([.,]\d+)?e[+-]?\d+)?$/i;
 
 export interface PriceRow {
   date: string;
@@ -25,29 +28,32 @@ export interface PriceRow {
 /** The non-empty lines, without the empty cells that end each. */
 function parseLines(body: Buffer): string[][] {
   const text = new TextDecoder().decode(body).replace(/\r\n?/g, '\n');
-  return Papa.parse<string[]>(text, { delimiter: ';', transform: (cell) => cell.trim() })
-    .data.map((cells) => cells.slice(0, cells.findLastIndex(Boolean) + 1))
-    .filter((cells) => cells.length > 0);
+  return Papa.parse<string[]>(text, {
+    delimitersToGuess: DELIMITERS,
+    skipEmptyLines: 'greedy',
+    transform: (cell) => cell.trim(),
+  }).data.map((cells) => cells.slice(0, cells.findLastIndex(Boolean) + 1));
 }
 
-function parsePrice(text: string, period: string): number {
-  if (PRICE_PATTERN.test(text)) return Number(text.replace(',', '.'));
-  const message = `Expected a price with at most two decimals in period ${period}, got ${quoteText(text)}`;
+function parsePrice(text: string, period: number): number {
+  if (PRICE_PATTERN.test(text)) return Number(text.replace(',', '.').replace('−', '-'));
+  const message = `Expected a plain number with at most two decimals and no thousands separator in period ${period}, got ${quoteText(text)}`;
   throw new ProviderError('transient', message);
 }
 
 function parseRow(cells: string[]): PriceRow {
-  const [year = '', month = '', day = '', period = '', ...prices] = cells;
+  const [year = '', month = '', day = '', periodText = '', ...prices] = cells;
+  const period = parseDecimal(periodText);
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const isValid =
     dateSchema.safeParse(date).success &&
-    /^\d{1,3}$/.test(period) &&
+    Number.isInteger(period) &&
     prices.length === OMIE_ZONES.length;
   if (!isValid) {
     const message = `Expected a row of year;month;day;period;PT;ES, got ${quoteText(cells.join(';'))}`;
     throw new ProviderError('transient', message);
   }
-  return { date, period: Number(period), prices: prices.map((text) => parsePrice(text, period)) };
+  return { date, period, prices: prices.map((text) => parsePrice(text, period)) };
 }
 
 /** The rows of a `marginalpdbc` file, ordered by period. */
