@@ -1,18 +1,18 @@
 import { sum } from 'd3-array';
 import type { Facility } from '../../domain/reserves/Facility';
 import type { Reserve } from '../../domain/reserves/Reserve';
-import { formatAmount } from '../../domain/format/amounts';
 import { groupBy } from '../../domain/shared/groupBy';
 import { getFacilityFill } from '../../domain/reserves/reserves';
 import { MIN_TOUCH_SIZE } from '../components/theme/metrics';
 import { clusterItems, type Cluster } from './clusters';
 import type { MapScene, MarkerShape, SceneMarker } from './MapScene';
 import { unprojectPoint } from './mercator';
+import type { Formatter } from '../i18n/Formatter';
 
 interface MarkerRule {
   shape: MarkerShape;
   getRadius(reserves: readonly Reserve[]): number;
-  getText(reserves: readonly Reserve[]): string | undefined;
+  getText(reserves: readonly Reserve[], formatter: Formatter): string | undefined;
 }
 
 const MIN_STORAGE_RADIUS = 6.5;
@@ -38,7 +38,10 @@ function getCountText({ length }: readonly Reserve[]): string | undefined {
 }
 
 /** National stocks end in different months, so a cluster names its countries and has no total. */
-function getCountryText([first, second, third]: readonly Reserve[]): string | undefined {
+function getCountryText(
+  [first, second, third]: readonly Reserve[],
+  { formatAmount }: Formatter,
+): string | undefined {
   if (second) return `${first?.country}\n${second.country}${third ? '…' : ''}`;
   if (first?.kind !== 'coal_stock') return first?.country;
   return `${first.country}\n${formatAmount(first.coal.thousandTonnes)}`;
@@ -70,6 +73,7 @@ function buildMarker(
   { items, center, radius }: Cluster<Reserve>,
   rule: MarkerRule,
   selectedId: string | undefined,
+  formatter: Formatter,
 ): SceneMarker {
   return {
     id: items[0]!.id,
@@ -79,7 +83,7 @@ function buildMarker(
     hitRadius: MIN_TOUCH_SIZE / 2,
     targetIds: items.map(({ id }) => id),
     isSelected: items.some(({ id }) => id === selectedId),
-    text: rule.getText(items),
+    text: rule.getText(items, formatter),
     fillPct: getFacilityFill(listFacilities(items)),
   };
 }
@@ -88,12 +92,13 @@ export function buildReserveScene(
   reserves: readonly Reserve[],
   scale: number,
   selection: { id?: string; area: string | null },
+  formatter: Formatter,
 ): MapScene {
   const reservesByKind = groupBy(selectMappedReserves(reserves), ({ kind }) => kind);
   const markers = [...reservesByKind].flatMap(([kind, kindReserves]) => {
     const rule = MARKER_RULES[kind];
     return clusterItems(kindReserves, scale, rule.getRadius).map((cluster) =>
-      buildMarker(cluster, rule, selection.id),
+      buildMarker(cluster, rule, selection.id, formatter),
     );
   });
   return { selectedArea: selection.area, lines: [], markers };

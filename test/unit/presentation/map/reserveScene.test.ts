@@ -13,9 +13,10 @@ import {
   buildOilTerminal,
   buildStorageSite,
 } from '../../../app/support/mapFixtures';
+import { formatter } from '../../../support/englishFormatter';
 
 const listMarkers = (sites: Facility[], scale: number) =>
-  buildReserveScene(listGasReserves(sites), scale, { area: null }).markers;
+  buildReserveScene(listGasReserves(sites), scale, { area: null }, formatter).markers;
 
 describe('for any sites at any zoom', () => {
   const OPTIONS = { seed: 20270107 };
@@ -74,9 +75,12 @@ test('a storage marker shows capacity by its size, and its fill', () => {
 
 test('only a state with no terminal gets a marker for its national oil stock', () => {
   const stocks = [...buildOilStocks('DE', 33_700), ...buildOilStocks('AT', 3000)];
-  const { markers } = buildReserveScene(listOilReserves([buildOilTerminal()], stocks), 9, {
-    area: null,
-  });
+  const { markers } = buildReserveScene(
+    listOilReserves([buildOilTerminal()], stocks),
+    9,
+    { area: null },
+    formatter,
+  );
 
   expect(markers.map(({ id, shape }) => `${id} ${shape}`)).toEqual([
     'AT oil-stock',
@@ -88,7 +92,7 @@ test('a cluster of coal stocks names its countries and shows no number', () => {
   const reserves = listCoalReserves(
     ['NL', 'BE', 'PL'].map((country) => buildCoalStock({ country })),
   );
-  const { markers } = buildReserveScene(reserves, 9, { area: null });
+  const { markers } = buildReserveScene(reserves, 9, { area: null }, formatter);
 
   expect(markers.map(({ text }) => text)).toEqual(['NL\nBE', 'PL\n11,697']);
 });

@@ -8,6 +8,7 @@ import type { SceneMapComponent } from '../../../map/SceneMap';
 import type { MapFocus } from '../../../map/viewport';
 import { MapCanvas } from '../Map/MapCanvas';
 import { MAP_SHEET_FRACTION } from '../Map/MapSheet';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   SceneMap: SceneMapComponent;
@@ -38,9 +39,10 @@ export function ReserveMap({
   const focus = lastFocus?.movement === 'pan' && selection.members.length === 0 ? null : lastFocus;
   const id = selection.opened?.id;
   const area = selection.opened?.country ?? initialArea;
+  const formatter = useFormatter();
   const buildScene = useCallback(
-    (scale: number) => buildReserveScene(reserves, scale, { id, area }),
-    [reserves, id, area],
+    (scale: number) => buildReserveScene(reserves, scale, { id, area }, formatter),
+    [reserves, id, area, formatter],
   );
 
   function handlePress({ targetIds, area: pressedArea }: MapHit): void {
