@@ -18,7 +18,7 @@ const MAX_BADGE_RADIUS = 9;
 const BADGE_HIT_RADIUS = 14;
 
 /** Too small for a finger to hit their land, so their badges get a full touch target. */
-const SMALL_AREA_CODES = ['CY', 'LU', 'MT', 'SI'];
+const SMALL_AREA_CODES = new Set<string>(['CY', 'LU', 'MT', 'SI'] as const);
 
 /** San Marino's badge would cover Italy's. */
 const UNLABELLED_AREA_CODE = 'SM';
@@ -70,7 +70,7 @@ function listAreaMarkers(
     shape: 'area',
     text: code,
     radius: code === selectedArea ? radius + 2 : radius,
-    hitRadius: SMALL_AREA_CODES.includes(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
+    hitRadius: SMALL_AREA_CODES.has(code) ? MIN_TOUCH_SIZE / 2 : BADGE_HIT_RADIUS,
     targetIds: [code],
     isSelected: code === selectedArea,
   }));
