@@ -93,7 +93,7 @@ module.exports = defineConfig([
               regex: { pattern: '^CSV_|^APP_NAME$|_CODES?$' },
             },
           ],
-          ignoreFunctions: ['Error', 'openScreen', 'navigation.*', 'StyleSheet.create'],
+          ignoreFunctions: ['Set', 'Error', 'openScreen', 'navigation.*', 'StyleSheet.create'],
         },
       ],
       'no-restricted-syntax': [

@@ -18,7 +18,7 @@ const MAX_BADGE_RADIUS = 9;
 const BADGE_HIT_RADIUS = 14;
 
 /** Too small for a finger to hit their land, so their badges get a full touch target. */
-const SMALL_AREA_CODES = new Set<string>(['CY', 'LU', 'MT', 'SI'] as const);
+const SMALL_AREA_CODES = new Set(['CY', 'LU', 'MT', 'SI']);
 
 /** San Marino's badge would cover Italy's. */
 const UNLABELLED_AREA_CODE = 'SM';
