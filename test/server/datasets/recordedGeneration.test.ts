@@ -6,7 +6,6 @@ import type { Endpoint } from '../../../server/src/providers/endpoint';
 import { energyChartsGeneration } from '../../../server/src/providers/energy-charts/endpoints';
 import { entsoeGeneration } from '../../../server/src/providers/entsoe/endpoints';
 import { readGeneration } from '../../../server/src/datasets/generation/readGeneration';
-import { formatPercent } from '../../../src/domain/format/numbers';
 import { getRenewableShare, groupIntervals } from '../../../src/domain/generation/generation';
 import { NOW_MS, setUpTestStore } from './testStore';
 
@@ -42,7 +41,7 @@ describe('recorded generation', { skip: !RECORDINGS_DIR && 'RECORDINGS_DIR is no
       for (const fileName of fileNames) await loadRecording(energyChartsGeneration, 'DE', fileName);
       const newest = (await readIntervals('DE')).at(-1)!;
       assert.equal(newest.startMs, Date.parse('2026-03-20T09:15Z'));
-      assert.equal(formatPercent(getRenewableShare(newest.mix)), '65.1%');
+      assert.equal(getRenewableShare(newest.mix)?.toFixed(1), '65.1');
     });
   }
 

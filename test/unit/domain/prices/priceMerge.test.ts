@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatPrice } from '../../../../src/domain/format/prices';
+import { formatter } from '../../../support/englishFormatter';
 import {
   mergePrices,
   PRICE_PROVIDERS,
@@ -158,6 +158,6 @@ describe('rollUpPrices', () => {
 
   it('never moves a mean up to the next cent', () => {
     const mean = rollUpPrices([createPrice(0, 60, 70.2849999)], DAY);
-    expect(formatPrice(mean!.eurPerMWh, 'eur_mwh')).toBe('70.28');
+    expect(formatter.formatPrice(mean!.eurPerMWh, 'eur_mwh')).toBe('70.28');
   });
 });
