@@ -25,8 +25,10 @@ const rowFieldsSchema = rowIdentitySchema.extend({
   dtrs: textMeasureSchema,
 });
 
+type RowFields = z.infer<typeof rowFieldsSchema>;
+
 /** A root, a country, an operator or a terminal, on one gas day. */
-export interface LngReportRow extends z.infer<typeof rowFieldsSchema> {
+export interface LngReportRow extends RowFields {
   children?: LngReportRow[] | null;
 }
 
