@@ -56,6 +56,7 @@ describe('OMIE prices', () => {
     tabs: FILE.replaceAll(';', '\t'),
     'commas between cells': FILE.replaceAll(';', ','),
     'an exponent': FILE.replace(';12.25;', ';1.225E+01;'),
+    'decimal commas and no closing semicolons': FILE.replaceAll('.', ',').replaceAll(';\r', '\r'),
     'quoted cells': FILE.replace(/[^;\r\n]+/g, '"$&"'),
     'rows padded with empty cells': FILE.replaceAll('\r\n', ';;;\r\n'),
     'empty rows': FILE.replaceAll('\r\n', '\r\n;;\r\n'),

@@ -29,7 +29,8 @@ export interface PriceRow {
 function parseLines(body: Buffer): string[][] {
   const text = new TextDecoder().decode(body).replace(/\r\n?/g, '\n');
   return Papa.parse<string[]>(text, {
-    delimitersToGuess: DELIMITERS,
+    // Papa's own guess can mistake decimal commas for the delimiter.
+    delimiter: DELIMITERS.find((delimiter) => text.includes(delimiter)),
     skipEmptyLines: 'greedy',
     transform: (cell) => cell.trim(),
   }).data.map((cells) => cells.slice(0, cells.findLastIndex(Boolean) + 1));
