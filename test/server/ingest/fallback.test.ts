@@ -21,6 +21,7 @@ async function runEmptyCall(t: TestContext) {
   const { endpoint } = selectFeed('energy-charts prices', ['DE-LU']);
   const decodedZones: string[][] = [];
   const fallback: Partial<Endpoint> = {
+    needsFallback: undefined,
     buildFallbackRequests: (_target, range, settings) =>
       ['AT', 'FR'].map((zone) => endpoint.buildRequest(zone, range, settings)),
     decodeFallbackResponses(responses, context) {
