@@ -30,6 +30,12 @@ export const GENERATION = {
   dayMinutesSql: `SELECT minutes FROM generation_mixes WHERE step = 'day' AND ${ON_MARKET_DATE}`,
 };
 
+export const LOAD = {
+  target: 'DE',
+  measureSql: 'SELECT mw AS value FROM load_means',
+  dayMinutesSql: `SELECT minutes FROM load_means WHERE step = 'day' AND ${ON_MARKET_DATE}`,
+};
+
 export const POWER_FLOWS = {
   measureSql: "SELECT mean_mw AS value FROM power_flow_days WHERE to_area = 'FR'",
   dayMinutesSql: 'SELECT DISTINCT minutes FROM power_flow_days WHERE market_date = $1',

@@ -3,12 +3,14 @@ import {
   entsoeGeneration,
   entsoePrices,
 } from '../../../../server/src/providers/entsoe/endpoints';
+import { entsoeLoad } from '../../../../server/src/providers/entsoe/loadFeed';
 import { MAX_XML_ELEMENTS } from '../../../../server/src/providers/limits';
 import { replaceInResponse } from '../../ingest/support/faultProxy';
-import { GENERATION, POWER_FLOWS, PRICES } from '../../ingest/support/feedContracts';
+import { GENERATION, LOAD, POWER_FLOWS, PRICES } from '../../ingest/support/feedContracts';
 import {
   buildFlowDocument,
   buildGenerationDocument,
+  buildLoadDocument,
   buildPriceDocument,
   buildPsrSeries,
   buildSeries,
@@ -44,6 +46,7 @@ export const entsoeCases: ProviderCases = {
             ),
         ),
     },
+    'entsoe load': { ...LOAD, omitMeasure: ENTSOE_EDITS.omitMeasure },
     'entsoe flows': { ...POWER_FLOWS, ...ENTSOE_EDITS, target: 'DE>FR' },
   },
   samples: [
@@ -54,8 +57,15 @@ export const entsoeCases: ProviderCases = {
       buildGenerationDocument('FR', buildPsrSeries('B14', 9), buildPsrSeries('B10', 1)),
     ),
     defineSample(entsoeFlows, 'A11', buildFlowDocument('FR', 'DE', SERIES)),
+    defineSample(entsoeLoad, 'A65', buildLoadDocument('FR', SERIES)),
   ],
   oversizedResponses: [
+    [
+      'decades of load',
+      'entsoe load',
+      () => buildLoadDocument('FR', { periods: [{ end: '2099-01-01T00:00Z', points: { 1: 5 } }] }),
+      /days in a Period/,
+    ],
     ['deeply nested XML', 'entsoe prices', () => '<a>'.repeat(1e6), /nesting/],
     [
       'too many XML elements',

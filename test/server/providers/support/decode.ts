@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { Endpoint } from '../../../../server/src/providers/endpoint';
 import type { ProviderErrorKind } from '../../../../server/src/providers/ProviderError';
 import { parseSettings } from '../../../../server/src/settings';
-import type { Batch } from '../../../../server/src/datasets/batch';
+import { selectBatches, type Batch } from '../../../../server/src/datasets/batch';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import type { FlowKind } from '../../../../src/domain/flows/Flow';
 
@@ -25,12 +25,18 @@ export function toBuffer(body: unknown): Buffer {
 }
 
 /** Wraps an endpoint whose batches all have `fields`. A body is bytes, text or a JSON value. */
-function createCheckedDecoder<const Fields extends object>(endpoint: Endpoint, fields: Fields) {
+function createCheckedDecoder<const Fields extends Pick<Batch, 'dataset'>>(
+  endpoint: Endpoint,
+  fields: Fields,
+) {
   async function decodeAll(body: unknown, { status, target, warnings }: DecodeOptions = {}) {
-    const batches = await endpoint.decodeResponse(
+    const allBatches = await endpoint.decodeResponse(
       { status: status ?? null, body: toBuffer(body) },
       { target, logWarning: (message) => warnings?.push(message) },
     );
+    const batches = endpoint.secondaryDatasets
+      ? selectBatches(allBatches, fields.dataset)
+      : allBatches;
     for (const batch of batches) assert.deepEqual(batch, { ...batch, ...fields });
     return batches as Extract<Batch, Fields>[];
   }

@@ -30,6 +30,16 @@ export function buildV1Chart(listName: 'production_types' | 'countries', series:
   };
 }
 
+export function buildV1Signal(shares: (number | null)[], overrides: object = {}) {
+  return {
+    unix_seconds: listQuarterHours(shares),
+    share: shares,
+    signal: shares.map(() => 2),
+    substitute: false,
+    ...overrides,
+  };
+}
+
 function buildV2Chart(series: SeriesByName, envelope: object) {
   const getId = (name: string) => name.toLowerCase().replace(/\W+/g, '_');
   return {

@@ -32,7 +32,9 @@ function renderPeriod(period: PeriodFixture, valueName: string) {
 }
 
 function renderDocument(type: string, defaults: object, seriesList: SeriesFixture[]) {
-  const rootName = type === 'A75' ? 'GL_MarketDocument' : 'Publication_MarketDocument';
+  const rootName = ['A65', 'A75'].includes(type)
+    ? 'GL_MarketDocument'
+    : 'Publication_MarketDocument';
   const valueName = type === 'A44' ? 'price.amount' : 'quantity';
   const series = seriesList.map(({ fields, periods }) => {
     const header = renderElements({ curveType: 'A03', ...defaults, ...fields });
@@ -73,6 +75,15 @@ export function buildGenerationDocument(area: string, ...seriesList: SeriesFixtu
     'quantity_Measure_Unit.name': 'MAW',
   };
   return renderDocument('A75', defaults, seriesList);
+}
+
+export function buildLoadDocument(area: string, series: SeriesFixture, processType = 'A16') {
+  const defaults = {
+    'outBiddingZone_Domain.mRID': getEic(area),
+    'quantity_Measure_Unit.name': 'MAW',
+  };
+  const processElement = renderElements({ 'process.processType': processType });
+  return renderDocument('A65', defaults, [series]).replace('</type>', `</type>${processElement}`);
 }
 
 export function buildFlowDocument(fromArea: string, toArea: string, series: SeriesFixture) {
