@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { addDays, countDaysBetween, type DateRange } from '../../../src/domain/time/calendar';
 import { clipRanges, groupIntoChunks, mergeRanges, subtractRanges } from './coverage';
 import { getRecentRange, getRevisionWindow } from './Feed';
@@ -63,16 +64,21 @@ export function isBeforeDeliveredHistory({ kind, range, state }: Call): boolean 
   return kind === 'history' && oldestRange !== undefined && range.to < oldestRange.from;
 }
 
+/** The newest rejected gap, while it has several days. It can hold the provider's first day. */
+function listBoundaryGaps(gaps: Gap[]): Gap[] {
+  const newestGap = greatest(
+    gaps.filter((gap) => gap.isRejected),
+    (gap) => gap.to,
+  );
+  return newestGap && newestGap.from < newestGap.to ? [newestGap] : [];
+}
+
 /** The gaps in which some days can be why the provider refuses the others. */
 function listRefusedGaps(gaps: Gap[]): Gap[] {
   const failingGaps = gaps.filter(
     ({ problem, attemptCount }) => problem !== null && attemptCount > 1,
   );
-  // Only the newest rejected gap can hold the provider's first day.
-  const rejectedGaps = gaps
-    .filter((gap) => gap.isRejected)
-    .sort((a, b) => a.to.localeCompare(b.to));
-  return [...failingGaps, ...rejectedGaps.slice(-1)];
+  return [...failingGaps, ...listBoundaryGaps(gaps)];
 }
 
 function halveRange(range: DateRange): DateRange[] {
@@ -91,7 +97,7 @@ export function listDeferredRanges(
     isDuringOutage: isDuringOutage(state, nowMs),
     probeFrom: getProbeStart(state, nowMs),
   };
-  return gaps
+  return subtractRanges(gaps, listBoundaryGaps(gaps))
     .map((gap) => ({ from: gap.from, to: gap.to, dueMs: getRetryTime(gap, context) }))
     .filter(({ dueMs }) => dueMs > nowMs);
 }

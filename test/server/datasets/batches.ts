@@ -8,6 +8,7 @@ import { ENERGY_SOURCES, type EnergySource } from '../../../src/domain/generatio
 import type { ProviderId } from '../../../src/domain/sources/Provider';
 import type { SeriesPoint } from '../../../src/domain/shared/Series';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
+import type { LoadBatch } from '../../../server/src/datasets/load/LoadBatch';
 
 type Values = (number | null)[];
 
@@ -17,7 +18,7 @@ export function repeatValue(value: number | null, count: number): Values {
   return Array(count).fill(value);
 }
 
-function createPoints(start: string, minutes: number, values: Values): SeriesPoint[] {
+export function createPoints(start: string, minutes: number, values: Values): SeriesPoint[] {
   return values.map((value, index) => ({
     startMs: Date.parse(start) + index * minutes * MINUTE_MS,
     minutes,
@@ -48,6 +49,15 @@ export function createGenerationBatch(
     return { name: source, source, isStorage: false, points: createPoints(start, minutes, values) };
   });
   return { dataset: 'generation', country, series };
+}
+
+export function createLoadBatch(
+  country: string,
+  start: string,
+  values: Values,
+  minutes = 60,
+): LoadBatch {
+  return { dataset: 'load', country, points: createPoints(start, minutes, values) };
 }
 
 export function createPowerFlowBatch(

@@ -8,6 +8,8 @@ import { entsoeGeneration } from '../../../server/src/providers/entsoe/endpoints
 import { readGeneration } from '../../../server/src/datasets/generation/readGeneration';
 import { getRenewableShare, groupIntervals } from '../../../src/domain/generation/generation';
 import { NOW_MS, setUpTestStore } from './testStore';
+import { readCarbon } from '../../../server/src/datasets/carbon/readCarbon';
+import { assertRounded } from '../providers/support/recordings';
 
 const RECORDINGS_DIR = process.env.RECORDINGS_DIR;
 
@@ -31,6 +33,30 @@ describe('recorded generation', { skip: !RECORDINGS_DIR && 'RECORDINGS_DIR is no
   async function readIntervals(country: string) {
     const { rows } = await readGeneration(store.pool, { country, range: '24h', toMs: NOW_MS });
     return groupIntervals(rows);
+  }
+
+  for (const [country, fileName, instant, gPerKWh, otherPct] of [
+    ['DE', GERMAN_FILES[1], '2026-03-20T03:00Z', 676.2, 4.6],
+    ['FR', 'v1-public-power-fr-battery-2026-03-20.json', '2026-03-20T03:00Z', 27.3, 0.7],
+    [
+      'IT',
+      'v1-public-power-it-hourly-idle-nulls-2026-03-20.json',
+      '2026-03-20T03:00Z',
+      326.5,
+      14.7,
+    ],
+    ['CH', 'v2-public-power-ch-hourly-2026-10-07.json', '2026-10-07T06:00Z', 20.7, 22.7],
+  ] as const) {
+    it(`gives ${gPerKWh} g/kWh for ${country}`, async () => {
+      await loadRecording(energyChartsGeneration, country, fileName);
+      const { rows } = await readCarbon(store.pool, {
+        country,
+        range: '24h',
+        toMs: Date.parse(instant),
+      });
+      assertRounded(rows.at(-1)?.gPerKWh, gPerKWh, 1);
+      assertRounded(rows.at(-1)?.otherPct, otherPct, 1);
+    });
   }
 
   for (const { order, fileNames } of [

@@ -29,6 +29,18 @@ describe('backfill', () => {
     assert.deepEqual(listHistoryRanges(calls), ['11-05..11-07', '11-02..11-04', '10-30..11-01']);
   });
 
+  test('finishes the EU and Germany before it takes the others in turn', async (t) => {
+    const overrides = { currentDays: 3, history: { days: 9, chunkDays: 3 } };
+    const harness = await startHarness(t, database, {
+      feeds: [selectFeed('gie gas', ['AT', 'DE', 'EU', 'FR'], overrides)],
+    });
+
+    const calls = await harness.simulateWorker(MINUTE_MS);
+
+    const targets = calls.filter(({ kind }) => kind === 'history').map(({ target }) => target);
+    assert.deepEqual(targets, ['EU', 'DE', 'EU', 'DE', 'FR', 'AT', 'FR', 'AT']);
+  });
+
   test('logs how many calls remain', async (t) => {
     const { simulateWorker, logLines } = await startHarness(t, database, { feeds });
 
@@ -62,9 +74,9 @@ describe('backfill', () => {
     assert.deepEqual(calls.map(formatRange), ['11-09..11-16', '11-06..11-08', '11-05..11-05']);
   });
 
-  for (const [name, fault] of [
-    ['fails', respondWith(500, '')],
-    ['is empty', ENERGY_CHARTS_NO_DATA],
+  for (const [name, fault, expectedRanges] of [
+    ['fails', respondWith(500, ''), ['11-06..11-07', '11-05..11-05']],
+    ['is empty', ENERGY_CHARTS_NO_DATA, ['11-05..11-07']],
   ] as const) {
     test(`passes a range that ${name}, and returns to it later`, async (t) => {
       const { simulateWorker, proxy } = await startHarness(t, database, { feeds });
@@ -74,7 +86,7 @@ describe('backfill', () => {
       proxy.clearFault();
       const calls = await simulateWorker(2 * HOUR_MS);
 
-      assert.deepEqual(listHistoryRanges(calls), ['11-05..11-07']);
+      assert.deepEqual(listHistoryRanges(calls), expectedRanges);
     });
   }
 });
