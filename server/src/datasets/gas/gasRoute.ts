@@ -1,24 +1,15 @@
-import { z } from 'zod';
 import { gasStorageDaySchema } from '../../../../src/domain/gas/GasStorageDay';
 import { hasGasStorage } from '../../../../src/domain/places/areas';
-import { SUPPLY_WINDOW_DAYS } from '../../../../src/domain/gas/daysOfSupply';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
 import { readGasStorage, readRecentGasStorage } from './readGasStorage';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
-import { areaParameter, dateParameter } from '../../api/parameters';
-import { assertGasDayRange, MAX_GAS_YEAR_COUNT } from '../shared/gasDayRange';
+import { areaGasDayParameters, assertGasDayRange, MAX_GAS_YEAR_COUNT } from '../shared/gasDayRange';
 
 export const gasRoute = defineDataRoute({
   path: '/gas',
   summary: 'Gas storage',
   description: `Underground storage per gas day, which runs from 06:00 Central European time. At most ${MAX_GAS_YEAR_COUNT} years.`,
-  parameters: z.object({
-    area: areaParameter,
-    from: dateParameter
-      .optional()
-      .describe(`The first gas day. Without it, the newest ${SUPPLY_WINDOW_DAYS} days`),
-    to: dateParameter.optional().describe('The last gas day. Defaults to today'),
-  }),
+  parameters: areaGasDayParameters,
   rowSchema: gasStorageDaySchema,
   createQuery({ area, from, to: requestedTo }, { database, nowMs }) {
     const to = requestedTo ?? getMarketDate(nowMs);

@@ -1,22 +1,14 @@
-import { z } from 'zod';
 import { LNG_AREAS, lngDaySchema } from '../../../../src/domain/gas/LngDay';
 import { getMarketDate } from '../../../../src/domain/time/marketTime';
 import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
-import { areaParameter, dateParameter } from '../../api/parameters';
-import { assertGasDayRange, MAX_GAS_YEAR_COUNT } from '../shared/gasDayRange';
-import { DEFAULT_LNG_DAYS, readLng } from './lngStore';
+import { areaGasDayParameters, assertGasDayRange, MAX_GAS_YEAR_COUNT } from '../shared/gasDayRange';
+import { readLng } from './lngStore';
 
 export const lngRoute = defineDataRoute({
   path: '/lng',
   summary: 'LNG tanks and send-out',
   description: `Per gas day, for ${LNG_AREAS.join(', ')}. Send-out is the same gas as the LNG of /flows and /gas-imports, so never add them. At most ${MAX_GAS_YEAR_COUNT} years.`,
-  parameters: z.object({
-    area: areaParameter,
-    from: dateParameter
-      .optional()
-      .describe(`The first gas day. Without it, the newest ${DEFAULT_LNG_DAYS} days`),
-    to: dateParameter.optional().describe('The last gas day. Defaults to today'),
-  }),
+  parameters: areaGasDayParameters,
   rowSchema: lngDaySchema,
   createQuery({ area, from, to: requestedTo }, { database, nowMs }) {
     const to = requestedTo ?? getMarketDate(nowMs);
