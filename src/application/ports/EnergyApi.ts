@@ -50,7 +50,7 @@ export class TimeoutError extends Error {
   override readonly name = 'TimeoutError';
 }
 
-/** The Wattvane server. Rows run oldest first. */
+/** The Wattvane server. Rows run oldest first. A route that an older server lacks gives none. */
 export interface EnergyApi {
   /** Resolves if the server can be reached. It reads no data. */
   checkHealth(): Promise<void>;

@@ -11,6 +11,9 @@ import { SECOND_MS } from '../../domain/time/durations';
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const HEALTH_TIMEOUT_MS = 4 * SECOND_MS;
 
+/** A server of version 1 answers these with 404. */
+const OPTIONAL_PATHS = ['/load', '/carbon', '/forecast', '/gas-imports', '/lng', '/rates'];
+
 /** The media type tells our server's refusal from a 403 sent by a proxy or a captive portal. */
 function isWithheldPrice({ response }: AxiosError): boolean {
   return (
@@ -43,8 +46,10 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
       const { data, headers } = await client.get<Row[]>(path, { params });
       return { rows: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };
     } catch (error) {
-      if (axios.isAxiosError(error) && isWithheldPrice(error)) {
-        return { rows: [], sourceIds: [], isWithheld: true };
+      if (!axios.isAxiosError(error)) throw error;
+      if (isWithheldPrice(error)) return { rows: [], sourceIds: [], isWithheld: true };
+      if (error.response?.status === HttpStatusCode.NotFound && OPTIONAL_PATHS.includes(path)) {
+        return { rows: [], sourceIds: [] };
       }
       throw error;
     }
