@@ -1,16 +1,14 @@
 import { t } from '@lingui/core/macro';
 import type { BiddingZone, Country } from '../../../domain/places/Country';
-import type { HouseholdPrice } from '../../../domain/prices/HouseholdPrice';
-import { shiftDecimal } from '../../../domain/shared/decimal';
-import { getOtherPriceUnit } from '../../../domain/prices/priceUnit';
-import { getAreaName, getZoneName } from '../../i18n/placeNames';
 import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
-import type { Figure } from '../Common/Figure';
+import { getOtherPriceUnit } from '../../../domain/prices/priceUnit';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
-import { explainPriceChange, listHourSteps } from './priceSteps';
 import { countMinutes } from '../../../domain/time/marketTime';
-import { appendCoveredTime, formatPartialNote, type CoveredTime } from '../Common/coveredTime';
 import type { Formatter } from '../../i18n/Formatter';
+import { getAreaName, getZoneName } from '../../i18n/placeNames';
+import { appendCoveredTime, formatPartialNote, type CoveredTime } from '../Common/coveredTime';
+import type { Figure } from '../Common/Figure';
+import { explainPriceChange, listHourSteps } from './priceSteps';
 
 /** Where a price applies and how the user reads it. */
 export interface PriceContext {
@@ -95,27 +93,5 @@ export function describeCurrentPrice(current: CurrentPrice, context: PriceContex
     arithmetic,
     statement: t`${area}: day-ahead electricity cost ${price} (${priceInOtherUnit}) wholesale, before taxes, on ${period}`,
     qualifiers: listPriceQualifiers(hourPrice),
-  };
-}
-
-export function getHouseholdEurPerMWh(household: HouseholdPrice): number {
-  return shiftDecimal(household.eurPerKWh, 3);
-}
-
-export function describeHouseholdPrice(household: HouseholdPrice, formatter: Formatter): Figure {
-  const area = getAreaName(household.country);
-  const price = formatter.formatPriceWithUnit(getHouseholdEurPerMWh(household));
-  const year = household.period.slice(0, 4);
-  return {
-    title: t`Average household price`,
-    areaName: area,
-    headline: price,
-    period: formatter.formatHalfYear(household.period),
-    meaning: t`What households that use 2,500 to 4,999 kWh a year paid on average, with grid fees and all taxes. It is published twice a year.`,
-    arithmetic: [`${formatter.formatNumber(household.eurPerKWh, 4)} EUR/kWh = ${price}`],
-    statement: household.period.endsWith('1')
-      ? t`${area}: households paid on average ${price} for electricity, with taxes, in the first half of ${year}`
-      : t`${area}: households paid on average ${price} for electricity, with taxes, in the second half of ${year}`,
-    qualifiers: household.estimated ? ['estimate'] : [],
   };
 }

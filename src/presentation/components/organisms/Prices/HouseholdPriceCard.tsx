@@ -2,17 +2,18 @@ import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
+import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useQuery } from '../../../hooks/Query/useQuery';
+import { joinParts } from '../../../i18n/joinParts';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import {
   describeHouseholdPrice,
-  getHouseholdEurPerMWh,
-} from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
-import { useQuery } from '../../../hooks/Query/useQuery';
+  formatHouseholdPrice,
+  HOUSEHOLD_PRICE_UNIT,
+} from '../../../presenters/Prices/householdFigures';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { DataCard } from '../Card/DataCard';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
   country: Country;
@@ -39,8 +40,8 @@ export const HouseholdPriceCard = memo(function HouseholdPriceCard({
     >
       {(household) => (
         <ChartHeadline
-          value={formatter.formatPrice(getHouseholdEurPerMWh(household))}
-          unit={formatter.getPriceUnitLabel()}
+          value={formatHouseholdPrice(household, formatter)}
+          unit={HOUSEHOLD_PRICE_UNIT}
           caption={joinParts(
             t`with fees and taxes`,
             household.estimated && getQualifierLabel('estimate'),

@@ -1,12 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
+import { useWithheldZones } from '../../../hooks/Prices/useWithheldZones';
 import { useZone } from '../../../hooks/Prices/useZone';
+import { joinParts } from '../../../i18n/joinParts';
+import { getAreaName, getZoneName } from '../../../i18n/placeNames';
 import { AppText } from '../../atoms/Common/AppText';
 import { OptionList } from '../../molecules/Common/OptionList';
 import { palette } from '../../theme/palette';
 import { Sheet } from './Sheet';
-import { getAreaName, getZoneName } from '../../../i18n/placeNames';
 
 interface Props {
   country: Country;
@@ -15,6 +17,7 @@ interface Props {
 
 export function ZonePickerSheet({ country, onClose }: Props): ReactElement {
   const { zone, isUndecided, chooseZone } = useZone(country);
+  const { withheldZoneCodes } = useWithheldZones(country);
   const area = getAreaName(country.code);
   const zoneCount = country.zones.length;
   const introduction = plural(zoneCount, {
@@ -31,7 +34,7 @@ export function ZonePickerSheet({ country, onClose }: Props): ReactElement {
             options={country.zones.map(({ code }) => ({
               value: code,
               title: getZoneName(code),
-              detail: code,
+              detail: joinParts(code, withheldZoneCodes.includes(code) && t`No hourly prices yet`),
             }))}
             value={zone && !isUndecided ? zone.code : null}
             onSelect={(zoneCode) => {

@@ -3,21 +3,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
+import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useWithheldZones } from '../../../hooks/Prices/useWithheldZones';
+import { useQuery, type QueryResult } from '../../../hooks/Query/useQuery';
+import { joinParts } from '../../../i18n/joinParts';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import {
   describeHouseholdPrice,
-  getHouseholdEurPerMWh,
-} from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import { findHouseholdPrice } from '../../../../domain/prices/newestHouseholdPrice';
-import { useQuery, type QueryResult } from '../../../hooks/Query/useQuery';
-import { getWithheldPriceMessage } from '../../../messages';
+  formatHouseholdPrice,
+  HOUSEHOLD_PRICE_UNIT,
+} from '../../../presenters/Prices/householdFigures';
+import { formatNoHourlyPriceLine } from '../../../presenters/Prices/noHourlyPrice';
 import { AppText } from '../../atoms/Common/AppText';
+import { Quantity } from '../../atoms/Common/Quantity';
 import { ExternalLink } from '../../molecules/Common/ExternalLink';
-import { PriceInBothUnits } from '../../molecules/Prices/PriceInBothUnits';
 import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
   country: Country;
@@ -29,10 +31,11 @@ interface Props {
 
 const PROVIDER_CHART_URL = 'https://www.energy-charts.info/charts/price_spot_market/chart.htm?l=en';
 
-/** Stands in for the exchange price where it may not be published: the household average. */
+/** Stands in for the exchange price where it is withheld or does not exist: the household average. */
 export function WithheldPriceCard({ country, prices, controls, onOpen }: Props): ReactElement {
   const formatter = useFormatter();
   const overview = useQuery(country.isEU ? OVERVIEW_QUERY : null);
+  const { doesZoneMatter } = useWithheldZones(country);
   return (
     <DataCard
       id="electricity-price"
@@ -45,30 +48,46 @@ export function WithheldPriceCard({ country, prices, controls, onOpen }: Props):
         <>
           {controls}
           <View>
-            <AppText variant="label">{getWithheldPriceMessage()}</AppText>
-            <ExternalLink
-              title={t`See it on Energy-Charts`}
-              url={`${PROVIDER_CHART_URL}&c=${country.code}`}
-            />
+            <AppText variant="subtitle">{formatNoHourlyPriceLine(country, doesZoneMatter)}</AppText>
+            {country.biddingZone !== null && (
+              <ExternalLink
+                title={t`See it on Energy-Charts`}
+                url={`${PROVIDER_CHART_URL}&c=${country.code}`}
+              />
+            )}
           </View>
         </>
       }
       emptyMessage={t`No average household price is available either.`}
-      skeletonHeight={116}
-      getResult={() => findHouseholdPrice(overview.rows, country.code)}
-      getFooter={({ period, estimated }) =>
-        joinParts(formatter.formatHalfYear(period), estimated && getQualifierLabel('estimate'))
+      skeletonHeight={98}
+      getResult={() => {
+        const household = findHouseholdPrice(overview.rows, country.code);
+        // Outside the EU there is never one, so the line and the link stand alone.
+        return household || !country.isEU ? { household } : null;
+      }}
+      getFooter={({ household }) =>
+        joinParts(
+          household && formatter.formatHalfYear(household.period),
+          household?.estimated && getQualifierLabel('estimate'),
+        )
       }
-      getFigure={(household) => describeHouseholdPrice(household, formatter)}
+      hasFigure={({ household }) => household !== null}
+      getFigure={({ household }) => household && describeHouseholdPrice(household, formatter)}
     >
-      {(household) => (
-        <View>
-          <AppText variant="label" color={palette.textSoft}>
-            {t`Average household price, with taxes`}
-          </AppText>
-          <PriceInBothUnits eurPerMWh={getHouseholdEurPerMWh(household)} />
-        </View>
-      )}
+      {({ household }) =>
+        household && (
+          <View>
+            <AppText variant="label" color={palette.textSoft}>
+              {t`Average household price, with taxes`}
+            </AppText>
+            <Quantity
+              variant="hero"
+              value={formatHouseholdPrice(household, formatter)}
+              unit={HOUSEHOLD_PRICE_UNIT}
+            />
+          </View>
+        )
+      }
     </DataCard>
   );
 }
