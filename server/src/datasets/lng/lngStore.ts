@@ -1,6 +1,7 @@
 import type { LngDay } from '../../../../src/domain/gas/LngDay';
 import { roundDecimal } from '../../../../src/domain/shared/decimal';
 import type { Queryable } from '../../database/pool';
+import { DEFAULT_GAS_DAY_COUNT } from '../shared/gasDayRange';
 import {
   toLabelledResult,
   toReadResult,
@@ -10,8 +11,6 @@ import {
 import { omitRevision, trackRevisions } from '../shared/revision';
 import { upsertRows } from '../shared/upsert';
 import { hasDailyMeasure, type LngBatch, type LngReading } from './LngBatch';
-
-export const DEFAULT_LNG_DAYS = 30;
 
 /** As GIE gives the fill of gas storage. */
 const FILL_DECIMALS = 2;
@@ -53,7 +52,7 @@ export async function writeLng(client: Queryable, { rows }: LngBatch): Promise<B
   return { ...toLabelledResult(reportedDays, hasChanged), deliveredDates: confirmedDays };
 }
 
-/** Without `from`, the `DEFAULT_LNG_DAYS` up to the newest reported gas day on or before `to`. */
+/** Without `from`, the `DEFAULT_GAS_DAY_COUNT` up to the newest reported gas day on or before `to`. */
 export async function readLng(
   database: Queryable,
   { area, from, to }: { area: string; from?: string; to: string },
@@ -69,7 +68,7 @@ export async function readLng(
      FROM reported
      WHERE gas_day >= coalesce($2, (SELECT max(gas_day) FROM reported) + 1 - $4::integer)
      ORDER BY gas_day`,
-    [area, from, to, DEFAULT_LNG_DAYS],
+    [area, from, to, DEFAULT_GAS_DAY_COUNT],
   );
   return toReadResult(rows.map(toLngDay), ['gie-alsi']);
 }
