@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { PRICE_UNITS } from '../prices/priceUnit';
 import { COUNTRIES } from '../places/countries';
+import { PRICE_UNITS } from '../prices/priceUnit';
 
 export const MAX_PINNED_COUNTRIES = 10;
 export const MAX_CHARGE_HOURS = 8;
@@ -30,6 +30,7 @@ export const preferencesSchema = z.object({
   tariffs: z.record(z.string(), tariffSchema.catch(EMPTY_TARIFF)).catch({}),
   /** The length of the cheapest window. */
   chargeHours: z.int().min(1).max(MAX_CHARGE_HOURS).catch(3),
+  gasYearView: z.enum(['calendar', 'gas-year']).catch('calendar'),
   installId: z.uuid().nullable().catch(null),
 });
 
