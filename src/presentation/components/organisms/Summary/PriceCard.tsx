@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createPriceQuery } from '../../../../application/queries/prices';
 import type { Country } from '../../../../domain/places/Country';
+import { getCurrentPrice, toPriceIntervals } from '../../../../domain/prices/prices';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useZone } from '../../../hooks/Prices/useZone';
+import { useQuery } from '../../../hooks/Query/useQuery';
+import { joinParts } from '../../../i18n/joinParts';
+import { getNoPriceMessage } from '../../../messages';
 import {
   describeCurrentPrice,
   formatMissingHourNote,
   formatPartialPriceNote,
 } from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import { getCurrentPrice, toPriceIntervals } from '../../../../domain/prices/prices';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useQuery } from '../../../hooks/Query/useQuery';
-import { useZone } from '../../../hooks/Prices/useZone';
-import { getNoPriceMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { HourlyPriceBars } from '../../molecules/Prices/HourlyPriceBars';
 import { PriceChange } from '../../molecules/Prices/PriceChange';
@@ -23,7 +24,6 @@ import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { ZonePicker } from '../Picker/ZonePicker';
 import { WithheldPriceCard } from './WithheldPriceCard';
-import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
@@ -37,7 +37,7 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
   const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
   const zonePicker = <ZonePicker country={country} />;
 
-  if (prices.isWithheld)
+  if (!zone || prices.isWithheld)
     return (
       <WithheldPriceCard country={country} prices={prices} controls={zonePicker} onOpen={onOpen} />
     );
