@@ -63,7 +63,7 @@ export function SegmentedControl<Value>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.title}
+            key={String(option.value)}
             role="radio"
             label={option.label ?? option.title}
             aria-checked={isSelected}
