@@ -13,10 +13,6 @@ export function getSourceUnavailableMessage(): string {
   return t({ message: 'Source unavailable', comment: 'A data provider cannot be reached' });
 }
 
-export function getWithheldPriceMessage(): string {
-  return t`The exchange price for this zone is not licensed for publication.`;
-}
-
 export function getNoPriceMessage(country: Country): string {
   const area = getAreaName(country.code);
   return country.biddingZone === null
