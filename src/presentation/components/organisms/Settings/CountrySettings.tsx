@@ -2,20 +2,22 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { findCountry } from '../../../../domain/places/countries';
-import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useServices } from '../../../hooks/App/useServices';
+import { useSheet } from '../../../hooks/App/useSheet';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
+import { useWithheldZones } from '../../../hooks/Prices/useWithheldZones';
 import { useZone } from '../../../hooks/Prices/useZone';
+import { getAreaName, getZoneName } from '../../../i18n/placeNames';
 import { ListRow } from '../../molecules/Common/ListRow';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { UserCountrySheet } from '../Sheet/UserCountrySheet';
 import { ZonePickerSheet } from '../Sheet/ZonePickerSheet';
-import { getAreaName, getZoneName } from '../../../i18n/placeNames';
-import { useSheet } from '../../../hooks/App/useSheet';
 
 export function CountrySettings(): ReactElement {
   const { country } = useUserCountry();
   const { zone, isUndecided } = useZone(country);
+  const { doesZoneMatter } = useWithheldZones(country);
   const [countryOverride, setCountryOverride] = usePreference('countryOverride');
   const deviceCountry = useStore(useServices().deviceStore, (state) =>
     findCountry(state.regionCode),
@@ -39,7 +41,7 @@ export function CountrySettings(): ReactElement {
           icon="chevron-forward"
           onPress={countrySheet.openSheet}
         />
-        {zone && country.zones.length > 1 && (
+        {zone && doesZoneMatter && (
           <ListRow
             title={t`Price zone`}
             value={getZoneName(zone.code)}
