@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import type { GroupShare, SourceGroup } from '../../../../domain/generation/sourceGroups';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import {
   formatGroupShare,
   formatNamedGroupShare,
 } from '../../../presenters/Generation/sourceGroupFigures';
-import type { GroupShare, SourceGroup } from '../../../../domain/generation/sourceGroups';
-import { radii, spacing } from '../../theme/metrics';
+import { getSourceName } from '../../../presenters/Generation/sourceNames';
+import { ShareBar } from '../../atoms/Common/ShareBar';
 import { palette, sourceColors } from '../../theme/palette';
 import { StatRow } from '../Chart/StatRow';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getSourceName } from '../../../presenters/Generation/sourceNames';
 
 interface Props {
   groups: readonly GroupShare[];
@@ -40,30 +40,14 @@ export function SourceGroupBar({ groups, isIncomplete }: Props): ReactElement {
 
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={
-          isIncomplete ? t`Reported generation is ${shares}.` : t`Generation is ${shares}.`
-        }
-        style={styles.bar}
-      >
-        {drawnGroups.map(({ group, sharePct }) => (
-          <View key={group} style={{ flexGrow: sharePct!, backgroundColor: GROUP_COLORS[group] }} />
-        ))}
-      </View>
+      <ShareBar
+        label={isIncomplete ? t`Reported generation is ${shares}.` : t`Generation is ${shares}.`}
+        segments={drawnGroups.map(({ group, sharePct }) => ({
+          color: GROUP_COLORS[group],
+          sharePct,
+        }))}
+      />
       <StatRow stats={stats} hasTwoColumns={width < SINGLE_ROW_WIDTH * fontScale} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    gap: 2,
-    height: 18,
-    marginTop: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-  },
-});
