@@ -24,6 +24,12 @@ const CAPTIONS = {
   },
 };
 
+const MEANINGS = {
+  red: msg({ message: 'low', context: 'renewable share' }),
+  amber: msg({ message: 'medium', context: 'renewable share' }),
+  green: msg({ message: 'high', context: 'renewable share' }),
+};
+
 export function TrafficLightSignal({ light }: Props): ReactElement {
   const caption = CAPTIONS[light];
   return (
@@ -37,9 +43,16 @@ export function TrafficLightSignal({ light }: Props): ReactElement {
           ))
         )}
       </View>
-      <AppText variant="labelStrong" color={caption.color}>
-        {translate(caption.text)}
-      </AppText>
+      <View style={styles.caption}>
+        <AppText variant="labelStrong" color={caption.color}>
+          {translate(caption.text)}
+        </AppText>
+        {light !== 'incomplete' && (
+          <AppText variant="label" color={caption.color}>
+            {translate(MEANINGS[light])}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -52,6 +65,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
     minHeight: 24,
   },
+  caption: { maxWidth: '100%' },
   housing: {
     flexDirection: 'row',
     gap: spacing.xs,
