@@ -1,8 +1,11 @@
+import { gasImportSchema, type GasImport } from '../../domain/gas/GasImport';
 import {
   consumptionBasisSchema,
   gasStorageDaySchema,
   type GasStorageDay,
 } from '../../domain/gas/GasStorageDay';
+import { getImportRange } from '../../domain/gas/importShares';
+import { LNG_AREAS, lngDaySchema, type LngDay } from '../../domain/gas/LngDay';
 import { hasGasStorage } from '../../domain/places/areas';
 import { isGasDayDelayed } from '../../domain/sources/delay';
 import { addDays, addYears, type DateRange } from '../../domain/time/calendar';
@@ -13,6 +16,8 @@ import { readUnknownAs } from './readUnknownAs';
 
 const RECENT_DAY_COUNT = 30;
 const GAS_HISTORY_YEARS = 6;
+/** A year up to the newest gas day, which can lie some days back. */
+const LNG_REQUEST_DAYS = 380;
 
 const gasRowSchema = gasStorageDaySchema.extend({
   consumptionBasis: readUnknownAs(consumptionBasisSchema, 'annual').nullish(),
@@ -54,5 +59,52 @@ export function createGasHistoryQuery(area: string): Query<GasStorageDay> | null
     },
     // The recent query's rows replace the same days of this one, so it is never behind.
     listObservations: undefined,
+  };
+}
+
+/** The newest 30 days, after the same days of the year before. One entry keeps the two aligned. */
+export const RECENT_GAS_IMPORTS_QUERY: Query<GasImport> = {
+  key: 'gas-imports/recent',
+  freshForMs: FRESHNESS_MS.daily,
+  rowSchema: gasImportSchema,
+  async fetchRows(api) {
+    const recent = await api.getGasImports({});
+    const newestDate = recent.rows.at(-1)?.date;
+    if (!newestDate) return recent;
+    const yearAgo = await api.getGasImports(getImportRange(addYears(newestDate, -1)));
+    return { ...recent, rows: [...yearAgo.rows, ...recent.rows] };
+  },
+  matchesRequest(rows) {
+    const newestDate = rows.at(-1)!.date;
+    const ranges = [newestDate, addYears(newestDate, -1)].map(getImportRange);
+    const isRequestedDay = ({ date, days }: GasImport): boolean =>
+      days === undefined && ranges.some(({ from, to }) => date >= from && date <= to);
+    const rowKeys = new Set(rows.map(({ route, date }) => `${route}/${date}`));
+    return rows.every(isRequestedDay) && rowKeys.size === rows.length;
+  },
+  isDelayed: (row, nowMs) => isGasDayDelayed(row.date, nowMs),
+};
+
+export const MONTHLY_GAS_IMPORTS_QUERY: Query<GasImport> = {
+  key: 'gas-imports/months',
+  freshForMs: FRESHNESS_MS.daily,
+  rowSchema: gasImportSchema,
+  fetchRows: (api) => api.getGasImports({ step: 'month' }),
+  matchesRequest: (rows) =>
+    rows.every(({ date, days }) => date.endsWith('-01') && days !== undefined),
+};
+
+export function createLngQuery(area: string): Query<LngDay> | null {
+  if (!LNG_AREAS.includes(area)) return null;
+  return {
+    key: `lng/${area}`,
+    freshForMs: FRESHNESS_MS.daily,
+    rowSchema: lngDaySchema,
+    fetchRows(api, nowMs) {
+      const today = getMarketDate(nowMs);
+      return api.getLng({ area, from: addDays(today, -LNG_REQUEST_DAYS), to: today });
+    },
+    matchesRequest: (rows) => rows.every((row) => row.area === area),
+    isDelayed: (row, nowMs) => isGasDayDelayed(row.gasDay, nowMs),
   };
 }

@@ -1,3 +1,5 @@
+import { removeBinaryError } from '../shared/precision';
+import { getYear } from '../time/calendar';
 import type { GasFill } from './gasFill';
 import {
   findPastFill,
@@ -7,8 +9,6 @@ import {
   type GasHistory,
   type PastFill,
 } from './gasHistory';
-import { removeBinaryError } from '../shared/precision';
-import { getYear } from '../time/calendar';
 
 /** One past year's change, added to the newest fill. */
 interface ReplayedYear {
@@ -16,8 +16,9 @@ interface ReplayedYear {
   start: PastFill;
   end: PastFill;
   changePoints: number;
-  /** Kept within 0 and 100. */
+  /** At least 0, and at most the highest of 100, the newest fill and the years' final fills. */
   resultPct: number;
+  isClamped: boolean;
 }
 
 export interface GasOutlook extends FillRange {
@@ -38,14 +39,19 @@ function replayYears(
   yearOffsets: readonly number[],
 ): ReplayedYear[] {
   const { gasDay, fullPct } = history.newest;
-  return yearOffsets.flatMap((yearOffset) => {
+  const years = yearOffsets.flatMap((yearOffset) => {
     const start = findPastFill(history, gasDay, yearOffset);
     const end = findPastFill(history, endDate, yearOffset);
-    if (!start || !end) return [];
+    return start && end ? { yearOffset, start, end } : [];
+  });
+  // Some sites regularly hold more than their stated capacity.
+  const capPct = Math.max(100, fullPct, ...years.map(({ end }) => end.fullPct));
 
-    const changePoints = removeBinaryError(end.fullPct - start.fullPct);
-    const resultPct = Math.min(Math.max(removeBinaryError(fullPct + changePoints), 0), 100);
-    return { yearOffset, start, end, changePoints, resultPct };
+  return years.map((year) => {
+    const changePoints = removeBinaryError(year.end.fullPct - year.start.fullPct);
+    const sumPct = removeBinaryError(fullPct + changePoints);
+    const resultPct = Math.min(Math.max(sumPct, 0), capPct);
+    return { ...year, changePoints, resultPct, isClamped: resultPct !== sumPct };
   });
 }
 

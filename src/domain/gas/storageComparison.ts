@@ -1,8 +1,8 @@
-import { getTargetStatus, NO_STORAGE_STATUS, type TargetStatus } from './storageTarget';
 import { hasGasStorage } from '../places/areas';
 import { findCountry } from '../places/countries';
 import type { OverviewRow } from '../ranking/OverviewRow';
 import { rankCountries } from '../ranking/ranking';
+import { getTargetStatus, NO_STORAGE_STATUS, type TargetStatus } from './storageTarget';
 
 export interface CountryStorage {
   country: string;
@@ -19,11 +19,18 @@ export interface CountryStorage {
 
 export type StorageSortKey = 'name' | 'fullPct' | 'gasInStorageTWh' | 'pointsVsYearAgo';
 
+export interface StorageSort {
+  key: StorageSortKey;
+  isAscending: boolean;
+}
+
 export interface StorageComparison {
   /** The gas day that most countries share. */
   gasDay: string;
   countries: CountryStorage[];
 }
+
+const SHORT_LIST_LENGTH = 5;
 
 function getRowStatus(row: OverviewRow): TargetStatus | null {
   if (!hasGasStorage(row.country)) return NO_STORAGE_STATUS;
@@ -57,17 +64,37 @@ export function getStorageComparison(rows: readonly OverviewRow[]): StorageCompa
   return gasDay === null ? null : { gasDay, countries };
 }
 
-/** By name, or highest first with those that cannot be compared last. */
+/** The same key reverses the order. Another starts with A, or with the highest value. */
+export function getNextStorageSort(current: StorageSort, key: StorageSortKey): StorageSort {
+  return { key, isAscending: key === current.key ? !current.isAscending : key === 'name' };
+}
+
+/** In either direction, a missing value follows the others, and old or missing data comes last. */
 export function sortCountryStorage(
   countries: readonly CountryStorage[],
-  sortKey: StorageSortKey,
+  { key, isAscending }: StorageSort,
   compareByName: (firstCode: string, secondCode: string) => number,
 ): CountryStorage[] {
   const byName = [...countries].sort((a, b) => compareByName(a.country, b.country));
-  if (sortKey === 'name') return byName;
+  const comparable = byName.filter((storage) => storage.isComparable);
+  const others = byName.filter((storage) => !storage.isComparable);
+  if (key === 'name') return [...(isAscending ? comparable : comparable.reverse()), ...others];
 
-  const isRanked = (storage: CountryStorage): boolean =>
-    storage.isComparable && storage[sortKey] !== null;
-  const ranked = byName.filter(isRanked).sort((a, b) => b[sortKey]! - a[sortKey]!);
-  return [...ranked, ...byName.filter((storage) => !isRanked(storage))];
+  const direction = isAscending ? 1 : -1;
+  const ranked = comparable
+    .filter((storage) => storage[key] !== null)
+    .sort((a, b) => direction * (a[key]! - b[key]!));
+  return [...ranked, ...comparable.filter((storage) => storage[key] === null), ...others];
+}
+
+/** Of the countries with storage, keeps the first five and `keptCodes`. The others have no row. */
+export function shortenCountryStorage(
+  sortedCountries: readonly CountryStorage[],
+  keptCodes: readonly string[],
+): CountryStorage[] {
+  const omitted = sortedCountries
+    .filter(({ country }) => hasGasStorage(country))
+    .slice(SHORT_LIST_LENGTH)
+    .filter(({ country }) => !keptCodes.includes(country));
+  return sortedCountries.filter((storage) => !omitted.includes(storage));
 }

@@ -88,7 +88,7 @@ export function formatMeanGapStatement(
 }
 
 /** "Vs five-year average", or with fewer years where the mean has fewer. */
-export function getMeanGapLabel({ pastFills, meanPct }: SeasonalGap): string {
-  const yearCount = meanPct === null ? PAST_YEAR_OFFSETS.length : pastFills.length;
+export function getMeanGapLabel(gap: SeasonalGap | null): string {
+  const yearCount = gap && gap.meanPct !== null ? gap.pastFills.length : PAST_YEAR_OFFSETS.length;
   return t`Vs ${plural(yearCount, { 3: 'three-year', 4: 'four-year', 5: 'five-year', other: '#-year' })} average`;
 }

@@ -51,3 +51,7 @@ export function getDayUnit(days: number): string {
     comment: 'The unit after a number, without the number',
   });
 }
+
+export function formatLastGasDay(date: string): string {
+  return t({ message: `To gas day ${date}`, comment: 'The last day of a chart' });
+}

@@ -1,14 +1,14 @@
 import { t } from '@lingui/core/macro';
-import type { GasFill } from '../../../domain/gas/gasFill';
 import type { StorageComparison } from '../../../domain/gas/storageComparison';
 import type { DailyRates, StorageRates } from '../../../domain/gas/storageRates';
-import type { TargetStatus } from '../../../domain/gas/storageTarget';
+import type { StorageSummary } from '../../../domain/gas/storageSummary';
 import { EU_AREA } from '../../../domain/places/areas';
 import type { Formatter } from '../../i18n/Formatter';
 import { countTWhDecimals } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
-import type { DataTable, Figure } from '../Common/Figure';
 import { explainCalculation } from '../Common/calculation';
+import { toCsvNumber } from '../Common/csvNumber';
+import type { DataTable, Figure } from '../Common/Figure';
 import { describeGasFill } from './gasFigures';
 import { formatGasDay } from './gasLabels';
 import { listStatusCells } from './targetStatus';
@@ -104,9 +104,8 @@ export function tabulateStorageRates(
   };
 }
 
-export function tabulateGasFill(
-  fill: GasFill,
-  status: TargetStatus,
+export function tabulateStorageSummary(
+  { fill, status, gap, outlook }: StorageSummary,
   formatter: Formatter,
 ): DataTable {
   const { title, areaName, period, qualifiers } = describeGasFill(fill, formatter);
@@ -124,9 +123,26 @@ export function tabulateGasFill(
       'workingGasVolumeTWh',
       'status',
       'statusNote',
+      'pointsVsMean',
+      'pointsVsYearAgo',
+      'replayedTo',
+      'replayedLowPct',
+      'replayedHighPct',
     ],
     rows: [
-      [area, gasDay, fullPct, gasInStorageTWh, workingGasVolumeTWh, ...listStatusCells(status)],
+      [
+        area,
+        gasDay,
+        fullPct,
+        gasInStorageTWh,
+        workingGasVolumeTWh,
+        ...listStatusCells(status),
+        toCsvNumber(gap?.pointsVsMean),
+        fill.pointsVsYearAgo,
+        outlook?.endDate ?? null,
+        toCsvNumber(outlook?.lowPct),
+        toCsvNumber(outlook?.highPct),
+      ],
     ],
   };
 }

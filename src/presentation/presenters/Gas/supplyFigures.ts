@@ -3,9 +3,16 @@ import type { DaysOfSupply } from '../../../domain/gas/daysOfSupply';
 import type { Formatter } from '../../i18n/Formatter';
 import { countTWhDecimals } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
-import type { Figure } from '../Common/Figure';
 import { explainCalculation } from '../Common/calculation';
+import type { Figure } from '../Common/Figure';
 import { formatDaysOfSupply, formatGasDay } from './gasLabels';
+
+export function getImportsContinueNote(): string {
+  return t({
+    message: 'Imports continue',
+    comment: 'Reassures under "2 days": gas keeps arriving',
+  });
+}
 
 function explainDivisor({ divisorKind, consumptionBases }: DaysOfSupply): string {
   if (divisorKind === 'withdrawal') {
@@ -84,6 +91,7 @@ export function describeDaysOfSupply(
     period: formatGasDay(formatter.formatFullDate(supply.gasDay)),
     meaning: [
       t`How long the gas in underground storage would last on its own, with no imports, production or LNG tanks.`,
+      t`Imports continue, so this is not the time until gas runs out.`,
       explainDivisor(supply),
     ].join(' '),
     arithmetic,

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { StorageComparison } from '../../../../domain/gas/storageComparison';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CountryStorage, StorageComparison } from '../../../../domain/gas/storageComparison';
 import { hasGasStorage } from '../../../../domain/places/areas';
 import { getAreaName } from '../../../i18n/placeNames';
 import { AppText } from '../../atoms/Common/AppText';
+import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { CountryStorageRow } from './CountryStorageRow';
 
@@ -12,34 +13,52 @@ interface Props {
   comparison: StorageComparison;
   selectedArea?: string;
   onSelect(country: string): void;
+  /** Stands between the rows and the notes. */
+  children?: ReactNode;
 }
 
 export function CountryStorageList({
   comparison: { gasDay, countries },
   selectedArea,
   onSelect,
+  children,
 }: Props): ReactElement {
-  const namesWithoutStorage = countries.flatMap(({ country }) =>
-    hasGasStorage(country) ? [] : getAreaName(country),
-  );
-  const names = namesWithoutStorage.join(', ');
+  const withStorage = countries.filter(({ country }) => hasGasStorage(country));
+  const outdated = withStorage.filter(({ isComparable }) => !isComparable);
+  const names = countries
+    .flatMap(({ country }) => (hasGasStorage(country) ? [] : getAreaName(country)))
+    .join(', ');
+
+  function renderRow(storage: CountryStorage): ReactElement {
+    return (
+      <CountryStorageRow
+        key={storage.country}
+        storage={storage}
+        sharedGasDay={gasDay}
+        isSelected={storage.country === selectedArea}
+        onSelect={onSelect}
+      />
+    );
+  }
 
   return (
     <>
       <View>
-        {countries
-          .filter(({ country }) => hasGasStorage(country))
-          .map((storage) => (
-            <CountryStorageRow
-              key={storage.country}
-              storage={storage}
-              sharedGasDay={gasDay}
-              isSelected={storage.country === selectedArea}
-              onSelect={onSelect}
-            />
-          ))}
+        {withStorage.filter(({ isComparable }) => isComparable).map(renderRow)}
+        {outdated.length > 0 && (
+          <AppText
+            role="heading"
+            variant="overline"
+            color={palette.textMuted}
+            style={styles.heading}
+          >
+            {t({ message: 'Old or missing data', comment: 'Heading in a list of countries' })}
+          </AppText>
+        )}
+        {outdated.map(renderRow)}
+        {children}
       </View>
-      {namesWithoutStorage.length > 0 && (
+      {names !== '' && (
         <AppText variant="label" color={palette.textSoft}>
           {t({
             message: `No storage: ${names}.`,
@@ -53,3 +72,7 @@ export function CountryStorageList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.md, marginBottom: spacing.xs },
+});

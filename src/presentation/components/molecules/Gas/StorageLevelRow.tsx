@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { GasFill } from '../../../../domain/gas/gasFill';
@@ -13,10 +12,9 @@ import { formatFill } from '../../../presenters/Gas/gasLabels';
 import { getTargetLabel } from '../../../presenters/Gas/targetStatus';
 import { AppText } from '../../atoms/Common/AppText';
 import { Tag } from '../../atoms/Common/Tag';
+import { TextPlaceholder } from '../../atoms/Common/TextPlaceholder';
 import { FillBar } from '../../atoms/Gas/FillBar';
 import { layout } from '../../theme/layout';
-import { radii } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
 
 interface Props {
   area: string;
@@ -56,7 +54,7 @@ export function StorageLevelRow({ area, fill, isLoading, hasMarkerLabels }: Prop
           {fill && <AppText variant="footnote">{getFillNote(fill, formatter)}</AppText>}
         </View>
         {isLoading ? (
-          <View role="progressbar" aria-label={t`Loading`} style={styles.placeholder} />
+          <TextPlaceholder width={60} height={24} />
         ) : (
           <AppText variant="heading">{formatFill(fullPct, formatter)}</AppText>
         )}
@@ -68,12 +66,6 @@ export function StorageLevelRow({ area, fill, isLoading, hasMarkerLabels }: Prop
 
 const styles = StyleSheet.create({
   level: { gap: 2 },
-  placeholder: {
-    width: 60,
-    height: 24,
-    borderRadius: radii.row,
-    backgroundColor: palette.hairline,
-  },
   caption: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -7,11 +7,11 @@ import { useFormatter } from '../../../hooks/App/useFormatter';
 import { joinParts } from '../../../i18n/joinParts';
 import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import { formatFillStatement } from '../../../presenters/Gas/gasFigures';
-import { getPastRangeName } from '../../../presenters/Gas/gasHistoryFigures';
 import { formatFill } from '../../../presenters/Gas/gasLabels';
+import { getPastRangeName } from '../../../presenters/Gas/yearOverYearFigures';
 import { chartColors } from '../../theme/palette';
-import { LineChart, type ChartBand } from '../Chart/LineChart';
 import type { ChartAxis } from '../Chart/chartTypes';
+import { LineChart, type ChartBand } from '../Chart/LineChart';
 import { LINE_STYLES } from '../Chart/linePatterns';
 
 interface Props {

@@ -1,16 +1,18 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
+import { createLngQuery, RECENT_GAS_IMPORTS_QUERY } from '../../../../application/queries/gas';
 import { EU_AREA, hasGasStorage } from '../../../../domain/places/areas';
 import { useGasHistory } from '../../../hooks/Gas/useGasHistory';
-import { getNoStorageMessage } from '../../../messages';
-import { getTargetLabel } from '../../../presenters/Gas/targetStatus';
-import { ActionButton } from '../../atoms/Common/ActionButton';
-import { EmptyState } from '../../molecules/Common/EmptyState';
+import { useQuery, type QueryResult } from '../../../hooks/Query/useQuery';
+import { Icon } from '../../atoms/Common/Icon';
+import { ListRow } from '../../molecules/Common/ListRow';
+import { RowGroup } from '../../molecules/Common/RowGroup';
+import { NoStorageRows } from '../../molecules/Gas/NoStorageRows';
 import { ScreenCardList } from '../Screen/ScreenCardList';
-import { GasSupplyCard } from '../Summary/GasSupplyCard';
-import { OutlookCard } from './OutlookCard';
-import { SeasonalGapCard } from './SeasonalGapCard';
+import { ImportsCard } from './ImportsCard';
+import { LngCard } from './LngCard';
 import { StorageComparisonCard } from './StorageComparisonCard';
 import { StorageLevelCard } from './StorageLevelCard';
 import { StorageRatesCard } from './StorageRatesCard';
@@ -22,9 +24,19 @@ interface Props {
   onAreaChange(area: string): void;
 }
 
+/** False where the area or the server has no such data. */
+function needsCard({ rows, isLoading, hasFailed, hasResponse }: QueryResult): boolean {
+  return hasResponse ? rows.length > 0 : isLoading || hasFailed;
+}
+
 export function GasCardList({ area, onAreaChange }: Props): ReactElement {
+  const navigation = useNavigation();
   const gas = useGasHistory(area);
+  const recentImports = useQuery(RECENT_GAS_IMPORTS_QUERY);
+  const lng = useQuery(createLngQuery(area));
   const listRef = useRef<FlatList>(null);
+  const hasStorage = hasGasStorage(area);
+  const lngCard = needsCard(lng) && <LngCard lng={lng} isLead={!hasStorage} />;
 
   function showCountry(code: string): void {
     onAreaChange(code);
@@ -33,29 +45,26 @@ export function GasCardList({ area, onAreaChange }: Props): ReactElement {
 
   return (
     <ScreenCardList ref={listRef}>
-      {hasGasStorage(area) ? (
-        [
-          <StorageLevelCard key="level" {...gas} />,
-          <SeasonalGapCard key="seasonal-gap" {...gas} />,
-          <YearOverYearCard key="year-over-year" {...gas} />,
-          <OutlookCard key="outlook" {...gas} />,
-          <GasSupplyCard key="supply" area={area} />,
-          <StorageRatesCard key="rates" {...gas} />,
-        ]
+      {hasStorage ? (
+        <StorageLevelCard {...gas} />
       ) : (
-        <EmptyState
-          icon="flame-outline"
-          title={getTargetLabel('no-storage')}
-          detail={getNoStorageMessage(area)}
-        >
-          <ActionButton
-            isPrimary
-            title={t`Show the EU as a whole`}
-            onPress={() => onAreaChange(EU_AREA)}
-          />
-        </EmptyState>
+        <NoStorageRows area={area} onShowEu={() => onAreaChange(EU_AREA)} />
       )}
+      {!hasStorage && lngCard}
+      {needsCard(recentImports) && <ImportsCard recentImports={recentImports} />}
+      {hasStorage && <YearOverYearCard {...gas} />}
+      {hasStorage && <StorageRatesCard {...gas} />}
+      {hasStorage && lngCard}
       <StorageComparisonCard selectedArea={area} onSelect={showCountry} />
+      <RowGroup>
+        <ListRow
+          title={t`Reserves map`}
+          detail={t`Storage sites, LNG terminals, oil ports and coal stocks`}
+          leading={<Icon name="layers-outline" />}
+          icon="chevron-forward"
+          onPress={() => navigation.navigate('Reserves')}
+        />
+      </RowGroup>
     </ScreenCardList>
   );
 }

@@ -3,18 +3,23 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import {
+  getNextStorageSort,
   getStorageComparison,
+  shortenCountryStorage,
   sortCountryStorage,
+  type StorageSort,
   type StorageSortKey,
 } from '../../../../domain/gas/storageComparison';
 import { EU_AREA } from '../../../../domain/places/areas';
 import { isGasDayDelayed } from '../../../../domain/sources/delay';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { compareAreaNames } from '../../../i18n/placeNames';
 import { getNoStorageMessage } from '../../../messages';
 import { tabulateStorageComparison } from '../../../presenters/Gas/storageFigures';
+import { TextButton } from '../../atoms/Common/TextButton';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryStorageList } from '../../molecules/Gas/CountryStorageList';
 import { spacing } from '../../theme/metrics';
@@ -47,11 +52,28 @@ function listSortOptions(): ChoiceOption<StorageSortKey>[] {
   ];
 }
 
+function markSortDirection(
+  option: ChoiceOption<StorageSortKey>,
+  { key, isAscending }: StorageSort,
+): ChoiceOption<StorageSortKey> {
+  if (option.value !== key) return option;
+  const direction = isAscending
+    ? t({ message: 'ascending', comment: 'A sort order, for screen readers' })
+    : t({ message: 'descending', comment: 'A sort order, for screen readers' });
+  return {
+    ...option,
+    title: `${option.title} ${isAscending ? '↑' : '↓'}`,
+    label: `${option.label}, ${direction}`,
+  };
+}
+
 export function StorageComparisonCard({ selectedArea, onSelect }: Props): ReactElement {
   const overview = useQuery(OVERVIEW_QUERY);
   const formatter = useFormatter();
   const { nowMs } = useDeviceTime();
-  const [sortKey, setSortKey] = useState<StorageSortKey>('fullPct');
+  const userCode = useUserCountry().country.code;
+  const [sort, setSort] = useState<StorageSort>({ key: 'fullPct', isAscending: false });
+  const [isExpanded, setIsExpanded] = useState(false);
   const comparison = useMemo(() => getStorageComparison(overview.rows), [overview.rows]);
   const isDelayed = comparison !== null && isGasDayDelayed(comparison.gasDay, nowMs);
 
@@ -66,25 +88,40 @@ export function StorageComparisonCard({ selectedArea, onSelect }: Props): ReactE
       getResult={() =>
         comparison && {
           ...comparison,
-          countries: sortCountryStorage(comparison.countries, sortKey, compareAreaNames),
+          countries: sortCountryStorage(comparison.countries, sort, compareAreaNames),
         }
       }
       getFooter={({ gasDay }) => formatGasFooter(gasDay, false, nowMs, formatter)}
       getTable={(sorted) => tabulateStorageComparison(sorted, formatter)}
       renderImage={(sorted) => <CountryStorageList comparison={sorted} onSelect={onSelect} />}
     >
-      {(sorted) => (
-        <>
-          <SegmentedControl
-            label={t`Sort order`}
-            options={listSortOptions()}
-            value={sortKey}
-            onChange={setSortKey}
-            style={styles.sortKeys}
-          />
-          <CountryStorageList comparison={sorted} selectedArea={selectedArea} onSelect={onSelect} />
-        </>
-      )}
+      {(sorted) => {
+        const shortList = shortenCountryStorage(sorted.countries, [userCode, selectedArea]);
+        return (
+          <>
+            <SegmentedControl
+              label={t`Sort order`}
+              options={listSortOptions().map((option) => markSortDirection(option, sort))}
+              value={sort.key}
+              onChange={(key) => setSort((current) => getNextStorageSort(current, key))}
+              style={styles.sortKeys}
+            />
+            <CountryStorageList
+              comparison={isExpanded ? sorted : { ...sorted, countries: shortList }}
+              selectedArea={selectedArea}
+              onSelect={onSelect}
+            >
+              {shortList.length < sorted.countries.length && (
+                <TextButton
+                  title={isExpanded ? t`Show fewer` : t`Show all`}
+                  icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  onPress={() => setIsExpanded(!isExpanded)}
+                />
+              )}
+            </CountryStorageList>
+          </>
+        );
+      }}
     </DataCard>
   );
 }

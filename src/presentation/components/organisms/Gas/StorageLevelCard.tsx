@@ -1,24 +1,27 @@
 import { t } from '@lingui/core/macro';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getNewestFill, type GasFill } from '../../../../domain/gas/gasFill';
-import { getFillStatus } from '../../../../domain/gas/gasHistory';
+import type { GasFill } from '../../../../domain/gas/gasFill';
+import { getStorageSummary, type StorageSummary } from '../../../../domain/gas/storageSummary';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
 import type { Formatter } from '../../../i18n/Formatter';
+import { joinParts } from '../../../i18n/joinParts';
 import { getNoStorageMessage } from '../../../messages';
 import { describeGasFill } from '../../../presenters/Gas/gasFigures';
-import { tabulateGasFill } from '../../../presenters/Gas/storageFigures';
+import { tabulateStorageSummary } from '../../../presenters/Gas/storageFigures';
 import { formatTargetNote } from '../../../presenters/Gas/targetStatus';
 import { AppText } from '../../atoms/Common/AppText';
+import { TextPlaceholder } from '../../atoms/Common/TextPlaceholder';
 import { TargetChip } from '../../atoms/Gas/TargetChip';
 import { FillGauge } from '../../molecules/Gas/FillGauge';
+import { StorageVerdict } from '../../molecules/Gas/StorageVerdict';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';
+import { StorageSummaryTable } from './StorageSummaryTable';
 
 function formatVolumes(fill: GasFill, formatter: Formatter): string {
   const stored = formatter.formatTWh(fill.gasInStorageTWh);
@@ -26,14 +29,41 @@ function formatVolumes(fill: GasFill, formatter: Formatter): string {
   return t`${stored} of ${capacity} TWh`;
 }
 
-export function StorageLevelCard({ area, recent, history }: AreaGas): ReactElement {
+export function StorageLevelCard({ area, recent, past, history }: AreaGas): ReactElement {
   const formatter = useFormatter();
   const { nowMs } = useDeviceTime();
   const { rows } = recent;
-  const getResult = useCallback(() => {
-    const fill = getNewestFill(rows);
-    return fill && { fill, status: getFillStatus(fill, history) };
-  }, [rows, history]);
+  const getResult = useCallback(() => getStorageSummary(rows, history), [rows, history]);
+
+  function renderSummary(
+    summary: StorageSummary,
+    { isInteractive }: { isInteractive: boolean },
+  ): ReactElement {
+    const { fill, status, verdict } = summary;
+    return (
+      <>
+        {verdict && <StorageVerdict verdict={verdict} gasDay={fill.gasDay} />}
+        {past.isLoading && <TextPlaceholder width={220} height={24} />}
+        <View style={layout.centered}>
+          <FillGauge fullPct={fill.fullPct} />
+        </View>
+        <View style={styles.target}>
+          <TargetChip status={status} />
+          {status.note !== null && (
+            <AppText variant="footnote" style={[layout.centeredText, layout.shrink]}>
+              {formatTargetNote(status.note, formatter)}
+            </AppText>
+          )}
+        </View>
+        <StorageSummaryTable
+          summary={summary}
+          sourceIds={recent.sourceIds}
+          isHistoryLoading={past.isLoading}
+          isInteractive={isInteractive}
+        />
+      </>
+    );
+  }
 
   return (
     <DataCard
@@ -43,31 +73,31 @@ export function StorageLevelCard({ area, recent, history }: AreaGas): ReactEleme
       queries={[recent]}
       usedSourceIds={STORAGE_SOURCE_IDS}
       emptyMessage={getNoStorageMessage(area)}
-      skeletonHeight={211}
+      skeletonHeight={412}
       getResult={getResult}
-      getFooter={({ fill }) => formatGasFooter(fill.gasDay, fill.estimated, nowMs, formatter)}
+      getFooter={({ fill }) =>
+        joinParts(
+          formatGasFooter(fill.gasDay, fill.estimated, nowMs, formatter),
+          formatVolumes(fill, formatter),
+        )
+      }
       getFigure={({ fill }) => describeGasFill(fill, formatter)}
-      getTable={({ fill, status }) => tabulateGasFill(fill, status, formatter)}
+      getTable={(summary) => tabulateStorageSummary(summary, formatter)}
+      renderImage={(summary) => renderSummary(summary, { isInteractive: false })}
     >
-      {({ fill, status }) => (
-        <View style={styles.level}>
-          <FillGauge fullPct={fill.fullPct} />
-          <AppText variant="subtitle" color={palette.textSoft} style={layout.centeredText}>
-            {formatVolumes(fill, formatter)}
-          </AppText>
-          <TargetChip status={status} />
-          {status.note !== null && (
-            <AppText variant="footnote" style={[layout.centeredText, styles.note]}>
-              {formatTargetNote(status.note, formatter)}
-            </AppText>
-          )}
-        </View>
-      )}
+      {(summary) => renderSummary(summary, { isInteractive: true })}
     </DataCard>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  note: { paddingHorizontal: spacing.lg },
+  target: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginVertical: spacing.xs,
+  },
 });

@@ -1,12 +1,17 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getYearOverYear, type YearView } from '../../../../domain/gas/gasYears';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { AreaGas } from '../../../hooks/Gas/useGasHistory';
+import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { getNoStorageMessage } from '../../../messages';
-import { formatLastGasDay, tabulateYearOverYear } from '../../../presenters/Gas/gasHistoryFigures';
+import { formatLastGasDay } from '../../../presenters/Gas/gasLabels';
+import {
+  describeYearOverYear,
+  tabulateYearOverYear,
+} from '../../../presenters/Gas/yearOverYearFigures';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { YearOverYearChart } from '../../molecules/Gas/YearOverYearChart';
 import { spacing } from '../../theme/metrics';
@@ -29,7 +34,7 @@ function listViewOptions(): ChoiceOption<YearView>[] {
 export function YearOverYearCard({ area, past, history }: AreaGas): ReactElement {
   const formatter = useFormatter();
   const { nowMs } = useDeviceTime();
-  const [view, setView] = useState<YearView>('calendar');
+  const [view, setView] = usePreference('gasYearView');
   const getResult = useCallback(() => history && getYearOverYear(history, view), [history, view]);
 
   return (
@@ -53,6 +58,7 @@ export function YearOverYearCard({ area, past, history }: AreaGas): ReactElement
       getFooter={({ history: { newest } }) =>
         formatLastGasDay(formatter.formatRecentDate(newest.gasDay, nowMs))
       }
+      getFigure={(comparison) => describeYearOverYear(comparison, formatter)}
       getTable={(comparison) => tabulateYearOverYear(comparison, formatter)}
     >
       {(comparison) => <YearOverYearChart comparison={comparison} />}

@@ -4,7 +4,7 @@ import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import { formatGasDay } from '../../../presenters/Gas/gasLabels';
 
 /** A gas response also credits Eurostat, for the consumption that these cards do not use. */
-export const STORAGE_SOURCE_IDS = ['gie'] as const;
+export const STORAGE_SOURCE_IDS: readonly string[] = ['gie'];
 
 export function formatGasFooter(
   gasDay: string,

@@ -13,12 +13,12 @@ import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
 import { Tag } from '../../atoms/Common/Tag';
 import { layout } from '../../theme/layout';
+import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 
 interface Props {
-  /** A country's code, or `EU`. */
   area: string;
-  onOpen?(): void;
+  onOpen(): void;
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -51,8 +51,13 @@ export function GasSupplyCard({ area, ...cardProps }: Props): ReactElement | nul
           ) : (
             <Quantity value={formatter.formatNumber(days)} unit={getDayUnit(days)} />
           )}
-          <AppText variant="footnote">{t`from storage alone`}</AppText>
           {isEstimate && <Tag text={getQualifierLabel('estimate')} />}
+          <AppText variant="label" color={palette.textSoft}>
+            {t({
+              message: 'From stored gas alone. Imports continue.',
+              comment: 'Under a number of days',
+            })}
+          </AppText>
         </View>
       )}
     </DataCard>

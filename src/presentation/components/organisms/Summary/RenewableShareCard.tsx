@@ -1,24 +1,27 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Country } from '../../../../domain/places/Country';
-import {
-  describeRenewableShare,
-  formatRenewableShare,
-} from '../../../presenters/Generation/mixFigures';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   getRenewableShare,
   getTrafficLight,
   isIncomplete,
 } from '../../../../domain/generation/generation';
-import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
+import type { Country } from '../../../../domain/places/Country';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
 import { getNoGenerationMessage } from '../../../messages';
+import {
+  describeRenewableShare,
+  formatRenewableShare,
+} from '../../../presenters/Generation/mixFigures';
 import { AppText } from '../../atoms/Common/AppText';
 import { TrafficLightSignal } from '../../atoms/Generation/TrafficLightSignal';
 import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
-import { useFormatter } from '../../../hooks/App/useFormatter';
+import { CarbonLine } from './CarbonLine';
 
 interface Props {
   country: Country;
@@ -48,21 +51,35 @@ export function RenewableShareCard({ country, ...cardProps }: Props): ReactEleme
       {(interval) => {
         const sharePct = getRenewableShare(interval.mix);
         return (
-          <View style={layout.tightStack}>
-            <AppText variant="figure">{formatRenewableShare(sharePct, formatter)}</AppText>
-            <AppText variant="footnote">
-              {isIncomplete(interval)
-                ? t`of reported generation`
-                : t({ message: 'of generation', comment: 'Under a percentage' })}
-            </AppText>
-            {sharePct !== null && (
-              <TrafficLightSignal
-                light={isIncomplete(interval) ? 'incomplete' : getTrafficLight(sharePct)}
+          <>
+            <View style={layout.tightStack}>
+              <AppText variant="figure">{formatRenewableShare(sharePct, formatter)}</AppText>
+              <AppText variant="footnote">
+                {isIncomplete(interval)
+                  ? t`of reported generation`
+                  : t({ message: 'of generation', comment: 'Under a percentage' })}
+              </AppText>
+              {sharePct !== null && (
+                <TrafficLightSignal
+                  light={isIncomplete(interval) ? 'incomplete' : getTrafficLight(sharePct)}
+                />
+              )}
+            </View>
+            <View>
+              <CarbonLine
+                country={country}
+                interval={interval}
+                sourceIds={generation.sourceIds}
+                style={styles.line}
               />
-            )}
-          </View>
+            </View>
+          </>
         );
       }}
     </DataCard>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: palette.hairline },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { hasFuelPrices } from '../../../../domain/places/areas';
 import type { Country } from '../../../../domain/places/Country';
 import { useOpenScreen } from '../../../hooks/Navigation/useOpenScreen';
 import { CARD_GAP } from '../../theme/metrics';
@@ -7,6 +8,7 @@ import { FuelCard } from './FuelCard';
 import { GasStorageCard } from './GasStorageCard';
 import { GasSupplyCard } from './GasSupplyCard';
 import { GenerationMixCard } from './GenerationMixCard';
+import { OmittedCardsNote } from './OmittedCardsNote';
 import { PriceCard } from './PriceCard';
 import { RenewableShareCard } from './RenewableShareCard';
 
@@ -16,8 +18,11 @@ const HALF_CARD_TITLE_WIDTH = 92;
 const HALF_CARD_INSETS = { compact: 44, regular: 60 };
 const NARROW_SCREEN_WIDTH = 360;
 
-/** A country's six cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
-export function useSummaryCards(country: Country): ReactElement[] {
+/** A country's cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
+export function useSummaryCards(
+  country: Country,
+  afterStorage: ReactElement | false = false,
+): ReactElement[] {
   const openScreen = useOpenScreen();
   const { fontScale, width } = useWindowDimensions();
   const isCompact = width < NARROW_SCREEN_WIDTH && fontScale <= 1;
@@ -26,21 +31,34 @@ export function useSummaryCards(country: Country): ReactElement[] {
     isCompact,
     style: [styles.halfCard, { flexBasis: insets + HALF_CARD_TITLE_WIDTH * fontScale }],
   };
-  const { code } = country;
-  return [
+  const { code, hasGeneration, hasStorage } = country;
+  const hasFuel = hasFuelPrices(code);
+  const hasAllCards = hasGeneration && hasStorage && hasFuel;
+  const cards = [
     <PriceCard key="price" country={country} onOpen={() => openScreen('Prices', code)} />,
-    <View key="pair" style={styles.pair}>
-      <RenewableShareCard
-        country={country}
-        {...halfCardProps}
-        onOpen={() => openScreen('Power', code)}
-      />
-      <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
-    </View>,
+    (hasGeneration || hasStorage) && (
+      <View key="pair" style={styles.pair}>
+        {hasGeneration && (
+          <RenewableShareCard
+            country={country}
+            {...halfCardProps}
+            onOpen={() => openScreen('Power', code)}
+          />
+        )}
+        {hasStorage && (
+          <GasSupplyCard area={code} {...halfCardProps} onOpen={() => openScreen('Gas', code)} />
+        )}
+      </View>
+    ),
     <GasStorageCard key="storage" country={country} onOpen={() => openScreen('Gas', code)} />,
-    <GenerationMixCard key="mix" country={country} onOpen={() => openScreen('Power', code)} />,
-    <FuelCard key="fuel" area={code} onOpen={() => openScreen('Fuel', code)} />,
+    afterStorage,
+    hasGeneration && (
+      <GenerationMixCard key="mix" country={country} onOpen={() => openScreen('Power', code)} />
+    ),
+    hasFuel && <FuelCard key="fuel" area={code} onOpen={() => openScreen('Fuel', code)} />,
+    !hasAllCards && <OmittedCardsNote key="omitted" country={country} />,
   ];
+  return cards.filter((card) => card !== false);
 }
 
 const styles = StyleSheet.create({
