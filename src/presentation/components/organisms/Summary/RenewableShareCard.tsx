@@ -22,6 +22,7 @@ import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { CarbonLine } from './CarbonLine';
+import { GreenestHoursLine } from './GreenestHoursLine';
 
 interface Props {
   country: Country;
@@ -72,6 +73,7 @@ export function RenewableShareCard({ country, ...cardProps }: Props): ReactEleme
                 sourceIds={generation.sourceIds}
                 style={styles.line}
               />
+              <GreenestHoursLine countryCode={country.code} style={styles.line} />
             </View>
           </>
         );
