@@ -45,7 +45,7 @@ describe('price card', () => {
     await renderApp({ regionCode: 'ES', handlers: withheldHandlers });
 
     const card = getCard('electricity-price');
-    expect(card.getByText(/not licensed for publication/)).toBeVisible();
+    expect(card.getByText("We can't show Spain's hourly prices yet.")).toBeVisible();
     expect(card.getByText('26.08 ct/kWh')).toBeVisible();
     expect(card.getByText('First half of 2026')).toBeVisible();
     expect(card.queryByText('Retry')).toBeNull();
@@ -122,6 +122,12 @@ describe('gas cards', () => {
 
     expect(screen.queryByText('No storage')).toBeNull();
     expect(getCard('gas-storage').getByText('Source unavailable')).toBeVisible();
+  });
+
+  test('days of supply say that imports continue', async () => {
+    await renderApp();
+
+    expect(getCard('gas-supply').getByText(/Imports continue/)).toBeVisible();
   });
 
   test('days of supply are hidden when the divisor is 0', async () => {

@@ -39,3 +39,13 @@ test.each([403, 503])("a proxy's %d is a failure, but no network error", async (
   );
   await expect(api.getPrices(PRICE_PARAMETERS)).rejects.not.toBeInstanceOf(NetworkError);
 });
+
+test('a route that an older server lacks has no rows', async () => {
+  const api = await startApi((_request, response) => response.writeHead(404).end());
+  await expect(api.getLng({ area: 'EU' })).resolves.toEqual({ rows: [], sourceIds: [] });
+});
+
+test('a 404 from a route that every server has is a failure', async () => {
+  const api = await startApi((_request, response) => response.writeHead(404).end());
+  await expect(api.getGas({ area: 'DE' })).rejects.toThrow('404');
+});

@@ -49,6 +49,24 @@ describe('getGasOutlook', () => {
     });
   });
 
+  test('passes 100 where storage is over its stated capacity', () => {
+    const history = buildHistory({
+      '2024-01-05': 100,
+      '2024-03-31': 99.1,
+      '2025-01-05': 100,
+      '2025-03-31': 99.3,
+      '2026-01-05': 100,
+      '2026-03-31': 99.5,
+      '2027-01-05': 101.8,
+    });
+
+    expect(getGasOutlook(history)).toMatchObject({ lowPct: 100.9, highPct: 101.3 });
+  });
+
+  test("stops at the past years' highest final fill if that is over 100", () => {
+    expect(getGasOutlook(buildHistory({ ...FIVE_WINTERS, '2022-03-31': 104 }))?.highPct).toBe(104);
+  });
+
   test('stops at 100', () => {
     expect(getGasOutlook(buildHistory({ ...FIVE_WINTERS, '2022-03-31': 95 }))?.highPct).toBe(100);
   });
