@@ -1,54 +1,61 @@
 import type { BiddingZone } from '../../domain/places/Country';
 import { pricePointSchema, type PricePoint } from '../../domain/prices/PricePoint';
-import { addDays, type DateRange } from '../../domain/time/calendar';
-import { getMarketDate, getMarketDayStart } from '../../domain/time/marketTime';
-import { matchesStep } from './matchesStep';
+import { addDays, getYear } from '../../domain/time/calendar';
+import { getMarketDate } from '../../domain/time/marketTime';
+import { getFiveYearDates } from '../../domain/time/months';
+import { createDatedRowCheck, getDatedKey, type DatedRequest } from './matchesStep';
 import { FRESHNESS_MS, type Query } from './Query';
 
-/** Each range's first and last market day, counted from today. */
-const PRICE_RANGES = {
-  current: { firstDay: -1, lastDay: 1, step: undefined },
-  '7d': { firstDay: -6, lastDay: 0, step: undefined },
-  '30d': { firstDay: -29, lastDay: 0, step: 'day' },
-  '1y': { firstDay: -364, lastDay: 0, step: 'day' },
-} as const;
+type PriceRequest = DatedRequest<'day' | 'month'>;
 
-export type PriceRange = keyof typeof PRICE_RANGES;
+export type PriceRange = 'current' | '7d' | '30d' | '1y' | '5y';
+
+const RANGE_REQUESTS: Record<PriceRange | 'year-to-date', (today: string) => PriceRequest> = {
+  current: (today) => ({ from: addDays(today, -1), to: addDays(today, 1) }),
+  '7d': (today) => ({ from: addDays(today, -6), to: today }),
+  '30d': (today) => ({ from: addDays(today, -29), to: today, step: 'day' }),
+  '1y': (today) => ({ from: addDays(today, -364), to: today, step: 'day' }),
+  '5y': (today) => ({ ...getFiveYearDates(today), step: 'month' }),
+  'year-to-date': (today) => ({ from: `${getYear(today)}-01-01`, to: today, step: 'month' }),
+};
+
+function createQuery(
+  country: string,
+  zone: string,
+  name: string,
+  getRequest: (today: string) => PriceRequest,
+): Query<PricePoint> {
+  return {
+    key: `prices/${country}/${zone}/${name}`,
+    freshForMs: FRESHNESS_MS.live,
+    rowSchema: pricePointSchema,
+    fetchRows: (api, nowMs) =>
+      api.getPrices({ country, zone, ...getRequest(getMarketDate(nowMs)) }),
+    matchesRequest(rows, requestedAtMs) {
+      const isRequested = createDatedRowCheck(getRequest(getMarketDate(requestedAtMs)));
+      return rows.every(
+        (row) =>
+          row.country === country &&
+          (row.zone ?? zone) === zone &&
+          isRequested(row.start, row.minutes),
+      );
+    },
+  };
+}
 
 /** Null for a country with no bidding zone. */
 export function createPriceQuery(
   country: string,
   zone: BiddingZone | null,
-  range: PriceRange,
+  range: keyof typeof RANGE_REQUESTS,
 ): Query<PricePoint> | null {
-  if (!zone) return null;
-  const { firstDay, lastDay, step } = PRICE_RANGES[range];
+  return zone && createQuery(country, zone.code, range, RANGE_REQUESTS[range]);
+}
 
-  function getDates(nowMs: number): DateRange {
-    const today = getMarketDate(nowMs);
-    return { from: addDays(today, firstDay), to: addDays(today, lastDay) };
-  }
-
-  return {
-    key: `prices/${country}/${zone.code}/${range}`,
-    freshForMs: FRESHNESS_MS.live,
-    rowSchema: pricePointSchema,
-    fetchRows: (api, nowMs) =>
-      api.getPrices({ country, zone: zone.code, ...getDates(nowMs), step }),
-    matchesRequest(rows, requestedAtMs) {
-      const { from, to } = getDates(requestedAtMs);
-      const startMs = getMarketDayStart(from);
-      const endMs = getMarketDayStart(addDays(to, 1));
-      return rows.every((row) => {
-        const rowStartMs = Date.parse(row.start);
-        return (
-          row.country === country &&
-          (row.zone ?? zone.code) === zone.code &&
-          rowStartMs >= startMs &&
-          rowStartMs < endMs &&
-          matchesStep(rowStartMs, row.minutes, step)
-        );
-      });
-    },
-  };
+export function createDatedPriceQuery(
+  country: string,
+  zone: BiddingZone | null,
+  request: PriceRequest,
+): Query<PricePoint> | null {
+  return zone && createQuery(country, zone.code, getDatedKey(request), () => request);
 }
