@@ -7,8 +7,9 @@ import { ChartReadout } from './ChartReadout';
 import type { ChartProps, ReadoutRow } from './chartTypes';
 import { useStore } from 'zustand';
 import { useScrubbing, type CursorStore } from './useScrubbing';
+import { ActionButton } from '../../atoms/Common/ActionButton';
 
-interface Props extends Pick<ChartProps, 'axis' | 'summary'> {
+interface Props extends Pick<ChartProps, 'axis' | 'summary' | 'getPinAction'> {
   chartLayout: ChartLayout;
   rows: readonly ReadoutRow[];
   legend: ReactNode;
@@ -21,7 +22,7 @@ interface CursorSubscriberProps {
   pointCount: number;
   /** Shown without a cursor. */
   fallback?: ReactNode;
-  children(index: number): ReactNode;
+  children(index: number, isPinned: boolean): ReactNode;
 }
 
 /** Only these render while the cursor moves. */
@@ -31,9 +32,9 @@ function CursorSubscriber({
   fallback,
   children,
 }: CursorSubscriberProps): ReactNode {
-  const index = useStore(cursorStore, (state) => state.index);
+  const { index, isPinned } = useStore(cursorStore);
   // New data renders once before `useScrubbing` removes the cursor.
-  return index !== null && index < pointCount ? children(index) : fallback;
+  return index !== null && index < pointCount ? children(index, isPinned) : fallback;
 }
 
 /**
@@ -46,6 +47,7 @@ export function ChartScrubber({
   chartLayout,
   rows,
   legend,
+  getPinAction,
   children,
 }: Props): ReactElement {
   const { plot, height } = chartLayout;
@@ -83,6 +85,14 @@ export function ChartScrubber({
         </CursorSubscriber>
       ) : (
         legend
+      )}
+      {getPinAction && (
+        <CursorSubscriber cursorStore={cursorStore} pointCount={pointCount}>
+          {(index, isPinned) => {
+            const action = isPinned && getPinAction(index);
+            return action && <ActionButton icon="calendar-outline" {...action} />;
+          }}
+        </CursorSubscriber>
       )}
     </>
   );

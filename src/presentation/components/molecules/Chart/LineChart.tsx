@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 import { MISSING } from '../../../i18n/numberFormatter';
-import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { ChartArea } from './ChartArea';
 import { ChartDot } from './ChartDot';
 import { ChartFrame } from './ChartFrame';
-import { getValueRange, listVertices } from './chartGeometry';
+import { getValueRange } from './chartGeometry';
 import type {
   ChartProps,
   ChartSeries,
@@ -14,8 +12,8 @@ import type {
   LinePattern,
   ReadoutRow,
 } from './chartTypes';
-import { DASH_ARRAYS } from './linePatterns';
 import { toReadoutRow, type ValueFormatter } from './readoutRows';
+import { ChartLine } from './ChartLine';
 
 export interface LineSeries extends ChartSeries {
   pattern: LinePattern;
@@ -73,17 +71,11 @@ export function LineChart({ series, bands = [], formatValue, ...frameProps }: Pr
             <ChartArea key={band.name} scales={scales} {...band} />
           ))}
           {[...series].reverse().map((line) => (
-            <Curve
+            <ChartLine
               key={line.name}
-              data={listVertices(scales, line.values)}
-              scale={scales}
-              interpolation="linear"
-              style={{
-                stroke: line.color,
-                strokeWidth: line === mainSeries ? 2.5 : 1.75,
-                strokeDasharray: DASH_ARRAYS[line.pattern],
-              }}
-              pathComponent={<ChartPath />}
+              scales={scales}
+              line={line}
+              strokeWidth={line === mainSeries ? 2.5 : 1.75}
             />
           ))}
           {mainSeries && newestValue !== null && (

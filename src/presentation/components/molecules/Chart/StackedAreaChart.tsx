@@ -5,14 +5,17 @@ import { ChartArea } from './ChartArea';
 import { ChartFrame } from './ChartFrame';
 import { getValueRange } from './chartGeometry';
 import type { ChartProps, ChartSeries, ChartValues } from './chartTypes';
-import type { ChartBand } from './LineChart';
+import type { ChartBand, LineSeries } from './LineChart';
 import { toReadoutRow, type ValueFormatter } from './readoutRows';
+import { ChartLine } from './ChartLine';
 
 interface Props extends ChartProps {
   /** From the top layer down, as in the legend. */
   series: readonly ChartSeries[];
   /** The sum at each point. Null is a gap in every layer. */
   totals: ChartValues;
+  /** Drawn over the layers, and no part of the total. */
+  line?: LineSeries;
   formatValue: ValueFormatter;
   /** The unit of the read-out, printed once after the total. */
   valueUnit: string;
@@ -37,29 +40,38 @@ function stackSeries(series: readonly ChartSeries[], totals: ChartValues): Chart
 export function StackedAreaChart({
   series,
   totals,
+  line,
   formatValue,
   valueUnit,
   ...frameProps
 }: Props): ReactElement {
   const layers = stackSeries(series, totals);
+  const lines = line ? [line] : [];
   const totalSeries = { name: t`Total`, color: palette.textStrong, values: totals };
   const edgeColor = totals.length <= MAX_OUTLINED_POINT_COUNT ? palette.canvas : undefined;
 
   return (
     <ChartFrame
       {...frameProps}
-      valueRange={getValueRange([[0], layers.at(-1)?.highValues ?? []])}
-      legend={series}
+      valueRange={getValueRange([[0], layers.at(-1)?.highValues ?? [], line?.values ?? []])}
+      legend={[...lines, ...series]}
       readoutRows={[
         toReadoutRow(totalSeries, (total) => `${formatValue(total)} ${valueUnit}`),
-        ...series.map((item) => toReadoutRow(item, formatValue)),
+        ...[...lines, ...series].map((item) => toReadoutRow(item, formatValue)),
       ]}
     >
-      {(scales) =>
-        layers.map((layer) => (
-          <ChartArea key={layer.name} scales={scales} edgeColor={edgeColor} {...layer} />
-        ))
-      }
+      {(scales) => (
+        <>
+          {layers.map((layer) => (
+            <ChartArea key={layer.name} scales={scales} edgeColor={edgeColor} {...layer} />
+          ))}
+          {/* A dark casing keeps the line visible over pale layers. */}
+          {line && edgeColor && (
+            <ChartLine scales={scales} line={{ ...line, color: edgeColor }} strokeWidth={4} />
+          )}
+          {line && <ChartLine scales={scales} line={line} strokeWidth={edgeColor ? 2 : 1.25} />}
+        </>
+      )}
     </ChartFrame>
   );
 }

@@ -45,6 +45,14 @@ export function createDateAxis(dates: readonly string[], { formatDate }: Formatt
   };
 }
 
+/** An axis of months, each given by its first day. */
+export function createMonthAxis(firstDates: readonly string[], formatter: Formatter): ChartAxis {
+  return {
+    ...createDateAxis(firstDates, formatter),
+    getPointLabel: (index) => formatter.formatDate(firstDates[index]!, 'longMonthYear'),
+  };
+}
+
 function getTimeTickFormat(durationMs: number): { hours: number[]; dayStyle: DateStyle } {
   if (durationMs > 8 * DAY_MS) return { hours: [0], dayStyle: 'shortDay' };
   if (durationMs > 3 * DAY_MS) return { hours: [0], dayStyle: 'weekday' };

@@ -45,6 +45,12 @@ export interface ChartScales {
   y: ScaleLinear<number, number>;
 }
 
+/** A button under the chart, while a tap pins a point. */
+export interface PinAction {
+  title: string;
+  onPress(): void;
+}
+
 /** What every chart takes. */
 export interface ChartProps {
   /** One sentence for screen readers. */
@@ -58,5 +64,6 @@ export interface ChartProps {
   toAxisValue?(value: number): number;
   /** For each point, whether it is marked as incomplete in the plot, the legend and the read-out. */
   incompleteFlags?: readonly boolean[];
+  getPinAction?(index: number): PinAction | null;
   height?: number;
 }

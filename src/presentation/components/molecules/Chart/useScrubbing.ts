@@ -7,8 +7,14 @@ import { playSelectionHaptic } from '../../../haptics';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { ChartLayout } from './chartLayout';
 
-/** The index of the point under the cursor, or null without a cursor. */
-export type CursorStore = StoreApi<{ index: number | null }>;
+interface CursorState {
+  /** The index of the point under the cursor, or null without a cursor. */
+  index: number | null;
+  /** Whether a tap placed the cursor, so that it stays. */
+  isPinned: boolean;
+}
+
+export type CursorStore = StoreApi<CursorState>;
 
 interface Scrubbing {
   gesture: ComposedGesture;
@@ -30,7 +36,7 @@ export function useScrubbing(
   dataKey: string,
 ): Scrubbing {
   const [cursorStore] = useState<CursorStore>(() =>
-    createStore<{ index: number | null }>(() => ({ index: null })),
+    createStore<CursorState>(() => ({ index: null, isPinned: false })),
   );
   const cursorIndex = useSharedValue<number | null>(null);
   const cursorX = useSharedValue(0);
@@ -42,21 +48,22 @@ export function useScrubbing(
 
   const gesture = useMemo(() => {
     const slotWidth = (right - left) / pointCount;
-    const publishIndex = (index: number | null): void => cursorStore.setState({ index });
+    const publishIndex = (index: number | null, isPinned: boolean): void =>
+      cursorStore.setState({ index, isPinned });
 
-    const moveCursor = (x: number): void => {
+    const moveCursor = (x: number, isPinned: boolean): void => {
       'worklet';
       const index = clamp(Math.floor((x - left) / slotWidth), 0, pointCount - 1);
       if (index === cursorIndex.get()) return;
       cursorIndex.set(index);
       cursorX.set(left + (index + 0.5) * slotWidth);
-      scheduleOnRN(publishIndex, index);
+      scheduleOnRN(publishIndex, index, isPinned);
     };
 
     const removeCursor = (): void => {
       'worklet';
       cursorIndex.set(null);
-      scheduleOnRN(publishIndex, null);
+      scheduleOnRN(publishIndex, null, false);
     };
 
     const pan = Gesture.Pan()
@@ -65,9 +72,9 @@ export function useScrubbing(
       .failOffsetY([-SCROLL_OFFSET, SCROLL_OFFSET])
       .onStart(({ x }) => {
         scheduleOnRN(playSelectionHaptic);
-        moveCursor(x);
+        moveCursor(x, false);
       })
-      .onUpdate(({ x }) => moveCursor(x))
+      .onUpdate(({ x }) => moveCursor(x, false))
       .onEnd(removeCursor);
     const tap = Gesture.Tap()
       .maxDistance(SCRUB_OFFSET)
@@ -75,7 +82,7 @@ export function useScrubbing(
         const isOnCursor =
           cursorIndex.get() !== null && Math.abs(cursorX.get() - x) < MIN_TOUCH_SIZE / 2;
         if (isOnCursor) removeCursor();
-        else moveCursor(x);
+        else moveCursor(x, true);
       });
     return Gesture.Race(pan, tap);
   }, [left, right, pointCount, cursorIndex, cursorX, cursorStore]);
