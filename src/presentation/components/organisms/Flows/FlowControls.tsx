@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { FlowKind } from '../../../../domain/flows/Flow';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
-import { DateStepper } from './DateStepper';
+import { DateStepper } from '../Picker/DateStepper';
 import { sum } from 'd3-array';
 
 interface Props {
