@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ReserveLayer } from '../../domain/reserves/Reserve';
 
 /** `country` is a supported country's code, or `EU` on Gas and Fuel. */
 export type AreaParams = { country?: string } | undefined;
@@ -17,7 +18,7 @@ export type StackRoutes = {
   Gas: AreaParams;
   Prices: AreaParams;
   Fuel: AreaParams;
-  Reserves: AreaParams;
+  Reserves: { country?: string; layer?: ReserveLayer } | undefined;
   CountryDetail: AreaParams;
   Compare: AreaParams;
   Settings: undefined;

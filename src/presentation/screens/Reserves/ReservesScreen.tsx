@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import type { ReserveLayer } from '../../../domain/reserves/Reserve';
 import { formatSourceNames } from '../../presenters/Common/attribution';
@@ -22,11 +23,13 @@ import { getAreaName } from '../../i18n/placeNames';
 import { translate } from '../../i18n/translate';
 import { LAYER_MESSAGES } from '../../presenters/Reserves/layerMessages';
 import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
+import type { StackRoutes } from '../../navigation/routes';
 
 const LAYERS: ReserveLayer[] = ['gas', 'oil', 'coal'];
 
 export function ReservesScreen(): ReactElement {
-  const [layer, setLayer] = useState<ReserveLayer>('gas');
+  const { params } = useRoute<RouteProp<StackRoutes, 'Reserves'>>();
+  const [layer, setLayer] = useState(params?.layer ?? 'gas');
   const [linkedArea] = useLinkedArea();
   const data = useReserves(layer);
   const selection = useReserveSelection(data.reserves);
