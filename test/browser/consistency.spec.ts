@@ -81,7 +81,7 @@ test('days of supply are the same on Dashboard, Gas, Overview, Compare and in th
   const figure = await readFigure(page.getByTestId('card-gas-supply'), /(\d+ days)/);
 
   await page.goto('/gas');
-  await expect(page.getByTestId('card-gas-supply')).toContainText(figure);
+  await expect(page.getByTestId('stat-days-of-supply')).toContainText(figure);
 
   await expectInOverviewAndCompare(page, {
     figure,
