@@ -98,6 +98,7 @@ test.describe('Gas', () => {
   test('a row of the list shows that country at the top', async ({ page }) => {
     await page.goto('/gas/eu');
 
+    await page.getByRole('button', { name: 'Show all' }).tap();
     await page.getByTestId('storage-row-FR').tap();
 
     await expect(page.getByRole('button', { name: 'Country: France' })).toBeVisible();
@@ -108,7 +109,7 @@ test.describe('Gas', () => {
   test("exports the overview's fill in the year-over-year CSV", async ({ page, api }) => {
     const { gasFill } = await fetchOverviewRow(api, 'DE');
     await page.goto('/gas');
-    await expect(page.getByTestId('card-outlook')).toContainText(/% to .*%on 31 March/);
+    await expect(page.getByTestId('stat-outlook')).toContainText(/^31 March.*% to .*%/);
 
     await page.getByRole('button', { name: 'Share Year over year' }).tap();
     const download = page.waitForEvent('download');
