@@ -1,7 +1,11 @@
 import { getCarbonIntensity } from '../../../src/domain/generation/carbon';
 import { isIncomplete, isRepresentative } from '../../../src/domain/generation/generation';
 import type { OverviewFigure } from '../../../src/domain/ranking/OverviewRow';
-import { createMissingFigure, createShareFigure } from '../../../src/domain/ranking/ranking';
+import {
+  createMissingFigure,
+  createShareFigure,
+  type MixDetails,
+} from '../../../src/domain/ranking/ranking';
 import type { Queryable } from '../database/pool';
 import { addChange } from './change';
 import { readRankingHours, readYesterday, type ChosenMix } from './chosenMixes';
@@ -9,9 +13,10 @@ import type { FigureGroup } from './figures';
 
 type FigureBuilder = (chosen: ChosenMix) => OverviewFigure;
 
-function describeMix(chosen: ChosenMix): Pick<OverviewFigure, 'period' | 'reason' | 'sources'> {
-  const reason = isIncomplete(chosen) ? 'incomplete' : chosen.reason;
-  return { period: chosen.period, reason, sources: [chosen.provider] };
+function describeMix(chosen: ChosenMix): MixDetails {
+  const { period, reason, provider, incompleteReason } = chosen;
+  const details = { period, reason, sources: [provider] };
+  return isIncomplete(chosen) ? { ...details, reason: 'incomplete', incompleteReason } : details;
 }
 
 const buildShareFigure: FigureBuilder = (chosen) =>

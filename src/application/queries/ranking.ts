@@ -17,3 +17,17 @@ export const OVERVIEW_QUERY: Query<OverviewRow> = {
   fetchRows: (api) => api.getOverview({ area: 'all' }),
   listObservations: (rows) => rows.flatMap(observeRow),
 };
+
+/** The rows of these countries only, in one request. Null if `countryCodes` is empty. */
+export function createCountryOverviewQuery(
+  countryCodes: readonly string[],
+): Query<OverviewRow> | null {
+  if (countryCodes.length === 0) return null;
+  const country = [...countryCodes].sort().join(',');
+  return {
+    ...OVERVIEW_QUERY,
+    key: `overview/${country}`,
+    fetchRows: (api) => api.getOverview({ country }),
+    matchesRequest: (rows) => rows.every((row) => countryCodes.includes(row.country)),
+  };
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COUNTRIES } from '../places/countries';
 import { PRICE_UNITS } from '../prices/priceUnit';
+import { RANKING_METRICS } from '../ranking/OverviewRow';
 
 export const MAX_PINNED_COUNTRIES = 10;
 export const MAX_CHARGE_HOURS = 8;
@@ -31,6 +32,8 @@ export const preferencesSchema = z.object({
   /** The length of the cheapest window. */
   chargeHours: z.int().min(1).max(MAX_CHARGE_HOURS).catch(3),
   gasYearView: z.enum(['calendar', 'gas-year']).catch('calendar'),
+  overviewMetric: z.enum(RANKING_METRICS).catch('gasFill'),
+  overviewView: z.enum(['list', 'map']).catch('list'),
   installId: z.uuid().nullable().catch(null),
 });
 

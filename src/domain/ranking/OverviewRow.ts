@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, halfYearSchema, instantSchema, measureSchema } from '../shared/fields';
+import { generationSampleSchema } from '../generation/GenerationSample';
 
 /** Why a figure is missing, or present but not ranked. */
 const unrankedReasonSchema = z.enum([
@@ -34,9 +35,15 @@ const QUOTIENT_FIELDS = { dividend: z.number().optional(), divisor: z.number().o
 const COVERAGE_FIELDS = {
   minutes: z.number().positive().optional().describe('The part of the day that is covered'),
 };
+const GENERATION_FIELDS = {
+  ...SOURCE_FIELDS,
+  incompleteReason: generationSampleSchema.shape.incompleteReason.describe(
+    'As in `/generation`. Present if `reason` is `incomplete`',
+  ),
+};
 
 const detailedFigureSchema = dailyFigureSchema.extend({
-  ...SOURCE_FIELDS,
+  ...GENERATION_FIELDS,
   ...QUOTIENT_FIELDS,
   ...COVERAGE_FIELDS,
 });
@@ -44,7 +51,7 @@ const detailedFigureSchema = dailyFigureSchema.extend({
 const priceFigureSchema = dailyFigureSchema.extend({ ...SOURCE_FIELDS, ...COVERAGE_FIELDS });
 
 const carbonFigureSchema = dailyFigureSchema.extend({
-  ...SOURCE_FIELDS,
+  ...GENERATION_FIELDS,
   otherPct: z.number().optional().describe('The share of generation that is left out as `other`'),
 });
 
@@ -63,7 +70,7 @@ export const overviewRowSchema = z.object({
     .extend({ ...SOURCE_FIELDS, ...QUOTIENT_FIELDS })
     .describe('Days that stored gas would last: TWh stored over TWh used a day'),
   renewableShare: dailyFigureSchema
-    .extend({ period: instantSchema.nullable(), ...SOURCE_FIELDS, ...QUOTIENT_FIELDS })
+    .extend({ period: instantSchema.nullable(), ...GENERATION_FIELDS, ...QUOTIENT_FIELDS })
     .describe(
       'Renewable share of generation in %, in the hour that starts at period: renewable over total mean MW',
     ),
@@ -89,6 +96,18 @@ export const overviewRowSchema = z.object({
     .optional()
     .describe('As carbon, on the day of renewableShareYesterday'),
 });
+
+export const RANKING_METRICS = [
+  'gasFill',
+  'daysOfSupply',
+  'renewableShare',
+  'renewableShareYesterday',
+  'carbon',
+  'carbonYesterday',
+  'price',
+  'petrol',
+  'diesel',
+] as const satisfies readonly (keyof OverviewRow)[];
 
 export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;
 export type OverviewFigure = z.infer<typeof detailedFigureSchema> &

@@ -22,6 +22,8 @@ const COMPARED_METRICS: readonly RankingMetric[] = [
   'diesel',
 ];
 
+const PINNED_METRICS: readonly RankingMetric[] = ['price', 'renewableShareYesterday', 'gasFill'];
+
 export interface ComparedCountry {
   country: Country;
   /** The zone that the user chose, or else the default. */
@@ -58,4 +60,16 @@ export function compareCountries(
     );
     return { ranking, entries };
   });
+}
+
+/** The Dashboard's figures. `rows` hold `countries` alone, so each period is the one they share. */
+export function comparePinnedCountries(
+  rows: readonly OverviewRow[],
+  countries: readonly Country[],
+  chosenZones: Preferences['zones'],
+): MetricComparison[] {
+  return PINNED_METRICS.map((metric) => ({
+    ranking: rankCountries(rows, metric, { chosenZones, memberStates: countries }),
+    entries: countries.map((country) => createEntry(rows, country, metric, chosenZones)),
+  }));
 }

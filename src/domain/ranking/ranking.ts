@@ -5,23 +5,17 @@ import {
   type GenerationMix,
 } from '../generation/generation';
 import type { BiddingZone, Country } from '../places/Country';
-import { EU_COUNTRIES } from '../places/countries';
+import { COUNTRIES, EU_COUNTRIES } from '../places/countries';
 import type { Preferences } from '../preferences/Preferences';
 import { resolveZone } from '../preferences/userCountry';
-import type { OverviewFigure, OverviewRow, UnrankedReason } from './OverviewRow';
+import type { OverviewFigure, OverviewRow, RANKING_METRICS, UnrankedReason } from './OverviewRow';
 import { findRankingPeriod } from './rankingPeriod';
 import { removeBinaryError } from '../shared/precision';
 
-export type RankingMetric = keyof Pick<
-  OverviewRow,
-  | 'gasFill'
-  | 'daysOfSupply'
-  | 'renewableShare'
-  | 'renewableShareYesterday'
-  | 'price'
-  | 'petrol'
-  | 'diesel'
->;
+export type RankingMetric = (typeof RANKING_METRICS)[number];
+
+/** The value that comes first. */
+type RankingOrder = 'highest' | 'lowest' | 'cheapest';
 
 export interface RankingEntry extends OverviewFigure {
   country: Country;
@@ -40,24 +34,36 @@ export interface Ranking {
   rankedCount: number;
 }
 
-export function isRankedCheapestFirst(metric: RankingMetric): boolean {
-  return metric === 'price' || metric === 'petrol' || metric === 'diesel';
+const RANKING_ORDERS: Record<RankingMetric, RankingOrder> = {
+  gasFill: 'highest',
+  daysOfSupply: 'highest',
+  renewableShare: 'highest',
+  renewableShareYesterday: 'highest',
+  carbon: 'lowest',
+  carbonYesterday: 'lowest',
+  price: 'cheapest',
+  petrol: 'cheapest',
+  diesel: 'cheapest',
+};
+
+export function getRankingOrder(metric: RankingMetric): RankingOrder {
+  return RANKING_ORDERS[metric];
 }
 
 export function createMissingFigure(reason: UnrankedReason): OverviewFigure {
   return { value: null, period: null, estimate: false, reason };
 }
 
+/** What the figures that come from one mean mix share. */
+export type MixDetails = Pick<OverviewFigure, 'period' | 'reason' | 'sources' | 'incompleteReason'>;
+
 /** The renewable share of a mean mix. */
-export function createShareFigure(
-  mix: GenerationMix,
-  { period, reason, sources }: Pick<OverviewFigure, 'period' | 'reason' | 'sources'>,
-): OverviewFigure {
+export function createShareFigure(mix: GenerationMix, details: MixDetails): OverviewFigure {
   const value = getRenewableShare(mix);
   if (value === null) return createMissingFigure('no-data');
   const dividend = removeBinaryError(sumSources(mix, RENEWABLE_SOURCES)!);
   const divisor = removeBinaryError(sumSources(mix)!);
-  return { value, period, estimate: false, reason, sources, dividend, divisor };
+  return { value, ...details, estimate: false, dividend, divisor };
 }
 
 /** The figure of a country that has no overview row. */
@@ -86,7 +92,7 @@ export function createEntry(
   return { ...(figure ?? createAbsentFigure(country, metric)), country, zone, rank: null };
 }
 
-function isRankable(entry: RankingEntry): entry is RankingEntry & { value: number } {
+export function isRankable(entry: RankingEntry): entry is RankingEntry & { value: number } {
   return entry.value !== null && entry.reason === null;
 }
 
@@ -104,7 +110,7 @@ export function rankCountries(
 ): Ranking {
   const entries = memberStates.map((country) => createEntry(rows, country, metric, chosenZones));
 
-  const direction = isRankedCheapestFirst(metric) ? 1 : -1;
+  const direction = getRankingOrder(metric) === 'highest' ? -1 : 1;
   const sortedEntries = entries.filter(isRankable).sort((a, b) => direction * (a.value - b.value));
   const rankedEntries = sortedEntries.map((entry) => ({
     ...entry,
@@ -123,6 +129,18 @@ export function rankCountries(
     ],
     rankedCount: rankedEntries.length,
   };
+}
+
+/** Appends the supported countries outside the EU, which have figures and no rank. */
+export function addNonMembers(
+  ranking: Ranking,
+  rows: readonly OverviewRow[],
+  chosenZones: Preferences['zones'],
+): Ranking {
+  const entries = COUNTRIES.filter(({ isEU }) => !isEU).map((country) =>
+    createEntry(rows, country, ranking.metric, chosenZones),
+  );
+  return { ...ranking, entries: [...ranking.entries, ...entries] };
 }
 
 export function findEntry(ranking: Ranking, countryCode: string): RankingEntry | undefined {

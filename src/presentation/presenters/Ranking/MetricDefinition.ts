@@ -9,10 +9,12 @@ export type ValuedEntry = RankingEntry & { value: number; period: string };
 
 /** How one overview figure is named, formatted, credited and quoted. */
 export interface MetricDefinition {
-  title: MessageDescriptor;
+  getTitle(): string;
   /** What the number includes or leaves out, in a few words. */
   basis?: MessageDescriptor;
-  meaning: MessageDescriptor;
+  /** Set where `basis` calls every value an estimate, so that no entry repeats it. */
+  isEstimateByBasis?: boolean;
+  getMeaning(): string;
   periodKind: PeriodKind;
   sourceIds: readonly ProviderId[];
   /** Set where the dataset's licence prescribes a credit. */

@@ -59,7 +59,7 @@ export function describeOverlay(overlay: TrendOverlay, formatter: Formatter): Fi
   const dayIndex = findNewestWholeDayIndex(overlay);
   if (dayIndex === -1) return null;
 
-  const { dataset, meaning, periodKind } = METRIC_DEFINITIONS[metric];
+  const { dataset, getMeaning, periodKind } = METRIC_DEFINITIONS[metric];
   const date = dates[dayIndex]!;
   const period = formatOverlayPeriod(overlay, formatter);
   const amounts = lines.map((line) => {
@@ -72,7 +72,7 @@ export function describeOverlay(overlay: TrendOverlay, formatter: Formatter): Fi
     areaName: formatCountryNames(lines),
     headline: amounts.join('\n'),
     period: periodKind.formatFull(date, formatter),
-    meaning: translate(meaning),
+    meaning: getMeaning(),
     arithmetic: [
       t`Lowest and highest whole day, ${period}:`,
       ...listLineRanges(overlay, formatter),

@@ -1,14 +1,8 @@
 import { plural, selectOrdinal, t } from '@lingui/core/macro';
 import type { UnrankedReason } from '../../../domain/ranking/OverviewRow';
-import {
-  isRankedCheapestFirst,
-  type Ranking,
-  type RankingEntry,
-  type RankingMetric,
-} from '../../../domain/ranking/ranking';
+import { getRankingOrder, type Ranking, type RankingEntry } from '../../../domain/ranking/ranking';
 import type { Formatter } from '../../i18n/Formatter';
 import { getAreaName, getZoneName } from '../../i18n/placeNames';
-import { translate } from '../../i18n/translate';
 import type { Figure } from '../Common/Figure';
 import { appendCoverageNote } from '../Generation/coverage';
 import { getPriceAreaName } from '../Prices/priceFigures';
@@ -20,6 +14,7 @@ import {
   listEntryQualifiers,
 } from './rankingLabels';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
+import { formatOtherShareNote } from '../Generation/carbonFigures';
 
 function explainMissingRank(reason: UnrankedReason | null): string {
   switch (reason) {
@@ -40,9 +35,14 @@ function explainRank({ rank, reason }: RankingEntry, { metric, rankedCount }: Ra
   if (rank === null) return explainMissingRank(reason);
   const aheadCount = rank - 1;
   const position = formatOrdinal(rank);
-  return isRankedCheapestFirst(metric)
-    ? t`${plural(aheadCount, { other: '# cheaper' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`
-    : t`${plural(aheadCount, { other: '# higher' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`;
+  switch (getRankingOrder(metric)) {
+    case 'cheapest':
+      return t`${plural(aheadCount, { other: '# cheaper' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`;
+    case 'lowest':
+      return t`${plural(aheadCount, { other: '# lower' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`;
+    case 'highest':
+      return t`${plural(aheadCount, { other: '# higher' })} + 1 = ${position} of ${plural(rankedCount, { one: '# ranked state', other: '# ranked states' })}`;
+  }
 }
 
 /** Null with fewer than two ranked states. */
@@ -78,23 +78,20 @@ function formatRankStatement(
 ): string | null {
   if (rank === null || rankedCount < 2) return null;
   const isShared = entries.filter((entry) => entry.rank === rank).length > 1;
-  if (isRankedCheapestFirst(metric)) {
-    return isShared
-      ? t`That is the joint ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
-      : t`That is the ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
+  switch (getRankingOrder(metric)) {
+    case 'cheapest':
+      return isShared
+        ? t`That is the joint ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
+        : t`That is the ${selectOrdinal(rank, { 1: 'cheapest', one: '#st cheapest', two: '#nd cheapest', few: '#rd cheapest', other: '#th cheapest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
+    case 'lowest':
+      return isShared
+        ? t`That is the joint ${selectOrdinal(rank, { 1: 'lowest', one: '#st lowest', two: '#nd lowest', few: '#rd lowest', other: '#th lowest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
+        : t`That is the ${selectOrdinal(rank, { 1: 'lowest', one: '#st lowest', two: '#nd lowest', few: '#rd lowest', other: '#th lowest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
+    case 'highest':
+      return isShared
+        ? t`That is the joint ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
+        : t`That is the ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
   }
-  return isShared
-    ? t`That is the joint ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`
-    : t`That is the ${selectOrdinal(rank, { 1: 'highest', one: '#st highest', two: '#nd highest', few: '#rd highest', other: '#th highest' })} of ${plural(rankedCount, { one: '# ranked EU state', other: '# ranked EU states' })}`;
-}
-
-function getEntryMeaning({ country, reason }: RankingEntry, metric: RankingMetric): string {
-  const meaning = translate(METRIC_DEFINITIONS[metric].meaning);
-  if (reason !== 'incomplete') return meaning;
-  // An overview figure does not carry the cause, so only a permanent one can be named.
-  return country.unreportedWhen === 'always'
-    ? appendCoverageNote(meaning, country, 'unreported-source')
-    : [meaning, t`The official sources miss part of the generation in this period.`].join(' ');
 }
 
 function hasValue(entry: RankingEntry): entry is ValuedEntry {
@@ -110,13 +107,15 @@ export function describeEntry(
   if (!hasValue(entry)) return null;
   const { country, zone } = entry;
   const { metric } = ranking;
-  const { dataset, periodKind, formatStatement, listSteps } = METRIC_DEFINITIONS[metric];
+  const { dataset, getMeaning, periodKind, formatStatement, listSteps } =
+    METRIC_DEFINITIONS[metric];
+  const meaning = [getMeaning(), formatOtherShareNote(entry, formatter)].filter(Boolean).join(' ');
   return {
     title: getMetricTitle(metric),
     areaName: zone ? getPriceAreaName({ country, zone }) : getAreaName(country.code),
     headline: formatMetricValue(entry.value, metric, formatter),
     period: periodKind.formatFull(entry.period, formatter),
-    meaning: getEntryMeaning(entry, metric),
+    meaning: appendCoverageNote(meaning, country, entry.incompleteReason),
     arithmetic: [
       ...listSteps(entry, formatter),
       explainRank(entry, ranking),

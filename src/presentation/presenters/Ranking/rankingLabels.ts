@@ -12,6 +12,8 @@ import { getZoneName } from '../../i18n/placeNames';
 import { translate } from '../../i18n/translate';
 import { getQualifierLabel } from '../Common/qualifiers';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
+import { hasLargeOtherShare } from '../../../domain/generation/carbon';
+import { formatOtherShareNote } from '../Generation/carbonFigures';
 
 /** A `short` note fits a table cell. */
 type NoteLength = 'short' | 'long';
@@ -56,7 +58,7 @@ export function getReasonLabel(reason: UnrankedReason, length: NoteLength = 'lon
 }
 
 export function getMetricTitle(metric: RankingMetric): string {
-  return translate(METRIC_DEFINITIONS[metric].title);
+  return METRIC_DEFINITIONS[metric].getTitle();
 }
 
 export function getMetricBasis(metric: RankingMetric): string | undefined {
@@ -74,7 +76,7 @@ export function formatOrdinal(rank: number): string {
 
 /** "18 of 27 ranked". */
 export function formatRankedCount({ rankedCount, entries }: Ranking): string {
-  const stateCount = entries.length;
+  const stateCount = entries.filter(({ country }) => country.isEU).length;
   return t({
     message: `${rankedCount} of ${stateCount} ranked`,
     comment: 'How many member states have a rank',
@@ -133,6 +135,15 @@ export function listEntryQualifiers(entry: RankingEntry): Qualifier[] {
   return entry.estimate ? ['estimate', ...qualifiers] : qualifiers;
 }
 
+function formatOmittedShare(otherPct: number, length: NoteLength, formatter: Formatter): string {
+  if (length === 'long') return formatOtherShareNote({ otherPct }, formatter)!;
+  const share = formatter.formatFixedPercent(otherPct);
+  return t({
+    message: `${share} left out`,
+    comment: 'In a narrow table cell: the share of generation that a figure does not count',
+  });
+}
+
 /** What stands beside an entry's value: why it is unranked, and its own zone, period and basis. */
 export function listEntryNotes(
   entry: RankingEntry,
@@ -142,14 +153,16 @@ export function listEntryNotes(
   formatter: Formatter,
 ): string[] {
   const { country, zone, period, estimate } = entry;
+  const { periodKind, isEstimateByBasis } = METRIC_DEFINITIONS[ranking.metric];
   const notes = listReasons(entry).map((reason) => getReasonLabel(reason, length));
   if (zone && country.zones.length > 1) {
     notes.push(length === 'short' ? zone.code : getZoneName(zone.code));
   }
   if (period !== null && period !== ranking.period) {
-    notes.push(METRIC_DEFINITIONS[ranking.metric].periodKind.formatNote(period, nowMs, formatter));
+    notes.push(periodKind.formatNote(period, nowMs, formatter));
   }
-  if (estimate) notes.push(getQualifierLabel('estimate'));
+  if (estimate && !isEstimateByBasis) notes.push(getQualifierLabel('estimate'));
+  if (hasLargeOtherShare(entry)) notes.push(formatOmittedShare(entry.otherPct!, length, formatter));
   return notes;
 }
 

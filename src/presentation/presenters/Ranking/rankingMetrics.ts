@@ -29,14 +29,16 @@ import {
   WEEK_PERIOD,
   type PeriodKind,
 } from './rankingPeriods';
+import { translate } from '../../i18n/translate';
+import { defineCarbonIntensity } from './carbonMetric';
 
 function defineRenewableShare(
   periodKind: PeriodKind,
   meaning: MessageDescriptor,
 ): MetricDefinition {
   return {
-    title: msg`Renewable share`,
-    meaning,
+    getTitle: () => t`Renewable share`,
+    getMeaning: () => translate(meaning),
     periodKind,
     sourceIds: POWER_PROVIDERS,
     getCsvName: () => 'renewableSharePct',
@@ -62,9 +64,9 @@ function defineRenewableShare(
 
 function defineFuelPrice(fuelId: FuelId, meaning: MessageDescriptor): MetricDefinition {
   return {
-    title: FUEL_MESSAGES[fuelId].title,
+    getTitle: () => translate(FUEL_MESSAGES[fuelId].title),
     basis: msg`with taxes`,
-    meaning,
+    getMeaning: () => translate(meaning),
     periodKind: WEEK_PERIOD,
     sourceIds: ['oil-bulletin'],
     getCsvName: () => FUELS.find(({ id }) => id === fuelId)!.field,
@@ -79,8 +81,9 @@ function defineFuelPrice(fuelId: FuelId, meaning: MessageDescriptor): MetricDefi
 
 export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
   gasFill: {
-    title: msg`Gas storage fill`,
-    meaning: msg`The gas in underground storage over its capacity, at the end of the gas day. Capacities differ widely, so a fuller store is not always a larger reserve.`,
+    getTitle: () => t`Gas storage fill`,
+    getMeaning: () =>
+      t`The gas in underground storage over its capacity, at the end of the gas day. Capacities differ widely, so a fuller store is not always a larger reserve.`,
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie'],
     getCsvName: () => 'fullPct',
@@ -97,9 +100,10 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     ],
   },
   daysOfSupply: {
-    title: msg`Days of gas supply`,
+    getTitle: () => t`Days of gas supply`,
     basis: msg`from storage alone`,
-    meaning: msg`The gas in underground storage over the mean daily use of the last 30 days, with no imports, production or LNG tanks. It is an estimate until that use has been measured.`,
+    getMeaning: () =>
+      t`The gas in underground storage over the mean daily use of the last 30 days, with no imports, production or LNG tanks. It is an estimate until that use has been measured.`,
     periodKind: GAS_DAY_PERIOD,
     sourceIds: ['gie', 'eurostat'],
     getCsvName: () => 'daysOfSupply',
@@ -122,13 +126,19 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
       createMarketDayPeriod(-1),
       msg`Energy from solar, wind, hydro and biomass over all the electricity generated in the country in one Central European day. Imports do not count.`,
     ),
-    title: msg`Daily renewable share`,
+    getTitle: () => t`Daily renewable share`,
     getCsvName: () => 'dailyRenewableSharePct',
   },
+  carbon: defineCarbonIntensity(HOUR_PERIOD, 'carbonGPerKWh'),
+  carbonYesterday: {
+    ...defineCarbonIntensity(createMarketDayPeriod(-1), 'dailyCarbonGPerKWh'),
+    getTitle: () => t`Daily carbon intensity`,
+  },
   price: {
-    title: msg`Electricity price`,
+    getTitle: () => t`Electricity price`,
     basis: msg`wholesale mean, before taxes`,
-    meaning: msg`The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.`,
+    getMeaning: () =>
+      t`The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.`,
     periodKind: createMarketDayPeriod(0),
     dataset: 'prices',
     sourceIds: POWER_PROVIDERS,

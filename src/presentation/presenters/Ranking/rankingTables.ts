@@ -51,7 +51,9 @@ export function tabulateRanking(ranking: Ranking, formatter: Formatter): DataTab
   const { dataset, getCsvName } = METRIC_DEFINITIONS[metric];
   return {
     title: getMetricTitle(metric),
-    areaName: t`EU member states`,
+    areaName: entries.every(({ country }) => country.isEU)
+      ? t`EU member states`
+      : t`EU, Norway and Switzerland`,
     period: formatFullRankingPeriod(ranking, formatter) ?? '',
     columns: listEntryColumns(getCsvName(priceUnit)),
     rows: entries.map((entry) => listEntryCells(entry, metric, priceUnit)),

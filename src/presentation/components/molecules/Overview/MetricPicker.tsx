@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FUELS } from '../../../../domain/fuel/fuel';
 import type { OverviewRow } from '../../../../domain/ranking/OverviewRow';
 import { rankCountries, type RankingMetric } from '../../../../domain/ranking/ranking';
@@ -12,8 +13,9 @@ import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { Formatter } from '../../../i18n/Formatter';
 import { getFuelName } from '../../../presenters/Fuel/fuelLabels';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { ChipBar } from '../Common/ChipBar';
+import { Chip } from '../../atoms/Common/Chip';
 import { SegmentedControl, type ChoiceOption } from '../Common/SegmentedControl';
+import { getCarbonChoice } from '../../../presenters/Ranking/carbonMetric';
 
 interface Props {
   value: RankingMetric;
@@ -24,14 +26,16 @@ function listTopics(): ChoiceOption<RankingMetric>[] {
   return [
     { value: 'gasFill', title: t`Gas storage` },
     { value: 'renewableShare', title: t`Renewables` },
-    { value: 'daysOfSupply', title: t`Reserves`, label: t`Reserves in days` },
     { value: 'price', title: t`Price` },
+    { value: 'daysOfSupply', title: t`Reserves in days` },
+    { value: 'carbon', ...getCarbonChoice() },
     { value: 'petrol', title: t`Fuel` },
   ];
 }
 
 const TOPIC_BY_VARIANT: Partial<Record<RankingMetric, RankingMetric>> = {
   renewableShareYesterday: 'renewableShare',
+  carbonYesterday: 'carbon',
   diesel: 'petrol',
 };
 
@@ -54,12 +58,18 @@ function getWholeDayTitle(
 
 export function MetricTopicPicker({ value, onChange }: Props): ReactElement {
   return (
-    <ChipBar
-      label={t`Rank by`}
-      options={listTopics()}
-      value={getTopic(value)}
-      onChange={onChange}
-    />
+    <View role="radiogroup" aria-label={t`Rank by`} style={styles.chips}>
+      {listTopics().map((topic) => (
+        <Chip
+          key={topic.value}
+          role="radio"
+          title={topic.title}
+          label={topic.label}
+          isSelected={topic.value === getTopic(value)}
+          onPress={() => onChange(topic.value)}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -75,10 +85,15 @@ export function MetricVariantPicker({
     const fuelVariants = FUELS.map(({ id }) => ({ value: id, title: getFuelName(id) }));
     return <SegmentedControl label={t`Kind of fuel`} options={fuelVariants} {...choice} />;
   }
-  if (topic !== 'renewableShare') return null;
+  if (topic !== 'renewableShare' && topic !== 'carbon') return null;
+  const dailyMetric = topic === 'carbon' ? 'carbonYesterday' : 'renewableShareYesterday';
   const periodVariants: ChoiceOption<RankingMetric>[] = [
-    { value: 'renewableShare', title: t`Latest hour` },
-    { value: 'renewableShareYesterday', title: getWholeDayTitle(rows, time, formatter) },
+    { value: topic, title: t`Latest hour` },
+    { value: dailyMetric, title: getWholeDayTitle(rows, time, formatter) },
   ];
   return <SegmentedControl label={t`Period`} options={periodVariants} {...choice} />;
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

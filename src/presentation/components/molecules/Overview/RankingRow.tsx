@@ -34,12 +34,15 @@ const RANK_WIDTH = 17;
 const MIN_NAME_WIDTH = 90;
 /** A value in words, such as "over a year", wraps at this width. */
 const MAX_VALUE_WIDTH = 84;
+const UNIT_CHARACTER_WIDTH = 7.6;
 
 export function RankingRow(props: Props): ReactElement {
   const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
   const { country, rank, value, valueText, unit, notes } = item;
   const note = joinParts(isOwn && t`Your country`, ...notes);
   const noteColor = isOwn ? palette.textSoft : palette.textMuted;
+  const unitWidth = (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH;
+  const amountWidth = Math.min(Math.max(valueWidth, unitWidth), MAX_VALUE_WIDTH);
   const labelParts = [
     getAreaName(country.code),
     rank === null
@@ -87,7 +90,7 @@ export function RankingRow(props: Props): ReactElement {
           <MeterBar fraction={item.barFraction} color={isOwn ? palette.selected : palette.accent} />
         )}
       </View>
-      <View style={[styles.amount, { width: Math.min(valueWidth, MAX_VALUE_WIDTH) * fontScale }]}>
+      <View style={[styles.amount, { width: amountWidth * fontScale }]}>
         <AppText variant="bodyStrong" style={styles.value}>
           {valueText}
         </AppText>

@@ -12,6 +12,7 @@ import { formatSourceNames } from '../../../presenters/Common/attribution';
 import { formatFill } from '../../../presenters/Gas/gasLabels';
 import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
 import {
+  formatBasis,
   formatRankedCount,
   formatRankingPeriod,
   getMetricBasis,
@@ -28,12 +29,17 @@ import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { ExplainButton } from '../Sheet/ExplainButton';
 import { ExportButton } from '../Sheet/ExportButton';
+import type { Preferences } from '../../../../domain/preferences/Preferences';
+import { RankingMapImage } from '../../molecules/Overview/RankingMap';
+import { ActionButton } from '../../atoms/Common/ActionButton';
 
 interface Props {
   ranking: Ranking;
   sourceIds: readonly string[];
   /** The country to explain. If it has no figure, the first in the ranking is explained. */
   countryCode: string;
+  view: Preferences['overviewView'];
+  onViewChange(view: Preferences['overviewView']): void;
 }
 
 /** "EU 64.3%" on the gas day of a storage ranking, and null otherwise. */
@@ -46,12 +52,19 @@ function useEuFillText({ metric, period }: Ranking, formatter: Formatter): strin
     : t({ message: `EU ${fill}`, comment: "How full the whole EU's gas storage is" });
 }
 
-/** What is ranked, for which period and from which source, with Explain and Share. */
-export function RankingHeader({ ranking, sourceIds, countryCode }: Props): ReactElement {
+/** What is ranked, for which period and from which source, with Explain, Share and the view's switch. */
+export function RankingHeader({
+  ranking,
+  sourceIds,
+  countryCode,
+  view,
+  onViewChange,
+}: Props): ReactElement {
   const formatter = useFormatter();
   const { nowMs } = useDeviceTime();
   const euFillText = useEuFillText(ranking, formatter);
   const { metric, entries } = ranking;
+  const isMap = view === 'map';
   const explainedEntry = [findEntry(ranking, countryCode), entries[0]].find(
     (entry) => entry && entry.value !== null,
   );
@@ -74,7 +87,9 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
           subject={subject}
           sourceIds={sourceIds}
           getTable={() => tabulateRanking(ranking, formatter)}
-          renderImage={() => <RankingImage ranking={ranking} />}
+          renderImage={() =>
+            isMap ? <RankingMapImage ranking={ranking} /> : <RankingImage ranking={ranking} />
+          }
         />
         {explainedEntry && (
           <ExplainButton
@@ -84,14 +99,21 @@ export function RankingHeader({ ranking, sourceIds, countryCode }: Props): React
           />
         )}
       </View>
-      <AppText variant="footnote">
-        {joinParts(
-          formatRankingPeriod(ranking, nowMs, formatter),
-          euFillText,
-          getMetricBasis(metric),
-          formatSourceNames(sourceIds),
-        )}
-      </AppText>
+      <View style={styles.captionRow}>
+        <AppText variant="footnote" style={styles.caption}>
+          {joinParts(
+            formatRankingPeriod(ranking, nowMs, formatter),
+            euFillText,
+            isMap ? formatBasis(metric, formatter) : getMetricBasis(metric),
+            formatSourceNames(sourceIds),
+          )}
+        </AppText>
+        <ActionButton
+          icon={isMap ? 'list' : 'map-outline'}
+          title={isMap ? t`List` : t`Map`}
+          onPress={() => onViewChange(isMap ? 'list' : 'map')}
+        />
+      </View>
       {isRankingDelayed(ranking, nowMs) && <DelayedTag />}
     </View>
   );
@@ -106,6 +128,15 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     zIndex: 1,
   },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   title: {
     flex: 1,
     flexDirection: 'row',

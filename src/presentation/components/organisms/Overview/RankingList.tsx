@@ -15,11 +15,15 @@ import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { ScreenCardList } from '../Screen/ScreenCardList';
 import { RankingShortcuts } from './RankingShortcuts';
+import type { Preferences } from '../../../../domain/preferences/Preferences';
+import { RankingMap } from '../../molecules/Overview/RankingMap';
 
 interface Props {
   ranking: Ranking;
   /** The user's country, or the one that a link named. */
   countryCode: string;
+  /** Null while there is nothing to rank. */
+  view: Preferences['overviewView'] | null;
   /** Scrolls above the rows. */
   children: ReactNode;
 }
@@ -27,7 +31,8 @@ interface Props {
 const HEADER_ITEM_COUNT = 1;
 const FIRST_SCREENFUL_ROW_COUNT = 9;
 
-export function RankingList({ ranking, countryCode, children }: Props): ReactElement {
+/** The Overview's scrolling content: `children`, and then the rows or the map. */
+export function RankingList({ ranking, countryCode, view, children }: Props): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { nowMs } = useDeviceTime();
@@ -36,7 +41,7 @@ export function RankingList({ ranking, countryCode, children }: Props): ReactEle
   const { pinnedCodes } = usePins();
   const listRef = useRef<FlatList>(null);
   const { scrollToItem, retryScroll } = useScrollToItem(listRef);
-  const items = listRankingItems(ranking, nowMs, formatter);
+  const items = view === 'list' ? listRankingItems(ranking, nowMs, formatter) : [];
   const valueWidth = getValueColumnWidth(items, RANKING_VALUE_FONT_SIZE);
 
   function scrollToCountry(): void {
@@ -44,14 +49,14 @@ export function RankingList({ ranking, countryCode, children }: Props): ReactEle
     if (rowIndex !== -1) scrollToItem(HEADER_ITEM_COUNT + rowIndex);
   }
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [ranking.metric]);
+  function openCountry(country: string): void {
+    navigation.navigate('CountryDetail', { country });
+  }
 
   const scrollToLinkedCountry = useEffectEvent(scrollToCountry);
   useEffect(() => {
-    if (countryCode !== ownCode) scrollToLinkedCountry();
-  }, [countryCode, ownCode]);
+    if (view === 'list' && countryCode !== ownCode) scrollToLinkedCountry();
+  }, [view, countryCode, ownCode]);
 
   return (
     <ScreenCardList
@@ -62,12 +67,17 @@ export function RankingList({ ranking, countryCode, children }: Props): ReactEle
     >
       <View style={styles.header}>
         <View style={styles.headerContent}>{children}</View>
-        <RankingShortcuts
-          ranking={ranking}
-          countryCode={countryCode}
-          onShowCountry={scrollToCountry}
-        />
+        {view !== null && (
+          <RankingShortcuts
+            ranking={ranking}
+            countryCode={countryCode}
+            onShowCountry={view === 'list' ? scrollToCountry : undefined}
+          />
+        )}
       </View>
+      {view === 'map' && (
+        <RankingMap ranking={ranking} outlinedCode={countryCode} onCountryPress={openCountry} />
+      )}
       {items.map((item, index) => {
         const { code } = item.country;
         // Keyed by index, because updating every row is faster than moving them all.
@@ -90,7 +100,7 @@ export function RankingList({ ranking, countryCode, children }: Props): ReactEle
               isLinked={code === countryCode}
               valueWidth={valueWidth}
               fontScale={fontScale}
-              onPress={() => navigation.navigate('CountryDetail', { country: code })}
+              onPress={() => openCountry(code)}
             />
           </View>
         );
@@ -100,7 +110,7 @@ export function RankingList({ ranking, countryCode, children }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.sm },
+  header: { marginBottom: -spacing.sm },
   headerContent: { gap: spacing.sm },
   sectionTitle: {
     paddingTop: spacing.md,

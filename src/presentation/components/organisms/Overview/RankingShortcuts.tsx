@@ -15,7 +15,8 @@ import { palette } from '../../theme/palette';
 interface Props {
   ranking: Ranking;
   countryCode: string;
-  onShowCountry(): void;
+  /** Absent where there is no row to jump to. */
+  onShowCountry?(): void;
 }
 
 /** Says where a country stands and jumps to its row, and leads to Compare. */
@@ -27,7 +28,7 @@ export function RankingShortcuts({ ranking, countryCode, onShowCountry }: Props)
   const standing = entry?.rank ? `${area}: ${formatOrdinal(entry.rank)}` : t`${area}: unranked`;
   return (
     <View style={[layout.spreadRow, styles.shortcuts]}>
-      {entry ? (
+      {entry && onShowCountry ? (
         <TextButton
           title={standing}
           label={t({
@@ -39,7 +40,9 @@ export function RankingShortcuts({ ranking, countryCode, onShowCountry }: Props)
           onPress={onShowCountry}
         />
       ) : (
-        <AppText variant="footnote">{t`${area}: not in the EU`}</AppText>
+        <AppText variant="footnote">
+          {entry?.country.isEU ? standing : t`${area}: not in the EU`}
+        </AppText>
       )}
       <TextButton
         title={

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getAreaName } from '../../../i18n/placeNames';
+import { AppText } from '../../atoms/Common/AppText';
+import { Flag } from '../../atoms/Common/Flag';
+import { layout } from '../../theme/layout';
+import { palette } from '../../theme/palette';
+import { tableStyles, type ColumnContent } from './useTableLayout';
+
+export function CountryName({ code, isOwn }: { code: string; isOwn?: boolean }): ReactElement {
+  return (
+    <View style={styles.name}>
+      <Flag code={code} size={14} />
+      <AppText
+        variant="control"
+        color={isOwn ? palette.textHighlight : undefined}
+        style={layout.shrink}
+      >
+        {getAreaName(code)}
+      </AppText>
+    </View>
+  );
+}
+
+export function CellText({ cell }: { cell: ColumnContent['cells'][number] }): ReactElement {
+  return (
+    <>
+      <AppText variant="control" style={tableStyles.cellText}>
+        {cell.valueText}
+      </AppText>
+      {cell.details.map((detail) => (
+        <AppText key={detail} variant="footnote" style={[tableStyles.cellText, styles.detail]}>
+          {detail}
+        </AppText>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  detail: { fontSize: 11, letterSpacing: -0.2 },
+});
