@@ -30,6 +30,12 @@ export interface RollupTable<Interval extends Mean, Values = object> {
   rollUp(startMs: number, parts: readonly Interval[]): Interval;
 }
 
+/** An SQL condition for the rows at the step `stepSql`. An interval of an hour is its own hourly mean. */
+export function buildStepCondition(stepSql: string): string {
+  return `step = ANY (ARRAY[${stepSql}::text, CASE ${stepSql}::text WHEN 'hour' THEN 'interval' END])
+          AND (step = ${stepSql} OR minutes = 60)`;
+}
+
 /** The rows that start inside each selection's span, oldest first. */
 export async function readRollups<Interval extends Mean>(
   database: Queryable,
@@ -46,7 +52,8 @@ export async function readRollups<Interval extends Mean>(
        SELECT country, provider, date_part('epoch', start_at) * 1000 AS "startMs", minutes,
               ${table.valueColumns.map(([name]) => name).join()}
        FROM ${table.name}
-       WHERE country = selection.country AND provider = selection.provider AND step = $1
+       WHERE country = selection.country AND provider = selection.provider
+         AND ${buildStepCondition('$1')}
          AND start_at >= selection.start_at AND start_at < selection.end_at
        ORDER BY start_at
      ) AS stored

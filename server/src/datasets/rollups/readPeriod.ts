@@ -9,7 +9,13 @@ import type { TimeSpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { toTimestamp } from '../shared/upsert';
 import { getMonthSpan, rollUpMonths } from './months';
-import { readRollups, type Mean, type RollupTable, type SeriesKey } from './RollupTable';
+import {
+  buildStepCondition,
+  readRollups,
+  type Mean,
+  type RollupTable,
+  type SeriesKey,
+} from './RollupTable';
 
 export interface Period extends TimeSpan {
   step: GenerationStep;
@@ -51,7 +57,7 @@ export async function choosePeriodProvider<Interval extends Mean>(
        AS part (step, start_at, end_at)
      CROSS JOIN LATERAL (
        SELECT sum(minutes) FILTER (WHERE ${table.coverageCondition}) AS minutes FROM ${table.name}
-       WHERE country = $1 AND provider = power.provider AND step = part.step
+       WHERE country = $1 AND provider = power.provider AND ${buildStepCondition('part.step')}
          AND start_at >= part.start_at AND start_at < part.end_at
        HAVING count(*) > 0
      ) AS covered

@@ -12,6 +12,7 @@ import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/ma
 import { RANGE_DAY_COUNTS } from '../../../../src/domain/time/ranges';
 import type { Queryable } from '../../database/pool';
 import {
+  buildStepCondition,
   readRollups,
   type Mean,
   type RollupStep,
@@ -59,7 +60,8 @@ function buildCoverageSql(tableName: string, coverageCondition: string): string 
     SELECT country, provider, date_part('epoch', end_at) * 1000 AS "reportedUntilMs", (
       SELECT coalesce(sum(minutes), 0)::integer
       FROM ${tableName}
-      WHERE country = candidate.country AND provider = candidate.provider AND step = $4
+      WHERE country = candidate.country AND provider = candidate.provider
+        AND ${buildStepCondition('$4')}
         AND start_at >= candidate.range_end_at - make_interval(hours => 24 * $5)
         AND start_at < candidate.end_at AND (${coverageCondition})
     ) AS "coveredMinutes"

@@ -1,4 +1,5 @@
 import type { DateRange } from '../../../../src/domain/time/calendar';
+import { HOUR_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import {
   getMarketDate,
   getMarketDaySpan,
@@ -76,7 +77,7 @@ export async function replaceDays<Interval extends Mean>(
   }
   await upsertRollups(client, table, key, {
     interval: intervals,
-    hour: table.rollUpHours(intervals),
+    hour: table.rollUpHours(intervals.filter(({ minutes }) => minutes * MINUTE_MS < HOUR_MS)),
     day: table.rollUpDays(intervals),
   });
 
