@@ -43,7 +43,11 @@ export interface ProviderCredit {
   url: string;
   /** The original publisher of a dataset, which is credited before the provider. */
   origins?: Partial<Record<DatasetId, string>>;
+  /** Follows the names in an export, where the terms ask that changes be stated. */
+  changeNotice?: string;
 }
+
+const MEANS_NOTICE = 'means computed by the app';
 
 export const PROVIDER_CREDITS = {
   'energy-charts': {
@@ -66,16 +70,22 @@ export const PROVIDER_CREDITS = {
     citation: 'European Commission, Weekly Oil Bulletin',
     url: 'https://energy.ec.europa.eu/data-and-analysis/weekly-oil-bulletin_en',
   },
-  omie: { name: 'OMIE (omie.es)', citation: 'OMIE (omie.es)', url: 'https://www.omie.es/' },
+  omie: {
+    name: 'OMIE (omie.es)',
+    citation: 'OMIE (omie.es)',
+    url: 'https://www.omie.es/',
+    changeNotice: MEANS_NOTICE,
+  },
   energinet: {
     name: 'Energinet (www.energidataservice.dk)',
     citation: 'Energinet (www.energidataservice.dk)',
     url: 'https://www.energidataservice.dk/',
+    changeNotice: MEANS_NOTICE,
   },
   ecb: { name: 'ECB', citation: 'European Central Bank', url: 'https://www.ecb.europa.eu/' },
 } as const satisfies Record<ProviderId, ProviderCredit>;
 
-const CREDITS_BY_ID = new Map<string, Pick<ProviderCredit, 'name' | 'origins'>>([
+const CREDITS_BY_ID = new Map<string, Pick<ProviderCredit, 'name' | 'origins' | 'changeNotice'>>([
   ...Object.entries(PROVIDER_CREDITS),
   ['nga-wpi', { name: 'NGA World Port Index' }],
 ]);
@@ -87,10 +97,12 @@ export function getDataSourceName(id: string): string {
 
 /** The names that a shared sentence, CSV row or image credits for data of `dataset`. */
 export function listCreditNames(sourceIds: readonly string[], dataset?: DatasetId): string[] {
-  return sourceIds.flatMap((id) => {
+  const names = sourceIds.flatMap((id) => {
     const origin = dataset && CREDITS_BY_ID.get(id)?.origins?.[dataset];
     return origin ? [origin, getDataSourceName(id)] : getDataSourceName(id);
   });
+  const notices = sourceIds.flatMap((id) => CREDITS_BY_ID.get(id)?.changeNotice ?? []);
+  return [...names, ...new Set(notices)];
 }
 
 /** Splits a comma-separated list, as in the `Data-Source` header. */

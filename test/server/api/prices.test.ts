@@ -82,6 +82,12 @@ describe('/prices', () => {
   });
 });
 
+it("gives the overview's price with its change from yesterday's mean", async () => {
+  const { data } = await api.get<OverviewRow[]>('/overview');
+  const { value, change, previousPeriod } = data.find((row) => row.country === 'DE')!.price;
+  assert.deepEqual([value, change, previousPeriod], [85.5, 98, YESTERDAY]);
+});
+
 describe('restricted prices', () => {
   for (const suffix of ['', '&step=day', '&format=csv', '&step=day&format=csv']) {
     it(`answers /prices?country=FI${suffix} with 403`, async () => {

@@ -1,0 +1,9 @@
+import { listCreditNames } from '../../../../src/domain/sources/Provider';
+
+it("says once, after the names, that the means of OMIE's and Energinet's prices are computed", () => {
+  expect(listCreditNames(['omie', 'energinet'], 'prices')).toEqual([
+    'OMIE (omie.es)',
+    'Energinet (www.energidataservice.dk)',
+    'means computed by the app',
+  ]);
+});
