@@ -1,4 +1,8 @@
-import type { ShareOutcome, SharingPort } from '../../src/application/ports/SharingPort';
+import type {
+  ShareOutcome,
+  SharingPort,
+  ViewHandle,
+} from '../../src/application/ports/SharingPort';
 
 const IMAGE_PIXEL_RATIO = 3;
 
@@ -9,6 +13,18 @@ function downloadFile(fileName: string, content: Blob): ShareOutcome {
   link.click();
   URL.revokeObjectURL(link.href);
   return 'downloaded';
+}
+
+async function downloadImage(
+  fileName: string,
+  view: ViewHandle,
+  pixelRatio: number,
+): Promise<ShareOutcome> {
+  const { toBlob } = await import('html-to-image');
+  // In react-native-web, a view's ref is its DOM element.
+  const image = await toBlob(view as HTMLElement, { pixelRatio });
+  if (!image) throw new Error(`Rendering ${fileName} produced no image`);
+  return downloadFile(fileName, image);
 }
 
 /** Stands in for the phone's share sheet: text goes to the clipboard, and files are downloaded. */
@@ -22,11 +38,7 @@ export const browserSharing: SharingPort = {
     return downloadFile(fileName, new Blob([csv], { type: 'text/csv' }));
   },
 
-  async shareImage(fileName, view): Promise<ShareOutcome> {
-    const { toBlob } = await import('html-to-image');
-    // In react-native-web, a view's ref is its DOM element.
-    const image = await toBlob(view as HTMLElement, { pixelRatio: IMAGE_PIXEL_RATIO });
-    if (!image) throw new Error(`Rendering ${fileName} produced no image`);
-    return downloadFile(fileName, image);
-  },
+  shareImage: (fileName, view) => downloadImage(fileName, view, IMAGE_PIXEL_RATIO),
+
+  shareLargeImage: (fileName, view) => downloadImage(fileName, view, window.devicePixelRatio),
 };

@@ -9,4 +9,6 @@ export interface SharingPort {
   shareCsv(fileName: string, csv: string): Promise<ShareOutcome>;
   /** Shares a PNG of `view`. */
   shareImage(fileName: string, view: ViewHandle): Promise<ShareOutcome>;
+  /** Shares a PNG of a `view` that can be larger than the screen, at the screen's density. */
+  shareLargeImage(fileName: string, view: ViewHandle): Promise<ShareOutcome>;
 }

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share, type View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, type CaptureOptions } from 'react-native-view-shot';
 import type { ShareOutcome, SharingPort } from '../../application/ports/SharingPort';
 
 /** The receiving app reads the file later, so it stays until the system clears its cache. */
@@ -14,6 +14,19 @@ function writeTemporaryFile(
   file.create({ overwrite: true });
   file.write(content, { encoding });
   return file.uri;
+}
+
+async function shareCapture(
+  fileName: string,
+  view: View,
+  options?: CaptureOptions,
+): Promise<ShareOutcome> {
+  const image = await captureRef(view, { format: 'png', result: 'base64', ...options });
+  await shareAsync(writeTemporaryFile(fileName, image, 'base64'), {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+  });
+  return 'shared';
 }
 
 /** Shares through the phone's own share sheet. */
@@ -31,12 +44,9 @@ export const systemSharing: SharingPort = {
     return 'shared';
   },
 
-  async shareImage(fileName, view): Promise<ShareOutcome> {
-    const image = await captureRef(view as View, { format: 'png', result: 'base64' });
-    await shareAsync(writeTemporaryFile(fileName, image, 'base64'), {
-      mimeType: 'image/png',
-      UTI: 'public.png',
-    });
-    return 'shared';
-  },
+  shareImage: (fileName, view) => shareCapture(fileName, view as View),
+
+  // For a large view, iOS's default of `drawViewHierarchyInRect` reports success with a blank image.
+  shareLargeImage: (fileName, view) =>
+    shareCapture(fileName, view as View, { useRenderInContext: true }),
 };

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MAX_CONTENT_WIDTH, spacing } from './metrics';
+import { MAX_CONTENT_WIDTH, MAX_SCREEN_WIDTH, spacing } from './metrics';
 
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
@@ -20,4 +20,5 @@ export const layout = StyleSheet.create({
   rowEndButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
   tightStack: { alignItems: 'flex-start', gap: spacing.xs },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  screenWidth: { width: '100%', maxWidth: MAX_SCREEN_WIDTH, alignSelf: 'center' },
 });

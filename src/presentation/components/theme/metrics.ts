@@ -5,8 +5,14 @@ export const radii = { row: 12, chip: 20, card: 30, round: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const MIN_TOUCH_SIZE = 44;
 
-/** On a tablet, content stays in a centred column of this width. */
+/** On a tablet, sheets and running text stay in a centred column of this width. */
 export const MAX_CONTENT_WIDTH = 640;
+
+/** A screen's header and cards together grow no wider than this. */
+export const MAX_SCREEN_WIDTH = 1120;
+
+/** From this window width, cards stand in two columns, each as wide as a phone's. */
+export const MIN_TWO_COLUMN_WIDTH = 700;
 
 /** Without the bottom safe-area inset. */
 export const TAB_BAR_HEIGHT = 60;

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { getDataSourceName, listCreditNames } from '../../../domain/sources/Provider';
 import type { Attribution, Figure } from './Figure';
 import { getQualifierLabel } from './qualifiers';
@@ -16,11 +17,14 @@ export function formatSourceLine(creditNames: readonly string[]): string {
   return creditNames.length > 0 ? t`Source: ${sources}, via Wattvane` : t`Source: ${sources}`;
 }
 
+/** "5 January 2027 (estimate, partial)". */
+export function appendQualifiers(text: string, qualifiers: readonly Qualifier[]): string {
+  return qualifiers.length > 0 ? `${text} (${qualifiers.map(getQualifierLabel).join(', ')})` : text;
+}
+
 /** A sentence that can be quoted on its own, with place, period, qualifiers and source. */
 export function formatQuote(figure: Figure, { sourceIds, notice }: Attribution): string {
   const prefix = notice ? `${notice}: ` : '';
-  const labels = figure.qualifiers.map(getQualifierLabel);
-  const qualifiers = labels.length > 0 ? ` (${labels.join(', ')})` : '';
   const sourceLine = formatSourceLine(listCreditNames(sourceIds, figure.dataset));
-  return `${prefix}${figure.statement}${qualifiers}. ${sourceLine}.`;
+  return `${prefix}${appendQualifiers(figure.statement, figure.qualifiers)}. ${sourceLine}.`;
 }

@@ -1,12 +1,16 @@
 import { createContext, use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { palette } from '../../theme/palette';
+import { printPalette } from '../../theme/print';
 import {
+  fontFamilies,
   MAX_FONT_SCALES,
   MAX_SCALED_FONT_SIZE,
   textStyles,
   type TextVariant,
 } from '../../theme/typography';
+import { PrintText } from '../Print/PrintText';
 
 /** The colour of footnotes. A lighter surface provides a lighter one, to keep its contrast. */
 export const FootnoteColorContext = createContext<string>(palette.textMuted);
@@ -20,6 +24,17 @@ export function AppText({ variant = 'body', color, style, ...textProps }: Props)
   const footnoteColor = use(FootnoteColorContext);
   const defaultColor = variant === 'footnote' ? footnoteColor : palette.textStrong;
   const variantStyle = textStyles[variant];
+  if (useIsPrinting()) {
+    return (
+      <PrintText
+        size={variantStyle.fontSize}
+        isBold={variantStyle.fontFamily === fontFamilies.bold}
+        color={variant === 'footnote' ? printPalette.mutedInk : printPalette.ink}
+        style={style}
+        {...textProps}
+      />
+    );
+  }
   return (
     <Text
       maxFontSizeMultiplier={Math.min(

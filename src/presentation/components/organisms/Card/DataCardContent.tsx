@@ -1,19 +1,20 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSheet } from '../../../hooks/App/useSheet';
+import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { formatSourceNames } from '../../../presenters/Common/attribution';
 import type { DataTable, Figure } from '../../../presenters/Common/Figure';
-import type { QueryResult } from '../../../hooks/Query/useQuery';
 import { DelayedTag } from '../../atoms/Common/DelayedTag';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { CardFooter } from '../../molecules/Card/CardFooter';
 import { CardHeader } from '../../molecules/Card/CardHeader';
 import { CardPlaceholder } from '../../molecules/Card/CardPlaceholder';
 import { QueryFailure } from '../../molecules/Card/QueryFailure';
+import type { PrintHeadline } from '../../molecules/Print/PrintPage';
 import { spacing } from '../../theme/metrics';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
 import { ExportSheet } from '../Sheet/ExportSheet';
-import { useSheet } from '../../../hooks/App/useSheet';
 
 export interface DataCardContentProps<Result> {
   title: string;
@@ -37,6 +38,10 @@ export interface DataCardContentProps<Result> {
   getTable?(result: Result): DataTable;
   /** The body of the exported image, where `children` holds controls. */
   renderImage?(result: Result): ReactNode;
+  /** The body of the print image, where that of the exported image is not drawn with the chart kit. */
+  renderPrint?(result: Result): ReactNode;
+  /** What the print image leads with, where that is not the result of `getFigure`. */
+  getPrintHeadline?(result: Result): PrintHeadline | null;
   /** Says why there is nothing to show. */
   emptyMessage: string;
   /** The height of body and footer, so that the layout stays still while loading. */
@@ -117,6 +122,8 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
         <ExportSheet
           table={getTable(result)}
           sourceIds={sourceIds}
+          printBody={(props.renderPrint ?? renderImage)(result)}
+          getPrintHeadline={() => (props.getPrintHeadline ?? getFigure)?.(result) ?? null}
           onClose={exportSheet.closeSheet}
         >
           {renderImage(result)}

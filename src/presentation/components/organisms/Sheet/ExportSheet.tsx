@@ -1,6 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../hooks/App/useServices';
+import { useSharing } from '../../../hooks/App/useSharing';
+import { joinParts } from '../../../i18n/joinParts';
 import { formatSourceLine } from '../../../presenters/Common/attribution';
 import type { DataTable } from '../../../presenters/Common/Figure';
 import {
@@ -8,14 +11,14 @@ import {
   getTableFileName,
   listTableCreditNames,
 } from '../../../presenters/Common/tableExport';
-import { joinParts } from '../../../i18n/joinParts';
-import { useServices } from '../../../hooks/App/useServices';
-import { useSharing } from '../../../hooks/App/useSharing';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { CardSurface } from '../../atoms/Common/CardSurface';
 import { ShareStatus } from '../../atoms/Sheet/ShareStatus';
 import { QualifierTags } from '../../molecules/Common/QualifierTags';
+import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
+import { PrintPage, type PrintHeadline } from '../../molecules/Print/PrintPage';
+import { PrintPreview } from '../../molecules/Print/PrintPreview';
 import { radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { Sheet } from './Sheet';
@@ -25,14 +28,45 @@ interface Props {
   sourceIds: readonly string[];
   /** The chart or ranking, as it appears in the image. */
   children: ReactNode;
+  /** The same in the print image. Without it, that style is not offered. */
+  printBody?: ReactNode;
+  getPrintHeadline?(): PrintHeadline | null;
   onClose(): void;
 }
 
+type ImageStyle = 'screen' | 'print';
+
+function listStyleOptions(): ChoiceOption<ImageStyle>[] {
+  return [
+    {
+      value: 'screen',
+      title: t({ message: 'For screens', comment: 'The dark style of a shared image' }),
+    },
+    {
+      value: 'print',
+      title: t({
+        message: 'For print',
+        comment: 'The white style of a shared image, for newspapers',
+      }),
+    },
+  ];
+}
+
 /** Shares a chart or a ranking as CSV, or as the image that it previews. */
-export function ExportSheet({ table, sourceIds, children, onClose }: Props): ReactElement {
+export function ExportSheet({
+  table,
+  sourceIds,
+  children,
+  printBody,
+  getPrintHeadline,
+  onClose,
+}: Props): ReactElement {
   const { notice } = useServices();
   const { statusMessage, runShare } = useSharing();
   const imageRef = useRef<View>(null);
+  const [imageStyle, setImageStyle] = useState<ImageStyle>('screen');
+  const isPrint = imageStyle === 'print';
+  const sourceLine = formatSourceLine(listTableCreditNames(table, sourceIds));
   const attribution = { sourceIds, notice };
   const fileName = getTableFileName(table, attribution);
 
@@ -42,7 +76,12 @@ export function ExportSheet({ table, sourceIds, children, onClose }: Props): Rea
 
   function shareImage(): void {
     const view = imageRef.current;
-    if (view) void runShare((port) => port.shareImage(`${fileName}.png`, view));
+    if (!view) return;
+    void runShare((port) =>
+      isPrint
+        ? port.shareLargeImage(`${fileName}-print.png`, view)
+        : port.shareImage(`${fileName}.png`, view),
+    );
   }
 
   return (
@@ -73,27 +112,47 @@ export function ExportSheet({ table, sourceIds, children, onClose }: Props): Rea
         </View>
         <ShareStatus message={statusMessage} />
       </View>
-      {/* Android would otherwise optimise this view away, leaving nothing to capture. */}
-      <View ref={imageRef} collapsable={false} testID="export-image">
-        <CardSurface style={styles.image}>
-          {notice !== undefined && (
-            <AppText variant="overline" color={palette.amber}>
-              {notice}
-            </AppText>
-          )}
-          <View>
-            <AppText variant="heading">{table.title}</AppText>
-            <AppText variant="label" color={palette.textSoft}>
-              {joinParts(table.areaName, table.period)}
-            </AppText>
-          </View>
-          <QualifierTags qualifiers={table.qualifiers} />
-          {children}
-          <AppText variant="footnote">
-            {formatSourceLine(listTableCreditNames(table, sourceIds))}
-          </AppText>
-        </CardSurface>
-      </View>
+      {printBody !== undefined && (
+        <SegmentedControl
+          label={t`Image style`}
+          options={listStyleOptions()}
+          value={imageStyle}
+          onChange={setImageStyle}
+        />
+      )}
+      {isPrint ? (
+        <PrintPreview>
+          <PrintPage
+            ref={imageRef}
+            table={table}
+            figure={getPrintHeadline?.()}
+            sourceLine={sourceLine}
+            notice={notice}
+          >
+            {printBody}
+          </PrintPage>
+        </PrintPreview>
+      ) : (
+        // Android would otherwise optimise this view away, leaving nothing to capture.
+        <View ref={imageRef} collapsable={false} testID="export-image">
+          <CardSurface style={styles.image}>
+            {notice !== undefined && (
+              <AppText variant="overline" color={palette.amber}>
+                {notice}
+              </AppText>
+            )}
+            <View>
+              <AppText variant="heading">{table.title}</AppText>
+              <AppText variant="label" color={palette.textSoft}>
+                {joinParts(table.areaName, table.period)}
+              </AppText>
+            </View>
+            <QualifierTags qualifiers={table.qualifiers} />
+            {children}
+            <AppText variant="footnote">{sourceLine}</AppText>
+          </CardSurface>
+        </View>
+      )}
     </Sheet>
   );
 }
