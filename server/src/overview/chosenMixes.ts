@@ -14,8 +14,8 @@ import type { Queryable } from '../database/pool';
 import { GENERATION_MIXES, type StoredMix } from '../datasets/generation/generationMixes';
 import { chooseRangeProviders } from '../datasets/rollups/readRange';
 import { readRollups } from '../datasets/rollups/RollupTable';
-import { getRangeSpan } from '../datasets/rollups/writeRollups';
 import { EU_COUNTRY_CODES } from './figures';
+import { getMarketRangeSpan } from '../../../src/domain/time/months';
 
 /** The mix that a state's figure is taken from. */
 export interface ChosenMix extends StoredMix {
@@ -74,7 +74,7 @@ export async function readYesterday(
   nowMs: number,
 ): Promise<ChosenMix[]> {
   const yesterday = addDays(getMarketDate(nowMs), -1);
-  const span = getRangeSpan({ from: addDays(yesterday, -1), to: yesterday });
+  const span = getMarketRangeSpan({ from: addDays(yesterday, -1), to: yesterday });
   const providers = await chooseRangeProviders(database, GENERATION_MIXES, countryCodes, {
     range: '7d',
     toMs: nowMs,

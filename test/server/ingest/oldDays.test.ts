@@ -3,7 +3,6 @@ import { after, before, test, type TestContext } from 'node:test';
 import { runInTransaction } from '../../../server/src/database/transaction';
 import { readGeneration } from '../../../server/src/datasets/generation/readGeneration';
 import { readLoad } from '../../../server/src/datasets/load/readLoad';
-import { getRangeSpan } from '../../../server/src/datasets/rollups/writeRollups';
 import { writeBatches } from '../../../server/src/datasets/writeBatches';
 import { pollEvery } from '../../../server/src/ingest/cadence';
 import type { GenerationStep } from '../../../src/domain/generation/GenerationSample';
@@ -14,6 +13,7 @@ import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { ENERGY_CHARTS_NO_DATA } from './support/faultProxy';
 import { startHarness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
+import { getMarketRangeSpan } from '../../../src/domain/time/months';
 
 /** On 2026-11-10, these are 401 and 400 days old. */
 const OLD_DAY = '2025-10-05';
@@ -36,7 +36,7 @@ async function backfillCountry(t: TestContext, country: string, days: number, st
 }
 
 async function readFinnishDay(date: string, step: GenerationStep) {
-  const query = { country: 'FI', step, ...getRangeSpan({ from: date, to: date }) };
+  const query = { country: 'FI', step, ...getMarketRangeSpan({ from: date, to: date }) };
   return {
     generation: groupIntervals((await readGeneration(database.pool, query)).rows),
     load: (await readLoad(database.pool, query)).rows,
@@ -94,7 +94,7 @@ test('a range that ends on an old day never gives the intervals of an earlier on
 
 test('the months around a retired series are whole and complete', async (t) => {
   await backfillCountry(t, 'DE', 100, '2023-06-05T12:00Z');
-  const span = getRangeSpan({ from: '2023-03-01', to: '2023-05-31' });
+  const span = getMarketRangeSpan({ from: '2023-03-01', to: '2023-05-31' });
 
   const { rows } = await readGeneration(database.pool, { country: 'DE', step: 'month', ...span });
 

@@ -11,8 +11,9 @@ import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { Queryable } from '../../database/pool';
 import type { Compaction } from '../Dataset';
 import { readRollups, type SeriesKey } from '../rollups/RollupTable';
-import { deleteRollups, getRangeSpan } from '../rollups/writeRollups';
+import { deleteRollups } from '../rollups/writeRollups';
 import { GENERATION_MIXES } from './generationMixes';
+import { getMarketRangeSpan } from '../../../../src/domain/time/months';
 
 /** A verdict depends on this many earlier days, for which a missing series is remembered. */
 const LOOKBACK_DAYS = 60;
@@ -66,7 +67,7 @@ export async function findThinnerDays(
   days: readonly JudgedDay[],
 ): Promise<JudgedDay[]> {
   if (days.length === 0) return [];
-  const span = getRangeSpan({ from: days[0]!.date, to: days.at(-1)!.date });
+  const span = getMarketRangeSpan({ from: days[0]!.date, to: days.at(-1)!.date });
   const meansByDate = groupByMarketDate(
     await readRollups(client, GENERATION_MIXES, 'day', [{ ...key, ...span }]),
   );

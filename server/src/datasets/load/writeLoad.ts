@@ -5,10 +5,11 @@ import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { Queryable } from '../../database/pool';
 import type { WriteContext } from '../Dataset';
 import { readRollups } from '../rollups/RollupTable';
-import { getRangeSpan, replaceDays } from '../rollups/writeRollups';
+import { replaceDays } from '../rollups/writeRollups';
 import { EMPTY_BATCH_RESULT, listDeliveredDates, type BatchResult } from '../shared/results';
 import type { LoadBatch } from './LoadBatch';
 import { listLoadIntervals, LOAD_MEANS, type LoadInterval } from './loadMeans';
+import { getMarketRangeSpan } from '../../../../src/domain/time/months';
 
 function sumMinutes(intervals: readonly LoadInterval[] = []): number {
   return sum(intervals, ({ minutes }) => minutes);
@@ -30,7 +31,9 @@ export async function writeLoad(
   const days = [...groupByMarketDate(incoming)].map(([date, intervals]) => ({ date, intervals }));
 
   const key = { country, provider };
-  const selections = [{ ...key, ...getRangeSpan({ from: days[0]!.date, to: days.at(-1)!.date }) }];
+  const selections = [
+    { ...key, ...getMarketRangeSpan({ from: days[0]!.date, to: days.at(-1)!.date }) },
+  ];
   const storedByDate = groupByMarketDate(
     await readRollups(client, LOAD_MEANS, 'interval', selections),
   );

@@ -1,11 +1,6 @@
 import type { DateRange } from '../../../../src/domain/time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
-import {
-  getMarketDate,
-  getMarketDaySpan,
-  getMarketDayStart,
-  type TimeSpan,
-} from '../../../../src/domain/time/marketTime';
+import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { mergeRanges } from '../../ingest/coverage';
 import { toTimestamp, upsertRows, type Column, type Table } from '../shared/upsert';
@@ -17,10 +12,7 @@ import {
   type RollupTable,
   type SeriesKey,
 } from './RollupTable';
-
-export function getRangeSpan({ from, to }: DateRange): TimeSpan {
-  return { startMs: getMarketDayStart(from), endMs: getMarketDaySpan(to).endMs };
-}
+import { getMarketRangeSpan } from '../../../../src/domain/time/months';
 
 async function upsertRollups<Interval extends Mean>(
   client: Queryable,
@@ -52,7 +44,7 @@ export async function deleteRollups(
   steps: readonly RollupStep[],
   range: DateRange,
 ): Promise<void> {
-  const { startMs, endMs } = getRangeSpan(range);
+  const { startMs, endMs } = getMarketRangeSpan(range);
   await client.query(
     `DELETE FROM ${tableName}
      WHERE country = $1 AND provider = $2 AND step = ANY($3) AND start_at >= $4 AND start_at < $5`,
