@@ -25,6 +25,8 @@ export const IMPORT_ORIGINS = [
 
 export type ImportOrigin = (typeof IMPORT_ORIGINS)[number];
 
+const MIN_COMPLETE_FRACTION = 0.9;
+
 const ROUTE_ORIGINS: Record<GasRoute, ImportOrigin> = {
   lng: 'lng',
   norway: 'norway',
@@ -141,6 +143,11 @@ export function listImportMonths(monthlyRows: readonly GasImport[]): ImportPerio
 
 export function isPartialImportPeriod({ wholeDayCount, dayCount }: ImportPeriod): boolean {
   return wholeDayCount < dayCount;
+}
+
+/** Whether over a tenth of its days are missing, as early in a running month. */
+export function isIncompleteImportPeriod({ wholeDayCount, dayCount }: ImportPeriod): boolean {
+  return wholeDayCount < MIN_COMPLETE_FRACTION * dayCount;
 }
 
 export function getOriginImports({ origins }: ImportPeriod, origin: ImportOrigin): OriginImports {

@@ -7,19 +7,19 @@ import type { Figure } from '../Common/Figure';
 
 export function getGreenestHoursTitle(): string {
   return t({
-    message: 'Greenest hours (forecast)',
+    message: 'Greenest hours',
     comment: 'Those with the most renewable power. Keep it short',
   });
 }
 
-/** Null where the forecast covers the next 24 hours. */
-export function formatForecastEndNote(
+/** "Forecast", with its end if that is within 24 hours. */
+export function formatForecastLabel(
   { forecastEndMs }: GreenestHours,
   formatter: Formatter,
-): string | null {
-  if (forecastEndMs === null) return null;
+): string {
+  if (forecastEndMs === null) return t({ message: 'Forecast', comment: 'A noun' });
   const time = formatter.formatInstant(forecastEndMs);
-  return t`The forecast ends at ${time}.`;
+  return t({ message: `Forecast to ${time}`, comment: 'The forecast ends then. Keep it short' });
 }
 
 export function describeGreenestHours(
@@ -40,9 +40,10 @@ export function describeGreenestHours(
       };
       return `${formatter.formatSpan(span)}: ${formatter.formatPercent(value)}`;
     });
+  const time = hours.forecastEndMs === null ? null : formatter.formatInstant(hours.forecastEndMs);
   const sentences = [
     t`A forecast: the three hours of the next 24 in which renewables are expected to cover the most of the demand. That share can pass 100%, and does not compare with the share of generation.`,
-    formatForecastEndNote(hours, formatter),
+    time !== null && t`The forecast ends at ${time}.`,
   ];
   return {
     title: getGreenestHoursTitle(),

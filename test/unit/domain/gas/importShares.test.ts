@@ -2,6 +2,7 @@ import type { GasImport } from '../../../../src/domain/gas/GasImport';
 import {
   getImportComparison,
   getOriginImports,
+  isIncompleteImportPeriod,
   listImportMonths,
   type ImportOrigin,
 } from '../../../../src/domain/gas/importShares';
@@ -89,4 +90,13 @@ test('a month without rows is a gap', () => {
     [null, 0],
     [20, 6],
   ]);
+});
+
+test.each([
+  [27, false],
+  [26, true],
+])('April with %d whole days is incomplete: %s', (days, isExpectedIncomplete) => {
+  const [april] = listImportMonths(buildImportRows('2025-04-01', { lng: 1 }, { days }));
+
+  expect(isIncompleteImportPeriod(april!)).toBe(isExpectedIncomplete);
 });

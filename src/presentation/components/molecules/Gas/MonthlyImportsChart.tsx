@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   getOriginImports,
   IMPORT_ORIGINS,
+  isIncompleteImportPeriod,
   isPartialImportPeriod,
   type ImportPeriod,
 } from '../../../../domain/gas/importShares';
@@ -71,6 +72,7 @@ export const MonthlyImportsChart = memo(function MonthlyImportsChart({
         axis={createMonthAxis(months, formatter)}
         series={series.reverse()}
         totals={months.map((month) => month.totalGwhPerDay)}
+        incompleteFlags={months.map(isIncompleteImportPeriod)}
         formatValue={formatter.formatAmount}
         valueUnit="GWh/d"
         height={180}

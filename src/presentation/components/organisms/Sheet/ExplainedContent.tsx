@@ -11,11 +11,13 @@ import { ExplainSheet } from './ExplainSheet';
 interface Props {
   /** What is explained, for screen readers. */
   subject: string;
-  /** What `children` show, for screen readers. */
+  /** What is shown, for screen readers. */
   text: string;
   sourceIds: readonly string[];
   /** Called only while the explanation is open. */
   getFigure(): Figure | null;
+  /** Takes the full width, above `children` and the icon. */
+  header?: ReactNode;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -26,6 +28,7 @@ export function ExplainedContent({
   text,
   sourceIds,
   getFigure,
+  header,
   children,
   style,
 }: Props): ReactElement {
@@ -34,9 +37,12 @@ export function ExplainedContent({
   const action = t`Explain ${subject}`;
   return (
     <>
-      <Touchable label={`${action}. ${text}`} onPress={openSheet} style={[styles.row, style]}>
-        <View style={layout.fill}>{children}</View>
-        <Icon name="information-circle-outline" size={16} />
+      <Touchable label={`${action}. ${text}`} onPress={openSheet} style={style}>
+        {header}
+        <View style={styles.row}>
+          <View style={layout.fill}>{children}</View>
+          <Icon name="information-circle-outline" size={16} />
+        </View>
       </Touchable>
       {figure && <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />}
     </>

@@ -10,6 +10,7 @@ import type { Country } from '../../../../domain/places/Country';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
+import { useForecast } from '../../../hooks/Planning/useForecast';
 import { getNoGenerationMessage } from '../../../messages';
 import {
   describeRenewableShare,
@@ -33,6 +34,7 @@ interface Props {
 
 export function RenewableShareCard({ country, ...cardProps }: Props): ReactElement {
   const { generation, getCurrentInterval } = useCurrentGeneration(country);
+  const { forecast, intervals } = useForecast(country.code);
   const { nowMs } = useDeviceTime();
   const formatter = useFormatter();
 
@@ -73,7 +75,12 @@ export function RenewableShareCard({ country, ...cardProps }: Props): ReactEleme
                 sourceIds={generation.sourceIds}
                 style={styles.line}
               />
-              <GreenestHoursLine countryCode={country.code} style={styles.line} />
+              <GreenestHoursLine
+                countryCode={country.code}
+                intervals={intervals}
+                sourceIds={forecast.sourceIds}
+                style={styles.line}
+              />
             </View>
           </>
         );

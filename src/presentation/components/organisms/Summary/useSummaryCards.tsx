@@ -25,7 +25,8 @@ export function useSummaryCards(
 ): ReactElement[] {
   const openScreen = useOpenScreen();
   const { fontScale, width } = useWindowDimensions();
-  const isCompact = width < NARROW_SCREEN_WIDTH && fontScale <= 1;
+  const isPaired = country.hasGeneration && country.hasStorage;
+  const isCompact = isPaired && width < NARROW_SCREEN_WIDTH && fontScale <= 1;
   const insets = isCompact ? HALF_CARD_INSETS.compact : HALF_CARD_INSETS.regular;
   const halfCardProps = {
     isCompact,
