@@ -12,15 +12,14 @@ import {
   type RankingMetric,
 } from './ranking';
 
-const COMPARED_METRICS: readonly RankingMetric[] = [
-  'price',
-  'renewableShare',
-  'renewableShareYesterday',
-  'gasFill',
-  'daysOfSupply',
-  'petrol',
-  'diesel',
-];
+/** The columns that Compare shows together. */
+export const METRIC_GROUPS = {
+  daily: ['price', 'renewableShareYesterday', 'carbonYesterday', 'gasFill'],
+  hourly: ['renewableShare', 'carbon'],
+  fuels: ['daysOfSupply', 'petrol', 'diesel'],
+} as const satisfies Record<string, readonly RankingMetric[]>;
+
+export type MetricGroup = keyof typeof METRIC_GROUPS;
 
 const PINNED_METRICS: readonly RankingMetric[] = ['price', 'renewableShareYesterday', 'gasFill'];
 
@@ -52,14 +51,24 @@ export function compareCountries(
   countries: readonly Country[],
   chosenZones: Preferences['zones'],
 ): MetricComparison[] {
-  return COMPARED_METRICS.map((metric) => {
-    const ranking = rankCountries(rows, metric, { chosenZones });
-    const entries = countries.map(
-      (country) =>
-        findEntry(ranking, country.code) ?? createEntry(rows, country, metric, chosenZones),
-    );
-    return { ranking, entries };
-  });
+  return Object.values(METRIC_GROUPS)
+    .flat()
+    .map((metric) => {
+      const ranking = rankCountries(rows, metric, { chosenZones });
+      const entries = countries.map(
+        (country) =>
+          findEntry(ranking, country.code) ?? createEntry(rows, country, metric, chosenZones),
+      );
+      return { ranking, entries };
+    });
+}
+
+export function selectMetricGroup(
+  comparisons: readonly MetricComparison[],
+  group: MetricGroup,
+): MetricComparison[] {
+  const metrics: readonly RankingMetric[] = METRIC_GROUPS[group];
+  return comparisons.filter(({ ranking }) => metrics.includes(ranking.metric));
 }
 
 /** The Dashboard's figures. `rows` hold `countries` alone, so each period is the one they share. */

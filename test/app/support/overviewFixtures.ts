@@ -64,7 +64,7 @@ export function buildTrend(code: string, days: [date: string, value: number, ...
     country: getCountry(code),
     zone: null,
     sourceIds: [code === 'DE' ? 'entsoe' : 'energy-charts'],
-    days: days.map(([date, value, ...qualifiers]) => ({ date, value, qualifiers })),
+    points: days.map(([date, value, ...qualifiers]) => ({ date, value, qualifiers })),
   };
 }
 

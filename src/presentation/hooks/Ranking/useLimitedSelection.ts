@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
-interface LimitedSelection {
+export interface LimitedSelection {
   /** In the order of the candidates. */
   selectedCodes: string[];
+  /** Whether there are more candidates than the limit. */
+  hasChoice: boolean;
   isLimitReached: boolean;
   toggleCode(code: string): void;
 }
@@ -10,12 +12,14 @@ interface LimitedSelection {
 /** All candidates while they fit `limit`. Beyond it, the user's choice or else the first ones. */
 export function useLimitedSelection(candidateCodes: string[], limit: number): LimitedSelection {
   const [chosenCodes, setChosenCodes] = useState<string[] | null>(null);
-  const usesChoice = chosenCodes !== null && candidateCodes.length > limit;
+  const hasChoice = candidateCodes.length > limit;
+  const usesChoice = hasChoice && chosenCodes !== null;
   const selectedCodes = candidateCodes
     .filter((code) => !usesChoice || chosenCodes.includes(code))
     .slice(0, limit);
   return {
     selectedCodes,
+    hasChoice,
     isLimitReached: selectedCodes.length === limit,
     toggleCode: (code) =>
       setChosenCodes(

@@ -1,13 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MAX_PINNED_COUNTRIES } from '../../../domain/preferences/Preferences';
 import { listComparedCountries } from '../../../domain/ranking/comparison';
+import type { TrendMetric } from '../../../domain/ranking/trendOverlay';
+import type { TrendRange } from '../../../domain/ranking/trendPoints';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Icon } from '../../components/atoms/Common/Icon';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import { PickerButton } from '../../components/molecules/Common/PickerButton';
 import { ComparisonCard } from '../../components/organisms/Compare/ComparisonCard';
 import { PinPickerSheet } from '../../components/organisms/Compare/PinPickerSheet';
+import { SpreadCard } from '../../components/organisms/Compare/SpreadCard';
 import { TrendCard } from '../../components/organisms/Compare/TrendCard';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
@@ -30,6 +33,8 @@ export function CompareScreen(): ReactElement {
   const { pinnedCodes } = usePins();
   const [zones] = usePreference('zones');
   const pinPicker = useSheet();
+  const [metric, setMetric] = useState<TrendMetric>('price');
+  const [range, setRange] = useState<TrendRange>('30d');
   const countries = listComparedCountries([ownCode, browsedCode, ...pinnedCodes], zones);
   const hasOthers = countries.length > 1;
   return (
@@ -52,7 +57,15 @@ export function CompareScreen(): ReactElement {
                 key="comparison"
                 countries={countries.map(({ country }) => country)}
               />,
-              <TrendCard key="trend" countries={countries} />,
+              <TrendCard
+                key="trend"
+                countries={countries}
+                metric={metric}
+                range={range}
+                onMetricChange={setMetric}
+                onRangeChange={setRange}
+              />,
+              metric === 'price' && <SpreadCard key="spread" countries={countries} range={range} />,
             ]
           ) : (
             <EmptyState

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { convertPrice } from '../../../../domain/prices/priceUnit';
@@ -9,15 +8,15 @@ import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import {
   formatOverlayPeriod,
   getLineName,
+  getOverlayDefinition,
   listLineRanges,
 } from '../../../presenters/Ranking/overlayFigures';
 import { listOverlayNotes } from '../../../presenters/Ranking/overlayNotes';
-import { getMetricTitle, groupNotes } from '../../../presenters/Ranking/rankingLabels';
-import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
+import { getMetricBasis, groupNotes } from '../../../presenters/Ranking/rankingLabels';
 import { AppText } from '../../atoms/Common/AppText';
 import { layout } from '../../theme/layout';
 import { LineChart } from '../Chart/LineChart';
-import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
+import { annotateAxis, createDateAxis, createMonthAxis } from '../Chart/chartAxes';
 import { LINE_STYLES } from '../Chart/linePatterns';
 
 interface Props {
@@ -26,8 +25,8 @@ interface Props {
 
 /** "DE, FR: so far · NL: incomplete". */
 function getPointNote({ lines }: TrendOverlay, index: number): string {
-  const notes = lines.flatMap(({ country, days }) =>
-    days[index]!.qualifiers.map((qualifier) => ({
+  const notes = lines.flatMap(({ country, points }) =>
+    points[index]!.qualifiers.map((qualifier) => ({
       name: country.code,
       note: getQualifierLabel(qualifier),
     })),
@@ -38,25 +37,25 @@ function getPointNote({ lines }: TrendOverlay, index: number): string {
 export function TrendChart({ overlay }: Props): ReactElement {
   const formatter = useFormatter();
   const { priceUnit } = formatter;
-  const { metric, dates, lines } = overlay;
-  const { formatValue, getUnit } = METRIC_DEFINITIONS[metric];
+  const { metric, step, dates, lines } = overlay;
+  const { formatValue, getTitle, getUnit } = getOverlayDefinition(overlay);
+  const createAxis = step === 'month' ? createMonthAxis : createDateAxis;
   const isPrice = metric === 'price';
   const notes = listOverlayNotes(overlay, formatter);
-  const footnotes = isPrice ? [t`Wholesale mean, before taxes`, ...notes] : notes;
+  const basis = getMetricBasis(metric);
+  const footnotes = basis ? [joinParts(getTitle(), basis), ...notes] : notes;
   return (
     <>
       <LineChart
-        summary={`${getMetricTitle(metric)}, ${formatOverlayPeriod(overlay, formatter)}. ${listLineRanges(overlay, formatter).join('. ')}.`}
-        axis={annotateAxis(createDateAxis(dates, formatter), (index) =>
-          getPointNote(overlay, index),
-        )}
+        summary={`${getTitle()}, ${formatOverlayPeriod(overlay, formatter)}. ${listLineRanges(overlay, formatter).join('. ')}.`}
+        axis={annotateAxis(createAxis(dates, formatter), (index) => getPointNote(overlay, index))}
         unit={getUnit?.(formatter) ?? '%'}
         toAxisValue={isPrice ? (eurPerMWh) => convertPrice(eurPerMWh, priceUnit)! : undefined}
         formatValue={(value) => formatValue(value, formatter)}
         series={lines.map((line, index) => ({
           ...LINE_STYLES[index]!,
           name: getLineName(line),
-          values: line.days.map((day) => day.value),
+          values: line.points.map((point) => point.value),
         }))}
       />
       {footnotes.length > 0 && (

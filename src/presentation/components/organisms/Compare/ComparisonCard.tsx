@@ -1,21 +1,55 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { OVERVIEW_QUERY } from '../../../../application/queries/ranking';
 import type { Country } from '../../../../domain/places/Country';
-import { compareCountries, type MetricComparison } from '../../../../domain/ranking/comparison';
+import {
+  compareCountries,
+  METRIC_GROUPS,
+  selectMetricGroup,
+  type MetricComparison,
+  type MetricGroup,
+} from '../../../../domain/ranking/comparison';
+import { createSort, sortComparisons } from '../../../../domain/ranking/comparisonSort';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { useQuery } from '../../../hooks/Query/useQuery';
+import { compareAreaNames } from '../../../i18n/placeNames';
 import { tabulateComparison } from '../../../presenters/Ranking/comparisonFigures';
 import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
 import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
+import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
+import { ColumnKey } from '../../molecules/Compare/ColumnKey';
 import { ComparisonTable, type CellAddress } from '../../molecules/Compare/ComparisonTable';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
 
 interface Props {
   countries: readonly Country[];
+}
+
+const HEADING_AND_KEY_HEIGHT = 210;
+
+function listGroupOptions(): ChoiceOption<MetricGroup>[] {
+  return [
+    {
+      value: 'daily',
+      title: t({ message: `Daily`, comment: 'Shows the figures that cover a day. Short' }),
+    },
+    {
+      value: 'hourly',
+      title: t({ message: `Hourly`, comment: 'Shows the figures that cover an hour. Short' }),
+    },
+    {
+      value: 'fuels',
+      title: t({
+        message: `Gas and fuel`,
+        comment: 'Shows days of gas supply and pump prices. Short',
+      }),
+    },
+  ];
 }
 
 export function ComparisonCard({ countries }: Props): ReactElement {
@@ -24,6 +58,24 @@ export function ComparisonCard({ countries }: Props): ReactElement {
   const [chosenZones] = usePreference('zones');
   const overview = useQuery(OVERVIEW_QUERY);
   const [explainedCell, setExplainedCell] = useState<CellAddress | null>(null);
+  const [group, setGroup] = useState<MetricGroup>('daily');
+  const [sort, setSort] = useState(createSort('price'));
+
+  /** The table is always sorted by a column that it shows. */
+  function showGroup(nextGroup: MetricGroup): void {
+    setGroup(nextGroup);
+    if (nextGroup !== group && sort.key !== 'name')
+      setSort(createSort(METRIC_GROUPS[nextGroup][0]));
+  }
+
+  function getComparisons(): MetricComparison[] | null {
+    if (overview.rows.length === 0) return null;
+    return sortComparisons(
+      compareCountries(overview.rows, countries, chosenZones),
+      sort,
+      compareAreaNames,
+    );
+  }
 
   function renderExplanation(
     comparisons: readonly MetricComparison[],
@@ -48,24 +100,42 @@ export function ComparisonCard({ countries }: Props): ReactElement {
       title={t`Side by side`}
       queries={[overview]}
       emptyMessage={t`No figures have been reported yet. Pull down to try again.`}
-      skeletonHeight={720}
-      getResult={() =>
-        overview.rows.length > 0 ? compareCountries(overview.rows, countries, chosenZones) : null
+      controls={
+        <SegmentedControl
+          label={t`Figures in the table`}
+          options={listGroupOptions()}
+          value={group}
+          onChange={showGroup}
+          style={styles.groups}
+        />
       }
-      getFooter={() => t`Tap a figure to explain or quote it`}
+      skeletonHeight={HEADING_AND_KEY_HEIGHT + countries.length * MIN_TOUCH_SIZE}
+      getResult={getComparisons}
+      getFooter={() => t`Tap a heading to sort, or a figure to explain or quote it`}
       getTable={(comparisons) => tabulateComparison(comparisons, formatter.priceUnit)}
-      renderImage={(comparisons) => <ComparisonTable comparisons={comparisons} hasFullPeriods />}
+      renderImage={(comparisons) => (
+        <>
+          <ComparisonTable comparisons={selectMetricGroup(comparisons, group)} />
+          <ColumnKey comparisons={selectMetricGroup(comparisons, group)} hasFullPeriods />
+        </>
+      )}
     >
       {(comparisons) => (
         <>
           <ComparisonTable
-            comparisons={comparisons}
+            comparisons={selectMetricGroup(comparisons, group)}
             ownCode={ownCode}
+            sortControl={{ sort, onSortChange: setSort }}
             onCellPress={setExplainedCell}
           />
+          <ColumnKey comparisons={selectMetricGroup(comparisons, group)} />
           {explainedCell && renderExplanation(comparisons, explainedCell)}
         </>
       )}
     </DataCard>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { marginTop: spacing.sm },
+});

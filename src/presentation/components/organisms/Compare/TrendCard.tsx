@@ -1,39 +1,47 @@
 import { plural, t } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ComparedCountry } from '../../../../domain/ranking/comparison';
 import {
-  findNewestWholeDayIndex,
+  findNewestWholeIndex,
+  getTrendStep,
   MAX_OVERLAID_COUNTRIES,
   overlayTrends,
   type TrendMetric,
   type TrendOverlay,
 } from '../../../../domain/ranking/trendOverlay';
-import { getMarketDate } from '../../../../domain/time/marketTime';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { TrendRange } from '../../../../domain/ranking/trendPoints';
 import { useFormatter } from '../../../hooks/App/useFormatter';
-import { useQueries } from '../../../hooks/Query/useQuery';
-import { useLimitedSelection } from '../../../hooks/Ranking/useLimitedSelection';
-import { getAreaName } from '../../../i18n/placeNames';
-import { describeOverlay, tabulateOverlay } from '../../../presenters/Ranking/overlayFigures';
-import { getReasonLabel, groupNotes } from '../../../presenters/Ranking/rankingLabels';
+import { useMarketDate } from '../../../hooks/App/useMarketDate';
+import { getCarbonChoice } from '../../../presenters/Ranking/carbonMetric';
+import {
+  describeOverlay,
+  formatOverlayPeriod,
+  tabulateOverlay,
+} from '../../../presenters/Ranking/overlayFigures';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
-import { AppText } from '../../atoms/Common/AppText';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
-import { CountryChips } from '../../molecules/Compare/CountryChips';
 import { TrendChart } from '../../molecules/Compare/TrendChart';
 import { spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
+import { listHistoryRangeOptions } from '../Chart/rangeOptions';
+import { TrendSelectionControls } from './TrendSelectionControls';
 import { TREND_SOURCES } from './trendSources';
+import { useTrendSelection } from './useTrendSelection';
 
 interface Props {
   countries: readonly ComparedCountry[];
+  metric: TrendMetric;
+  range: TrendRange;
+  onMetricChange(metric: TrendMetric): void;
+  onRangeChange(range: TrendRange): void;
 }
 
 function listMetricOptions(): ChoiceOption<TrendMetric>[] {
   return [
     { value: 'price', title: t`Price` },
     { value: 'renewableShareYesterday', title: t`Renewables` },
+    { value: 'carbonYesterday', ...getCarbonChoice() },
     {
       value: 'gasFill',
       title: t({ message: `Gas fill`, comment: 'How full gas storage is. Short' }),
@@ -45,88 +53,63 @@ function formatLimitHint(limit: number): string {
   return plural(limit, { one: 'Choose up to # country', other: 'Choose up to # countries' });
 }
 
-function formatTrendFooter(dayCount: number, date: string): string {
-  return plural(dayCount, { one: `# day to ${date}`, other: `# days to ${date}` });
-}
-
-export function TrendCard({ countries }: Props): ReactElement {
+export function TrendCard({
+  countries,
+  metric,
+  range,
+  onMetricChange,
+  onRangeChange,
+}: Props): ReactElement {
   const formatter = useFormatter();
-  const { nowMs } = useDeviceTime();
-  const [metric, setMetric] = useState<TrendMetric>('price');
-  const { createQuery, absentReason, listDays } = TREND_SOURCES[metric];
-  const candidates = countries.filter(createQuery).map(({ country }) => country);
-  const { selectedCodes, isLimitReached, toggleCode } = useLimitedSelection(
-    candidates.map((country) => country.code),
-    MAX_OVERLAID_COUNTRIES,
-  );
-  const queries = useQueries(
-    countries.map((compared) =>
-      selectedCodes.includes(compared.country.code) ? createQuery(compared) : null,
-    ),
-  );
-
-  const missingLineNotes = countries.flatMap(({ country }, index) => {
-    const { hasResponse, rows, isWithheld } = queries[index]!;
-    const name = getAreaName(country.code);
-    if (!candidates.includes(country)) return { name, note: getReasonLabel(absentReason) };
-    if (!hasResponse || rows.length > 0) return [];
-    return { name, note: getReasonLabel(isWithheld ? 'withheld' : 'no-data') };
-  });
+  const today = useMarketDate();
+  const source = TREND_SOURCES[metric];
+  const selection = useTrendSelection(source, countries, range, MAX_OVERLAID_COUNTRIES);
+  const { selectedCountries, queries } = selection;
 
   function getOverlay(): TrendOverlay | null {
-    const today = getMarketDate(nowMs);
-    const trends = countries.map(({ country, zone }, index) => ({
+    const trends = selectedCountries.map(({ country, zone }, index) => ({
       country,
       zone: metric === 'price' ? zone : null,
-      days: listDays(queries[index]!.rows, today),
+      points: source.listPoints(queries[index]!.rows, { range, today }),
       sourceIds: queries[index]!.sourceIds,
     }));
-    return overlayTrends(metric, trends);
+    return overlayTrends(metric, range, trends);
   }
 
   return (
     <DataCard
       id="day-by-day"
-      title={t`Day by day`}
+      title={getTrendStep(metric, range) === 'month' ? t`Month by month` : t`Day by day`}
       queries={queries}
-      usedSourceIds={METRIC_DEFINITIONS[metric].sourceIds}
+      usedSourceIds={metric === 'gasFill' ? METRIC_DEFINITIONS.gasFill.sourceIds : undefined}
       controls={
         <>
           <SegmentedControl
             label={t`Figure on the chart`}
             options={listMetricOptions()}
             value={metric}
-            onChange={setMetric}
+            onChange={onMetricChange}
             style={styles.metrics}
           />
-          {candidates.length > MAX_OVERLAID_COUNTRIES && (
-            <>
-              <AppText variant="footnote">{formatLimitHint(MAX_OVERLAID_COUNTRIES)}</AppText>
-              <CountryChips
-                isCompact
-                label={t`Countries on the chart`}
-                countries={candidates}
-                selectedCodes={selectedCodes}
-                isLimitReached={isLimitReached}
-                onToggle={toggleCode}
-              />
-            </>
-          )}
-          {groupNotes(missingLineNotes).map((note) => (
-            <AppText key={note} variant="footnote">
-              {note}
-            </AppText>
-          ))}
+          <SegmentedControl
+            label={t`Period`}
+            options={listHistoryRangeOptions()}
+            value={range}
+            onChange={onRangeChange}
+          />
+          <TrendSelectionControls
+            selection={selection}
+            label={t`Countries on the chart`}
+            hint={formatLimitHint(MAX_OVERLAID_COUNTRIES)}
+          />
         </>
       }
       emptyMessage={t`There is nothing to draw. Choose another figure or country.`}
       skeletonHeight={260}
       getResult={getOverlay}
-      getFooter={({ dates }) =>
-        formatTrendFooter(dates.length, formatter.formatRecentDate(dates.at(-1)!, nowMs))
-      }
+      getFooter={(overlay) => formatOverlayPeriod(overlay, formatter)}
       getFigure={(overlay) => describeOverlay(overlay, formatter)}
-      hasFigure={(overlay) => findNewestWholeDayIndex(overlay) !== -1}
+      hasFigure={(overlay) => findNewestWholeIndex(overlay) !== -1}
       getTable={(overlay) => tabulateOverlay(overlay, formatter)}
     >
       {(overlay) => <TrendChart overlay={overlay} />}

@@ -9,7 +9,7 @@ import { listOverlayNotes } from '../../../../../src/presentation/presenters/Ran
 import { buildTrend } from '../../../../app/support/overviewFixtures';
 import { formatter } from '../../../../support/englishFormatter';
 
-const overlay = overlayTrends('renewableShareYesterday', [
+const overlay = overlayTrends('renewableShareYesterday', '30d', [
   buildTrend('DE', [
     ['2027-01-04', 50],
     ['2027-01-05', 55],
