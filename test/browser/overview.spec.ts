@@ -49,9 +49,9 @@ test('a withheld price is neither ranked nor exported', async ({ page, api }) =>
   await page.goto('/overview');
   await page.getByRole('radio', { name: 'Price' }).tap();
 
-  await expect(page.getByTestId('ranking-row-ES')).toContainText('Not licensed for publication');
+  await expect(page.getByTestId('ranking-row-FI')).toContainText('Not licensed for publication');
   expect(await downloadCsvRows(page, 'ranking')).toContainEqual(
-    expect.objectContaining({ country: 'ES', ctPerKWh: '', unrankedReason: 'withheld' }),
+    expect.objectContaining({ country: 'FI', ctPerKWh: '', unrankedReason: 'withheld' }),
   );
 });
 
