@@ -8,18 +8,26 @@ import {
   type ReactElement,
 } from 'react';
 import type { SceneMarker } from '../../../src/presentation/map/MapScene';
+import { getMarkerSize } from '../../../src/presentation/map/markerAppearance';
 import { projectPosition, unprojectPoint } from '../../../src/presentation/map/mercator';
 import type { SceneMapHandle, SceneMapProps } from '../../../src/presentation/map/SceneMap';
 import type { Viewport } from '../../../src/presentation/map/viewport';
-import { SceneShapes } from './SceneShapes';
 import { attachPanZoom } from './attachPanZoom';
+import { SceneShapes } from './SceneShapes';
 
 /** The side of the origin element in map units, so that one percent of it is one unit at any zoom. */
 const ORIGIN_SIZE = 100;
 
-function getMarkerStyle({ position, radius }: SceneMarker): CSSProperties {
-  const { x, y } = projectPosition(position);
-  return { position: 'absolute', left: `${x}%`, top: `${y}%`, margin: -radius };
+function getMarkerStyle(marker: SceneMarker): CSSProperties {
+  const { x, y } = projectPosition(marker.position);
+  const { width, height } = getMarkerSize(marker);
+  return {
+    position: 'absolute',
+    left: `${x}%`,
+    top: `${y}%`,
+    marginLeft: -width / 2,
+    marginTop: -height / 2,
+  };
 }
 
 /** Stands in for the phone's map. A move changes styles without a React render. */
@@ -31,7 +39,7 @@ export function BrowserSceneMap({
 }: SceneMapProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const originRef = useRef<HTMLDivElement>(null);
-  const viewportRef = useRef(props.initialViewport);
+  const viewportRef = useRef(props.viewport);
   const panZoomRef = useRef<SceneMapHandle>(null);
   const reportMoveStart = useEffectEvent(() => props.onMoveStart());
   const reportMoveEnd = useEffectEvent((viewport: Viewport) => props.onMoveEnd(viewport));

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import type { Coordinates } from '../../../src/domain/places/Country';
 import {
   getLandColors,
+  getLineDash,
   LAND_STROKE_WIDTH,
   lineColors,
-  MISSING_LINE_DASH,
 } from '../../../src/presentation/components/theme/mapPalette';
 import type { AreaOutline } from '../../../src/presentation/map/MapScene';
 import { projectPosition } from '../../../src/presentation/map/mercator';
@@ -20,8 +20,9 @@ function formatPath(positions: readonly Coordinates[]): string {
 const Land = memo(function Land(props: {
   outline: AreaOutline;
   isSelected: boolean;
+  color: string | undefined;
 }): ReactElement {
-  const { fillColor, strokeColor } = getLandColors(props.outline, props.isSelected);
+  const { fillColor, strokeColor } = getLandColors(props.outline, props.isSelected, props.color);
   return (
     <path
       d={props.outline.rings.map((ring) => `${formatPath(ring)}Z`).join('')}
@@ -38,20 +39,32 @@ const Land = memo(function Land(props: {
 export const SceneShapes = memo(function SceneShapes({ outlines, scene }: Props): ReactElement {
   const selectedOutline = outlines.find(({ code }) => code === scene.selectedArea);
   return (
-    <g strokeLinejoin="round" strokeLinecap="round">
+    <g strokeLinejoin="round">
       {outlines.map((outline) => (
-        <Land key={outline.code} outline={outline} isSelected={false} />
+        <Land
+          key={outline.code}
+          outline={outline}
+          isSelected={false}
+          color={scene.areaColors?.[outline.code]}
+        />
       ))}
-      {selectedOutline && <Land outline={selectedOutline} isSelected />}
-      {scene.lines.map(({ id, path, tone, width }) => (
+      {selectedOutline && (
+        <Land
+          outline={selectedOutline}
+          isSelected
+          color={scene.areaColors?.[selectedOutline.code]}
+        />
+      )}
+      {scene.lines.map((line) => (
         <path
-          key={id}
-          d={formatPath(path)}
-          data-tone={tone}
+          key={line.id}
+          d={formatPath(line.path)}
+          data-testid={`line-${line.id}`}
+          data-tone={line.tone}
           fill="none"
-          stroke={lineColors[tone]}
-          strokeWidth={width}
-          strokeDasharray={tone === 'missing' ? MISSING_LINE_DASH.join() : undefined}
+          stroke={lineColors[line.tone]}
+          strokeWidth={line.width}
+          strokeDasharray={getLineDash(line)?.join()}
           vectorEffect="non-scaling-stroke"
         />
       ))}

@@ -1,5 +1,6 @@
-import type { FlowKind } from './Flow';
 import { COUNTRIES, findCountry } from '../places/countries';
+import { roundDecimal } from '../shared/decimal';
+import type { FlowKind } from './Flow';
 import type { FlowDay } from './flowDay';
 import {
   hasMissingFlow,
@@ -9,7 +10,6 @@ import {
   type BorderFlows,
   type FlowTotals,
 } from './flowTotals';
-import { roundDecimal } from '../shared/decimal';
 
 /** ENTSOG publishes nothing for EE–LV, BE–LU and DK–SE, each a main border of these states. */
 const STATES_WITHOUT_GAS_BALANCE = new Set(['EE', 'LV', 'LU', 'SE']);
@@ -48,13 +48,18 @@ function isAreaCovered(kind: FlowKind, area: string): boolean {
   return country !== undefined && (kind === 'power' || country.isEU);
 }
 
+/** Whether the providers publish enough of the area's borders for a balance. */
+export function hasFlowBalance(kind: FlowKind, area: string): boolean {
+  return isAreaCovered(kind, area) && !(kind === 'gas' && STATES_WITHOUT_GAS_BALANCE.has(area));
+}
+
 function findNoBalanceReason(
   kind: FlowKind,
   area: string,
   borderCount: number,
 ): NoBalanceReason | null {
   if (!isAreaCovered(kind, area)) return 'outside-coverage';
-  if (kind === 'gas' && STATES_WITHOUT_GAS_BALANCE.has(area)) return 'unpublished-border';
+  if (!hasFlowBalance(kind, area)) return 'unpublished-border';
   return borderCount === 0 ? 'no-flows' : null;
 }
 
@@ -63,8 +68,8 @@ function getBorderCoverage({ flows }: BorderFlows, day: FlowDay): BorderBalance[
   return flows.some((flow) => day.shortFlows.has(flow)) ? 'short' : 'complete';
 }
 
-function getVerdict(net: number): FlowVerdict {
-  if (roundDecimal(net, NET_DECIMALS) === 0) return 'balanced';
+export function getFlowVerdict(net: number, decimals = NET_DECIMALS): FlowVerdict {
+  if (roundDecimal(net, decimals) === 0) return 'balanced';
   return net > 0 ? 'importer' : 'exporter';
 }
 
@@ -76,7 +81,7 @@ export function getFlowBalance(day: FlowDay, area: string): FlowBalance {
   const noBalanceReason = findNoBalanceReason(day.kind, area, borders.length);
   const totals = noBalanceReason ? MISSING_TOTALS : sumBorders(borders);
   const isPartial = !noBalanceReason && borders.some(({ coverage }) => coverage !== 'complete');
-  const verdict = isPartial || totals.net === null ? null : getVerdict(totals.net);
+  const verdict = isPartial || totals.net === null ? null : getFlowVerdict(totals.net);
   return { ...totals, area, day, borders, noBalanceReason, isPartial, verdict };
 }
 

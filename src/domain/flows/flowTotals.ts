@@ -1,7 +1,7 @@
-import type { Flow } from './Flow';
 import { subtractDecimal } from '../shared/decimal';
 import { groupBy } from '../shared/groupBy';
 import { removeBinaryError } from '../shared/precision';
+import type { Flow } from './Flow';
 
 /** Gross imports and exports, and `net = imports - exports`. */
 export interface FlowTotals {
@@ -13,6 +13,10 @@ export interface FlowTotals {
 export interface BorderFlows extends FlowTotals {
   neighbour: string;
   flows: Flow[];
+}
+
+export interface PointFlows extends FlowTotals {
+  pointId: string;
 }
 
 export const MISSING_TOTALS: FlowTotals = { imports: null, exports: null, net: null };
@@ -32,30 +36,45 @@ export function hasMissingFlow(flows: readonly Flow[]): boolean {
 }
 
 /**
- * The totals of one border's `flows`, seen from `area`. A direction with no value is missing if the
- * border has a null row. Otherwise it is idle: some operators send no row for that direction.
+ * The totals of one border's `flows`, seen from `area`. A direction with no value is idle, since some
+ * operators send no row for it. It is missing if the power border, or every gas point, has a null row.
  */
 export function sumBorderFlows(flows: readonly Flow[], area: string): FlowTotals {
-  const fallback = hasMissingFlow(flows) ? null : 0;
+  const flowsByPoint = groupBy(flows, (flow) => flow.pointId);
+  const fallback = [...flowsByPoint.values()].every(hasMissingFlow) ? null : 0;
   const sumDirection = (end: 'fromArea' | 'toArea'): number | null =>
     sumReported(flows.filter((flow) => flow[end] === area).map((flow) => flow.value)) ?? fallback;
   return toTotals(sumDirection('toArea'), sumDirection('fromArea'));
 }
 
-/** One entry per neighbour, from the largest net import to the largest net export, then missing. */
+/** The largest net in either direction comes first, and a missing net last. */
+function compareNetSizes(a: FlowTotals, b: FlowTotals): number {
+  const getSize = ({ net }: FlowTotals): number => (net === null ? -1 : Math.abs(net));
+  return getSize(b) - getSize(a);
+}
+
+/** One entry per neighbour, in the order of `compareNetSizes`. */
 export function listBorders(flows: readonly Flow[], area: string): BorderFlows[] {
   const flowsByNeighbour = groupBy(
     flows.filter((flow) => flow.fromArea === area || flow.toArea === area),
     (flow) => (flow.fromArea === area ? flow.toArea : flow.fromArea),
   );
-  const getOrder = ({ net }: FlowTotals): number => net ?? Number.MIN_SAFE_INTEGER;
   return [...flowsByNeighbour]
     .map(([neighbour, borderFlows]) => ({
       neighbour,
       flows: borderFlows,
       ...sumBorderFlows(borderFlows, area),
     }))
-    .sort((a, b) => getOrder(b) - getOrder(a));
+    .sort(compareNetSizes);
+}
+
+/** The gas points or LNG terminals among one border's `flows`, in the order of `compareNetSizes`. */
+export function listPoints(flows: readonly Flow[], area: string): PointFlows[] {
+  return [...groupBy(flows, (flow) => flow.pointId)]
+    .flatMap(([pointId, pointFlows]) =>
+      pointId === null ? [] : { pointId, ...sumBorderFlows(pointFlows, area) },
+    )
+    .sort(compareNetSizes);
 }
 
 /** Adds up what is reported. */

@@ -1,8 +1,9 @@
-import type { CoalStock } from './CoalStock';
+import type { LngYear } from '../gas/lngYear';
 import type { Coordinates } from '../places/Country';
+import type { CoalStock } from './CoalStock';
 import type { Facility } from './Facility';
 
-export type ReserveLayer = 'gas' | 'oil' | 'coal';
+export type ReserveLayer = 'gas' | 'oil' | 'coal' | 'lng';
 
 export interface MonthlyValue {
   value: number;
@@ -23,4 +24,6 @@ export type Reserve = { id: string; country: string; position: Coordinates } & (
   | { kind: 'oil_terminal'; facility: Facility; oil: NationalOil }
   | { kind: 'oil_stock'; oil: NationalOil }
   | { kind: 'coal_stock'; coal: CoalStock }
+  | { kind: 'lng_terminal'; facility: Facility; lng: LngYear | null }
+  | { kind: 'lng_stock'; lng: LngYear }
 );

@@ -1,12 +1,14 @@
+import type { LngDay } from '../gas/LngDay';
+import { getLngYear } from '../gas/lngYear';
+import { findArea } from '../places/areas';
+import { groupBy } from '../shared/groupBy';
+import { removeBinaryError } from '../shared/precision';
+import { isGasDayDelayed, isStockMonthDelayed } from '../sources/delay';
 import type { CoalStock } from './CoalStock';
 import type { Facility } from './Facility';
 import type { OilStock } from './OilStock';
-import type { MonthlyValue, NationalOil, Reserve } from './Reserve';
-import { groupBy } from '../shared/groupBy';
-import { findArea } from '../places/areas';
-import { isGasDayDelayed, isStockMonthDelayed } from '../sources/delay';
 import { selectReportedOilStocks } from './oilStocks';
-import { removeBinaryError } from '../shared/precision';
+import type { MonthlyValue, NationalOil, Reserve } from './Reserve';
 
 type ReserveIdentity = Pick<Reserve, 'id' | 'country' | 'position'>;
 
@@ -97,9 +99,36 @@ export function listCoalReserves(rows: readonly CoalStock[]): Reserve[] {
   return sortBySize(stocks, ({ coal }) => coal.thousandTonnes);
 }
 
+/** The national figures, then the terminals. Either part stands without the other. */
+export function listLngReserves(
+  terminals: readonly Facility[],
+  rows: readonly LngDay[],
+): Reserve[] {
+  const stocks = listCountryRows(rows.map((row) => ({ ...row, country: row.area }))).flatMap(
+    ([identity, countryRows]) => {
+      const lng = getLngYear(countryRows);
+      return lng ? { ...identity, kind: 'lng_stock' as const, lng } : [];
+    },
+  );
+  const sites = sortBySize([...terminals], ({ capacity }) => capacity).map((facility) => ({
+    ...identifySite(facility),
+    kind: 'lng_terminal' as const,
+    facility,
+    lng: stocks.find(({ country }) => country === facility.country)?.lng ?? null,
+  }));
+  return [...sortBySize(stocks, ({ lng }) => lng.newest.capacityTWh), ...sites];
+}
+
+/** Whether the reserve is reported by gas day, not by month. */
+export function isDailyReserve(reserve: Reserve): boolean {
+  return reserve.kind === 'gas_storage' || 'lng' in reserve;
+}
+
 /** The gas day or the month of the reserve's level or stock. */
 function findReservePeriod(reserve: Reserve): string | null {
   if (reserve.kind === 'gas_storage') return reserve.facility.levelDate;
+  if (reserve.kind === 'lng_terminal') return reserve.facility.levelDate;
+  if (reserve.kind === 'lng_stock') return reserve.lng.newest.gasDay;
   if (reserve.kind === 'coal_stock') return reserve.coal.period;
   return reserve.oil.thousandTonnes?.period ?? null;
 }
@@ -111,6 +140,6 @@ export function listReservePeriods(reserves: readonly Reserve[]): string[] {
 
 export function isReserveDelayed(reserve: Reserve, nowMs: number): boolean {
   const period = findReservePeriod(reserve);
-  const isDelayed = reserve.kind === 'gas_storage' ? isGasDayDelayed : isStockMonthDelayed;
+  const isDelayed = isDailyReserve(reserve) ? isGasDayDelayed : isStockMonthDelayed;
   return period !== null && isDelayed(period, nowMs);
 }

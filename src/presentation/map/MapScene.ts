@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../domain/places/Country';
 
-/** `import` and `export` are relative to the selected area, and `dimmed` lines do not touch it. */
+/** `import` and `export` are relative to the emphasised area, and `dimmed` lines do not touch it. */
 export type LineTone = 'plain' | 'dimmed' | 'import' | 'export' | 'missing';
 
 export interface SceneLine {
@@ -10,14 +10,19 @@ export interface SceneLine {
   /** In screen points. */
   width: number;
   tone: LineTone;
+  /** Whether the width stands for only a part of the flow. */
+  isPartial?: boolean;
 }
 
-export type MarkerShape = 'area' | 'ship' | 'storage' | 'terminal' | 'oil-stock' | 'coal-stock';
+export type MarkerShape =
+  'area' | 'ship' | 'storage' | 'lng' | 'terminal' | 'oil-stock' | 'coal-stock';
 
 export interface MarkerAppearance {
   shape: MarkerShape;
-  /** In screen points. */
+  /** Half the height, in screen points. */
   radius: number;
+  /** Of a label that is wider than it is high, in screen points. */
+  width?: number;
   isSelected?: boolean;
   text?: string;
   /** Null where the level is not reported. */
@@ -27,8 +32,8 @@ export interface MarkerAppearance {
 export interface SceneMarker extends MarkerAppearance {
   id: string;
   position: Coordinates;
-  /** In screen points. */
-  hitRadius: number;
+  /** Whether a press on land beside the marker selects that land's area instead. */
+  yieldsToLand: boolean;
   /** The areas or reserves that a press selects. */
   targetIds: string[];
 }
@@ -36,6 +41,8 @@ export interface SceneMarker extends MarkerAppearance {
 /** Everything that a map draws on top of the land, in drawing order. */
 export interface MapScene {
   selectedArea: string | null;
+  /** The fill colour of each shaded area, by its code. */
+  areaColors?: Record<string, string>;
   lines: SceneLine[];
   markers: SceneMarker[];
 }

@@ -10,8 +10,8 @@ export interface SceneMapHandle {
 export interface SceneMapProps {
   ref: Ref<SceneMapHandle>;
   size: Size;
-  /** Read once, when the map mounts. */
-  initialViewport: Viewport;
+  /** Where the map last came to rest. It opens there, and a later change does not move it. */
+  viewport: Viewport;
   outlines: readonly AreaOutline[];
   scene: MapScene;
   MarkerSymbol: ComponentType<{ marker: MarkerAppearance }>;

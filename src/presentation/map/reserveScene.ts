@@ -1,13 +1,14 @@
-import { sum } from 'd3-array';
+import { bisectRight, sum } from 'd3-array';
 import type { Facility } from '../../domain/reserves/Facility';
 import type { Reserve } from '../../domain/reserves/Reserve';
-import { groupBy } from '../../domain/shared/groupBy';
 import { getFacilityFill } from '../../domain/reserves/reserves';
-import { MIN_TOUCH_SIZE } from '../components/theme/metrics';
+import { groupBy } from '../../domain/shared/groupBy';
+import { COAL_SHADES } from '../components/theme/mapPalette';
+import type { Formatter } from '../i18n/Formatter';
 import { clusterItems, type Cluster } from './clusters';
 import type { MapScene, MarkerShape, SceneMarker } from './MapScene';
 import { unprojectPoint } from './mercator';
-import type { Formatter } from '../i18n/Formatter';
+import { separateMarkers } from './separateMarkers';
 
 interface MarkerRule {
   shape: MarkerShape;
@@ -15,12 +16,19 @@ interface MarkerRule {
   getText(reserves: readonly Reserve[], formatter: Formatter): string | undefined;
 }
 
-const MIN_STORAGE_RADIUS = 6.5;
-const MAX_STORAGE_RADIUS = 19;
-const MIN_CLUSTER_RADIUS = 10;
+/** The stocks, in thousand tonnes, at which the next of `COAL_SHADES` starts. */
+export const COAL_CLASS_LIMITS = [500, 2000, 5000];
+
+/** Just holds "62%" inside the ring. */
+const MIN_STORAGE_RADIUS = 15;
+const MAX_STORAGE_RADIUS = 22;
+const CLUSTER_RADIUS = 10;
 const TERMINAL_RADIUS = 8;
 const COUNTRY_CODE_RADIUS = 9;
 const TWO_LINE_RADIUS = 15;
+const LABEL_RADIUS = 7;
+const LABEL_CHARACTER_WIDTH = 6.6;
+const LABEL_PADDING = 6;
 
 function listFacilities(reserves: readonly Reserve[]): Facility[] {
   return reserves.flatMap((reserve) => ('facility' in reserve ? reserve.facility : []));
@@ -29,8 +37,13 @@ function listFacilities(reserves: readonly Reserve[]): Facility[] {
 /** Grows with the square root of the capacity in TWh. */
 function getStorageRadius(reserves: readonly Reserve[]): number {
   const capacity = sum(listFacilities(reserves), (facility) => facility.capacity);
-  const radius = Math.min(MIN_STORAGE_RADIUS + 0.8 * Math.sqrt(capacity), MAX_STORAGE_RADIUS);
-  return Math.round(reserves.length > 1 ? Math.max(radius, MIN_CLUSTER_RADIUS) : radius);
+  return Math.floor(Math.min(MIN_STORAGE_RADIUS + 0.45 * Math.sqrt(capacity), MAX_STORAGE_RADIUS));
+}
+
+/** A ring has no room for the space that some languages set before "%". */
+function getFillText(reserves: readonly Reserve[], formatter: Formatter): string | undefined {
+  const fillPct = getFacilityFill(listFacilities(reserves));
+  return fillPct === null ? undefined : formatter.formatFixedPercent(fillPct).replace(/\s/g, '');
 }
 
 function getCountText({ length }: readonly Reserve[]): string | undefined {
@@ -38,20 +51,17 @@ function getCountText({ length }: readonly Reserve[]): string | undefined {
 }
 
 /** National stocks end in different months, so a cluster names its countries and has no total. */
-function getCountryText(
-  [first, second, third]: readonly Reserve[],
-  { formatAmount }: Formatter,
-): string | undefined {
-  if (second) return `${first?.country}\n${second.country}${third ? '…' : ''}`;
-  if (first?.kind !== 'coal_stock') return first?.country;
-  return `${first.country}\n${formatAmount(first.coal.thousandTonnes)}`;
+function getCountryText([first, second, third]: readonly Reserve[]): string | undefined {
+  return second ? `${first?.country}\n${second.country}${third ? '…' : ''}` : first?.country;
 }
 
-const MARKER_RULES: Record<Reserve['kind'], MarkerRule> = {
-  gas_storage: { shape: 'storage', getRadius: getStorageRadius, getText: getCountText },
+/** For the kinds whose markers merge where they overlap. */
+const CLUSTER_RULES: Partial<Record<Reserve['kind'], MarkerRule>> = {
+  gas_storage: { shape: 'storage', getRadius: getStorageRadius, getText: getFillText },
+  lng_terminal: { shape: 'lng', getRadius: () => MIN_STORAGE_RADIUS, getText: getFillText },
   oil_terminal: {
     shape: 'terminal',
-    getRadius: ({ length }) => (length > 1 ? MIN_CLUSTER_RADIUS : TERMINAL_RADIUS),
+    getRadius: ({ length }) => (length > 1 ? CLUSTER_RADIUS : TERMINAL_RADIUS),
     getText: getCountText,
   },
   oil_stock: {
@@ -59,7 +69,6 @@ const MARKER_RULES: Record<Reserve['kind'], MarkerRule> = {
     getRadius: ({ length }) => (length > 1 ? TWO_LINE_RADIUS : COUNTRY_CODE_RADIUS),
     getText: getCountryText,
   },
-  coal_stock: { shape: 'coal-stock', getRadius: () => TWO_LINE_RADIUS, getText: getCountryText },
 };
 
 /** A terminal's sheet shows the national stock, so only a state without one needs its own marker. */
@@ -80,12 +89,40 @@ function buildMarker(
     position: unprojectPoint(center),
     shape: rule.shape,
     radius,
-    hitRadius: MIN_TOUCH_SIZE / 2,
+    yieldsToLand: rule.shape === 'oil-stock',
     targetIds: items.map(({ id }) => id),
     isSelected: items.some(({ id }) => id === selectedId),
     text: rule.getText(items, formatter),
     fillPct: getFacilityFill(listFacilities(items)),
   };
+}
+
+/** Shades each country that has a coal stock, and labels it with the number. Labels never merge. */
+function buildCoalLayer(
+  reserves: readonly Reserve[],
+  selectedId: string | undefined,
+  formatter: Formatter,
+): { labels: SceneMarker[]; areaColors: Record<string, string> } {
+  const labels: SceneMarker[] = [];
+  const areaColors: Record<string, string> = {};
+  for (const reserve of reserves) {
+    if (reserve.kind !== 'coal_stock' || reserve.coal.thousandTonnes === null) continue;
+    const { id, country, position } = reserve;
+    const text = formatter.formatAmount(reserve.coal.thousandTonnes);
+    areaColors[country] = COAL_SHADES[bisectRight(COAL_CLASS_LIMITS, reserve.coal.thousandTonnes)]!;
+    labels.push({
+      id,
+      position,
+      text,
+      shape: 'coal-stock',
+      radius: LABEL_RADIUS,
+      width: Math.ceil(LABEL_CHARACTER_WIDTH * text.length + LABEL_PADDING),
+      yieldsToLand: true,
+      targetIds: [id],
+      isSelected: id === selectedId,
+    });
+  }
+  return { labels, areaColors };
 }
 
 export function buildReserveScene(
@@ -96,10 +133,17 @@ export function buildReserveScene(
 ): MapScene {
   const reservesByKind = groupBy(selectMappedReserves(reserves), ({ kind }) => kind);
   const markers = [...reservesByKind].flatMap(([kind, kindReserves]) => {
-    const rule = MARKER_RULES[kind];
+    const rule = CLUSTER_RULES[kind];
+    if (!rule) return [];
     return clusterItems(kindReserves, scale, rule.getRadius).map((cluster) =>
       buildMarker(cluster, rule, selection.id, formatter),
     );
   });
-  return { selectedArea: selection.area, lines: [], markers };
+  const { labels, areaColors } = buildCoalLayer(reserves, selection.id, formatter);
+  return {
+    selectedArea: selection.area,
+    areaColors,
+    lines: [],
+    markers: [...markers, ...separateMarkers(labels, scale)],
+  };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { findArea } from '../../../domain/places/areas';
 import type { Reserve } from '../../../domain/reserves/Reserve';
 import { playSelectionHaptic } from '../../haptics';
 
@@ -7,7 +8,9 @@ export interface ReserveSelection {
   members: Reserve[];
   /** The only member, or the one chosen among several. */
   opened: Reserve | undefined;
-  /** An empty list clears the selection. */
+  /** The selected country, where it has no reserve of its own. */
+  emptyArea: string | undefined;
+  /** Takes the ids of reserves or one area's code. An empty list clears the selection. */
   selectMembers(ids: readonly string[]): void;
   /** Null returns to the list of members. */
   openMember(id: string | null): void;
@@ -21,6 +24,7 @@ export function useReserveSelection(reserves: readonly Reserve[]): ReserveSelect
   return {
     members,
     opened: members.length === 1 ? members[0] : members.find(({ id }) => id === openedId),
+    emptyArea: members.length === 0 ? findArea(memberIds[0] ?? '')?.code : undefined,
     selectMembers(ids): void {
       if (ids.length > 0) playSelectionHaptic();
       setMemberIds(ids);

@@ -1,9 +1,12 @@
+import MapView, { Marker, type MapPressEvent, type MapStyleElement } from 'react-native-maps';
 import { useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker, type MapPressEvent, type MapStyleElement } from 'react-native-maps';
 import { mapPalette } from '../../components/theme/mapPalette';
+import type { SceneMarker } from '../MapScene';
 import { getAppearanceKey } from '../markerAppearance';
+import type { Point } from '../mercator';
 import type { SceneMapProps } from '../SceneMap';
+import { toPosition } from '../viewport';
 import { toLatLng } from './regions';
 import { SceneOverlays } from './SceneOverlays';
 import { useNativeCamera } from './useNativeCamera';
@@ -27,9 +30,17 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Apple Maps on iOS and Google Maps on Android. Only phone entry points may import this module. */
 export function PhoneSceneMap(props: SceneMapProps): ReactElement {
-  const { scene, outlines, MarkerSymbol, onPress } = props;
+  const { scene, outlines, viewport, MarkerSymbol, onPress } = props;
   const mapRef = useRef<MapView>(null);
   const cameraProps = useNativeCamera(mapRef, props);
+  const touchPoint = useRef<Point>(null);
+
+  // A marker's event has the marker's position, not the finger's, and Google Maps also sends it for a
+  // press beside the marker, where the land may have to win.
+  function handleMarkerPress(marker: SceneMarker): void {
+    const point = Platform.OS === 'android' ? touchPoint.current : null;
+    onPress(point ? toPosition(point, viewport) : marker.position);
+  }
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     if (action === 'marker-press') return;
@@ -50,9 +61,17 @@ export function PhoneSceneMap(props: SceneMapProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
+      onTouchStart={({ nativeEvent }) => {
+        touchPoint.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+      }}
       onPress={handlePress}
     >
-      <SceneOverlays outlines={outlines} selectedArea={scene.selectedArea} lines={scene.lines} />
+      <SceneOverlays
+        outlines={outlines}
+        selectedArea={scene.selectedArea}
+        areaColors={scene.areaColors}
+        lines={scene.lines}
+      />
       {scene.markers.map((marker) => (
         <Marker
           // Android draws the view into a bitmap, so a change of appearance needs a new marker.
@@ -61,7 +80,7 @@ export function PhoneSceneMap(props: SceneMapProps): ReactElement {
           coordinate={toLatLng(marker.position)}
           anchor={CENTER_ANCHOR}
           zIndex={marker.isSelected ? 1 : 0}
-          onPress={() => onPress(marker.position)}
+          onPress={() => handleMarkerPress(marker)}
         >
           <MarkerSymbol marker={marker} />
         </Marker>

@@ -1,27 +1,29 @@
 import { pairs } from 'd3-array';
 import { Fragment, memo, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
 import {
   getLandColors,
+  getLineDash,
   LAND_STROKE_WIDTH,
-  mapPalette,
   lineColors,
-  MISSING_LINE_DASH,
+  mapPalette,
 } from '../../components/theme/mapPalette';
-import type { AreaOutline, MapScene } from '../MapScene';
+import type { AreaOutline, MapScene, SceneLine } from '../MapScene';
 import { toLatLng } from './regions';
 
-interface Props extends Pick<MapScene, 'lines' | 'selectedArea'> {
+interface Props extends Pick<MapScene, 'lines' | 'selectedArea' | 'areaColors'> {
   outlines: readonly AreaOutline[];
 }
 
 interface LandProps {
   outline: AreaOutline;
   isSelected?: boolean;
+  color?: string;
 }
 
-const SELECTION_Z_INDEX = 1;
+const SHADE_Z_INDEX = 1;
+const SELECTION_Z_INDEX = 2;
 
 const MAX_MERCATOR_LATITUDE = 85;
 
@@ -45,14 +47,21 @@ function Sea(): ReactElement[] {
   ));
 }
 
-const Land = memo(function Land({ outline, isSelected = false }: LandProps): ReactElement[] {
+/** Android takes a dash pattern in pixels, though it takes a line's width in points. */
+function getNativeDash(line: SceneLine): number[] | undefined {
+  const unitsPerPoint = Platform.OS === 'android' ? PixelRatio.get() : 1;
+  return getLineDash(line)?.map((length) => length * unitsPerPoint);
+}
+
+const Land = memo(function Land({ outline, isSelected = false, color }: LandProps): ReactElement[] {
+  const restingZIndex = color ? SHADE_Z_INDEX : 0;
   return outline.rings.map((ring, index) => (
     <Polygon
       key={index}
       coordinates={ring.map(toLatLng)}
-      {...getLandColors(outline, isSelected)}
+      {...getLandColors(outline, isSelected, color)}
       strokeWidth={LAND_STROKE_WIDTH}
-      zIndex={isSelected ? SELECTION_Z_INDEX : 0}
+      zIndex={isSelected ? SELECTION_Z_INDEX : restingZIndex}
     />
   ));
 });
@@ -61,6 +70,7 @@ const Land = memo(function Land({ outline, isSelected = false }: LandProps): Rea
 export const SceneOverlays = memo(function SceneOverlays({
   outlines,
   selectedArea,
+  areaColors = {},
   lines,
 }: Props): ReactElement {
   const selectedOutline = outlines.find(({ code }) => code === selectedArea);
@@ -70,19 +80,32 @@ export const SceneOverlays = memo(function SceneOverlays({
       {outlines.map((outline) => (
         <Land key={outline.code} outline={outline} />
       ))}
-      {/* Apple Maps ignores `zIndex` and draws the newest overlay on top, so the lines are mounted
-          again after each selection. */}
-      <Fragment key={selectedArea}>
-        {selectedOutline && <Land isSelected outline={selectedOutline} />}
-        {lines.map(({ id, path, tone, width }, index) => (
+      {outlines
+        .filter(({ code }) => areaColors[code])
+        .map((outline) => (
+          <Land
+            key={`${outline.code} ${areaColors[outline.code]}`}
+            outline={outline}
+            color={areaColors[outline.code]}
+          />
+        ))}
+      {/* Apple Maps ignores `zIndex` and draws the newest overlay on top, so the selection and the
+          lines are mounted again after each change of what lies below them. */}
+      <Fragment key={[selectedArea, ...Object.entries(areaColors)].join()}>
+        {selectedOutline && (
+          <Land isSelected outline={selectedOutline} color={areaColors[selectedOutline.code]} />
+        )}
+        {lines.map((line, index) => (
           <Polyline
             // Android restores a line's first props after a tab switch, and never clears a dash
             // pattern, so each change of appearance needs a new line.
-            key={[id, tone, width, index].join()}
-            coordinates={path.map(toLatLng)}
-            strokeColor={lineColors[tone]}
-            strokeWidth={width}
-            lineDashPattern={tone === 'missing' ? MISSING_LINE_DASH : undefined}
+            key={[line.id, line.tone, line.width, line.isPartial, index].join()}
+            coordinates={line.path.map(toLatLng)}
+            strokeColor={lineColors[line.tone]}
+            strokeWidth={line.width}
+            // With round caps, Android draws each dash as a dot and iOS closes the gaps.
+            lineCap="butt"
+            lineDashPattern={getNativeDash(line)}
             zIndex={SELECTION_Z_INDEX + 1 + index}
           />
         ))}

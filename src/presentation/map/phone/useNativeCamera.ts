@@ -1,6 +1,6 @@
+import type MapView from 'react-native-maps';
 import { useImperativeHandle, useRef, useState, type RefObject } from 'react';
 import { Platform } from 'react-native';
-import type MapView from 'react-native-maps';
 import type { MapViewProps } from 'react-native-maps';
 import { constrainViewport } from '../mapLimits';
 import { MAX_SCALE, MIN_SCALE } from '../mercator';
@@ -32,7 +32,7 @@ const ZOOM_LIMITS = Platform.select<MapViewProps>({
  */
 export function useNativeCamera(
   mapRef: RefObject<MapView | null>,
-  { ref, size, initialViewport, onMoveStart, onMoveEnd }: SceneMapProps,
+  { ref, size, viewport: initialViewport, onMoveStart, onMoveEnd }: SceneMapProps,
 ): MapViewProps {
   const [initialRegion] = useState(() => toRegion(toCorners(initialViewport, size)));
   const isLaidOut = useRef(false);

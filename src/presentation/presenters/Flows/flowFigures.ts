@@ -6,11 +6,11 @@ import type { Formatter } from '../../i18n/Formatter';
 import { appendUnit, countAmountDecimals } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
 import { translate } from '../../i18n/translate';
-import { explainCalculation } from '../Common/calculation';
 import type { Figure } from '../Common/Figure';
+import { listBalanceSteps } from './balanceSteps';
 import { listBalanceNotes, listFlowQualifiers } from './flowNotes';
 import { formatFullFlowPeriod } from './flowPeriods';
-import { findKnownGap } from './knownGaps';
+import { findKnownGap, formatQualifiedArea } from './knownGaps';
 
 const MEANINGS: Record<FlowKind, MessageDescriptor> = {
   power: msg`The electricity that physically crossed the borders, as the average over the reported part of the Central European day. It includes power in transit, so it differs from what was traded. Energy-Charts nets each border per interval, so its imports and exports are lower than ENTSO-E’s.`,
@@ -22,34 +22,6 @@ export function formatNetBalance({ net, day }: FlowBalance, formatter: Formatter
   return appendUnit(formatter.formatSignedAmount(net), day.unit);
 }
 
-function explainSum(
-  balance: FlowBalance,
-  direction: 'imports' | 'exports',
-  { formatAmount }: Formatter,
-): string {
-  const total = appendUnit(formatAmount(balance[direction]), balance.day.unit);
-  const terms = balance.borders
-    .filter((border) => border[direction] !== null && border[direction] !== 0)
-    .map((border) => `${getAreaName(border.neighbour)} ${formatAmount(border[direction])}`);
-  const calculation = terms.length > 0 ? `${terms.join(' + ')} = ${total}` : total;
-  return direction === 'imports' ? t`Imports: ${calculation}` : t`Exports: ${calculation}`;
-}
-
-function explainNet(balance: FlowBalance, formatter: Formatter): string {
-  const calculation = explainCalculation(
-    {
-      operands: [balance.imports!, balance.exports!],
-      countDecimals: countAmountDecimals,
-      formatExpression: (imported, exported) => `${imported} − ${exported}`,
-      compute: (imported, exported) => imported - exported,
-      result: balance.net!,
-      formatResult: (net) => formatNetBalance({ ...balance, net }, formatter),
-    },
-    formatter,
-  );
-  return t({ message: `Net: ${calculation}`, comment: 'Imports minus exports' });
-}
-
 function formatStatement(balance: FlowBalance, formatter: Formatter): string {
   const { day, verdict } = balance;
   const formatFlow = (value: number | null): string =>
@@ -57,8 +29,7 @@ function formatStatement(balance: FlowBalance, formatter: Formatter): string {
   const imported = formatFlow(balance.imports);
   const exported = formatFlow(balance.exports);
   const net = formatFlow(Math.abs(balance.net!));
-  const gapLabel = findKnownGap(balance)?.label;
-  const area = getAreaName(balance.area) + (gapLabel ? ` (${translate(gapLabel)})` : '');
+  const area = formatQualifiedArea(balance.area, findKnownGap(balance));
 
   if (day.kind === 'gas') {
     const date = formatter.formatFullDate(day.date);
@@ -91,12 +62,11 @@ export function describeFlowBalance(balance: FlowBalance, formatter: Formatter):
     headline: formatNetBalance(balance, formatter),
     period: formatFullFlowPeriod(day, formatter),
     meaning: [translate(MEANINGS[day.kind]), ...listBalanceNotes(balance)].join(' '),
-    arithmetic: [
-      explainSum(balance, 'imports', formatter),
-      explainSum(balance, 'exports', formatter),
-      explainNet(balance, formatter),
-      t`Each sum is worked out before rounding.`,
-    ],
+    arithmetic: listBalanceSteps(
+      balance,
+      { unit: day.unit, countDecimals: countAmountDecimals },
+      formatter,
+    ),
     statement: formatStatement(balance, formatter),
     qualifiers: listFlowQualifiers(day, balance.isPartial),
   };

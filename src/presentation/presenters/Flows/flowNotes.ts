@@ -37,7 +37,10 @@ const NO_BALANCE_NOTES: Record<NoBalanceReason, MessageDescriptor> = {
 };
 
 /** `isPartial` is the whole day's, or one balance's. */
-export function listFlowQualifiers(day: FlowDay, isPartial: boolean): Qualifier[] {
+export function listFlowQualifiers(
+  day: Pick<FlowDay, 'isRunning'>,
+  isPartial: boolean,
+): Qualifier[] {
   const qualifiers: Qualifier[] = day.isRunning ? ['running'] : [];
   return isPartial ? [...qualifiers, 'partial'] : qualifiers;
 }

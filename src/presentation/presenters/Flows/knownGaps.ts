@@ -2,6 +2,8 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { FlowKind } from '../../../domain/flows/Flow';
 import type { FlowBalance } from '../../../domain/flows/flowBalance';
+import { getAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
 
 /** A part of an area's balance that the providers never publish. */
 interface KnownGap {
@@ -44,13 +46,19 @@ const KNOWN_GAPS: Record<FlowKind, Record<string, KnownGap>> = {
   },
 };
 
-export function findKnownGap({
-  day,
-  area,
-  borders,
-  noBalanceReason,
-}: FlowBalance): KnownGap | null {
-  const gap = KNOWN_GAPS[day.kind][area];
-  if (!gap || noBalanceReason) return null;
-  return borders.some(({ neighbour }) => neighbour === gap.neighbour) ? null : gap;
+export function findAreaGap(
+  kind: FlowKind,
+  { area, borders }: { area: string; borders: readonly { neighbour: string }[] },
+): KnownGap | null {
+  const gap = KNOWN_GAPS[kind][area];
+  return !gap || borders.some(({ neighbour }) => neighbour === gap.neighbour) ? null : gap;
+}
+
+export function findKnownGap(balance: FlowBalance): KnownGap | null {
+  return balance.noBalanceReason ? null : findAreaGap(balance.day.kind, balance);
+}
+
+/** "Spain (not counting Morocco)". */
+export function formatQualifiedArea(area: string, gap: KnownGap | null): string {
+  return getAreaName(area) + (gap?.label ? ` (${translate(gap.label)})` : '');
 }

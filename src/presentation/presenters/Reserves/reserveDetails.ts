@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { LngYear } from '../../../domain/gas/lngYear';
 import type { Facility } from '../../../domain/reserves/Facility';
 import type { NationalOil, Reserve } from '../../../domain/reserves/Reserve';
 import type { Formatter } from '../../i18n/Formatter';
@@ -6,7 +7,10 @@ import { MISSING } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
 import { translate } from '../../i18n/translate';
 import type { Figure } from '../Common/Figure';
+import { describeLng, getSendOutLabel } from '../Gas/lngFigures';
 import { describeCoalCover, describeCoalStock, findSoleFuelNote } from './coalFigures';
+import { NO_STOCK_MESSAGES } from './layerMessages';
+import { describeTankLevel, describeTerminalSendOut } from './lngTerminalFigures';
 import { describeOilCover, describeOilStock } from './oilFigures';
 import { getReserveName, RESERVE_TYPE_NAMES } from './reserveNames';
 import { describeStorageLevel, formatVolume, POOLED_STORAGE_NOTE } from './storageFigures';
@@ -16,6 +20,8 @@ export interface ReserveDetails {
   /** A null figure is missing. */
   figures: { id: string; label: string; figure: Figure | null }[];
   facts: { id: string; label: string; value: string }[];
+  /** One line in place of the facts that a site lacks. */
+  missingFactsNote?: string;
   note: string | null;
 }
 
@@ -34,6 +40,54 @@ function listFacilityFacts(facility: Facility, formatter: Formatter): ReserveDet
     { id: 'level', label: t`Current level`, value: formatVolume(level, unit, formatter) },
     { id: 'update', label: t`Last update`, value: updateDate },
   ];
+}
+
+/** A site with no measure at all gets one line instead of its empty fields. */
+function foldFacilityFacts(
+  facility: Facility,
+  formatter: Formatter,
+): Pick<ReserveDetails, 'facts' | 'missingFactsNote'> {
+  const { operator, capacity, level, levelDate } = facility;
+  const facts = listFacilityFacts(facility, formatter);
+  if (capacity !== null || level !== null || levelDate !== null) return { facts };
+  return {
+    facts: facts.filter(({ value }) => value !== MISSING),
+    missingFactsNote:
+      operator === null
+        ? t`Not given: operator, capacity, level, date`
+        : t`Not given: capacity, level, date`,
+  };
+}
+
+function getNationalLngFigure(
+  lng: LngYear | null,
+  formatter: Formatter,
+): ReserveDetails['figures'][number] {
+  return {
+    id: 'national',
+    label: translate(RESERVE_TYPE_NAMES.lng_stock),
+    figure: lng && describeLng(lng, formatter),
+  };
+}
+
+function getLngTerminalDetails(
+  facility: Facility,
+  lng: LngYear | null,
+  formatter: Formatter,
+): ReserveDetails {
+  const ownFigures = [
+    { id: 'level', label: t`Tank level`, figure: describeTankLevel(facility, formatter) },
+    {
+      id: 'send-out',
+      label: getSendOutLabel(),
+      figure: describeTerminalSendOut(facility, formatter),
+    },
+  ];
+  return {
+    figures: [...ownFigures.filter(({ figure }) => figure), getNationalLngFigure(lng, formatter)],
+    ...foldFacilityFacts(facility, formatter),
+    note: facility.level === null ? t`No level is reported for this site.` : null,
+  };
 }
 
 /** Gives the full name where `title` is a short one. */
@@ -71,14 +125,18 @@ export function getReserveDetails(reserve: Reserve, formatter: Formatter): Reser
       const figure = describeStorageLevel(reserve.facility, formatter);
       return {
         figures: [{ id: 'level', label: t`Storage level`, figure }],
-        facts: listFacilityFacts(reserve.facility, formatter),
+        ...foldFacilityFacts(reserve.facility, formatter),
         note: getStorageNote(getReserveName(reserve), reserve.facility),
       };
     }
+    case 'lng_terminal':
+      return getLngTerminalDetails(reserve.facility, reserve.lng, formatter);
+    case 'lng_stock':
+      return { figures: [getNationalLngFigure(reserve.lng, formatter)], facts: [], note: null };
     case 'oil_terminal':
       return {
         figures: listOilFigures(reserve.country, reserve.oil, formatter),
-        facts: listFacilityFacts(reserve.facility, formatter),
+        ...foldFacilityFacts(reserve.facility, formatter),
         note: t`No official source gives the stock of a single terminal. These figures are for the whole country.`,
       };
     case 'oil_stock':
@@ -95,7 +153,8 @@ export function getReserveDetails(reserve: Reserve, formatter: Formatter): Reser
           { id: 'cover', label: t`Days of cover`, figure: describeCoalCover(coal, formatter) },
         ],
         facts: [],
-        note: findSoleFuelNote(coal),
+        note:
+          coal.thousandTonnes === null ? translate(NO_STOCK_MESSAGES.coal) : findSoleFuelNote(coal),
       };
     }
   }

@@ -1,13 +1,13 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import type { FacilityKind } from '../../../domain/reserves/Facility';
 import type { Reserve } from '../../../domain/reserves/Reserve';
 import { getAreaName } from '../../i18n/placeNames';
 
-export const RESERVE_TYPE_NAMES: Record<Reserve['kind'] | FacilityKind, MessageDescriptor> = {
+export const RESERVE_TYPE_NAMES: Record<Reserve['kind'], MessageDescriptor> = {
   gas_storage: msg`Gas storage`,
   oil_terminal: msg`Oil terminal`,
   lng_terminal: msg`LNG terminal`,
+  lng_stock: msg`National LNG total`,
   oil_stock: msg`National oil stock`,
   coal_stock: msg`National coal stock`,
 };

@@ -1,11 +1,16 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural, t } from '@lingui/core/macro';
+import type { LngDay } from '../../../domain/gas/LngDay';
 import type { CoalFuel, CoalStock } from '../../../domain/reserves/CoalStock';
 import { findSoleCoalFuel } from '../../../domain/reserves/coalStocks';
 import type { Facility } from '../../../domain/reserves/Facility';
 import { roundEmergencyDays } from '../../../domain/reserves/oilStocks';
 import type { MonthlyValue, NationalOil, Reserve } from '../../../domain/reserves/Reserve';
-import { getFacilityFill, listReservePeriods } from '../../../domain/reserves/reserves';
+import {
+  getFacilityFill,
+  isDailyReserve,
+  listReservePeriods,
+} from '../../../domain/reserves/reserves';
 import { roundDecimal } from '../../../domain/shared/decimal';
 import type { Formatter } from '../../i18n/Formatter';
 import { joinParts } from '../../i18n/joinParts';
@@ -48,10 +53,26 @@ function summarizeStorage(facility: Facility, formatter: Formatter): ReserveSumm
   return {
     value: fillPct === null ? MISSING : t`${fill} full`,
     detail: joinParts(
-      t`Capacity ${capacity}`,
+      facility.capacity !== null && t`Capacity ${capacity}`,
       levelDate && formatter.formatDate(levelDate, 'shortDate'),
       level === null && t`level not reported`,
       pooled && t`several sites`,
+      estimated && getQualifierLabel('estimate'),
+    ),
+  };
+}
+
+function summarizeLng(
+  { fullPct, sendOutTWh, gasDay, estimated }: LngDay,
+  formatter: Formatter,
+): ReserveSummary {
+  const fill = formatter.formatPercent(fullPct);
+  const sent = formatter.formatTWh(sendOutTWh);
+  return {
+    value: fullPct === null ? MISSING : t`${fill} full`,
+    detail: joinParts(
+      sendOutTWh !== null && t`${sent} TWh sent out`,
+      formatter.formatDate(gasDay, 'shortDate'),
       estimated && getQualifierLabel('estimate'),
     ),
   };
@@ -87,7 +108,10 @@ function summarizeCoal(coal: CoalStock, formatter: Formatter): ReserveSummary {
 
 export function summarizeReserve(reserve: Reserve, formatter: Formatter): ReserveSummary {
   switch (reserve.kind) {
+    case 'lng_stock':
+      return summarizeLng(reserve.lng.newest, formatter);
     case 'gas_storage':
+    case 'lng_terminal':
       return summarizeStorage(reserve.facility, formatter);
     case 'oil_terminal':
       return { value: MISSING, detail: joinParts(t`Oil terminal`, getAreaName(reserve.country)) };
@@ -103,7 +127,7 @@ export function formatReservePeriod(reserves: readonly Reserve[], formatter: For
   const periods = listReservePeriods(reserves);
   const newest = periods.at(-1);
   if (newest === undefined) return '';
-  if (reserves[0]?.kind === 'gas_storage') {
+  if (reserves.some(isDailyReserve)) {
     const date = formatter.formatDate(newest, 'shortDate');
     return periods.length > 1 ? t`Up to gas day ${date}` : formatGasDay(date);
   }

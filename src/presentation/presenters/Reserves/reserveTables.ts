@@ -1,27 +1,53 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
+import type { LngDay } from '../../../domain/gas/LngDay';
+import type { Facility } from '../../../domain/reserves/Facility';
 import type { Reserve, ReserveLayer } from '../../../domain/reserves/Reserve';
-import type { CsvCell } from '../../../domain/shared/csv';
 import { getFacilityFill } from '../../../domain/reserves/reserves';
+import type { CsvCell } from '../../../domain/shared/csv';
+import type { Formatter } from '../../i18n/Formatter';
+import { getEnglishAreaName } from '../../i18n/placeNames';
+import { translate } from '../../i18n/translate';
+import { translateToEnglish } from '../../i18n/translateToEnglish';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable } from '../Common/Figure';
-import { formatReservePeriod } from './reserveSummary';
-import { translate } from '../../i18n/translate';
-import { getEnglishAreaName } from '../../i18n/placeNames';
-import type { Formatter } from '../../i18n/Formatter';
-import { translateToEnglish } from '../../i18n/translateToEnglish';
 import { RESERVE_TYPE_NAMES } from './reserveNames';
+import { formatReservePeriod } from './reserveSummary';
 
 const TABLE_TITLES: Record<ReserveLayer, MessageDescriptor> = {
   gas: msg`Gas storage sites`,
   oil: msg`Oil stocks and terminals`,
   coal: msg`Coal stocks`,
+  lng: msg`LNG terminals`,
 };
+
+/** National totals have columns of their own, or a sum of a column would count each terminal twice. */
+function getLngCells(terminal: Facility | null, national: LngDay | null): Record<string, CsvCell> {
+  return {
+    operator: terminal?.operator ?? null,
+    gasDay: terminal?.levelDate ?? national?.gasDay ?? null,
+    fullPct: toCsvNumber(terminal ? getFacilityFill([terminal]) : national?.fullPct),
+    capacityTWh: terminal?.capacity ?? null,
+    levelTWh: terminal?.level ?? null,
+    sendOutTWh: terminal?.sendOutTWh ?? null,
+    nationalCapacityTWh: national?.capacityTWh ?? null,
+    nationalLevelTWh: national?.inventoryTWh ?? null,
+    nationalSendOutTWh: national?.sendOutTWh ?? null,
+    estimate: (terminal ?? national)?.estimated ?? null,
+  };
+}
 
 /** The reserves of one layer all have the same columns. */
 function getCells(reserve: Reserve): Record<string, CsvCell> {
   const { country } = reserve;
   const name = 'facility' in reserve ? reserve.facility.name : getEnglishAreaName(country);
+  const type = translateToEnglish(RESERVE_TYPE_NAMES[reserve.kind]);
+  if (reserve.kind === 'lng_terminal') {
+    return { name, country, type, ...getLngCells(reserve.facility, null) };
+  }
+  if (reserve.kind === 'lng_stock') {
+    return { name, country, type, ...getLngCells(null, reserve.lng.newest) };
+  }
   if (reserve.kind === 'gas_storage') {
     const { facility } = reserve;
     const fillPct = getFacilityFill([facility]);
@@ -56,7 +82,7 @@ function getCells(reserve: Reserve): Record<string, CsvCell> {
   return {
     name,
     country,
-    type: translateToEnglish(RESERVE_TYPE_NAMES[reserve.kind]),
+    type,
     thousandTonnes: oil?.thousandTonnes?.value ?? null,
     stockMonth: oil?.thousandTonnes?.period ?? null,
     emergencyDays: oil?.emergencyDays?.value ?? null,

@@ -1,30 +1,31 @@
 import { t } from '@lingui/core/macro';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FlowKind } from '../../../domain/flows/Flow';
-import { formatSourceNames } from '../../presenters/Common/attribution';
-import { formatFlowPeriod } from '../../presenters/Flows/flowPeriods';
-import { joinParts } from '../../i18n/joinParts';
 import { FlowLegend } from '../../components/molecules/Flows/FlowLegend';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
 import { BalanceRanking } from '../../components/organisms/Flows/BalanceRanking';
-import { BalanceSheet } from '../../components/organisms/Flows/BalanceSheet';
+import { BalanceSheet, type BalancePeriod } from '../../components/organisms/Flows/BalanceSheet';
 import { FlowControls } from '../../components/organisms/Flows/FlowControls';
 import { FlowMap } from '../../components/organisms/Flows/FlowMap';
 import { FlowStatus } from '../../components/organisms/Flows/FlowStatus';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { playSelectionHaptic } from '../../haptics';
 import { useDeviceTime } from '../../hooks/App/useDeviceTime';
-import { useFlowDay } from '../../hooks/Flows/useFlowDay';
-import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
-import { useMapMode } from '../../hooks/Map/useMapMode';
 import { useFormatter } from '../../hooks/App/useFormatter';
+import { useFlowDay } from '../../hooks/Flows/useFlowDay';
+import { useMapMode } from '../../hooks/Map/useMapMode';
+import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
+import { joinParts } from '../../i18n/joinParts';
+import { formatSourceNames } from '../../presenters/Common/attribution';
 import { getQualifierLabel } from '../../presenters/Common/qualifiers';
-import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
+import { formatFlowPeriod } from '../../presenters/Flows/flowPeriods';
 
 export function FlowsScreen(): ReactElement {
   const [kind, setKind] = useState<FlowKind>('power');
   const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [period, setPeriod] = useState<BalancePeriod>('day');
   const [selectedArea, setSelectedArea] = useLinkedArea();
   const { query, day } = useFlowDay(kind, chosenDate);
   const mapSheetRef = useRef<MapSheetHandle>(null);
@@ -39,6 +40,16 @@ export function FlowsScreen(): ReactElement {
     setSelectedArea(area);
   }
 
+  function selectDate(date: string): void {
+    setChosenDate(date);
+    setPeriod('day');
+  }
+
+  function closeSheet(): void {
+    setSelectedArea(null);
+    setPeriod('day');
+  }
+
   const status = (
     <FlowStatus
       kind={kind}
@@ -47,6 +58,7 @@ export function FlowsScreen(): ReactElement {
       onShowLatest={() => setChosenDate(null)}
     />
   );
+  const isStatusInSheet = selectedArea !== null && day === null;
 
   return (
     <ScreenFrame
@@ -56,7 +68,7 @@ export function FlowsScreen(): ReactElement {
           kind={kind}
           date={chosenDate ?? day?.date ?? null}
           onKindChange={setKind}
-          onDateChange={setChosenDate}
+          onDateChange={selectDate}
         />
       }
     >
@@ -64,15 +76,15 @@ export function FlowsScreen(): ReactElement {
         <FlowMap
           SceneMap={mode.SceneMap}
           kind={kind}
-          flows={query.rows}
+          day={day}
           selectedArea={selectedArea}
           onSelect={selectArea}
         >
-          {status}
+          {!isStatusInSheet && status}
         </FlowMap>
       ) : (
         <ScreenCardList>
-          {status}
+          {!isStatusInSheet && status}
           {day && <BalanceRanking day={day} sourceIds={sourceIds} onSelect={selectArea} />}
         </ScreenCardList>
       )}
@@ -85,14 +97,18 @@ export function FlowsScreen(): ReactElement {
           formatSourceNames(sourceIds),
         )}
       />
-      {selectedArea !== null && (day !== null || query.isLoading) && (
+      {selectedArea !== null && (
         <BalanceSheet
           ref={mapSheetRef}
+          kind={kind}
           area={selectedArea}
           day={day}
+          status={status}
+          period={period}
           sourceIds={sourceIds}
           isOverMap={mode.SceneMap !== null}
-          onClose={() => setSelectedArea(null)}
+          onPeriodChange={setPeriod}
+          onClose={closeSheet}
         />
       )}
     </ScreenFrame>

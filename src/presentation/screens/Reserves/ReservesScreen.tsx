@@ -1,31 +1,35 @@
 import { t } from '@lingui/core/macro';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { ReserveLayer } from '../../../domain/reserves/Reserve';
-import { formatSourceNames } from '../../presenters/Common/attribution';
-import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
-import { joinParts } from '../../i18n/joinParts';
 import { ChipBar } from '../../components/molecules/Common/ChipBar';
 import { DataStatus } from '../../components/molecules/Map/DataStatus';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
 import { ReserveLegend } from '../../components/molecules/Reserves/ReserveLegend';
+import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
 import { ReserveList } from '../../components/organisms/Reserves/ReserveList';
 import { ReserveMap } from '../../components/organisms/Reserves/ReserveMap';
 import { ReserveSheet } from '../../components/organisms/Reserves/ReserveSheet';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { useFormatter } from '../../hooks/App/useFormatter';
 import { useMapMode } from '../../hooks/Map/useMapMode';
+import { useLinkedArea } from '../../hooks/Navigation/useLinkedArea';
 import { useReserves } from '../../hooks/Reserves/useReserves';
 import { useReserveSelection } from '../../hooks/Reserves/useReserveSelection';
-import { useFormatter } from '../../hooks/App/useFormatter';
+import { joinParts } from '../../i18n/joinParts';
 import { getAreaName } from '../../i18n/placeNames';
 import { translate } from '../../i18n/translate';
-import { LAYER_MESSAGES } from '../../presenters/Reserves/layerMessages';
-import type { MapSheetHandle } from '../../components/organisms/Map/MapSheet';
 import type { StackRoutes } from '../../navigation/routes';
+import { formatSourceNames } from '../../presenters/Common/attribution';
+import { LAYER_MESSAGES } from '../../presenters/Reserves/layerMessages';
+import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
 
-const LAYERS: ReserveLayer[] = ['gas', 'oil', 'coal'];
+const LAYERS: ReserveLayer[] = ['gas', 'oil', 'coal', 'lng'];
+
+/** In a narrower window, in text-scaled points, the full titles would push the last chip out of view. */
+const MIN_WIDTH_FOR_FULL_TITLES = 385;
 
 export function ReservesScreen(): ReactElement {
   const { params } = useRoute<RouteProp<StackRoutes, 'Reserves'>>();
@@ -37,7 +41,13 @@ export function ReservesScreen(): ReactElement {
   const mode = useMapMode();
   const formatter = useFormatter();
   const messages = LAYER_MESSAGES[layer];
-  const options = LAYERS.map((value) => ({ value, title: translate(LAYER_MESSAGES[value].title) }));
+  const { width, fontScale } = useWindowDimensions();
+  const titleKey = width / fontScale < MIN_WIDTH_FOR_FULL_TITLES ? 'shortTitle' : 'title';
+  const options = LAYERS.map((value) => ({
+    value,
+    title: translate(LAYER_MESSAGES[value][titleKey]),
+    label: translate(LAYER_MESSAGES[value].title),
+  }));
   const hasReserves = data.reserves.length > 0;
 
   function selectLayer(selectedLayer: ReserveLayer): void {
@@ -65,7 +75,7 @@ export function ReservesScreen(): ReactElement {
           key={linkedArea}
           SceneMap={mode.SceneMap}
           label={translate(messages.map)}
-          reserves={data.reserves}
+          data={data}
           selection={selection}
           initialArea={linkedArea}
           onDismiss={() => mapSheetRef.current?.slideAway()}
@@ -96,6 +106,7 @@ export function ReservesScreen(): ReactElement {
       />
       <ReserveSheet
         ref={mapSheetRef}
+        layer={layer}
         selection={selection}
         data={data}
         isOverMap={mode.SceneMap !== null}

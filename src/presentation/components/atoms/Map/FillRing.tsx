@@ -1,10 +1,11 @@
+import Svg, { Circle } from 'react-native-svg';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { mapPalette } from '../../theme/mapPalette';
 
 interface Props {
   radius: number;
+  color: string;
   /** Null draws a dotted track, so that a missing level does not look like an empty store. */
   fillPct: number | null;
 }
@@ -12,7 +13,7 @@ interface Props {
 const RING_WIDTH = 3;
 
 /** A ring that is closed clockwise from the top as far as the store is full. */
-export function FillRing({ radius, fillPct }: Props): ReactElement {
+export function FillRing({ radius, color, fillPct }: Props): ReactElement {
   const ring = { cx: radius, cy: radius, r: radius - RING_WIDTH / 2 - 0.5, fill: 'none' };
   const circumference = 2 * Math.PI * ring.r;
   return (
@@ -26,7 +27,7 @@ export function FillRing({ radius, fillPct }: Props): ReactElement {
       {fillPct !== null && (
         <Circle
           {...ring}
-          stroke={mapPalette.gas}
+          stroke={color}
           strokeWidth={RING_WIDTH}
           strokeDasharray={[(circumference * fillPct) / 100, circumference]}
           transform={`rotate(-90 ${radius} ${radius})`}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { getAppearanceKey } from '../../../map/markerAppearance';
 import type { MarkerAppearance, MarkerShape } from '../../../map/MapScene';
+import { getAppearanceKey, getMarkerSize } from '../../../map/markerAppearance';
 import { layout } from '../../theme/layout';
 import { mapPalette } from '../../theme/mapPalette';
 import { palette } from '../../theme/palette';
@@ -18,39 +18,57 @@ interface ShapeStyle {
   foreground: string;
   /** Shown where the marker has no text. */
   icon?: IconName;
-  /** National totals are square, and places are round. */
+  /** Countries and their totals are square, and places are round. */
   isSquare?: boolean;
+  /** Of the ring that shows the fill. */
+  ringColor?: string;
 }
 
 const SHAPE_STYLES: Record<MarkerShape, ShapeStyle> = {
-  area: { background: mapPalette.badge, foreground: palette.textSoft },
+  area: { background: mapPalette.badge, foreground: palette.textStrong, isSquare: true },
   ship: { background: mapPalette.badge, foreground: palette.textMuted, icon: 'boat' },
-  storage: { background: mapPalette.badge, foreground: palette.textStrong },
+  storage: {
+    background: mapPalette.badge,
+    foreground: palette.textStrong,
+    ringColor: mapPalette.gas,
+  },
+  lng: {
+    background: mapPalette.badge,
+    foreground: palette.textStrong,
+    ringColor: mapPalette.lng,
+    icon: 'boat',
+  },
   terminal: { background: mapPalette.oil, foreground: palette.textOnSelected, icon: 'water' },
   'oil-stock': { background: mapPalette.oil, foreground: palette.textOnSelected, isSquare: true },
-  'coal-stock': { background: mapPalette.coal, foreground: palette.textOnSelected, isSquare: true },
+  'coal-stock': { background: mapPalette.badge, foreground: palette.textStrong, isSquare: true },
 };
 
-const MAX_FONT_SIZE = 9;
+const FONT_SIZE = 11;
+/** The mean width of a character of "62%", per point of font size. */
+const CHARACTER_WIDTH = 0.7;
+/** What a ring takes from a marker's width. */
+const RING_INSET = 8;
 
 const SELECTED_COLORS = { background: palette.textStrong, foreground: palette.textOnSelected };
 
 function MarkerSymbolView({ marker }: Props): ReactElement {
   const { shape, radius, text, fillPct = null, isSelected } = marker;
-  const { icon, isSquare, ...restingColors } = SHAPE_STYLES[shape];
+  const { icon, isSquare, ringColor, ...restingColors } = SHAPE_STYLES[shape];
   const { background, foreground } = isSelected ? SELECTED_COLORS : restingColors;
-  const fontSize = Math.min(radius, MAX_FONT_SIZE);
+  const fontSize =
+    ringColor && text
+      ? Math.min((2 * radius - RING_INSET) / (CHARACTER_WIDTH * text.length), FONT_SIZE)
+      : FONT_SIZE;
   const box = {
-    width: 2 * radius,
-    height: 2 * radius,
+    ...getMarkerSize(marker),
     borderRadius: isSquare ? radius / 2 : radius,
     backgroundColor: background,
   };
   return (
     <View collapsable={false} style={[layout.centered, box]}>
-      {shape === 'storage' && <FillRing radius={radius} fillPct={fillPct} />}
+      {ringColor && <FillRing color={ringColor} radius={radius} fillPct={fillPct} />}
       {text === undefined ? (
-        icon && <Icon name={icon} size={radius + 3} color={foreground} />
+        icon && <Icon name={icon} size={ringColor ? radius : radius + 3} color={foreground} />
       ) : (
         <Text allowFontScaling={false} style={[styles.text, { color: foreground, fontSize }]}>
           {text}
@@ -69,7 +87,7 @@ export const MarkerSymbol = memo(
 const styles = StyleSheet.create({
   text: {
     fontFamily: fontFamilies.bold,
-    lineHeight: 11,
+    lineHeight: 13,
     letterSpacing: -0.2,
     textAlign: 'center',
   },

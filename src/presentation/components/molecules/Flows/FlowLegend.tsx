@@ -1,24 +1,25 @@
+import Svg, { Line } from 'react-native-svg';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import Svg, { Line } from 'react-native-svg';
 import type { FlowKind } from '../../../../domain/flows/Flow';
-import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
-import { Icon } from '../../atoms/Common/Icon';
-import { lineColors, MISSING_LINE_DASH } from '../../theme/mapPalette';
-import { palette } from '../../theme/palette';
-import { Legend } from '../Common/Legend';
+import { LNG_AREA } from '../../../../domain/places/areas';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { getAreaName } from '../../../i18n/placeNames';
-import { LNG_AREA } from '../../../../domain/places/areas';
+import { getLineWidth, WIDEST_FLOWS } from '../../../map/flowScene';
+import type { LineTone } from '../../../map/MapScene';
+import { Icon } from '../../atoms/Common/Icon';
+import { getLineDash, lineColors } from '../../theme/mapPalette';
+import { palette } from '../../theme/palette';
+import { Legend } from '../Common/Legend';
 
 interface Props {
   kind: FlowKind;
 }
 
-const SAMPLE_LENGTH = 9;
+const SAMPLE_LENGTH = 13;
 const SAMPLE_HEIGHT = 8;
 
-function renderLineSample(width: number, tone: 'plain' | 'missing'): ReactElement {
+function renderLineSample(width: number, tone: LineTone, isPartial = false): ReactElement {
   return (
     <Svg width={SAMPLE_LENGTH} height={SAMPLE_HEIGHT}>
       <Line
@@ -27,7 +28,7 @@ function renderLineSample(width: number, tone: 'plain' | 'missing'): ReactElemen
         y2={SAMPLE_HEIGHT / 2}
         stroke={lineColors[tone]}
         strokeWidth={width}
-        strokeDasharray={tone === 'missing' ? MISSING_LINE_DASH : undefined}
+        strokeDasharray={getLineDash({ tone, isPartial })}
       />
     </Svg>
   );
@@ -38,6 +39,8 @@ export function FlowLegend({ kind }: Props): ReactElement {
   const largeFlow = WIDEST_FLOWS[kind];
   const smallFlow = largeFlow / 10;
   const entries = [
+    { symbol: renderLineSample(3, 'import'), text: t`Imports` },
+    { symbol: renderLineSample(3, 'export'), text: t`Exports` },
     {
       symbol: renderLineSample(getLineWidth(kind, smallFlow), 'plain'),
       text: formatAmount(smallFlow),
@@ -45,6 +48,13 @@ export function FlowLegend({ kind }: Props): ReactElement {
     {
       symbol: renderLineSample(getLineWidth(kind, largeFlow), 'plain'),
       text: `${formatAmount(largeFlow)}+ ${kind === 'power' ? 'MW' : 'GWh/d'}`,
+    },
+    {
+      symbol: renderLineSample(3, 'plain', true),
+      text: t({
+        message: 'Partial',
+        comment: 'Map legend: hours or points of a border are missing',
+      }),
     },
     { symbol: renderLineSample(2, 'missing'), text: t`No data` },
   ];

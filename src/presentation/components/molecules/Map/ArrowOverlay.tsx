@@ -10,13 +10,13 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { listArrows } from '../../../map/arrows';
-import type { SceneLine } from '../../../map/MapScene';
+import type { MapScene } from '../../../map/MapScene';
 import type { Size, Viewport } from '../../../map/viewport';
 import { FlowArrow } from '../../atoms/Map/FlowArrow';
 import { getArrowColor } from '../../theme/mapPalette';
 
 interface Props {
-  lines: readonly SceneLine[];
+  scene: MapScene;
   viewport: Viewport;
   size: Size;
 }
@@ -27,7 +27,7 @@ const CYCLE_MS = 3200;
  * The arrows of all lines, above the map and transparent to touch. Native markers cannot do this:
  * Android redraws them as bitmaps on a timer, and Apple Maps cannot rotate them.
  */
-export function ArrowOverlay({ lines, viewport, size }: Props): ReactElement {
+export function ArrowOverlay({ scene, viewport, size }: Props): ReactElement {
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   const isAnimated = useIsFocused() && !isMotionReduced;
@@ -39,7 +39,7 @@ export function ArrowOverlay({ lines, viewport, size }: Props): ReactElement {
     return () => cancelAnimation(progress);
   }, [isAnimated, progress]);
 
-  const arrows = useMemo(() => listArrows(lines, viewport, size), [lines, viewport, size]);
+  const arrows = useMemo(() => listArrows(scene, viewport, size), [scene, viewport, size]);
 
   return (
     <View testID="flow-arrows" style={[StyleSheet.absoluteFill, styles.overlay]}>

@@ -1,43 +1,48 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
-import { formatSourceNames } from '../../../presenters/Common/attribution';
-import { describeFlowBalance } from '../../../presenters/Flows/flowFigures';
-import { listBalanceNotes } from '../../../presenters/Flows/flowNotes';
-import { joinParts } from '../../../i18n/joinParts';
-import { getFlowBalance } from '../../../../domain/flows/flowBalance';
+import type { ReactElement, ReactNode } from 'react';
+import type { FlowKind } from '../../../../domain/flows/Flow';
+import { getFlowBalance, hasFlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { AppText } from '../../atoms/Common/AppText';
-import { Skeleton } from '../../atoms/Common/Skeleton';
-import { BalanceTags } from '../../molecules/Flows/BalanceTags';
-import { BalanceTotals } from '../../molecules/Flows/BalanceTotals';
-import { BorderTable } from '../../molecules/Flows/BorderTable';
-import { layout } from '../../theme/layout';
-import { palette } from '../../theme/palette';
-import { DetailSheet } from '../Map/DetailSheet';
-import { ExplainButton } from '../Sheet/ExplainButton';
-import { useFormatter } from '../../../hooks/App/useFormatter';
 import { getAreaName } from '../../../i18n/placeNames';
-import { formatFlowPeriod } from '../../../presenters/Flows/flowPeriods';
+import { SegmentedControl } from '../../molecules/Common/SegmentedControl';
+import { BalanceTags } from '../../molecules/Flows/BalanceTags';
+import { DetailSheet } from '../Map/DetailSheet';
 import type { MapSheetHandle } from '../Map/MapSheet';
+import { DailyBalance } from './DailyBalance';
+import { MonthlyBalances } from './MonthlyBalances';
 
 interface Props {
   ref: Ref<MapSheetHandle>;
+  kind: FlowKind;
   area: string;
-  /** Null while it loads. The sheet stays open, so that the user can step through the days. */
+  /** Null without flows. The sheet stays open, so that the user can step through the days. */
   day: FlowDay | null;
+  /** Says why `day` is null. */
+  status: ReactNode;
   sourceIds: readonly string[];
+  period: BalancePeriod;
   isOverMap: boolean;
+  onPeriodChange(period: BalancePeriod): void;
   onClose(): void;
 }
 
-/** One country's imports, exports and net balance, in total and by neighbour. */
-export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): ReactElement {
-  const { nowMs } = useDeviceTime();
-  const formatter = useFormatter();
-  const balance = day && getFlowBalance(day, area);
-  const figure = balance && describeFlowBalance(balance, formatter);
+export type BalancePeriod = 'day' | 'month';
+
+/** One country's balance, on the chosen day or by month. */
+export function BalanceSheet({
+  kind,
+  area,
+  day,
+  status,
+  sourceIds,
+  period,
+  onPeriodChange,
+  ...sheetProps
+}: Props): ReactElement {
+  const hasMonths = hasFlowBalance(kind, area);
+  const isMonthly = hasMonths && period === 'month';
+  const balance = day && !isMonthly ? getFlowBalance(day, area) : null;
+  const dailyContent = balance ? <DailyBalance balance={balance} sourceIds={sourceIds} /> : status;
   return (
     <DetailSheet
       {...sheetProps}
@@ -45,34 +50,18 @@ export function BalanceSheet({ area, day, sourceIds, ...sheetProps }: Props): Re
       flagCode={area}
       tags={balance && <BalanceTags balance={balance} />}
     >
-      {balance ? (
-        <>
-          <BalanceTotals balance={balance} />
-          <View style={layout.row}>
-            <AppText variant="footnote" style={layout.fill}>
-              {joinParts(
-                formatFlowPeriod(balance.day, nowMs, formatter),
-                formatSourceNames(sourceIds),
-              )}
-            </AppText>
-            {figure && (
-              <ExplainButton
-                subject={figure.title}
-                getFigure={() => figure}
-                sourceIds={sourceIds}
-              />
-            )}
-          </View>
-          {listBalanceNotes(balance).map((note) => (
-            <AppText key={note} variant="label" color={palette.amber}>
-              {note}
-            </AppText>
-          ))}
-          {balance.borders.length > 0 && <BorderTable borders={balance.borders} />}
-        </>
-      ) : (
-        <Skeleton label={t`Loading balance`} height={280} />
+      {hasMonths && (
+        <SegmentedControl
+          label={t`Period`}
+          options={[
+            { value: 'day', title: t`Day` },
+            { value: 'month', title: t`By month` },
+          ]}
+          value={period}
+          onChange={onPeriodChange}
+        />
       )}
+      {isMonthly ? <MonthlyBalances kind={kind} area={area} /> : dailyContent}
     </DetailSheet>
   );
 }

@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import type { Flow, FlowKind } from '../../../../domain/flows/Flow';
+import type { FlowKind } from '../../../../domain/flows/Flow';
+import type { FlowDay } from '../../../../domain/flows/flowDay';
 import { findArea } from '../../../../domain/places/areas';
+import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { buildFlowScene } from '../../../map/flowScene';
 import type { SceneMapComponent } from '../../../map/SceneMap';
 import type { MapFocus } from '../../../map/viewport';
@@ -11,7 +13,7 @@ import { MAP_SHEET_FRACTION } from '../Map/MapSheet';
 interface Props {
   SceneMap: SceneMapComponent;
   kind: FlowKind;
-  flows: readonly Flow[];
+  day: FlowDay | null;
   selectedArea: string | null;
   /** A press at sea selects null. */
   onSelect(area: string | null): void;
@@ -26,14 +28,16 @@ function getFocus(area: string | null): MapFocus | null {
 
 export function FlowMap({
   kind,
-  flows,
+  day,
   selectedArea,
   onSelect,
   ...canvasProps
 }: Props): ReactElement {
+  const ownCode = useUserCountry().country.code;
+  const emphasisedArea = selectedArea ?? ownCode;
   const buildScene = useCallback(
-    (scale: number) => buildFlowScene(kind, flows, scale, selectedArea),
-    [kind, flows, selectedArea],
+    (scale: number) => buildFlowScene(day, scale, emphasisedArea),
+    [day, emphasisedArea],
   );
   const focus = useMemo(() => getFocus(selectedArea), [selectedArea]);
   return (

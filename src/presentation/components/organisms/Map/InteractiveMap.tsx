@@ -49,7 +49,7 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
         <SceneMap
           ref={mapRef}
           size={size}
-          initialViewport={viewport}
+          viewport={viewport}
           outlines={OUTLINES}
           scene={scene}
           MarkerSymbol={MarkerSymbol}
@@ -62,7 +62,7 @@ export function InteractiveMap(props: InteractiveMapProps): ReactElement {
         />
         {/* A native map reports its position too late for the arrows to follow it while it moves. */}
         {isAtRest && scene.lines.length > 0 && (
-          <ArrowOverlay lines={scene.lines} viewport={viewport} size={size} />
+          <ArrowOverlay scene={scene} viewport={viewport} size={size} />
         )}
       </View>
       <LinearGradient colors={[mapPalette.sea, mapPalette.clearSea]} style={styles.topFade} />

@@ -1,12 +1,18 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Reserve, ReserveLayer } from '../../../../domain/reserves/Reserve';
+import { groupBy } from '../../../../domain/shared/groupBy';
+import { matchesSearch } from '../../../../domain/shared/textSearch';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { LayerData } from '../../../hooks/Reserves/useReserves';
+import type { Formatter } from '../../../i18n/Formatter';
+import { translate } from '../../../i18n/translate';
+import { getReserveName } from '../../../presenters/Reserves/reserveNames';
+import { listReserveSearchFields } from '../../../presenters/Reserves/reserveSearch';
 import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
 import { tabulateReserves } from '../../../presenters/Reserves/reserveTables';
-import { matchesSearch } from '../../../../domain/shared/textSearch';
-import { groupBy } from '../../../../domain/shared/groupBy';
-import type { LayerData } from '../../../hooks/Reserves/useReserves';
 import { ActionButton } from '../../atoms/Common/ActionButton';
 import { AppText } from '../../atoms/Common/AppText';
 import { EmptyState } from '../../molecules/Common/EmptyState';
@@ -14,14 +20,8 @@ import { RowGroup } from '../../molecules/Common/RowGroup';
 import { SearchField } from '../../molecules/Common/SearchField';
 import { ImageRows } from '../../molecules/Map/ImageRows';
 import { ReserveRow } from '../../molecules/Reserves/ReserveRow';
-import { ListHeading } from '../Map/ListHeading';
-import { translate } from '../../../i18n/translate';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getReserveName } from '../../../presenters/Reserves/reserveNames';
-import type { Formatter } from '../../../i18n/Formatter';
-import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../theme/metrics';
-import { listAreaSearchFields } from '../../../presenters/Common/areaSearch';
+import { ListHeading } from '../Map/ListHeading';
 
 interface Props {
   layer: ReserveLayer;
@@ -38,13 +38,10 @@ const GROUP_TITLES: Record<Reserve['kind'], MessageDescriptor> = {
   gas_storage: msg`Sites, largest first`,
   oil_stock: msg`National stocks, thousand tonnes`,
   oil_terminal: msg`Terminals`,
+  lng_stock: msg`National totals`,
+  lng_terminal: msg`Terminals`,
   coal_stock: msg`National stocks, thousand tonnes`,
 };
-
-function listSearchFields(reserve: Reserve): (string | null)[] {
-  const facility = 'facility' in reserve ? [reserve.facility.name, reserve.facility.operator] : [];
-  return [...listAreaSearchFields(reserve.country), ...facility];
-}
 
 function renderImage(reserves: readonly Reserve[], formatter: Formatter): ReactElement {
   const rows = reserves.slice(0, MAX_IMAGE_ROW_COUNT).map((reserve) => {
@@ -69,7 +66,7 @@ export function ReserveList({ layer, data, initialSearch, onSelect }: Props): Re
   const [search, setSearch] = useState(initialSearch);
   const [isExpanded, setIsExpanded] = useState(false);
   const matches = data.reserves.filter((reserve) =>
-    matchesSearch(search, listSearchFields(reserve)),
+    matchesSearch(search, listReserveSearchFields(reserve)),
   );
   const visibleMatches = isExpanded ? matches : matches.slice(0, INITIAL_ROW_COUNT);
   const shownCount = formatter.formatNumber(visibleMatches.length);

@@ -1,5 +1,8 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { findArea } from '../../../../domain/places/areas';
 import type { Reserve } from '../../../../domain/reserves/Reserve';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { LayerData } from '../../../hooks/Reserves/useReserves';
 import type { ReserveSelection } from '../../../hooks/Reserves/useReserveSelection';
 import type { MapHit } from '../../../map/hitTest';
 import { OUTLINES } from '../../../map/outlines';
@@ -8,16 +11,15 @@ import type { SceneMapComponent } from '../../../map/SceneMap';
 import type { MapFocus } from '../../../map/viewport';
 import { MapCanvas } from '../Map/MapCanvas';
 import { MAP_SHEET_FRACTION } from '../Map/MapSheet';
-import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   SceneMap: SceneMapComponent;
   label: string;
-  reserves: readonly Reserve[];
+  data: LayerData;
   selection: ReserveSelection;
   /** The country that the map opens on. */
   initialArea: string | null;
-  /** Called for a press that hits no reserve. */
+  /** Called for a press that selects nothing. */
   onDismiss(): void;
   children: ReactNode;
 }
@@ -28,7 +30,7 @@ function getMainlandFocus(area: string | null): MapFocus | null {
 }
 
 export function ReserveMap({
-  reserves,
+  data: { reserves, hasNationalFigures },
   selection,
   initialArea,
   onDismiss,
@@ -36,9 +38,10 @@ export function ReserveMap({
 }: Props): ReactElement {
   const [lastFocus, setLastFocus] = useState(() => getMainlandFocus(initialArea));
   // A pan only makes room for the sheet, so it ends with the selection. A zoom stays.
-  const focus = lastFocus?.movement === 'pan' && selection.members.length === 0 ? null : lastFocus;
+  const hasSelection = selection.members.length > 0 || selection.emptyArea !== undefined;
+  const focus = lastFocus?.movement === 'pan' && !hasSelection ? null : lastFocus;
   const id = selection.opened?.id;
-  const area = selection.opened?.country ?? initialArea;
+  const area = selection.opened?.country ?? selection.emptyArea ?? initialArea;
   const formatter = useFormatter();
   const buildScene = useCallback(
     (scale: number) => buildReserveScene(reserves, scale, { id, area }, formatter),
@@ -46,9 +49,14 @@ export function ReserveMap({
   );
 
   function handlePress({ targetIds, area: pressedArea }: MapHit): void {
-    // A national stock's id is its country's code, so a press on the land selects it too.
-    const pressedIds = targetIds.length > 0 ? targetIds : [pressedArea];
-    const members = reserves.filter((reserve) => pressedIds.includes(reserve.id));
+    const members: Pick<Reserve, 'id' | 'position'>[] = reserves.filter((reserve) =>
+      targetIds.includes(reserve.id),
+    );
+    // A national stock's id is its country's code. A country without one is selected too, to say so.
+    const land = findArea(pressedArea ?? '');
+    if (members.length === 0 && land && hasNationalFigures) {
+      members.push({ id: land.code, position: land.centroid });
+    }
     if (members.length === 0) return onDismiss();
     selection.selectMembers(members.map((member) => member.id));
     setLastFocus({

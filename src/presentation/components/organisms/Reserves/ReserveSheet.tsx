@@ -1,20 +1,26 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reserve } from '../../../../domain/reserves/Reserve';
+import { findCountry } from '../../../../domain/places/countries';
+import type { Reserve, ReserveLayer } from '../../../../domain/reserves/Reserve';
 import type { LayerData } from '../../../hooks/Reserves/useReserves';
 import type { ReserveSelection } from '../../../hooks/Reserves/useReserveSelection';
+import { getAreaName } from '../../../i18n/placeNames';
+import { translate } from '../../../i18n/translate';
+import { NO_STOCK_MESSAGES } from '../../../presenters/Reserves/layerMessages';
+import { getReserveName } from '../../../presenters/Reserves/reserveNames';
 import { ActionButton } from '../../atoms/Common/ActionButton';
+import { AppText } from '../../atoms/Common/AppText';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { ReserveRow } from '../../molecules/Reserves/ReserveRow';
 import { spacing } from '../../theme/metrics';
 import { DetailSheet } from '../Map/DetailSheet';
-import { ReserveDetail } from './ReserveDetail';
-import { getReserveName } from '../../../presenters/Reserves/reserveNames';
 import type { MapSheetHandle } from '../Map/MapSheet';
+import { ReserveDetail } from './ReserveDetail';
 
 interface Props {
   ref: Ref<MapSheetHandle>;
+  layer: ReserveLayer;
   selection: ReserveSelection;
   data: LayerData;
   isOverMap: boolean;
@@ -36,6 +42,11 @@ function describeCluster(
         title: plural(count, { one: '# oil terminal', other: '# oil terminals' }),
         backTitle: plural(count, { one: 'The # oil terminal', other: 'All # oil terminals' }),
       };
+    case 'lng_terminal':
+      return {
+        title: plural(count, { one: '# LNG terminal', other: '# LNG terminals' }),
+        backTitle: plural(count, { one: 'The # LNG terminal', other: 'All # LNG terminals' }),
+      };
     default:
       return {
         title: plural(count, { one: '# country', other: '# countries' }),
@@ -45,8 +56,29 @@ function describeCluster(
 }
 
 /** One reserve's details. A cluster lists its members first, so each can be reached at any zoom. */
-export function ReserveSheet({ selection, data, ...sheetProps }: Props): ReactElement | null {
-  const { members, opened, openMember, selectMembers } = selection;
+export function ReserveSheet({
+  layer,
+  selection,
+  data,
+  ...sheetProps
+}: Props): ReactElement | null {
+  const { members, opened, emptyArea, openMember, selectMembers } = selection;
+  if (emptyArea && layer !== 'gas') {
+    return (
+      <DetailSheet
+        {...sheetProps}
+        title={getAreaName(emptyArea)}
+        flagCode={emptyArea}
+        onClose={() => selectMembers([])}
+      >
+        <AppText variant="paragraph">
+          {findCountry(emptyArea)?.isEU
+            ? translate(NO_STOCK_MESSAGES[layer])
+            : t`This layer has no figure for this country, which is outside the EU.`}
+        </AppText>
+      </DetailSheet>
+    );
+  }
   if (!members[0]) return null;
   const cluster = describeCluster(members[0].kind, members.length);
   return (

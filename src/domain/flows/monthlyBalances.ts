@@ -1,0 +1,138 @@
+import { groupBy } from '../shared/groupBy';
+import { addMonths, countDaysBetween, getMonth, type DateRange } from '../time/calendar';
+import { countMinutes, getGasDay, getMarketDate, getMarketDaySpan } from '../time/marketTime';
+import { getMonthDates, listMonths } from '../time/months';
+import type { Flow, FlowKind } from './Flow';
+import { getFlowVerdict, type FlowVerdict } from './flowBalance';
+import { listBorders, sumBorders, type FlowTotals } from './flowTotals';
+
+/**
+ * The ended months that are requested. One request spans at most 400 days. Gas has a row per point,
+ * so a year of it would take megabytes, and a new server holds only 31 days of it.
+ */
+const ENDED_MONTH_COUNTS: Record<FlowKind, number> = { power: 12, gas: 1 };
+
+/** Stricter than for a daily mean, because a sum is short by whatever is missing. */
+const MIN_MONTH_COVERAGE = 0.99;
+
+/** The finest precision at which TWh are displayed. */
+const TWH_DECIMALS = 4;
+const MW_MINUTES_PER_TWH = 60_000_000;
+const GWH_PER_TWH = 1000;
+
+export interface MonthlyBorder extends FlowTotals {
+  neighbour: string;
+  /** The fraction of the period for which all the border's flows are reported. */
+  coverage: number;
+}
+
+/** The totals are in TWh, and add up only what is reported. */
+export interface MonthlyBalance extends FlowTotals {
+  kind: FlowKind;
+  area: string;
+  /** `YYYY-MM`. */
+  month: string;
+  /** The whole month, or a running month up to its newest reported day. */
+  dates: DateRange;
+  dayCount: number;
+  reportedDayCount: number;
+  borders: MonthlyBorder[];
+  isRunning: boolean;
+  isPartial: boolean;
+  /** Null where the balance is partial or missing. */
+  verdict: FlowVerdict | null;
+}
+
+function getRunningMonth(kind: FlowKind, nowMs: number): string {
+  return getMonth(kind === 'gas' ? getGasDay(nowMs) : getMarketDate(nowMs));
+}
+
+export function getFirstMonthlyFlowDate(kind: FlowKind, nowMs: number): string {
+  return `${addMonths(getRunningMonth(kind, nowMs), -ENDED_MONTH_COUNTS[kind])}-01`;
+}
+
+/** One day's flows with their values in TWh, and the fraction of the day that each border lacks. */
+function measureDay(
+  date: string,
+  flows: readonly Flow[],
+  area: string,
+): { energyFlows: Flow[]; gapsByNeighbour: Map<string, number> } {
+  const dayMinutes = countMinutes(getMarketDaySpan(date));
+  const gapsByNeighbour = new Map<string, number>();
+  const energyFlows = flows.map((flow) => {
+    const { kind, value, fromArea, toArea } = flow;
+    const minutes = value === null ? 0 : (flow.minutes ?? dayMinutes);
+    const neighbour = fromArea === area ? toArea : fromArea;
+    const gap = Math.max(gapsByNeighbour.get(neighbour) ?? 0, 1 - minutes / dayMinutes);
+    gapsByNeighbour.set(neighbour, gap);
+    if (value === null) return flow;
+    return {
+      ...flow,
+      value: kind === 'gas' ? value / GWH_PER_TWH : (value * minutes) / MW_MINUTES_PER_TWH,
+    };
+  });
+  return { energyFlows, gapsByNeighbour };
+}
+
+function getMonthlyBalance(
+  period: Pick<MonthlyBalance, 'kind' | 'area' | 'month' | 'isRunning'>,
+  flows: readonly Flow[],
+): MonthlyBalance {
+  const { area, month, isRunning } = period;
+  const monthDates = getMonthDates(month);
+  const dates = isRunning ? { ...monthDates, to: flows.at(-1)!.date } : monthDates;
+  const dayCount = countDaysBetween(dates.from, dates.to) + 1;
+  const days = [...groupBy(flows, (flow) => flow.date)].map(([date, dayFlows]) =>
+    measureDay(date, dayFlows, area),
+  );
+  const energyFlows = days.flatMap((day) => day.energyFlows);
+  const borders = listBorders(energyFlows, area).map(({ neighbour, imports, exports, net }) => {
+    const gapDays = days.reduce(
+      (total, day) => total + (day.gapsByNeighbour.get(neighbour) ?? 0),
+      0,
+    );
+    return { neighbour, imports, exports, net, coverage: (days.length - gapDays) / dayCount };
+  });
+  const totals = sumBorders(borders);
+  const isPartial = borders.some(({ coverage }) => coverage < MIN_MONTH_COVERAGE);
+  const verdict =
+    isPartial || totals.net === null ? null : getFlowVerdict(totals.net, TWH_DECIMALS);
+  return {
+    ...period,
+    ...totals,
+    dates,
+    dayCount,
+    reportedDayCount: days.length,
+    borders,
+    isPartial,
+    verdict,
+  };
+}
+
+/**
+ * Newest first, back to the oldest month of `flows`, which run oldest first. The last ended month is
+ * always included. A month that was running at `fetchedAtMs` stays running.
+ */
+export function listMonthlyBalances(
+  flows: readonly Flow[],
+  area: string,
+  fetchedAtMs: number,
+): MonthlyBalance[] {
+  if (!flows[0]) return [];
+  const { kind, date: firstDate } = flows[0];
+  const runningMonth = getRunningMonth(kind, fetchedAtMs);
+  const lastEndedMonth = addMonths(runningMonth, -1);
+  const flowsByMonth = groupBy(flows, (flow) => getMonth(flow.date));
+  const months = listMonths(lastEndedMonth, ENDED_MONTH_COUNTS[kind]).filter(
+    (month) => month >= getMonth(firstDate) || month === lastEndedMonth,
+  );
+  if (flowsByMonth.has(runningMonth)) months.push(runningMonth);
+  return months
+    .reverse()
+    .map((month) =>
+      getMonthlyBalance(
+        { kind, area, month, isRunning: month === runningMonth },
+        flowsByMonth.get(month) ?? [],
+      ),
+    );
+}
