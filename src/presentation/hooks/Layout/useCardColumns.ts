@@ -14,10 +14,13 @@ interface CardColumns {
   cardWidth: number;
 }
 
+/** Text above this scale needs columns that are wider in proportion. */
+const LARGE_FONT_SCALE = 1.3;
+
 /** Follows the window, so that a tablet in split view gets a phone's single column. */
 export function useCardColumns(): CardColumns {
-  const { width } = useWindowDimensions();
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * Math.max(fontScale / LARGE_FONT_SCALE, 1);
   const contentWidth = Math.min(width, MAX_SCREEN_WIDTH) - 2 * spacing.lg;
   return {
     hasTwoColumns,

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Path } from 'react-native-svg';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { ChartFrame } from './ChartFrame';
 import { getValueRange } from './chartGeometry';
 import type { ChartProps, ChartScales, ChartSeries, ChartValues, ReadoutRow } from './chartTypes';
+import { toPrintBars } from './printStyles';
 
 interface BarSeries extends ChartSeries {
   /** Names the series in any language, as `bars-<id>` for tests. */
@@ -49,13 +51,15 @@ function getBarPath({ x, y }: ChartScales, values: ChartValues): string {
 }
 
 export function BarChart({ series, renderMarks, ...frameProps }: Props): ReactElement {
-  const drawnSeries = series.filter(({ values }) => values.some((value) => value !== null));
+  const screenSeries = series.filter(({ values }) => values.some((value) => value !== null));
+  const drawnSeries = useIsPrinting() ? toPrintBars(screenSeries) : screenSeries;
 
   return (
     <ChartFrame
       {...frameProps}
       valueRange={getValueRange([[0], ...drawnSeries.map(({ values }) => values)])}
       legend={drawnSeries}
+      labelledSeries={drawnSeries.map((bars) => ({ ...bars, shape: 'bars' }))}
     >
       {(scales) => (
         <>

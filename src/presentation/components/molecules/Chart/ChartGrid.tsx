@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { palette } from '../../theme/palette';
 import { placeLabels } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 import { Y_LABEL_GAP, type ChartLayout } from './chartLayout';
 import type { AxisTick } from './chartTypes';
+import { useChartInk } from './useChartInk';
 
 interface Props {
   chartLayout: ChartLayout;
@@ -14,6 +14,7 @@ interface Props {
 
 /** The grid lines and the labels of both axes. */
 export function ChartGrid({ chartLayout, ticks, unit }: Props): ReactElement {
+  const ink = useChartInk();
   const { plot, scales, yLabels, width, height } = chartLayout;
   const gridLines = yLabels.map(({ value }) => `M${plot.left},${scales.y(value)}H${plot.right}`);
   const rules = ticks
@@ -22,7 +23,7 @@ export function ChartGrid({ chartLayout, ticks, unit }: Props): ReactElement {
 
   return (
     <>
-      <Path d={[...gridLines, ...rules].join('')} stroke={palette.overlay} fill="none" />
+      <Path d={[...gridLines, ...rules].join('')} stroke={ink.grid} fill="none" />
       <ChartLabel text={unit} x={0} y={7} anchor="start" />
       {yLabels.map(({ value, label }) => (
         <ChartLabel

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
 import { layout } from '../../theme/layout';
@@ -13,7 +14,9 @@ interface Props {
 }
 
 /** A card's one big number, with its caption beside it where there is room. */
-export function ChartHeadline({ value, unit, caption }: Props): ReactElement {
+export function ChartHeadline({ value, unit, caption }: Props): ReactElement | null {
+  // A print page has a headline of its own.
+  if (useIsPrinting()) return null;
   return (
     <View accessible testID="headline" style={styles.headline}>
       {unit === undefined ? (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
-import { palette } from '../../theme/palette';
 import { fontFamilies } from '../../theme/typography';
 import { AXIS_FONT_SIZE } from './chartGeometry';
+import { useChartInk } from './useChartInk';
 
 interface Props {
   text: string;
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export function ChartLabel({ text, x, y, anchor }: Props): ReactElement {
+  const ink = useChartInk();
   return (
     <SvgText
       x={x}
@@ -20,7 +21,7 @@ export function ChartLabel({ text, x, y, anchor }: Props): ReactElement {
       textAnchor={anchor}
       fontFamily={fontFamilies.regular}
       fontSize={AXIS_FONT_SIZE}
-      fill={palette.textSoft}
+      fill={ink.text}
     >
       {text}
     </SvgText>

@@ -4,6 +4,7 @@ import { palette } from '../../theme/palette';
 import { listFlaggedRanges } from './chartGeometry';
 import type { ChartLayout } from './chartLayout';
 import { DASH_ARRAYS } from './linePatterns';
+import { useChartInk } from './useChartInk';
 
 interface Props {
   chartLayout: ChartLayout;
@@ -17,6 +18,7 @@ const LINE_OFFSET = 5;
 
 /** A shaded column under a dashed line for each run of flagged points. */
 export function IncompleteMarks({ chartLayout: { plot, scales }, flags }: Props): ReactElement {
+  const ink = useChartInk();
   const top = plot.top - LINE_OFFSET;
   const columns = listFlaggedRanges(flags).map(({ firstIndex, lastIndex }) => ({
     left: scales.x(firstIndex - 0.5),
@@ -29,7 +31,7 @@ export function IncompleteMarks({ chartLayout: { plot, scales }, flags }: Props)
         d={columns
           .map(({ left, right }) => `M${left},${top}H${right}V${plot.bottom}H${left}Z`)
           .join('')}
-        fill={palette.overlay}
+        fill={ink.shade}
       />
       <Path
         testID="incomplete-marks"

@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { MISSING } from '../../../i18n/numberFormatter';
 import { ChartArea } from './ChartArea';
 import { ChartDot } from './ChartDot';
 import { ChartFrame } from './ChartFrame';
 import { getValueRange } from './chartGeometry';
+import { ChartLine } from './ChartLine';
 import type {
   ChartProps,
   ChartSeries,
   ChartValues,
+  LabelledSeries,
   LegendItem,
   LinePattern,
   ReadoutRow,
 } from './chartTypes';
+import { toPrintBands, toPrintLines } from './printStyles';
 import { toReadoutRow, type ValueFormatter } from './readoutRows';
-import { ChartLine } from './ChartLine';
 
 export interface LineSeries extends ChartSeries {
   pattern: LinePattern;
@@ -47,7 +50,15 @@ function toBandRow(
 }
 
 /** Lines that differ in colour and pattern; see `LINE_STYLES`. */
-export function LineChart({ series, bands = [], formatValue, ...frameProps }: Props): ReactElement {
+export function LineChart({
+  series: screenSeries,
+  bands: screenBands = [],
+  formatValue,
+  ...frameProps
+}: Props): ReactElement {
+  const isPrinting = useIsPrinting();
+  const series = isPrinting ? toPrintLines(screenSeries) : screenSeries;
+  const bands = isPrinting ? toPrintBands(screenBands) : screenBands;
   const [mainSeries] = series;
   const newestIndex = mainSeries?.values.findLastIndex((value) => value !== null) ?? -1;
   const newestValue = mainSeries?.values[newestIndex] ?? null;
@@ -60,6 +71,18 @@ export function LineChart({ series, bands = [], formatValue, ...frameProps }: Pr
         ...bands.flatMap((band) => [band.lowValues, band.highValues]),
       ])}
       legend={[...series, ...bands]}
+      labelledSeries={[
+        ...series.map((line): LabelledSeries => ({
+          ...line,
+          shape: 'line',
+          formatLastValue: formatValue,
+        })),
+        ...bands.map((band): LabelledSeries => ({
+          ...band,
+          shape: 'band',
+          values: band.highValues,
+        })),
+      ]}
       readoutRows={[
         ...series.map((line) => toReadoutRow(line, formatValue)),
         ...bands.map((band) => toBandRow(band, formatValue)),

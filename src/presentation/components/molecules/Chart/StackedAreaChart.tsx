@@ -1,13 +1,17 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { palette } from '../../theme/palette';
+import { printPalette } from '../../theme/print';
 import { ChartArea } from './ChartArea';
 import { ChartFrame } from './ChartFrame';
 import { getValueRange } from './chartGeometry';
-import type { ChartProps, ChartSeries, ChartValues } from './chartTypes';
-import type { ChartBand, LineSeries } from './LineChart';
-import { toReadoutRow, type ValueFormatter } from './readoutRows';
 import { ChartLine } from './ChartLine';
+import type { ChartProps, ChartSeries, ChartValues, LabelledSeries } from './chartTypes';
+import type { ChartBand, LineSeries } from './LineChart';
+import { toPrintFills } from './printStyles';
+import { toReadoutRow, type ValueFormatter } from './readoutRows';
+import { useChartInk } from './useChartInk';
 
 interface Props extends ChartProps {
   /** From the top layer down, as in the legend. */
@@ -40,21 +44,35 @@ function stackSeries(series: readonly ChartSeries[], totals: ChartValues): Chart
 export function StackedAreaChart({
   series,
   totals,
-  line,
+  line: screenLine,
   formatValue,
   valueUnit,
   ...frameProps
 }: Props): ReactElement {
-  const layers = stackSeries(series, totals);
+  const isPrinting = useIsPrinting();
+  const ink = useChartInk();
+  const layers = stackSeries(
+    isPrinting ? toPrintFills(series.filter(({ values }) => values.some(Boolean))) : series,
+    totals,
+  );
+  const line = isPrinting && screenLine ? { ...screenLine, color: printPalette.ink } : screenLine;
   const lines = line ? [line] : [];
   const totalSeries = { name: t`Total`, color: palette.textStrong, values: totals };
-  const edgeColor = totals.length <= MAX_OUTLINED_POINT_COUNT ? palette.canvas : undefined;
+  const edgeColor = totals.length <= MAX_OUTLINED_POINT_COUNT ? ink.edge : undefined;
 
   return (
     <ChartFrame
       {...frameProps}
       valueRange={getValueRange([[0], layers.at(-1)?.highValues ?? [], line?.values ?? []])}
       legend={[...lines, ...series]}
+      labelledSeries={[
+        ...lines.map((item): LabelledSeries => ({ ...item, shape: 'line' })),
+        ...layers.map((layer): LabelledSeries => ({
+          ...layer,
+          shape: 'layer',
+          values: layer.highValues,
+        })),
+      ]}
       readoutRows={[
         toReadoutRow(totalSeries, (total) => `${formatValue(total)} ${valueUnit}`),
         ...[...lines, ...series].map((item) => toReadoutRow(item, formatValue)),
@@ -65,7 +83,7 @@ export function StackedAreaChart({
           {layers.map((layer) => (
             <ChartArea key={layer.name} scales={scales} edgeColor={edgeColor} {...layer} />
           ))}
-          {/* A dark casing keeps the line visible over pale layers. */}
+          {/* A casing keeps the line visible over layers of its own lightness. */}
           {line && edgeColor && (
             <ChartLine scales={scales} line={{ ...line, color: edgeColor }} strokeWidth={4} />
           )}

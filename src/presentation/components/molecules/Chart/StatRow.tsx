@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { AppText } from '../../atoms/Common/AppText';
 import { ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
+import { PrintStats } from '../Print/PrintStats';
 
 export interface Stat {
   /** Names the figure in any language, as `stat-<id>` for tests. */
@@ -23,6 +25,7 @@ interface Props {
 
 /** A few small figures side by side. */
 export function StatRow({ stats, hasTwoColumns }: Props): ReactElement {
+  if (useIsPrinting()) return <PrintStats stats={stats} />;
   return (
     <View style={styles.row}>
       {stats.map(({ id, label, value, detail, color }) => (

@@ -1,4 +1,5 @@
 import type { ScaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
 
 /** One value per point of the x axis. Null is a gap. */
 export type ChartValues = readonly (number | null)[];
@@ -66,4 +67,24 @@ export interface ChartProps {
   incompleteFlags?: readonly boolean[];
   getPinAction?(index: number): PinAction | null;
   height?: number;
+}
+
+/** A series as a print image names it. */
+export interface LabelledSeries extends ChartSeries {
+  shape: 'line' | 'band' | 'layer' | 'bars';
+  /** The lower edge of a band or a layer, whose upper edge is `values`. */
+  lowValues?: ChartValues;
+  /** Adds a line's last value under its name. */
+  formatLastValue?(value: number): string;
+}
+
+export interface ChartFrameProps extends ChartProps {
+  valueRange: ValueRange;
+  legend: readonly LegendItem[];
+  /** Replaces the legend in print. */
+  labelledSeries: readonly LabelledSeries[];
+  /** The first also stands beside the cursor. */
+  readoutRows: readonly ReadoutRow[];
+  /** Draws the series as SVG elements. */
+  children(scales: ChartScales): ReactNode;
 }

@@ -50,11 +50,13 @@ export function ScreenFrame({
     <View testID={`screen-${route.name}`} style={layout.fill}>
       <ScreenHeader {...headerProps} />
       {connectionNotice !== null && (
-        <View style={[layout.column, styles.banner]}>
+        <View style={[layout.screenWidth, styles.banner]}>
           <Banner icon="cloud-offline-outline" message={connectionNotice} />
         </View>
       )}
-      {controls !== undefined && <View style={[layout.column, styles.controls]}>{controls}</View>}
+      {controls !== undefined && (
+        <View style={[layout.screenWidth, styles.controls]}>{controls}</View>
+      )}
       {isEmpty && (
         <ScrollView contentContainerStyle={styles.emptyContent}>
           <EmptyState

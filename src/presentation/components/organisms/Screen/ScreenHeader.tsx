@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTabScreen } from '../../../hooks/Navigation/useIsTabScreen';
 import { useServices } from '../../../hooks/App/useServices';
+import { useIsTabScreen } from '../../../hooks/Navigation/useIsTabScreen';
 import { AppText } from '../../atoms/Common/AppText';
 import { IconButton } from '../../atoms/Common/IconButton';
 import { ScreenSubtitle } from '../../atoms/Common/ScreenSubtitle';
@@ -39,7 +39,7 @@ export function ScreenHeader({
           {notice}
         </AppText>
       )}
-      <View style={[layout.column, layout.row, styles.row]}>
+      <View style={[layout.screenWidth, layout.row, styles.row]}>
         {!isTabScreen && (
           <IconButton
             isFilled

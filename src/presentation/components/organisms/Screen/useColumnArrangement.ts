@@ -16,7 +16,7 @@ export function useColumnArrangement(
   const [previousPositions, setPreviousPositions] = useState<ColumnArrangement['positions']>({});
   const cards = items.map(({ key, type }) => ({
     key: key!,
-    isFullWidth: type === FullWidthItem || items.length === 1,
+    isFullWidth: type === FullWidthItem,
     height: heights[key!],
   }));
   const arrangement = arrangeColumns(cards, gap, previousPositions);

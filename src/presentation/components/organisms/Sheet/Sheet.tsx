@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSlideAway } from '../../../hooks/App/useSlideAway';
+import { useSheetMargins } from '../../../hooks/Layout/useSheetMargins';
 import { FootnoteColorContext } from '../../atoms/Common/AppText';
 import { SheetBackground, SheetHandle } from '../../atoms/Sheet/SheetParts';
 import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetHeader';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { useSlideAway } from '../../../hooks/App/useSlideAway';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 
 interface Props extends SheetHeaderProps {
   /** Content that closes the sheet takes `slideAway`, which ends in `onClose`. */
@@ -46,12 +47,14 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props): ReactElement {
   const { title, onClose } = headerProps;
   const insets = useSafeAreaInsets();
+  const sheetMargins = useSheetMargins();
   const sheetRef = useRef<BottomSheet>(null);
   const slideAway = useSlideAway(sheetRef, onClose);
 
   const sheet = (
     <BottomSheet
       ref={sheetRef}
+      style={sheetMargins}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -91,6 +94,7 @@ export function Sheet({ children, onOpen, isFullHeight, ...headerProps }: Props)
         transparent
         statusBarTranslucent
         navigationBarTranslucent
+        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
         aria-label={title}
         onRequestClose={slideAway}
       >

@@ -1,0 +1,66 @@
+import { t } from '@lingui/core/macro';
+import { greatest } from 'd3-array';
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { PrintDrawing } from '../../atoms/Print/PrintDrawing';
+import { estimatePrintLabelWidth } from '../../atoms/Print/PrintLabel';
+import { PRINT_DRAWING, printPalette } from '../../theme/print';
+import { estimateLabelWidth, listFlaggedRanges } from '../Chart/chartGeometry';
+import { ChartGrid } from '../Chart/ChartGrid';
+import { ChartLabel } from '../Chart/ChartLabel';
+import { getChartLayout, type ChartLayout } from '../Chart/chartLayout';
+import type { ChartFrameProps } from '../Chart/chartTypes';
+import { IncompleteMarks } from '../Chart/IncompleteMarks';
+import { getLabelMarginWidth, placeSeriesLabels } from './placeSeriesLabels';
+import { SeriesLabel } from './SeriesLabel';
+
+/** Holds any label. A first layout with this margin shows which labels need one. */
+const MAX_LABEL_MARGIN_WIDTH = 170;
+
+/** Stands over the longest run of incomplete points, clear of the unit. */
+function renderIncompleteLabel(
+  { plot, scales }: ChartLayout,
+  flags: readonly boolean[],
+  unit: string,
+): ReactElement {
+  const text = t`Incomplete`;
+  const run = greatest(listFlaggedRanges(flags), (range) => range.lastIndex - range.firstIndex)!;
+  const halfWidth = estimatePrintLabelWidth(text) / 2;
+  const centerX = scales.x((run.firstIndex + run.lastIndex) / 2);
+  const x = Math.min(
+    Math.max(centerX, estimateLabelWidth(unit) + halfWidth),
+    plot.right - halfWidth,
+  );
+  return <ChartLabel text={text} x={x} y={9} anchor="middle" />;
+}
+
+/** A chart on a print page. Labels on the series replace the legend and the read-out. */
+export function PrintChartFrame(props: ChartFrameProps): ReactElement {
+  const { axis, unit, labelledSeries, incompleteFlags = [], children } = props;
+  const formatter = useFormatter();
+  const getLayout = (marginWidth: number): ChartLayout =>
+    getChartLayout(props, PRINT_DRAWING.width - marginWidth, PRINT_DRAWING.height, formatter);
+  const firstLabels = placeSeriesLabels(labelledSeries, getLayout(MAX_LABEL_MARGIN_WIDTH));
+  const chartLayout = getLayout(getLabelMarginWidth(firstLabels));
+  const { plot, scales, yLabels } = chartLayout;
+
+  return (
+    <PrintDrawing>
+      {incompleteFlags.includes(true) && (
+        <>
+          <IncompleteMarks chartLayout={chartLayout} flags={incompleteFlags} />
+          {renderIncompleteLabel(chartLayout, incompleteFlags, unit)}
+        </>
+      )}
+      <ChartGrid chartLayout={chartLayout} ticks={axis.ticks} unit={unit} />
+      {children(scales)}
+      {yLabels.some(({ value }) => value === 0) && (
+        <Path d={`M${plot.left},${scales.y(0)}H${plot.right}`} stroke={printPalette.ink} />
+      )}
+      {placeSeriesLabels(labelledSeries, chartLayout).map((label) => (
+        <SeriesLabel key={label.series.name} label={label} plotRight={plot.right} />
+      ))}
+    </PrintDrawing>
+  );
+}
