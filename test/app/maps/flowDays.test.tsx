@@ -81,7 +81,10 @@ test('in Helsinki at 00:31, the running Central European day is named by its dat
 test('30 days back is the first day', async () => {
   const { api } = await openFlows();
 
-  await pickDay('Tuesday 8 December');
+  await pressControl(/^Day: /);
+  await pressControl('Previous month');
+  await pressControl('Tuesday 8 December');
+  await waitForData();
 
   expect(api.calls.at(-1)?.parameters).toEqual({ kind: 'power', date: '2026-12-08' });
   expect(screen.getByLabelText('Previous day')).toBeDisabled();

@@ -6,6 +6,8 @@ import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/Segm
 import { spacing } from '../../theme/metrics';
 import { DateStepper } from '../Picker/DateStepper';
 import { sum } from 'd3-array';
+import { getFlowDateRange } from '../../../../domain/flows/flowDay';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 
 interface Props {
   kind: FlowKind;
@@ -18,6 +20,7 @@ interface Props {
 const KIND_WIDTH_PER_CHARACTER = 9.85;
 
 export function FlowControls({ kind, date, onKindChange, onDateChange }: Props): ReactElement {
+  const { nowMs } = useDeviceTime();
   const { fontScale } = useWindowDimensions();
   const options: ChoiceOption<FlowKind>[] = [
     { value: 'power', title: t`Electricity` },
@@ -34,7 +37,7 @@ export function FlowControls({ kind, date, onKindChange, onDateChange }: Props):
         onChange={onKindChange}
         style={[styles.kinds, { flexBasis: kindsWidth * Math.max(fontScale, 1) }]}
       />
-      <DateStepper date={date} onChange={onDateChange} />
+      <DateStepper dateRange={getFlowDateRange(nowMs)} date={date} onChange={onDateChange} />
     </View>
   );
 }

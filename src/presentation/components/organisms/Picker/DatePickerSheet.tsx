@@ -1,17 +1,19 @@
 import { msg, t } from '@lingui/core/macro';
 import { range } from 'd3-array';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDays, countDaysBetween, type DateRange } from '../../../../domain/time/calendar';
-import { AppText } from '../../atoms/Common/AppText';
-import { Touchable } from '../../atoms/Common/Touchable';
-import { layout } from '../../theme/layout';
-import { radii, spacing } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
-import { Sheet } from '../Sheet/Sheet';
+import { addDays, addMonths, getMonth, type DateRange } from '../../../../domain/time/calendar';
+import { getMonthDates } from '../../../../domain/time/months';
+import { moment } from '../../../../domain/time/zonedMoment';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { translate } from '../../../i18n/translate';
-import { moment } from '../../../../domain/time/zonedMoment';
+import { AppText } from '../../atoms/Common/AppText';
+import { Touchable } from '../../atoms/Common/Touchable';
+import { PeriodStepper } from '../../molecules/Common/PeriodStepper';
+import { layout } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { Sheet } from '../Sheet/Sheet';
 
 interface Props {
   dateRange: DateRange;
@@ -35,14 +37,18 @@ const WEEKDAYS = [
 /** Seven columns leave no room for larger captions. The day numbers scale fully. */
 const MAX_CAPTION_SCALE = 1.2;
 
-function listWeeks({ from, to }: DateRange): string[][] {
+/** Every month gets as many as the longest needs, so that the sheet keeps its height. */
+const WEEK_COUNT = 6;
+
+function listWeeks(month: string): string[][] {
+  const { from } = getMonthDates(month);
   const firstMonday = addDays(from, 1 - moment.utc(from).isoWeekday());
-  return range(0, countDaysBetween(firstMonday, to) + 1, WEEKDAYS.length).map((weekOffset) =>
+  return range(0, WEEK_COUNT * WEEKDAYS.length, WEEKDAYS.length).map((weekOffset) =>
     WEEKDAYS.map((_, dayOffset) => addDays(firstMonday, weekOffset + dayOffset)),
   );
 }
 
-/** A calendar of the days that can be chosen. */
+/** A calendar of the days that can be chosen, a month at a time. */
 export function DatePickerSheet({
   dateRange,
   today,
@@ -50,13 +56,12 @@ export function DatePickerSheet({
   onSelect,
   onClose,
 }: Props): ReactElement {
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate, formatMonth, formatNumber } = useFormatter();
+  const [month, setMonth] = useState(getMonth(value ?? dateRange.to));
 
   function renderDay(date: string, slideAway: () => void): ReactElement {
-    if (date < dateRange.from || date > dateRange.to)
-      return <View key={date} style={styles.column} />;
+    if (getMonth(date) !== month) return <View key={date} style={styles.column} />;
     const isSelected = date === value;
-    const startsMonth = date === dateRange.from || date.endsWith('-01');
     const color = isSelected ? palette.textOnSelected : undefined;
     return (
       <Touchable
@@ -64,6 +69,7 @@ export function DatePickerSheet({
         role="radio"
         label={formatDate(date, 'longWeekdayDay')}
         aria-checked={isSelected}
+        disabled={date < dateRange.from || date > dateRange.to}
         style={[
           styles.column,
           styles.day,
@@ -78,11 +84,6 @@ export function DatePickerSheet({
         <AppText variant="bodyStrong" color={color}>
           {formatNumber(moment.utc(date).date())}
         </AppText>
-        {startsMonth && (
-          <AppText variant="footnote" color={color} maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
-            {formatDate(date, 'shortMonth')}
-          </AppText>
-        )}
       </Touchable>
     );
   }
@@ -90,25 +91,40 @@ export function DatePickerSheet({
   return (
     <Sheet title={t`Choose a day`} onClose={onClose}>
       {(slideAway) => (
-        <View role="radiogroup" aria-label={t`Day`} style={styles.calendar}>
-          <View aria-hidden style={styles.week}>
-            {WEEKDAYS.map((weekday) => (
-              <AppText
-                key={weekday.id}
-                variant="footnote"
-                maxFontSizeMultiplier={MAX_CAPTION_SCALE}
-                style={[styles.column, layout.centeredText]}
-              >
-                {translate(weekday)}
-              </AppText>
+        <>
+          <PeriodStepper
+            title={formatMonth(month)}
+            previous={{
+              label: t`Previous month`,
+              isDisabled: month <= getMonth(dateRange.from),
+              onPress: () => setMonth(addMonths(month, -1)),
+            }}
+            next={{
+              label: t`Next month`,
+              isDisabled: month >= getMonth(dateRange.to),
+              onPress: () => setMonth(addMonths(month, 1)),
+            }}
+          />
+          <View role="radiogroup" aria-label={t`Day`} style={styles.calendar}>
+            <View aria-hidden style={styles.week}>
+              {WEEKDAYS.map((weekday) => (
+                <AppText
+                  key={weekday.id}
+                  variant="footnote"
+                  maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+                  style={[styles.column, layout.centeredText]}
+                >
+                  {translate(weekday)}
+                </AppText>
+              ))}
+            </View>
+            {listWeeks(month).map((week) => (
+              <View key={week[0]} style={[styles.week, styles.days]}>
+                {week.map((date) => renderDay(date, slideAway))}
+              </View>
             ))}
           </View>
-          {listWeeks(dateRange).map((week) => (
-            <View key={week[0]} style={styles.week}>
-              {week.map((date) => renderDay(date, slideAway))}
-            </View>
-          ))}
-        </View>
+        </>
       )}
     </Sheet>
   );
@@ -119,7 +135,8 @@ const styles = StyleSheet.create({
   calendar: { gap: spacing.xs, marginHorizontal: -14 },
   week: { flexDirection: 'row' },
   column: { width: `${100 / WEEKDAYS.length}%` },
-  day: { alignItems: 'center', minHeight: 48, borderRadius: radii.row },
+  days: { minHeight: MIN_TOUCH_SIZE },
+  day: { alignItems: 'center', borderRadius: radii.row },
   today: { borderWidth: 1, borderColor: palette.highlight },
   selected: { backgroundColor: palette.selected },
 });

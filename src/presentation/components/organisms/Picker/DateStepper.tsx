@@ -1,24 +1,27 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getFlowDateRange } from '../../../../domain/flows/flowDay';
-import { addDays } from '../../../../domain/time/calendar';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { addDays, type DateRange } from '../../../../domain/time/calendar';
+import { getRelativeDay } from '../../../../domain/time/relativeDay';
 import { playSelectionHaptic } from '../../../haptics';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { AppText } from '../../atoms/Common/AppText';
-import { IconButton } from '../../atoms/Common/IconButton';
-import { Touchable } from '../../atoms/Common/Touchable';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { palette } from '../../theme/palette';
-import { DatePickerSheet } from './DatePickerSheet';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useSheet } from '../../../hooks/App/useSheet';
-import { layout } from '../../theme/layout';
-import { getRelativeDay } from '../../../../domain/time/relativeDay';
+import { isYearNeeded } from '../../../i18n/dateFormatter';
+import { PeriodStepper } from '../../molecules/Common/PeriodStepper';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { palette } from '../../theme/palette';
+import { DatePickerSheet } from './DatePickerSheet';
 
 interface Props {
+  /** The days on offer. The last one is today. */
+  dateRange: DateRange;
   /** Null until the server has said which day is the latest complete one. */
   date: string | null;
+  /** Replaces the name of `date`. */
+  title?: string;
+  /** Fills a card's width. Otherwise it is a pill in a wrapping row. */
+  isInCard?: boolean;
   onChange(date: string): void;
 }
 
@@ -28,20 +31,21 @@ const MIN_WIDTH_FOR_WEEKDAY = 360;
 const TITLE_WIDTHS = { withWeekday: 88, withoutWeekday: 52 };
 
 /** The day that is shown, with previous, next and a calendar. */
-export function DateStepper({ date, onChange }: Props): ReactElement {
+export function DateStepper({ dateRange, date, title, isInCard, onChange }: Props): ReactElement {
   const picker = useSheet();
   const { formatDate } = useFormatter();
   const time = useDeviceTime();
-  const dateRange = getFlowDateRange(time.nowMs);
   const today = getRelativeDay(dateRange.to, time) === 'today' ? dateRange.to : null;
   const { width, fontScale } = useWindowDimensions();
-  const hasWeekday = width / fontScale >= MIN_WIDTH_FOR_WEEKDAY;
+  const hasWeekday = isInCard || width / fontScale >= MIN_WIDTH_FOR_WEEKDAY;
   const titleWidth = hasWeekday ? TITLE_WIDTHS.withWeekday : TITLE_WIDTHS.withoutWeekday;
   const baseDate = date ?? dateRange.to;
 
   function getTitle(): string {
     if (date === null)
       return t({ message: 'Latest', comment: 'The newest day with data; keep it short' });
+    if (isYearNeeded(Date.parse(date), time.nowMs))
+      return formatDate(date, isInCard ? 'weekdayDate' : 'shortDate');
     return date === today ? t`Today` : formatDate(date, hasWeekday ? 'weekdayDay' : 'shortDay');
   }
 
@@ -51,25 +55,27 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
     onChange(selectedDate < dateRange.from ? dateRange.from : selectedDate);
   }
 
-  const day = getTitle();
+  const day = title ?? getTitle();
   return (
-    <View style={[styles.stepper, { flexBasis: 2 * MIN_TOUCH_SIZE + titleWidth * fontScale }]}>
-      <IconButton
-        icon="chevron-back"
-        label={t`Previous day`}
-        isDisabled={baseDate <= dateRange.from}
-        onPress={() => selectDate(addDays(baseDate, -1))}
-      />
-      <Touchable label={t`Day: ${day}`} style={styles.title} onPress={picker.openSheet}>
-        <AppText variant="control" style={layout.centeredText}>
-          {day}
-        </AppText>
-      </Touchable>
-      <IconButton
-        icon="chevron-forward"
-        label={t`Next day`}
-        isDisabled={baseDate >= dateRange.to}
-        onPress={() => selectDate(addDays(baseDate, 1))}
+    <>
+      <PeriodStepper
+        title={day}
+        titleAction={{ label: t`Day: ${day}`, onPress: picker.openSheet }}
+        previous={{
+          label: t`Previous day`,
+          isDisabled: baseDate <= dateRange.from,
+          onPress: () => selectDate(addDays(baseDate, -1)),
+        }}
+        next={{
+          label: t`Next day`,
+          isDisabled: baseDate >= dateRange.to,
+          onPress: () => selectDate(addDays(baseDate, 1)),
+        }}
+        style={
+          isInCard
+            ? styles.inCard
+            : [styles.pill, { flexBasis: 2 * MIN_TOUCH_SIZE + titleWidth * fontScale }]
+        }
       />
       {picker.isOpen && (
         <DatePickerSheet
@@ -80,16 +86,11 @@ export function DateStepper({ date, onChange }: Props): ReactElement {
           onClose={picker.closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    flexGrow: 1,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: palette.band,
-  },
-  title: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  inCard: { marginBottom: spacing.xs },
+  pill: { flexGrow: 1, borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: palette.band },
 });
