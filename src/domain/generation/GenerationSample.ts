@@ -43,6 +43,9 @@ export const generationSampleSchema = z.object({
     .positive()
     .optional()
     .describe('The part of `minutes` that is incomplete. Absent if there is none'),
+  until: instantSchema
+    .optional()
+    .describe('Where the newest day of range=1y ends, if that is before midnight'),
 });
 
 export const GENERATION_RANGES = ['24h', '7d', '30d', '1y'] as const;

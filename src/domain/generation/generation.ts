@@ -19,6 +19,8 @@ export interface GenerationInterval {
   incompleteReason?: IncompleteReason;
   /** The part of `minutes` that is incomplete. A complete mean can have up to 10%. */
   incompleteMinutes?: number;
+  /** Where the reports end, on a day that is not reported to its end. */
+  untilMs?: number;
 }
 
 export interface MixSlice {
@@ -45,13 +47,14 @@ const GREEN_FROM_PCT = 50;
 export const RENEWABLE_THRESHOLDS = [AMBER_FROM_PCT, GREEN_FROM_PCT] as const;
 
 function createEmptyInterval(sample: GenerationSample): GenerationInterval {
-  const { timestamp, minutes, incomplete, incompleteReason, incompleteMinutes } = sample;
+  const { timestamp, minutes, incomplete, incompleteReason, incompleteMinutes, until } = sample;
   return {
     startMs: Date.parse(timestamp),
     minutes: minutes ?? null,
     mix: {},
     ...(incomplete && { incompleteReason: incompleteReason ?? 'missing-series' }),
     ...(incompleteMinutes !== undefined && { incompleteMinutes }),
+    ...(until !== undefined && { untilMs: Date.parse(until) }),
   };
 }
 

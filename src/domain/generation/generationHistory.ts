@@ -1,15 +1,16 @@
 import { least, pairs } from 'd3-array';
-import type { GenerationRange, GenerationSample } from './GenerationSample';
+import type { GenerationRange, GenerationSample, GenerationStep } from './GenerationSample';
 import type { Qualifier } from '../shared/Qualifier';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { getEndMs } from '../time/intervals';
 import { countMinutes, getMarketDate, getMarketDaySpan, type TimeSpan } from '../time/marketTime';
 import { RANGE_DAY_COUNTS } from '../time/ranges';
 import { groupIntoSlots, listMarketDays, type MarketDay } from '../time/slots';
-import { isPartialDay } from '../time/dayCoverage';
+import { isPartialDay, MIN_REPORTED_FRACTION } from '../time/dayCoverage';
 import { groupIntervals, isIncomplete } from './generation';
 import { rollUpIntervals, type MixInterval } from './generationRollup';
 import { splitSpan } from '../prices/prices';
+import { isMonthRunning, listFiveYearSlots } from '../time/months';
 
 export interface GenerationSlot extends TimeSpan {
   /** The mean over the reported part of the slot. Null is a gap. */
@@ -21,9 +22,10 @@ export interface GenerationDay extends GenerationSlot, MarketDay {}
 
 /** Generation up to the newest report, cut into the slots of a chart. */
 export interface GenerationHistory<Slot extends GenerationSlot = GenerationSlot | GenerationDay> {
+  step: GenerationStep | 'interval';
   slots: Slot[];
   reportedUntilMs: number;
-  /** `reportedUntilMs` where it is exact. Null for daily rows, which can hide a gap. */
+  /** `reportedUntilMs` where it is exact. Null for longer means without `until`, which can hide a gap. */
   cutOffMs: number | null;
   /** The mean over all reported time, so that its shares are energy over energy. */
   mean: MixInterval;
@@ -48,7 +50,7 @@ function listTimedMixes(samples: readonly GenerationSample[], range: GenerationR
   return intervals.map((interval) => {
     const { startMs } = interval;
     const minutes = interval.minutes ?? getDefaultMinutes(startMs);
-    return { ...interval, endMs: getEndMs({ startMs, minutes }), minutes };
+    return { ...interval, endMs: interval.untilMs ?? getEndMs({ startMs, minutes }), minutes };
   });
 }
 
@@ -74,18 +76,21 @@ function toSlot<Span extends TimeSpan>(
   };
 }
 
+/** Null if no mix lies within `spans`. */
 function createHistory<Span extends TimeSpan>(
   spans: readonly Span[],
   mixes: readonly TimedMix[],
-  range: GenerationRange,
-): GenerationHistory<Span & GenerationSlot> {
+  step: GenerationHistory['step'],
+): GenerationHistory<Span & GenerationSlot> | null {
   const slots = groupIntoSlots(spans, mixes).map((group, index) => toSlot(spans[index]!, group));
   const means = slots.flatMap((slot) => slot.mean ?? []);
+  if (means.length === 0) return null;
   const reportedUntilMs = mixes.at(-1)!.endMs;
   return {
+    step,
     slots,
     reportedUntilMs,
-    cutOffMs: range === '1y' ? null : reportedUntilMs,
+    cutOffMs: reportedUntilMs,
     mean: rollUpIntervals(means[0]!.startMs, means),
   };
 }
@@ -112,10 +117,12 @@ export function getDailyGeneration(
   const history = createHistory(
     listMarketDays(getMarketDate(newest.startMs), RANGE_DAY_COUNTS[range]),
     mixes,
-    range,
+    'day',
   );
+  if (!history) return null;
   return {
     ...history,
+    cutOffMs: range === '1y' ? (newest.untilMs ?? null) : history.cutOffMs,
     slots: history.slots.map((day) => ({ ...day, qualifier: getDayQualifier(day, today) })),
   };
 }
@@ -135,5 +142,46 @@ export function getGenerationHistory(
   const stepMs = range === '24h' ? shortest.minutes * MINUTE_MS : HOUR_MS;
   const endMs = Math.ceil(mixes.at(-1)!.endMs / stepMs) * stepMs;
   const startMs = endMs - RANGE_DAY_COUNTS[range] * DAY_MS;
-  return createHistory(splitSpan({ startMs, endMs }, stepMs), mixes, range);
+  return createHistory(
+    splitSpan({ startMs, endMs }, stepMs),
+    mixes,
+    range === '24h' ? 'interval' : 'hour',
+  );
+}
+
+/** One Central European day by hour. */
+export function getHourlyGeneration(
+  samples: readonly GenerationSample[],
+  date: string,
+): GenerationHistory | null {
+  return createHistory(
+    splitSpan(getMarketDaySpan(date), HOUR_MS),
+    listTimedMixes(samples, '24h'),
+    'hour',
+  );
+}
+
+function getMonthQualifier(month: GenerationSlot): GenerationSlot['qualifier'] {
+  if (!month.mean) return null;
+  if (isMonthRunning(month)) return 'running';
+  return month.mean.minutes < MIN_REPORTED_FRACTION * countMinutes(month) ? 'partial' : null;
+}
+
+/** Five years by month, from monthly rows that were requested up to `lastDate`. */
+export function getMonthlyGeneration(
+  samples: readonly GenerationSample[],
+  lastDate: string,
+): GenerationHistory<GenerationDay> | null {
+  const history = createHistory(
+    listFiveYearSlots(lastDate),
+    listTimedMixes(samples, '1y'),
+    'month',
+  );
+  if (!history) return null;
+  return {
+    ...history,
+    reportedUntilMs: history.slots.findLast((month) => month.mean)!.endMs,
+    cutOffMs: null,
+    slots: history.slots.map((month) => ({ ...month, qualifier: getMonthQualifier(month) })),
+  };
 }

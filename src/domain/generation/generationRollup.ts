@@ -129,9 +129,12 @@ export function toGenerationSamples(
   intervals: readonly MixInterval[],
 ): GenerationSample[] {
   return intervals.flatMap((interval) => {
-    const { startMs, minutes, mix } = interval;
+    const { startMs, minutes, mix, untilMs } = interval;
     const timestamp = new Date(startMs).toISOString();
-    const flags = getIncompleteFields(interval);
+    const flags = {
+      ...getIncompleteFields(interval),
+      ...(untilMs !== undefined && { until: new Date(untilMs).toISOString() }),
+    };
     return ENERGY_SOURCES.flatMap((source) => {
       const mw = mix[source];
       return mw === undefined ? [] : { country, timestamp, source, mw, minutes, ...flags };

@@ -119,5 +119,7 @@ export async function readRange<Interval extends Mean>(
   const { firstMs, lastMs } = getRollupStarts(range, reportedUntilMs - 1);
   const rollups = await readStep(step, firstMs, lastMs);
   const lastIntervals = await readStep('interval', lastMs, reportedUntilMs);
-  return [...rollups, table.rollUp(lastMs, lastIntervals)];
+  const lastRollup = table.rollUp(lastMs, lastIntervals);
+  const isRunningDay = step === 'day' && getMarketDate(reportedUntilMs) === getMarketDate(lastMs);
+  return [...rollups, isRunningDay ? { ...lastRollup, untilMs: reportedUntilMs } : lastRollup];
 }
