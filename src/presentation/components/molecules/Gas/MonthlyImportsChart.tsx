@@ -11,11 +11,11 @@ import {
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { formatRange } from '../../../i18n/dateFormatter';
 import type { Formatter } from '../../../i18n/Formatter';
-import { joinParts } from '../../../i18n/joinParts';
 import { formatImportCoverage, getOriginName } from '../../../presenters/Gas/importLabels';
 import { AppText } from '../../atoms/Common/AppText';
 import { importColors } from '../../theme/importColors';
 import { spacing } from '../../theme/metrics';
+import { annotateAxis, createMonthAxis } from '../Chart/chartAxes';
 import type { ChartAxis } from '../Chart/chartTypes';
 import { StackedAreaChart } from '../Chart/StackedAreaChart';
 
@@ -23,28 +23,16 @@ interface Props {
   months: readonly ImportPeriod[];
 }
 
-const MONTHS_PER_YEAR = 12;
-const MAX_TICK_COUNT = 3;
-
-function createMonthAxis(months: readonly ImportPeriod[], { formatDate }: Formatter): ChartAxis {
-  const minStride = Math.ceil(months.length / MAX_TICK_COUNT);
-  const stride =
-    months.length > MONTHS_PER_YEAR
-      ? Math.ceil(minStride / MONTHS_PER_YEAR) * MONTHS_PER_YEAR
-      : minStride;
-  return {
-    pointCount: months.length,
-    ticks: months.flatMap(({ from }, index) =>
-      index % stride === 0 ? { index, label: formatDate(from, 'shortMonthYear') } : [],
-    ),
-    getPointLabel(index): string {
-      const month = months[index]!;
-      return joinParts(
-        formatDate(month.from, 'longMonthYear'),
-        isPartialImportPeriod(month) && formatImportCoverage(month),
-      );
-    },
-  };
+/** Ticks name the years, since month names alone would repeat. */
+function createImportAxis(months: readonly ImportPeriod[], formatter: Formatter): ChartAxis {
+  const firstDates = months.map(({ from }) => from);
+  const ticks = firstDates.flatMap((date, index) =>
+    date.endsWith('-01-01') ? { index, label: formatter.formatDate(date, 'year') } : [],
+  );
+  return annotateAxis(
+    { ...createMonthAxis(firstDates, formatter), ticks },
+    (index) => isPartialImportPeriod(months[index]!) && formatImportCoverage(months[index]!),
+  );
 }
 
 export const MonthlyImportsChart = memo(function MonthlyImportsChart({
@@ -69,7 +57,7 @@ export const MonthlyImportsChart = memo(function MonthlyImportsChart({
       <StackedAreaChart
         summary={t`Mean daily gas imports by route in each month, ${period}.`}
         unit="GWh/d"
-        axis={createMonthAxis(months, formatter)}
+        axis={createImportAxis(months, formatter)}
         series={series.reverse()}
         totals={months.map((month) => month.totalGwhPerDay)}
         incompleteFlags={months.map(isIncompleteImportPeriod)}
