@@ -9,6 +9,7 @@ import {
   listDates,
   type DateRange,
 } from '../time/calendar';
+import { getMonthDates } from '../time/months';
 import { selectWholeDays } from './dailyImports';
 import { RECENT_IMPORT_DAYS, type GasImport, type GasRoute } from './GasImport';
 
@@ -132,8 +133,7 @@ export function listImportMonths(monthlyRows: readonly GasImport[]): ImportPerio
       const dayCount = countDaysInMonth(getMonth(from));
       const wholeDayCount = rows[0]?.days ?? 0;
       return {
-        from,
-        to: addDays(from, dayCount - 1),
+        ...getMonthDates(getMonth(from)),
         dayCount,
         wholeDayCount,
         ...getOriginShares(rows, 1),
