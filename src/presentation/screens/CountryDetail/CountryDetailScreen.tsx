@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { getCountry } from '../../../domain/places/countries';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Banner } from '../../components/molecules/Screen/Banner';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { useSummaryCards } from '../../components/organisms/Summary/useSummaryCards';
 import { spacing } from '../../components/theme/metrics';
 import { playSelectionHaptic } from '../../haptics';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { usePins } from '../../hooks/Preferences/usePins';
-import { getPinLimitMessage } from '../../messages';
 import { getAreaName } from '../../i18n/placeNames';
+import { getPinLimitMessage } from '../../messages';
 
 export function CountryDetailScreen(): ReactElement {
   const navigation = useNavigation();

@@ -6,10 +6,14 @@ import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
 import { STORAGE_TARGETS } from '../../../../domain/gas/gasFill';
 import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { formatFill } from '../../../presenters/Gas/gasLabels';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { AppText } from '../../atoms/Common/AppText';
+import { PrintDrawing } from '../../atoms/Print/PrintDrawing';
+import { PrintLabel } from '../../atoms/Print/PrintLabel';
 import { palette } from '../../theme/palette';
+import { PRINT_DRAWING, printPalette } from '../../theme/print';
 import { ChartLabel } from '../Chart/ChartLabel';
 
 interface Props {
@@ -22,6 +26,20 @@ const CENTER = { x: WIDTH / 2, y: 98 };
 const OUTER_RADIUS = 94;
 const INNER_RADIUS = 79;
 const MARKER_OVERHANG = 4;
+const PRINT_ZOOM = 2.4;
+
+const SCREEN_COLORS = {
+  track: palette.overlay,
+  fill: palette.selected,
+  casing: palette.inset,
+  marker: palette.textStrong,
+};
+const PRINT_COLORS = {
+  track: printPalette.rule,
+  fill: printPalette.accent,
+  casing: printPalette.paper,
+  marker: printPalette.ink,
+};
 
 /** Degrees clockwise from twelve o'clock. The arc stops at its ends, whatever the fill. */
 function getAngle(fullPct: number): number {
@@ -55,6 +73,61 @@ function renderArc(fullPct: number, color: string): ReactElement {
 export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactElement {
   const formatter = useFormatter();
   const level = formatFill(fullPct, formatter);
+  const isPrinting = useIsPrinting();
+  const colors = isPrinting ? PRINT_COLORS : SCREEN_COLORS;
+  const dial = (
+    <>
+      {renderArc(100, colors.track)}
+      {fullPct > 0 && renderArc(fullPct, colors.fill)}
+      {STORAGE_TARGETS.map((targetPct) => {
+        const inner = getPoint(targetPct, INNER_RADIUS - MARKER_OVERHANG);
+        const outer = getPoint(targetPct, OUTER_RADIUS + MARKER_OVERHANG);
+        const line = `M${inner.x},${inner.y}L${outer.x},${outer.y}`;
+        const target = formatter.formatFixedPercent(targetPct);
+        const labelPoint = { x: outer.x + 4, y: outer.y - 3 };
+        return (
+          <G key={targetPct}>
+            <ChartPath d={line} style={{ stroke: colors.casing, strokeWidth: 4.5 }} />
+            <Path
+              testID={`target-marker-${targetPct}`}
+              d={line}
+              stroke={colors.marker}
+              strokeWidth={2}
+            />
+            {isPrinting ? (
+              <PrintLabel
+                text={t({ message: `${target} target`, comment: 'Marks a gauge; target is "90%"' })}
+                {...labelPoint}
+                size={6}
+              />
+            ) : (
+              <ChartLabel text={target} {...labelPoint} anchor="start" />
+            )}
+          </G>
+        );
+      })}
+    </>
+  );
+
+  if (isPrinting) {
+    return (
+      <PrintDrawing height={HEIGHT * PRINT_ZOOM}>
+        <G
+          transform={`translate(${(PRINT_DRAWING.width - WIDTH * PRINT_ZOOM) / 2} 0) scale(${PRINT_ZOOM})`}
+        >
+          {dial}
+          <PrintLabel
+            text={level}
+            x={CENTER.x}
+            y={CENTER.y - 20}
+            anchor="middle"
+            size={26}
+            isBold
+          />
+        </G>
+      </PrintDrawing>
+    );
+  }
 
   return (
     <View
@@ -63,30 +136,7 @@ export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactEleme
       aria-label={t`Storage is ${level} full, against targets of 80% and 90%.`}
     >
       <Svg width={WIDTH} height={HEIGHT}>
-        {renderArc(100, palette.overlay)}
-        {fullPct > 0 && renderArc(fullPct, palette.selected)}
-        {STORAGE_TARGETS.map((targetPct) => {
-          const inner = getPoint(targetPct, INNER_RADIUS - MARKER_OVERHANG);
-          const outer = getPoint(targetPct, OUTER_RADIUS + MARKER_OVERHANG);
-          const line = `M${inner.x},${inner.y}L${outer.x},${outer.y}`;
-          return (
-            <G key={targetPct}>
-              <ChartPath d={line} style={{ stroke: palette.inset, strokeWidth: 4.5 }} />
-              <Path
-                testID={`target-marker-${targetPct}`}
-                d={line}
-                stroke={palette.textStrong}
-                strokeWidth={2}
-              />
-              <ChartLabel
-                text={formatter.formatFixedPercent(targetPct)}
-                x={outer.x + 4}
-                y={outer.y - 3}
-                anchor="start"
-              />
-            </G>
-          );
-        })}
+        {dial}
       </Svg>
       <AppText
         variant="hero"

@@ -1,22 +1,25 @@
+import Svg from 'react-native-svg';
 import { t } from '@lingui/core/macro';
+import { sum } from 'd3-array';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native/lib/components/victory-pie';
 import { Slice } from 'victory-native/lib/components/victory-primitives/slice';
-import { type EnergySource } from '../../../../domain/generation/GenerationSample';
 import type { MixSlice } from '../../../../domain/generation/generation';
+import type { EnergySource } from '../../../../domain/generation/GenerationSample';
 import { playSelectionHaptic } from '../../../haptics';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
+import { getSourceName } from '../../../presenters/Generation/sourceNames';
 import { ChartPath } from '../../atoms/Chart/ChartPath';
 import { AppText } from '../../atoms/Common/AppText';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { MIX_PIE_SIZE, spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
+import { PrintPie } from '../Print/PrintPie';
 import { findSliceAtPoint } from './findSliceAtPoint';
 import { MixLegend } from './MixLegend';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getSourceName } from '../../../presenters/Generation/sourceNames';
 
 interface Props {
   /** Largest first. */
@@ -42,6 +45,7 @@ export function MixPie({
   onSelect,
 }: Props): ReactElement | null {
   const { formatPercent, formatQuantity } = useFormatter();
+  const isPrinting = useIsPrinting();
   const touchedSlice = useRef<MixSlice>(undefined);
   const drawnSlices = slices.filter((slice) => slice.mw > 0);
   const selectedIndex = Math.max(
@@ -50,6 +54,22 @@ export function MixPie({
   );
   const selected = drawnSlices[selectedIndex];
   if (!selected) return null;
+  if (isPrinting) {
+    return (
+      <PrintPie
+        total={formatQuantity(
+          sum(slices, (slice) => slice.mw),
+          'MW',
+        )}
+        slices={drawnSlices.map(({ source, mw, sharePct }) => ({
+          name: getSourceName(source),
+          color: sourceColors[source],
+          value: mw,
+          valueText: formatPercent(sharePct),
+        }))}
+      />
+    );
+  }
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): void {
     const point = { x: nativeEvent.locationX - CENTER, y: nativeEvent.locationY - CENTER };

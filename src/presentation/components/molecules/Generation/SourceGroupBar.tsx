@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { GroupShare, SourceGroup } from '../../../../domain/generation/sourceGroups';
 import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import {
   formatGroupShare,
   formatNamedGroupShare,
@@ -11,6 +12,7 @@ import { getSourceName } from '../../../presenters/Generation/sourceNames';
 import { ShareBar } from '../../atoms/Common/ShareBar';
 import { palette, sourceColors } from '../../theme/palette';
 import { StatRow } from '../Chart/StatRow';
+import { PrintBarList } from '../Print/PrintBarList';
 
 interface Props {
   groups: readonly GroupShare[];
@@ -30,6 +32,20 @@ const SINGLE_ROW_WIDTH = 360;
 export function SourceGroupBar({ groups, isIncomplete }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const formatter = useFormatter();
+  if (useIsPrinting()) {
+    return (
+      <PrintBarList
+        unit={isIncomplete ? t`% of reported generation` : t`% of generation`}
+        bars={groups.map((share) => ({
+          name: getSourceName(share.group),
+          value: share.sharePct,
+          valueText: formatGroupShare(share, formatter),
+          isHighlighted: share.group === 'renewable',
+        }))}
+      />
+    );
+  }
+
   const stats = groups.map((share) => ({
     label: getSourceName(share.group),
     value: formatGroupShare(share, formatter),

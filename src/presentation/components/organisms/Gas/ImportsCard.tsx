@@ -12,6 +12,7 @@ import { getLngOriginNote, listImportCoverageNotes } from '../../../presenters/G
 import { AppText } from '../../atoms/Common/AppText';
 import { Skeleton } from '../../atoms/Common/Skeleton';
 import { ImportShareTable } from '../../molecules/Gas/ImportShareTable';
+import { ImportsPrint } from '../../molecules/Gas/ImportsPrint';
 import { MonthlyImportsChart } from '../../molecules/Gas/MonthlyImportsChart';
 import { DataCard } from '../Card/DataCard';
 
@@ -37,6 +38,7 @@ export function ImportsCard({ recentImports }: Props): ReactElement {
       getResult={getResult}
       getFooter={({ recent }) => formatLastGasDay(formatter.formatRecentDate(recent.to, nowMs))}
       getFigure={(comparison) => describeImportShares(comparison, formatter)}
+      renderPrint={(comparison) => <ImportsPrint comparison={comparison} months={months} />}
       getTable={(comparison) => tabulateImports(comparison, months, formatter)}
     >
       {(comparison) => (

@@ -18,10 +18,12 @@ import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { compareAreaNames } from '../../../i18n/placeNames';
 import { getNoStorageMessage } from '../../../messages';
+import { describeStorageRange } from '../../../presenters/Gas/storageComparisonHeadline';
 import { tabulateStorageComparison } from '../../../presenters/Gas/storageFigures';
 import { TextButton } from '../../atoms/Common/TextButton';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { CountryStorageList } from '../../molecules/Gas/CountryStorageList';
+import { StorageComparisonPrint } from '../../molecules/Gas/StorageComparisonPrint';
 import { spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { formatGasFooter, STORAGE_SOURCE_IDS } from './gasFooter';
@@ -93,6 +95,8 @@ export function StorageComparisonCard({ selectedArea, onSelect }: Props): ReactE
       }
       getFooter={({ gasDay }) => formatGasFooter(gasDay, false, nowMs, formatter)}
       getTable={(sorted) => tabulateStorageComparison(sorted, formatter)}
+      renderPrint={(sorted) => <StorageComparisonPrint comparison={sorted} />}
+      getPrintHeadline={(sorted) => describeStorageRange(sorted, formatter)}
       renderImage={(sorted) => <CountryStorageList comparison={sorted} onSelect={onSelect} />}
     >
       {(sorted) => {

@@ -16,6 +16,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { TextPlaceholder } from '../../atoms/Common/TextPlaceholder';
 import { TargetChip } from '../../atoms/Gas/TargetChip';
 import { FillGauge } from '../../molecules/Gas/FillGauge';
+import { StorageLevelPrint } from '../../molecules/Gas/StorageLevelPrint';
 import { StorageVerdict } from '../../molecules/Gas/StorageVerdict';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -83,6 +84,9 @@ export function StorageLevelCard({ area, recent, past, history }: AreaGas): Reac
       }
       getFigure={({ fill }) => describeGasFill(fill, formatter)}
       getTable={(summary) => tabulateStorageSummary(summary, formatter)}
+      renderPrint={(summary) => (
+        <StorageLevelPrint summary={summary} sourceIds={recent.sourceIds} />
+      )}
       renderImage={(summary) => renderSummary(summary, { isInteractive: false })}
     >
       {(summary) => renderSummary(summary, { isInteractive: true })}

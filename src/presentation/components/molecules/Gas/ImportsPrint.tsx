@@ -1,0 +1,64 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import {
+  getOriginImports,
+  sortOriginsByShare,
+  type ImportComparison,
+  type ImportPeriod,
+} from '../../../../domain/gas/importShares';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import {
+  formatOriginShare,
+  getLngOriginNote,
+  getOriginName,
+  listImportCoverageNotes,
+} from '../../../presenters/Gas/importLabels';
+import { AppText } from '../../atoms/Common/AppText';
+import { StatRow } from '../Chart/StatRow';
+import { PrintBarList } from '../Print/PrintBarList';
+import { MonthlyImportsChart } from './MonthlyImportsChart';
+
+interface Props {
+  comparison: ImportComparison;
+  months: readonly ImportPeriod[];
+}
+
+/** The monthly chart over the last 30 days' shares. Without months, the shares are the chart. */
+export function ImportsPrint({ comparison, months }: Props): ReactElement {
+  const formatter = useFormatter();
+  const { recent, yearAgo } = comparison;
+  const date = formatter.formatFullDate(recent.to);
+  const heading = t`Share of imports in the 30 days to ${date}`;
+  const shares = sortOriginsByShare(recent).map((imports) => {
+    const share = formatOriginShare(getOriginImports(yearAgo, imports.origin), formatter);
+    return {
+      name: getOriginName(imports.origin),
+      value: imports.sharePct,
+      valueText: formatOriginShare(imports, formatter),
+      detail: t`A year ago: ${share}`,
+    };
+  });
+
+  return (
+    <>
+      {months.length > 1 ? (
+        <>
+          <MonthlyImportsChart months={months} />
+          <AppText variant="labelStrong">{heading}</AppText>
+          <StatRow
+            stats={shares.map(({ name, valueText, detail }) => ({
+              label: name,
+              value: valueText,
+              detail,
+            }))}
+          />
+        </>
+      ) : (
+        <PrintBarList unit={heading} bars={shares} />
+      )}
+      <AppText variant="footnote">
+        {[getLngOriginNote(), ...listImportCoverageNotes(comparison)].join(' ')}
+      </AppText>
+    </>
+  );
+}
