@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 import { createLngQuery, RECENT_GAS_IMPORTS_QUERY } from '../../../../application/queries/gas';
+import { LNG_AREAS } from '../../../../domain/gas/LngDay';
 import { EU_AREA, hasGasStorage } from '../../../../domain/places/areas';
 import { useGasHistory } from '../../../hooks/Gas/useGasHistory';
 import { useQuery, type QueryResult } from '../../../hooks/Query/useQuery';
@@ -43,6 +44,14 @@ export function GasCardList({ area, onAreaChange }: Props): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  function openReserves(): void {
+    const hasLng = LNG_AREAS.includes(area);
+    navigation.navigate('Reserves', {
+      layer: !hasStorage && hasLng ? 'lng' : 'gas',
+      country: area !== EU_AREA && (hasStorage || hasLng) ? area : undefined,
+    });
+  }
+
   return (
     <ScreenCardList ref={listRef}>
       {hasStorage ? (
@@ -62,7 +71,7 @@ export function GasCardList({ area, onAreaChange }: Props): ReactElement {
           detail={t`Storage sites, LNG terminals, oil ports and coal stocks`}
           leading={<Icon name="layers-outline" />}
           icon="chevron-forward"
-          onPress={() => navigation.navigate('Reserves')}
+          onPress={openReserves}
         />
       </RowGroup>
     </ScreenCardList>
