@@ -14,13 +14,17 @@ import { failRequest } from '../support/StandInEnergyApi';
 describe('freshness', () => {
   test.each([
     ['14 minutes', '2027-01-07T13:46:00Z', []],
-    ['15 minutes', '2027-01-07T13:47:00Z', ['getGeneration', 'getPrices']],
-    ['6 hours', '2027-01-07T19:32:00Z', ['getGas', 'getGeneration', 'getPrices']],
-    ['7 days', '2027-01-14T13:32:00Z', ['getFuel', 'getGas', 'getGeneration', 'getPrices']],
+    ['15 minutes', '2027-01-07T13:47:00Z', ['getForecast', 'getGeneration', 'getPrices']],
+    ['6 hours', '2027-01-07T19:32:00Z', ['getForecast', 'getGas', 'getGeneration', 'getPrices']],
+    [
+      '7 days',
+      '2027-01-14T13:32:00Z',
+      ['getForecast', 'getFuel', 'getGas', 'getGeneration', 'getPrices'],
+    ],
     [
       'a clock set back',
       '2027-01-07T13:00:00Z',
-      ['getFuel', 'getGas', 'getGeneration', 'getPrices'],
+      ['getForecast', 'getFuel', 'getGas', 'getGeneration', 'getPrices'],
     ],
   ])(
     'returning to the foreground after %s requests only what is stale',
