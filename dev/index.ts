@@ -13,6 +13,7 @@ import { BrowserSceneMap } from './browser/map/BrowserSceneMap';
 import { DATA_NOTICE } from './dataNotice';
 import { FONT_ASSETS } from './fontAssets';
 import { PSEUDO_LANGUAGE } from './pseudoLanguage';
+import { createFileCalendar } from '../src/infrastructure/calendar/createFileCalendar';
 
 /** Browsers cap local storage at about 5 MB. */
 const BROWSER_CACHE_LIMIT_BYTES = 4_500_000;
@@ -21,6 +22,7 @@ const services: AppServices = {
   ...createServices({
     api: createAxiosEnergyApi(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000'),
     sharing: browserSharing,
+    calendar: createFileCalendar(browserSharing),
     clock: Date,
     cacheLimitBytes: BROWSER_CACHE_LIMIT_BYTES,
   }),

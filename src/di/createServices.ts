@@ -11,6 +11,7 @@ import { createPreferencesStore } from '../infrastructure/store/createPreference
 import { createQueryStore } from '../infrastructure/store/createQueryStore';
 import { createToastStore } from '../infrastructure/store/createToastStore';
 import type { Services } from '../application/Services';
+import type { CalendarPort } from '../application/ports/CalendarPort';
 
 const DEFAULT_CACHE_LIMIT_BYTES = 20_000_000;
 
@@ -18,6 +19,7 @@ const DEFAULT_CACHE_LIMIT_BYTES = 20_000_000;
 export interface ServiceOptions {
   api: EnergyApi;
   sharing: SharingPort;
+  calendar: CalendarPort;
   clock: Clock;
   cacheLimitBytes?: number;
 }
@@ -25,6 +27,7 @@ export interface ServiceOptions {
 export function createServices({
   api,
   sharing,
+  calendar,
   clock,
   cacheLimitBytes = DEFAULT_CACHE_LIMIT_BYTES,
 }: ServiceOptions): Services {
@@ -33,6 +36,7 @@ export function createServices({
 
   return {
     sharing,
+    calendar,
     clock,
     cache,
     toastStore: createToastStore(),

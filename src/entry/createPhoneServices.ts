@@ -7,6 +7,8 @@ import { LANGUAGES } from '../presentation/i18n/languages';
 import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
 import type { AppServices } from '../presentation/hooks/App/useServices';
 import { readPublisherSettings } from './readPublisherSettings';
+import { createFileCalendar } from '../infrastructure/calendar/createFileCalendar';
+import { createSystemCalendar } from '../infrastructure/calendar/createSystemCalendar';
 
 /** Mounting Google Maps without a key crashes an Android app. Apple Maps needs no key. */
 function canMountMap(): boolean {
@@ -18,7 +20,12 @@ export function createPhoneServices(): AppServices {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return {
-    ...createServices({ api: createAxiosEnergyApi(apiUrl), sharing: systemSharing, clock: Date }),
+    ...createServices({
+      api: createAxiosEnergyApi(apiUrl),
+      sharing: systemSharing,
+      calendar: createSystemCalendar(createFileCalendar(systemSharing)),
+      clock: Date,
+    }),
     ...readPublisherSettings(),
     SceneMap: canMountMap() ? PhoneSceneMap : null,
     languages: LANGUAGES,

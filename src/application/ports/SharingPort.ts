@@ -7,6 +7,8 @@ export type ViewHandle = object;
 export interface SharingPort {
   shareText(text: string): Promise<ShareOutcome>;
   shareCsv(fileName: string, csv: string): Promise<ShareOutcome>;
+  /** Shares iCalendar text as a file. */
+  shareCalendarFile(fileName: string, content: string): Promise<ShareOutcome>;
   /** Shares a PNG of `view`. */
   shareImage(fileName: string, view: ViewHandle): Promise<ShareOutcome>;
   /** Shares a PNG of a `view` that can be larger than the screen, at the screen's density. */

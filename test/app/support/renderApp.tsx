@@ -48,8 +48,9 @@ export async function startApp(options: Options = {}) {
     shareCsv: jest.fn().mockResolvedValue('shared'),
     shareImage: jest.fn().mockResolvedValue('shared'),
   };
+  const calendar = { addEvent: jest.fn().mockResolvedValue('shared') };
   const services = {
-    ...createServices({ api, sharing, clock: { now: () => nowMs }, cacheLimitBytes }),
+    ...createServices({ api, sharing, calendar, clock: { now: () => nowMs }, cacheLimitBytes }),
     SceneMap: null,
     languages: LANGUAGES,
     ...serviceOverrides,
@@ -65,7 +66,7 @@ export async function startApp(options: Options = {}) {
     );
   }
 
-  return { api, sharing, resumeAt };
+  return { api, sharing, calendar, resumeAt };
 }
 
 export async function waitForData() {
