@@ -2,6 +2,8 @@ import type { OverviewRow } from '../../src/domain/ranking/OverviewRow';
 import { downloadCsvRows, downloadExport } from './support/downloads';
 import { openSheet } from './support/sheet';
 import { expect, test } from './support/test';
+import { pinCountries } from './support/pins';
+import type { PricePoint } from '../../src/domain/prices/PricePoint';
 
 const PNG_HEIGHT_OFFSET = 20;
 
@@ -83,4 +85,52 @@ test('a ranking downloads as a PNG of its whole preview', async ({ page }) => {
     'wattvane-sample-data-petrol-price-eu-member-states-week-of-4-january-2027.png',
   );
   expect(content.readUInt32BE(PNG_HEIGHT_OFFSET) / previewHeight).toBeCloseTo(3, 1);
+});
+
+test('every metric chip is fully visible at 320 wide', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/overview');
+
+  const chips = page.getByRole('radiogroup', { name: 'Rank by' }).getByRole('radio');
+  await expect(chips).toHaveCount(6);
+  for (const chip of await chips.all()) await expect(chip).toBeInViewport({ ratio: 1 });
+});
+
+test('a tap on the map opens even the smallest countries', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 900 });
+  await page.goto('/overview');
+  await page.getByRole('button', { name: 'Map', exact: true }).tap();
+
+  for (const [code, name] of [
+    ['LU', 'Luxembourg'],
+    ['MT', 'Malta'],
+  ]) {
+    const box = (await page.getByTestId(`map-country-${code}`).boundingBox())!;
+    await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+    await expect(page.getByLabel(`Pin ${name}`)).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await expect(page.getByTestId('overview-map')).toBeVisible();
+  }
+});
+
+test("five taps give the spread of the API's German and French prices", async ({
+  page,
+  request,
+  api,
+}) => {
+  async function fetchMeanPrice(country: string) {
+    const url = `${api.url}/prices?country=${country}&from=2026-12-09&to=2027-01-07`;
+    const rows: PricePoint[] = await (await request.get(url)).json();
+    return rows.reduce((total, row) => total + row.eurPerMWh!, 0) / rows.length;
+  }
+  const expectedCents = ((await fetchMeanPrice('DE')) - (await fetchMeanPrice('FR'))) / 10;
+  await page.goto('/');
+
+  await page.getByTestId('tab-Overview').tap();
+  await page.getByRole('button', { name: 'Pin and compare' }).tap();
+  await pinCountries(page, ['France']);
+
+  await expect(page.getByTestId('card-spread').getByTestId('headline')).toContainText(
+    `+${expectedCents.toFixed(2)} ct/kWh`,
+  );
 });

@@ -1,5 +1,6 @@
 import { mapPalette } from './mapPalette';
 import { palette } from './palette';
+import { PRINT_SCALE_COLORS, printPalette } from './print';
 
 export interface Shade {
   fill: string;
@@ -28,17 +29,16 @@ export const screenChoroplethColors: ChoroplethColors = {
   border: mapPalette.border,
 };
 
-/** Each shade is darker than the one before, so that the order survives greyscale. */
+const FIRST_DARK_PRINT_SHADE_INDEX = 3;
+
+/** Only ranked figures are shaded, because in greyscale any other fill would pass for a class. */
 export const printChoroplethColors: ChoroplethColors = {
-  shades: [
-    { fill: '#e6d9f2', text: '#000000' },
-    { fill: '#c4a8e0', text: '#000000' },
-    { fill: '#9f75c9', text: '#000000' },
-    { fill: '#6e3fa3', text: '#ffffff' },
-    { fill: '#35125c', text: '#ffffff' },
-  ],
-  unranked: { fill: '#ffffff', text: '#000000' },
-  missingLand: '#ffffff',
-  otherLand: '#ffffff',
-  border: '#777777',
+  shades: PRINT_SCALE_COLORS.map((fill, index) => ({
+    fill,
+    text: index < FIRST_DARK_PRINT_SHADE_INDEX ? printPalette.ink : printPalette.paper,
+  })),
+  unranked: { fill: printPalette.paper, text: printPalette.ink },
+  missingLand: printPalette.paper,
+  otherLand: printPalette.paper,
+  border: printPalette.mutedInk,
 };

@@ -38,7 +38,10 @@ function getShadeIndex(classIndex: number, thresholdCount: number): number {
 
 function formatClass(lower: string | undefined, upper: string | undefined): string {
   if (lower !== undefined && upper !== undefined) {
-    return t({ message: `${lower} to ${upper}`, comment: 'A range of values in a map legend' });
+    return t({
+      message: `${lower} to ${upper}`,
+      comment: 'A range of values in a map legend. It excludes upper',
+    });
   }
   if (upper !== undefined) return t({ message: `under ${upper}`, comment: 'In a map legend' });
   if (lower !== undefined) return t({ message: `${lower} or more`, comment: 'In a map legend' });
@@ -66,12 +69,12 @@ function listFootnotes(ranking: Ranking, nowMs: number, formatter: Formatter): s
     .flatMap((entry) => getPartialZoneCode(entry) ?? [])
     .map(getZoneName)
     .join('; ');
-  const notes = ranking.entries.flatMap((entry) =>
-    listMarkedNotes(entry, ranking, nowMs, formatter).map((note) => ({
+  const notes = ranking.entries
+    .map((entry) => ({
       name: getAreaName(entry.country.code),
-      note,
-    })),
-  );
+      note: listMarkedNotes(entry, ranking, nowMs, formatter).join(', '),
+    }))
+    .filter(({ note }) => note !== '');
   return [
     zones !== '' && `${ZONE_MARK} ${t`One of several price zones: ${zones}`}`,
     ...groupNotes(notes).map((note) => `${NOTE_MARK} ${note}`),

@@ -2,12 +2,26 @@ import { t } from '@lingui/core/macro';
 import type { PriceUnit } from '../../../domain/prices/priceUnit';
 import type { ComparedCountry, MetricComparison } from '../../../domain/ranking/comparison';
 import { getAreaName } from '../../i18n/placeNames';
-import type { DataTable } from '../Common/Figure';
+import type { DataTable, Figure } from '../Common/Figure';
 import { getFigureSources, METRIC_DEFINITIONS } from './rankingMetrics';
 import { listEntryCells, listEntryColumns } from './rankingTables';
+import type { ComparisonSort } from '../../../domain/ranking/comparisonSort';
+import type { Formatter } from '../../i18n/Formatter';
+import { describeEntry } from './rankingFigures';
 
 export function formatCountryNames(countries: readonly ComparedCountry[]): string {
   return countries.map(({ country }) => getAreaName(country.code)).join(', ');
+}
+
+/** The first row's figure in the sorted column, or in the first column when sorted by name. */
+export function describeFirstRow(
+  comparisons: readonly MetricComparison[],
+  sort: ComparisonSort,
+  formatter: Formatter,
+): Figure | null {
+  const { ranking, entries } =
+    comparisons.find((column) => column.ranking.metric === sort.key) ?? comparisons[0]!;
+  return describeEntry(entries[0]!, ranking, formatter);
 }
 
 /** One row for each measure and country. Each row has its own period, so the table has none. */

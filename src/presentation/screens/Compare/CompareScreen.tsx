@@ -21,6 +21,7 @@ import { usePins } from '../../hooks/Preferences/usePins';
 import { usePreference } from '../../hooks/Preferences/usePreference';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
 import { formatCountryNames } from '../../presenters/Ranking/comparisonFigures';
+import { FullWidthItem } from '../../components/organisms/Screen/FullWidthItem';
 
 function formatPinHint(limit: number): string {
   return t`Pin up to ${plural(limit, { one: '# country', other: '# countries' })} to see their prices, renewables, gas and fuel beside your country.`;
@@ -46,13 +47,14 @@ export function CompareScreen(): ReactElement {
         <ScreenCardList>
           {hasOthers ? (
             [
-              <PickerButton
-                key="picker"
-                label={t`Compared countries`}
-                title={formatCountryNames(countries)}
-                leading={<Icon name="star" size={15} color={palette.amber} />}
-                onPress={pinPicker.openSheet}
-              />,
+              <FullWidthItem key="picker">
+                <PickerButton
+                  label={t`Compared countries`}
+                  title={formatCountryNames(countries)}
+                  leading={<Icon name="star" size={15} color={palette.amber} />}
+                  onPress={pinPicker.openSheet}
+                />
+              </FullWidthItem>,
               <ComparisonCard
                 key="comparison"
                 countries={countries.map(({ country }) => country)}

@@ -29,7 +29,7 @@ test.each([
 });
 
 test('aligns lines by date, and keeps a missing day as a gap', () => {
-  expect(overlay.lines[1]?.days.slice(-4).map((day) => day.value)).toEqual([40, null, 45, null]);
+  expect(overlay.lines[1]?.points.slice(-4).map((day) => day.value)).toEqual([40, null, 45, null]);
 });
 
 test('draws no line for a country with no value in those days', () => {

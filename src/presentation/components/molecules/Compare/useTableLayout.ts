@@ -7,9 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { getAreaName } from '../../../i18n/placeNames';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { MAX_FONT_SCALES } from '../../theme/typography';
+import { useCardColumns } from '../../../hooks/Layout/useCardColumns';
 
 export interface ColumnContent {
   headings: readonly string[];
@@ -29,8 +30,8 @@ const FLAG_WIDTH = 22;
 const COLUMN_GAP = 6;
 /** How far the table reaches into the card's padding. */
 const OVERHANG = 6;
-/** The screen's margins and a card's padding and border. */
-const TABLE_INSETS = 2 * (spacing.lg + spacing.xl + 1 - OVERHANG);
+/** A card's padding and border. */
+const TABLE_INSETS = 2 * (spacing.xl + 1 - OVERHANG);
 
 function measureLongestWord(texts: readonly string[], characterWidth: number): number {
   const words = texts.flatMap((text) => text.split(/[ -]/));
@@ -59,9 +60,8 @@ export function useTableLayout(
   countryCodes: readonly string[],
   columns: readonly ColumnContent[],
 ): TableLayout {
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(window.width, MAX_CONTENT_WIDTH) - TABLE_INSETS);
-  const fontScale = Math.min(window.fontScale, MAX_FONT_SCALES.content);
+  const [width, setWidth] = useState(useCardColumns().cardWidth - TABLE_INSETS);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
   const columnWidths = columns.map((column) => measureColumn(column) * fontScale);
   const nameWidth =
     FLAG_WIDTH +

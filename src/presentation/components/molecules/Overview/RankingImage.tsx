@@ -24,6 +24,7 @@ import {
   listRankingItems,
   type RankingItem,
 } from './rankingItems';
+import { PrintBarList } from '../Print/PrintBarList';
 
 interface Props {
   ranking: Ranking;
@@ -92,6 +93,28 @@ export function RankingImage({ ranking }: Props): ReactElement {
           </AppText>
         ))}
       </View>
+    </>
+  );
+}
+
+export function PrintRanking({ ranking }: Props): ReactElement {
+  const formatter = useFormatter();
+  const items = listRankingItems(ranking, useDeviceTime().nowMs, formatter);
+  const bars = items
+    .filter((item) => item.value !== null)
+    .map(({ country, barFraction, valueText }) => ({
+      name: getAreaName(country.code),
+      value: barFraction && Math.min(barFraction, 1),
+      valueText,
+      detail: barFraction === null ? t`not ranked` : undefined,
+    }));
+  return (
+    <>
+      <PrintBarList
+        unit={joinParts(formatRankedCount(ranking), formatBasis(ranking.metric, formatter))}
+        bars={bars}
+      />
+      <AppText variant="footnote">{joinParts(...listFootnotes(items, ranking))}</AppText>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import {
   getRankingOrder,
   type Ranking,
@@ -12,13 +13,14 @@ import { formatBasis } from '../../../presenters/Ranking/rankingLabels';
 import { AppText } from '../../atoms/Common/AppText';
 import { ColorDot } from '../../atoms/Common/ColorDot';
 import { screenChoroplethColors, type ChoroplethColors } from '../../theme/choroplethColors';
-import { radii, spacing } from '../../theme/metrics';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { Legend } from '../Common/Legend';
-import { ChoroplethDrawing } from './ChoroplethDrawing';
+import { ChoroplethShapes } from './ChoroplethShapes';
 import { VIEW_BOX } from './choroplethGeometry';
 import { listLegendItems } from './choroplethLegend';
 import { ChoroplethTargets } from './ChoroplethTargets';
+import { layout } from '../../theme/layout';
 
 interface Props {
   ranking: Ranking;
@@ -41,20 +43,16 @@ export function RankingMap({ ranking, outlinedCode, onCountryPress }: Props): Re
   const { areas, footnotes } = choropleth;
   const colors = getColors(ranking.metric);
   return (
-    <View style={styles.stack}>
-      <Legend
-        entries={listLegendItems(choropleth, colors).map(({ color, text }) => ({
-          symbol: <ColorDot color={color} />,
-          text,
-        }))}
-      />
+    <View style={[layout.column, styles.stack]}>
       <View style={styles.map}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <ChoroplethDrawing
-            areas={areas}
-            colors={colors}
-            outlinedCode={pressedCode ?? outlinedCode}
-          />
+          <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+            <ChoroplethShapes
+              areas={areas}
+              colors={colors}
+              outlinedCode={pressedCode ?? outlinedCode}
+            />
+          </Svg>
         </View>
         {onCountryPress && (
           <ChoroplethTargets
@@ -64,6 +62,12 @@ export function RankingMap({ ranking, outlinedCode, onCountryPress }: Props): Re
           />
         )}
       </View>
+      <Legend
+        entries={listLegendItems(choropleth, colors).map(({ color, text }) => ({
+          symbol: <ColorDot color={color} />,
+          text,
+        }))}
+      />
       {footnotes.map((footnote) => (
         <AppText key={footnote} variant="footnote">
           {footnote}
@@ -85,7 +89,7 @@ export function RankingMapImage({ ranking }: Pick<Props, 'ranking'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.sm },
+  stack: { gap: spacing.sm, maxWidth: MAX_CONTENT_WIDTH },
   map: {
     aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
     overflow: 'hidden',

@@ -11,7 +11,8 @@ interface LandPath {
   path: string;
 }
 
-const NORTH_WEST = projectPosition({ lat: 71.3, lon: -11 });
+/** Lapland is cut off, because Mercator would give it a quarter of the height. */
+const NORTH_WEST = projectPosition({ lat: 65, lon: -11 });
 const SOUTH_EAST = projectPosition({ lat: 33.8, lon: 35.6 });
 const WIDTH = 360;
 

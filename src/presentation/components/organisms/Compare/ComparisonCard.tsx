@@ -16,7 +16,10 @@ import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { compareAreaNames } from '../../../i18n/placeNames';
-import { tabulateComparison } from '../../../presenters/Ranking/comparisonFigures';
+import {
+  describeFirstRow,
+  tabulateComparison,
+} from '../../../presenters/Ranking/comparisonFigures';
 import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
 import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
@@ -25,6 +28,7 @@ import { ComparisonTable, type CellAddress } from '../../molecules/Compare/Compa
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { DataCard } from '../Card/DataCard';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
+import { PrintComparisonTable } from '../../molecules/Compare/PrintComparisonTable';
 
 interface Props {
   countries: readonly Country[];
@@ -113,6 +117,12 @@ export function ComparisonCard({ countries }: Props): ReactElement {
       getResult={getComparisons}
       getFooter={() => t`Tap a heading to sort, or a figure to explain or quote it`}
       getTable={(comparisons) => tabulateComparison(comparisons, formatter.priceUnit)}
+      renderPrint={(comparisons) => (
+        <PrintComparisonTable comparisons={selectMetricGroup(comparisons, group)} />
+      )}
+      getPrintHeadline={(comparisons) =>
+        describeFirstRow(selectMetricGroup(comparisons, group), sort, formatter)
+      }
       renderImage={(comparisons) => (
         <>
           <ComparisonTable comparisons={selectMetricGroup(comparisons, group)} />

@@ -23,7 +23,7 @@ import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
 import { tabulateRanking } from '../../../presenters/Ranking/rankingTables';
 import { AppText } from '../../atoms/Common/AppText';
 import { DelayedTag } from '../../atoms/Common/DelayedTag';
-import { RankingImage } from '../../molecules/Overview/RankingImage';
+import { PrintRanking, RankingImage } from '../../molecules/Overview/RankingImage';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
@@ -32,6 +32,7 @@ import { ExportButton } from '../Sheet/ExportButton';
 import type { Preferences } from '../../../../domain/preferences/Preferences';
 import { RankingMapImage } from '../../molecules/Overview/RankingMap';
 import { ActionButton } from '../../atoms/Common/ActionButton';
+import { PrintRankingMap } from '../../molecules/Overview/PrintRankingMap';
 
 interface Props {
   ranking: Ranking;
@@ -87,6 +88,10 @@ export function RankingHeader({
           subject={subject}
           sourceIds={sourceIds}
           getTable={() => tabulateRanking(ranking, formatter)}
+          renderPrint={() =>
+            isMap ? <PrintRankingMap ranking={ranking} /> : <PrintRanking ranking={ranking} />
+          }
+          getPrintHeadline={() => describeEntry(entries[0]!, ranking, formatter)}
           renderImage={() =>
             isMap ? <RankingMapImage ranking={ranking} /> : <RankingImage ranking={ranking} />
           }

@@ -60,6 +60,7 @@ export function RankingList({ ranking, countryCode, view, children }: Props): Re
 
   return (
     <ScreenCardList
+      isSingleColumn
       ref={listRef}
       gap={spacing.sm}
       initialNumToRender={HEADER_ITEM_COUNT + FIRST_SCREENFUL_ROW_COUNT}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import type { ChoroplethArea } from '../../../presenters/Ranking/choropleth';
 import type { ChoroplethColors, Shade } from '../../theme/choroplethColors';
 import { palette } from '../../theme/palette';
 import { fontFamilies } from '../../theme/typography';
-import { getLabelPoint, listLandPaths, VIEW_BOX } from './choroplethGeometry';
+import { getLabelPoint, listLandPaths } from './choroplethGeometry';
 
 interface Props {
   areas: readonly ChoroplethArea[];
@@ -12,9 +12,9 @@ interface Props {
   outlinedCode?: string;
 }
 
-const FONT_SIZE = 9.5;
+const FONT_SIZE = 10;
 const LABEL_HEIGHT = 12;
-const CHARACTER_WIDTH = 5.9;
+const CHARACTER_WIDTH = 6.2;
 const BORDER_WIDTH = 0.5;
 const DOT_RADIUS = 3.5;
 
@@ -70,13 +70,13 @@ function AreaLabel({
   );
 }
 
-/** Fills its parent, which must have the aspect ratio of `VIEW_BOX`. */
-export function ChoroplethDrawing({ areas, colors, outlinedCode }: Props): ReactElement {
+/** The land and its labels, in the units of `VIEW_BOX`. */
+export function ChoroplethShapes({ areas, colors, outlinedCode }: Props): ReactElement {
   const fills = new Map(areas.map((area) => [area.code, getShade(area, colors).fill]));
   const landPaths = listLandPaths();
   const outline = landPaths.find(({ code }) => code === outlinedCode);
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+    <G>
       <G stroke={colors.border} strokeWidth={BORDER_WIDTH} strokeLinejoin="round">
         {landPaths.map(({ code, path }) => (
           <Path key={code} d={path} fill={fills.get(code) ?? colors.otherLand} />
@@ -88,6 +88,6 @@ export function ChoroplethDrawing({ areas, colors, outlinedCode }: Props): React
       {areas.map((area) => (
         <AreaLabel key={area.code} area={area} colors={colors} />
       ))}
-    </Svg>
+    </G>
   );
 }
