@@ -1,8 +1,8 @@
 import type { BiddingZone } from '../../domain/places/Country';
 import { pricePointSchema, type PricePoint } from '../../domain/prices/PricePoint';
-import { addDays, getYear } from '../../domain/time/calendar';
+import { addDays } from '../../domain/time/calendar';
 import { getMarketDate } from '../../domain/time/marketTime';
-import { getFiveYearDates } from '../../domain/time/months';
+import { getFiveYearDates, getYearToDate } from '../../domain/time/months';
 import { createDatedRowCheck, getDatedKey, type DatedRequest } from './matchesStep';
 import { FRESHNESS_MS, type Query } from './Query';
 
@@ -16,7 +16,7 @@ const RANGE_REQUESTS: Record<PriceRange | 'year-to-date', (today: string) => Pri
   '30d': (today) => ({ from: addDays(today, -29), to: today, step: 'day' }),
   '1y': (today) => ({ from: addDays(today, -364), to: today, step: 'day' }),
   '5y': (today) => ({ ...getFiveYearDates(today), step: 'month' }),
-  'year-to-date': (today) => ({ from: `${getYear(today)}-01-01`, to: today, step: 'month' }),
+  'year-to-date': (today) => ({ ...getYearToDate(today), step: 'month' }),
 };
 
 function createQuery(

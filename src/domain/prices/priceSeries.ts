@@ -10,7 +10,7 @@ import {
   type TimeSpan,
 } from '../time/marketTime';
 import { groupIntoSlots, joinSlots, listMarketDays, type MarketDay } from '../time/slots';
-import { isPartialDay } from '../time/dayCoverage';
+import { MIN_REPORTED_FRACTION } from '../time/dayCoverage';
 import {
   getMeanPrice,
   splitSpan,
@@ -18,6 +18,7 @@ import {
   type MeanPrice,
   type PriceInterval,
 } from './prices';
+import { getMarketDates, isMonthRunning, listFiveYearSlots } from '../time/months';
 
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
@@ -29,10 +30,11 @@ export interface PriceSlot extends TimeSpan {
 
 /** Prices over whole Central European days, cut into the slots of a chart. */
 export interface PriceSeries {
-  step: number | 'day';
+  step: number | 'day' | 'month';
+  /** Every day, or the first day of every month. */
   dates: string[];
   slots: PriceSlot[];
-  /** The first of the cheapest slots. A partial slot counts only where none is whole. */
+  /** The first of the cheapest slots. A partial slot or a running month counts only where none is whole. */
   lowest: MeanPrice;
   highest: MeanPrice;
   /** Time-weighted, from the first to the last priced slot. Partial unless their days are whole. */
@@ -57,14 +59,14 @@ function listPriceSlots(
   }));
 }
 
-/** A day, unlike an hour, is partial only when under 90% of it has a price. */
+/** A day or a month, unlike an hour, is partial only when under 90% of it has a price. */
 function listDailySlots(
   intervals: readonly PriceInterval[],
   days: readonly MarketDay[],
 ): PriceSlot[] {
-  return listPriceSlots(intervals, days).map((slot, index) => {
+  return listPriceSlots(intervals, days).map((slot) => {
     if (!slot.price?.isPartial) return slot;
-    const isPartial = isPartialDay(days[index]!.date, slot.price.coveredMinutes);
+    const isPartial = slot.price.coveredMinutes < MIN_REPORTED_FRACTION * countMinutes(slot);
     return { ...slot, price: { ...slot.price, isPartial } };
   });
 }
@@ -86,11 +88,13 @@ function createPriceSeries(
   step: PriceSeries['step'],
 ): PriceSeries | null {
   const slots =
-    step === 'day'
+    typeof step === 'string'
       ? listDailySlots(intervals, days)
       : listPriceSlots(intervals, splitSpan(joinSlots(days), step));
   const prices = slots.flatMap((slot) => slot.price ?? []);
-  const wholePrices = prices.filter((price) => !price.isPartial);
+  const wholePrices = prices.filter(
+    (price) => !price.isPartial && !(step === 'month' && isMonthRunning(price)),
+  );
   const rankedPrices = wholePrices.length > 0 ? wholePrices : prices;
   const lowest = least(rankedPrices, (price) => price.eurPerMWh);
   const highest = greatest(rankedPrices, (price) => price.eurPerMWh);
@@ -141,9 +145,17 @@ export function getPriceHistory(
   return createPriceSeries(intervals, days, isDaily ? 'day' : HOUR_MS);
 }
 
+/** Five years by month, from monthly rows that were requested up to `lastDate`. */
+export function getMonthlyPrices(
+  points: readonly PricePoint[],
+  lastDate: string,
+): PriceSeries | null {
+  return createPriceSeries(toPriceIntervals(points), listFiveYearSlots(lastDate), 'month');
+}
+
 /** The Central European days that have a price. */
 export function getPricedDates({ mean }: PriceSeries): DateRange {
-  return { from: getMarketDate(mean.startMs), to: getMarketDate(mean.endMs - 1) };
+  return getMarketDates(mean);
 }
 
 /** The means of today and tomorrow. */

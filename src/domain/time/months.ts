@@ -1,4 +1,4 @@
-import { addDays, addMonths, getMonth, type DateRange } from './calendar';
+import { addDays, addMonths, getMonth, getYear, type DateRange } from './calendar';
 import { getMarketDate, getMarketDayStart, type TimeSpan } from './marketTime';
 import type { MarketDay } from './slots';
 
@@ -24,6 +24,11 @@ export function listMonths(lastMonth: string, monthCount: number): string[] {
   return Array.from({ length: monthCount }, (_, index) =>
     addMonths(lastMonth, index + 1 - monthCount),
   );
+}
+
+/** From 1 January to `lastDate`. */
+export function getYearToDate(lastDate: string): DateRange {
+  return { from: `${getYear(lastDate)}-01-01`, to: lastDate };
 }
 
 /** The days of the 60 months up to `lastDate`. */

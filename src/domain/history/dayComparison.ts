@@ -1,0 +1,72 @@
+import { mean } from 'd3-array';
+import { removeBinaryError } from '../shared/precision';
+import { addDays, countDaysBetween } from '../time/calendar';
+import type { DailyMean } from './dailyMeans';
+
+export const REFERENCE_DAY_COUNT = 30;
+const MIN_REFERENCE_DAY_COUNT = 20;
+
+const MIN_EXTREME_AGE_DAYS = 30;
+const MIN_WHOLE_DAYS_PCT = 98;
+
+const DIRECTIONS = ['highest', 'lowest'] as const;
+
+type Direction = (typeof DIRECTIONS)[number];
+
+export interface Extreme {
+  direction: Direction;
+  /** The newest earlier day that went further, or else the first day of our data. */
+  sinceDate: string;
+  isStartOfData: boolean;
+}
+
+export interface DayComparison {
+  day: DailyMean;
+  /** The mean of the whole days among the 30 before. Null with fewer than 20 of them. */
+  usualValue: number | null;
+  referenceDayCount: number;
+}
+
+/** Null if `date` has no mean. */
+export function compareDay(days: readonly DailyMean[], date: string): DayComparison | null {
+  const day = days.find((candidate) => candidate.date === date);
+  if (!day) return null;
+  const from = addDays(date, -REFERENCE_DAY_COUNT);
+  const values = days
+    .filter((other) => other.isWhole && other.date >= from && other.date < date)
+    .map((other) => other.value);
+  return {
+    day,
+    usualValue: values.length >= MIN_REFERENCE_DAY_COUNT ? removeBinaryError(mean(values)!) : null,
+    referenceDayCount: values.length,
+  };
+}
+
+function listExtremes(days: readonly DailyMean[], date: string): Extreme[] {
+  const rankedDays = days.filter((day) => day.isWhole && !day.isIncomplete);
+  const value = rankedDays.find((day) => day.date === date)?.value;
+  const earlierDays = rankedDays.filter((day) => day.date < date);
+  const [firstDay] = earlierDays;
+  if (value === undefined || !firstDay) return [];
+
+  return DIRECTIONS.flatMap((direction) => {
+    const exceedingDay = earlierDays.findLast((day) =>
+      direction === 'highest' ? day.value > value : day.value < value,
+    );
+    const sinceDate = (exceedingDay ?? firstDay).date;
+    const ageDays = countDaysBetween(sinceDate, date);
+    const wholeDayCount = earlierDays.filter((day) => day.date > sinceDate).length;
+    const isSupported =
+      ageDays >= MIN_EXTREME_AGE_DAYS && 100 * wholeDayCount >= MIN_WHOLE_DAYS_PCT * (ageDays - 1);
+    return isSupported ? { direction, sinceDate, isStartOfData: !exceedingDay } : [];
+  });
+}
+
+/**
+ * Since when `date` is the highest or the lowest of `days`, which run oldest first. Null where no
+ * such claim holds, and where both do because the value has not changed.
+ */
+export function findExtreme(days: readonly DailyMean[], date: string): Extreme | null {
+  const extremes = listExtremes(days, date);
+  return extremes.length === 1 ? extremes[0]! : null;
+}
