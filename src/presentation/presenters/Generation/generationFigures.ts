@@ -1,28 +1,24 @@
 import { t } from '@lingui/core/macro';
-import type { Country } from '../../../domain/places/Country';
-import { ENERGY_SOURCES } from '../../../domain/generation/GenerationSample';
+import { listSlotDemand } from '../../../domain/generation/demand';
 import {
   isIncomplete,
   listMixSlices,
   type GenerationInterval,
 } from '../../../domain/generation/generation';
 import type { GenerationHistory } from '../../../domain/generation/generationHistory';
-import { countMinutes, getMarketDate } from '../../../domain/time/marketTime';
-import type { DataTable, Figure } from '../Common/Figure';
-import { describeMix } from './mixFigures';
-import { appendCoverageNote, listSharedQualifiers, listSlotQualifiers } from './coverage';
-import { formatCsvQualifiers } from '../Common/qualifiers';
-import { appendCoveredTime } from '../Common/coveredTime';
-import { getInlineSourceName } from './sourceNames';
-import { getAreaName } from '../../i18n/placeNames';
+import { ENERGY_SOURCES } from '../../../domain/generation/GenerationSample';
+import type { LoadSample } from '../../../domain/generation/LoadSample';
+import type { Country } from '../../../domain/places/Country';
+import { getMarketDate } from '../../../domain/time/marketTime';
 import type { Formatter } from '../../i18n/Formatter';
-
-function formatHistoryPeriod(
-  { mean, reportedUntilMs }: GenerationHistory,
-  formatter: Formatter,
-): string {
-  return formatter.formatPeriod({ startMs: mean.startMs, endMs: reportedUntilMs });
-}
+import { getAreaName } from '../../i18n/placeNames';
+import { toCsvNumber } from '../Common/csvNumber';
+import type { DataTable, Figure } from '../Common/Figure';
+import { formatCsvQualifiers } from '../Common/qualifiers';
+import { appendCoverageNote, listSharedQualifiers, listSlotQualifiers } from './coverage';
+import { formatCoveredHistoryPeriod, formatHistoryPeriod, getHistoryTime } from './historyPeriods';
+import { describeMix } from './mixFigures';
+import { getInlineSourceName } from './sourceNames';
 
 function formatHistoryStatement(
   mean: GenerationInterval,
@@ -50,13 +46,10 @@ export function describeGenerationHistory(
   country: Country,
   formatter: Formatter,
 ): Figure {
-  const { mean, reportedUntilMs } = history;
+  const { mean } = history;
   const mixFigure = describeMix(mean, country, formatter);
-  const time = {
-    coveredMinutes: mean.minutes,
-    totalMinutes: countMinutes({ startMs: mean.startMs, endMs: reportedUntilMs }),
-  };
-  const period = appendCoveredTime(formatHistoryPeriod(history, formatter), time, formatter);
+  const time = getHistoryTime(history);
+  const period = formatCoveredHistoryPeriod(history, formatter);
   const hasGaps = time.coveredMinutes < time.totalMinutes;
 
   return {
@@ -81,10 +74,13 @@ export function tabulateGenerationHistory(
   history: GenerationHistory,
   country: Country,
   formatter: Formatter,
+  load: readonly LoadSample[] = [],
 ): DataTable {
+  const hasDemand = load.length > 0;
+  const demand = listSlotDemand(load, history.slots);
   const sources = ENERGY_SOURCES.filter((source) => source in history.mean.mix);
   return {
-    title: t`Generation by source`,
+    title: hasDemand ? t`Generation and demand` : t`Generation by source`,
     areaName: getAreaName(country.code),
     period: formatHistoryPeriod(history, formatter),
     columns: [
@@ -94,15 +90,32 @@ export function tabulateGenerationHistory(
       'minutes',
       ...sources.map((source) => `${source}_mw`),
       'qualifier',
+      ...(hasDemand ? ['demand_mw'] : []),
     ],
-    rows: history.slots.map((slot) => [
+    rows: history.slots.map((slot, index) => [
       country.code,
       getMarketDate(slot.startMs),
       new Date(slot.startMs).toISOString(),
       slot.mean && slot.mean.minutes,
       ...sources.map((source) => slot.mean?.mix[source] ?? null),
       formatCsvQualifiers(listSlotQualifiers(slot)),
+      ...(hasDemand ? [toCsvNumber(demand[index])] : []),
     ]),
     qualifiers: listSharedQualifiers(history.slots),
+  };
+}
+
+/** A table of `history.mean`, with the end and the reported time of the period that it averages. */
+export function toMeanTable(
+  table: DataTable,
+  history: GenerationHistory,
+  formatter: Formatter,
+): DataTable {
+  const until = new Date(history.reportedUntilMs).toISOString();
+  return {
+    ...table,
+    period: formatCoveredHistoryPeriod(history, formatter),
+    columns: [...table.columns, 'until', 'minutes'],
+    rows: table.rows.map((row) => [...row, until, history.mean.minutes]),
   };
 }

@@ -1,6 +1,4 @@
 import { t } from '@lingui/core/macro';
-import type { Country } from '../../../domain/places/Country';
-
 import {
   getRenewableShare,
   isIncomplete,
@@ -11,14 +9,15 @@ import {
   type GenerationInterval,
   type GenerationMix,
 } from '../../../domain/generation/generation';
+import type { Country } from '../../../domain/places/Country';
+import type { Formatter } from '../../i18n/Formatter';
+import type { NumberFormatter } from '../../i18n/numberFormatter';
+import { getAreaName } from '../../i18n/placeNames';
 import { computePercent, explainCalculation } from '../Common/calculation';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable, Figure } from '../Common/Figure';
 import { appendCoverageNote, getCoverageNote, listIntervalQualifiers } from './coverage';
 import { getInlineSourceName, getSourceName } from './sourceNames';
-import type { NumberFormatter } from '../../i18n/numberFormatter';
-import { getAreaName } from '../../i18n/placeNames';
-import type { Formatter } from '../../i18n/Formatter';
 
 const QUOTED_SOURCE_COUNT = 3;
 
@@ -153,6 +152,17 @@ export function describeMix(
         }),
     qualifiers: listIntervalQualifiers(interval),
   };
+}
+
+/** "10,000 MW at 14:15". */
+export function formatMixFooter(
+  { mix, startMs }: GenerationInterval,
+  nowMs: number,
+  formatter: Formatter,
+): string {
+  const total = formatter.formatQuantity(sumSources(mix), 'MW');
+  const time = formatter.formatRecentInstant(startMs, nowMs);
+  return t({ message: `${total} at ${time}`, comment: 'Like "10,000 MW at 14:15"' });
 }
 
 export function tabulateMix(

@@ -1,23 +1,22 @@
 import { t } from '@lingui/core/macro';
-import type { Country } from '../../../domain/places/Country';
-
-import {
-  RENEWABLE_THRESHOLDS,
-  type GenerationInterval,
-} from '../../../domain/generation/generation';
+import { RENEWABLE_THRESHOLDS } from '../../../domain/generation/generation';
+import type { GenerationHistory } from '../../../domain/generation/generationHistory';
 import {
   getLowCarbonShare,
   listGroupShares,
   type GroupShare,
   type SourceGroup,
 } from '../../../domain/generation/sourceGroups';
+import type { Country } from '../../../domain/places/Country';
+import type { Formatter } from '../../i18n/Formatter';
+import { getAreaName } from '../../i18n/placeNames';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable, Figure } from '../Common/Figure';
-import { explainMixShare, tabulateMix } from './mixFigures';
 import { appendCoverageNote, listIntervalQualifiers } from './coverage';
+import { toMeanTable } from './generationFigures';
+import { formatCoveredHistoryPeriod } from './historyPeriods';
+import { explainMixShare, tabulateMix } from './mixFigures';
 import { getSourceName } from './sourceNames';
-import { getAreaName } from '../../i18n/placeNames';
-import type { Formatter } from '../../i18n/Formatter';
 
 function getThresholds(group: SourceGroup): readonly number[] {
   return group === 'renewable' ? RENEWABLE_THRESHOLDS : [];
@@ -43,16 +42,16 @@ export function formatNamedGroupShare(groupShare: GroupShare, formatter: Formatt
 }
 
 export function describeSourceGroups(
-  interval: GenerationInterval,
+  history: GenerationHistory,
   country: Country,
   formatter: Formatter,
 ): Figure | null {
-  const { startMs, mix, incompleteReason } = interval;
+  const { mix, incompleteReason } = history.mean;
   const groups = listGroupShares(mix).filter((group) => group.sharePct !== null);
   if (groups.length === 0) return null;
 
   const area = getAreaName(country.code);
-  const period = formatter.formatFullInstant(startMs);
+  const period = formatCoveredHistoryPeriod(history, formatter);
   const namedShares = groups.map((group) => formatNamedGroupShare(group, formatter));
   const shares = namedShares.join(', ');
   const arithmetic = groups.map(({ group, mw, sharePct }) => {
@@ -78,28 +77,29 @@ export function describeSourceGroups(
     arithmetic,
     statement: incompleteReason
       ? t({
-          message: `${area}: on ${period}, reported generation was ${shares}`,
+          message: `${area}: reported generation for ${period} was ${shares}`,
           comment: '{shares} is a list: "20% renewable, 80% fossil"',
         })
       : t({
-          message: `${area}: on ${period}, electricity generation was ${shares}`,
+          message: `${area}: electricity generation for ${period} was ${shares}`,
           comment: '{shares} is a list: "20% renewable, 80% fossil"',
         }),
-    qualifiers: listIntervalQualifiers(interval),
+    qualifiers: listIntervalQualifiers(history.mean),
   };
 }
 
 export function tabulateSourceGroups(
-  interval: GenerationInterval,
+  history: GenerationHistory,
   country: Country,
   formatter: Formatter,
 ): DataTable {
-  const timestamp = new Date(interval.startMs).toISOString();
-  return {
-    ...tabulateMix(interval, country, formatter),
+  const { mean } = history;
+  const timestamp = new Date(mean.startMs).toISOString();
+  const table = {
+    ...tabulateMix(mean, country, formatter),
     title: t`Renewable vs fossil`,
     columns: ['country', 'timestamp', 'group', 'mw', 'sharePct'],
-    rows: listGroupShares(interval.mix).map(({ group, mw, sharePct }) => [
+    rows: listGroupShares(mean.mix).map(({ group, mw, sharePct }) => [
       country.code,
       timestamp,
       group,
@@ -107,4 +107,5 @@ export function tabulateSourceGroups(
       toCsvNumber(sharePct),
     ]),
   };
+  return toMeanTable(table, history, formatter);
 }

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { convertPrice } from '../../../domain/prices/priceUnit';
 import type { CurrentPrice } from '../../../domain/prices/prices';
 import { getPricedDates, type PriceSeries } from '../../../domain/prices/priceSeries';
+import { convertPrice } from '../../../domain/prices/priceUnit';
 import { HOUR_MS } from '../../../domain/time/durations';
 import {
   countMinutes,
@@ -9,18 +9,24 @@ import {
   getMarketDaySpan,
   type TimeSpan,
 } from '../../../domain/time/marketTime';
+import { getMarketDates, isMonthRunning } from '../../../domain/time/months';
+import { joinSlots } from '../../../domain/time/slots';
+import type { Formatter } from '../../i18n/Formatter';
+import { joinParts } from '../../i18n/joinParts';
+import { appendCoveredTime, type CoveredTime } from '../Common/coveredTime';
 import { toCsvNumber } from '../Common/csvNumber';
 import type { DataTable, Figure } from '../Common/Figure';
+import { formatCsvQualifiers } from '../Common/qualifiers';
+import { formatRunningMonthNote } from '../History/periodNotes';
 import {
   describeCurrentPrice,
+  formatPartialPriceNote,
   getPriceAreaName,
   getQuotedAreaName,
   listPriceQualifiers,
   type PriceContext,
 } from './priceFigures';
 import { explainMeanPrice } from './priceSteps';
-import { joinSlots } from '../../../domain/time/slots';
-import { appendCoveredTime, type CoveredTime } from '../Common/coveredTime';
 
 /** The placeholders of the sentences about a series. */
 type SeriesTexts = Record<
@@ -37,10 +43,32 @@ export function getSeriesPricedTime(series: PriceSeries): CoveredTime {
   return { coveredMinutes: series.mean.coveredMinutes, totalMinutes: countMinutes(days) };
 }
 
+/** Marks the slot at `index` if it is a running month, or partial. */
+export function formatSlotNote(
+  { step, slots }: PriceSeries,
+  index: number,
+  formatter: Formatter,
+): string {
+  const slot = slots[index]!;
+  return joinParts(
+    step === 'month' &&
+      isMonthRunning(slot) &&
+      formatRunningMonthNote(getMarketDates(slot).to, formatter),
+    formatPartialPriceNote(slot.price, formatter),
+  );
+}
+
 function formatSentences(
   step: PriceSeries['step'],
   { area, period, mean, lowest, lowestTime, highest, highestTime }: SeriesTexts,
 ): SeriesSentences {
+  if (step === 'month') {
+    return {
+      statement: t`${area}: day-ahead electricity for ${period} averaged ${mean} wholesale, before taxes, with the cheapest month at ${lowest} and the dearest at ${highest}`,
+      lowestStep: t`Lowest month: ${lowest} (${lowestTime})`,
+      highestStep: t`Highest month: ${highest} (${highestTime})`,
+    };
+  }
   if (step === 'day') {
     return {
       statement: t`${area}: day-ahead electricity for ${period} averaged ${mean} wholesale, before taxes, with the cheapest day at ${lowest} and the dearest at ${highest}`,
@@ -66,8 +94,11 @@ export function describePriceSeries(series: PriceSeries, context: PriceContext):
   const { step, lowest, highest, mean } = series;
   const { formatter } = context;
   const formatSlot = (slot: TimeSpan): string =>
-    step === 'day'
-      ? formatter.formatFullDate(getMarketDate(slot.startMs))
+    typeof step === 'string'
+      ? formatter.formatDate(
+          getMarketDate(slot.startMs),
+          step === 'day' ? 'longDate' : 'longMonthYear',
+        )
       : formatter.formatFullSpan(slot);
   const headline = formatter.formatPriceWithUnit(mean.eurPerMWh);
   const dates = formatter.formatDateRange(getPricedDates(series));
@@ -124,7 +155,7 @@ export function tabulatePriceSeries(series: PriceSeries, context: PriceContext):
       'ctPerKWh',
       'qualifier',
     ],
-    rows: series.slots.map(({ startMs, price }) => [
+    rows: series.slots.map(({ startMs, endMs, price }) => [
       context.country.code,
       context.zone.code,
       getMarketDate(startMs),
@@ -132,7 +163,13 @@ export function tabulatePriceSeries(series: PriceSeries, context: PriceContext):
       price && price.coveredMinutes,
       toCsvNumber(price?.eurPerMWh),
       convertPrice(toCsvNumber(price?.eurPerMWh), 'ct'),
-      price?.isPartial ? 'partial' : null,
+      (price &&
+        formatCsvQualifiers(
+          listPriceQualifiers(price).concat(
+            series.step === 'month' && isMonthRunning({ startMs, endMs }) ? 'running' : [],
+          ),
+        )) ||
+        null,
     ]),
     qualifiers: [],
   };

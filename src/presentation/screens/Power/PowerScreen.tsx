@@ -1,30 +1,48 @@
-import { t } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
-import type { GenerationRange } from '../../../domain/generation/GenerationSample';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
+import { useMemo, type ReactElement } from 'react';
+import type { PowerRange } from '../../../application/queries/generation';
 import { COUNTRIES, getCountry } from '../../../domain/places/countries';
+import { Icon } from '../../components/atoms/Common/Icon';
 import { EmptyState } from '../../components/molecules/Common/EmptyState';
+import { ListRow } from '../../components/molecules/Common/ListRow';
+import { RowGroup } from '../../components/molecules/Common/RowGroup';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
 import {
   createRangeOption,
   listHistoryRangeOptions,
 } from '../../components/organisms/Chart/rangeOptions';
+import { CarbonCard } from '../../components/organisms/Generation/CarbonCard';
 import { GenerationHistoryCard } from '../../components/organisms/Generation/GenerationHistoryCard';
+import { PowerMixCard } from '../../components/organisms/Generation/PowerMixCard';
 import { RenewableTrendCard } from '../../components/organisms/Generation/RenewableTrendCard';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
-import { getNoGenerationMessage } from '../../messages';
-import { Icon } from '../../components/atoms/Common/Icon';
-import { ListRow } from '../../components/molecules/Common/ListRow';
-import { RowGroup } from '../../components/molecules/Common/RowGroup';
 import { SourceGroupCard } from '../../components/organisms/Generation/SourceGroupCard';
-import { GenerationMixCard } from '../../components/organisms/Summary/GenerationMixCard';
+import { DayComparisonCard } from '../../components/organisms/History/DayComparisonCard';
+import { MonthMixCard } from '../../components/organisms/History/MonthMixCard';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { useFormatter } from '../../hooks/App/useFormatter';
+import { useGenerationHistory } from '../../hooks/Generation/useGenerationHistory';
+import { useChartPeriod, type PeriodActions } from '../../hooks/History/useChartPeriod';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useOpenScreen } from '../../hooks/Navigation/useOpenScreen';
+import { translate } from '../../i18n/translate';
+import { getNoGenerationMessage } from '../../messages';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.hasGeneration).map(({ code }) => code);
 
-function listRangeOptions(): ChoiceOption<GenerationRange>[] {
+const MONTH_CARD_INDEX = 1;
+
+const RANGE_TITLES: Record<PowerRange, MessageDescriptor> = {
+  '24h': msg`Last 24 hours`,
+  '7d': msg`Last 7 days`,
+  '30d': msg`Last 30 days`,
+  '1y': msg`Last 12 months`,
+  '5y': msg`Last 5 years`,
+};
+
+function listRangeOptions(): ChoiceOption<PowerRange>[] {
   return [
     createRangeOption(
       '24h',
@@ -37,9 +55,26 @@ function listRangeOptions(): ChoiceOption<GenerationRange>[] {
 
 export function PowerScreen(): ReactElement {
   const [countryCode] = useBrowsedArea();
-  const [range, setRange] = useState<GenerationRange>('24h');
+  const { period, selectRange, month, selectMonth, actions, listRef } = useChartPeriod<PowerRange>(
+    '24h',
+    MONTH_CARD_INDEX,
+  );
+  const { range, date } = period;
   const country = getCountry(countryCode);
+  const source = useGenerationHistory(country, period);
+  const { formatDate } = useFormatter();
   const openScreen = useOpenScreen();
+  // The trend is the last card, and the day that it opens is in the first.
+  const trendActions = useMemo<PeriodActions>(
+    () => ({
+      ...actions,
+      openDay(day): void {
+        actions.openDay(day);
+        listRef.current?.scrollToOffset({ offset: 0 });
+      },
+    }),
+    [actions, listRef],
+  );
 
   return (
     <ScreenFrame
@@ -50,14 +85,33 @@ export function PowerScreen(): ReactElement {
           areaCodes={COUNTRY_CODES}
           rangeOptions={listRangeOptions()}
           range={range}
-          onRangeChange={setRange}
+          onRangeChange={selectRange}
         />
       }
     >
       {country.hasGeneration ? (
-        <ScreenCardList>
-          <GenerationHistoryCard country={country} range={range} />
-          <SourceGroupCard country={country} />
+        <ScreenCardList ref={listRef}>
+          <GenerationHistoryCard
+            country={country}
+            period={period}
+            source={source}
+            actions={actions}
+          />
+          {date !== null && <DayComparisonCard country={country} date={date} />}
+          {range === '5y' && (
+            <MonthMixCard
+              country={country}
+              source={source}
+              month={month}
+              onMonthChange={selectMonth}
+            />
+          )}
+          <CarbonCard
+            country={country}
+            source={source}
+            isCurrent={range === '24h' && date === null}
+          />
+          <SourceGroupCard country={country} source={source} />
           <RowGroup>
             <ListRow
               title={t`Electricity prices`}
@@ -67,8 +121,16 @@ export function PowerScreen(): ReactElement {
               onPress={() => openScreen('Prices', country.code)}
             />
           </RowGroup>
-          <GenerationMixCard country={country} isDetailed />
-          <RenewableTrendCard country={country} range={range === '1y' ? '1y' : '30d'} />
+          <PowerMixCard
+            country={country}
+            source={source}
+            periodTitle={date ? formatDate(date, 'weekdayDay') : translate(RANGE_TITLES[range])}
+          />
+          <RenewableTrendCard
+            country={country}
+            range={range === '1y' || range === '5y' ? '1y' : '30d'}
+            actions={trendActions}
+          />
         </ScreenCardList>
       ) : (
         <ScreenCardList>

@@ -1,28 +1,36 @@
 import { t } from '@lingui/core/macro';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createPriceQuery, type PriceRange } from '../../../application/queries/prices';
 import { COUNTRIES, getCountry } from '../../../domain/places/countries';
-import { EmptyState } from '../../components/molecules/Common/EmptyState';
 import type { ChoiceOption } from '../../components/molecules/Common/SegmentedControl';
 import { AreaRangeControls } from '../../components/organisms/Chart/AreaRangeControls';
-import { listHistoryRangeOptions } from '../../components/organisms/Chart/rangeOptions';
+import {
+  createRangeOption,
+  listHistoryRangeOptions,
+} from '../../components/organisms/Chart/rangeOptions';
+import { DayComparisonCard } from '../../components/organisms/History/DayComparisonCard';
+import { DayStepper } from '../../components/organisms/History/DayStepper';
+import { MonthPriceCard } from '../../components/organisms/History/MonthPriceCard';
+import { NegativeHoursCard } from '../../components/organisms/History/NegativeHoursCard';
 import { ZonePicker } from '../../components/organisms/Picker/ZonePicker';
-import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
-import { spacing } from '../../components/theme/metrics';
-import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
-import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
-import { useZone } from '../../hooks/Prices/useZone';
-import { getNoPriceMessage } from '../../messages';
 import { CheapestTimeCard } from '../../components/organisms/Prices/CheapestTimeCard';
 import { DayAheadCard } from '../../components/organisms/Prices/DayAheadCard';
+import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
 import { OwnPriceRow } from '../../components/organisms/Prices/OwnPriceRow';
 import { PriceHistoryCard } from '../../components/organisms/Prices/PriceHistoryCard';
 import { TariffRows } from '../../components/organisms/Prices/TariffRows';
-import { useQuery } from '../../hooks/Query/useQuery';
+import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
+import { WithheldPriceCard } from '../../components/organisms/Summary/WithheldPriceCard';
+import { spacing } from '../../components/theme/metrics';
 import { useFormatter } from '../../hooks/App/useFormatter';
+import { useMarketDate } from '../../hooks/App/useMarketDate';
+import { useChartPeriod } from '../../hooks/History/useChartPeriod';
+import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
+import { useZone } from '../../hooks/Prices/useZone';
+import { useQuery } from '../../hooks/Query/useQuery';
+import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(
   ({ code }) => code,
@@ -30,22 +38,37 @@ const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null
 
 function listRangeOptions(): ChoiceOption<PriceRange>[] {
   return [
-    { value: 'current', title: t`Today`, label: t`Today and tomorrow` },
+    createRangeOption(
+      'current',
+      t({ message: 'Day', context: 'chart range', comment: 'One day, in at most 5 characters' }),
+      t`today and tomorrow`,
+    ),
     ...listHistoryRangeOptions(),
   ];
 }
 
 export function PricesScreen(): ReactElement {
   const [countryCode] = useBrowsedArea();
-  const [range, setRange] = useState<PriceRange>('current');
   const country = getCountry(countryCode);
   const { zone } = useZone(country);
   const formatter = useFormatter();
   const context = useMemo(() => zone && { country, zone, formatter }, [country, zone, formatter]);
-  const { isWithheld } = useQuery(createPriceQuery(country.code, zone, 'current'));
-  const hasExchangePrice = context !== null && !isWithheld;
+  const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
+  const hasExchangePrice = context !== null && !prices.isWithheld;
   // Offline, an uncached zone hides the cards, so its picker joins the controls that stay visible.
   const { isOffline } = useScreenStatus();
+  const hasZoneCard = !isOffline && country.zones.length > 1;
+  const monthCardIndex = hasZoneCard ? 2 : 1;
+  const { period, selectRange, month, selectMonth, actions, listRef } = useChartPeriod<PriceRange>(
+    'current',
+    monthCardIndex,
+  );
+  const { range, date } = period;
+  const today = useMarketDate();
+  const isDayRange = range === 'current';
+  const dayStepper = (
+    <DayStepper date={date} currentTitle={t`Today and tomorrow`} onChange={actions.openDay} />
+  );
 
   return (
     <ScreenFrame
@@ -54,36 +77,48 @@ export function PricesScreen(): ReactElement {
         <View style={styles.controls}>
           <AreaRangeControls
             areaCodes={COUNTRY_CODES}
-            rangeOptions={listRangeOptions()}
+            rangeOptions={hasExchangePrice ? listRangeOptions() : []}
             range={range}
-            onRangeChange={setRange}
+            onRangeChange={selectRange}
           />
           {isOffline && <ZonePicker country={country} />}
         </View>
       }
     >
-      <ScreenCardList>
-        {!isOffline && country.zones.length > 1 && <ZonePicker country={country} />}
-        {!context && (
-          <EmptyState
-            icon="pricetag-outline"
-            title={t`No exchange price`}
-            detail={getNoPriceMessage(country)}
-          />
+      <ScreenCardList ref={listRef}>
+        {hasZoneCard && <ZonePicker country={country} />}
+        {hasExchangePrice && !isDayRange && (
+          <PriceHistoryCard period={period} context={context} actions={actions} />
         )}
-        {context &&
-          (range === 'current' ? (
-            <DayAheadCard context={context} />
-          ) : (
-            <PriceHistoryCard range={range} context={context} />
-          ))}
+        {hasExchangePrice && range === '5y' && (
+          <MonthPriceCard context={context} month={month} onMonthChange={selectMonth} />
+        )}
+        {hasExchangePrice && !isDayRange && <NegativeHoursCard context={context} period={period} />}
         {hasExchangePrice && <CheapestTimeCard context={context} />}
+        {!hasExchangePrice && <WithheldPriceCard country={country} prices={prices} />}
+        {hasExchangePrice &&
+          isDayRange &&
+          (date === null ? (
+            <DayAheadCard context={context} controls={dayStepper} />
+          ) : (
+            <PriceHistoryCard
+              period={period}
+              context={context}
+              actions={actions}
+              controls={dayStepper}
+            />
+          ))}
+        {hasExchangePrice && date !== null && <DayComparisonCard country={country} date={date} />}
         {hasExchangePrice && (
           <TariffRows country={country}>
             <OwnPriceRow context={context} />
           </TariffRows>
         )}
-        {country.isEU && !isWithheld && <HouseholdPriceCard country={country} />}
+        {hasExchangePrice && isDayRange && date === null && (
+          <DayComparisonCard country={country} date={today} />
+        )}
+        {hasExchangePrice && isDayRange && <NegativeHoursCard context={context} period={period} />}
+        {hasExchangePrice && country.isEU && <HouseholdPriceCard country={country} />}
       </ScreenCardList>
     </ScreenFrame>
   );

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type EnergySource } from '../../../../domain/generation/GenerationSample';
 import type { MixSlice } from '../../../../domain/generation/generation';
+import type { EnergySource } from '../../../../domain/generation/GenerationSample';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { getSourceName } from '../../../presenters/Generation/sourceNames';
 import { AppText } from '../../atoms/Common/AppText';
 import { ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getSourceName } from '../../../presenters/Generation/sourceNames';
 
 interface Props {
   slices: readonly MixSlice[];
@@ -18,7 +19,7 @@ interface Props {
   onSelect(source: EnergySource): void;
 }
 
-const SUMMARY_ROW_COUNT = 6;
+export const SUMMARY_ROW_COUNT = 5;
 
 /** The legend moves below the pie when it cannot have this width beside it. */
 const MIN_WIDTHS = { summary: 146, detailed: 230 };
@@ -30,20 +31,24 @@ export function MixLegend({ slices, selectedSource, isDetailed, onSelect }: Prop
     ? slices
     : slices.filter((slice) => slice.mw > 0).slice(0, SUMMARY_ROW_COUNT);
   const flexBasis = (isDetailed ? MIN_WIDTHS.detailed : MIN_WIDTHS.summary) * fontScale;
+  const formatShare = (sharePct: number): string =>
+    isDetailed || sharePct < 1 ? formatPercent(sharePct) : formatFixedPercent(sharePct);
   return (
     <View style={[styles.legend, { flexBasis }]}>
       {listedSlices.map(({ source, mw, sharePct }) => (
-        // Keyboards step through the sources with the pie, which is also the larger target.
+        // Keyboards step through the sources with the pie.
         <Pressable
           key={source}
+          role="button"
+          aria-label={joinParts(
+            getSourceName(source),
+            isDetailed && formatQuantity(mw, 'MW'),
+            formatShare(sharePct),
+          )}
           tabIndex={-1}
           disabled={mw <= 0}
           onPress={() => onSelect(source)}
-          style={({ pressed }) => [
-            styles.row,
-            isDetailed && styles.detailedRow,
-            pressed && styles.pressedRow,
-          ]}
+          style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
         >
           <ColorDot color={sourceColors[source]} />
           <AppText
@@ -59,7 +64,7 @@ export function MixLegend({ slices, selectedSource, isDetailed, onSelect }: Prop
               </AppText>
             )}
             <AppText variant="labelStrong" style={isDetailed && styles.detailedShare}>
-              {isDetailed || sharePct < 1 ? formatPercent(sharePct) : formatFixedPercent(sharePct)}
+              {formatShare(sharePct)}
             </AppText>
           </View>
         </Pressable>
@@ -78,9 +83,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     alignContent: 'center',
     columnGap: 6,
+    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.xs,
   },
-  detailedRow: { minHeight: MIN_TOUCH_SIZE },
   pressedRow: { opacity: 0.6 },
   name: { flexGrow: 1 },
   detailedShare: { minWidth: 46, textAlign: 'right' },

@@ -1,25 +1,31 @@
 import { plural, t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { formatRenewableShare } from '../../../presenters/Generation/mixFigures';
 import { YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
 import { isIncomplete, RENEWABLE_THRESHOLDS } from '../../../../domain/generation/generation';
+import { isSlotIncomplete } from '../../../../domain/generation/generationHistory';
 import type { DailyShare, RenewableTrend } from '../../../../domain/generation/renewableTrend';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { PeriodActions } from '../../../hooks/History/useChartPeriod';
+import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
+import { formatRenewableShare } from '../../../presenters/Generation/mixFigures';
 import { palette } from '../../theme/palette';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
+import type { PinAction } from '../Chart/chartTypes';
 import { LineChart } from '../Chart/LineChart';
-import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
 import { RangeStats, type StatValue } from '../Chart/RangeStats';
-import { isSlotIncomplete } from '../../../../domain/generation/generationHistory';
-import { useFormatter } from '../../../hooks/App/useFormatter';
+import { createPeriodPinAction } from '../History/periodPinAction';
 
 interface Props {
   trend: RenewableTrend;
+  /** Lets a pinned day be opened. */
+  actions?: PeriodActions;
 }
 
 const Y_TICKS = [0, ...RENEWABLE_THRESHOLDS, 100];
 
 export const RenewableTrendChart = memo(function RenewableTrendChart({
   trend,
+  actions,
 }: Props): ReactElement {
   const formatter = useFormatter();
   const { days, cutOffMs, reportedDayCount: dayCount } = trend;
@@ -57,6 +63,10 @@ export const RenewableTrendChart = memo(function RenewableTrendChart({
         ]}
         incompleteFlags={days.map(isSlotIncomplete)}
         formatValue={(sharePct) => formatRenewableShare(sharePct, formatter)}
+        getPinAction={
+          actions &&
+          ((index): PinAction => createPeriodPinAction(days[index]!, false, actions, formatter))
+        }
         height={170}
       />
       <RangeStats

@@ -1,22 +1,24 @@
 import { msg, t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import type { Tariff } from '../../../../domain/preferences/Preferences';
-import { formatPartialPriceNote, type PriceContext } from '../../../presenters/Prices/priceFigures';
-import { describePriceSeries } from '../../../presenters/Prices/priceSeriesFigures';
-import { convertPrice } from '../../../../domain/prices/priceUnit';
-import type { PriceSeries } from '../../../../domain/prices/priceSeries';
 import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';
+import type { Tariff } from '../../../../domain/preferences/Preferences';
+import type { PriceSeries } from '../../../../domain/prices/priceSeries';
+import { convertPrice } from '../../../../domain/prices/priceUnit';
 import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { joinSlots } from '../../../../domain/time/slots';
+import type { PeriodActions } from '../../../hooks/History/useChartPeriod';
+import type { Formatter } from '../../../i18n/Formatter';
+import { translate } from '../../../i18n/translate';
+import type { PriceContext } from '../../../presenters/Prices/priceFigures';
+import { describePriceSeries, formatSlotNote } from '../../../presenters/Prices/priceSeriesFigures';
 import { chartColors, palette } from '../../theme/palette';
 import { BarChart } from '../Chart/BarChart';
-import { annotateAxis, createDateAxis, createTimeAxis } from '../Chart/chartAxes';
-import type { ChartAxis, ChartValues, ReadoutRow } from '../Chart/chartTypes';
+import { annotateAxis, createDateAxis, createMonthAxis, createTimeAxis } from '../Chart/chartAxes';
+import type { ChartAxis, ChartValues, PinAction, ReadoutRow } from '../Chart/chartTypes';
 import { toReadoutRow } from '../Chart/readoutRows';
+import { createPeriodPinAction } from '../History/periodPinAction';
 import { PriceChartMarks } from './PriceChartMarks';
 import { PriceStats } from './PriceStats';
-import { translate } from '../../../i18n/translate';
-import type { Formatter } from '../../../i18n/Formatter';
 
 /** What the day-ahead chart marks. */
 export interface PriceMarks {
@@ -30,6 +32,8 @@ interface Props {
   context: PriceContext;
   tariff?: Tariff;
   marks?: PriceMarks;
+  /** Lets a pinned day or month be opened. */
+  actions?: PeriodActions;
 }
 
 const BAR_KINDS = {
@@ -65,6 +69,7 @@ function createAxis({
   context: { formatter },
   marks,
 }: Props): ChartAxis {
+  if (step === 'month') return createMonthAxis(dates, formatter);
   if (step === 'day') return createDateAxis(dates, formatter);
   const formatMidnight =
     marks &&
@@ -99,7 +104,7 @@ function listReadoutRows(
 }
 
 export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
-  const { series, context, tariff, marks } = props;
+  const { series, context, tariff, marks, actions } = props;
   const { slots } = series;
   const { formatter } = context;
   const prices = slots.map((slot) => slot.price?.eurPerMWh ?? null);
@@ -111,9 +116,7 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
         summary={`${describePriceSeries(series, context).statement}.`}
         unit={formatter.getPriceUnitLabel()}
         toAxisValue={(eurPerMWh) => convertPrice(eurPerMWh, formatter.priceUnit)!}
-        axis={annotateAxis(createAxis(props), (index) =>
-          formatPartialPriceNote(slots[index]!.price, formatter),
-        )}
+        axis={annotateAxis(createAxis(props), (index) => formatSlotNote(series, index, formatter))}
         series={Object.entries(BAR_KINDS).map(([id, { label, color }]) => ({
           id,
           name: translate(label),
@@ -121,6 +124,11 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
           values: prices.map((price, index) => (kinds[index] === id ? price : null)),
         }))}
         readoutRows={listReadoutRows(prices, tariff, formatter)}
+        getPinAction={
+          actions &&
+          ((index): PinAction =>
+            createPeriodPinAction(slots[index]!, series.step === 'month', actions, formatter))
+        }
         renderMarks={(scales) =>
           marks && (
             <PriceChartMarks

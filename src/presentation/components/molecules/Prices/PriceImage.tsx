@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { joinParts } from '../../../i18n/joinParts';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
+import { joinParts } from '../../../i18n/joinParts';
+import { getZoneAbbreviation } from '../../../i18n/zoneAbbreviations';
+import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import { AppText } from '../../atoms/Common/AppText';
 import { PriceChart } from './PriceChart';
-import { getZoneAbbreviation } from '../../../i18n/zoneAbbreviations';
 
 interface Props {
   series: PriceSeries;
@@ -29,7 +29,7 @@ export function PriceImage({ series, context }: Props): ReactElement {
       <AppText variant="footnote">
         {joinParts(
           t`Wholesale, before taxes`,
-          series.step !== 'day' && formatTimeZoneNote(series, context.formatter.timeZone),
+          typeof series.step === 'number' && formatTimeZoneNote(series, context.formatter.timeZone),
         )}
       </AppText>
     </>

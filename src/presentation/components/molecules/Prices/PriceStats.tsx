@@ -1,15 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import type { PriceContext } from '../../../presenters/Prices/priceFigures';
-import { getSeriesPricedTime } from '../../../presenters/Prices/priceSeriesFigures';
 import { YEAR_DAYS } from '../../../../domain/gas/daysOfSupply';
 import type { MeanPrice } from '../../../../domain/prices/prices';
 import { getPricedDates, type PriceSeries } from '../../../../domain/prices/priceSeries';
 import { countDaysBetween } from '../../../../domain/time/calendar';
 import { getMarketDate } from '../../../../domain/time/marketTime';
-import { RangeStats, type StatValue } from '../Chart/RangeStats';
-import { formatHourCount, formatPartialNote } from '../../../presenters/Common/coveredTime';
 import type { Formatter } from '../../../i18n/Formatter';
+import { formatHourCount, formatPartialNote } from '../../../presenters/Common/coveredTime';
+import type { PriceContext } from '../../../presenters/Prices/priceFigures';
+import { getSeriesPricedTime } from '../../../presenters/Prices/priceSeriesFigures';
+import { RangeStats, type StatValue } from '../Chart/RangeStats';
 
 interface Props {
   series: PriceSeries;
@@ -21,6 +21,7 @@ function formatSlotTime(
   startMs: number,
   { formatInstant, formatDate }: Formatter,
 ): string {
+  if (step === 'month') return formatDate(getMarketDate(startMs), 'shortMonthYear');
   if (step !== 'day') return formatInstant(startMs, 'weekdayTime');
   return formatDate(getMarketDate(startMs), dates.length < YEAR_DAYS ? 'shortDay' : 'shortDate');
 }

@@ -25,7 +25,7 @@ export function AreaRangeControls<Range>({
   return (
     <View style={styles.controls}>
       <CountryPicker areaCodes={areaCodes} selectedCode={area} onSelect={setArea} />
-      {areaCodes.includes(area) && (
+      {areaCodes.includes(area) && rangeOptions.length > 0 && (
         <SegmentedControl
           isInRow
           label={t`Period`}

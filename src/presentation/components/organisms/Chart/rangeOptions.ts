@@ -10,7 +10,7 @@ export function createRangeOption<Range extends string>(
   return { value, title, label: `${title}, ${description}` };
 }
 
-export function listHistoryRangeOptions(): ChoiceOption<'7d' | '30d' | '1y'>[] {
+export function listHistoryRangeOptions(): ChoiceOption<'7d' | '30d' | '1y' | '5y'>[] {
   return [
     createRangeOption(
       '7d',
@@ -26,6 +26,11 @@ export function listHistoryRangeOptions(): ChoiceOption<'7d' | '30d' | '1y'>[] {
       '1y',
       t({ message: '1y', comment: '1 year, in at most 4 characters' }),
       t({ message: 'last year', context: 'the past 12 months' }),
+    ),
+    createRangeOption(
+      '5y',
+      t({ message: '5y', comment: '5 years, in at most 4 characters' }),
+      t`last 5 years`,
     ),
   ];
 }

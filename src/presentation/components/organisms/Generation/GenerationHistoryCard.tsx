@@ -1,83 +1,88 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, type ReactElement } from 'react';
-import { createGenerationQuery } from '../../../../application/queries/generation';
+import type { ReactElement } from 'react';
+import { createLoadQuery, type PowerRange } from '../../../../application/queries/generation';
+import { listDemandIntervals } from '../../../../domain/generation/demand';
 import type { Country } from '../../../../domain/places/Country';
-import type { GenerationRange } from '../../../../domain/generation/GenerationSample';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import {
+  toPowerPeriod,
+  type GenerationHistorySource,
+} from '../../../hooks/Generation/useGenerationHistory';
+import type { ChartPeriod, PeriodActions } from '../../../hooks/History/useChartPeriod';
+import { useQuery } from '../../../hooks/Query/useQuery';
+import { getNoGenerationMessage } from '../../../messages';
+import { formatDemandSentence } from '../../../presenters/Generation/demandFigures';
 import {
   describeGenerationHistory,
   tabulateGenerationHistory,
 } from '../../../presenters/Generation/generationFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import {
-  getGenerationHistory,
-  type GenerationHistory,
-} from '../../../../domain/generation/generationHistory';
-import { getMarketDate } from '../../../../domain/time/marketTime';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useMarketDate } from '../../../hooks/App/useMarketDate';
-import { useQuery } from '../../../hooks/Query/useQuery';
-import { getNoGenerationMessage } from '../../../messages';
+import { formatHistoryFooter } from '../../../presenters/Generation/historyPeriods';
+import { getNoDayDataMessage } from '../../../presenters/History/periodNotes';
+import { AppText } from '../../atoms/Common/AppText';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { GenerationChart } from '../../molecules/Generation/GenerationChart';
 import { DataCard } from '../Card/DataCard';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import type { Formatter } from '../../../i18n/Formatter';
-import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
+import { DayStepper } from '../History/DayStepper';
 
 interface Props {
   country: Country;
-  range: GenerationRange;
+  period: ChartPeriod<PowerRange>;
+  source: GenerationHistorySource;
+  actions: PeriodActions;
 }
 
-function formatFooter(
-  { slots, reportedUntilMs, cutOffMs }: GenerationHistory,
-  range: GenerationRange,
-  nowMs: number,
-  formatter: Formatter,
-): string {
-  const lastSlot = slots.at(-1)!;
-  if (range === '1y') {
-    const date = formatter.formatRecentDate(getMarketDate(lastSlot.startMs), nowMs);
-    return joinParts(
-      t`Daily averages to ${date}`,
-      formatSlotCoverage(lastSlot, cutOffMs, formatter),
-    );
-  }
-  const time = formatter.formatRecentInstant(
-    range === '24h' ? lastSlot.startMs : reportedUntilMs,
-    nowMs,
-  );
-  return range === '24h'
-    ? t({ message: `To ${time}`, comment: 'Where a chart ends' })
-    : t`Hourly averages to ${time}`;
-}
-
-export function GenerationHistoryCard({ country, range }: Props): ReactElement {
-  const generation = useQuery(createGenerationQuery(country.code, range));
+export function GenerationHistoryCard({ country, period, source, actions }: Props): ReactElement {
+  const load = useQuery(createLoadQuery(country.code, toPowerPeriod(period)));
   const { nowMs } = useDeviceTime();
   const formatter = useFormatter();
-  const today = useMarketDate();
-  const { rows } = generation;
-  const getResult = useCallback(
-    () => getGenerationHistory(rows, range, today),
-    [rows, range, today],
-  );
+  const { range, date } = period;
+  const isDayRange = range === '24h';
+  const newestDemand = isDayRange && !date ? listDemandIntervals(load.rows).at(-1) : undefined;
+  const hasNoDemand = load.hasResponse && load.rows.length === 0;
 
   return (
     <DataCard
       id="generation-by-source"
-      title={t`Generation by source`}
-      queries={[generation]}
-      emptyMessage={getNoGenerationMessage(country)}
+      title={hasNoDemand ? t`Generation by source` : t`Generation and demand`}
+      // Demand adds its credit, but its failure or delay is not that of generation.
+      queries={[
+        { ...source.generation, sourceIds: [...source.generation.sourceIds, ...load.sourceIds] },
+      ]}
+      controls={
+        isDayRange && (
+          <DayStepper date={date} currentTitle={t`Last 24 hours`} onChange={actions.openDay} />
+        )
+      }
+      emptyMessage={date ? getNoDayDataMessage() : getNoGenerationMessage(country)}
       skeletonHeight={304}
-      getResult={getResult}
-      getFooter={(history) => formatFooter(history, range, nowMs, formatter)}
+      getResult={source.getHistory}
+      getFooter={(history) => formatHistoryFooter(history, nowMs, formatter)}
       getFigure={(history) => describeGenerationHistory(history, country, formatter)}
-      getTable={(history) => tabulateGenerationHistory(history, country, formatter)}
+      getTable={(history) => tabulateGenerationHistory(history, country, formatter, load.rows)}
+      renderImage={(history) => (
+        <>
+          <GenerationChart history={history} load={load.rows} country={country} />
+          <CoverageNote country={country} interval={history.mean} slots={history.slots} />
+        </>
+      )}
     >
       {(history) => (
         <>
-          <GenerationChart history={history} country={country} />
+          {newestDemand && (
+            <AppText testID="demand-now" variant="bodyStrong">
+              {formatDemandSentence(newestDemand, nowMs, formatter)}
+            </AppText>
+          )}
+          <GenerationChart
+            history={history}
+            load={load.rows}
+            country={country}
+            actions={isDayRange ? undefined : actions}
+          />
+          {load.hasFailed && !load.hasResponse && (
+            <AppText variant="footnote">{t`Demand could not be loaded. Pull down to try again.`}</AppText>
+          )}
           <CoverageNote country={country} interval={history.mean} slots={history.slots} />
         </>
       )}

@@ -1,35 +1,37 @@
 import { t } from '@lingui/core/macro';
 import { memo, useCallback, type ReactElement } from 'react';
 import { createGenerationQuery } from '../../../../application/queries/generation';
+import { isSlotIncomplete } from '../../../../domain/generation/generationHistory';
+import {
+  getRenewableTrend,
+  type RenewableTrend,
+} from '../../../../domain/generation/renewableTrend';
 import type { Country } from '../../../../domain/places/Country';
+import type { DeviceTime } from '../../../../domain/time/DeviceTime';
+import { getRelativeDay } from '../../../../domain/time/relativeDay';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import { useMarketDate } from '../../../hooks/App/useMarketDate';
+import type { PeriodActions } from '../../../hooks/History/useChartPeriod';
+import { useQuery } from '../../../hooks/Query/useQuery';
+import type { Formatter } from '../../../i18n/Formatter';
+import { joinParts } from '../../../i18n/joinParts';
+import { getNoGenerationMessage } from '../../../messages';
+import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
 import { formatRenewableShare } from '../../../presenters/Generation/mixFigures';
 import {
   describeRenewableTrend,
   tabulateRenewableTrend,
 } from '../../../presenters/Generation/renewableTrendFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import {
-  getRenewableTrend,
-  type RenewableTrend,
-} from '../../../../domain/generation/renewableTrend';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useMarketDate } from '../../../hooks/App/useMarketDate';
-import { useQuery } from '../../../hooks/Query/useQuery';
-import { getNoGenerationMessage } from '../../../messages';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { RenewableTrendChart } from '../../molecules/Generation/RenewableTrendChart';
 import { DataCard } from '../Card/DataCard';
-import { formatSlotCoverage } from '../../../presenters/Generation/coverage';
-import { isSlotIncomplete } from '../../../../domain/generation/generationHistory';
-import type { DeviceTime } from '../../../../domain/time/DeviceTime';
-import { getRelativeDay } from '../../../../domain/time/relativeDay';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import type { Formatter } from '../../../i18n/Formatter';
 
 interface Props {
   country: Country;
   range: '30d' | '1y';
+  actions: PeriodActions;
 }
 
 /** "yesterday" or "on Tue 5 Jan", with the day's marks. */
@@ -68,6 +70,7 @@ function formatFooter(
 export const RenewableTrendCard = memo(function RenewableTrendCard({
   country,
   range,
+  actions,
 }: Props): ReactElement {
   const generation = useQuery(createGenerationQuery(country.code, range));
   const time = useDeviceTime();
@@ -78,7 +81,7 @@ export const RenewableTrendCard = memo(function RenewableTrendCard({
 
   const renderChart = (trend: RenewableTrend): ReactElement => (
     <>
-      <RenewableTrendChart trend={trend} />
+      <RenewableTrendChart trend={trend} actions={actions} />
       <CoverageNote country={country} interval={trend.mean} slots={trend.days} />
     </>
   );

@@ -1,27 +1,31 @@
 import { t } from '@lingui/core/macro';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { isIncomplete } from '../../../../domain/generation/generation';
+import { getLowCarbonShare, listGroupShares } from '../../../../domain/generation/sourceGroups';
 import type { Country } from '../../../../domain/places/Country';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { useFormatter } from '../../../hooks/App/useFormatter';
+import type { GenerationHistorySource } from '../../../hooks/Generation/useGenerationHistory';
+import {
+  formatMeanNote,
+  getNoPeriodGenerationMessage,
+} from '../../../presenters/Generation/historyPeriods';
 import {
   describeSourceGroups,
   tabulateSourceGroups,
 } from '../../../presenters/Generation/sourceGroupFigures';
-import { getLowCarbonShare, listGroupShares } from '../../../../domain/generation/sourceGroups';
-import { useCurrentGeneration } from '../../../hooks/Generation/useCurrentGeneration';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { getNoGenerationMessage } from '../../../messages';
 import { AppText } from '../../atoms/Common/AppText';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { SourceGroupBar } from '../../molecules/Generation/SourceGroupBar';
 import { DataCard } from '../Card/DataCard';
-import { isIncomplete } from '../../../../domain/generation/generation';
-import { useFormatter } from '../../../hooks/App/useFormatter';
 
 interface Props {
   country: Country;
+  source: GenerationHistorySource;
 }
 
-export const SourceGroupCard = memo(function SourceGroupCard({ country }: Props): ReactElement {
-  const { generation, getCurrentInterval } = useCurrentGeneration(country);
+/** The shares over the screen's period. */
+export function SourceGroupCard({ country, source }: Props): ReactElement {
   const { nowMs } = useDeviceTime();
   const formatter = useFormatter();
 
@@ -29,19 +33,16 @@ export const SourceGroupCard = memo(function SourceGroupCard({ country }: Props)
     <DataCard
       id="renewable-vs-fossil"
       title={t`Renewable vs fossil`}
-      queries={[generation]}
-      emptyMessage={getNoGenerationMessage(country)}
+      queries={[source.generation]}
+      emptyMessage={getNoPeriodGenerationMessage()}
       skeletonHeight={99}
-      getResult={getCurrentInterval}
-      getFooter={({ startMs }) => {
-        const time = formatter.formatRecentInstant(startMs, nowMs);
-        return t({ message: `At ${time}`, comment: 'When a figure was measured' });
-      }}
-      hasFigure={({ mix }) => listGroupShares(mix).some(({ sharePct }) => sharePct !== null)}
-      getFigure={(interval) => describeSourceGroups(interval, country, formatter)}
-      getTable={(interval) => tabulateSourceGroups(interval, country, formatter)}
+      getResult={source.getHistory}
+      getFooter={(history) => formatMeanNote(history, nowMs, formatter)}
+      hasFigure={({ mean }) => listGroupShares(mean.mix).some(({ sharePct }) => sharePct !== null)}
+      getFigure={(history) => describeSourceGroups(history, country, formatter)}
+      getTable={(history) => tabulateSourceGroups(history, country, formatter)}
     >
-      {(interval) => {
+      {({ mean: interval }) => {
         const lowCarbonPct = getLowCarbonShare(interval.mix);
         const share = formatter.formatPercent(lowCarbonPct);
         return (
@@ -65,4 +66,4 @@ export const SourceGroupCard = memo(function SourceGroupCard({ country }: Props)
       }}
     </DataCard>
   );
-});
+}

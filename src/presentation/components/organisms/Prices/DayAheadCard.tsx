@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   formatMissingHourNote,
   formatPartialPriceNote,
@@ -31,9 +31,10 @@ import { formatPriceFooter } from './priceFooter';
 
 interface Props {
   context: PriceContext;
+  controls?: ReactNode;
 }
 
-export function DayAheadCard({ context }: Props): ReactElement {
+export function DayAheadCard({ context, controls }: Props): ReactElement {
   const { prices, intervals, quarterStartMs, current, cheapest, tariff } =
     useDayAheadPrices(context);
   const { formatter } = context;
@@ -61,6 +62,7 @@ export function DayAheadCard({ context }: Props): ReactElement {
       id="day-ahead-price"
       title={t`Day-ahead price`}
       queries={[prices]}
+      controls={controls}
       emptyMessage={getNoPriceMessage(context.country)}
       skeletonHeight={460}
       getResult={getResult}

@@ -1,52 +1,51 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, type ReactElement } from 'react';
-import { createPriceQuery, type PriceRange } from '../../../../application/queries/prices';
+import type { ReactElement, ReactNode } from 'react';
+import type { PriceRange } from '../../../../application/queries/prices';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import type { ChartPeriod, PeriodActions } from '../../../hooks/History/useChartPeriod';
+import { usePriceHistory } from '../../../hooks/History/usePriceHistory';
+import { joinParts } from '../../../i18n/joinParts';
+import { getNoPriceMessage } from '../../../messages';
+import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
+import { getNoDayDataMessage } from '../../../presenters/History/periodNotes';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import {
   describePriceSeries,
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
-import { joinParts } from '../../../i18n/joinParts';
-import { getPriceHistory } from '../../../../domain/prices/priceSeries';
-import { RANGE_DAY_COUNTS } from '../../../../domain/time/ranges';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useMarketDate } from '../../../hooks/App/useMarketDate';
-import { useQuery } from '../../../hooks/Query/useQuery';
-import { getNoPriceMessage } from '../../../messages';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { PriceChart } from '../../molecules/Prices/PriceChart';
 import { PriceImage } from '../../molecules/Prices/PriceImage';
 import { DataCard } from '../Card/DataCard';
 import { WithheldPriceCard } from '../Summary/WithheldPriceCard';
 import { formatPriceFooter } from './priceFooter';
-import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 
 interface Props {
-  range: Exclude<PriceRange, 'current'>;
+  /** A range of several days, or a past day. */
+  period: ChartPeriod<PriceRange>;
   context: PriceContext;
+  actions: PeriodActions;
+  controls?: ReactNode;
 }
 
-export function PriceHistoryCard({ range, context }: Props): ReactElement {
-  const { country, zone, formatter } = context;
-  const prices = useQuery(createPriceQuery(country.code, zone, range));
+export function PriceHistoryCard({ period, context, actions, controls }: Props): ReactElement {
+  const { country, formatter } = context;
+  const { prices, getSeries } = usePriceHistory(context, period);
   const { nowMs } = useDeviceTime();
-  const today = useMarketDate();
-  const { rows } = prices;
-  const getResult = useCallback(
-    () => getPriceHistory(rows, today, RANGE_DAY_COUNTS[range]),
-    [rows, today, range],
-  );
+  const isDay = period.date !== null;
 
-  if (prices.isWithheld) return <WithheldPriceCard country={country} prices={prices} />;
+  if (prices.isWithheld)
+    return <WithheldPriceCard country={country} prices={prices} controls={controls} />;
 
   return (
     <DataCard
       id="price-history"
-      title={t`Price history`}
+      title={isDay ? t`Day-ahead price` : t`Price history`}
+      controls={controls}
       queries={[prices]}
-      emptyMessage={getNoPriceMessage(country)}
+      emptyMessage={isDay ? getNoDayDataMessage() : getNoPriceMessage(country)}
       skeletonHeight={372}
-      getResult={getResult}
+      getResult={getSeries}
       getFooter={(series) => formatPriceFooter(series, nowMs, formatter)}
       getFigure={(series) => describePriceSeries(series, context)}
       getTable={(series) => tabulatePriceSeries(series, context)}
@@ -62,7 +61,7 @@ export function PriceHistoryCard({ range, context }: Props): ReactElement {
               series.mean.isPartial && getQualifierLabel('partial'),
             )}
           />
-          <PriceChart series={series} context={context} />
+          <PriceChart series={series} context={context} actions={isDay ? undefined : actions} />
         </>
       )}
     </DataCard>
