@@ -13,7 +13,6 @@ export function createTestFormatter(options: Partial<FormatterOptions> = {}) {
   return createFormatter({
     locale: 'en',
     timeZone: 'Europe/Berlin',
-    currency: 'EUR',
     priceUnit: 'ct',
     ...options,
   });

@@ -1,4 +1,4 @@
-/** The IANA time zones of each supported country. */
+/** The IANA time zones of each supported country, the capital's first. */
 const TIME_ZONES_BY_COUNTRY: Record<string, string[]> = {
   AT: ['Europe/Vienna'],
   BE: ['Europe/Brussels'],
@@ -30,6 +30,10 @@ const TIME_ZONES_BY_COUNTRY: Record<string, string[]> = {
   SI: ['Europe/Ljubljana'],
   SK: ['Europe/Bratislava'],
 };
+
+export function getCountryTimeZone(countryCode: string): string {
+  return TIME_ZONES_BY_COUNTRY[countryCode]![0]!;
+}
 
 export function findTimeZoneCountryCode(timeZone: string): string | undefined {
   return Object.entries(TIME_ZONES_BY_COUNTRY).find(([, zones]) => zones.includes(timeZone))?.[0];

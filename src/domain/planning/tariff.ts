@@ -1,60 +1,61 @@
-import BigNumber from 'bignumber.js';
+import { range } from 'd3-array';
 import { z } from 'zod';
-import type { Tariff } from '../preferences/Preferences';
-import { shiftDecimal } from '../shared/decimal';
+import { CURRENCIES } from '../money/currencies';
+import { DAY_MINUTES, getWallClock, minuteOfDaySchema } from './timeOfDay';
 
-export const TARIFF_DECIMALS = 2;
+export const MAX_TARIFF_PERIODS = 6;
+export const PERIOD_STEP_MINUTES = 15;
+export const PERIOD_DAYS = ['all', 'weekdays', 'weekends'] as const;
 
-/** The limit of both fields: 100 ct/kWh of fees, and 100% of VAT. */
-export const MAX_TARIFF_VALUE = 100;
+const WEEKEND_DAY_INDEXES = [6, 0];
 
-export type TariffInputError = 'ambiguous' | 'not-a-number' | 'too-precise' | 'out-of-range';
+/** An end at or before the start lies on the next day, so equal times mean the whole day. */
+const tariffPeriodSchema = z.object({
+  startMinute: minuteOfDaySchema,
+  endMinute: minuteOfDaySchema,
+  days: z.enum(PERIOD_DAYS),
+  fee: z.number(),
+});
 
-function toIssue(error: TariffInputError): { error: TariffInputError } {
-  return { error };
+/** Charges on top of the wholesale price. Fees are in the currency's bill unit per kWh. */
+export const tariffSchema = z.object({
+  currency: z.enum(CURRENCIES),
+  /** Null means not entered. */
+  baseFee: z.number().nullable().catch(null),
+  vatPct: z.number().min(0).max(100).nullable().catch(null),
+  periods: z.array(tariffPeriodSchema).max(MAX_TARIFF_PERIODS).catch([]),
+});
+
+export type TariffPeriod = z.infer<typeof tariffPeriodSchema>;
+export type Tariff = z.infer<typeof tariffSchema>;
+export type CompleteTariff = Tariff & { baseFee: number; vatPct: number };
+
+export function isTariffComplete(tariff: Tariff | undefined): tariff is CompleteTariff {
+  return tariff !== undefined && tariff.baseFee !== null && tariff.vatPct !== null;
 }
 
-/**
- * Typed text as a number with a decimal point or comma. Empty text is null: not entered. Each
- * issue's message is a `TariffInputError`.
- */
-export const tariffInputSchema = z
-  .string()
-  .trim()
-  .refine((text) => !/^[1-9]\d{0,2}[.,]\d{3}$/.test(text), toIssue('ambiguous'))
-  .regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, toIssue('not-a-number'))
-  .refine((text) => !/[.,]\d{3}/.test(text), toIssue('too-precise'))
-  .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
-  .pipe(
-    z.number(toIssue('out-of-range')).max(MAX_TARIFF_VALUE, toIssue('out-of-range')).nullable(),
+/** Each minute counts for its own calendar day, also in a period that crosses midnight. */
+function coversMinute(period: TariffPeriod, minute: number, isWeekend: boolean): boolean {
+  const { startMinute, endMinute, days } = period;
+  if (days !== 'all' && isWeekend !== (days === 'weekends')) return false;
+  return startMinute < endMinute
+    ? minute >= startMinute && minute < endMinute
+    : minute >= startMinute || minute < endMinute;
+}
+
+export function doPeriodsOverlap(first: TariffPeriod, second: TariffPeriod): boolean {
+  return range(0, DAY_MINUTES, PERIOD_STEP_MINUTES).some((minute) =>
+    [false, true].some(
+      (isWeekend) =>
+        coversMinute(first, minute, isWeekend) && coversMinute(second, minute, isWeekend),
+    ),
   );
-
-export interface OwnPrice {
-  wholesaleEurPerMWh: number;
-  feesEurPerMWh: number;
-  vatPct: number;
-  eurPerMWh: number;
 }
 
-export function isTariffComplete(
-  tariff: Tariff | undefined,
-): tariff is Record<keyof Tariff, number> {
-  return tariff !== undefined && tariff.feesCtPerKWh !== null && tariff.vatPct !== null;
-}
-
-/** (wholesale + fees) × (1 + VAT). Null until both fees and VAT are entered. */
-export function getOwnPrice(
-  wholesaleEurPerMWh: number,
-  tariff: Tariff | undefined,
-): OwnPrice | null {
-  if (!isTariffComplete(tariff)) return null;
-
-  const feesEurPerMWh = shiftDecimal(tariff.feesCtPerKWh, 1);
-  const vatFactor = new BigNumber(tariff.vatPct).shiftedBy(-2).plus(1);
-  return {
-    wholesaleEurPerMWh,
-    feesEurPerMWh,
-    vatPct: tariff.vatPct,
-    eurPerMWh: new BigNumber(wholesaleEurPerMWh).plus(feesEurPerMWh).times(vatFactor).toNumber(),
-  };
+export function getFeeAt(tariff: CompleteTariff, instantMs: number, timeZone: string): number {
+  const wallClock = getWallClock(instantMs, timeZone);
+  const minute = wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+  const isWeekend = WEEKEND_DAY_INDEXES.includes(wallClock.getUTCDay());
+  const period = tariff.periods.find((candidate) => coversMinute(candidate, minute, isWeekend));
+  return period?.fee ?? tariff.baseFee;
 }

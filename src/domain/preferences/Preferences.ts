@@ -2,19 +2,16 @@ import { z } from 'zod';
 import { COUNTRIES } from '../places/countries';
 import { PRICE_UNITS } from '../prices/priceUnit';
 import { RANKING_METRICS } from '../ranking/OverviewRow';
+import { applianceSchema, DEFAULT_APPLIANCES } from '../planning/Appliance';
+import { PLAN_GOALS } from '../planning/plan';
+import { plannedRunSchema } from '../planning/PlannedRun';
+import { tariffSchema, type Tariff } from '../planning/tariff';
 
 export const MAX_PINNED_COUNTRIES = 10;
-export const MAX_CHARGE_HOURS = 8;
 
 const countryCodeSchema = z.enum(COUNTRIES.map((country) => country.code));
 
-/** The user's own charges on top of the wholesale price. Null means not entered. */
-const tariffSchema = z.object({
-  feesCtPerKWh: z.number().nullable().catch(null),
-  vatPct: z.number().min(0).max(100).nullable().catch(null),
-});
-
-const EMPTY_TARIFF = { feesCtPerKWh: null, vatPct: null };
+const EMPTY_TARIFF: Tariff = { currency: 'EUR', baseFee: null, vatPct: null, periods: [] };
 
 /** Each invalid value falls back to its default, and leaves the others as they are. */
 export const preferencesSchema = z.object({
@@ -29,15 +26,23 @@ export const preferencesSchema = z.object({
   zones: z.record(z.string(), z.string().nullable().catch(null)).catch({}),
   /** By country code. */
   tariffs: z.record(z.string(), tariffSchema.catch(EMPTY_TARIFF)).catch({}),
-  /** The length of the cheapest window. */
-  chargeHours: z.int().min(1).max(MAX_CHARGE_HOURS).catch(3),
+  /** Shows euros in a country with another currency. */
+  prefersEuros: z.boolean().catch(false),
+  appliances: z
+    .array(applianceSchema.nullable().catch(null))
+    .transform((appliances) => appliances.filter((appliance) => appliance !== null))
+    .refine((appliances) => appliances.length > 0)
+    .catch(DEFAULT_APPLIANCES),
+  /** Null, or an unknown id, selects the first. */
+  selectedApplianceId: z.string().nullable().catch(null),
+  planGoal: z.enum(PLAN_GOALS).catch('cheapest'),
+  plannedRuns: z.array(plannedRunSchema).catch([]),
   gasYearView: z.enum(['calendar', 'gas-year']).catch('calendar'),
   overviewMetric: z.enum(RANKING_METRICS).catch('gasFill'),
   overviewView: z.enum(['list', 'map']).catch('list'),
   installId: z.uuid().nullable().catch(null),
 });
 
-export type Tariff = z.infer<typeof tariffSchema>;
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});

@@ -3,13 +3,12 @@ import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createNumberFormatter, type NumberFormatter } from './numberFormatter';
 import { createPriceFormatter, type PriceFormatter } from './priceFormatter';
 import { createTimeFormatter, type TimeFormatter } from './timeFormatter';
+import { EURO_CONVERSION, type Conversion } from '../../domain/money/conversion';
 
 export interface FormatterOptions {
   /** The app's language as a BCP 47 tag, with the device's region where that matters. */
   locale: string;
   timeZone: string;
-  /** ISO 4217. */
-  currency: string;
   priceUnit: PriceUnit;
 }
 
@@ -27,7 +26,12 @@ export function createFormatter(options: FormatterOptions): Formatter {
     ...options,
     ...numberFormatter,
     ...dateFormatter,
-    ...createPriceFormatter(options, numberFormatter),
+    ...createPriceFormatter(options, EURO_CONVERSION, numberFormatter),
     ...createTimeFormatter(options.locale, options.timeZone, dateFormatter),
   };
+}
+
+/** The same formatter, with prices and amounts in another currency. */
+export function applyConversion(formatter: Formatter, conversion: Conversion): Formatter {
+  return { ...formatter, ...createPriceFormatter(formatter, conversion, formatter) };
 }

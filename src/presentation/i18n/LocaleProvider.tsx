@@ -24,7 +24,7 @@ export function LocaleProvider({ children }: Props): ReactElement {
   const formatter = useMemo(() => {
     // Messages are read while the children render, so an effect would run too late.
     activateLanguage(language, locale);
-    return createFormatter({ locale, timeZone, currency: 'EUR', priceUnit });
+    return createFormatter({ locale, timeZone, priceUnit });
   }, [language, locale, timeZone, priceUnit]);
 
   return <FormatterContext value={formatter}>{children}</FormatterContext>;

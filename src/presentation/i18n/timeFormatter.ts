@@ -10,6 +10,8 @@ import { getZoneAbbreviation } from './zoneAbbreviations';
 export interface TimeFormatter {
   /** "14:32" by default. */
   formatInstant(instantMs: number, style?: DateStyle): string;
+  /** "07:30", for minutes after midnight. */
+  formatTimeOfDay(minuteOfDay: number): string;
   /** "14:00–15:00". */
   formatSpan(span: TimeSpan): string;
   /** "14:32" today, and "5 Jan 14:32" on any other day. */
@@ -60,6 +62,7 @@ export function createTimeFormatter(
     formatInstant,
     formatFullInstant,
     formatFullSpan,
+    formatTimeOfDay: (minuteOfDay) => formatWallClock(minuteOfDay * MINUTE_MS, 'time'),
     formatSpan(span): string {
       // Across a clock change the bare times would misstate the length, as in "02:00–02:00".
       const formatTime = hasClockChange(span) ? formatZonedTime : formatInstant;

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { BiddingZone, Country } from '../../../domain/places/Country';
 import type { CurrentPrice, MeanPrice } from '../../../domain/prices/prices';
-import { getOtherPriceUnit } from '../../../domain/prices/priceUnit';
+import { getOtherPriceUnit, type PriceUnit } from '../../../domain/prices/priceUnit';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import { countMinutes } from '../../../domain/time/marketTime';
 import type { Formatter } from '../../i18n/Formatter';
@@ -28,6 +28,10 @@ export function getPriceAreaName({ country, zone }: PriceArea): string {
 export function getQuotedAreaName(area: PriceArea): string {
   const name = getPriceAreaName(area);
   return area.country.zones.length > 1 ? `${name} (${area.zone.code})` : name;
+}
+
+export function getWholesaleLabel(): string {
+  return t({ message: 'Wholesale', comment: 'The exchange price, before fees and taxes' });
 }
 
 export function getPricedTime(price: MeanPrice): CoveredTime {
@@ -59,6 +63,12 @@ export function listPriceQualifiers(price: MeanPrice): Qualifier[] {
   return price.isPartial ? ['partial'] : [];
 }
 
+/** The euro units that are shown beneath a price in the formatter's own unit. */
+export function listSecondaryUnits({ conversion, priceUnit }: Formatter): PriceUnit[] {
+  const otherUnit = getOtherPriceUnit(priceUnit);
+  return conversion.currency === 'EUR' ? [otherUnit] : [priceUnit, otherUnit];
+}
+
 /** Null when the running hour has no price. */
 export function describeCurrentPrice(current: CurrentPrice, context: PriceContext): Figure | null {
   const { price: hourPrice, priceYesterday, changeEurPerMWh } = current;
@@ -69,7 +79,7 @@ export function describeCurrentPrice(current: CurrentPrice, context: PriceContex
   const price = formatter.formatPriceWithUnit(eurPerMWh);
   const priceInOtherUnit = formatter.formatPriceWithUnit(
     eurPerMWh,
-    getOtherPriceUnit(formatter.priceUnit),
+    listSecondaryUnits(formatter).at(-1),
   );
   const period = formatHourPeriod(hourPrice, formatter);
 

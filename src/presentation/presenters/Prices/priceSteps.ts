@@ -1,6 +1,6 @@
 // The arithmetic in the explanations of electricity prices.
 import { t } from '@lingui/core/macro';
-import type { OwnPrice } from '../../../domain/planning/tariff';
+import type { OwnPrice } from '../../../domain/planning/ownPrice';
 import { splitSpan, type MeanPrice } from '../../../domain/prices/prices';
 import { QUARTER_HOUR_MS } from '../../../domain/prices/priceSeries';
 import { convertPrice, PRICE_DECIMALS, type PriceUnit } from '../../../domain/prices/priceUnit';
@@ -10,13 +10,15 @@ import type { Formatter } from '../../i18n/Formatter';
 import { appendUnit } from '../../i18n/numberFormatter';
 import { explainCalculation } from '../Common/calculation';
 import { convertToHours, formatHourCount } from '../Common/coveredTime';
+import { BILL_UNITS } from '../../../domain/money/currencies';
+import { formatRate, listRateSteps } from './rateSteps';
 
 function createResultFormatter(
   formatter: Formatter,
   unit?: PriceUnit,
 ): (convertedPrice: number) => string {
-  return (price) =>
-    formatter.formatQuantity(price, formatter.getPriceUnitLabel(unit), PRICE_DECIMALS);
+  const decimals = unit ? PRICE_DECIMALS : formatter.priceScale.decimals;
+  return (price) => formatter.formatQuantity(price, formatter.getPriceUnitLabel(unit), decimals);
 }
 
 /** "19%" or "5.5%". */
@@ -29,13 +31,13 @@ export function explainMeanPrice(
   { eurPerMWh, coveredMinutes }: Pick<MeanPrice, 'eurPerMWh' | 'coveredMinutes'>,
   formatter: Formatter,
 ): string {
-  const mean = convertPrice(eurPerMWh, formatter.priceUnit)!;
+  const mean = formatter.priceScale.convert(eurPerMWh);
   const hourCount = convertToHours(coveredMinutes);
   const hours = formatHourCount(coveredMinutes, formatter);
   return explainCalculation(
     {
       operands: [mean * hourCount, hourCount],
-      countDecimals: () => PRICE_DECIMALS,
+      countDecimals: () => formatter.priceScale.decimals,
       formatExpression: (sum) =>
         t({
           message: `${sum} summed over ${hours} h ÷ ${hours}`,
@@ -77,9 +79,32 @@ function explainHourMean(
   return `(${terms.join(' + ')}) ÷ ${terms.length} = ${formatPriceWithUnit(price.eurPerMWh, 'eur_mwh')}`;
 }
 
+/** "142.00 EUR/MWh × 7.4741 ÷ 10 = 106 øre/kWh" and the rate's date, or no step for euros. */
+function listCurrencySteps(eurPerMWh: number, formatter: Formatter): string[] {
+  const { conversion, priceScale } = formatter;
+  if (conversion.currency === 'EUR') return [];
+  const divisor = formatter.formatNumber(10 ** (3 - BILL_UNITS[conversion.currency].exponent));
+  const step = explainCalculation(
+    {
+      operands: [eurPerMWh, conversion.perEuro],
+      countDecimals: () => PRICE_DECIMALS,
+      formatExpression: (price) =>
+        `${price} ${formatter.getPriceUnitLabel('eur_mwh')} × ${formatRate(conversion, formatter)} ÷ ${divisor}`,
+      compute: priceScale.convert,
+      result: priceScale.convert(eurPerMWh),
+      formatResult: createResultFormatter(formatter),
+    },
+    formatter,
+  );
+  return [step, ...listRateSteps(formatter)];
+}
+
 export function listHourSteps(price: MeanPrice, formatter: Formatter): string[] {
-  const conversion = explainPriceConversion(price.eurPerMWh, formatter);
-  return price.parts.length === 1 ? [conversion] : [explainHourMean(price, formatter), conversion];
+  return [
+    ...(price.parts.length === 1 ? [] : [explainHourMean(price, formatter)]),
+    explainPriceConversion(price.eurPerMWh, formatter),
+    ...listCurrencySteps(price.eurPerMWh, formatter),
+  ];
 }
 
 export function explainPriceChange(
@@ -88,17 +113,17 @@ export function explainPriceChange(
   changeEurPerMWh: number,
   formatter: Formatter,
 ): string {
-  const { priceUnit, formatSigned, getPriceUnitLabel } = formatter;
+  const { priceScale, formatSigned, getPriceUnitLabel } = formatter;
   return explainCalculation(
     {
-      operands: [convertPrice(eurPerMWh, priceUnit)!, convertPrice(earlierEurPerMWh, priceUnit)!],
-      countDecimals: () => PRICE_DECIMALS,
+      operands: [priceScale.convert(eurPerMWh), priceScale.convert(earlierEurPerMWh)],
+      countDecimals: () => priceScale.decimals,
       formatExpression: (price, earlier) =>
         `${price} − ${earlierEurPerMWh < 0 ? `(${earlier})` : earlier}`,
       compute: (price, earlier) => price - earlier,
-      result: convertPrice(changeEurPerMWh, priceUnit)!,
+      result: priceScale.convert(changeEurPerMWh),
       formatResult: (change) =>
-        appendUnit(formatSigned(change, PRICE_DECIMALS), getPriceUnitLabel()),
+        appendUnit(formatSigned(change, priceScale.decimals), getPriceUnitLabel()),
     },
     formatter,
   );
@@ -106,19 +131,16 @@ export function explainPriceChange(
 
 export function explainOwnPrice(ownPrice: OwnPrice, formatter: Formatter): string {
   const { wholesaleEurPerMWh, feesEurPerMWh, vatPct, eurPerMWh } = ownPrice;
-  const { priceUnit } = formatter;
+  const { priceScale } = formatter;
   const vat = formatVat(vatPct, formatter);
   return explainCalculation(
     {
-      operands: [
-        convertPrice(wholesaleEurPerMWh, priceUnit)!,
-        convertPrice(feesEurPerMWh, priceUnit)!,
-      ],
-      countDecimals: () => PRICE_DECIMALS,
+      operands: [priceScale.convert(wholesaleEurPerMWh), priceScale.convert(feesEurPerMWh)],
+      countDecimals: () => priceScale.decimals,
       formatExpression: (wholesale, fees) =>
         t`(${wholesale} wholesale + ${fees} fees) × (1 + ${vat} VAT)`,
       compute: (wholesale, fees) => (wholesale + fees) * (1 + vatPct / 100),
-      result: convertPrice(eurPerMWh, priceUnit)!,
+      result: priceScale.convert(eurPerMWh),
       formatResult: createResultFormatter(formatter),
     },
     formatter,

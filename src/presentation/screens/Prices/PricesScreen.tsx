@@ -14,12 +14,9 @@ import { DayStepper } from '../../components/organisms/History/DayStepper';
 import { MonthPriceCard } from '../../components/organisms/History/MonthPriceCard';
 import { NegativeHoursCard } from '../../components/organisms/History/NegativeHoursCard';
 import { ZonePicker } from '../../components/organisms/Picker/ZonePicker';
-import { CheapestTimeCard } from '../../components/organisms/Prices/CheapestTimeCard';
 import { DayAheadCard } from '../../components/organisms/Prices/DayAheadCard';
 import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
-import { OwnPriceRow } from '../../components/organisms/Prices/OwnPriceRow';
 import { PriceHistoryCard } from '../../components/organisms/Prices/PriceHistoryCard';
-import { TariffRows } from '../../components/organisms/Prices/TariffRows';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { WithheldPriceCard } from '../../components/organisms/Summary/WithheldPriceCard';
@@ -31,6 +28,8 @@ import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useZone } from '../../hooks/Prices/useZone';
 import { useQuery } from '../../hooks/Query/useQuery';
 import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
+import { PlannerCard } from '../../components/organisms/Planning/PlannerCard';
+import { TariffRow } from '../../components/organisms/Planning/TariffRow';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(
   ({ code }) => code,
@@ -94,8 +93,8 @@ export function PricesScreen(): ReactElement {
           <MonthPriceCard context={context} month={month} onMonthChange={selectMonth} />
         )}
         {hasExchangePrice && !isDayRange && <NegativeHoursCard context={context} period={period} />}
-        {hasExchangePrice && <CheapestTimeCard context={context} />}
         {!hasExchangePrice && <WithheldPriceCard country={country} prices={prices} />}
+        {(isDayRange || !hasExchangePrice) && <PlannerCard country={country} />}
         {hasExchangePrice &&
           isDayRange &&
           (date === null ? (
@@ -109,11 +108,7 @@ export function PricesScreen(): ReactElement {
             />
           ))}
         {hasExchangePrice && date !== null && <DayComparisonCard country={country} date={date} />}
-        {hasExchangePrice && (
-          <TariffRows country={country}>
-            <OwnPriceRow context={context} />
-          </TariffRows>
-        )}
+        {hasExchangePrice && <TariffRow country={country} />}
         {hasExchangePrice && isDayRange && date === null && (
           <DayComparisonCard country={country} date={today} />
         )}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { TariffRows } from '../../components/organisms/Prices/TariffRows';
+import { TariffRow } from '../../components/organisms/Planning/TariffRow';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { AboutSettings } from '../../components/organisms/Settings/AboutSettings';
@@ -10,6 +10,8 @@ import { PinSettings } from '../../components/organisms/Settings/PinSettings';
 import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
+import { getCountryCurrency } from '../../../domain/money/currencies';
+import { CurrencySettings } from '../../components/organisms/Settings/CurrencySettings';
 
 export function SettingsScreen(): ReactElement {
   const { country } = useUserCountry();
@@ -17,8 +19,9 @@ export function SettingsScreen(): ReactElement {
     <ScreenFrame worksOffline title={t`Settings`} subtitle={t`Saved on this device`}>
       <ScreenCardList>
         <CountrySettings />
+        {getCountryCurrency(country.code) !== 'EUR' && <CurrencySettings country={country} />}
         <PriceUnitSettings />
-        {country.biddingZone !== null && <TariffRows country={country} />}
+        {country.biddingZone !== null && <TariffRow country={country} />}
         <PinSettings />
         <CacheSettings />
         <SourceSettings />

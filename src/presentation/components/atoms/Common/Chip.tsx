@@ -16,6 +16,8 @@ interface Props {
   label?: string;
   leading?: ReactNode;
   isDisabled?: boolean;
+  /** Narrower, and translucent over a card's gradient. */
+  isInCard?: boolean;
 }
 
 export function Chip({
@@ -26,6 +28,7 @@ export function Chip({
   label = title,
   leading,
   isDisabled,
+  isInCard,
 }: Props): ReactElement {
   return (
     <Touchable
@@ -33,7 +36,12 @@ export function Chip({
       label={label}
       aria-checked={isSelected}
       disabled={isDisabled}
-      style={[layout.row, styles.chip, isSelected && styles.selectedChip]}
+      style={[
+        layout.row,
+        styles.chip,
+        isInCard && styles.chipInCard,
+        isSelected && styles.selectedChip,
+      ]}
       onPress={() => {
         playSelectionHaptic();
         onPress();
@@ -49,5 +57,6 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: spacing.lg, borderRadius: radii.chip, backgroundColor: palette.band },
+  chipInCard: { paddingHorizontal: spacing.md, backgroundColor: palette.overlay },
   selectedChip: { backgroundColor: palette.selected },
 });

@@ -11,12 +11,12 @@ import { formatPartialPriceNote } from '../../../presenters/Prices/priceFigures'
 import type { DeviceTime } from '../../../../domain/time/DeviceTime';
 import { getMarketDate } from '../../../../domain/time/marketTime';
 import { getRelativeDay } from '../../../../domain/time/relativeDay';
-import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { Formatter } from '../../../i18n/Formatter';
 
 interface Props {
   means: readonly DayMeanPrice[];
   time: DeviceTime;
+  formatter: Formatter;
 }
 
 function formatLabels(
@@ -45,8 +45,7 @@ function formatLabels(
   };
 }
 
-export function DayMeans({ means, time }: Props): ReactElement {
-  const formatter = useFormatter();
+export function DayMeans({ means, time, formatter }: Props): ReactElement {
   return (
     <View style={styles.means}>
       {means.map((mean) => {

@@ -1,15 +1,11 @@
 import { msg, t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
-import { getOwnPrice, isTariffComplete } from '../../../../domain/planning/tariff';
-import type { Tariff } from '../../../../domain/preferences/Preferences';
 import type { PriceSeries } from '../../../../domain/prices/priceSeries';
-import { convertPrice } from '../../../../domain/prices/priceUnit';
 import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { joinSlots } from '../../../../domain/time/slots';
 import type { PeriodActions } from '../../../hooks/History/useChartPeriod';
-import type { Formatter } from '../../../i18n/Formatter';
 import { translate } from '../../../i18n/translate';
-import type { PriceContext } from '../../../presenters/Prices/priceFigures';
+import { getWholesaleLabel, type PriceContext } from '../../../presenters/Prices/priceFigures';
 import { describePriceSeries, formatSlotNote } from '../../../presenters/Prices/priceSeriesFigures';
 import { chartColors, palette } from '../../theme/palette';
 import { BarChart } from '../Chart/BarChart';
@@ -24,13 +20,17 @@ import { PriceStats } from './PriceStats';
 export interface PriceMarks {
   /** The start of the running quarter hour. */
   quarterStartMs: number;
-  cheapest: TimeSpan | null;
+  plannedRun: TimeSpan | null;
 }
+
+/** The same slots without and with the user's tariff. */
+export type PriceBases = Record<'wholesale' | 'own', PriceSeries>;
 
 interface Props {
   series: PriceSeries;
   context: PriceContext;
-  tariff?: Tariff;
+  /** `series` is one of these. The readout gives both. */
+  bases?: PriceBases;
   marks?: PriceMarks;
   /** Lets a pinned day or month be opened. */
   actions?: PeriodActions;
@@ -47,21 +47,21 @@ const BAR_KINDS = {
     label: msg({ message: 'Ahead', comment: 'Chart legend: the coming hours' }),
     color: chartColors.bar,
   },
-  cheapest: {
-    label: msg({ message: 'Cheapest', context: 'hours', comment: 'Chart legend' }),
+  planned: {
+    label: msg({ message: 'Best time', comment: 'Card title: when to run an appliance' }),
     color: palette.favourable,
   },
 };
 
-function isWithin(slot: TimeSpan, span: TimeSpan | null | undefined): boolean {
-  return Boolean(span && slot.startMs >= span.startMs && slot.endMs <= span.endMs);
+function doesOverlap(slot: TimeSpan, span: TimeSpan | null): boolean {
+  return span !== null && slot.startMs < span.endMs && slot.endMs > span.startMs;
 }
 
 function classifySlot(slot: TimeSpan, marks: PriceMarks | undefined): keyof typeof BAR_KINDS {
   if (!marks) return 'price';
   if (slot.endMs <= marks.quarterStartMs) return 'past';
   if (slot.startMs <= marks.quarterStartMs) return 'now';
-  return isWithin(slot, marks.cheapest) ? 'cheapest' : 'ahead';
+  return doesOverlap(slot, marks.plannedRun) ? 'planned' : 'ahead';
 }
 
 function createAxis({
@@ -77,45 +77,41 @@ function createAxis({
   return createTimeAxis(joinSlots(slots), step, formatter, formatMidnight);
 }
 
-function listReadoutRows(
-  prices: ChartValues,
-  tariff: Tariff | undefined,
-  { formatPriceWithUnit }: Formatter,
-): ReadoutRow[] {
-  const wholesaleRow = toReadoutRow(
-    {
-      name: t({ message: 'Wholesale', comment: 'The exchange price, before fees and taxes' }),
-      color: chartColors.bar,
-      values: prices,
-    },
-    (price) => formatPriceWithUnit(price),
-  );
-  if (!isTariffComplete(tariff)) return [wholesaleRow];
+function listSlotPrices({ slots }: PriceSeries): ChartValues {
+  return slots.map((slot) => slot.price?.eurPerMWh ?? null);
+}
 
-  const ownRow = toReadoutRow(
-    {
-      name: t({ message: 'You pay', comment: 'Labels the price with fees and VAT' }),
-      color: palette.textStrong,
-      values: prices,
-    },
-    (price) => formatPriceWithUnit(getOwnPrice(price, tariff)?.eurPerMWh ?? null),
-  );
-  return [wholesaleRow, ownRow];
+function listReadoutRows({ series, bases, context }: Props): ReadoutRow[] {
+  const createRow = (name: string, color: string, rowSeries: PriceSeries): ReadoutRow =>
+    toReadoutRow({ name, color, values: listSlotPrices(rowSeries) }, (price) =>
+      context.formatter.formatPriceWithUnit(price),
+    );
+  const wholesaleRow = createRow(getWholesaleLabel(), chartColors.bar, bases?.wholesale ?? series);
+  if (!bases) return [wholesaleRow];
+  const ownLabel = t({ message: 'You pay', comment: 'Labels the price with fees and VAT' });
+  return [wholesaleRow, createRow(ownLabel, palette.textStrong, bases.own)];
+}
+
+function formatSummary({ series, bases, context }: Props): string {
+  if (series !== bases?.own) return `${describePriceSeries(series, context).statement}.`;
+  const lowestPrice = context.formatter.formatPrice(series.lowest.eurPerMWh);
+  const highestPrice = context.formatter.formatPriceWithUnit(series.highest.eurPerMWh);
+  return t`With your fees and VAT, prices run from ${lowestPrice} to ${highestPrice}.`;
 }
 
 export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
-  const { series, context, tariff, marks, actions } = props;
+  const { series, context, marks, actions } = props;
   const { slots } = series;
   const { formatter } = context;
-  const prices = slots.map((slot) => slot.price?.eurPerMWh ?? null);
+  const prices = listSlotPrices(series);
   const kinds = slots.map((slot) => classifySlot(slot, marks));
 
   return (
     <>
       <BarChart
-        summary={`${describePriceSeries(series, context).statement}.`}
+        summary={formatSummary(props)}
         unit={formatter.getPriceUnitLabel()}
-        toAxisValue={(eurPerMWh) => convertPrice(eurPerMWh, formatter.priceUnit)!}
+        toAxisValue={formatter.priceScale.convert}
         axis={annotateAxis(createAxis(props), (index) => formatSlotNote(series, index, formatter))}
         series={Object.entries(BAR_KINDS).map(([id, { label, color }]) => ({
           id,
@@ -123,7 +119,7 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
           color,
           values: prices.map((price, index) => (kinds[index] === id ? price : null)),
         }))}
-        readoutRows={listReadoutRows(prices, tariff, formatter)}
+        readoutRows={listReadoutRows(props)}
         getPinAction={
           actions &&
           ((index): PinAction =>
@@ -135,7 +131,7 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
               scales={scales}
               slots={slots}
               nowIndex={kinds.indexOf('now')}
-              cheapest={marks.cheapest}
+              plannedRun={marks.plannedRun}
             />
           )
         }

@@ -13,15 +13,15 @@ interface Props {
   slots: readonly PriceSlot[];
   /** The index of the running slot, or -1. */
   nowIndex: number;
-  cheapest: TimeSpan | null;
+  plannedRun: TimeSpan | null;
 }
 
-/** A frame around the cheapest time and a dot on the running slot, so neither rests on colour. */
+/** A frame around the planned run and a dot on the running slot, so neither rests on colour. */
 export function PriceChartMarks({
   scales: { x, y },
   slots,
   nowIndex,
-  cheapest,
+  plannedRun,
 }: Props): ReactElement {
   const { startMs, endMs } = joinSlots(slots);
   const getX = scaleLinear([startMs, endMs], x.range());
@@ -30,12 +30,12 @@ export function PriceChartMarks({
 
   return (
     <>
-      {cheapest && (
+      {plannedRun && (
         <Rect
-          testID="cheapest-window"
-          x={getX(cheapest.startMs)}
+          testID="planned-run"
+          x={getX(plannedRun.startMs)}
           y={top}
-          width={getX(cheapest.endMs) - getX(cheapest.startMs)}
+          width={getX(plannedRun.endMs) - getX(plannedRun.startMs)}
           height={bottom - top}
           rx={3}
           fill={chartColors.cheapestWindow}

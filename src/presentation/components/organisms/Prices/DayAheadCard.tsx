@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import {
   formatMissingHourNote,
   formatPartialPriceNote,
+  getWholesaleLabel,
   type PriceContext,
 } from '../../../presenters/Prices/priceFigures';
 import {
@@ -10,15 +11,9 @@ import {
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
 import { joinParts } from '../../../i18n/joinParts';
-import {
-  getDayAheadSeries,
-  listDayAheadMeans,
-  QUARTER_HOUR_MS,
-} from '../../../../domain/prices/priceSeries';
 import { HOUR_MS } from '../../../../domain/time/durations';
 import { useDayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useMarketDate } from '../../../hooks/App/useMarketDate';
 import { getNoPriceMessage } from '../../../messages';
 import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { SegmentedControl } from '../../molecules/Common/SegmentedControl';
@@ -26,55 +21,51 @@ import { DayMeans } from '../../molecules/Prices/DayMeans';
 import { PriceChart } from '../../molecules/Prices/PriceChart';
 import { PriceImage } from '../../molecules/Prices/PriceImage';
 import { DataCard } from '../Card/DataCard';
-import { WithheldPriceCard } from '../Summary/WithheldPriceCard';
 import { formatPriceFooter } from './priceFooter';
+import { QUARTER_HOUR_MS } from '../../../../domain/prices/priceSeries';
+import { useDayAheadChart } from '../../../hooks/Prices/useDayAheadChart';
+import { describeOwnPrice, getOwnPriceTitle } from '../../../presenters/Prices/ownPriceFigures';
 
 interface Props {
+  /** In euros, as the exports are. */
   context: PriceContext;
   controls?: ReactNode;
 }
 
-export function DayAheadCard({ context, controls }: Props): ReactElement {
-  const { prices, intervals, quarterStartMs, current, cheapest, tariff } =
-    useDayAheadPrices(context);
-  const { formatter } = context;
+/** Today's and tomorrow's prices. */
+export function DayAheadCard({ context: euroContext, controls }: Props): ReactElement {
+  const dayAhead = useDayAheadPrices(euroContext.country);
+  const { prices, formatter, current, ownPrices } = dayAhead;
+  const chart = useDayAheadChart(dayAhead);
+  const context = useMemo(() => ({ ...euroContext, formatter }), [euroContext, formatter]);
   const time = useDeviceTime();
-  const today = useMarketDate();
-  const [chosenStepMs, setChosenStepMs] = useState(HOUR_MS);
-  const hasQuarters = intervals.some(({ startMs, endMs }) => endMs - startMs < HOUR_MS);
-  const stepMs = hasQuarters ? chosenStepMs : HOUR_MS;
-
-  const getResult = useCallback(
-    () => getDayAheadSeries(intervals, today, stepMs),
-    [intervals, today, stepMs],
-  );
-  const dayMeans = useMemo(() => listDayAheadMeans(intervals, today), [intervals, today]);
-  const marks = useMemo(
-    () => ({ quarterStartMs, cheapest: cheapest?.price ?? null }),
-    [quarterStartMs, cheapest],
-  );
-
-  if (prices.isWithheld) return <WithheldPriceCard country={context.country} prices={prices} />;
   const hour = formatter.formatSpan(current.hour);
 
   return (
     <DataCard
       id="day-ahead-price"
       title={t`Day-ahead price`}
-      queries={[prices]}
+      queries={[prices, ...dayAhead.rateQueries]}
       controls={controls}
       emptyMessage={getNoPriceMessage(context.country)}
       skeletonHeight={460}
-      getResult={getResult}
-      getFooter={(series) => formatPriceFooter(series, time.nowMs, formatter)}
-      getFigure={(series) => describeDayAhead(series, current, context)}
-      getTable={(series) => tabulatePriceSeries(series, context)}
-      renderImage={(series) => <PriceImage series={series} context={context} />}
+      getResult={() => chart.wholesaleSeries}
+      getFooter={(series) => formatPriceFooter(series, time.nowMs, formatter, chart.basis)}
+      getFigure={(series) =>
+        chart.basis === 'own' && ownPrices && current.price
+          ? describeOwnPrice(ownPrices, current.price, context)
+          : describeDayAhead(series, current, context)
+      }
+      getTable={(series) => ({
+        ...tabulatePriceSeries(series, euroContext),
+        rowSourceIds: series.slots.map(() => prices.sourceIds),
+      })}
+      renderImage={(series) => <PriceImage series={series} context={euroContext} />}
     >
       {(series) => (
         <>
           <ChartHeadline
-            value={formatter.formatPrice(current.price?.eurPerMWh ?? null)}
+            value={formatter.formatPrice(chart.hourPrice?.eurPerMWh ?? null)}
             unit={formatter.getPriceUnitLabel()}
             caption={
               current.price
@@ -88,12 +79,27 @@ export function DayAheadCard({ context, controls }: Props): ReactElement {
                 : formatMissingHourNote(series.mean.endMs, time.nowMs, formatter)
             }
           />
-          <PriceChart series={series} context={context} tariff={tariff} marks={marks} />
-          {series.dates.includes(today) && (
-            // While the chart holds today alone, its own average is today's.
-            <DayMeans means={series.dates.length > 1 ? dayMeans : dayMeans.slice(1)} time={time} />
+          <PriceChart
+            series={chart.bases?.[chart.basis] ?? series}
+            context={context}
+            bases={chart.bases}
+            marks={chart.marks}
+          />
+          {chart.dayMeans.length > 0 && (
+            <DayMeans means={chart.dayMeans} time={time} formatter={formatter} />
           )}
-          {hasQuarters && (
+          {chart.bases && (
+            <SegmentedControl
+              label={t`Price shown`}
+              options={[
+                { value: 'own', title: getOwnPriceTitle() },
+                { value: 'wholesale', title: getWholesaleLabel() },
+              ]}
+              value={chart.basis}
+              onChange={chart.chooseBasis}
+            />
+          )}
+          {chart.hasQuarters && (
             <SegmentedControl
               label={t({
                 message: 'Price step',
@@ -103,8 +109,8 @@ export function DayAheadCard({ context, controls }: Props): ReactElement {
                 { value: HOUR_MS, title: t`Hourly` },
                 { value: QUARTER_HOUR_MS, title: t`15 minutes` },
               ]}
-              value={stepMs}
-              onChange={setChosenStepMs}
+              value={chart.stepMs}
+              onChange={chart.chooseStep}
             />
           )}
         </>

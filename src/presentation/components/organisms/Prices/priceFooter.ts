@@ -11,6 +11,7 @@ export function formatPriceFooter(
   series: PriceSeries,
   nowMs: number,
   formatter: Formatter,
+  basis: 'wholesale' | 'own' = 'wholesale',
 ): string {
   const { from, to } = getPricedDates(series);
   const dates = formatRecentDates({ from, to }, nowMs, formatter);
@@ -20,6 +21,6 @@ export function formatPriceFooter(
   );
   return joinParts(
     isLocalDay ? dates : t`${dates}, Central European days`,
-    t`wholesale, before taxes`,
+    basis === 'own' ? t`with your fees and VAT` : t`wholesale, before taxes`,
   );
 }

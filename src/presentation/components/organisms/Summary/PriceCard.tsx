@@ -1,28 +1,21 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createPriceQuery } from '../../../../application/queries/prices';
+import { useMemo, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
-import { getCurrentPrice, toPriceIntervals } from '../../../../domain/prices/prices';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { useZone } from '../../../hooks/Prices/useZone';
-import { useQuery } from '../../../hooks/Query/useQuery';
+import { getPriceLevel } from '../../../../domain/planning/priceLevel';
+import { useDayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
 import { joinParts } from '../../../i18n/joinParts';
 import { getNoPriceMessage } from '../../../messages';
 import {
-  describeCurrentPrice,
   formatMissingHourNote,
   formatPartialPriceNote,
 } from '../../../presenters/Prices/priceFigures';
+import { describePriceSummary } from '../../../presenters/Prices/priceSummary';
 import { AppText } from '../../atoms/Common/AppText';
-import { HourlyPriceBars } from '../../molecules/Prices/HourlyPriceBars';
-import { PriceChange } from '../../molecules/Prices/PriceChange';
-import { PriceInBothUnits } from '../../molecules/Prices/PriceInBothUnits';
-import { layout } from '../../theme/layout';
+import { CurrentPriceFigures } from '../../molecules/Prices/CurrentPriceFigures';
 import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { ZonePicker } from '../Picker/ZonePicker';
+import { PriceOutlook } from '../Planning/PriceOutlook';
 import { WithheldPriceCard } from './WithheldPriceCard';
 
 interface Props {
@@ -31,10 +24,12 @@ interface Props {
 }
 
 export function PriceCard({ country, onOpen }: Props): ReactElement {
-  const { zone } = useZone(country);
-  const formatter = useFormatter();
-  const time = useDeviceTime();
-  const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
+  const dayAhead = useDayAheadPrices(country);
+  const { zone, formatter, prices, intervals, quarterStartMs, current, ownPrices } = dayAhead;
+  const level = useMemo(
+    () => getPriceLevel(intervals, ownPrices?.intervals ?? null, quarterStartMs),
+    [intervals, ownPrices, quarterStartMs],
+  );
   const zonePicker = <ZonePicker country={country} />;
 
   if (!zone || prices.isWithheld)
@@ -46,45 +41,31 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
       id="electricity-price"
       isLead
       title={t`Electricity price`}
-      queries={[prices]}
+      queries={[prices, ...dayAhead.rateQueries]}
       controls={zonePicker}
       onOpen={onOpen}
       emptyMessage={getNoPriceMessage(country)}
-      skeletonHeight={152}
-      getResult={() => {
-        const intervals = toPriceIntervals(prices.rows);
-        const lastInterval = intervals.at(-1);
-        if (!lastInterval) return null;
-        return {
-          intervals,
-          pricedUntilMs: lastInterval.endMs,
-          current: getCurrentPrice(intervals, time.nowMs),
-        };
-      }}
-      getFooter={({ current }) =>
+      skeletonHeight={220}
+      getResult={() => intervals.at(-1) ?? null}
+      getFooter={() =>
         joinParts(
           formatter.formatSpan(current.hour),
           formatPartialPriceNote(current.price, formatter),
           t`wholesale, before taxes`,
         )
       }
-      hasFigure={({ current }) => current.price !== null}
-      getFigure={({ current }) =>
-        zone && describeCurrentPrice(current, { country, zone, formatter })
-      }
+      hasFigure={() => current.price !== null}
+      getFigure={() => describePriceSummary(dayAhead, level, { country, zone, formatter })}
     >
-      {({ intervals, pricedUntilMs, current }) => (
+      {(lastInterval) => (
         <>
-          <View style={layout.spreadRow}>
-            <PriceInBothUnits eurPerMWh={current.price?.eurPerMWh ?? null} />
-            {current.price && <PriceChange changeEurPerMWh={current.changeEurPerMWh} />}
-          </View>
+          <CurrentPriceFigures current={current} level={level} formatter={formatter} />
           {!current.price && (
             <AppText variant="label" color={palette.textSoft}>
-              {formatMissingHourNote(pricedUntilMs, time.nowMs, formatter)}
+              {formatMissingHourNote(lastInterval.endMs, quarterStartMs, formatter)}
             </AppText>
           )}
-          <HourlyPriceBars intervals={intervals} time={time} />
+          <PriceOutlook dayAhead={dayAhead} />
         </>
       )}
     </DataCard>
