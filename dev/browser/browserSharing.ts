@@ -38,6 +38,10 @@ export const browserSharing: SharingPort = {
     return downloadFile(fileName, new Blob([csv], { type: 'text/csv' }));
   },
 
+  async shareCalendarFile(fileName, content): Promise<ShareOutcome> {
+    return downloadFile(fileName, new Blob([content], { type: 'text/calendar' }));
+  },
+
   shareImage: (fileName, view) => downloadImage(fileName, view, IMAGE_PIXEL_RATIO),
 
   shareLargeImage: (fileName, view) => downloadImage(fileName, view, window.devicePixelRatio),

@@ -5,6 +5,8 @@ import { createRecentGasQuery } from './gas';
 import { createGenerationQuery } from './generation';
 import { createPriceQuery } from './prices';
 import type { Query } from './Query';
+import { createRatesQuery } from './rates';
+import { getCountryCurrency } from '../../domain/money/currencies';
 
 /** What the Dashboard's cards will ask for, so that start-up can request it before they render. */
 export function listDashboardQueries(country: Country, zone: BiddingZone | null): Query[] {
@@ -15,5 +17,6 @@ export function listDashboardQueries(country: Country, zone: BiddingZone | null)
     createRecentGasQuery(code),
     createRecentGasQuery(EU_AREA),
     createFuelQuery(code),
+    createRatesQuery(getCountryCurrency(code)),
   ].filter((query) => query !== null);
 }

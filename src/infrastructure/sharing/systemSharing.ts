@@ -44,6 +44,14 @@ export const systemSharing: SharingPort = {
     return 'shared';
   },
 
+  async shareCalendarFile(fileName, content): Promise<ShareOutcome> {
+    await shareAsync(writeTemporaryFile(fileName, content, 'utf8'), {
+      mimeType: 'text/calendar',
+      UTI: 'com.apple.ical.ics',
+    });
+    return 'shared';
+  },
+
   shareImage: (fileName, view) => shareCapture(fileName, view as View),
 
   // For a large view, iOS's default of `drawViewHierarchyInRect` reports success with a blank image.

@@ -18,6 +18,8 @@ import {
   getFuelName,
   listFuelQualifiers,
 } from './fuelLabels';
+import { listRateSteps } from '../Prices/rateSteps';
+import { formatPumpChange, formatPumpPriceWithUnit, listPumpConversionSteps } from './pumpPrices';
 
 /** The bulletin gives prices for this many litres, with `BULLETIN_DECIMALS` decimals. */
 export const BULLETIN_LITRES = 1000;
@@ -66,8 +68,8 @@ function formatBulletinStatement(
     return formatFuelStatement(fuel.id, { weekDate, eurPerL }, areaCode, formatter);
   }
   const area = getAreaName(areaCode);
-  const petrolPrice = formatFuelPrice(quotes[0]!.eurPerL, formatter);
-  const dieselPrice = formatFuelPrice(quotes[1]!.eurPerL, formatter);
+  const petrolPrice = formatPumpPriceWithUnit(quotes[0]!.eurPerL, formatter);
+  const dieselPrice = formatPumpPriceWithUnit(quotes[1]!.eurPerL, formatter);
   const date = formatter.formatFullDate(weekDate);
   return t`${area}: petrol cost ${petrolPrice} and diesel cost ${dieselPrice}, with taxes, in the week of ${date}`;
 }
@@ -76,6 +78,7 @@ export function describeFuelPrices(
   bulletin: FuelBulletin,
   area: string,
   formatter: Formatter,
+  rates: readonly ExchangeRate[] = [],
 ): Figure {
   const { weekDate } = bulletin;
   const quotes = bulletin.quotes.filter((quote): quote is PricedQuote => quote.eurPerL !== null);
@@ -83,16 +86,24 @@ export function describeFuelPrices(
     title: t`Fuel prices`,
     areaName: getAreaName(area),
     headline: quotes
-      .map(({ fuel, eurPerL }) => `${getFuelName(fuel.id)} ${formatFuelPrice(eurPerL, formatter)}`)
+      .map(
+        ({ fuel, eurPerL }) =>
+          `${getFuelName(fuel.id)} ${formatPumpPriceWithUnit(eurPerL, formatter)}`,
+      )
       .join('\n'),
     period: formatWeek(formatter.formatFullDate(weekDate)),
     meaning: t`Average pump prices of Euro-super 95 petrol and of diesel on the Monday of that week, with all duties and taxes.`,
-    arithmetic: quotes.map(({ fuel, eurPerL, previous }) => {
-      const conversion = `${getFuelName(fuel.id)}: ${explainFuelPrice(eurPerL, formatter)}`;
-      if (!previous) return conversion;
-      const change = formatter.formatSigned(previous.differenceEurPerL, FUEL_DECIMALS);
-      return `${conversion}, ${formatWeeklyChange(change, previous, weekDate, formatter)}`;
-    }),
+    arithmetic: [
+      ...quotes.map((quote) => {
+        const steps = [
+          explainFuelPrice(quote.eurPerL, formatter),
+          ...listPumpConversionSteps(quote.eurPerL, formatter),
+          formatPumpChange(quote, weekDate, rates, formatter, formatter.formatSigned),
+        ];
+        return `${getFuelName(quote.fuel.id)}: ${steps.filter(Boolean).join(', ')}`;
+      }),
+      ...listRateSteps(formatter),
+    ],
     statement: formatBulletinStatement(quotes, weekDate, area, formatter),
     qualifiers: listFuelQualifiers(area),
   };

@@ -22,6 +22,8 @@ import {
   FUEL_UNIT,
   listFuelQualifiers,
 } from './fuelLabels';
+import { listRateSteps } from '../Prices/rateSteps';
+import { formatPumpPriceWithUnit, listPumpConversionSteps } from './pumpPrices';
 
 const CSV_EU_AVERAGE_NOTE = 'EU average preliminary';
 
@@ -79,11 +81,13 @@ export function describeFuelTrend(trend: FuelTrend, area: string, formatter: For
   return {
     title: translate(FUEL_MESSAGES[fuel.id].title),
     areaName: getAreaName(area),
-    headline: formatFuelPrice(newest.eurPerL, formatter),
+    headline: formatPumpPriceWithUnit(newest.eurPerL, formatter),
     period: formatWeek(formatter.formatFullDate(newest.weekDate)),
     meaning: t`The average pump price on the Monday of that week, with all duties and taxes. Petrol is Euro-super 95. A week without a bulletin is a gap in the chart. Differences are worked out before rounding.`,
     arithmetic: [
       explainFuelPrice(newest.eurPerL, formatter),
+      ...listPumpConversionSteps(newest.eurPerL, formatter),
+      ...listRateSteps(formatter),
       ...differences.map((difference) => explainDifference(newest, difference, formatter)),
     ],
     statement: [

@@ -48,6 +48,8 @@ export interface DataCardContentProps<Result> {
   skeletonHeight: number;
   /** Narrows the credit, where a response also draws on sources that this card does not use. */
   usedSourceIds?: readonly string[];
+  /** The credit of the exports, where they use fewer sources than the card. */
+  exportSourceIds?: readonly string[];
   /** Makes the whole card open a screen. */
   onOpen?(): void;
 }
@@ -121,7 +123,7 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
       {exportSheet.isOpen && getTable && (
         <ExportSheet
           table={getTable(result)}
-          sourceIds={sourceIds}
+          sourceIds={props.exportSourceIds ?? sourceIds}
           printBody={(props.renderPrint ?? renderImage)(result)}
           getPrintHeadline={() => (props.getPrintHeadline ?? getFigure)?.(result) ?? null}
           onClose={exportSheet.closeSheet}

@@ -8,6 +8,7 @@ import {
 } from '../../../presenters/Prices/priceFigures';
 import {
   describeDayAhead,
+  describePriceSeries,
   tabulatePriceSeries,
 } from '../../../presenters/Prices/priceSeriesFigures';
 import { joinParts } from '../../../i18n/joinParts';
@@ -56,10 +57,9 @@ export function DayAheadCard({ context: euroContext, controls }: Props): ReactEl
           ? describeOwnPrice(ownPrices, current.price, context)
           : describeDayAhead(series, current, context)
       }
-      getTable={(series) => ({
-        ...tabulatePriceSeries(series, euroContext),
-        rowSourceIds: series.slots.map(() => prices.sourceIds),
-      })}
+      getTable={(series) => tabulatePriceSeries(series, euroContext)}
+      exportSourceIds={prices.sourceIds}
+      getPrintHeadline={(series) => describePriceSeries(series, euroContext)}
       renderImage={(series) => <PriceImage series={series} context={euroContext} />}
     >
       {(series) => (
