@@ -1,11 +1,13 @@
 // Current pump prices in the formatter's currency.
 import { convertEuros } from '../../../domain/money/conversion';
 import { CURRENCY_SYMBOLS } from '../../../domain/money/currencies';
-import { FUEL_DECIMALS } from '../../../domain/fuel/fuel';
+import { FUEL_DECIMALS, type FuelQuote } from '../../../domain/fuel/fuel';
 import type { Formatter } from '../../i18n/Formatter';
 import { explainCalculation } from '../Common/calculation';
 import { formatRate } from '../Prices/rateSteps';
-import { FUEL_UNIT } from './fuelLabels';
+import { formatWeeklyChange, FUEL_UNIT } from './fuelLabels';
+import type { ExchangeRate } from '../../../domain/money/ExchangeRate';
+import { getPumpPriceChange } from '../../../domain/money/pumpPrices';
 
 export function getPumpUnit({ conversion: { currency } }: Formatter): {
   label: string;
@@ -43,4 +45,18 @@ export function listPumpConversionSteps(eurPerL: number, formatter: Formatter): 
     formatter,
   );
   return [step];
+}
+
+/** "↑ 0.09 in a week", or null where the earlier week has no price or no rate. */
+export function formatPumpChange(
+  quote: FuelQuote,
+  weekDate: string,
+  rates: readonly ExchangeRate[],
+  formatter: Formatter,
+  formatDifference = formatter.formatChange,
+): string | null {
+  const change = getPumpPriceChange(quote, formatter.conversion, rates);
+  if (change === null || !quote.previous) return null;
+  const difference = formatDifference(change, getPumpUnit(formatter).decimals);
+  return formatWeeklyChange(difference, quote.previous, weekDate, formatter);
 }
