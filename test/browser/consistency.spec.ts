@@ -38,6 +38,9 @@ async function expectInOverviewAndCompare(page: Page, expected: RankedFigure) {
   expectCsvValue(rankingRows.find(isFrenchRow)?.[measure], figure);
 
   await page.goto('/compare/de');
+  if (metric === 'daysOfSupply' || metric === 'diesel') {
+    await page.getByRole('radio', { name: 'Gas and fuel' }).tap();
+  }
   const cell = page.getByTestId(`comparison-${metric}-FR`);
   await expect(cell.getByText(figure, { exact: true })).toBeVisible();
   const comparisonRows = (await downloadCsvRows(page, 'Side by side')).filter(isFrenchRow);
