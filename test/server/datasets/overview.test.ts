@@ -152,6 +152,19 @@ describe('readOverview', () => {
     );
   });
 
+  it('gives the cause of an incomplete share and carbon intensity', async () => {
+    await writeMix('NL', YESTERDAY_START, 36);
+    const row = await readRow('NL');
+    for (const figure of [
+      row.renewableShare,
+      row.renewableShareYesterday,
+      row.carbon,
+      row.carbonYesterday,
+    ]) {
+      assert.equal(figure?.incompleteReason, 'unreported-source');
+    }
+  });
+
   it("gives yesterday's share as energy over energy", async () => {
     const hydro = [...repeatValue(900, 12), ...repeatValue(0, 12)];
     const gas = [...repeatValue(0, 12), ...repeatValue(100, 12)];
