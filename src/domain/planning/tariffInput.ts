@@ -53,8 +53,8 @@ export function getFeeRule(currency: Currency): NumberRule {
   return {
     min: 0,
     max,
-    // Bills give up to four decimals. Where fees run to hundreds, three could mean thousands.
-    decimals: max <= 100 ? 4 : 2,
+    // Bills in zł, lei or Kč give four decimals. In a smaller unit, three could mean thousands.
+    decimals: max < 100 ? 4 : 2,
     unitFactors: new Map([
       ...listFactors([symbol, ...(BILL_UNIT_SPELLINGS[currency] ?? [])], 1),
       ...listFactors([currency, CURRENCY_SYMBOLS[currency]], 10 ** exponent),

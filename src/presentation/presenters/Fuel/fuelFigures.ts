@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import {
-  FUEL_DECIMALS,
   type FuelBulletin,
   type FuelId,
   type FuelQuote,
@@ -11,15 +10,10 @@ import type { Formatter } from '../../i18n/Formatter';
 import { getAreaName } from '../../i18n/placeNames';
 import type { Figure } from '../Common/Figure';
 import { explainCalculation } from '../Common/calculation';
-import {
-  formatFuelPrice,
-  formatWeek,
-  formatWeeklyChange,
-  getFuelName,
-  listFuelQualifiers,
-} from './fuelLabels';
+import { formatFuelPrice, formatWeek, getFuelName, listFuelQualifiers } from './fuelLabels';
 import { listRateSteps } from '../Prices/rateSteps';
 import { formatPumpChange, formatPumpPriceWithUnit, listPumpConversionSteps } from './pumpPrices';
+import type { ExchangeRate } from '../../../domain/money/ExchangeRate';
 
 /** The bulletin gives prices for this many litres, with `BULLETIN_DECIMALS` decimals. */
 export const BULLETIN_LITRES = 1000;

@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { createFuelQuery } from '../../../../application/queries/fuel';
-import { FUEL_DECIMALS, type Fuel } from '../../../../domain/fuel/fuel';
+import { listWeeklyPrices, type Fuel } from '../../../../domain/fuel/fuel';
 import { getFuelTrend, type FuelRange, type FuelTrend } from '../../../../domain/fuel/fuelTrend';
 import { EU_AREA } from '../../../../domain/places/areas';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
