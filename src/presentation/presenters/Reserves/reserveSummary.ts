@@ -27,7 +27,7 @@ export interface ReserveSummary {
   detail: string;
 }
 
-const SOLE_FUEL_LABELS: Record<CoalFuel, MessageDescriptor> = {
+export const SOLE_FUEL_LABELS: Record<CoalFuel, MessageDescriptor> = {
   hard: msg`hard coal only`,
   brown: msg`brown coal only`,
 };

@@ -83,7 +83,7 @@ export function FlowsScreen(): ReactElement {
           {!isStatusInSheet && status}
         </FlowMap>
       ) : (
-        <ScreenCardList>
+        <ScreenCardList isSingleColumn>
           {!isStatusInSheet && status}
           {day && <BalanceRanking day={day} sourceIds={sourceIds} onSelect={selectArea} />}
         </ScreenCardList>

@@ -83,7 +83,7 @@ export function ReservesScreen(): ReactElement {
           {status}
         </ReserveMap>
       ) : (
-        <ScreenCardList key={linkedArea}>
+        <ScreenCardList isSingleColumn key={linkedArea}>
           {status}
           {hasReserves && (
             <ReserveList

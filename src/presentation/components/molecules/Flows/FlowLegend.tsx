@@ -39,8 +39,6 @@ export function FlowLegend({ kind }: Props): ReactElement {
   const largeFlow = WIDEST_FLOWS[kind];
   const smallFlow = largeFlow / 10;
   const entries = [
-    { symbol: renderLineSample(3, 'import'), text: t`Imports` },
-    { symbol: renderLineSample(3, 'export'), text: t`Exports` },
     {
       symbol: renderLineSample(getLineWidth(kind, smallFlow), 'plain'),
       text: formatAmount(smallFlow),
@@ -57,6 +55,8 @@ export function FlowLegend({ kind }: Props): ReactElement {
       }),
     },
     { symbol: renderLineSample(2, 'missing'), text: t`No data` },
+    { symbol: renderLineSample(3, 'import'), text: t`Imports` },
+    { symbol: renderLineSample(3, 'export'), text: t`Exports` },
   ];
   if (kind === 'gas') {
     entries.push({

@@ -1,19 +1,20 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
-import { formatNetBalance } from '../../../presenters/Flows/flowFigures';
-import { findBalanceCaveat } from '../../../presenters/Flows/flowNotes';
+import { StyleSheet, View } from 'react-native';
 import { rankFlowBalances, type FlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';
+import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
+import { getAreaName } from '../../../i18n/placeNames';
+import { describeFlowBalance, formatNetBalance } from '../../../presenters/Flows/flowFigures';
+import { findBalanceCaveat } from '../../../presenters/Flows/flowNotes';
+import { tabulateFlowRanking } from '../../../presenters/Flows/flowTables';
 import { RowGroup } from '../../molecules/Common/RowGroup';
+import { BalancePrint } from '../../molecules/Flows/BalancePrint';
 import { BalanceRow } from '../../molecules/Flows/BalanceRow';
 import { ImageRows } from '../../molecules/Map/ImageRows';
-import { ListHeading } from '../Map/ListHeading';
-import { useFormatter } from '../../../hooks/App/useFormatter';
-import { getAreaName } from '../../../i18n/placeNames';
-import { tabulateFlowRanking } from '../../../presenters/Flows/flowTables';
-import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../theme/metrics';
+import { ListHeading } from '../Map/ListHeading';
 
 interface Props {
   day: FlowDay;
@@ -28,6 +29,7 @@ export function BalanceRanking({ day, sourceIds, onSelect }: Props): ReactElemen
   const ranking = useMemo(() => rankFlowBalances(day), [day]);
   const { ranked, unranked } = ranking;
   const balances = [...ranked, ...unranked];
+  const headlineBalance = ranked.find(({ area }) => area === ownCode) ?? ranked[0];
   const rankedCount = formatter.formatNumber(ranked.length);
   const totalCount = formatter.formatNumber(balances.length);
 
@@ -60,6 +62,12 @@ export function BalanceRanking({ day, sourceIds, onSelect }: Props): ReactElemen
         sourceIds={sourceIds}
         getTable={() => tabulateFlowRanking(day, ranking, formatter)}
         renderImage={renderImage}
+        renderPrint={() => (
+          <BalancePrint balances={balances} highlightedArea={headlineBalance?.area} />
+        )}
+        getPrintHeadline={() =>
+          headlineBalance ? describeFlowBalance(headlineBalance, formatter) : null
+        }
       />
       {ranked.length > 0 && (
         <RowGroup>{ranked.map((balance, index) => renderRow(balance, index + 1))}</RowGroup>

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { FlowKind } from '../../../../domain/flows/Flow';
 import { getFlowBalance, hasFlowBalance } from '../../../../domain/flows/flowBalance';
 import type { FlowDay } from '../../../../domain/flows/flowDay';

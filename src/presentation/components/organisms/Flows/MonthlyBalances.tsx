@@ -17,6 +17,7 @@ import {
 } from '../../../presenters/Flows/monthlyFigures';
 import { AppText } from '../../atoms/Common/AppText';
 import { QualifierTags } from '../../molecules/Common/QualifierTags';
+import { MonthPrint } from '../../molecules/Flows/MonthPrint';
 import { MonthRows } from '../../molecules/Flows/MonthRows';
 import { DataStatus } from '../../molecules/Map/DataStatus';
 import { layout } from '../../theme/layout';
@@ -88,6 +89,10 @@ export function MonthlyBalances({ kind, area }: Props): ReactElement {
               subject={subject}
               sourceIds={sourceIds}
               getTable={() => tabulateMonthlyBalances(balances, formatter)}
+              renderPrint={() => (
+                <MonthPrint balances={balances} highlightedMonth={lastMonth.month} />
+              )}
+              getPrintHeadline={() => describeMonthlyBalance(lastMonth, formatter)}
               renderImage={() => (
                 <>
                   {renderLead(lastMonth)}

@@ -7,18 +7,15 @@ import { groupBy } from '../../../../domain/shared/groupBy';
 import { matchesSearch } from '../../../../domain/shared/textSearch';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { LayerData } from '../../../hooks/Reserves/useReserves';
-import type { Formatter } from '../../../i18n/Formatter';
 import { translate } from '../../../i18n/translate';
-import { getReserveName } from '../../../presenters/Reserves/reserveNames';
+import { findLeadingFigure } from '../../../presenters/Reserves/reserveBars';
 import { listReserveSearchFields } from '../../../presenters/Reserves/reserveSearch';
-import { summarizeReserve } from '../../../presenters/Reserves/reserveSummary';
 import { tabulateReserves } from '../../../presenters/Reserves/reserveTables';
 import { ActionButton } from '../../atoms/Common/ActionButton';
-import { AppText } from '../../atoms/Common/AppText';
 import { EmptyState } from '../../molecules/Common/EmptyState';
 import { RowGroup } from '../../molecules/Common/RowGroup';
 import { SearchField } from '../../molecules/Common/SearchField';
-import { ImageRows } from '../../molecules/Map/ImageRows';
+import { ReserveImage, ReservePrint } from '../../molecules/Reserves/ReserveImages';
 import { ReserveRow } from '../../molecules/Reserves/ReserveRow';
 import { CARD_GAP } from '../../theme/metrics';
 import { ListHeading } from '../Map/ListHeading';
@@ -32,7 +29,6 @@ interface Props {
 
 /** Enough for every member state's national stock. */
 const INITIAL_ROW_COUNT = 30;
-const MAX_IMAGE_ROW_COUNT = 27;
 
 const GROUP_TITLES: Record<Reserve['kind'], MessageDescriptor> = {
   gas_storage: msg`Sites, largest first`,
@@ -42,23 +38,6 @@ const GROUP_TITLES: Record<Reserve['kind'], MessageDescriptor> = {
   lng_terminal: msg`Terminals`,
   coal_stock: msg`National stocks, thousand tonnes`,
 };
-
-function renderImage(reserves: readonly Reserve[], formatter: Formatter): ReactElement {
-  const rows = reserves.slice(0, MAX_IMAGE_ROW_COUNT).map((reserve) => {
-    const { value, detail } = summarizeReserve(reserve, formatter);
-    return { country: reserve.country, title: getReserveName(reserve), value, note: detail };
-  });
-  const shownCount = formatter.formatNumber(rows.length);
-  const totalCount = formatter.formatNumber(reserves.length);
-  return (
-    <>
-      <ImageRows rows={rows} />
-      {rows.length < reserves.length && (
-        <AppText variant="footnote">{t`The first ${shownCount} of ${totalCount}`}</AppText>
-      )}
-    </>
-  );
-}
 
 /** The map's data as a searchable list. An export holds what the search matches. */
 export function ReserveList({ layer, data, initialSearch, onSelect }: Props): ReactElement {
@@ -87,7 +66,9 @@ export function ReserveList({ layer, data, initialSearch, onSelect }: Props): Re
             title={t`Showing ${shownCount} of ${totalCount}`}
             sourceIds={data.sourceIds}
             getTable={() => tabulateReserves(layer, matches, search, formatter)}
-            renderImage={() => renderImage(matches, formatter)}
+            renderImage={() => <ReserveImage reserves={matches} />}
+            renderPrint={() => <ReservePrint reserves={matches} />}
+            getPrintHeadline={() => findLeadingFigure(matches, formatter)}
           />
           {[...groupBy(visibleMatches, ({ kind }) => kind)].map(([kind, reserves]) => (
             <RowGroup key={kind} title={translate(GROUP_TITLES[kind])}>
