@@ -118,19 +118,27 @@ test.describe('the Oil Bulletin of 2026-08-03', () => {
 test.describe('gas flows on 2023-12-05', () => {
   test.use({ startTime: '2023-12-07T12:00:00Z' });
 
-  test("shows Germany's partial balance with each flow counted once", async ({
-    page,
-    serveRecording,
-  }) => {
+  test.beforeEach(async ({ serveRecording }) => {
     await serveRecording({
       file: 'entsog/flows-all-points-2023-12-05.json',
       requestPattern: /^\/entsog\//,
       readyPath: '/flows?kind=gas',
     });
+  });
+
+  test("shows Germany's partial balance with each flow counted once", async ({ page }) => {
     await page.goto('/flows/de');
     await page.getByRole('radio', { name: 'Gas flows' }).tap();
     await expect(page.getByTestId('total-imports')).toContainText('2,736 GWh/d');
     await expect(page.getByTestId('total-exports')).toContainText('320 GWh/d');
     await expect(page.getByTestId('map-sheet')).toContainText(/partial/i);
+  });
+
+  test('draws Turkey to Greece as a partial flow of 367 GWh/d', async ({ page }) => {
+    await page.goto('/flows/gr');
+    await page.getByRole('radio', { name: 'Gas flows' }).tap();
+    await expect(page.getByLabel(/: in 367, out 0, net \+367, partial$/)).toBeVisible();
+    await expect(page.getByTestId(/^line-GR-TR/)).toHaveAttribute('data-tone', 'import');
+    await expect(page.getByTestId(/^line-GR-TR/)).toHaveAttribute('stroke-dasharray', '5,3');
   });
 });
