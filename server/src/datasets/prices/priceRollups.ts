@@ -1,4 +1,5 @@
 // The table `price_days`, which has a row for each day and each access that can change its figures.
+// `price_months` holds its whole months for the usual case, in which no provider is withheld.
 import type { LicensedPrice, PriceAccess } from '../../../../src/domain/prices/priceMerge';
 import {
   listDailyRollups,
@@ -7,6 +8,8 @@ import {
 } from '../../../../src/domain/prices/priceRollup';
 import { MARKET_TIME_ZONE, type TimeSpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
+import { getMonthSpan } from '../rollups/months';
+import { splitPeriod } from '../rollups/readPeriod';
 import { toTimestamp, upsertRows, type Table } from '../shared/upsert';
 
 export interface ZoneRollup extends PriceRollup {
@@ -59,26 +62,56 @@ const SERVED_MONTHS = `
   FROM (${SERVED_DAYS}) AS day
   GROUP BY 1, 2`;
 
-/** The days or months that have a price under `priceAccess`, oldest first. */
-export async function readPriceRollups(
-  database: Queryable,
-  { zones, span, step, priceAccess }: RollupQuery,
-): Promise<ZoneRollup[]> {
+const ROLLUP_FIELDS = `
+  zone, date_part('epoch', start_at) * 1000 AS "startMs", minutes, eur_per_mwh AS "eurPerMWh",
+  min_eur_per_mwh AS "minEurPerMWh", max_eur_per_mwh AS "maxEurPerMWh",
+  negative_minutes AS "negativeMinutes", providers`;
+
+function listParameters({ zones, span, priceAccess }: Omit<RollupQuery, 'step'>): unknown[] {
+  const { includeRestricted, withheldProviders } = priceAccess;
+  return [
+    zones,
+    toTimestamp(span.startMs),
+    toTimestamp(span.endMs),
+    includeRestricted,
+    withheldProviders,
+  ];
+}
+
+async function readFromDays(database: Queryable, query: RollupQuery): Promise<ZoneRollup[]> {
   const { rows } = await database.query<ZoneRollup>(
-    `SELECT zone, date_part('epoch', start_at) * 1000 AS "startMs", minutes,
-            eur_per_mwh AS "eurPerMWh", min_eur_per_mwh AS "minEurPerMWh",
-            max_eur_per_mwh AS "maxEurPerMWh", negative_minutes AS "negativeMinutes", providers
-     FROM (${step === 'day' ? SERVED_DAYS : SERVED_MONTHS}) AS period
+    `SELECT ${ROLLUP_FIELDS} FROM (${query.step === 'day' ? SERVED_DAYS : SERVED_MONTHS}) AS period
      ORDER BY zone, start_at`,
-    [
-      zones,
-      toTimestamp(span.startMs),
-      toTimestamp(span.endMs),
-      priceAccess.includeRestricted,
-      priceAccess.withheldProviders,
-    ],
+    listParameters(query),
   );
   return rows;
+}
+
+async function readStoredMonths(
+  database: Queryable,
+  { zones, span, priceAccess }: RollupQuery,
+): Promise<ZoneRollup[]> {
+  const { rows } = await database.query<ZoneRollup>(
+    `SELECT ${ROLLUP_FIELDS} FROM price_months
+     WHERE zone = ANY($1) AND start_at >= $2 AND start_at < $3 AND includes_restricted = $4
+     ORDER BY zone, start_at`,
+    [zones, toTimestamp(span.startMs), toTimestamp(span.endMs), priceAccess.includeRestricted],
+  );
+  return rows;
+}
+
+/** The days or months that have a price under `priceAccess`. Each zone's run oldest first. */
+export async function readPriceRollups(
+  database: Queryable,
+  query: RollupQuery,
+): Promise<ZoneRollup[]> {
+  if (query.priceAccess.withheldProviders.length > 0) return readFromDays(database, query);
+  const rollups: ZoneRollup[] = [];
+  for (const part of splitPeriod({ ...query.span, step: query.step })) {
+    const readPart = part.step === 'month' ? readStoredMonths : readFromDays;
+    rollups.push(...(await readPart(database, { ...query, span: part })));
+  }
+  return rollups;
 }
 
 /** The `zones` that have any stored price, served or not, on a day that starts inside `span`. */
@@ -94,6 +127,31 @@ export async function readZonesWithPrices(
   return rows.map(({ zone }) => zone);
 }
 
+async function replaceMonths(
+  client: Queryable,
+  zone: string,
+  changedSpan: TimeSpan,
+): Promise<void> {
+  const span = {
+    startMs: getMonthSpan(changedSpan.startMs).startMs,
+    endMs: getMonthSpan(changedSpan.endMs - 1).endMs,
+  };
+  await client.query(
+    'DELETE FROM price_months WHERE zone = $1 AND start_at >= $2 AND start_at < $3',
+    [zone, toTimestamp(span.startMs), toTimestamp(span.endMs)],
+  );
+  for (const includeRestricted of [false, true]) {
+    await client.query(
+      `INSERT INTO price_months SELECT *, $4 FROM (${SERVED_MONTHS}) AS month`,
+      listParameters({
+        zones: [zone],
+        span,
+        priceAccess: { includeRestricted, withheldProviders: [] },
+      }),
+    );
+  }
+}
+
 /** `span` is whole days, and `stored` is all of the zone's prices in it. */
 export async function replaceDailyRollups(
   client: Queryable,
@@ -107,4 +165,5 @@ export async function replaceDailyRollups(
   );
   const rows = listDailyRollups(stored).map((rollup) => ({ ...rollup, zone }));
   await upsertRows(client, PRICE_DAYS, rows);
+  await replaceMonths(client, zone, span);
 }

@@ -22,7 +22,7 @@ export interface Period extends TimeSpan {
 }
 
 /** The stored rows that make up the period. A month that it covers in part is read as days. */
-function splitPeriod(period: Period): Period[] {
+export function splitPeriod(period: Period): Period[] {
   if (period.step !== 'month') return [period];
   const startMs = getMonthSpan(period.startMs - 1).endMs;
   const endMs = getMonthSpan(period.endMs).startMs;
