@@ -1,11 +1,15 @@
+import { min, pairs } from 'd3-array';
+import { getCountry } from '../places/countries';
+import type { Country } from '../places/Country';
+import { removeBinaryError } from '../shared/precision';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import {
   ENERGY_SOURCES,
   type EnergySource,
   type GenerationSample,
   type IncompleteReason,
 } from './GenerationSample';
-import { removeBinaryError } from '../shared/precision';
-import { HOUR_MS } from '../time/durations';
+import { hasUnreportedSource } from './unreportedSource';
 
 /** MW by energy source. A source that was not reported has no key. */
 export type GenerationMix = Partial<Record<EnergySource, number>>;
@@ -58,7 +62,26 @@ function createEmptyInterval(sample: GenerationSample): GenerationInterval {
   };
 }
 
-/** The intervals that have at least one value, oldest first. */
+/**
+ * Adds the country table's mark, which rows from a version 1 server or cache lack. An interval
+ * without `minutes` lasts as long as the shortest step.
+ */
+function markUnreportedSource(
+  intervals: GenerationInterval[],
+  country: Country,
+): GenerationInterval[] {
+  const stepMs = min(pairs(intervals, (previous, next) => next.startMs - previous.startMs)) ?? 0;
+  return intervals.map((interval) => {
+    const { startMs, minutes, mix } = interval;
+    const time = { startMs, minutes: minutes ?? stepMs / MINUTE_MS };
+    return !isIncomplete(interval) &&
+      hasUnreportedSource(time, (source) => mix[source] ?? 0, country)
+      ? { ...interval, incompleteReason: 'unreported-source' }
+      : interval;
+  });
+}
+
+/** The intervals of one country's samples that have at least one value, oldest first. */
 export function groupIntervals(samples: readonly GenerationSample[]): GenerationInterval[] {
   const intervalsByTimestamp = new Map<string, GenerationInterval>();
   for (const sample of samples) {
@@ -71,7 +94,8 @@ export function groupIntervals(samples: readonly GenerationSample[]): Generation
     }
     interval.mix[source] = (interval.mix[source] ?? 0) + mw;
   }
-  return [...intervalsByTimestamp.values()].sort((a, b) => a.startMs - b.startMs);
+  const intervals = [...intervalsByTimestamp.values()].sort((a, b) => a.startMs - b.startMs);
+  return samples[0] ? markUnreportedSource(intervals, getCountry(samples[0].country)) : [];
 }
 
 /** An incomplete interval or mean is "of reported generation", and has no traffic light or rank. */

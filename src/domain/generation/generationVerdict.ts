@@ -11,7 +11,8 @@ import {
   updateMajorSeries,
   type MajorSeries,
 } from './majorSeries';
-import { getSunAltitude, isDaylight } from './sunAltitude';
+import { getSunAltitude } from './sunAltitude';
+import { hasUnreportedSource } from './unreportedSource';
 
 const LATE_SERIES_MS = 7 * DAY_MS;
 
@@ -101,13 +102,6 @@ function hasMajorUnknownSeries(interval: ReportedInterval, { unknownMajorMs }: B
     : listMajorUnknownSeries(interval).length > 0;
 }
 
-function hasUnreportedSource(interval: ReportedInterval, country: Country): boolean {
-  const { unreportedSource, unreportedWhen, centroid } = country;
-  if (unreportedSource === null) return false;
-  if (unreportedWhen === 'always') return true;
-  return getSourceMw(interval, unreportedSource) === 0 && isDaylight(interval, centroid);
-}
-
 export function getVerdict(
   interval: ReportedInterval,
   baseline: Baseline,
@@ -131,7 +125,9 @@ export function getVerdict(
 
   const referenceMw = getDropReferenceMw(baseline, startMs);
   if (referenceMw > SUDDEN_DROP_MIN_MW && totalMw < referenceMw / 2) return 'sudden-drop';
-  return hasUnreportedSource(interval, country) ? 'unreported-source' : 'complete';
+  return hasUnreportedSource(interval, (source) => getSourceMw(interval, source), country)
+    ? 'unreported-source'
+    : 'complete';
 }
 
 /** The baseline for the interval after `interval`. */
