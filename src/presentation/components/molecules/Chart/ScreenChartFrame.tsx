@@ -53,6 +53,7 @@ export function ScreenChartFrame(props: ChartFrameProps): ReactElement {
         summary={summary}
         chartLayout={chartLayout}
         rows={readoutRows}
+        getPinAction={props.getPinAction}
         legend={<Legend entries={legendEntries} />}
       >
         <View style={styles.drawing}>
