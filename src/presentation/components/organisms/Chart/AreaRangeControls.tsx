@@ -39,5 +39,5 @@ export function AreaRangeControls<Range>({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: 5 },
 });
