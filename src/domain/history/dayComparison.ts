@@ -42,14 +42,18 @@ export function compareDay(days: readonly DailyMean[], date: string): DayCompari
   };
 }
 
-function listExtremes(days: readonly DailyMean[], date: string): Extreme[] {
+/** One for each direction, or none if `date` cannot be ranked. */
+function listCandidates(
+  days: readonly DailyMean[],
+  date: string,
+): { extreme: Extreme; isSupported: boolean }[] {
   const rankedDays = days.filter((day) => day.isWhole && !day.isIncomplete);
   const value = rankedDays.find((day) => day.date === date)?.value;
   const earlierDays = rankedDays.filter((day) => day.date < date);
   const [firstDay] = earlierDays;
   if (value === undefined || !firstDay) return [];
 
-  return DIRECTIONS.flatMap((direction) => {
+  return DIRECTIONS.map((direction) => {
     const exceedingDay = earlierDays.findLast((day) =>
       direction === 'highest' ? day.value > value : day.value < value,
     );
@@ -58,7 +62,7 @@ function listExtremes(days: readonly DailyMean[], date: string): Extreme[] {
     const wholeDayCount = earlierDays.filter((day) => day.date > sinceDate).length;
     const isSupported =
       ageDays >= MIN_EXTREME_AGE_DAYS && 100 * wholeDayCount >= MIN_WHOLE_DAYS_PCT * (ageDays - 1);
-    return isSupported ? { direction, sinceDate, isStartOfData: !exceedingDay } : [];
+    return { extreme: { direction, sinceDate, isStartOfData: !exceedingDay }, isSupported };
   });
 }
 
@@ -67,6 +71,11 @@ function listExtremes(days: readonly DailyMean[], date: string): Extreme[] {
  * such claim holds, and where both do because the value has not changed.
  */
 export function findExtreme(days: readonly DailyMean[], date: string): Extreme | null {
-  const extremes = listExtremes(days, date);
-  return extremes.length === 1 ? extremes[0]! : null;
+  const candidates = listCandidates(days, date).filter(({ isSupported }) => isSupported);
+  return candidates.length === 1 ? candidates[0]!.extreme : null;
+}
+
+/** Whether `date` is either the highest or the lowest of all `days`, so that earlier ones decide. */
+export function needsEarlierDays(days: readonly DailyMean[], date: string): boolean {
+  return listCandidates(days, date).filter(({ extreme }) => extreme.isStartOfData).length === 1;
 }

@@ -54,6 +54,21 @@ test.each([
       buildGeneration('DE', { gas: 1 }, time),
     ),
   ],
+  [
+    'daily prices for monthly means',
+    createPriceQuery('DK', DK1, '5y'),
+    buildPrices('DK', '2027-01-05T23:00:00Z', [85]),
+  ],
+  [
+    'the last 24 hours for five years',
+    createGenerationQuery('DE', '5y'),
+    buildGeneration('DE', { gas: 1 }),
+  ],
+  [
+    'the last 24 hours for a past day',
+    createGenerationQuery('DE', { from: '2026-12-29', to: '2026-12-29', step: 'hour' }),
+    buildGeneration('DE', { gas: 1 }, CURRENT_HOUR),
+  ],
   ['storage of another area', createRecentGasQuery('DE'), buildGasDays('EU')],
   [
     'storage of another range',

@@ -14,6 +14,7 @@ import {
 import {
   compareDay,
   findExtreme,
+  needsEarlierDays,
   REFERENCE_DAY_COUNT,
 } from '../../../domain/history/dayComparison';
 import type { Country } from '../../../domain/places/Country';
@@ -28,7 +29,8 @@ import { useQuery, type QueryResult } from '../Query/useQuery';
 type MeasureReaders<Row> = [DayMeasureId, (rows: readonly Row[]) => DailyMean[]][];
 
 interface DayMeasures {
-  measures: DayMeasure[];
+  /** An undecided measure's `extreme` depends on days before those that were requested. */
+  measures: (DayMeasure & { isUndecided: boolean })[];
   query: QueryResult;
 }
 
@@ -60,6 +62,7 @@ function useMeasuresOf<Row>(
           sourceIds,
           comparison: compareDay(days, date),
           extreme: findExtreme(days, date),
+          isUndecided: needsEarlierDays(days, date),
         };
       }),
     [readers, rows, sourceIds, date],
@@ -67,8 +70,8 @@ function useMeasuresOf<Row>(
   return { measures, query };
 }
 
-function needsEarlierDays({ measures }: DayMeasures): boolean {
-  return measures.some(({ extreme }) => extreme?.isStartOfData);
+function hasUndecidedMeasure({ measures }: DayMeasures): boolean {
+  return measures.some(({ isUndecided }) => isUndecided);
 }
 
 /**
@@ -85,20 +88,18 @@ function useDayMeasures<Row>(
   const recentQuery = createDailyQuery(REFERENCE_DAY_COUNT);
   const recent = useMeasuresOf(recentQuery, readers, date);
   const year = useMeasuresOf(
-    needsEarlierDays(recent) ? createDailyQuery(RANGE_DAY_COUNTS['1y']) : null,
+    hasUndecidedMeasure(recent) ? createDailyQuery(RANGE_DAY_COUNTS['1y']) : null,
     readers,
     date,
   );
   const all = useMeasuresOf(
-    needsEarlierDays(year) ? createDailyQuery(MAX_HISTORY_DAYS) : null,
+    hasUndecidedMeasure(year) ? createDailyQuery(MAX_HISTORY_DAYS) : null,
     readers,
     date,
   );
 
   const measures = recent.measures.map((measure, index) => {
-    // The start of a shorter request is not the start of our data.
-    const deciding =
-      [recent, year].find((loaded) => !loaded.measures[index]!.extreme?.isStartOfData) ?? all;
+    const deciding = [recent, year].find((loaded) => !loaded.measures[index]!.isUndecided) ?? all;
     return { ...measure, extreme: deciding.measures[index]!.extreme };
   });
   return { measures: recentQuery && !recent.query.isWithheld ? measures : [], query: recent.query };
