@@ -16,6 +16,11 @@ export interface AppScreen {
   views?: View[];
 }
 
+const HISTORY_VIEWS: View[] = [
+  { name: 'past day', tap: 'Previous day' },
+  { name: 'five years', tap: '5y' },
+];
+
 export const SCREENS: AppScreen[] = [
   {
     name: 'Dashboard',
@@ -25,13 +30,14 @@ export const SCREENS: AppScreen[] = [
       { name: 'explanation', sheet: 'Explain {subject}' },
     ],
   },
-  { name: 'Power', path: '/power' },
+  { name: 'Power', path: '/power', views: HISTORY_VIEWS },
   {
     name: 'Prices',
     path: '/prices/se',
     views: [
       { name: 'export sheet', sheet: 'Share {subject}' },
       { name: 'zone picker', sheet: 'Price zone' },
+      ...HISTORY_VIEWS,
     ],
   },
   { name: 'Gas', path: '/gas' },
