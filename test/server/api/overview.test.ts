@@ -59,9 +59,11 @@ describe('zonePrices', () => {
     assert.ok(!csv.includes(String(RESTRICTED_PRICE)));
   });
 
-  it('is the last CSV column, as JSON', async () => {
+  it('is one CSV column, as JSON', async () => {
     const { data: csv } = await api.get<string>('/overview?format=csv');
-    const denmark = Papa.parse<string[]>(csv).data.find(([country]) => country === 'DK')!;
-    assert.deepEqual(JSON.parse(denmark.at(-1)!)[1], await getZonePrice('DK', 'DK2'));
+    const denmark = Papa.parse<Record<string, string>>(csv, { header: true }).data.find(
+      ({ country }) => country === 'DK',
+    )!;
+    assert.deepEqual(JSON.parse(denmark.zonePrices)[1], await getZonePrice('DK', 'DK2'));
   });
 });

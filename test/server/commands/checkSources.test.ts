@@ -109,6 +109,7 @@ describe('npm run check-sources', { concurrency: true }, () => {
     const results = parseTable(stdout).map((cells) => [`${cells[0]} ${cells[1]}`, cells.at(-1)]);
     assert.deepEqual(Object.fromEntries(results), {
       ...Object.fromEntries(FEEDS.map((feed) => [getFeedName(feed), 'ok'])),
+      'energy-charts load': 'ok',
       'gie gas': 'not-configured: GIE_KEY is not set',
       'gie-alsi lng': 'not-configured: GIE_KEY is not set',
       'gie-alsi lng-terminals': 'not-configured: GIE_KEY is not set',

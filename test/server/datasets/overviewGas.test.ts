@@ -65,6 +65,8 @@ describe("readOverview's gas figures", () => {
     assert.deepEqual((await readRow('DE')).daysOfSupply, {
       value: supply.days,
       period: '2026-11-08',
+      change: -0.787161918,
+      previousPeriod: '2026-11-07',
       estimate: true,
       reason: null,
       sources: ['gie', 'eurostat'],

@@ -96,6 +96,8 @@ export async function storeEveryDataset(pool: pg.Pool) {
     createPrices('IT-North', TODAY, 120),
     createPrices('FI', TODAY, RESTRICTED_PRICE, false),
     createGeneration('DE', '2026-03-12'),
+    { dataset: 'load', country: 'DE', points: listQuarters(YESTERDAY, TODAY, 55_000) },
+    { dataset: 'forecast', country: 'DE', points: listQuarters(TODAY, TOMORROW, 61.5) },
   ]);
   await storeBatches(pool, 'entsoe', [
     {
@@ -172,6 +174,9 @@ export async function storeEveryDataset(pool: pg.Pool) {
 export const DATA_PATHS = [
   '/prices?country=DE',
   '/generation?country=DE',
+  '/carbon?country=DE',
+  '/load?country=DE',
+  '/forecast?country=DE',
   '/gas?area=DE',
   '/gas-imports?step=day',
   '/lng?area=DE',
