@@ -20,37 +20,13 @@ test('shows now, lowest, average and highest', async () => {
   expect(screen.getByTestId('mean-tomorrow')).toHaveTextContent(/9\.25 ct\/kWh/);
 });
 
-test.each([
-  ['Europe/Berlin', 'Tomorrow 02:00–05:00'],
-  ['Europe/Lisbon', 'Tomorrow 01:00–04:00'],
-  ['Europe/Helsinki', 'Tomorrow 03:00–06:00'],
-  ['America/Los_Angeles', 'Today 17:00–20:00'],
-])('a device in %s reads the cheapest time as %s', async (timeZone, expectedTime) => {
-  await renderScreen('Prices', { handlers: { getPrices }, timeZone });
-
-  expect(screen.getByTestId('cheapest-time')).toHaveTextContent(
-    `${expectedTime}4.00 ct/kWh, 6.00 ct less than now`,
-  );
-  expect(screen.getByTestId('cheapest-window')).toBeVisible();
-});
-
-test('a longer cheapest time takes the earliest of equal windows', async () => {
-  await renderScreen('Prices', { handlers: { getPrices } });
-
-  await pressControl('One hour more');
-
-  expect(screen.getByTestId('cheapest-time')).toHaveTextContent(
-    /Tomorrow 01:00–05:005\.50 ct\/kWh/,
-  );
-});
-
 test('the preferred unit is used throughout', async () => {
   await renderScreen('Prices', {
     handlers: { getPrices },
     preferences: { priceUnitFirst: 'eur_mwh' },
   });
 
-  expect(screen.getByTestId('cheapest-time')).toHaveTextContent(/40\.00 EUR\/MWh, 60\.00 EUR less/);
+  expect(getCard('day-ahead-price').getByTestId('headline')).toHaveTextContent(/^100\.00 EUR/);
   expect(screen.queryByText(/ct\/kWh/)).toBeNull();
 });
 
@@ -71,7 +47,7 @@ test('an all-negative day hangs below the axis', async () => {
 
   expect(Number(endY)).toBeGreaterThan(Number(baseY));
   expect(screen.getByTestId('stat-highest')).toHaveTextContent(/−1\.00/);
-  expect(screen.getByTestId('cheapest-time')).toHaveTextContent(/Today 21:00–00:00−3\.20 ct\/kWh/);
+  expect(screen.getByTestId('plan')).toHaveTextContent(/^Today 21:15–00:00 −€0\.96 wholesale/);
 });
 
 test('the day of the autumn clock change exports 25 hours', async () => {
@@ -95,7 +71,7 @@ test("prices cached days ago show their date and never read as today's", async (
   expect(await screen.findByText(/^8 Jan · wholesale/)).toBeVisible();
   expect(getCard('day-ahead-price').getByText(/^No price for this hour/)).toBeVisible();
   expect(getCard('day-ahead-price').queryByText(/today|tomorrow|now,/i)).toBeNull();
-  expect(screen.queryByTestId('cheapest-time')).toBeNull();
+  expect(screen.queryByTestId('plan')).toBeNull();
 });
 
 test('the Dashboard follows the zone chosen here', async () => {

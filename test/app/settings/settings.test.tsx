@@ -58,13 +58,13 @@ test("the reset returns to the device's country", async () => {
   expect(screen.getByLabelText('Reset to device country')).toBeDisabled();
 });
 
-test('a country without a day-ahead market has no tariff rows', async () => {
+test('a country without a day-ahead market has no tariff row', async () => {
   await renderSettings({ regionCode: 'MT', preferences: { countryOverride: 'FR' } });
-  expect(screen.getByText('France: your tariff')).toBeVisible();
+  expect(screen.getByText('Your tariff')).toBeVisible();
 
   await pressControl('Reset to device country');
 
-  expect(screen.queryByText(/your tariff/)).toBeNull();
+  expect(screen.queryByText('Your tariff')).toBeNull();
 });
 
 test('at the limit, the pin picker disables the other countries and says why', async () => {

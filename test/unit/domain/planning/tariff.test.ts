@@ -1,54 +1,70 @@
-import { getOwnPrice, tariffInputSchema } from '../../../../src/domain/planning/tariff';
+import { EURO_CONVERSION } from '../../../../src/domain/money/conversion';
+import { applyTariff } from '../../../../src/domain/planning/ownPrice';
+import {
+  getFeeAt,
+  isTariffComplete,
+  type CompleteTariff,
+} from '../../../../src/domain/planning/tariff';
+import { HOUR_MS } from '../../../../src/domain/time/durations';
 
-describe('tariffInputSchema', () => {
-  test.each([
-    ['17,2', 17.2],
-    ['17.2', 17.2],
-    [' 19 ', 19],
-    ['0', 0],
-    [',5', 0.5],
-    ['7.', 7],
-    ['100', 100],
-    ['', null],
-  ])('reads "%s" as %s', (text, expected) => {
-    expect(tariffInputSchema.parse(text)).toBe(expected);
-  });
+const TARIFF: CompleteTariff = { currency: 'EUR', baseFee: 17.2, vatPct: 19, periods: [] };
 
-  test.each([
-    'abc',
-    '17,2,1',
-    '1.234,5',
-    '1e1',
-    '0x10',
-    '-3',
-    '1 7',
-    ',',
-    '100.01',
-    'Infinity',
-    '0.172',
-  ])('rejects "%s"', (text) => {
-    expect(tariffInputSchema.safeParse(text).success).toBe(false);
-  });
+function listQuarterPrices(
+  eurPerMWh: number,
+  changes: Partial<CompleteTariff>,
+  conversion = EURO_CONVERSION,
+) {
+  const hour = { startMs: 0, endMs: HOUR_MS, eurPerMWh };
+  return applyTariff([hour], { ...TARIFF, ...changes }, conversion, 'UTC').map(
+    (quarter) => quarter.eurPerMWh,
+  );
+}
 
-  test.each(['1,234', '17.200'])('calls "%s" ambiguous', (text) => {
-    expect(tariffInputSchema.safeParse(text).error?.issues[0]?.message).toBe('ambiguous');
-  });
-});
-
-describe('getOwnPrice', () => {
+describe('the own price', () => {
   test('adds the fees before VAT', () => {
-    expect(getOwnPrice(85.4, { feesCtPerKWh: 17.2, vatPct: 19 })?.eurPerMWh).toBe(306.306);
+    expect(listQuarterPrices(85.4, {})[0]).toBe(306.306);
   });
 
   test('can be negative', () => {
-    expect(getOwnPrice(-200, { feesCtPerKWh: 10, vatPct: 25 })?.eurPerMWh).toBe(-125);
+    expect(listQuarterPrices(-200, { baseFee: 10, vatPct: 25 })[0]).toBe(-125);
   });
 
   test('takes zero as a value', () => {
-    expect(getOwnPrice(85.4, { feesCtPerKWh: 0, vatPct: 0 })?.eurPerMWh).toBe(85.4);
+    expect(listQuarterPrices(85.4, { baseFee: 0, vatPct: 0 })[0]).toBe(85.4);
   });
 
-  test('is null while VAT is not entered', () => {
-    expect(getOwnPrice(85.4, { feesCtPerKWh: 17.2, vatPct: null })).toBeNull();
+  test('converts fees in øre', () => {
+    const conversion = { currency: 'DKK', perEuro: 7.5, rateDate: '2027-01-06' } as const;
+
+    expect(
+      listQuarterPrices(100, { currency: 'DKK', baseFee: 75, vatPct: 25 }, conversion)[0],
+    ).toBe(250);
   });
+
+  test('changes within an hourly price where a period starts', () => {
+    const periods = [{ startMinute: 30, endMinute: 120, days: 'all' as const, fee: 5 }];
+
+    expect(listQuarterPrices(100, { baseFee: 10, vatPct: 0, periods })).toEqual([
+      200, 200, 150, 150,
+    ]);
+  });
+});
+
+test('a tariff is incomplete while VAT is not entered', () => {
+  expect(isTariffComplete({ ...TARIFF, vatPct: null })).toBe(false);
+});
+
+test.each([
+  ['Friday 21:45', '2027-01-08T21:45+02:00', 17.2],
+  ['Friday 22:00', '2027-01-08T22:00+02:00', 5],
+  ['Saturday 00:00', '2027-01-09T00:00+02:00', 17.2],
+  ['Monday 05:45', '2027-01-11T05:45+02:00', 5],
+  ['Monday 06:00', '2027-01-11T06:00+02:00', 17.2],
+  ['22:00 in summer', '2027-07-01T22:00+03:00', 5],
+])("a weekday night period, at %s on the country's clock", (_name, instant, expectedFee) => {
+  const periods = [{ startMinute: 22 * 60, endMinute: 6 * 60, days: 'weekdays' as const, fee: 5 }];
+
+  expect(getFeeAt({ ...TARIFF, periods }, Date.parse(instant), 'Europe/Helsinki')).toBe(
+    expectedFee,
+  );
 });

@@ -5,7 +5,6 @@ import {
   listHourSteps,
 } from '../../../../../src/presentation/presenters/Prices/priceSteps';
 import { getMeanPrice } from '../../../../../src/domain/prices/prices';
-import { getOwnPrice } from '../../../../../src/domain/planning/tariff';
 import { HOUR_MS } from '../../../../../src/domain/time/durations';
 import { formatter } from '../../../../support/englishFormatter';
 
@@ -21,7 +20,12 @@ describe('the operands have the decimals that give the headline', () => {
   });
 
   test("of the user's own price", () => {
-    const ownPrice = getOwnPrice(85.44, { feesCtPerKWh: 17.2, vatPct: 19 })!;
+    const ownPrice = {
+      wholesaleEurPerMWh: 85.44,
+      feesEurPerMWh: 172,
+      vatPct: 19,
+      eurPerMWh: 306.3536,
+    };
 
     expect(explainOwnPrice(ownPrice, formatter)).toBe(
       '(8.544 wholesale + 17.20 fees) × (1 + 19% VAT) = 30.64 ct/kWh',
