@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
-import { buildFrenchGermanFlows } from '../app/support/mapFixtures';
+import { sum } from 'd3-array';
+import type { Flow } from '../../src/domain/flows/Flow';
+import { buildFrenchGermanFlows, PLACES_NEAR_SMALL_COUNTRIES } from '../app/support/mapFixtures';
 import { downloadCsvRows } from './support/downloads';
 import { getMarkerCenter, tapMarker } from './support/mapPage';
 import { APP_API_URL, expect, test } from './support/test';
 import { startTouchDrag } from './support/touchDrag';
+import { openSheet } from './support/sheet';
 
 const getArrowTransform = (page: Page) =>
   page
@@ -41,6 +44,43 @@ for (const [code, name] of [
     await page.getByTestId(`marker-${code}`).tap({ trial: true });
   });
 }
+
+for (const { name, area, position } of PLACES_NEAR_SMALL_COUNTRIES) {
+  test(`a tap on ${name} opens ${area}`, async ({ page }) => {
+    await page.goto('/flows');
+
+    await tapPosition(page, position);
+
+    await expect(page.getByTestId('map-sheet')).toBeVisible();
+    await expect(page.locator(`[data-selected-area=${area}]`)).toBeVisible();
+  });
+}
+
+test("France's net exports last month take three taps and one request", async ({ page }) => {
+  const response = await page.request.get(
+    `${APP_API_URL}/flows?kind=power&country=FR&from=2026-12-01&to=2026-12-31`,
+  );
+  const flows: Flow[] = await response.json();
+  const netMWh = sum(
+    flows,
+    ({ fromArea, value, minutes }) => ((fromArea === 'FR' ? 1 : -1) * value! * minutes!) / 60,
+  );
+  const countryRequests: string[] = [];
+  page.on('request', (request) => {
+    if (/\/flows\?.*country=/.test(request.url())) countryRequests.push(request.url());
+  });
+  await page.goto('/');
+
+  await page.getByTestId('tab-Flows').tap();
+  await tapMarker(page, 'FR');
+  await page.getByRole('radio', { name: 'By month' }).tap();
+
+  await expect(page.getByTestId('last-month')).toContainText('December 2026');
+  await expect(
+    page.getByText(`Net exports of ${(netMWh / 1e6).toPrecision(3)} TWh`),
+  ).toBeInViewport();
+  expect(countryRequests).toHaveLength(1);
+});
 
 test('dragging the sheet up reveals the last neighbour', async ({ page }) => {
   await page.goto('/flows/de');
@@ -110,4 +150,15 @@ test("a country's net gas balance is the same on the map, in the list and in the
 
   const row = (await downloadCsvRows(page, 'list')).find(({ country }) => country === 'DE');
   expect(Math.round(Number(row?.netGWhPerDay)).toLocaleString('en')).toBe(net);
+});
+
+test('the printed ranking explains each starred balance', async ({ page }) => {
+  await page.goto('/flows');
+  await page.getByLabel('Show list').tap();
+
+  await openSheet(page.getByLabel('Share list'));
+  await page.getByRole('radio', { name: 'For print' }).tap();
+
+  await expect(page.getByTestId('print-drawing')).toContainText(/Croatia[+−][\d,]+\*/);
+  await expect(page.getByTestId('print-image')).toContainText('Croatia: partial');
 });

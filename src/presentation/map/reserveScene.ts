@@ -20,12 +20,11 @@ interface MarkerRule {
 export const COAL_CLASS_LIMITS = [500, 2000, 5000];
 
 /** Just holds "62%" inside the ring. */
-const MIN_STORAGE_RADIUS = 15;
-const MAX_STORAGE_RADIUS = 22;
+const MIN_STORAGE_RADIUS = 14;
+const MAX_STORAGE_RADIUS = 19;
 const CLUSTER_RADIUS = 10;
 const TERMINAL_RADIUS = 8;
-const COUNTRY_CODE_RADIUS = 9;
-const TWO_LINE_RADIUS = 15;
+const LNG_RADIUS = 15;
 const LABEL_RADIUS = 7;
 const LABEL_CHARACTER_WIDTH = 6.6;
 const LABEL_PADDING = 6;
@@ -37,7 +36,7 @@ function listFacilities(reserves: readonly Reserve[]): Facility[] {
 /** Grows with the square root of the capacity in TWh. */
 function getStorageRadius(reserves: readonly Reserve[]): number {
   const capacity = sum(listFacilities(reserves), (facility) => facility.capacity);
-  return Math.floor(Math.min(MIN_STORAGE_RADIUS + 0.45 * Math.sqrt(capacity), MAX_STORAGE_RADIUS));
+  return Math.floor(Math.min(MIN_STORAGE_RADIUS + 0.35 * Math.sqrt(capacity), MAX_STORAGE_RADIUS));
 }
 
 /** A ring has no room for the space that some languages set before "%". */
@@ -50,24 +49,14 @@ function getCountText({ length }: readonly Reserve[]): string | undefined {
   return length > 1 ? String(length) : undefined;
 }
 
-/** National stocks end in different months, so a cluster names its countries and has no total. */
-function getCountryText([first, second, third]: readonly Reserve[]): string | undefined {
-  return second ? `${first?.country}\n${second.country}${third ? '…' : ''}` : first?.country;
-}
-
-/** For the kinds whose markers merge where they overlap. */
+/** For sites, whose markers merge where they overlap. */
 const CLUSTER_RULES: Partial<Record<Reserve['kind'], MarkerRule>> = {
   gas_storage: { shape: 'storage', getRadius: getStorageRadius, getText: getFillText },
-  lng_terminal: { shape: 'lng', getRadius: () => MIN_STORAGE_RADIUS, getText: getFillText },
+  lng_terminal: { shape: 'lng', getRadius: () => LNG_RADIUS, getText: getFillText },
   oil_terminal: {
     shape: 'terminal',
     getRadius: ({ length }) => (length > 1 ? CLUSTER_RADIUS : TERMINAL_RADIUS),
     getText: getCountText,
-  },
-  oil_stock: {
-    shape: 'oil-stock',
-    getRadius: ({ length }) => (length > 1 ? TWO_LINE_RADIUS : COUNTRY_CODE_RADIUS),
-    getText: getCountryText,
   },
 };
 
@@ -89,7 +78,7 @@ function buildMarker(
     position: unprojectPoint(center),
     shape: rule.shape,
     radius,
-    yieldsToLand: rule.shape === 'oil-stock',
+    yieldsToLand: false,
     targetIds: items.map(({ id }) => id),
     isSelected: items.some(({ id }) => id === selectedId),
     text: rule.getText(items, formatter),
@@ -97,32 +86,46 @@ function buildMarker(
   };
 }
 
-/** Shades each country that has a coal stock, and labels it with the number. Labels never merge. */
-function buildCoalLayer(
+function findLabel(
+  reserve: Reserve,
+  formatter: Formatter,
+): { shape: MarkerShape; text: string } | null {
+  if (reserve.kind === 'oil_stock') return { shape: 'oil-stock', text: reserve.country };
+  if (reserve.kind !== 'coal_stock' || reserve.coal.thousandTonnes === null) return null;
+  return { shape: 'coal-stock', text: formatter.formatAmount(reserve.coal.thousandTonnes) };
+}
+
+/** National stocks end in different months, so their labels never merge into a total. */
+function listLabels(
   reserves: readonly Reserve[],
   selectedId: string | undefined,
   formatter: Formatter,
-): { labels: SceneMarker[]; areaColors: Record<string, string> } {
-  const labels: SceneMarker[] = [];
-  const areaColors: Record<string, string> = {};
-  for (const reserve of reserves) {
-    if (reserve.kind !== 'coal_stock' || reserve.coal.thousandTonnes === null) continue;
-    const { id, country, position } = reserve;
-    const text = formatter.formatAmount(reserve.coal.thousandTonnes);
-    areaColors[country] = COAL_SHADES[bisectRight(COAL_CLASS_LIMITS, reserve.coal.thousandTonnes)]!;
-    labels.push({
+): SceneMarker[] {
+  return reserves.flatMap((reserve) => {
+    const { id, position } = reserve;
+    const label = findLabel(reserve, formatter);
+    if (!label) return [];
+    return {
+      ...label,
       id,
       position,
-      text,
-      shape: 'coal-stock',
       radius: LABEL_RADIUS,
-      width: Math.ceil(LABEL_CHARACTER_WIDTH * text.length + LABEL_PADDING),
+      width: Math.ceil(LABEL_CHARACTER_WIDTH * label.text.length + LABEL_PADDING),
       yieldsToLand: true,
       targetIds: [id],
       isSelected: id === selectedId,
-    });
+    };
+  });
+}
+
+function getCoalShades(reserves: readonly Reserve[]): Record<string, string> {
+  const shades: Record<string, string> = {};
+  for (const reserve of reserves) {
+    if (reserve.kind !== 'coal_stock' || reserve.coal.thousandTonnes === null) continue;
+    shades[reserve.country] =
+      COAL_SHADES[bisectRight(COAL_CLASS_LIMITS, reserve.coal.thousandTonnes)]!;
   }
-  return { labels, areaColors };
+  return shades;
 }
 
 export function buildReserveScene(
@@ -131,19 +134,20 @@ export function buildReserveScene(
   selection: { id?: string; area: string | null },
   formatter: Formatter,
 ): MapScene {
-  const reservesByKind = groupBy(selectMappedReserves(reserves), ({ kind }) => kind);
-  const markers = [...reservesByKind].flatMap(([kind, kindReserves]) => {
+  const mappedReserves = selectMappedReserves(reserves);
+  const reservesByKind = groupBy(mappedReserves, ({ kind }) => kind);
+  const sites = [...reservesByKind].flatMap(([kind, kindReserves]) => {
     const rule = CLUSTER_RULES[kind];
     if (!rule) return [];
     return clusterItems(kindReserves, scale, rule.getRadius).map((cluster) =>
       buildMarker(cluster, rule, selection.id, formatter),
     );
   });
-  const { labels, areaColors } = buildCoalLayer(reserves, selection.id, formatter);
+  const labels = listLabels(mappedReserves, selection.id, formatter);
   return {
     selectedArea: selection.area,
-    areaColors,
+    areaColors: getCoalShades(reserves),
     lines: [],
-    markers: [...markers, ...separateMarkers(labels, scale)],
+    markers: labels.length > 0 ? separateMarkers([...labels, ...sites], scale) : sites,
   };
 }

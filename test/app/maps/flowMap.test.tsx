@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Polyline } from 'react-native-maps';
 import { cancelAnimation, useReducedMotion, withRepeat } from 'react-native-reanimated';
 import { lineColors } from '../../../src/presentation/components/theme/mapPalette';
+import { runCloseAnimation } from '../support/FakeBottomSheet';
 import { buildFrenchGermanFlows, buildPowerFlow } from '../support/mapFixtures';
+import { fitToCoordinates, sendMapEvent, settleMapAt } from '../support/nativeMap';
 import {
   getMapSheet,
   openMapScreen,
@@ -11,8 +13,6 @@ import {
   pressMarker,
 } from '../support/phoneMap';
 import { pressControl } from '../support/renderApp';
-import { fitToCoordinates, sendMapEvent, settleMapAt } from '../support/nativeMap';
-import { runCloseAnimation } from '../support/FakeBottomSheet';
 
 jest.mock('react-native-reanimated', () => {
   const actual = jest.requireActual('react-native-reanimated');
@@ -56,6 +56,18 @@ test('selecting a country lights its borders and lists its neighbours', async ()
 
   expect(screen.UNSAFE_getAllByType(Polyline).at(-1)?.props.strokeColor).toBe(lineColors.import);
   expect(getMapSheet().getByLabelText('France: in 2,000, out 500, net +1,500')).toBeVisible();
+});
+
+test("the map opens with the user's country emphasised, and no sheet", async () => {
+  await openFlows();
+
+  expect(screen.UNSAFE_getAllByType(Polyline).map(({ props }) => props.strokeColor)).toEqual([
+    lineColors.missing,
+    lineColors.dimmed,
+    lineColors.dimmed,
+    lineColors.import,
+  ]);
+  expect(screen.queryByTestId('map-sheet')).toBeNull();
 });
 
 test('Malta opens from its marker', async () => {

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import MapView, { Polygon } from 'react-native-maps';
+import { screen } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { mapPalette } from '../../../src/presentation/components/theme/mapPalette';
 import { getLineWidth } from '../../../src/presentation/map/flowScene';
 import { MAP_EXTENT } from '../../../src/presentation/map/mercator';
 import { toCorners } from '../../../src/presentation/map/phone/regions';
-import { getOpeningViewport } from '../../../src/presentation/map/viewport';
+import { getOpeningViewport, toScreenPoint } from '../../../src/presentation/map/viewport';
 import { buildGasFlow, buildPowerFlow } from '../support/mapFixtures';
 import {
   fitToCoordinates,
@@ -14,7 +14,14 @@ import {
   sendMapEvent,
   settleMapAt,
 } from '../support/nativeMap';
-import { MAP_SIZE, mountMapScreen, openMapScreen, pressCountry } from '../support/phoneMap';
+import {
+  getMapSheet,
+  MAP_SIZE,
+  mountMapScreen,
+  openMapScreen,
+  pressCountry,
+  pressMarker,
+} from '../support/phoneMap';
 import { pressControl, waitForData } from '../support/renderApp';
 import type { Handlers } from '../support/StandInEnergyApi';
 
@@ -60,6 +67,24 @@ describe('after a tab switch', () => {
     await pressControl('Next day');
 
     expect(await reattachMap()).toMatchObject([{ strokeWidth: getLineWidth('power', 3000) }]);
+  });
+
+  test('a border with 10 of 24 hours is dashed, though its width is that of a whole day', async () => {
+    await openMapScreen('Flows', {
+      handlers: {
+        getFlows: ({ date }) => [
+          buildPowerFlow('FR', 'DE', 400, date ? { date } : { minutes: 600 }),
+        ],
+      },
+    });
+    await pressControl('Previous day');
+    await waitForData();
+    await pressControl('Next day');
+
+    const unitsPerPoint = Platform.OS === 'android' ? PixelRatio.get() : 1;
+    expect(await reattachMap()).toMatchObject([
+      { lineCap: 'butt', lineDashPattern: [5 * unitsPerPoint, 3 * unitsPerPoint] },
+    ]);
   });
 
   test('Electricity, Gas, Electricity leaves no gas line', async () => {
@@ -117,4 +142,15 @@ test('only Apple Maps, which takes no style, is covered by a sea below the land'
   const lowestPolygon = screen.UNSAFE_getAllByType(Polygon)[0]!;
 
   expect(lowestPolygon.props.fillColor === mapPalette.sea).toBe(Platform.OS === 'ios');
+});
+
+test("on Android, the finger's position decides a press that the map gives to a marker", async () => {
+  await openMapScreen('Flows', OPTIONS);
+  const cologne = toScreenPoint({ lat: 50.94, lon: 6.96 }, getOpeningViewport(MAP_SIZE));
+
+  await sendMapEvent('onTouchStart', { locationX: cologne.x, locationY: cologne.y });
+  await pressMarker('LU');
+
+  const name = Platform.OS === 'android' ? 'Germany' : 'Luxembourg';
+  expect(getMapSheet().getByRole('heading', { name })).toBeVisible();
 });

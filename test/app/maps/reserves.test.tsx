@@ -1,11 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Polygon } from 'react-native-maps';
+import { COAL_SHADES } from '../../../src/presentation/components/theme/mapPalette';
 import {
   buildCoalStock,
   buildOilStocks,
   buildOilTerminal,
   buildStorageSite,
 } from '../support/mapFixtures';
-import { getMapSheet, openListScreen, openMapScreen, pressMarker } from '../support/phoneMap';
+import {
+  getMapSheet,
+  openListScreen,
+  openMapScreen,
+  pressCountry,
+  pressMarker,
+} from '../support/phoneMap';
 import { pressControl, waitForData } from '../support/renderApp';
 import { failRequest, type Handlers } from '../support/StandInEnergyApi';
 
@@ -54,12 +62,13 @@ test('sites on the very same spot can each be reached', async () => {
   expect(getMapSheet().getByTestId('fact-level')).toHaveTextContent('Current level–');
 });
 
-test('an oil terminal has no level, and labels the stock and cover as national', async () => {
+test('an oil terminal folds its empty fields, and labels the stock and cover as national', async () => {
   await openLayer('Oil terminals');
 
   await pressMarker('hamburg');
 
-  expect(getMapSheet().getByTestId('fact-level')).toHaveTextContent('Current level–');
+  expect(getMapSheet().getAllByTestId(/^fact-/)).toHaveLength(2);
+  expect(getMapSheet().getByText('Not given: operator, capacity, level, date')).toBeVisible();
   expect(getMapSheet().getByTestId('figure-stock')).toHaveTextContent(
     /October 2026.*33,700 thousand tonnes/,
   );
@@ -104,6 +113,29 @@ test('a country over six months behind is delayed, though others are not', async
   await pressMarker('ES');
 
   expect(getMapSheet().getByText('Delayed')).toBeVisible();
+});
+
+test('a country with a coal stock is shaded on the native map', async () => {
+  await openLayer('Coal');
+
+  expect(screen.UNSAFE_getAllByType(Polygon).at(-1)?.props.fillColor).toBe(COAL_SHADES[3]);
+});
+
+test('a press on a country with no coal stock says so', async () => {
+  await openLayer('Coal');
+
+  await pressCountry('FR');
+
+  expect(getMapSheet().getByRole('heading', { name: 'France' })).toBeVisible();
+  expect(getMapSheet().getByText('No coal stock is reported for this country.')).toBeVisible();
+});
+
+test('while the stocks fail, no country is said to have none', async () => {
+  await openLayer('Oil terminals', { getOil: failRequest });
+
+  await pressCountry('FR');
+
+  expect(screen.queryByTestId('map-sheet')).toBeNull();
 });
 
 test('an empty layer says so', async () => {

@@ -1,7 +1,7 @@
 // By default rows carry only the fields that every server must send.
+import type { Flow } from '../../../src/domain/flows/Flow';
 import type { CoalStock } from '../../../src/domain/reserves/CoalStock';
 import type { Facility } from '../../../src/domain/reserves/Facility';
-import type { Flow } from '../../../src/domain/flows/Flow';
 import type { OilStock } from '../../../src/domain/reserves/OilStock';
 
 export const LATEST_FLOW_DATE = '2027-01-05';
@@ -81,3 +81,30 @@ export function buildCoalStock(overrides: Partial<CoalStock> = {}): CoalStock {
     ...overrides,
   };
 }
+
+export function buildLngTerminal(overrides: Partial<Facility> = {}): Facility {
+  const site = {
+    id: 'sines',
+    name: 'Sines LNG Terminal',
+    operator: 'REN Atlântico',
+    country: 'PT',
+    lat: 37.95,
+    lon: -8.88,
+  };
+  return buildStorageSite({
+    ...site,
+    kind: 'lng_terminal',
+    capacity: 2.5,
+    level: 1.5,
+    sendOutTWh: 0.125,
+    ...overrides,
+  });
+}
+
+/** Each lies within a touch target of Luxembourg's or Malta's badge at the opening zoom. */
+export const PLACES_NEAR_SMALL_COUNTRIES = [
+  { name: 'Cologne', area: 'DE', position: { lat: 50.94, lon: 6.96 } },
+  { name: 'Reims', area: 'FR', position: { lat: 49.26, lon: 4.03 } },
+  { name: 'Strasbourg', area: 'FR', position: { lat: 48.58, lon: 7.75 } },
+  { name: 'Sicily', area: 'IT', position: { lat: 37.3, lon: 14.4 } },
+];

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { createFlowQuery } from '../../../application/queries/flows';
 import type { Flow, FlowKind } from '../../../domain/flows/Flow';
 import { getFlowDay, type FlowDay } from '../../../domain/flows/flowDay';
+import { getMarketDate, getMarketDayStart } from '../../../domain/time/marketTime';
 import { useDeviceTime } from '../App/useDeviceTime';
 import { useQuery, type QueryResult } from '../Query/useQuery';
 
@@ -16,9 +17,11 @@ export function useFlowDay(
   const isLatest = chosenDate === null || chosenDate === latestDate;
   const query = useQuery(createFlowQuery(kind, isLatest ? undefined : chosenDate));
   const { rows, fetchedAtMs } = query;
+  // The day depends on the clock's date only, so the map is not rebuilt at each tick.
+  const todayStartMs = getMarketDayStart(getMarketDate(nowMs));
   const day = useMemo(
-    () => getFlowDay(rows, nowMs, fetchedAtMs ?? nowMs),
-    [rows, nowMs, fetchedAtMs],
+    () => (fetchedAtMs === null ? null : getFlowDay(rows, todayStartMs, fetchedAtMs)),
+    [rows, todayStartMs, fetchedAtMs],
   );
   return { query, day };
 }

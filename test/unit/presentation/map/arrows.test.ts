@@ -1,9 +1,10 @@
 import {
+  ARROW_REACH,
   getArrowPose,
   listArrows,
   MAX_MOVING_ARROW_COUNT,
 } from '../../../../src/presentation/map/arrows';
-import type { SceneLine } from '../../../../src/presentation/map/MapScene';
+import type { SceneLine, SceneMarker } from '../../../../src/presentation/map/MapScene';
 
 /** Longitude 0 on the equator is at (0, 0), and a degree is 10 points. */
 const VIEWPORT = { left: 0, top: 0, scale: 10 };
@@ -14,8 +15,12 @@ function buildLine(longitudes: number[], overrides: Partial<SceneLine> = {}): Sc
   return { id: 'line', path, width: 2.5, tone: 'plain', ...overrides };
 }
 
+function listLineArrows(lines: SceneLine[], markers: SceneMarker[] = []) {
+  return listArrows({ selectedArea: null, lines, markers }, VIEWPORT, SIZE);
+}
+
 function getPose(longitudes: number[], progress: number | null) {
-  const [arrow] = listArrows([buildLine(longitudes)], VIEWPORT, SIZE);
+  const [arrow] = listLineArrows([buildLine(longitudes)]);
   return getArrowPose(arrow!.track, progress);
 }
 
@@ -26,7 +31,7 @@ test('a resting arrow sits halfway and points along the flow', () => {
 
 test('an arrow advances along the flow and over a bend', () => {
   expect([0.25, 0.5, 0.75].map((progress) => getPose([0, 4, 10], progress).x)).toEqual([
-    31, 50, 69,
+    25, 50, 75,
   ]);
 });
 
@@ -35,15 +40,15 @@ test('a segment of no length is skipped', () => {
 });
 
 test('a line that is off screen has no arrow', () => {
-  expect(listArrows([buildLine([21, 30]), buildLine([-9, -1])], VIEWPORT, SIZE)).toEqual([]);
+  expect(listLineArrows([buildLine([21, 30]), buildLine([-9, -1])])).toEqual([]);
 });
 
 test('a line that crosses the screen has an arrow, though both ends are outside', () => {
-  expect(listArrows([buildLine([-5, 25])], VIEWPORT, SIZE)).toHaveLength(1);
+  expect(listLineArrows([buildLine([-5, 25])])).toHaveLength(1);
 });
 
 test('a border that is not reported has no arrow', () => {
-  expect(listArrows([buildLine([0, 10], { tone: 'missing' })], VIEWPORT, SIZE)).toEqual([]);
+  expect(listLineArrows([buildLine([0, 10], { tone: 'missing' })])).toEqual([]);
 });
 
 test('past the limit of moving arrows, dimmed and then narrow lines rest', () => {
@@ -53,7 +58,33 @@ test('past the limit of moving arrows, dimmed and then narrow lines rest', () =>
     buildLine([0, 10], { id: 'dimmed', width: 7, tone: 'dimmed' }),
   ];
 
-  const restingArrows = listArrows(lines, VIEWPORT, SIZE).filter(({ isMoving }) => !isMoving);
+  const restingArrows = listLineArrows(lines).filter(({ isMoving }) => !isMoving);
 
   expect(restingArrows.map(({ line }) => line.id)).toEqual(['dimmed', 'narrow']);
+});
+
+describe('with a label from x = 40 to x = 60 on its line', () => {
+  const label: SceneMarker = {
+    id: 'DK',
+    position: { lat: 0, lon: 5 },
+    shape: 'area',
+    radius: 7,
+    width: 20,
+    yieldsToLand: true,
+    targetIds: [],
+  };
+  const { track } = listLineArrows([buildLine([0, 10])], [label])[0]!;
+
+  test('a moving arrow never reaches into the label', () => {
+    for (let progress = 0; progress < 1; progress += 0.01) {
+      const { x, scale } = getArrowPose(track, progress);
+      const clearance = Math.max(Math.abs(x - 50) - 10, 0);
+
+      expect(scale * track.size * ARROW_REACH).toBeLessThan(clearance + 1e-9);
+    }
+  });
+
+  test('a resting arrow sits beside the label at full size', () => {
+    expect(getArrowPose(track, null)).toMatchObject({ x: 30, scale: 1 });
+  });
 });

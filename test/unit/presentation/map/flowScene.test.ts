@@ -1,19 +1,25 @@
-import type { Flow } from '../../../../src/domain/flows/Flow';
+import type { Flow, FlowKind } from '../../../../src/domain/flows/Flow';
+import { listMissingFlows } from '../../../../src/domain/flows/flowCoverage';
+import { getFlowDay } from '../../../../src/domain/flows/flowDay';
 import { COUNTRIES, getCountry } from '../../../../src/domain/places/countries';
 import { findGasPoint } from '../../../../src/domain/places/gasPoints';
 import { buildFlowScene, getLineWidth } from '../../../../src/presentation/map/flowScene';
 import { getMapHit } from '../../../../src/presentation/map/hitTest';
+import { NOW } from '../../../app/support/fixtures';
 import {
   buildFrenchGermanFlows,
   buildGasFlow,
   buildPowerFlow,
+  LATEST_FLOW_DATE,
+  PLACES_NEAR_SMALL_COUNTRIES,
 } from '../../../app/support/mapFixtures';
+import { listMarkerOverlaps, OPENING_SCALES } from '../../../support/markerOverlaps';
 
 const SCALE = 8.6;
 
 const getCentroid = (code: string) => getCountry(code).centroid;
-const buildScene = (flows: Flow[], selectedArea: string | null = null) =>
-  buildFlowScene(flows[0]?.kind ?? 'power', flows, SCALE, selectedArea);
+const buildScene = (flows: Flow[], selectedArea: string | null = null, scale = SCALE) =>
+  buildFlowScene(getFlowDay(flows, Date.parse(NOW)), scale, selectedArea);
 
 test('a power border is one line between the centroids, along its net flow', () => {
   expect(buildScene(buildFrenchGermanFlows().reverse()).lines).toMatchObject([
@@ -38,6 +44,52 @@ test('points on one spot between the same countries share a line', () => {
   ];
 
   expect(buildScene(flows).lines).toMatchObject([{ width: getLineWidth('gas', 662) }]);
+});
+
+test('Turkey to Greece on 2023-12-05 is a partial line, as one of its two points has no value', () => {
+  const flows = [
+    buildGasFlow('TR', 'GR', null, 'ITP-00046'),
+    buildGasFlow('TR', 'GR', 366.88, 'ITP-00274'),
+  ];
+
+  expect(buildScene(flows, 'GR').lines).toMatchObject([
+    { tone: 'import', isPartial: true, width: getLineWidth('gas', 366.88) },
+  ]);
+});
+
+test('an idle point beside one with no value is drawn as missing', () => {
+  const flows = [
+    buildGasFlow('TR', 'GR', 0, 'ITP-00046'),
+    buildGasFlow('TR', 'GR', null, 'ITP-00274'),
+  ];
+
+  expect(buildScene(flows).lines).toMatchObject([{ tone: 'missing' }]);
+});
+
+test.each([
+  [10, true],
+  [24, false],
+])('a border with %i of 24 hours has isPartial %p', (hourCount, isPartial) => {
+  expect(buildScene(buildFrenchGermanFlows({ minutes: 60 * hourCount })).lines).toMatchObject([
+    { isPartial, width: getLineWidth('power', 1500) },
+  ]);
+});
+
+test('a selected country with no line of its own dims no other', () => {
+  expect(buildScene(buildFrenchGermanFlows(), 'CY').lines).toMatchObject([{ tone: 'plain' }]);
+});
+
+describe.each(OPENING_SCALES)('at the opening scale %d', (scale) => {
+  const buildFullScene = (kind: FlowKind) =>
+    buildScene(listMissingFlows(kind, LATEST_FLOW_DATE, []), null, scale);
+
+  test.each(['power', 'gas'] as const)('no two labels of the %s map overlap', (kind) => {
+    expect(listMarkerOverlaps(buildFullScene(kind).markers, scale)).toEqual([]);
+  });
+
+  test.each(PLACES_NEAR_SMALL_COUNTRIES)('a press on $name hits $area', ({ position, area }) => {
+    expect(getMapHit(buildFullScene('power'), position, scale)).toEqual({ targetIds: [], area });
+  });
 });
 
 test('an LNG line starts at a ship', () => {
@@ -81,10 +133,10 @@ describe('a press', () => {
     expect(hits).toEqual(COUNTRIES.map(({ code }) => code));
   });
 
-  test.each(['MT', 'LU'])('21 points beside %s still hits it', (code) => {
-    const { lat, lon } = getCentroid(code);
+  test('at sea 21 points beside Malta still hits it', () => {
+    const { lat, lon } = getCentroid('MT');
 
-    expect(getMapHit(scene, { lat, lon: lon + 21 / SCALE }, SCALE).targetIds).toEqual([code]);
+    expect(getMapHit(scene, { lat, lon: lon + 21 / SCALE }, SCALE).targetIds).toEqual(['MT']);
   });
 
   test('on land far from any badge hits the country', () => {

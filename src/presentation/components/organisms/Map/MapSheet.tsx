@@ -16,6 +16,7 @@ import { SheetHeader, type SheetHeaderProps } from '../../molecules/Sheet/SheetH
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { useSlideAway } from '../../../hooks/App/useSlideAway';
+import { useSheetMargins } from '../../../hooks/Layout/useSheetMargins';
 
 export interface MapSheetHandle {
   /** Ends in `onClose`. */
@@ -36,6 +37,7 @@ const SNAP_POINTS = [`${MAP_SHEET_FRACTION * 100}%`];
 export function MapSheet({ ref, children, ...headerProps }: MapSheetProps): ReactElement {
   const { title, onClose } = headerProps;
   const bottomInset = useBottomInset();
+  const sheetMargins = useSheetMargins();
   const sheetRef = useRef<BottomSheet>(null);
   const slideAway = useSlideAway(sheetRef, onClose);
   useImperativeHandle(ref, () => ({ slideAway }));
@@ -54,6 +56,7 @@ export function MapSheet({ ref, children, ...headerProps }: MapSheetProps): Reac
   return (
     <BottomSheet
       ref={sheetRef}
+      style={sheetMargins}
       enablePanDownToClose
       snapPoints={SNAP_POINTS}
       topInset={spacing.sm}

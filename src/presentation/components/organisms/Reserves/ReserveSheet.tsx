@@ -42,15 +42,10 @@ function describeCluster(
         title: plural(count, { one: '# oil terminal', other: '# oil terminals' }),
         backTitle: plural(count, { one: 'The # oil terminal', other: 'All # oil terminals' }),
       };
-    case 'lng_terminal':
+    default:
       return {
         title: plural(count, { one: '# LNG terminal', other: '# LNG terminals' }),
         backTitle: plural(count, { one: 'The # LNG terminal', other: 'All # LNG terminals' }),
-      };
-    default:
-      return {
-        title: plural(count, { one: '# country', other: '# countries' }),
-        backTitle: plural(count, { one: 'The # country', other: 'All # countries' }),
       };
   }
 }
