@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { hasFuelPrices } from '../../../../domain/places/areas';
@@ -12,11 +13,22 @@ import { OmittedCardsNote } from './OmittedCardsNote';
 import { PriceCard } from './PriceCard';
 import { RenewableShareCard } from './RenewableShareCard';
 
-/** The two small cards stack when a title, at the user's text size, does not fit in half a row. */
-const HALF_CARD_TITLE_WIDTH = 92;
+/** The mean width of a character of a card's title. */
+const TITLE_CHARACTER_WIDTH = 9.2;
+/** The room that the figures of a half card need. */
+const MIN_HALF_CARD_TEXT_WIDTH = 92;
 /** A card's padding, border and chevron. */
 const HALF_CARD_INSETS = { compact: 44, regular: 60 };
 const NARROW_SCREEN_WIDTH = 360;
+
+/** The two small cards stack when this, at the user's text size, does not fit in half a row. */
+function estimateHalfCardTextWidth(): number {
+  const titleWords = [t`Renewables`, t`Gas supply`].flatMap((title) => title.split(' '));
+  return Math.max(
+    MIN_HALF_CARD_TEXT_WIDTH,
+    ...titleWords.map((word) => word.length * TITLE_CHARACTER_WIDTH),
+  );
+}
 
 /** A country's cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
 export function useSummaryCards(
@@ -30,7 +42,7 @@ export function useSummaryCards(
   const insets = isCompact ? HALF_CARD_INSETS.compact : HALF_CARD_INSETS.regular;
   const halfCardProps = {
     isCompact,
-    style: [styles.halfCard, { flexBasis: insets + HALF_CARD_TITLE_WIDTH * fontScale }],
+    style: [styles.halfCard, { flexBasis: insets + estimateHalfCardTextWidth() * fontScale }],
   };
   const { code, hasGeneration, hasStorage } = country;
   const hasFuel = hasFuelPrices(code);
