@@ -19,7 +19,7 @@ import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdP
 import { PriceHistoryCard } from '../../components/organisms/Prices/PriceHistoryCard';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
-import { WithheldPriceCard } from '../../components/organisms/Summary/WithheldPriceCard';
+import { NoHourlyPriceCard } from '../../components/organisms/Summary/NoHourlyPriceCard';
 import { spacing } from '../../components/theme/metrics';
 import { useFormatter } from '../../hooks/App/useFormatter';
 import { useMarketDate } from '../../hooks/App/useMarketDate';
@@ -93,7 +93,7 @@ export function PricesScreen(): ReactElement {
           <MonthPriceCard context={context} month={month} onMonthChange={selectMonth} />
         )}
         {hasExchangePrice && !isDayRange && <NegativeHoursCard context={context} period={period} />}
-        {!hasExchangePrice && <WithheldPriceCard country={country} prices={prices} />}
+        {!hasExchangePrice && <NoHourlyPriceCard country={country} prices={prices} />}
         {(isDayRange || !hasExchangePrice) && <PlannerCard country={country} />}
         {hasExchangePrice &&
           isDayRange &&

@@ -17,7 +17,7 @@ import { ChartHeadline } from '../../molecules/Chart/ChartHeadline';
 import { PriceChart } from '../../molecules/Prices/PriceChart';
 import { PriceImage } from '../../molecules/Prices/PriceImage';
 import { DataCard } from '../Card/DataCard';
-import { WithheldPriceCard } from '../Summary/WithheldPriceCard';
+import { NoHourlyPriceCard } from '../Summary/NoHourlyPriceCard';
 import { formatPriceFooter } from './priceFooter';
 
 interface Props {
@@ -35,7 +35,7 @@ export function PriceHistoryCard({ period, context, actions, controls }: Props):
   const isDay = period.date !== null;
 
   if (prices.isWithheld)
-    return <WithheldPriceCard country={country} prices={prices} controls={controls} />;
+    return <NoHourlyPriceCard country={country} prices={prices} controls={controls} />;
 
   return (
     <DataCard

@@ -16,7 +16,7 @@ import { palette } from '../../theme/palette';
 import { DataCard } from '../Card/DataCard';
 import { ZonePicker } from '../Picker/ZonePicker';
 import { PriceOutlook } from '../Planning/PriceOutlook';
-import { WithheldPriceCard } from './WithheldPriceCard';
+import { NoHourlyPriceCard } from './NoHourlyPriceCard';
 
 interface Props {
   country: Country;
@@ -34,7 +34,7 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
 
   if (!zone || prices.isWithheld)
     return (
-      <WithheldPriceCard country={country} prices={prices} controls={zonePicker} onOpen={onOpen} />
+      <NoHourlyPriceCard country={country} prices={prices} controls={zonePicker} onOpen={onOpen} />
     );
   return (
     <DataCard

@@ -32,7 +32,7 @@ interface Props {
 const PROVIDER_CHART_URL = 'https://www.energy-charts.info/charts/price_spot_market/chart.htm?l=en';
 
 /** Stands in for the exchange price where it is withheld or does not exist: the household average. */
-export function WithheldPriceCard({ country, prices, controls, onOpen }: Props): ReactElement {
+export function NoHourlyPriceCard({ country, prices, controls, onOpen }: Props): ReactElement {
   const formatter = useFormatter();
   const overview = useQuery(country.isEU ? OVERVIEW_QUERY : null);
   const { doesZoneMatter } = useWithheldZones(country);
