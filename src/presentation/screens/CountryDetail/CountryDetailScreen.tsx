@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCountry } from '../../../domain/places/countries';
 import { ActionButton } from '../../components/atoms/Common/ActionButton';
 import { Banner } from '../../components/molecules/Screen/Banner';
+import { FullWidthItem } from '../../components/organisms/Screen/FullWidthItem';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { useSummaryCards } from '../../components/organisms/Summary/useSummaryCards';
@@ -54,14 +55,16 @@ export function CountryDetailScreen(): ReactElement {
     >
       <ScreenCardList>
         {isPinDisabled && (
-          <Banner
-            icon="star"
-            message={[
-              getPinLimitMessage(),
-              t({ message: 'Remove one in Settings.', comment: 'One of the pinned countries' }),
-            ].join(' ')}
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <FullWidthItem>
+            <Banner
+              icon="star"
+              message={[
+                getPinLimitMessage(),
+                t({ message: 'Remove one in Settings.', comment: 'One of the pinned countries' }),
+              ].join(' ')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </FullWidthItem>
         )}
         {cards}
       </ScreenCardList>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PinnedCountriesCard } from '../../components/organisms/Compare/PinnedCountriesCard';
 import { CountryFallbackBanner } from '../../components/organisms/Picker/CountryFallbackBanner';
+import { FullWidthItem } from '../../components/organisms/Screen/FullWidthItem';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { UserCountrySheet } from '../../components/organisms/Sheet/UserCountrySheet';
@@ -23,7 +24,11 @@ export function DashboardScreen(): ReactElement {
     <>
       <ScreenFrame title={getAreaName(code)} flagCode={code} onTitlePress={openSheet}>
         <ScreenCardList>
-          {isFallback && <CountryFallbackBanner fallbackCode={code} onOpenPicker={openSheet} />}
+          {isFallback && (
+            <FullWidthItem>
+              <CountryFallbackBanner fallbackCode={code} onOpenPicker={openSheet} />
+            </FullWidthItem>
+          )}
           {cards}
         </ScreenCardList>
       </ScreenFrame>

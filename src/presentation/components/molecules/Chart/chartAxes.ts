@@ -1,12 +1,12 @@
-import { joinParts } from '../../../i18n/joinParts';
 import { addDays, countDaysBetween, listDates } from '../../../../domain/time/calendar';
+import { getZonedDate } from '../../../../domain/time/DeviceTime';
 import { DAY_MS } from '../../../../domain/time/durations';
 import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { moment } from '../../../../domain/time/zonedMoment';
-import type { ChartAxis } from './chartTypes';
-import { getZonedDate } from '../../../../domain/time/DeviceTime';
 import type { DateStyle } from '../../../i18n/dateStyles';
 import type { Formatter } from '../../../i18n/Formatter';
+import { joinParts } from '../../../i18n/joinParts';
+import type { ChartAxis } from './chartTypes';
 
 const MAX_TICK_COUNT = 5;
 
@@ -40,6 +40,7 @@ export function createDateAxis(dates: readonly string[], { formatDate }: Formatt
     ticks: thinTicks(candidates).map(({ date, index }) => ({
       index,
       label: formatDate(date, style),
+      ...(style === 'shortMonth' && { getPrintLabel: () => formatDate(date, 'shortMonthYear') }),
     })),
     getPointLabel: (index) => formatDate(dates[index]!, 'weekdayDate'),
   };
@@ -81,7 +82,8 @@ export function createTimeAxis(
       const index = (instantMs - startMs) / stepMs;
       if (hour > 0) return { index, label: formatInstant(instantMs) };
       const label = formatMidnight?.(instantMs) ?? formatInstant(instantMs, dayStyle);
-      return { index, label, hasRule: index > 0 && dayStyle === 'weekday' };
+      const getPrintLabel = (): string => formatInstant(instantMs, 'weekdayDay');
+      return { index, label, getPrintLabel, hasRule: index > 0 && dayStyle === 'weekday' };
     }),
   );
 

@@ -12,6 +12,8 @@ export interface AxisTick {
   /** The index of a point. A fraction lies between two points. */
   index: number;
   label: string;
+  /** The label in a print image, which has room for the year or the date. */
+  getPrintLabel?(): string;
   /** Draws a vertical line, as at midnight. */
   hasRule?: boolean;
 }

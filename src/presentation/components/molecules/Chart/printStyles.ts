@@ -6,18 +6,20 @@ import type { LegendItem } from './chartTypes';
 /** CIE lightness, which is what remains of a colour in greyscale. */
 const FILL_LIGHTNESSES = [40, 64, 87];
 const BAR_LIGHTNESSES = [40, 64];
-const BAND_LIGHTNESSES = [91, 78];
+const BAND_LIGHTNESSES = [91, 77];
 const LINE_LIGHTNESS = 46;
 
 /** Low enough for every hue to keep its lightness in RGB. */
-const MAX_CHROMA = 38;
+const MAX_CHROMAS = { dark: 36, pale: 22 };
+const MIN_PALE_LIGHTNESS = 75;
 
 /** The screen's colours are chosen for a dark ground, and need to be this much darker on white. */
 const LIGHTNESS_SHIFT = 10;
 
 function applyLightness(color: string, lightness: number): string {
   const { h, c } = hcl(color);
-  return hcl(h, Math.min(c || 0, MAX_CHROMA), lightness).formatHex();
+  const maxChroma = lightness < MIN_PALE_LIGHTNESS ? MAX_CHROMAS.dark : MAX_CHROMAS.pale;
+  return hcl(h, Math.min(c || 0, maxChroma), lightness).formatHex();
 }
 
 /** Keeps each hue, and takes the nearest of `lightnesses` that the item before does not have. */

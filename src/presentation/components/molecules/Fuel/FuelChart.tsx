@@ -12,10 +12,11 @@ import {
 } from '../../../presenters/Fuel/fuelLabels';
 import { describeFuelTrend } from '../../../presenters/Fuel/fuelTrendFigures';
 import { AppText } from '../../atoms/Common/AppText';
-import { LineChart, type LineSeries } from '../Chart/LineChart';
-import { StatRow, type Stat } from '../Chart/StatRow';
+import { ScreenOnly } from '../../atoms/Print/ScreenOnly';
 import { createDateAxis } from '../Chart/chartAxes';
+import { LineChart, type LineSeries } from '../Chart/LineChart';
 import { LINE_STYLES } from '../Chart/linePatterns';
+import { StatRow, type Stat } from '../Chart/StatRow';
 
 interface Props {
   trend: FuelTrend;
@@ -59,7 +60,9 @@ export const FuelChart = memo(function FuelChart({ trend, area }: Props): ReactE
 
   return (
     <>
-      <StatRow stats={stats} hasTwoColumns={isEu} />
+      <ScreenOnly>
+        <StatRow stats={stats} hasTwoColumns={isEu} />
+      </ScreenOnly>
       <LineChart
         summary={t`Weekly prices since ${startDate}. ${statement}.`}
         unit={FUEL_UNIT}

@@ -9,12 +9,10 @@ import {
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import {
   formatOriginShare,
-  getLngOriginNote,
   getOriginName,
   listImportCoverageNotes,
 } from '../../../presenters/Gas/importLabels';
 import { AppText } from '../../atoms/Common/AppText';
-import { StatRow } from '../Chart/StatRow';
 import { PrintBarList } from '../Print/PrintBarList';
 import { MonthlyImportsChart } from './MonthlyImportsChart';
 
@@ -23,7 +21,7 @@ interface Props {
   months: readonly ImportPeriod[];
 }
 
-/** The monthly chart over the last 30 days' shares. Without months, the shares are the chart. */
+/** The monthly chart, since the headline gives the shares. Without months, it draws the shares. */
 export function ImportsPrint({ comparison, months }: Props): ReactElement {
   const formatter = useFormatter();
   const { recent, yearAgo } = comparison;
@@ -39,26 +37,16 @@ export function ImportsPrint({ comparison, months }: Props): ReactElement {
     };
   });
 
+  const notes = listImportCoverageNotes(comparison);
+
   return (
     <>
       {months.length > 1 ? (
-        <>
-          <MonthlyImportsChart months={months} />
-          <AppText variant="labelStrong">{heading}</AppText>
-          <StatRow
-            stats={shares.map(({ name, valueText, detail }) => ({
-              label: name,
-              value: valueText,
-              detail,
-            }))}
-          />
-        </>
+        <MonthlyImportsChart months={months} />
       ) : (
         <PrintBarList unit={heading} bars={shares} />
       )}
-      <AppText variant="footnote">
-        {[getLngOriginNote(), ...listImportCoverageNotes(comparison)].join(' ')}
-      </AppText>
+      {notes.length > 0 && <AppText variant="footnote">{notes.join(' ')}</AppText>}
     </>
   );
 }

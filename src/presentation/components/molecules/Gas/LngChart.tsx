@@ -5,6 +5,7 @@ import { useFormatter } from '../../../hooks/App/useFormatter';
 import { appendUnit } from '../../../i18n/numberFormatter';
 import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import { formatLngStatement, getSendOutLabel } from '../../../presenters/Gas/lngFigures';
+import { ScreenOnly } from '../../atoms/Print/ScreenOnly';
 import { importColors } from '../../theme/importColors';
 import { BarChart } from '../Chart/BarChart';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
@@ -30,32 +31,35 @@ export const LngChart = memo(function LngChart({
 
   return (
     <>
-      <StatRow
-        stats={[
-          {
-            id: 'lng-fill',
-            label: t({ message: 'Tank level', comment: 'How full LNG tanks are. Keep it short' }),
-            value: formatter.formatPercent(newest.fullPct),
-            detail: appendUnit(formatter.formatTWh(newest.inventoryTWh), 'TWh'),
-          },
-          {
-            id: 'lng-send-out',
-            label: getSendOutLabel(),
-            value: formatter.formatTWh(newest.sendOutTWh),
-            detail: t`TWh/day`,
-          },
-          {
-            id: 'lng-utilisation',
-            label: t({
-              message: 'Running at',
-              comment: 'LNG terminals; above "48.0%" and "of capacity"',
-            }),
-            value: formatter.formatPercent(utilisationPct),
-            detail: t({ message: 'of capacity', comment: 'Under a percentage' }),
-          },
-        ]}
-      />
-      <QualifierTags qualifiers={newest.estimated ? ['estimate'] : []} />
+      <ScreenOnly>
+        {' '}
+        <StatRow
+          stats={[
+            {
+              id: 'lng-fill',
+              label: t({ message: 'Tank level', comment: 'How full LNG tanks are. Keep it short' }),
+              value: formatter.formatPercent(newest.fullPct),
+              detail: appendUnit(formatter.formatTWh(newest.inventoryTWh), 'TWh'),
+            },
+            {
+              id: 'lng-send-out',
+              label: getSendOutLabel(),
+              value: formatter.formatTWh(newest.sendOutTWh),
+              detail: t`TWh/day`,
+            },
+            {
+              id: 'lng-utilisation',
+              label: t({
+                message: 'Running at',
+                comment: 'LNG terminals; above "48.0%" and "of capacity"',
+              }),
+              value: formatter.formatPercent(utilisationPct),
+              detail: t({ message: 'of capacity', comment: 'Under a percentage' }),
+            },
+          ]}
+        />
+        <QualifierTags qualifiers={newest.estimated ? ['estimate'] : []} />
+      </ScreenOnly>
       <BarChart
         summary={t`A year of daily LNG send-out. ${statement}.`}
         unit={t`TWh/day`}

@@ -4,11 +4,12 @@ import type { StorageRates } from '../../../../domain/gas/storageRates';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { getQualifierLabel } from '../../../presenters/Common/qualifiers';
 import { describeStorageRates, formatNetTWh } from '../../../presenters/Gas/storageFigures';
+import { ScreenOnly } from '../../atoms/Print/ScreenOnly';
 import { chartColors } from '../../theme/palette';
 import { BarChart } from '../Chart/BarChart';
-import { StatRow } from '../Chart/StatRow';
 import { annotateAxis, createDateAxis } from '../Chart/chartAxes';
 import { toReadoutRow } from '../Chart/readoutRows';
+import { StatRow } from '../Chart/StatRow';
 
 interface Props {
   rates: StorageRates;
@@ -54,25 +55,28 @@ export const StorageRatesChart = memo(function StorageRatesChart({
         )}
         height={170}
       />
-      <StatRow
-        stats={[
-          {
-            label: t({ message: `Injected`, comment: 'Gas put into storage' }),
-            value: formatter.formatTWh(newest.injectionTWh),
-            detail,
-          },
-          {
-            label: t({ message: `Withdrawn`, comment: 'Gas taken out of storage' }),
-            value: formatter.formatTWh(newest.withdrawalTWh),
-            detail,
-          },
-          {
-            label: t({ message: `Net`, comment: 'The balance of two opposite amounts' }),
-            value: formatNetTWh(newest.netTWh, formatter),
-            detail,
-          },
-        ]}
-      />
+      <ScreenOnly>
+        {' '}
+        <StatRow
+          stats={[
+            {
+              label: t({ message: `Injected`, comment: 'Gas put into storage' }),
+              value: formatter.formatTWh(newest.injectionTWh),
+              detail,
+            },
+            {
+              label: t({ message: `Withdrawn`, comment: 'Gas taken out of storage' }),
+              value: formatter.formatTWh(newest.withdrawalTWh),
+              detail,
+            },
+            {
+              label: t({ message: `Net`, comment: 'The balance of two opposite amounts' }),
+              value: formatNetTWh(newest.netTWh, formatter),
+              detail,
+            },
+          ]}
+        />
+      </ScreenOnly>
     </>
   );
 });

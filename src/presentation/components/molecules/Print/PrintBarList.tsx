@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { PrintDrawing } from '../../atoms/Print/PrintDrawing';
@@ -26,12 +26,28 @@ const MAX_SINGLE_COLUMN_ROWS = 14;
 const UNIT_HEIGHT = 22;
 const ROW_HEIGHTS = { min: 18, max: 60 };
 const BAR_HEIGHT_FRACTION = 0.66;
+const MIN_BAR_ROOM = 20;
 const COLUMN_GAP = 20;
 const LABEL_GAP = 6;
 const DETAIL_SIZE = 11;
 
-function getWidestLabel(texts: readonly string[], size?: number): number {
-  return Math.max(0, ...texts.map((text) => estimatePrintLabelWidth(text, size)));
+/** The longest bars from `left` whose values and details still end before `right`. */
+function createBarScale(
+  bars: readonly PrintBar[],
+  left: number,
+  right: number,
+  size: number,
+): ScaleLinear<number, number> {
+  const getFraction = scaleLinear(getValueRange([[0], bars.map((bar) => bar.value)]), [0, 1]);
+  const widthLimits = bars.map(({ value, valueText, detail = '' }) => {
+    const textWidth =
+      estimatePrintLabelWidth(valueText, size) + estimatePrintLabelWidth(detail, DETAIL_SIZE - 1);
+    return (
+      Math.max(right - left - textWidth - 2 * LABEL_GAP, MIN_BAR_ROOM) /
+      getFraction(Math.max(value ?? 0, 0))
+    );
+  });
+  return getFraction.copy().range([left, left + Math.min(right - left, ...widthLimits)]);
 }
 
 /** Horizontal bars on one scale, each with its name and value. A long list takes two columns. */
@@ -44,23 +60,8 @@ export function PrintBarList({ unit, bars }: Props): ReactElement {
     ROW_HEIGHTS.max,
   );
   const size = columnCount === 1 ? 13 : 12;
-  const nameWidth = getWidestLabel(
-    bars.map((bar) => bar.name),
-    size - 1,
-  );
-  const valueWidth =
-    getWidestLabel(
-      bars.map((bar) => bar.valueText),
-      size,
-    ) +
-    getWidestLabel(
-      bars.flatMap((bar) => bar.detail ?? []),
-      DETAIL_SIZE,
-    );
-  const x = scaleLinear(getValueRange([[0], bars.map((bar) => bar.value)]), [
-    nameWidth + LABEL_GAP,
-    columnWidth - valueWidth - 2 * LABEL_GAP,
-  ]);
+  const nameWidth = Math.max(0, ...bars.map(({ name }) => estimatePrintLabelWidth(name, size - 1)));
+  const x = createBarScale(bars, nameWidth + LABEL_GAP, columnWidth, size);
 
   return (
     <PrintDrawing height={UNIT_HEIGHT + rowCount * rowHeight}>

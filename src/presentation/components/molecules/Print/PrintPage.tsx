@@ -21,6 +21,8 @@ interface Props {
   ref?: Ref<View>;
 }
 
+const MAX_LARGE_HEADLINE_LENGTH = 20;
+
 /**
  * Both platforms capture a view at the screen's density, and would only resample it to another
  * size. So the page is laid out at as many points as give the image's pixels.
@@ -63,7 +65,7 @@ export function PrintPage({
           <View style={[layout.row, { gap: 2 * gap }]}>
             <PrintText
               testID="print-headline"
-              size={28}
+              size={figure.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 19 : 28}
               isBold
               color={printPalette.accent}
               style={styles.headline}

@@ -1,6 +1,6 @@
-import { extent, greatest, least } from 'd3-array';
+import { extent, greatest, least, range, sort } from 'd3-array';
 import type { ChartLayout } from '../Chart/chartLayout';
-import type { ChartScales, ChartValues } from '../Chart/chartTypes';
+import type { ChartScales, ChartValues, LabelledSeries } from '../Chart/chartTypes';
 
 export interface PlotPoint {
   x: number;
@@ -14,9 +14,10 @@ export interface LabelBox extends PlotPoint {
 }
 
 type LabelSize = Pick<LabelBox, 'width' | 'height'>;
+type Obstacle = Pick<LabelledSeries, 'values' | 'lowValues'>;
 type VerticalSpan = [top: number, bottom: number];
 
-const CANDIDATE_COUNT = 40;
+const CANDIDATE_STEP = 8;
 const INSIDE_MARGIN = 4;
 const NEARBY_X_OFFSETS = [12, 40];
 const NEARBY_Y_OFFSETS = [0, -16, 16, -32, 32, -48, 48, -64, 64];
@@ -33,14 +34,17 @@ function listYs(
     .map((value) => (value === null ? null : y(value)));
 }
 
-function listLineSpans(
+function listObstacleSpans(
   scales: ChartScales,
-  lines: readonly ChartValues[],
+  obstacles: readonly Obstacle[],
   left: number,
   right: number,
 ): VerticalSpan[] {
-  return lines.flatMap((values) => {
-    const span = extent(listYs(scales, values, left, right), (y) => y);
+  return obstacles.flatMap(({ values, lowValues = [] }) => {
+    const span = extent(
+      [values, lowValues].flatMap((edge) => listYs(scales, edge, left, right)),
+      (y) => y,
+    );
     return span[0] === undefined ? [] : [span];
   });
 }
@@ -58,45 +62,48 @@ function subtractSpans(
   return [...freeSpans, [freeTop, bottom]];
 }
 
-/** Where a label has the most room inside an area, clear of `lines`. Null if it fits nowhere. */
+/** The most central of the roomiest boxes inside an area, clear of `obstacles`. Null if none fits. */
 export function findInsideBox(
-  { plot, scales }: ChartLayout,
+  { scales }: ChartLayout,
   { lowValues, highValues }: Record<'lowValues' | 'highValues', ChartValues>,
-  lines: readonly ChartValues[],
+  obstacles: readonly Obstacle[],
   size: LabelSize,
 ): LabelBox | null {
-  const step = (plot.right - plot.left - size.width - 2 * INSIDE_MARGIN) / (CANDIDATE_COUNT - 1);
-  const candidates = Array.from(
-    { length: CANDIDATE_COUNT },
-    (_, index) => plot.left + INSIDE_MARGIN + index * step,
-  ).flatMap((left) => {
+  const minLeft = scales.x(0) + INSIDE_MARGIN;
+  const maxLeft = scales.x(highValues.length - 1) - INSIDE_MARGIN - size.width;
+  const lefts = sort(range(minLeft, maxLeft, CANDIDATE_STEP), (left) =>
+    Math.abs(left - (minLeft + maxLeft) / 2),
+  );
+  const candidates = lefts.flatMap((left) => {
     const right = left + size.width;
     const tops = listYs(scales, highValues, left, right).map((y) => y ?? Infinity);
     const bottoms = listYs(scales, lowValues, left, right).map((y) => y ?? -Infinity);
     return subtractSpans(
       [Math.max(...tops), Math.min(...bottoms)],
-      listLineSpans(scales, lines, left, right),
+      listObstacleSpans(scales, obstacles, left, right),
     ).map(([top, bottom]) => ({ left, top, bottom }));
   });
-  const best = greatest(candidates, ({ top, bottom }) => bottom - top);
+  const best = greatest(candidates, ({ top, bottom }) => Math.min(bottom - top, 2 * size.height));
   if (!best || best.bottom - best.top < size.height) return null;
   return { ...size, x: best.left, y: (best.top + best.bottom) / 2 };
 }
 
-/** The nearest box to the right of `point` that covers the fewest of `lines` and `takenBoxes`. */
+/** The nearest box to the right of `point` that covers the fewest of `obstacles` and `takenBoxes`. */
 export function findNearbyBox(
   { plot, scales }: ChartLayout,
   point: PlotPoint,
-  { lines, takenBoxes }: { lines: readonly ChartValues[]; takenBoxes: readonly LabelBox[] },
+  { obstacles, takenBoxes }: { obstacles: readonly Obstacle[]; takenBoxes: readonly LabelBox[] },
   size: LabelSize,
 ): LabelBox {
   function countCollisions(box: LabelBox): number {
     const takenSpans = takenBoxes
       .filter(({ x, width }) => x < box.x + box.width && box.x < x + width)
       .map(({ y, height }): VerticalSpan => [y - height / 2, y + height / 2]);
-    return [...listLineSpans(scales, lines, box.x, box.x + box.width), ...takenSpans].filter(
-      ([top, bottom]) => top < box.y + box.height / 2 && box.y - box.height / 2 < bottom,
-    ).length;
+    return [
+      ...listObstacleSpans(scales, obstacles, box.x, box.x + box.width),
+      ...takenSpans,
+    ].filter(([top, bottom]) => top < box.y + box.height / 2 && box.y - box.height / 2 < bottom)
+      .length;
   }
 
   const candidates = NEARBY_X_OFFSETS.flatMap((xOffset) =>

@@ -28,6 +28,10 @@ const LEADER_WIDTH = 16;
 /** Whole words, up to 20 characters a line. */
 const NAME_LINE = /\S.{0,19}(?=\s|$)|\S+/g;
 
+function isLineOrBand({ shape }: LabelledSeries): boolean {
+  return shape === 'line' || shape === 'band';
+}
+
 /** A line's last point, or the middle of an area where it last has half its mean thickness. */
 function findTarget(
   { values, lowValues, shape }: LabelledSeries,
@@ -58,12 +62,11 @@ export function placeSeriesLabels(
   chartLayout: ChartLayout,
 ): PlacedSeriesLabel[] {
   const { plot, scales } = chartLayout;
-  const lines = seriesList.filter(({ shape }) => shape === 'line').map(({ values }) => values);
   const inPlot: PlacedSeriesLabel[] = [];
   const inMargin: PlacedSeriesLabel[] = [];
 
   for (const series of seriesList) {
-    const { name, shape, values, lowValues } = series;
+    const { name, values, lowValues } = series;
     const target = findTarget(series, scales);
     if (!target) continue;
     const nameLines = [...(name.match(NAME_LINE) ?? [])];
@@ -73,14 +76,15 @@ export function placeSeriesLabels(
       width: Math.max(...textLines.map((text) => estimatePrintLabelWidth(text))),
       height: textLines.length * LABEL_LINE_HEIGHT + (textLines.length > 1 ? 4 : 0),
     };
+    const obstacles = seriesList.filter((other) => other !== series && isLineOrBand(other));
     const label = { series, nameLines, valueText, target };
     const insideBox =
-      lowValues && findInsideBox(chartLayout, { lowValues, highValues: values }, lines, size);
+      lowValues && findInsideBox(chartLayout, { lowValues, highValues: values }, obstacles, size);
 
     if (insideBox) {
       inPlot.push({ ...label, ...insideBox, position: 'inside' });
-    } else if ((shape === 'line' || shape === 'band') && hasNearbyRoom(chartLayout, target, size)) {
-      const box = findNearbyBox(chartLayout, target, { lines, takenBoxes: inPlot }, size);
+    } else if (isLineOrBand(series) && hasNearbyRoom(chartLayout, target, size)) {
+      const box = findNearbyBox(chartLayout, target, { obstacles, takenBoxes: inPlot }, size);
       inPlot.push({ ...label, ...box, position: 'nearby' });
     } else {
       inMargin.push({
