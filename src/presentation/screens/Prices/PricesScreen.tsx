@@ -14,9 +14,12 @@ import { DayStepper } from '../../components/organisms/History/DayStepper';
 import { MonthPriceCard } from '../../components/organisms/History/MonthPriceCard';
 import { NegativeHoursCard } from '../../components/organisms/History/NegativeHoursCard';
 import { ZonePicker } from '../../components/organisms/Picker/ZonePicker';
+import { PlannerCard } from '../../components/organisms/Planning/PlannerCard';
+import { TariffRow } from '../../components/organisms/Planning/TariffRow';
 import { DayAheadCard } from '../../components/organisms/Prices/DayAheadCard';
 import { HouseholdPriceCard } from '../../components/organisms/Prices/HouseholdPriceCard';
 import { PriceHistoryCard } from '../../components/organisms/Prices/PriceHistoryCard';
+import { FullWidthItem } from '../../components/organisms/Screen/FullWidthItem';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { NoHourlyPriceCard } from '../../components/organisms/Summary/NoHourlyPriceCard';
@@ -28,8 +31,6 @@ import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useZone } from '../../hooks/Prices/useZone';
 import { useQuery } from '../../hooks/Query/useQuery';
 import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
-import { PlannerCard } from '../../components/organisms/Planning/PlannerCard';
-import { TariffRow } from '../../components/organisms/Planning/TariffRow';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(
   ({ code }) => code,
@@ -85,7 +86,11 @@ export function PricesScreen(): ReactElement {
       }
     >
       <ScreenCardList ref={listRef}>
-        {hasZoneCard && <ZonePicker country={country} />}
+        {hasZoneCard && (
+          <FullWidthItem>
+            <ZonePicker country={country} />
+          </FullWidthItem>
+        )}
         {hasExchangePrice && !isDayRange && (
           <PriceHistoryCard period={period} context={context} actions={actions} />
         )}

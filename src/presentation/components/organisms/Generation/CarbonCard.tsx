@@ -25,6 +25,7 @@ import {
 } from '../../../presenters/Generation/historyPeriods';
 import { AppText } from '../../atoms/Common/AppText';
 import { Quantity } from '../../atoms/Common/Quantity';
+import { ScreenOnly } from '../../atoms/Print/ScreenOnly';
 import { QualifierTags } from '../../molecules/Common/QualifierTags';
 import { CarbonChart } from '../../molecules/Generation/CarbonChart';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
@@ -86,10 +87,12 @@ export function CarbonCard({ country, source, isCurrent }: Props): ReactElement 
         const otherShareNote = formatOtherShareNote(carbon, formatter);
         return (
           <>
-            <View style={[layout.row, styles.headline]}>
-              <Quantity value={formatCarbonValue(carbon.gPerKWh, formatter)} unit={CARBON_UNIT} />
-              <QualifierTags qualifiers={listCarbonQualifiers(isIncomplete(interval))} />
-            </View>
+            <ScreenOnly>
+              <View style={[layout.row, styles.headline]}>
+                <Quantity value={formatCarbonValue(carbon.gPerKWh, formatter)} unit={CARBON_UNIT} />
+                <QualifierTags qualifiers={listCarbonQualifiers(isIncomplete(interval))} />
+              </View>
+            </ScreenOnly>
             <AppText variant="label" color={palette.textSoft}>
               {t`Of power generated in the country, over the life cycle. Imports are not counted.`}
             </AppText>
