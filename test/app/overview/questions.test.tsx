@@ -1,11 +1,11 @@
 // Each question takes at most five taps from the Dashboard of a German user with no pins.
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Handlers } from '../support/StandInEnergyApi';
 import { getOverview } from '../support/overviewFixtures';
 import { listRowCodes } from '../support/overviewScreen';
 import { getCard, pressControl, renderApp, waitForData } from '../support/renderApp';
 
-const MEAN_PRICES: Record<string, number> = { DE: 85.4, FR: 59.2 };
+const MEAN_PRICES: Record<string, number> = { DE: 85.4, FR: 59.2, AT: 105.58 };
 
 const getPrices: Handlers['getPrices'] = ({ country, step }) => {
   const eurPerMWh = MEAN_PRICES[country];
@@ -21,6 +21,8 @@ async function pressFromDashboard(labels: (string | RegExp)[], pinned: string[] 
     handlers: { getOverview, getPrices },
     preferences: { pinned },
   });
+  // The forecast is the Dashboard's last request.
+  await waitFor(() => expect(api.countCalls('getForecast')).toBe(1));
   const dashboardCallCount = api.calls.length;
   for (const label of labels) await pressControl(label);
   await waitForData();
@@ -72,4 +74,12 @@ test('the first pair skips a country whose price is withheld', async () => {
   await pressFromDashboard(['Open Pinned countries'], ['PL', 'FR']);
 
   expect(getCard('spread').getByText('Germany minus France, on average')).toBeVisible();
+});
+
+test('one tap swaps the second country of the spread', async () => {
+  await pressFromDashboard(['Open Pinned countries', 'AT, Austria'], ['FR', 'AT']);
+
+  expect(getCard('spread').getByTestId('headline')).toHaveTextContent(
+    /^−2\.02.*Germany minus Austria/,
+  );
 });

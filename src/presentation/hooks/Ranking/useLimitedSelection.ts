@@ -6,6 +6,7 @@ export interface LimitedSelection {
   /** Whether there are more candidates than the limit. */
   hasChoice: boolean;
   isLimitReached: boolean;
+  /** At the limit, a new code replaces the last one. */
   toggleCode(code: string): void;
 }
 
@@ -25,7 +26,7 @@ export function useLimitedSelection(candidateCodes: string[], limit: number): Li
       setChosenCodes(
         selectedCodes.includes(code)
           ? selectedCodes.filter((selectedCode) => selectedCode !== code)
-          : [...selectedCodes, code],
+          : [...selectedCodes.slice(0, limit - 1), code],
       ),
   };
 }

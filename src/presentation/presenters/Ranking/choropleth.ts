@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { findClassThresholds } from '../../../domain/ranking/classThresholds';
+import { createSort, sortComparisons } from '../../../domain/ranking/comparisonSort';
 import { isRankable, type Ranking, type RankingEntry } from '../../../domain/ranking/ranking';
 import type { Formatter } from '../../i18n/Formatter';
-import { getAreaName, getZoneName } from '../../i18n/placeNames';
+import { compareAreaNames, getAreaName, getZoneName } from '../../i18n/placeNames';
 import { MAP_FORMATS } from './mapFormats';
 import { formatMetricValue, formatOrdinal, groupNotes, listEntryNotes } from './rankingLabels';
 import { areAllEstimates } from './rankingTables';
@@ -19,7 +20,7 @@ export interface ChoroplethArea {
 
 /** A ranking as the map draws it. */
 export interface Choropleth {
-  /** In the ranking's order. */
+  /** In the ranking's order, with the countries outside the EU in their place by value. */
   areas: ChoroplethArea[];
   /** Lowest first. */
   classes: { shadeIndex: number; text: string }[];
@@ -125,8 +126,9 @@ export function createChoropleth(
     };
   }
 
+  const [sorted] = sortComparisons([{ ranking, entries }], createSort(metric), compareAreaNames);
   return {
-    areas: entries.map(createArea),
+    areas: sorted!.entries.map(createArea),
     classes: Array.from({ length: values.length > 0 ? bounds.length + 1 : 0 }, (_, index) => ({
       shadeIndex: getShadeIndex(index, bounds.length),
       text: formatClass(bounds[index - 1], bounds[index]),

@@ -35,7 +35,10 @@ export function ComparisonTable({
   const { nowMs } = useDeviceTime();
   const columns = listComparisonColumns(comparisons, { ownCode, nowMs }, useFormatter());
   const countryCodes = comparisons[0]!.entries.map(({ country }) => country.code);
-  const { updateWidth, nameStyle, columnStyles } = useTableLayout(countryCodes, columns);
+  const { updateWidth, isAbbreviated, nameStyle, columnStyles } = useTableLayout(
+    countryCodes,
+    columns,
+  );
 
   function renderCell(rowIndex: number, columnIndex: number): ReactElement {
     const { metric, cells } = columns[columnIndex]!;
@@ -79,7 +82,7 @@ export function ComparisonTable({
           style={[tableStyles.row, tableStyles.bodyRow]}
         >
           <View style={[nameStyle, styles.cell]}>
-            <CountryName code={code} isOwn={code === ownCode} />
+            <CountryName code={code} isAbbreviated={isAbbreviated} isOwn={code === ownCode} />
           </View>
           {columns.map((_column, columnIndex) => renderCell(rowIndex, columnIndex))}
         </View>

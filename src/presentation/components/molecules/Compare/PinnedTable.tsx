@@ -21,7 +21,10 @@ interface Props {
 /** A row for each country, with each figure above its change. */
 export function PinnedTable({ countryCodes, comparisons, onCountryPress }: Props): ReactElement {
   const columns = listPinnedColumns(comparisons, useDeviceTime(), useFormatter());
-  const { updateWidth, nameStyle, columnStyles } = useTableLayout(countryCodes, columns);
+  const { updateWidth, isAbbreviated, nameStyle, columnStyles } = useTableLayout(
+    countryCodes,
+    columns,
+  );
   return (
     <View onLayout={updateWidth} style={tableStyles.table}>
       <View aria-hidden style={[tableStyles.row, styles.row]}>
@@ -47,7 +50,7 @@ export function PinnedTable({ countryCodes, comparisons, onCountryPress }: Props
           style={[tableStyles.row, tableStyles.bodyRow, styles.row]}
         >
           <View style={[nameStyle, styles.name]}>
-            <CountryName code={code} />
+            <CountryName code={code} isAbbreviated={isAbbreviated} />
           </View>
           {columns.map(({ metric, cells }, columnIndex) => (
             <View key={metric} style={columnStyles[columnIndex]}>

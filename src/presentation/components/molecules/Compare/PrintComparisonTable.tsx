@@ -13,7 +13,10 @@ import { ColumnKey } from './ColumnKey';
 
 const NAME_WIDTH = 130;
 const HEADING_HEIGHT = 22;
-const ROW_HEIGHT = 31;
+const BODY_HEIGHT = 230;
+const ROW_HEIGHTS = { min: 29, max: 64 };
+/** From the centre of a cell that has two lines. */
+const LINE_OFFSETS = { value: -5, details: 8 };
 
 export function PrintComparisonTable({
   comparisons,
@@ -22,11 +25,15 @@ export function PrintComparisonTable({
 }): ReactElement {
   const columns = listComparisonColumns(comparisons, useDeviceTime(), useFormatter());
   const { entries } = comparisons[0]!;
+  const rowHeight = Math.min(
+    Math.max(BODY_HEIGHT / entries.length, ROW_HEIGHTS.min),
+    ROW_HEIGHTS.max,
+  );
   const getColumnRight = (columnIndex: number): number =>
     NAME_WIDTH + ((columnIndex + 1) * (PRINT_DRAWING.width - NAME_WIDTH)) / columns.length;
   return (
     <>
-      <PrintDrawing height={HEADING_HEIGHT + entries.length * ROW_HEIGHT}>
+      <PrintDrawing height={HEADING_HEIGHT + entries.length * rowHeight}>
         {columns.map(({ metric, headings: [title] }, columnIndex) => (
           <PrintLabel
             key={metric}
@@ -38,12 +45,9 @@ export function PrintComparisonTable({
           />
         ))}
         {entries.map(({ country }, rowIndex) => (
-          <G
-            key={country.code}
-            transform={`translate(0 ${HEADING_HEIGHT + rowIndex * ROW_HEIGHT})`}
-          >
+          <G key={country.code} transform={`translate(0 ${HEADING_HEIGHT + rowIndex * rowHeight})`}>
             <Line x2={PRINT_DRAWING.width} stroke={printPalette.rule} />
-            <PrintLabel text={getAreaName(country.code)} x={0} y={ROW_HEIGHT / 2} size={14} />
+            <PrintLabel text={getAreaName(country.code)} x={0} y={rowHeight / 2} size={14} />
             {columns.map(({ metric, cells }, columnIndex) => {
               const { valueText, details } = cells[rowIndex]!;
               const x = getColumnRight(columnIndex);
@@ -53,7 +57,7 @@ export function PrintComparisonTable({
                   <PrintLabel
                     text={valueText}
                     x={x}
-                    y={ROW_HEIGHT / (hasDetails ? 3 : 2)}
+                    y={rowHeight / 2 + (hasDetails ? LINE_OFFSETS.value : 0)}
                     anchor="end"
                     size={14}
                     isBold
@@ -62,7 +66,7 @@ export function PrintComparisonTable({
                     <PrintLabel
                       text={joinParts(...details)}
                       x={x}
-                      y={0.77 * ROW_HEIGHT}
+                      y={rowHeight / 2 + LINE_OFFSETS.details}
                       anchor="end"
                       size={10}
                       color={printPalette.mutedInk}

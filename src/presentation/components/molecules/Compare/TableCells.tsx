@@ -7,16 +7,22 @@ import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { tableStyles, type ColumnContent } from './useTableLayout';
 
-export function CountryName({ code, isOwn }: { code: string; isOwn?: boolean }): ReactElement {
+interface CountryNameProps {
+  code: string;
+  isAbbreviated: boolean;
+  isOwn?: boolean;
+}
+
+export function CountryName({ code, isAbbreviated, isOwn }: CountryNameProps): ReactElement {
   return (
     <View style={styles.name}>
       <Flag code={code} size={14} />
       <AppText
         variant="control"
         color={isOwn ? palette.textHighlight : undefined}
-        style={layout.shrink}
+        style={!isAbbreviated && layout.shrink}
       >
-        {getAreaName(code)}
+        {isAbbreviated ? code : getAreaName(code)}
       </AppText>
     </View>
   );

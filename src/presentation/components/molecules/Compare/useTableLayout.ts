@@ -20,16 +20,19 @@ export interface ColumnContent {
 interface TableLayout {
   /** For the table's `onLayout`. */
   updateWidth(event: LayoutChangeEvent): void;
+  /** Whether each country is named by its code. */
+  isAbbreviated: boolean;
   nameStyle: ViewStyle;
   columnStyles: ViewStyle[];
 }
 
 /** The mean width of a character. */
 const CHARACTER_WIDTHS = { name: 7.8, value: 9, heading: 7.6, detail: 5.5 };
-const FLAG_WIDTH = 22;
-const COLUMN_GAP = 6;
+const FLAG_WIDTH = 23;
+const CODE_WIDTH = 22;
+const COLUMN_GAP = 4;
 /** How far the table reaches into the card's padding. */
-const OVERHANG = 6;
+const OVERHANG = 8;
 /** A card's padding and border. */
 const TABLE_INSETS = 2 * (spacing.xl + 1 - OVERHANG);
 
@@ -54,7 +57,7 @@ function measureColumn({ headings, cells }: ColumnContent): number {
 
 /**
  * Column widths that all rows share, and at which no word breaks. Where the names do not fit beside
- * the columns, each name takes a line above its figures.
+ * the columns, codes replace them. Where codes do not fit either, each name takes its own line.
  */
 export function useTableLayout(
   countryCodes: readonly string[],
@@ -66,7 +69,11 @@ export function useTableLayout(
   const nameWidth =
     FLAG_WIDTH +
     measureLongestWord(countryCodes.map(getAreaName), CHARACTER_WIDTHS.name) * fontScale;
-  const isStacked = nameWidth + sum(columnWidths) > width;
+  const codeWidth = FLAG_WIDTH + CODE_WIDTH * fontScale;
+  const freeWidth = width - sum(columnWidths);
+  const isStacked = codeWidth > freeWidth;
+  const isAbbreviated = !isStacked && nameWidth > freeWidth;
+  const firstColumnWidth = isAbbreviated ? codeWidth : nameWidth;
 
   function updateWidth({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -75,7 +82,8 @@ export function useTableLayout(
 
   return {
     updateWidth,
-    nameStyle: { flexGrow: 1, flexBasis: isStacked ? '100%' : nameWidth },
+    isAbbreviated,
+    nameStyle: { flexGrow: 1, flexBasis: isStacked ? '100%' : firstColumnWidth },
     columnStyles: columnWidths.map((flexBasis) => ({ flexGrow: 1, flexBasis })),
   };
 }

@@ -65,6 +65,7 @@ export function SpreadCard({ countries, range }: Props): ReactElement {
       queries={queries}
       controls={
         <TrendSelectionControls
+          canReplace
           selection={selection}
           label={t`Countries of the spread`}
           hint={t`Choose two countries`}

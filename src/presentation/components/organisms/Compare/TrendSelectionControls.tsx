@@ -8,10 +8,17 @@ interface Props {
   /** Names the chips for screen readers. */
   label: string;
   hint: string;
+  /** Keeps every chip enabled at the limit, so that one tap swaps the last country. */
+  canReplace?: boolean;
 }
 
 /** Chips where there are more countries than fit, and why a country has no values. */
-export function TrendSelectionControls({ selection, label, hint }: Props): ReactElement {
+export function TrendSelectionControls({
+  selection,
+  label,
+  hint,
+  canReplace,
+}: Props): ReactElement {
   return (
     <>
       {selection.hasChoice && (
@@ -22,7 +29,7 @@ export function TrendSelectionControls({ selection, label, hint }: Props): React
             label={label}
             countries={selection.candidates}
             selectedCodes={selection.selectedCodes}
-            isLimitReached={selection.isLimitReached}
+            isLimitReached={selection.isLimitReached && !canReplace}
             onToggle={selection.toggleCode}
           />
         </>
