@@ -66,11 +66,20 @@ export const SCREENS: AppScreen[] = [
     path: '/overview',
     views: [
       { name: 'renewables', tap: 'Renewables' },
+      { name: 'carbon', tap: /^CO₂/ },
       { name: 'prices', tap: 'Price' },
+      { name: 'map', tap: 'Map' },
     ],
   },
   { name: 'CountryDetail', path: '/country/lu' },
-  { name: 'Compare', path: '/compare' },
+  {
+    name: 'Compare',
+    path: '/compare',
+    views: [
+      { name: 'gas and fuel', tap: 'Gas and fuel' },
+      { name: 'five years', tap: '5y' },
+    ],
+  },
   {
     name: 'Settings',
     path: '/settings',
