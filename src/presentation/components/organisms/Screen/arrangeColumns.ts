@@ -9,7 +9,7 @@ export interface MeasuredCard {
 
 export interface CardPosition {
   column: CardColumn;
-  /** Null while a card before this one has no height. */
+  /** Null for a new card, while one before it has no height. */
   top: number | null;
 }
 
@@ -43,7 +43,8 @@ export function arrangeColumns(
       ? 'both'
       : chooseColumn(nextTops.left, nextTops.right, previousPositions[key]);
     const top = column === 'both' ? Math.max(nextTops.left, nextTops.right) : nextTops[column];
-    positions[key] = { column, top: isTopKnown ? top : null };
+    const wasPlaced = typeof previousPositions[key]?.top === 'number';
+    positions[key] = { column, top: isTopKnown || wasPlaced ? top : null };
     if (height === undefined) isTopKnown = false;
     // A card that renders nothing takes no gap either.
     if (!height) continue;
