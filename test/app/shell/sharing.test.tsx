@@ -96,6 +96,19 @@ test('the captured view holds the credit, and Android cannot flatten it', async 
   expect(screen.getByTestId('export-image')).toHaveTextContent(PRICE_CREDIT, { exact: false });
 });
 
+test('a print image is captured at its own size, by the method that iOS needs for large views', async () => {
+  await pressControl('Share Day-ahead price');
+  await pressControl('For print');
+
+  await pressControl('Share image');
+
+  const [view, options] = jest.mocked(captureRef).mock.lastCall!;
+  expect(view).toHaveProperty('props.testID', 'print-image');
+  expect(view).toHaveProperty('props.collapsable', false);
+  expect(options).toEqual({ format: 'png', result: 'base64', useRenderInContext: true });
+  expect(sharedFiles).toMatchObject([{ uri: `${FILE_URI}-print.png` }]);
+});
+
 test('a failed capture is reported, and opens no share sheet', async () => {
   jest.mocked(captureRef).mockRejectedValue(new Error('Failed to snapshot view tag'));
   await pressControl('Share Day-ahead price');

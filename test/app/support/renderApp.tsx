@@ -47,6 +47,7 @@ export async function startApp(options: Options = {}) {
     shareText: jest.fn().mockResolvedValue('shared'),
     shareCsv: jest.fn().mockResolvedValue('shared'),
     shareImage: jest.fn().mockResolvedValue('shared'),
+    shareLargeImage: jest.fn().mockResolvedValue('shared'),
   };
   const calendar = { addEvent: jest.fn().mockResolvedValue('shared') };
   const services = {
