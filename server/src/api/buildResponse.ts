@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { toColumnTable } from '../../../src/domain/shared/columns';
 import { readAvailability } from '../ingest/feedStatus';
 import type { DataQuery, QueryContext } from './DataRoute';
 import { formatRowsAsCsv } from './csvTable';
@@ -11,6 +12,8 @@ const CONTENT_TYPES = {
   csv: 'text/csv; charset=utf-8',
 };
 
+export const LAYOUTS = ['rows', 'columns'] as const;
+
 const FEED_STATE_PHRASES = {
   loading: 'still loading',
   failing: 'failing',
@@ -20,15 +23,27 @@ const FEED_STATE_PHRASES = {
 export interface Representation {
   rowSchema: z.ZodObject;
   format: keyof typeof CONTENT_TYPES;
+  layout: (typeof LAYOUTS)[number];
   encoding: ContentEncoding | null;
+}
+
+function formatRows(
+  rows: readonly object[],
+  { rowSchema, format, layout }: Representation,
+): string {
+  if (format === 'csv') return formatRowsAsCsv(rowSchema, rows);
+  return JSON.stringify(
+    layout === 'columns' ? toColumnTable(rows, Object.keys(rowSchema.shape)) : rows,
+  );
 }
 
 export function prepareRows(
   rows: readonly object[],
   sources: readonly string[],
-  { rowSchema, format, encoding }: Representation,
+  representation: Representation,
 ): Promise<PreparedResponse> {
-  const text = format === 'csv' ? formatRowsAsCsv(rowSchema, rows) : JSON.stringify(rows);
+  const { format, encoding } = representation;
+  const text = formatRows(rows, representation);
   return prepareContent({ text, contentType: CONTENT_TYPES[format], sources }, encoding);
 }
 

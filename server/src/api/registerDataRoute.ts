@@ -8,7 +8,7 @@ import type { DataRoute } from './DataRoute';
 import { createChoiceParameter } from './parameters';
 import type { Settings } from '../settings';
 import type { BuildQueue } from './buildQueue';
-import { buildResponse, type Representation } from './buildResponse';
+import { buildResponse, LAYOUTS, type Representation } from './buildResponse';
 import { CLOCK_STEP_MS, getValiditySpan } from './expiry';
 import { describeProblems, HttpProblem } from './HttpProblem';
 import {
@@ -27,9 +27,16 @@ const COMMON_PROBLEMS = {
   503: 'Nothing is stored and the feed is loading, failing or not configured, or the server cannot read its data now',
 };
 
-const formatParameter = createChoiceParameter(['json', 'csv']).default('json');
+const REPRESENTATION_PARAMETERS = {
+  format: createChoiceParameter(['json', 'csv']).default('json'),
+  layout: createChoiceParameter(LAYOUTS)
+    .default('rows')
+    .describe(
+      '`columns` gives `{rowCount, columns: {field: {values, indexes}}}` in place of the array. A row has the value at its entry of `indexes`, and lacks the field where that is null. Without `indexes`, `values` has one value per row, or one for all rows.',
+    ),
+};
 
-type Querystring = Pick<Representation, 'format'>;
+type Querystring = Pick<Representation, 'format' | 'layout'>;
 
 export interface DataRouteDependencies {
   database: Queryable;
@@ -45,7 +52,14 @@ function buildRouteSchema(route: DataRoute): FastifySchema {
     tags: ['Data'],
     summary: route.summary,
     description: route.description,
-    querystring: z.compile(route.parameters.extend({ format: formatParameter })),
+    querystring: z.compile(
+      route.parameters
+        .extend(REPRESENTATION_PARAMETERS)
+        .refine(({ format, layout }) => format === 'json' || layout === 'rows', {
+          path: ['layout'],
+          error: 'expected rows with format=csv',
+        }),
+    ),
     response: {
       200: {
         description: 'The rows',
@@ -86,6 +100,13 @@ export function registerDataRoute(
     return `${route.path} ${JSON.stringify(parameters)} ${encoding}`;
   }
 
+  function getRepresentation(
+    { format, layout }: Querystring,
+    encoding: ContentEncoding | null,
+  ): Representation {
+    return { rowSchema, format, layout, encoding };
+  }
+
   function getBuild(
     request: FastifyRequest,
     parameters: Querystring,
@@ -99,7 +120,7 @@ export function registerDataRoute(
       // Thrown before an entry exists, so that refusals cannot evict responses.
       buildQueue.assertCapacity(clientId);
       const query = route.createQuery(parameters, context);
-      const representation = { rowSchema, format: parameters.format, encoding };
+      const representation = getRepresentation(parameters, encoding);
       return {
         topics: query.topics === 'volatile' ? [] : query.topics,
         validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
@@ -123,13 +144,13 @@ export function registerDataRoute(
       const nowMs = clock.now();
       const subset = route.getSubset?.(request.query);
       const { result, validity } = subset
-        ? getBuild(request, { ...subset.parameters, format: 'json' }, null, nowMs)
+        ? getBuild(request, { ...subset.parameters, format: 'json', layout: 'rows' }, null, nowMs)
         : getBuild(request, request.query, encoding, nowMs);
 
       let { response } = await result;
       if (subset) {
         const key = getCacheKey(request.query, encoding);
-        const representation = { rowSchema, format: request.query.format, encoding };
+        const representation = getRepresentation(request.query, encoding);
         response = await prepareSubset(response, key, subset.includesRow, representation);
       }
       sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));

@@ -93,7 +93,7 @@ async function assertRejected(path: string, expectedParameter: string) {
 describe('generated invalid values', () => {
   for (const route of DATA_ROUTES) {
     const validPath = DATA_PATHS.find((path) => path.startsWith(`${route.path}?`))!;
-    for (const name of [...Object.keys(route.parameters.shape), 'format']) {
+    for (const name of [...Object.keys(route.parameters.shape), 'format', 'layout']) {
       it(`of "${name}" on ${route.path} give a 400 that names it`, () =>
         fc.assert(
           fc.asyncProperty(invalidValues, (values) =>
@@ -168,7 +168,7 @@ describe('an unknown parameter', () => {
     const { data } = await api.get('/gas?country=DE');
     assert.equal(
       data.detail,
-      'Unknown parameter "country": this route takes area, from, to, format.',
+      'Unknown parameter "country": this route takes area, from, to, format, layout.',
     );
   });
 

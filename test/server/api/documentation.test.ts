@@ -27,6 +27,7 @@ describe('/openapi.json', () => {
       from: false,
       to: false,
       format: false,
+      layout: false,
     });
   });
 

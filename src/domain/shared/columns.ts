@@ -1,0 +1,61 @@
+// The API's column layout, which states a repeated value once. See docs/api.md.
+
+export interface Column {
+  /** Without `indexes`: one value per row, or a single value that every row has. */
+  values: unknown[];
+  /** For each row, the index of its value. Null where the row lacks the field. */
+  indexes?: (number | null)[];
+}
+
+export interface ColumnTable {
+  rowCount: number;
+  /** By field name. A field that no row has is left out. */
+  columns: Record<string, Column | undefined>;
+}
+
+/** `cells` holds undefined for a row that lacks the field. */
+function toColumn(cells: unknown[]): Column | undefined {
+  const indexesByValue = new Map<unknown, number>();
+  const indexes = cells.map((cell) => {
+    if (cell === undefined) return null;
+    if (!indexesByValue.has(cell)) indexesByValue.set(cell, indexesByValue.size);
+    return indexesByValue.get(cell)!;
+  });
+  const values = [...indexesByValue.keys()];
+  if (values.length === 0) return undefined;
+  if (indexes.includes(null)) return { values, indexes };
+  if (values.length === 1) return { values };
+  // An index is as long as a number, so only text that repeats gains from one.
+  const isRepeatedText = typeof values[0] === 'string' && values.length <= cells.length / 2;
+  return isRepeatedText ? { values, indexes } : { values: cells };
+}
+
+export function toColumnTable(rows: readonly object[], fieldNames: readonly string[]): ColumnTable {
+  const records = rows as readonly Record<string, unknown>[];
+  const columns = fieldNames.map((name) => [name, toColumn(records.map((row) => row[name]))]);
+  return { rowCount: rows.length, columns: Object.fromEntries(columns) };
+}
+
+function fillField(rows: Record<string, unknown>[], name: string, column: Column): void {
+  const { values, indexes } = column;
+  const isConstant = !indexes && values.length === 1;
+  if (!isConstant && (indexes ?? values).length !== rows.length) {
+    throw new Error(`Column "${name}" does not have ${rows.length} rows`);
+  }
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    const valueIndex = indexes ? indexes[rowIndex]! : isConstant ? 0 : rowIndex;
+    if (valueIndex === null) continue;
+    const value = values[valueIndex];
+    if (value !== undefined) rows[rowIndex]![name] = value;
+    else if (!(valueIndex in values)) throw new Error(`Column "${name}" lacks index ${valueIndex}`);
+  }
+}
+
+/** Throws if a column's length or one of its indexes does not fit. */
+export function toRows({ rowCount, columns }: ColumnTable): Record<string, unknown>[] {
+  const rows = Array.from({ length: rowCount }, () => ({}));
+  for (const [name, column] of Object.entries(columns)) {
+    if (column) fillField(rows, name, column);
+  }
+  return rows;
+}
