@@ -26,10 +26,10 @@ export interface DataQuery<Row> {
   isEmpty?(result: ReadResult<Row>): boolean;
 }
 
-/** Some rows of the route's response to other `parameters`. */
+/** Some rows or fields of the route's response to other `parameters`. */
 export interface RowSubset<Parameters, Row> {
   parameters: Parameters;
-  includesRow(row: Row): boolean;
+  selectRows(rows: readonly Row[]): object[];
 }
 
 /** A route that returns rows. Formats, caching, errors and documentation are added for it. */

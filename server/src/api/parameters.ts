@@ -35,15 +35,19 @@ function createTimeParameter(formats: z.ZodType[], expectation: string): z.ZodSt
 
 export const countryParameter = createChoiceParameter(COUNTRY_CODES);
 
-const COUNTRY_LIST_ERROR = `expected a comma-separated list of ${COUNTRY_CODES.join(', ')}`;
+/** Some of `values`, in any order and letter case. The result is sorted, and has no duplicates. */
+export function createListParameter(values: readonly string[]): z.ZodType<string[], string> {
+  const error = `expected a comma-separated list of ${values.join(', ')}`;
+  const itemParameter = createChoiceParameter(values).catch('');
+  return z
+    .string({ error })
+    .transform((text) =>
+      [...new Set(text.split(',').map((item) => itemParameter.parse(item.trim())))].sort(),
+    )
+    .refine((items) => !items.includes(''), error);
+}
 
-/** Country codes in any order and letter case. The result is sorted, and has no duplicates. */
-export const countryListParameter = z
-  .string({ error: COUNTRY_LIST_ERROR })
-  .transform((text) =>
-    [...new Set(text.split(',').map((code) => code.trim().toUpperCase()))].sort(),
-  )
-  .refine((codes) => codes.every((code) => COUNTRY_CODES.includes(code)), COUNTRY_LIST_ERROR);
+export const countryListParameter = createListParameter(COUNTRY_CODES);
 
 export const areaParameter = createChoiceParameter([EU_AREA, ...COUNTRY_CODES]);
 

@@ -151,7 +151,7 @@ export function registerDataRoute(
       if (subset) {
         const key = getCacheKey(request.query, encoding);
         const representation = getRepresentation(request.query, encoding);
-        response = await prepareSubset(response, key, subset.includesRow, representation);
+        response = await prepareSubset(response, key, subset.selectRows, representation);
       }
       sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));
     },

@@ -1,4 +1,4 @@
-// Responses that hold some rows of another response. They read no database, and are cached apart
+// Responses that hold a part of another response. They read no database, and are cached apart
 // from the other responses, so that any number of subsets neither repeats nor evicts a build.
 import { LRUCache } from 'lru-cache';
 import { prepareRows, type Representation } from './buildResponse';
@@ -27,13 +27,13 @@ function parseResponse(whole: PreparedResponse): ParsedResponse {
 export async function prepareSubset(
   whole: PreparedResponse,
   key: string,
-  includesRow: (row: Record<string, unknown>) => boolean,
+  selectRows: (rows: ParsedResponse['rows']) => object[],
   representation: Representation,
 ): Promise<PreparedResponse> {
   if (whole.statusCode !== 200) return whole;
   const { rows, subsets } = parseResponse(whole);
   const subset =
-    subsets.get(key) ?? prepareRows(rows.filter(includesRow), readSources(whole), representation);
+    subsets.get(key) ?? prepareRows(selectRows(rows), readSources(whole), representation);
   subsets.set(key, subset);
   return subset;
 }

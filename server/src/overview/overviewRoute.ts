@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { overviewRowSchema } from '../../../src/domain/ranking/OverviewRow';
+import { overviewRowSchema, type OverviewRow } from '../../../src/domain/ranking/OverviewRow';
 import type { Country } from '../../../src/domain/places/Country';
 import { EU_AREA } from '../../../src/domain/places/areas';
 import { COUNTRIES, EU_COUNTRIES } from '../../../src/domain/places/countries';
@@ -7,8 +7,20 @@ import { getTopic, type ChangeTopic } from '../datasets/changes';
 import { readOverview } from './readOverview';
 import { defineDataRoute } from '../api/DataRoute';
 import { createParameterProblem } from '../api/HttpProblem';
-import { countryListParameter, createChoiceParameter } from '../api/parameters';
+import {
+  countryListParameter,
+  createChoiceParameter,
+  createListParameter,
+} from '../api/parameters';
 import { getPriceAccess } from '../datasets/prices/priceAccess';
+
+const FIGURE_NAMES = Object.keys(overviewRowSchema.omit({ country: true }).shape);
+
+function selectFigures(row: OverviewRow, figureNames: readonly string[]): object {
+  return Object.fromEntries(
+    Object.entries(row).filter(([name]) => name === 'country' || figureNames.includes(name)),
+  );
+}
 
 function listTopics(countries: readonly Country[]): ChangeTopic[] {
   return [
@@ -33,14 +45,21 @@ export const overviewRoute = defineDataRoute({
     country: countryListParameter
       .optional()
       .describe('Only these countries, such as `DE,FR,NO`, in place of `area`'),
+    figures: createListParameter(FIGURE_NAMES)
+      .optional()
+      .describe('Only these figures, such as `price,gasFill`. The others are then absent'),
   }),
   rowSchema: overviewRowSchema,
-  getSubset({ area, country: countryCodes }) {
-    if (!countryCodes) return undefined;
-    if (area) throw createParameterProblem('area', 'expected either "area" or "country"');
+  getSubset({ area, country: countryCodes, figures }) {
+    if (!countryCodes && !figures) return undefined;
+    if (area && countryCodes)
+      throw createParameterProblem('area', 'expected either "area" or "country"');
     return {
-      parameters: { area: 'all' as const },
-      includesRow: (row) => countryCodes.includes(row.country),
+      parameters: { area: countryCodes ? ('all' as const) : area },
+      selectRows: (rows) =>
+        rows
+          .filter(({ country }) => countryCodes?.includes(country) ?? true)
+          .map((row) => selectFigures(row, figures ?? FIGURE_NAMES)),
     };
   },
   createQuery: ({ area }, { database, settings, nowMs }) => {

@@ -71,12 +71,13 @@ export interface EnergyApi {
   getCoal(parameters: { country?: string }): Promise<ApiResponse<CoalStock>>;
   getOil(parameters: { country?: string }): Promise<ApiResponse<OilStock>>;
   getFuel(parameters: { country: string; from?: string }): Promise<ApiResponse<FuelPrice>>;
-  /** Takes either `area`, or `country` with codes separated by commas. */
+  /** Takes either `area` or `country`. `country` and `figures` are comma-separated lists. */
   /** The newest 90 days. */
   getRates(parameters: { currency?: string }): Promise<ApiResponse<ExchangeRate>>;
   getOverview(parameters: {
     area?: 'EU' | 'all';
     country?: string;
+    figures?: string;
   }): Promise<ApiResponse<OverviewRow>>;
   getSources(): Promise<ApiResponse<FeedStatus>>;
 }

@@ -1,12 +1,19 @@
-import { overviewRowSchema, type OverviewRow } from '../../domain/ranking/OverviewRow';
+import {
+  overviewRowSchema,
+  partialOverviewRowSchema,
+  type OverviewRow,
+  type PartialOverviewRow,
+} from '../../domain/ranking/OverviewRow';
 import { observeFuelPrice, observeGasFill, type Observation } from './observations';
 import { FRESHNESS_MS, type Query } from './Query';
 
-function observeRow({ country, gasFill, petrol, diesel }: OverviewRow): Observation[] {
+const PINNED_FIGURES = 'gasFill,price,renewableShareYesterday,zonePrices';
+
+function observeRow({ country, gasFill, petrol, diesel }: PartialOverviewRow): Observation[] {
   return [
-    gasFill.period ? observeGasFill(country, gasFill.period, gasFill.value) : [],
-    petrol.period ? observeFuelPrice(country, 'petrol', petrol.period, petrol.value) : [],
-    diesel.period ? observeFuelPrice(country, 'diesel', diesel.period, diesel.value) : [],
+    gasFill?.period ? observeGasFill(country, gasFill.period, gasFill.value) : [],
+    petrol?.period ? observeFuelPrice(country, 'petrol', petrol.period, petrol.value) : [],
+    diesel?.period ? observeFuelPrice(country, 'diesel', diesel.period, diesel.value) : [],
   ].flat();
 }
 
@@ -18,16 +25,18 @@ export const OVERVIEW_QUERY: Query<OverviewRow> = {
   listObservations: (rows) => rows.flatMap(observeRow),
 };
 
-/** The rows of these countries only, in one request. Null if `countryCodes` is empty. */
+/** The pinned card's figures of these countries, in one request. Null if `countryCodes` is empty. */
 export function createCountryOverviewQuery(
   countryCodes: readonly string[],
-): Query<OverviewRow> | null {
+): Query<PartialOverviewRow> | null {
   if (countryCodes.length === 0) return null;
   const country = [...countryCodes].sort().join(',');
   return {
-    ...OVERVIEW_QUERY,
     key: `overview/${country}`,
-    fetchRows: (api) => api.getOverview({ country }),
+    freshForMs: OVERVIEW_QUERY.freshForMs,
+    rowSchema: partialOverviewRowSchema,
+    fetchRows: (api) => api.getOverview({ country, figures: PINNED_FIGURES }),
+    listObservations: (rows) => rows.flatMap(observeRow),
     matchesRequest: (rows) => rows.every((row) => countryCodes.includes(row.country)),
   };
 }

@@ -109,6 +109,12 @@ export const RANKING_METRICS = [
   'diesel',
 ] as const satisfies readonly (keyof OverviewRow)[];
 
+/** A row of a request that names its `figures`, with `price` among them. */
+export const partialOverviewRowSchema = overviewRowSchema
+  .partial()
+  .required({ country: true, price: true });
+
+export type PartialOverviewRow = z.infer<typeof partialOverviewRowSchema>;
 export type UnrankedReason = z.infer<typeof unrankedReasonSchema>;
 export type OverviewFigure = z.infer<typeof detailedFigureSchema> &
   z.infer<typeof carbonFigureSchema>;

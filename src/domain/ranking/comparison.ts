@@ -2,7 +2,7 @@ import type { BiddingZone, Country } from '../places/Country';
 import { getCountry } from '../places/countries';
 import type { Preferences } from '../preferences/Preferences';
 import { resolveZone } from '../preferences/userCountry';
-import type { OverviewRow } from './OverviewRow';
+import type { PartialOverviewRow } from './OverviewRow';
 import {
   createEntry,
   findEntry,
@@ -47,7 +47,7 @@ export function listComparedCountries(
 
 /** The headline figures of some countries. Those outside the EU have no rank. */
 export function compareCountries(
-  rows: readonly OverviewRow[],
+  rows: readonly PartialOverviewRow[],
   countries: readonly Country[],
   chosenZones: Preferences['zones'],
 ): MetricComparison[] {
@@ -73,7 +73,7 @@ export function selectMetricGroup(
 
 /** The Dashboard's figures. `rows` hold `countries` alone, so each period is the one they share. */
 export function comparePinnedCountries(
-  rows: readonly OverviewRow[],
+  rows: readonly PartialOverviewRow[],
   countries: readonly Country[],
   chosenZones: Preferences['zones'],
 ): MetricComparison[] {

@@ -8,7 +8,12 @@ import type { BiddingZone, Country } from '../places/Country';
 import { COUNTRIES, EU_COUNTRIES } from '../places/countries';
 import type { Preferences } from '../preferences/Preferences';
 import { resolveZone } from '../preferences/userCountry';
-import type { OverviewFigure, OverviewRow, RANKING_METRICS, UnrankedReason } from './OverviewRow';
+import type {
+  OverviewFigure,
+  PartialOverviewRow,
+  RANKING_METRICS,
+  UnrankedReason,
+} from './OverviewRow';
 import { findRankingPeriod } from './rankingPeriod';
 import { removeBinaryError } from '../shared/precision';
 
@@ -72,7 +77,11 @@ function createAbsentFigure(country: Country, metric: RankingMetric): OverviewFi
   return createMissingFigure(needsStorage && !country.hasStorage ? 'no-storage' : 'no-data');
 }
 
-function getZonePrice(row: OverviewRow, country: Country, zone: BiddingZone): OverviewFigure {
+function getZonePrice(
+  row: PartialOverviewRow,
+  country: Country,
+  zone: BiddingZone,
+): OverviewFigure {
   if (zone.code === country.biddingZone) return row.price;
   return (
     row.zonePrices?.find((price) => price.zone === zone.code) ?? createMissingFigure('no-data')
@@ -81,7 +90,7 @@ function getZonePrice(row: OverviewRow, country: Country, zone: BiddingZone): Ov
 
 /** A country's figure, without a rank. A price is that of the chosen zone, or else the default. */
 export function createEntry(
-  rows: readonly OverviewRow[],
+  rows: readonly PartialOverviewRow[],
   country: Country,
   metric: RankingMetric,
   chosenZones: Preferences['zones'],
@@ -104,7 +113,7 @@ export interface RankingOptions {
 
 /** Ranks the member states on unrounded values. */
 export function rankCountries(
-  rows: readonly OverviewRow[],
+  rows: readonly PartialOverviewRow[],
   metric: RankingMetric,
   { chosenZones = {}, memberStates = EU_COUNTRIES }: RankingOptions = {},
 ): Ranking {
@@ -134,7 +143,7 @@ export function rankCountries(
 /** Appends the supported countries outside the EU, which have figures and no rank. */
 export function addNonMembers(
   ranking: Ranking,
-  rows: readonly OverviewRow[],
+  rows: readonly PartialOverviewRow[],
   chosenZones: Preferences['zones'],
 ): Ranking {
   const entries = COUNTRIES.filter(({ isEU }) => !isEU).map((country) =>

@@ -32,6 +32,13 @@ it('reads no figures again for another list', async (t) => {
   assert.deepEqual([rows.length, query.mock.callCount()], [2, 0]);
 });
 
+it('keeps only the named figures', async () => {
+  const [{ country, gasFill, price }] = await readRows('country=DE');
+  assert.deepEqual(await readRows('country=DE&figures=price,gasFill'), [
+    { country, gasFill, price },
+  ]);
+});
+
 it('follows a write', async () => {
   assert.equal((await readRows('country=CZ'))[0].price.value, null);
   await storeBatches(api.database.pool, 'energy-charts', [createPrices('CZ', TODAY, 60)]);
@@ -46,7 +53,7 @@ it('gives a list as CSV', async () => {
   assert.match(data, /^country,.*,carbon\.value,.*\r\nDE,.*\s*$/);
 });
 
-for (const query of ['country=DE,XX', 'country=', 'country=DE&area=all']) {
+for (const query of ['country=DE,XX', 'country=', 'figures=wind', 'country=DE&area=all']) {
   it(`rejects ${query}`, async () => {
     assert.equal((await api.get(`/overview?${query}`)).status, 400);
   });
