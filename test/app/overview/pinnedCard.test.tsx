@@ -20,7 +20,12 @@ test('one request asks for the pinned countries only', async () => {
   const { api } = await renderApp(options);
 
   const pinnedCalls = api.calls.filter((call) => /FR|DK/.test(JSON.stringify(call.parameters)));
-  expect(pinnedCalls).toMatchObject([{ method: 'getOverview', parameters: { country: 'DK,FR' } }]);
+  expect(pinnedCalls).toMatchObject([
+    {
+      method: 'getOverview',
+      parameters: { country: 'DK,FR', figures: 'gasFill,price,renewableShareYesterday,zonePrices' },
+    },
+  ]);
 });
 
 test('a row gives each figure with its change', async () => {

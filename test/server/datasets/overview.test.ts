@@ -108,8 +108,8 @@ describe('readOverview', () => {
     assert.deepEqual((await readRow('ES')).householdPrice, {
       value: 0.25,
       period: '2025-S2',
-change: 0.05,
-previousPeriod: '2025-S1',
+      change: 0.05,
+      previousPeriod: '2025-S1',
       estimate: true,
       reason: null,
     });
@@ -122,8 +122,8 @@ previousPeriod: '2025-S1',
     assert.deepEqual((await readRow('AT')).renewableShare, {
       value: 40,
       period: '2026-11-10T08:00:00.000Z',
-change: 0,
-previousPeriod: '2026-11-10T07:00:00.000Z',
+      change: 0,
+      previousPeriod: '2026-11-10T07:00:00.000Z',
       estimate: false,
       reason: null,
       sources: ['entsoe'],
@@ -139,8 +139,8 @@ previousPeriod: '2026-11-10T07:00:00.000Z',
     assert.deepEqual((await readRow('SE')).renewableShare, {
       value: 40,
       period: '2026-11-10T00:00:00.000Z',
-change: 0,
-previousPeriod: '2026-11-09T23:00:00.000Z',
+      change: 0,
+      previousPeriod: '2026-11-09T23:00:00.000Z',
       estimate: false,
       reason: 'other-period',
       sources: ['entsoe'],
@@ -201,9 +201,14 @@ previousPeriod: '2026-11-09T23:00:00.000Z',
     ];
     await store.write('oil-bulletin', { dataset: 'fuel', rows });
     const { petrol, diesel } = await readRow('FR');
-    assert.deepEqual(petrol, { value: 1.6, period: '2026-10-26', estimate: false, reason: null });
-change: 0.1,
-previousPeriod: '2026-10-19',
+    assert.deepEqual(petrol, {
+      value: 1.6,
+      period: '2026-10-26',
+      estimate: false,
+      reason: null,
+      change: 0.1,
+      previousPeriod: '2026-10-19',
+    });
     assert.deepEqual(diesel, {
       value: 1.4,
       period: '2026-10-19',
