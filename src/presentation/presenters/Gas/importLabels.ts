@@ -10,16 +10,18 @@ import { LNG_AREA } from '../../../domain/places/areas';
 import type { NumberFormatter } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
 
+const ORIGIN_COUNTRY_CODES = { norway: 'NO', uk: 'GB' } as const;
+
 export function getOriginName(origin: ImportOrigin): string {
   switch (origin) {
     case 'lng':
       return getAreaName(LNG_AREA);
     case 'norway':
-      return getAreaName('NO');
+      return getAreaName(ORIGIN_COUNTRY_CODES.norway);
     case 'north-africa':
       return t({ message: 'North Africa', comment: 'Algeria and Libya' });
     case 'uk':
-      return getAreaName('GB');
+      return getAreaName(ORIGIN_COUNTRY_CODES.uk);
     case 'russia-pipeline':
       return t`Russia, by pipeline`;
     case 'azerbaijan':
