@@ -11,6 +11,7 @@ import { createTestDatabase, type TestDatabase } from '../support/testDatabase';
 import { ENERGY_CHARTS_NO_DATA, respondWith } from './support/faultProxy';
 import { startHarness, type Harness } from './support/ingestHarness';
 import { selectFeed } from './support/selectFeed';
+import { listDatasets } from '../../../server/src/providers/endpoint';
 
 let database: TestDatabase;
 before(async () => {
@@ -26,7 +27,7 @@ describe('readFeedStatuses', () => {
 
     assert.deepEqual(
       statuses.map(({ state }) => state),
-      FEEDS.map(() => 'loading'),
+      FEEDS.flatMap(({ endpoint }) => listDatasets(endpoint)).map(() => 'loading'),
     );
   });
 

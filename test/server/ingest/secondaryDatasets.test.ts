@@ -34,7 +34,9 @@ function createFeed(deriveBatches = derivePrices, history?: Feed['history']): Fe
   const feed = selectFeed('energy-charts generation', ['FR'], { history });
   feed.endpoint.secondaryDatasets = ['prices'];
   feed.endpoint.decodeResponse = (response, context) =>
-    decodeGeneration(response, context).flatMap((batch) => [batch, ...deriveBatches(batch)]);
+    decodeGeneration(response, context)
+      .filter((batch) => batch.dataset === 'generation')
+      .flatMap((batch) => [batch, ...deriveBatches(batch)]);
   return feed;
 }
 
