@@ -74,6 +74,8 @@ export function useTableLayout(
   const isStacked = codeWidth > freeWidth;
   const isAbbreviated = !isStacked && nameWidth > freeWidth;
   const firstColumnWidth = isAbbreviated ? codeWidth : nameWidth;
+  // Columns that do not fit one line wrap in pairs, so that each stays under its heading.
+  const minColumnWidth = freeWidth < 0 ? Math.floor(width / 2) - 1 : 0;
 
   function updateWidth({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -84,7 +86,10 @@ export function useTableLayout(
     updateWidth,
     isAbbreviated,
     nameStyle: { flexGrow: 1, flexBasis: isStacked ? '100%' : firstColumnWidth },
-    columnStyles: columnWidths.map((flexBasis) => ({ flexGrow: 1, flexBasis })),
+    columnStyles: columnWidths.map((columnWidth) => ({
+      flexGrow: 1,
+      flexBasis: Math.max(columnWidth, minColumnWidth),
+    })),
   };
 }
 

@@ -19,7 +19,7 @@ const BORDER_WIDTH = 0.5;
 const DOT_RADIUS = 3.5;
 
 /** Countries that their label hides. It has an outline, and a dot stands in for a missing one. */
-const SMALL_COUNTRY_CODES = ['CY', 'LU', 'MT', 'SI'];
+const SMALL_COUNTRY_CODES = new Set(['CY', 'LU', 'MT', 'SI']);
 
 function getShade({ shadeIndex, text }: ChoroplethArea, colors: ChoroplethColors): Shade {
   if (shadeIndex !== null) return colors.shades[shadeIndex]!;
@@ -36,7 +36,7 @@ function AreaLabel({
 }): ReactElement | null {
   const { x, y } = getLabelPoint(area.code);
   const shade = getShade(area, colors);
-  const isSmall = SMALL_COUNTRY_CODES.includes(area.code);
+  const isSmall = SMALL_COUNTRY_CODES.has(area.code);
   const paint = {
     fill: shade.fill,
     stroke: isSmall ? colors.border : undefined,

@@ -24,12 +24,13 @@ const ROW_HEIGHT = 19;
 const LEGEND_TOP = 32;
 const LIST_TOP = 112;
 const SWATCH_SIZE = 13;
+const FRAME_CLIP = { id: 'choropleth-frame', url: 'url(#choropleth-frame)' } as const;
 
 /** Places item `index` of `count` in two columns, filled top to bottom. */
-function getItemTransform(index: number, count: number, top: number): string {
+function placeItem(index: number, count: number, top: number): { transform: string } {
   const rowCount = Math.ceil(count / 2);
   const left = KEY_LEFT + Math.floor(index / rowCount) * (COLUMN_WIDTH + COLUMN_GAP);
-  return `translate(${left} ${top + (index % rowCount) * ROW_HEIGHT})`;
+  return { transform: `translate(${left} ${top + (index % rowCount) * ROW_HEIGHT})` };
 }
 
 /** The map beside its legend and every country's value, so that no figure depends on colour. */
@@ -49,11 +50,11 @@ export function PrintRankingMap({ ranking }: { ranking: Ranking }): ReactElement
     <>
       <PrintDrawing height={VIEW_BOX.height}>
         <Defs>
-          <ClipPath id="choropleth-frame">
+          <ClipPath id={FRAME_CLIP.id}>
             <Rect {...VIEW_BOX} />
           </ClipPath>
         </Defs>
-        <G clipPath="url(#choropleth-frame)">
+        <G clipPath={FRAME_CLIP.url}>
           <ChoroplethShapes areas={areas} colors={colors} />
           <Rect {...VIEW_BOX} fill="none" stroke={colors.border} />
         </G>
@@ -65,7 +66,7 @@ export function PrintRankingMap({ ranking }: { ranking: Ranking }): ReactElement
           color={printPalette.mutedInk}
         />
         {legendItems.map(({ color, text }, index) => (
-          <G key={text} transform={getItemTransform(index, legendItems.length, LEGEND_TOP)}>
+          <G key={text} {...placeItem(index, legendItems.length, LEGEND_TOP)}>
             <Rect
               y={-SWATCH_SIZE / 2}
               width={SWATCH_SIZE}
@@ -78,7 +79,7 @@ export function PrintRankingMap({ ranking }: { ranking: Ranking }): ReactElement
           </G>
         ))}
         {areas.map(({ code, text }, index) => (
-          <G key={code} transform={getItemTransform(index, areas.length, LIST_TOP)}>
+          <G key={code} {...placeItem(index, areas.length, LIST_TOP)}>
             <PrintLabel text={getAreaName(code)} x={0} y={0} />
             <PrintLabel text={text ?? MISSING} x={COLUMN_WIDTH} y={0} anchor="end" isBold />
           </G>
