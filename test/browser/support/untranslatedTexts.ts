@@ -14,12 +14,15 @@ const PROPER_NAMES = [
   ),
   ...GAS_POINTS.map(({ name }) => name),
   'Bundesnetzagentur | SMARD.de',
+  'CO₂',
   'GeoNames',
   'SciGRID_gas',
   'Natural Earth, Visionscarto',
   DATA_NOTICE!,
 ];
 
+/** A narrow table or chip names a country by its code, which also starts the chip's label. */
+const LEADING_COUNTRY_CODE = new RegExp(`^(${COUNTRIES.map(({ code }) => code).join('|')})(,|$)`);
 const SYMBOL = /^([kMGT]Wh?|EUR|ct|KB|MB|CSV)$/;
 /** Dates come from the formatter, which is English in the pseudo-language. */
 const DATE_WORD =
@@ -49,7 +52,10 @@ export async function listUntranslatedTexts(page: Page, serverTexts: Set<string>
     .sort((a, b) => b.length - a.length);
 
   return [...new Set(texts)].filter((text) => {
-    const remainder = names.reduce((rest, name) => rest.replaceAll(name, ' '), text);
+    const remainder = names.reduce(
+      (rest, name) => rest.replaceAll(name, ' '),
+      text.replace(LEADING_COUNTRY_CODE, ''),
+    );
     return remainder
       .match(/[a-z]{2,}/gi)
       ?.some((word) => !SYMBOL.test(word) && !DATE_WORD.test(word));
