@@ -50,10 +50,10 @@ test("a provider shows the server's state and dated credit", async ({ page }) =>
   await expect(page.getByTestId('sheet')).toContainText('ENTSOG TP [07-01-2027]');
 });
 
-test('the tariff editor focuses the field whose row was tapped', async ({ page }) => {
-  await page.getByRole('button', { name: /^VAT/ }).tap();
+test('the tariff editor of a new tariff focuses the fees', async ({ page }) => {
+  await page.getByRole('button', { name: /^Your tariff/ }).tap();
 
-  await expect(page.getByLabel('VAT in %')).toBeFocused();
+  await expect(page.getByLabel('Fees and levies in ct/kWh')).toBeFocused();
 });
 
 test('the version is shown', async ({ page }) => {
