@@ -59,23 +59,30 @@ test.describe('Prices', () => {
     );
   });
 
-  test('adds a typed tariff to the cheapest hours of the chosen zone', async ({ page }) => {
+  test('adds a typed tariff to the plan of the chosen zone', async ({ page }) => {
     await page.goto('/prices/dk');
     await page.getByRole('button', { name: /^Price zone/ }).tap();
     await page.getByRole('radio', { name: /Copenhagen/ }).tap();
     await expect(page.getByRole('img', { name: /\(DK2\)/ })).toBeVisible();
 
-    await page.getByRole('button', { name: /^Fees and levies/ }).tap();
+    await page.getByRole('button', { name: /^Your tariff/ }).tap();
     await page.getByLabel('Fees and levies in ct/kWh').fill('17,2');
     await page.getByLabel('VAT in %').fill('25');
     await page.getByRole('button', { name: 'Save', exact: true }).tap();
 
-    await expect(page.getByTestId('cheapest-time')).toHaveText(
-      /\d\d:\d\d–\d\d:\d\d.*ct\/kWh with your fees and VAT$/,
+    await expect(page.getByTestId('plan')).toHaveText(
+      /\d\d:\d\d–\d\d:\d\d €[\d.]+ with your tariff/,
     );
-    await expect(
-      page.getByRole('button', { name: /^You pay now, \d+\.\d\d ct\/kWh/ }),
-    ).toBeVisible();
+    await expect(page.getByRole('img', { name: /^With your fees and VAT/ })).toBeVisible();
+  });
+
+  test('saves the plan as a calendar file', async ({ page }) => {
+    await page.goto('/prices');
+
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Add to calendar' }).tap();
+
+    expect((await download).suggestedFilename()).toBe('wattvane-plan.ics');
   });
 
   test('switches to quarters and to each history range', async ({ page }) => {
