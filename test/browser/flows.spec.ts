@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import type { Flow } from '../../src/domain/flows/Flow';
 import { buildFrenchGermanFlows, PLACES_NEAR_SMALL_COUNTRIES } from '../app/support/mapFixtures';
 import { downloadCsvRows } from './support/downloads';
-import { getMarkerCenter, tapMarker } from './support/mapPage';
+import { getMarkerCenter, tapMarker, tapPosition } from './support/mapPage';
 import { APP_API_URL, expect, test } from './support/test';
 import { startTouchDrag } from './support/touchDrag';
 import { openSheet } from './support/sheet';

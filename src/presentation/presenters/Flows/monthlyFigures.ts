@@ -133,7 +133,7 @@ export function tabulateMonthlyBalances(
 ): DataTable {
   const { kind, area, dates } = balances[0]!;
   return {
-    title: kind === 'power' ? t`Net electricity imports by month` : t`Net gas imports by month`,
+    title: kind === 'power' ? t`Electricity balance by month` : t`Gas balance by month`,
     areaName: getAreaName(area),
     period: formatter.formatDateRange({ from: balances.at(-1)!.dates.from, to: dates.to }),
     columns: [

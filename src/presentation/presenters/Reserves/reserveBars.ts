@@ -18,9 +18,13 @@ export interface ReserveBar {
   /** A fill in percent, or a stock in thousand tonnes. */
   value: number | null;
   valueText: string;
-  detail: string;
+  /** The gas day or month of `value`. */
+  period: string;
   caveat: string;
 }
+
+/** It would leave the bars no room. A short one stays, since it tells two operators of a site apart. */
+const LONG_PARENTHESIS = / \([^()]{30,}\)$/;
 
 function getMeasure(reserve: Reserve): { value: number | null; estimated?: boolean } {
   switch (reserve.kind) {
@@ -41,16 +45,15 @@ export function toReserveBar(reserve: Reserve, formatter: Formatter): ReserveBar
   const caveat = joinParts(
     estimated && getQualifierLabel('estimate'),
     soleFuel && translate(SOLE_FUEL_LABELS[soleFuel]),
-    'facility' in reserve && reserve.facility.pooled && t`several sites`,
   );
   const valueText = isDailyReserve(reserve)
     ? formatFill(value, formatter)
     : formatter.formatAmount(value);
   return {
-    name: getReserveName(reserve),
+    name: getReserveName(reserve).replace(LONG_PARENTHESIS, ''),
     value,
     valueText: valueText + (caveat && '*'),
-    detail: value === null ? '' : formatReservePeriod([reserve], formatter),
+    period: value === null ? '' : formatReservePeriod([reserve], formatter),
     caveat,
   };
 }

@@ -58,7 +58,7 @@ export function MonthRows({ balances, renderAction }: Props): ReactElement {
   }
 
   return (
-    <View>
+    <View style={styles.months}>
       <AppText variant="footnote">{t`Plus is net imports, minus is net exports.`}</AppText>
       <View role="list">{balances.map(renderRow)}</View>
     </View>
@@ -66,6 +66,7 @@ export function MonthRows({ balances, renderAction }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  months: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   actionRow: { minHeight: MIN_TOUCH_SIZE },
   action: { width: MIN_TOUCH_SIZE - spacing.md },

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import type { Reserve } from '../../../../domain/reserves/Reserve';
-import { isDailyReserve } from '../../../../domain/reserves/reserves';
+import { isDailyReserve, listReservePeriods } from '../../../../domain/reserves/reserves';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import type { Formatter } from '../../../i18n/Formatter';
 import { toReserveBar } from '../../../presenters/Reserves/reserveBars';
@@ -50,9 +50,11 @@ export function ReservePrint({ reserves }: Props): ReactElement {
   const formatter = useFormatter();
   const first = reserves[0]!;
   const comparableReserves = reserves.filter(({ kind }) => kind === first.kind);
+  const hasOnePeriod = listReservePeriods(reserves).length <= 1;
   const bars = comparableReserves
     .slice(0, 'facility' in first ? MAX_PRINTED_SITE_COUNT : MAX_ROW_COUNT)
-    .map((reserve) => toReserveBar(reserve, formatter));
+    .map((reserve) => toReserveBar(reserve, formatter))
+    .map(({ period, ...bar }) => ({ ...bar, detail: hasOnePeriod ? undefined : period }));
   return (
     <>
       <PrintBarList
