@@ -1,17 +1,18 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { getCountryCurrency } from '../../../domain/money/currencies';
 import { TariffRow } from '../../components/organisms/Planning/TariffRow';
-import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList';
+import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { AboutSettings } from '../../components/organisms/Settings/AboutSettings';
+import { BundledDataSettings } from '../../components/organisms/Settings/BundledDataSettings';
 import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
 import { CountrySettings } from '../../components/organisms/Settings/CountrySettings';
+import { CurrencySettings } from '../../components/organisms/Settings/CurrencySettings';
 import { PinSettings } from '../../components/organisms/Settings/PinSettings';
 import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
-import { getCountryCurrency } from '../../../domain/money/currencies';
-import { CurrencySettings } from '../../components/organisms/Settings/CurrencySettings';
 
 export function SettingsScreen(): ReactElement {
   const { country } = useUserCountry();
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
         <PinSettings />
         <CacheSettings />
         <SourceSettings />
+        <BundledDataSettings />
         <AboutSettings />
       </ScreenCardList>
     </ScreenFrame>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { printPalette } from '../../theme/print';
 import { fontFamilies } from '../../theme/typography';
+import { PRINT_LABEL_SIZE } from './printLabelWidth';
 
 interface Props {
   text: string;
@@ -16,22 +17,13 @@ interface Props {
   hasHalo?: boolean;
 }
 
-const DEFAULT_SIZE = 12;
-
-/** The mean width of a bold character, rounded up. */
-const CHARACTER_WIDTH_EM = 0.62;
-
-export function estimatePrintLabelWidth(text: string, size = DEFAULT_SIZE): number {
-  return (text.length + 0.5) * CHARACTER_WIDTH_EM * size;
-}
-
 /** One line of text inside a `PrintDrawing`. */
 export function PrintLabel({
   text,
   x,
   y,
   anchor = 'start',
-  size = DEFAULT_SIZE,
+  size = PRINT_LABEL_SIZE,
   isBold,
   color = printPalette.ink,
   hasHalo,

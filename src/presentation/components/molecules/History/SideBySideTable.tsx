@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { joinParts } from '../../../i18n/joinParts';
 import type { SideBySide } from '../../../presenters/History/SideBySide';
 import { AppText } from '../../atoms/Common/AppText';
@@ -8,6 +9,7 @@ import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
 import { MAX_FONT_SCALES } from '../../theme/typography';
+import { SideBySidePrint } from './SideBySidePrint';
 
 const MIN_LABEL_WIDTH = 104;
 const COLUMN_WIDTH = 68;
@@ -15,8 +17,10 @@ const COLUMN_WIDTH = 68;
 const MAX_COLUMN_SCALE = 1.75;
 
 /** A row for each figure. The numbers move under their label when large text leaves no room. */
-export function SideBySideTable({ referenceTitle, valueTitle, rows }: SideBySide): ReactElement {
+export function SideBySideTable(props: SideBySide): ReactElement {
+  const { referenceTitle, valueTitle, rows } = props;
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
+  if (useIsPrinting()) return <SideBySidePrint {...props} />;
   const cellStyle = [styles.cell, { minWidth: COLUMN_WIDTH * Math.min(scale, MAX_COLUMN_SCALE) }];
 
   return (

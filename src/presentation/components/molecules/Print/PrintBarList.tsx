@@ -2,7 +2,8 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { PrintDrawing } from '../../atoms/Print/PrintDrawing';
-import { estimatePrintLabelWidth, PrintLabel } from '../../atoms/Print/PrintLabel';
+import { PrintLabel } from '../../atoms/Print/PrintLabel';
+import { estimatePrintLabelWidth } from '../../atoms/Print/printLabelWidth';
 import { PRINT_DRAWING, printPalette } from '../../theme/print';
 import { getValueRange } from '../Chart/chartGeometry';
 

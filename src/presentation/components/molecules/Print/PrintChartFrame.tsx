@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { greatest } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { AppText } from '../../atoms/Common/AppText';
 import { PrintDrawing } from '../../atoms/Print/PrintDrawing';
-import { estimatePrintLabelWidth } from '../../atoms/Print/PrintLabel';
+import { estimatePrintLabelWidth } from '../../atoms/Print/printLabelWidth';
 import { PRINT_DRAWING, printPalette } from '../../theme/print';
 import { estimateLabelWidth, listFlaggedRanges } from '../Chart/chartGeometry';
 import { ChartGrid } from '../Chart/ChartGrid';
@@ -20,6 +21,9 @@ import { SeriesLabel } from './SeriesLabel';
 const MAX_LABEL_MARGIN_WIDTH = 170;
 
 const TICK_LENGTH = 4;
+
+/** Print has no read-out, so its grid is finer and encloses every value. */
+const Y_TICK_COUNT = 6;
 
 /** Stands over the longest run of incomplete points, clear of the unit. */
 function renderIncompleteLabel(
@@ -55,8 +59,15 @@ function renderLatestPointNote({ axis, labelledSeries }: ChartFrameProps): React
 export function PrintChartFrame(props: ChartFrameProps): ReactElement {
   const { axis, unit, labelledSeries, incompleteFlags = [], children } = props;
   const formatter = useFormatter();
+  const yTicks =
+    props.yTicks ?? scaleLinear().domain(props.valueRange).nice(Y_TICK_COUNT).ticks(Y_TICK_COUNT);
   const getLayout = (marginWidth: number): ChartLayout =>
-    getChartLayout(props, PRINT_DRAWING.width - marginWidth, PRINT_DRAWING.height, formatter);
+    getChartLayout(
+      { ...props, yTicks },
+      PRINT_DRAWING.width - marginWidth,
+      PRINT_DRAWING.height,
+      formatter,
+    );
   const firstLabels = placeSeriesLabels(labelledSeries, getLayout(MAX_LABEL_MARGIN_WIDTH));
   const chartLayout = getLayout(getLabelMarginWidth(firstLabels));
   const { plot, scales, yLabels } = chartLayout;

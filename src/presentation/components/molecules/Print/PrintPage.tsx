@@ -22,6 +22,13 @@ interface Props {
 }
 
 const MAX_LARGE_HEADLINE_LENGTH = 20;
+const MAX_HEADLINE_LINES = 2;
+
+/** A list of figures is cut to its first, since the statement beside it gives them all. */
+function shortenHeadline(headline: string): string {
+  const lines = headline.split('\n');
+  return lines.length > MAX_HEADLINE_LINES ? lines[0]! : headline;
+}
 
 /**
  * Both platforms capture a view at the screen's density, and would only resample it to another
@@ -40,6 +47,7 @@ export function PrintPage({
   children,
   ref,
 }: Props): ReactElement {
+  const headline = shortenHeadline(figure?.headline ?? '');
   const width = getPrintPageWidth();
   const scale = width / PRINT_PAGE.width;
   const gap = spacing.sm * scale;
@@ -65,12 +73,12 @@ export function PrintPage({
           <View style={[layout.row, { gap: 2 * gap }]}>
             <PrintText
               testID="print-headline"
-              size={figure.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 19 : 28}
+              size={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 19 : 28}
               isBold
               color={printPalette.accent}
               style={styles.headline}
             >
-              {figure.headline}
+              {headline}
             </PrintText>
             <PrintText size={13} style={layout.fill}>
               {`${appendQualifiers(figure.statement, figure.qualifiers)}.`}

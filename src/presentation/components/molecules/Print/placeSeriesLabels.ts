@@ -1,5 +1,5 @@
 import { mean } from 'd3-array';
-import { estimatePrintLabelWidth } from '../../atoms/Print/PrintLabel';
+import { estimatePrintLabelWidth } from '../../atoms/Print/printLabelWidth';
 import type { ChartLayout } from '../Chart/chartLayout';
 import type { ChartScales, LabelledSeries } from '../Chart/chartTypes';
 import {

@@ -27,6 +27,7 @@ import {
 import { formatRecentDates } from '../../../presenters/History/periodNotes';
 import type { PriceContext } from '../../../presenters/Prices/priceFigures';
 import { StatRow, type Stat } from '../../molecules/Chart/StatRow';
+import { PrintBarList } from '../../molecules/Print/PrintBarList';
 import { DataCard } from '../Card/DataCard';
 
 interface Props {
@@ -70,6 +71,20 @@ export function NegativeHoursCard({ context, period }: Props): ReactElement {
     detail: time ? formatDetail(time) : undefined,
   });
 
+  function renderBars(times: NegativeTimes): ReactElement {
+    const bars = [times.year, times.range].flatMap((time) =>
+      time
+        ? {
+            name: formatter.formatDateRange(time.dates),
+            value: time.mean.negativeMinutes,
+            valueText: formatNegativeTime(time, formatter),
+            detail: joinParts(hasPeriodGaps(time) && formatPartialNote(time, formatter)),
+          }
+        : [],
+    );
+    return <PrintBarList unit={t`Wholesale, before taxes`} bars={bars} />;
+  }
+
   return (
     <DataCard
       id="negative-hours"
@@ -80,6 +95,7 @@ export function NegativeHoursCard({ context, period }: Props): ReactElement {
       getResult={getResult}
       getFooter={() => t`Wholesale, before taxes`}
       getFigure={(times) => describeNegativeTimes(times, context)}
+      renderPrint={renderBars}
       getTable={(times) => tabulateNegativeTimes(times, context)}
     >
       {(times) => (
