@@ -36,6 +36,7 @@ export const SCREENS: AppScreen[] = [
     path: '/prices/se',
     views: [
       { name: 'export sheet', sheet: 'Share {subject}' },
+      { name: 'appliance editor', sheet: 'Add an appliance' },
       { name: 'zone picker', sheet: 'Price zone' },
       ...HISTORY_VIEWS,
     ],
@@ -84,7 +85,7 @@ export const SCREENS: AppScreen[] = [
     name: 'Settings',
     path: '/settings',
     views: [
-      { name: 'tariff editor', sheet: 'VAT' },
+      { name: 'tariff editor', sheet: 'Your tariff' },
       { name: 'pin picker', sheet: 'Pin countries' },
       { name: 'provider sheet', sheet: /^ENTSOG, / },
     ],
