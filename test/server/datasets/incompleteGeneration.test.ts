@@ -30,7 +30,7 @@ describe('incomplete generation', () => {
     await store.write('entsoe', createItalianBatch(1, 1));
     const { rows } = await readRange('IT', '24h');
     const csv = formatRowsAsCsv(generationSampleSchema, rows);
-    assert.match(csv, /gas,15000,60,,,\r?\n/);
+    assert.match(csv, /gas,15000,60,,,,\r?\n/);
     assert.match(csv, /gas,1400,60,true,sudden-drop,60/);
   });
 
