@@ -87,6 +87,7 @@ module.exports = defineConfig([
             'testID',
             'neighbour',
             'transform',
+            'clipPath',
             'columns',
             'initialRouteName',
             {

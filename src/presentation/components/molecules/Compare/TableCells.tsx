@@ -31,7 +31,7 @@ export function CountryName({ code, isAbbreviated, isOwn }: CountryNameProps): R
 export function CellText({ cell }: { cell: ColumnContent['cells'][number] }): ReactElement {
   return (
     <>
-      <AppText variant="control" style={tableStyles.cellText}>
+      <AppText variant="labelStrong" style={tableStyles.cellText}>
         {cell.valueText}
       </AppText>
       {cell.details.map((detail) => (

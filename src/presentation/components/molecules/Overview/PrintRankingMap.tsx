@@ -24,7 +24,6 @@ const ROW_HEIGHT = 19;
 const LEGEND_TOP = 32;
 const LIST_TOP = 112;
 const SWATCH_SIZE = 13;
-const FRAME_CLIP = { id: 'choropleth-frame', url: 'url(#choropleth-frame)' } as const;
 
 /** Places item `index` of `count` in two columns, filled top to bottom. */
 function placeItem(index: number, count: number, top: number): { transform: string } {
@@ -50,11 +49,11 @@ export function PrintRankingMap({ ranking }: { ranking: Ranking }): ReactElement
     <>
       <PrintDrawing height={VIEW_BOX.height}>
         <Defs>
-          <ClipPath id={FRAME_CLIP.id}>
+          <ClipPath id="choropleth-frame">
             <Rect {...VIEW_BOX} />
           </ClipPath>
         </Defs>
-        <G clipPath={FRAME_CLIP.url}>
+        <G clipPath="url(#choropleth-frame)">
           <ChoroplethShapes areas={areas} colors={colors} />
           <Rect {...VIEW_BOX} fill="none" stroke={colors.border} />
         </G>

@@ -37,7 +37,7 @@ export function PinnedCountriesCard({ countryCodes }: Props): ReactElement {
       emptyMessage={t`No figures have been reported yet. Pull down to try again.`}
       skeletonHeight={HEADING_AND_FOOTER_HEIGHT + countryCodes.length * ROW_HEIGHT}
       getResult={() => (overview.rows.length > 0 ? comparisons : null)}
-      getFooter={() => t`Wholesale prices. Changes are day on day`}
+      getFooter={() => t`Wholesale prices, daily changes`}
       onOpen={() => navigation.navigate('Compare')}
     >
       {(result) => (
