@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { pressAndWait, renderScreen } from '../support/openScreen';
 import { pressControl, pullToRefresh, renderApp } from '../support/renderApp';
 import { failRequest } from '../support/StandInEnergyApi';
+import { getCheapNightPrices } from '../support/plannerFixtures';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -58,10 +59,10 @@ test("the pin picker's count is announced when it changes", async () => {
   expect(listAnnouncements()).toEqual([expect.stringMatching(/^1 of 10/)]);
 });
 
-test("the hour stepper's value is announced when it changes", async () => {
-  await renderScreen('Prices');
+test("another appliance's plan is announced", async () => {
+  await renderScreen('Prices', { handlers: { getPrices: getCheapNightPrices } });
 
-  await pressControl('One hour more');
+  await pressControl('Laundry');
 
-  expect(listAnnouncements()).toEqual([expect.stringMatching(/4 hours/)]);
+  expect(listAnnouncements()).toEqual(['Tonight 02:00–04:00']);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '../../../../domain/planning/plan';
 import type { PlanContext } from '../../../presenters/Planning/planFigures';
@@ -12,6 +12,7 @@ import {
 import { AppText } from '../../atoms/Common/AppText';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { announceText } from '../../../announcements';
 
 interface Props {
   plan: Plan;
@@ -37,11 +38,21 @@ export function PlanSummary({ plan, context, nowMs }: Props): ReactElement {
   const { formatter, ownPrices } = context;
   const amounts = getPlanAmounts(plan, formatter);
   const share = plan.goal === 'greenest' ? plan.run.renewablePctOfLoad : null;
+  const timeParts = listRunTimeParts(plan, nowMs, formatter);
+
+  // The chips and the switch change the answer while the screen reader's focus stays on them.
+  const selection = `${context.appliance.id}/${plan.goal}`;
+  const announcedSelection = useRef(selection);
+  const timeText = timeParts.join(' ');
+  useEffect(() => {
+    if (selection !== announcedSelection.current) announceText(timeText);
+    announcedSelection.current = selection;
+  }, [selection, timeText]);
 
   return (
     <View accessible testID="plan" style={styles.summary}>
       <View style={styles.headline}>
-        {listRunTimeParts(plan, nowMs, formatter).map((part) => (
+        {timeParts.map((part) => (
           <AppText key={part} variant="figure" style={styles.time}>
             {`${part} `}
           </AppText>

@@ -45,6 +45,11 @@ export function PriceOutlook({ dayAhead }: Props): ReactElement {
             testID="plan-row"
             title={joinParts(
               formatApplianceSummary(planner.appliance, formatter),
+              plan.goal === 'greenest' &&
+                t({
+                  message: 'greenest by forecast',
+                  comment: 'Said of the time to run an appliance',
+                }),
               plan.isProvisional &&
                 t({
                   message: 'provisional',
