@@ -4,7 +4,7 @@ import { startTouchDrag } from './support/touchDrag';
 
 async function openGenerationChart(page: Page) {
   await page.goto('/power');
-  await expect(page.getByTestId('chart-scrubber')).toHaveCount(2);
+  await expect(page.getByTestId('chart-scrubber')).toHaveCount(3);
   const chart = page.getByTestId('chart-scrubber').first();
   return { chart, getTop: async () => (await chart.boundingBox())!.y };
 }
@@ -54,4 +54,29 @@ test('a range switch drops a pinned read-out', async ({ page }) => {
 
   await expect(page.getByText(/^Hourly averages/)).toBeVisible();
   await expect(page.getByTestId('chart-cursor')).toBeHidden();
+});
+
+test('a day pinned in a longer chart offers to open', async ({ page }) => {
+  const { chart } = await openGenerationChart(page);
+  await page.getByRole('radio', { name: /^7d/ }).tap();
+  await expect(page.getByText(/^Hourly averages/)).toBeVisible();
+
+  await chart.tap();
+  await page.getByRole('button', { name: /^Open \w+ \d Jan$/ }).tap();
+
+  await expect(chart).toHaveAccessibleName(
+    /^Germany: electricity generation for [34] January 2027 averaged/,
+  );
+});
+
+test('a month pinned in the five-year chart scrolls to its comparison', async ({ page }) => {
+  await page.goto('/prices');
+  await page.getByRole('radio', { name: /^5y/ }).tap();
+
+  await page.getByTestId('card-price-history').getByTestId('chart-scrubber').tap();
+  await page.getByRole('button', { name: /^Compare \w+ 2024$/ }).tap();
+
+  const row = page.getByTestId('row-price');
+  await expect(row).toHaveAccessibleName(/ 2024: \d.* 2023: \d/);
+  await expect(row).toBeInViewport();
 });
