@@ -25,7 +25,7 @@ export default defineConfig({
     baseURL: process.env.TEST_APP_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    locale: 'de-DE',
+    locale: 'en-DE',
     timezoneId: 'Europe/Berlin',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },

@@ -12,6 +12,7 @@ import { createQueryStore } from '../infrastructure/store/createQueryStore';
 import { createToastStore } from '../infrastructure/store/createToastStore';
 import type { Services } from '../application/Services';
 import type { CalendarPort } from '../application/ports/CalendarPort';
+import { watchDeviceLocale } from '../infrastructure/store/watchDeviceLocale';
 
 const DEFAULT_CACHE_LIMIT_BYTES = 20_000_000;
 
@@ -33,6 +34,12 @@ export function createServices({
 }: ServiceOptions): Services {
   const cache = new AsyncStorageCacheRepository(cacheLimitBytes);
   const preferencesRepository = new AsyncStoragePreferencesRepository();
+  const deviceStore = createDeviceStore(clock);
+  const preferencesStore = createPreferencesStore({
+    repository: preferencesRepository,
+    savePreferences: new SavePreferencesUseCase(preferencesRepository, cache),
+  });
+  watchDeviceLocale(deviceStore, preferencesStore);
 
   return {
     sharing,
@@ -40,11 +47,8 @@ export function createServices({
     clock,
     cache,
     toastStore: createToastStore(),
-    deviceStore: createDeviceStore(clock),
-    preferencesStore: createPreferencesStore({
-      repository: preferencesRepository,
-      savePreferences: new SavePreferencesUseCase(preferencesRepository, cache),
-    }),
+    deviceStore,
+    preferencesStore,
     queryStore: createQueryStore({
       api,
       fetchQuery: new FetchQueryUseCase(api, cache, clock),

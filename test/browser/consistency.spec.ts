@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 import { downloadCsvRows } from './support/downloads';
 import { expect, test } from './support/test';
 
-test.use({ locale: 'fr-FR' });
+test.use({ locale: 'en-FR' });
 
 async function readFigure(source: Locator, pattern: RegExp) {
   await expect(source).toContainText(pattern);

@@ -31,7 +31,7 @@ test.describe('German generation on 2026-03-20', () => {
 });
 
 test.describe('French prices at 00:30 UTC on 2026-10-09', () => {
-  test.use({ startTime: '2026-10-09T00:30:00Z', locale: 'fr-FR' });
+  test.use({ startTime: '2026-10-09T00:30:00Z', locale: 'en-FR' });
 
   test("shows the mean of the hour's quarters in both units", async ({ page, serveRecording }) => {
     await serveRecording({
@@ -88,7 +88,7 @@ test.describe("OMIE's prices at 07:30 UTC on 2025-10-01", () => {
 });
 
 test.describe("Austria's gas day 2022-02-15", () => {
-  test.use({ startTime: '2022-02-16T19:00:00Z', locale: 'de-AT' });
+  test.use({ startTime: '2022-02-16T19:00:00Z', locale: 'en-AT' });
 
   test('shows the fill level', async ({ page, serveRecording }) => {
     await serveRecording({

@@ -16,6 +16,12 @@ const EMPTY_TARIFF: Tariff = { currency: 'EUR', baseFee: null, vatPct: null, per
 /** Each invalid value falls back to its default, and leaves the others as they are. */
 export const preferencesSchema = z.object({
   countryOverride: countryCodeSchema.nullable().catch(null),
+  /** Null, or an unknown code, follows the device. */
+  languageOverride: z.string().nullable().catch(null),
+  lastDeviceLocale: z
+    .object({ languageCode: z.string().nullable(), regionCode: z.string().nullable() })
+    .nullable()
+    .catch(null),
   priceUnitFirst: z.enum(PRICE_UNITS).catch('ct'),
   pinned: z
     .array(countryCodeSchema.nullable().catch(null))

@@ -13,7 +13,8 @@ function getDeviceTimeZone(): string {
 export function createDeviceStore(clock: Clock): DeviceStore {
   const readDevice = (): DeviceSnapshot => ({
     time: { nowMs: clock.now(), timeZone: getDeviceTimeZone() },
-    regionCode: getLocales()[0].regionCode,
+    // Android lists a per-app language first, and that can have no region.
+    regionCode: getLocales().find((locale) => locale.regionCode)?.regionCode ?? null,
     languageCodes: getLocales().map((locale) => locale.languageCode),
   });
   return createStore<DeviceState>((set) => ({

@@ -9,6 +9,8 @@ export interface Catalog {
 export interface Language {
   /** ISO 639-1. */
   code: string;
+  /** Further device languages that this one serves. */
+  otherCodes?: readonly string[];
   /** The language's name for itself. */
   nativeName: string;
   /** Set where numbers and dates must not follow the device's region. */
@@ -25,7 +27,11 @@ export function resolveLanguage(
   languages: LanguageList,
   preferredCodes: readonly (string | null)[],
 ): Language {
-  const matches = preferredCodes.flatMap((code) => languages.filter((item) => item.code === code));
+  const matches = preferredCodes.flatMap((code) =>
+    languages.filter((language) =>
+      [language.code, ...(language.otherCodes ?? [])].includes(code ?? ''),
+    ),
+  );
   return matches[0] ?? languages[0];
 }
 

@@ -2,10 +2,11 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { FormatterContext } from '../hooks/App/useFormatter';
 import { useServices } from '../hooks/App/useServices';
+import { useLanguage } from '../hooks/Preferences/useLanguage';
 import { usePreference } from '../hooks/Preferences/usePreference';
 import { activateLanguage } from './activeLanguage';
 import { createFormatter } from './Formatter';
-import { resolveLanguage, resolveLocale } from './Language';
+import { resolveLocale } from './Language';
 
 interface Props {
   children: ReactNode;
@@ -13,10 +14,8 @@ interface Props {
 
 /** Activates the user's language, and provides the formatter that goes with it. */
 export function LocaleProvider({ children }: Props): ReactElement {
-  const { deviceStore, languages } = useServices();
-  const language = useStore(deviceStore, (state) =>
-    resolveLanguage(languages, state.languageCodes),
-  );
+  const { deviceStore } = useServices();
+  const { language } = useLanguage();
   const locale = useStore(deviceStore, (state) => resolveLocale(language, state.regionCode));
   const timeZone = useStore(deviceStore, (state) => state.time.timeZone);
   const [priceUnit] = usePreference('priceUnitFirst');

@@ -15,6 +15,7 @@ import { PowerScreen } from '../screens/Power/PowerScreen';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { TabRoutes } from './routes';
 import { translate } from '../i18n/translate';
+import { useLanguage } from '../hooks/Preferences/useLanguage';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -65,6 +66,8 @@ const TABS = [
 
 export function TabBarNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  // Renders the labels again when the language changes.
+  useLanguage();
   return (
     <Tabs.Navigator
       screenLayout={renderRouteLayout}

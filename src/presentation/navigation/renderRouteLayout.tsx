@@ -3,11 +3,17 @@ import { type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { EmptyState } from '../components/molecules/Common/EmptyState';
 import { QueryScope } from '../components/organisms/Screen/QueryScope';
+import { useLanguage } from '../hooks/Preferences/useLanguage';
 
-/** Wraps every screen, so that each loads, refreshes and fails on its own. */
-export function renderRouteLayout({ children }: { children: ReactElement }): ReactElement {
+interface Props {
+  children: ReactElement;
+}
+
+function RouteLayout({ children }: Props): ReactElement {
+  // Components do not subscribe to messages, so a new language remounts the screen.
+  const { language } = useLanguage();
   return (
-    <QueryScope>
+    <QueryScope key={language.code}>
       <ErrorBoundary
         fallbackRender={({ resetErrorBoundary }) => (
           <EmptyState
@@ -21,4 +27,9 @@ export function renderRouteLayout({ children }: { children: ReactElement }): Rea
       </ErrorBoundary>
     </QueryScope>
   );
+}
+
+/** Wraps every screen, so that each loads, refreshes and fails on its own. */
+export function renderRouteLayout({ children }: Props): ReactElement {
+  return <RouteLayout>{children}</RouteLayout>;
 }

@@ -9,6 +9,7 @@ import { BundledDataSettings } from '../../components/organisms/Settings/Bundled
 import { CacheSettings } from '../../components/organisms/Settings/CacheSettings';
 import { CountrySettings } from '../../components/organisms/Settings/CountrySettings';
 import { CurrencySettings } from '../../components/organisms/Settings/CurrencySettings';
+import { LanguageSettings } from '../../components/organisms/Settings/LanguageSettings';
 import { PinSettings } from '../../components/organisms/Settings/PinSettings';
 import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
     <ScreenFrame worksOffline title={t`Settings`} subtitle={t`Saved on this device`}>
       <ScreenCardList>
         <CountrySettings />
+        <LanguageSettings />
         {getCountryCurrency(country.code) !== 'EUR' && <CurrencySettings country={country} />}
         <PriceUnitSettings />
         {country.biddingZone !== null && <TariffRow country={country} />}

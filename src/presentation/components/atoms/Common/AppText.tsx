@@ -1,5 +1,6 @@
+import { i18n } from '@lingui/core';
 import { createContext, use, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { palette } from '../../theme/palette';
 import { printPalette } from '../../theme/print';
@@ -18,6 +19,11 @@ export const FootnoteColorContext = createContext<string>(palette.textMuted);
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: string;
+}
+
+/** Greek capitals drop their accents, which a phone does only while its own language is Greek. */
+function keepsCase(): boolean {
+  return i18n.locale.startsWith('el');
 }
 
 export function AppText({ variant = 'body', color, style, ...textProps }: Props): ReactElement {
@@ -41,8 +47,12 @@ export function AppText({ variant = 'body', color, style, ...textProps }: Props)
         MAX_FONT_SCALES.content,
         MAX_SCALED_FONT_SIZE / variantStyle.fontSize,
       )}
-      style={[variantStyle, { color: color ?? defaultColor }, style]}
+      style={[variantStyle, { color: color ?? defaultColor }, keepsCase() && styles.ownCase, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ownCase: { textTransform: 'none' },
+});
