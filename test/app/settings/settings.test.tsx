@@ -67,6 +67,13 @@ test('a country without a day-ahead market has no tariff row', async () => {
   expect(screen.queryByText('Your tariff')).toBeNull();
 });
 
+test('a withheld zone has no tariff row', async () => {
+  const getPrices = () => ({ rows: [], sourceIds: [], isWithheld: true });
+  await renderSettings({ regionCode: 'FI', handlers: { getPrices } });
+
+  expect(screen.queryByText('Your tariff')).toBeNull();
+});
+
 test('at the limit, the pin picker disables the other countries and says why', async () => {
   await renderSettings({ preferences: { pinned: TEN_PINS } });
 
