@@ -42,8 +42,7 @@ export function DateStepper({ dateRange, date, title, isInCard, onChange }: Prop
   const baseDate = date ?? dateRange.to;
 
   function getTitle(): string {
-    if (date === null)
-      return t({ message: 'Latest', comment: 'The newest day with data; keep it short' });
+    if (date === null) return getLatestTitle();
     if (isYearNeeded(Date.parse(date), time.nowMs))
       return formatDate(date, isInCard ? 'weekdayDate' : 'shortDate');
     return date === today ? t`Today` : formatDate(date, hasWeekday ? 'weekdayDay' : 'shortDay');
