@@ -136,7 +136,7 @@ export function explainOwnPrice(ownPrice: OwnPrice, formatter: Formatter): strin
   return explainCalculation(
     {
       operands: [priceScale.convert(wholesaleEurPerMWh), priceScale.convert(feesEurPerMWh)],
-      countDecimals: () => priceScale.decimals,
+      countDecimals: () => Math.max(priceScale.decimals, PRICE_DECIMALS),
       formatExpression: (wholesale, fees) =>
         t`(${wholesale} wholesale + ${fees} fees) × (1 + ${vat} VAT)`,
       compute: (wholesale, fees) => (wholesale + fees) * (1 + vatPct / 100),

@@ -103,7 +103,10 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
   const { series, context, marks, actions } = props;
   const { slots } = series;
   const { formatter } = context;
-  const prices = listSlotPrices(series);
+  // The bars are in the displayed unit, so that the axis has round ticks in every currency.
+  const prices = listSlotPrices(series).map((price) =>
+    price === null ? null : formatter.priceScale.convert(price),
+  );
   const kinds = slots.map((slot) => classifySlot(slot, marks));
 
   return (
@@ -111,7 +114,6 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
       <BarChart
         summary={formatSummary(props)}
         unit={formatter.getPriceUnitLabel()}
-        toAxisValue={formatter.priceScale.convert}
         axis={annotateAxis(createAxis(props), (index) => formatSlotNote(series, index, formatter))}
         series={Object.entries(BAR_KINDS).map(([id, { label, color }]) => ({
           id,
@@ -130,6 +132,7 @@ export const PriceChart = memo(function PriceChart(props: Props): ReactElement {
             <PriceChartMarks
               scales={scales}
               slots={slots}
+              prices={prices}
               nowIndex={kinds.indexOf('now')}
               plannedRun={marks.plannedRun}
             />

@@ -6,11 +6,13 @@ import type { TimeSpan } from '../../../../domain/time/marketTime';
 import { joinSlots } from '../../../../domain/time/slots';
 import { chartColors, palette } from '../../theme/palette';
 import { ChartDot } from '../Chart/ChartDot';
-import type { ChartScales } from '../Chart/chartTypes';
+import type { ChartScales, ChartValues } from '../Chart/chartTypes';
 
 interface Props {
   scales: ChartScales;
   slots: readonly PriceSlot[];
+  /** The value of each slot's bar. */
+  prices: ChartValues;
   /** The index of the running slot, or -1. */
   nowIndex: number;
   plannedRun: TimeSpan | null;
@@ -20,13 +22,14 @@ interface Props {
 export function PriceChartMarks({
   scales: { x, y },
   slots,
+  prices,
   nowIndex,
   plannedRun,
 }: Props): ReactElement {
   const { startMs, endMs } = joinSlots(slots);
   const getX = scaleLinear([startMs, endMs], x.range());
   const [bottom = 0, top = 0] = y.range();
-  const nowPrice = slots[nowIndex]?.price;
+  const nowPrice = prices[nowIndex] ?? null;
 
   return (
     <>
@@ -44,7 +47,7 @@ export function PriceChartMarks({
           strokeDasharray="3 3"
         />
       )}
-      {nowPrice && <ChartDot x={x(nowIndex)} y={y(nowPrice.eurPerMWh)} color={palette.highlight} />}
+      {nowPrice !== null && <ChartDot x={x(nowIndex)} y={y(nowPrice)} color={palette.highlight} />}
     </>
   );
 }
