@@ -1,7 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { hasPeriodGaps, type PeriodMean } from '../../../domain/history/periodMean';
+import type { PricePoint } from '../../../domain/prices/PricePoint';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import type { DateRange } from '../../../domain/time/calendar';
+import type { DeviceTime } from '../../../domain/time/DeviceTime';
+import { getMarketDate } from '../../../domain/time/marketTime';
+import { getRelativeDay } from '../../../domain/time/relativeDay';
 import { formatRange, isYearNeeded } from '../../i18n/dateFormatter';
 import type { Formatter } from '../../i18n/Formatter';
 import { appendCoveredTime } from '../Common/coveredTime';
@@ -35,4 +39,16 @@ export function formatRecentDates(
   return from === to
     ? formatDate(from, style)
     : formatRange(formatDate(from, style), formatDate(to, style));
+}
+
+export function getLatestTitle(): string {
+  return t({ message: 'Latest', comment: 'The newest day with data; keep it short' });
+}
+
+/** Names the days of the day-ahead chart, whose prices are `points`. */
+export function formatDayAheadTitle(points: readonly PricePoint[], time: DeviceTime): string {
+  const lastPoint = points.findLast(({ eurPerMWh }) => eurPerMWh !== null);
+  const lastDay = lastPoint && getRelativeDay(getMarketDate(Date.parse(lastPoint.start)), time);
+  if (lastDay === 'tomorrow') return t`Today and tomorrow`;
+  return lastDay === 'today' ? t`Today` : getLatestTitle();
 }

@@ -8,6 +8,7 @@ import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { useSheet } from '../../../hooks/App/useSheet';
 import { isYearNeeded } from '../../../i18n/dateFormatter';
+import { getLatestTitle } from '../../../presenters/History/periodNotes';
 import { PeriodStepper } from '../../molecules/Common/PeriodStepper';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
