@@ -3,7 +3,6 @@ import type { Query } from '../../../application/queries/Query';
 import {
   compareMonth,
   compareRunningMonth,
-  getYearAgoMonth,
   type MonthComparison,
 } from '../../../domain/history/monthComparison';
 import type { RollUp, TimedMean } from '../../../domain/history/periodMean';
@@ -28,14 +27,12 @@ export function useMonthComparison<Row, Mean extends TimedMean>(
 ): { comparison: MonthComparison<Mean> | null; queries: QueryResult[] } {
   const { from, to } = getMonthDates(month);
   const isRunning = lastDate < to;
-  const dailyMonths = isRunning ? [getYearAgoMonth(month), month] : [];
+  const monthly = compareMonth(listMeans(months.rows), month, rollUp);
+  const dailyPeriods = isRunning && monthly ? [monthly.yearAgo, monthly.current] : [];
   const days = useQueries(
-    dailyMonths.map((dailyMonth) =>
-      createDailyQuery({ ...getMonthDates(dailyMonth), step: 'day' }),
-    ),
+    dailyPeriods.map((period) => period && createDailyQuery({ ...period.dates, step: 'day' })),
   );
-  if (!isRunning)
-    return { comparison: compareMonth(listMeans(months.rows), month, rollUp), queries: [months] };
+  if (days.length === 0) return { comparison: monthly, queries: [months] };
 
   const means = days.some(({ isLoading }) => isLoading)
     ? []

@@ -18,7 +18,7 @@ import {
   tabulateGenerationHistory,
 } from '../../../presenters/Generation/generationFigures';
 import { formatHistoryFooter } from '../../../presenters/Generation/historyPeriods';
-import { getNoDayDataMessage } from '../../../presenters/History/periodNotes';
+import { getLatestTitle, getNoDayDataMessage } from '../../../presenters/History/periodNotes';
 import { AppText } from '../../atoms/Common/AppText';
 import { CoverageNote } from '../../molecules/Generation/CoverageNote';
 import { GenerationChart } from '../../molecules/Generation/GenerationChart';
@@ -51,7 +51,11 @@ export function GenerationHistoryCard({ country, period, source, actions }: Prop
       ]}
       controls={
         isDayRange && (
-          <DayStepper date={date} currentTitle={t`Last 24 hours`} onChange={actions.openDay} />
+          <DayStepper
+            date={date}
+            currentTitle={source.generation.isDelayed ? getLatestTitle() : t`Last 24 hours`}
+            onChange={actions.openDay}
+          />
         )
       }
       emptyMessage={date ? getNoDayDataMessage() : getNoGenerationMessage(country)}
