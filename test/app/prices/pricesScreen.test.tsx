@@ -101,7 +101,7 @@ describe('without an exchange price', () => {
       handlers: { getOverview, getPrices: () => ({ rows: [], sourceIds: [], isWithheld: true }) },
     });
 
-    expect(screen.getByText(/not licensed for publication/)).toBeVisible();
+    expect(screen.getByText("We can't show Spain's hourly prices yet.")).toBeVisible();
     expect(screen.getByText('24.31 ct/kWh')).toBeVisible();
     expect(screen.queryByText('Retry')).toBeNull();
   });
@@ -110,6 +110,6 @@ describe('without an exchange price', () => {
     await renderScreen('Prices', { regionCode: 'MT', handlers: { getOverview } });
 
     expect(screen.getByText('Malta: no day-ahead exchange price is published.')).toBeVisible();
-    expect(getCard('average-household-price').getByText('24.31 ct/kWh')).toBeVisible();
+    expect(getCard('electricity-price').getByText('24.31 ct/kWh')).toBeVisible();
   });
 });
