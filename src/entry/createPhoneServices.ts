@@ -7,8 +7,7 @@ import { LANGUAGES } from '../presentation/i18n/languages';
 import { PhoneSceneMap } from '../presentation/map/phone/PhoneSceneMap';
 import type { AppServices } from '../presentation/hooks/App/useServices';
 import { readPublisherSettings } from './readPublisherSettings';
-import { createFileCalendar } from '../infrastructure/calendar/createFileCalendar';
-import { createSystemCalendar } from '../infrastructure/calendar/createSystemCalendar';
+import type { CalendarPort } from '../application/ports/CalendarPort';
 
 /** Mounting Google Maps without a key crashes an Android app. Apple Maps needs no key. */
 function canMountMap(): boolean {
@@ -16,14 +15,14 @@ function canMountMap(): boolean {
 }
 
 /** What the app runs on in a phone build. Only phone entry points may import this module. */
-export function createPhoneServices(): AppServices {
+export function createPhoneServices(calendar: CalendarPort): AppServices {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   return {
     ...createServices({
       api: createAxiosEnergyApi(apiUrl),
       sharing: systemSharing,
-      calendar: createSystemCalendar(createFileCalendar(systemSharing)),
+      calendar,
       clock: Date,
     }),
     ...readPublisherSettings(),

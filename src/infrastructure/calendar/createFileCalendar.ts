@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import type { IcsEvent } from 'ts-ics';
+import { generateIcsCalendar, type IcsEvent } from 'ts-ics';
 import type { CalendarPort } from '../../application/ports/CalendarPort';
 import type { ShareOutcome, SharingPort } from '../../application/ports/SharingPort';
 
@@ -12,7 +12,6 @@ export const ALARM_LEAD_MINUTES = 5;
 export function createFileCalendar(sharing: Pick<SharingPort, 'shareCalendarFile'>): CalendarPort {
   return {
     async addEvent({ title, notes, startMs, endMs }): Promise<ShareOutcome> {
-      const { generateIcsCalendar } = await import('ts-ics');
       const event: IcsEvent = {
         uid: randomUUID(),
         stamp: { date: new Date() },

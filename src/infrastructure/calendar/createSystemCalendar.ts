@@ -1,16 +1,16 @@
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import type { CalendarPort } from '../../application/ports/CalendarPort';
 import type { ShareOutcome } from '../../application/ports/SharingPort';
 import { ALARM_LEAD_MINUTES } from './createFileCalendar';
 
 /**
  * Opens the system's event dialog, which needs no permission. `fallback` takes over where that is
- * refused: below iOS 17, in Expo Go, and on an Android phone with no calendar app.
+ * refused: below iOS 17, and on an Android phone with no calendar app.
  */
 export function createSystemCalendar(fallback: CalendarPort): CalendarPort {
   return {
     async addEvent(event): Promise<ShareOutcome> {
       try {
-        const { createEventInCalendarAsync } = await import('expo-calendar/legacy');
         await createEventInCalendarAsync({
           title: event.title,
           notes: event.notes,
