@@ -65,12 +65,18 @@ describe('placeSeriesLabels', () => {
   });
 
   test('the leader of a thin layer starts where the layer is last visible', () => {
-    const values = repeatValue(2, 30).map((value) => value ?? 0);
+    const values = repeatValue(2, 48).map((value) => value ?? 0);
 
     const [label] = placeSeriesLabels([buildLayer(values)], CHART_LAYOUT);
 
     expect(label.x).toBeGreaterThan(plot.right);
-    expect(label.target).toEqual({ x: scales.x(29), y: scales.y(1) });
+    expect(label.target).toEqual({ x: scales.x(47), y: scales.y(1) });
+  });
+
+  test('a thin layer that ends early is named there, not across the plot', () => {
+    const [label] = placeSeriesLabels([buildLayer(repeatValue(2, 10))], CHART_LAYOUT);
+
+    expect(label.position).toBe('nearby');
   });
 
   test('a series that draws nothing gets no label', () => {

@@ -22,17 +22,22 @@ function applyLightness(color: string, lightness: number): string {
   return hcl(h, Math.min(c || 0, maxChroma), lightness).formatHex();
 }
 
-/** Keeps each hue, and takes the nearest of `lightnesses` that the item before does not have. */
+/**
+ * Keeps each hue, and takes the nearest of `lightnesses` that is free. All are used before one
+ * repeats, so that areas differ even where the one between them is too thin to see.
+ */
 function alternateLightness<Item extends LegendItem>(
   items: readonly Item[],
   lightnesses: readonly number[],
 ): Item[] {
-  let previous: number | undefined;
+  const assigned: number[] = [];
   return items.map((item) => {
     const preferred = hcl(item.color).l - LIGHTNESS_SHIFT;
-    const choices = lightnesses.filter((lightness) => lightness !== previous);
-    previous = least(choices, (lightness) => Math.abs(lightness - preferred))!;
-    return { ...item, color: applyLightness(item.color, previous) };
+    const choices = lightnesses.filter(
+      (lightness) => !assigned.slice(1 - lightnesses.length).includes(lightness),
+    );
+    assigned.push(least(choices, (lightness) => Math.abs(lightness - preferred))!);
+    return { ...item, color: applyLightness(item.color, assigned.at(-1)!) };
   });
 }
 

@@ -20,17 +20,16 @@ export interface PlacedSeriesLabel extends LabelBox {
   target: PlotPoint;
 }
 
+type MeasuredLabel = Omit<PlacedSeriesLabel, 'x' | 'y' | 'position'>;
+
 export const LABEL_LINE_HEIGHT = 14;
+const MULTILINE_GAP = 4;
 
 /** The room for leader lines between the plot and the labels in its margin. */
 const LEADER_WIDTH = 16;
 
 /** Whole words, up to 20 characters a line. */
 const NAME_LINE = /\S.{0,19}(?=\s|$)|\S+/g;
-
-function isLineOrBand({ shape }: LabelledSeries): boolean {
-  return shape === 'line' || shape === 'band';
-}
 
 /** A line's last point, or the middle of an area where it last has half its mean thickness. */
 function findTarget(
@@ -53,6 +52,22 @@ function findTarget(
     : { x: x(index), y: y((values[index]! + (lowValues?.[index] ?? 0)) / 2) };
 }
 
+function measureLabel(series: LabelledSeries, scales: ChartScales): MeasuredLabel | null {
+  const target = findTarget(series, scales);
+  if (!target) return null;
+  const nameLines = [...(series.name.match(NAME_LINE) ?? [])];
+  const valueText = series.formatLastValue?.(series.values.findLast((value) => value !== null)!);
+  const textLines = valueText === undefined ? nameLines : [...nameLines, valueText];
+  return {
+    series,
+    nameLines,
+    valueText,
+    target,
+    width: Math.max(...textLines.map((text) => estimatePrintLabelWidth(text))),
+    height: textLines.length * LABEL_LINE_HEIGHT + (textLines.length > 1 ? MULTILINE_GAP : 0),
+  };
+}
+
 /**
  * Names an area inside itself where the name fits, a series that ends early beside its end, and
  * any other in the right margin. A series that draws nothing gets no label.
@@ -62,38 +77,30 @@ export function placeSeriesLabels(
   chartLayout: ChartLayout,
 ): PlacedSeriesLabel[] {
   const { plot, scales } = chartLayout;
+  const listObstacles = (series: LabelledSeries): LabelledSeries[] =>
+    seriesList.filter(
+      (other) => other !== series && (other.shape === 'line' || other.shape === 'band'),
+    );
   const inPlot: PlacedSeriesLabel[] = [];
   const inMargin: PlacedSeriesLabel[] = [];
+  const outside: MeasuredLabel[] = [];
 
-  for (const series of seriesList) {
-    const { name, values, lowValues } = series;
-    const target = findTarget(series, scales);
-    if (!target) continue;
-    const nameLines = [...(name.match(NAME_LINE) ?? [])];
-    const valueText = series.formatLastValue?.(values.findLast((value) => value !== null)!);
-    const textLines = valueText === undefined ? nameLines : [...nameLines, valueText];
-    const size = {
-      width: Math.max(...textLines.map((text) => estimatePrintLabelWidth(text))),
-      height: textLines.length * LABEL_LINE_HEIGHT + (textLines.length > 1 ? 4 : 0),
-    };
-    const obstacles = seriesList.filter((other) => other !== series && isLineOrBand(other));
-    const label = { series, nameLines, valueText, target };
-    const insideBox =
-      lowValues && findInsideBox(chartLayout, { lowValues, highValues: values }, obstacles, size);
-
-    if (insideBox) {
-      inPlot.push({ ...label, ...insideBox, position: 'inside' });
-    } else if (isLineOrBand(series) && hasNearbyRoom(chartLayout, target, size)) {
-      const box = findNearbyBox(chartLayout, target, { obstacles, takenBoxes: inPlot }, size);
+  for (const label of seriesList.flatMap((series) => measureLabel(series, scales) ?? [])) {
+    const { lowValues, values: highValues } = label.series;
+    const box =
+      lowValues &&
+      findInsideBox(chartLayout, { lowValues, highValues }, listObstacles(label.series), label);
+    if (box) inPlot.push({ ...label, ...box, position: 'inside' });
+    else outside.push(label);
+  }
+  for (const label of outside) {
+    const { series, target } = label;
+    if (hasNearbyRoom(chartLayout, target, label)) {
+      const surroundings = { obstacles: listObstacles(series), takenBoxes: inPlot };
+      const box = findNearbyBox(chartLayout, target, surroundings, label);
       inPlot.push({ ...label, ...box, position: 'nearby' });
     } else {
-      inMargin.push({
-        ...label,
-        ...size,
-        x: plot.right + LEADER_WIDTH,
-        y: target.y,
-        position: 'margin',
-      });
+      inMargin.push({ ...label, x: plot.right + LEADER_WIDTH, y: target.y, position: 'margin' });
     }
   }
   return [...inPlot, ...spreadLabels(inMargin, 0, plot.bottom + LABEL_LINE_HEIGHT / 2)];
