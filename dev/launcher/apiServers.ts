@@ -5,6 +5,7 @@ import { getDatabaseUrl, getServerUrl } from '../../server/src/database/address'
 import { createDatabase, resolveDatabaseUrl } from '../../server/src/database/databases';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { createPool } from '../../server/src/database/pool';
+import { getFeedName } from '../../server/src/ingest/Feed';
 import { FEEDS } from '../../server/src/registry';
 import { PRODUCTION_PACING } from '../../server/src/ingest/pacing';
 import { createLogger, type Logger } from '../../server/src/logger';
