@@ -1,18 +1,19 @@
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import path from 'node:path';
+import { promisify } from 'node:util';
 import pg from 'pg';
-import { runDueCalls } from '../../../dev/launcher/runDueCalls';
 import { MISSING_POWER_BORDER } from '../../../dev/providers/model/anomalies';
-import { startStandInProviders } from '../../../dev/providers/startStandInProviders';
+import { buildProviderSettings } from '../../../dev/providers/startStandInProviders';
 import { getDatabaseUrl } from '../../../server/src/database/address';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { createDatabase, dropDatabase } from '../../../server/src/database/databases';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import { createPool } from '../../../server/src/database/pool';
 import { readFeedStatuses } from '../../../server/src/ingest/feedStatus';
-import { createLogger } from '../../../server/src/logger';
 import { parseSettings } from '../../../server/src/settings';
 import { TEST_SERVER_URL } from '../../server/support/testDatabase';
-import { SAMPLE_FEED_PASSES } from './sampleFeeds';
+import { SAMPLE_FEED_PARTS } from './sampleFeeds';
 import { sampleClock } from './sampleTime';
 
 export interface SampleDatabase {
@@ -26,16 +27,20 @@ function isExpectedProblem(problem: string | null): boolean {
   return problem === null || problem.startsWith(MISSING_POWER_BORDER.join('>'));
 }
 
+async function fillPart(databaseUrl: string, partIndex: number): Promise<void> {
+  const args = ['--import', 'tsx', path.join(__dirname, 'fillSamplePart.ts'), String(partIndex)];
+  const env = { ...process.env, DATABASE_URL: databaseUrl };
+  await promisify(execFile)(process.execPath, args, { env });
+}
+
 /** Runs the real feeds against the stand-in providers until nothing is due at the sample time. */
 async function fillDatabase(databaseUrl: string): Promise<void> {
   await migrateDatabase(databaseUrl);
-  const providers = await startStandInProviders({ clock: sampleClock });
+  await Promise.all(SAMPLE_FEED_PARTS.map((_, partIndex) => fillPart(databaseUrl, partIndex)));
   const pool = createPool(databaseUrl);
-  const settings = parseSettings(providers.settings);
-  const logger = createLogger(settings, { level: 'warn' });
-  const context = { pool, settings, logger, clock: sampleClock };
+  // Only the keys matter, since they make a feed count as configured.
+  const settings = parseSettings(buildProviderSettings('http://127.0.0.1'));
   try {
-    for (const feeds of SAMPLE_FEED_PASSES) await runDueCalls({ ...context, feeds });
     const statuses = await readFeedStatuses(pool, settings, sampleClock.now());
     const failure = statuses.find(
       ({ state, problem }) => state !== 'ok' || !isExpectedProblem(problem),
@@ -43,7 +48,6 @@ async function fillDatabase(databaseUrl: string): Promise<void> {
     if (failure) throw new Error(`A sample feed did not load: ${JSON.stringify(failure)}`);
   } finally {
     await pool.end();
-    await providers.stop();
   }
 }
 

@@ -19,6 +19,8 @@ const LONG_HISTORIES = [
   { datasets: ['flows'], countries: ['FR'], days: 401 },
 ];
 
+type LongHistory = (typeof LONG_HISTORIES)[number];
+
 function isPowerFeed(feed: Feed): boolean {
   const hasLongHistory = LONG_HISTORIES.some(({ datasets }) =>
     datasets.includes(feed.endpoint.dataset),
@@ -32,19 +34,29 @@ function setHistoryDays(feed: Feed, days: number): Feed {
 }
 
 /** A target is a country, a zone or a border. */
-function selectCountries(feed: Feed, countries: readonly string[]): Feed {
-  const targets = feed.endpoint.targets.filter((target) =>
-    target.split('>').some((area) => countries.includes(findCountryCodeOfArea(area) ?? area)),
+function findLongHistory({ endpoint }: Feed, target: string): LongHistory | undefined {
+  const codes = target.split('>').map(findCountryCodeOfArea);
+  return LONG_HISTORIES.find(
+    ({ datasets, countries }) =>
+      datasets.includes(endpoint.dataset) && countries.some((code) => codes.includes(code)),
   );
-  return { ...feed, endpoint: { ...feed.endpoint, targets } };
 }
 
-/** The feeds of each pass of the fill: five weeks of power data for all, then the long histories. */
-export const SAMPLE_FEED_PASSES: readonly Feed[][] = [
-  FEEDS.map((feed) => (isPowerFeed(feed) ? setHistoryDays(feed, SHORT_HISTORY_DAYS) : feed)),
-  LONG_HISTORIES.flatMap(({ datasets, countries, days }) =>
-    FEEDS.filter((feed) => isPowerFeed(feed) && datasets.includes(feed.endpoint.dataset)).map(
-      (feed) => selectCountries(setHistoryDays(feed, days), countries),
-    ),
-  ),
+/** Without `longHistory`, the feeds for the targets that have none. */
+function listPowerFeeds(longHistory?: LongHistory): Feed[] {
+  return FEEDS.filter(isPowerFeed).flatMap((feed) => {
+    const targets = feed.endpoint.targets.filter(
+      (target) => findLongHistory(feed, target) === longHistory,
+    );
+    if (targets.length === 0) return [];
+    const days = longHistory?.days ?? SHORT_HISTORY_DAYS;
+    return { ...setHistoryDays(feed, days), endpoint: { ...feed.endpoint, targets } };
+  });
+}
+
+/** The parts share no task, so they can be filled in parallel. */
+export const SAMPLE_FEED_PARTS: readonly Feed[][] = [
+  FEEDS.filter((feed) => !isPowerFeed(feed)),
+  listPowerFeeds(),
+  ...LONG_HISTORIES.map(listPowerFeeds),
 ];
