@@ -46,7 +46,11 @@ test('a failure that ends after a later success does not bring the banner back',
 test('when every request times out, a notice blames the connection', async () => {
   const { api, resumeAt } = await renderApp();
   api.checkHealth = timeOutRequest;
-  Object.assign(api.handlers, { getPrices: timeOutRequest, getGeneration: timeOutRequest });
+  Object.assign(api.handlers, {
+    getPrices: timeOutRequest,
+    getGeneration: timeOutRequest,
+    getForecast: timeOutRequest,
+  });
 
   await resumeAt('2027-01-07T13:50:00Z');
 
