@@ -44,6 +44,16 @@ describe('readGeneration', () => {
     });
   }
 
+  it("gives the cut-off of a year's running day, which a gap does not move", async () => {
+    await writeQuarters('entsoe', 50, 24, 3);
+    await writeQuarters('entsoe', 50, 2);
+    const { rows } = await readRange('1y');
+    assert.deepEqual(
+      rows.map((row) => row.until),
+      [undefined, new Date(NOW_MS).toISOString()],
+    );
+  });
+
   it('ends the range at the newest interval, however late that is', async () => {
     await writeQuarters('entsoe', 50, 100, 60);
     const { rows } = await readRange('24h');
