@@ -47,9 +47,13 @@ export function toFuelReference(
   return { ...price, differenceEurPerL: subtractDecimal(newestEurPerL, price.eurPerL)! };
 }
 
+export function findNewestPricedWeek(rows: readonly FuelPrice[]): FuelPrice | undefined {
+  return rows.findLast((row) => FUELS.some(({ field }) => row[field] !== null));
+}
+
 /** The newest bulletin that has a price. `rows` run oldest first. */
 export function getNewestBulletin(rows: readonly FuelPrice[]): FuelBulletin | null {
-  const newest = rows.findLast((row) => FUELS.some(({ field }) => row[field] !== null));
+  const newest = findNewestPricedWeek(rows);
   if (!newest) return null;
   return {
     weekDate: newest.weekDate,

@@ -11,7 +11,7 @@ function getSceneMap(hasGoogleMapsKey: boolean | undefined) {
   (getLocales as jest.Mock).mockReturnValue([{ regionCode: 'DE' }]);
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example';
   Constants.expoConfig!.extra = { hasGoogleMapsKey };
-  return createPhoneServices().SceneMap;
+  return createPhoneServices({ addEvent: jest.fn() }).SceneMap;
 }
 
 test('a build with a Google Maps key has the map', () => {

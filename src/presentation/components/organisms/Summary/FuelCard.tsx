@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createFuelQuery } from '../../../../application/queries/fuel';
-import { getNewestBulletin } from '../../../../domain/fuel/fuel';
+import { findNewestPricedWeek, getNewestBulletin } from '../../../../domain/fuel/fuel';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useQuery } from '../../../hooks/Query/useQuery';
 import { getNoFuelMessage } from '../../../messages';
@@ -27,8 +27,7 @@ interface Props {
 
 export function FuelCard({ area, onOpen }: Props): ReactElement {
   const fuelPrices = useQuery(createFuelQuery(area));
-  const newestBulletin = useMemo(() => getNewestBulletin(fuelPrices.rows), [fuelPrices.rows]);
-  const money = useMoney(area, newestBulletin?.weekDate);
+  const money = useMoney(area, findNewestPricedWeek(fuelPrices.rows)?.weekDate);
   const { formatter, rates } = money;
   const { nowMs } = useDeviceTime();
   return (
@@ -39,7 +38,7 @@ export function FuelCard({ area, onOpen }: Props): ReactElement {
       onOpen={onOpen}
       emptyMessage={getNoFuelMessage(area)}
       skeletonHeight={91}
-      getResult={() => newestBulletin}
+      getResult={() => getNewestBulletin(fuelPrices.rows)}
       getFooter={({ weekDate }) => formatFuelFooter(area, weekDate, nowMs, formatter)}
       getFigure={(bulletin) => describeFuelPrices(bulletin, area, formatter, rates.rows)}
     >

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { Country } from '../../../../domain/places/Country';
 import { getPriceLevel } from '../../../../domain/planning/priceLevel';
 import { useDayAheadPrices } from '../../../hooks/Prices/useDayAheadPrices';
@@ -26,10 +26,12 @@ interface Props {
 export function PriceCard({ country, onOpen }: Props): ReactElement {
   const dayAhead = useDayAheadPrices(country);
   const { zone, formatter, prices, intervals, quarterStartMs, current, ownPrices } = dayAhead;
-  const level = useMemo(
-    () => getPriceLevel(intervals, ownPrices?.intervals ?? null, quarterStartMs),
-    [intervals, ownPrices, quarterStartMs],
-  );
+  const getResult = useCallback(() => {
+    const lastInterval = intervals.at(-1);
+    if (!lastInterval) return null;
+    const level = getPriceLevel(intervals, ownPrices?.intervals ?? null, quarterStartMs);
+    return { level, pricedUntilMs: lastInterval.endMs };
+  }, [intervals, ownPrices, quarterStartMs]);
   const zonePicker = <ZonePicker country={country} />;
 
   if (!zone || prices.isWithheld)
@@ -46,7 +48,7 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
       onOpen={onOpen}
       emptyMessage={getNoPriceMessage(country)}
       skeletonHeight={220}
-      getResult={() => intervals.at(-1) ?? null}
+      getResult={getResult}
       getFooter={() =>
         joinParts(
           formatter.formatSpan(current.hour),
@@ -55,14 +57,14 @@ export function PriceCard({ country, onOpen }: Props): ReactElement {
         )
       }
       hasFigure={() => current.price !== null}
-      getFigure={() => describePriceSummary(dayAhead, level, { country, zone, formatter })}
+      getFigure={({ level }) => describePriceSummary(dayAhead, level, { country, zone, formatter })}
     >
-      {(lastInterval) => (
+      {({ level, pricedUntilMs }) => (
         <>
           <CurrentPriceFigures current={current} level={level} formatter={formatter} />
           {!current.price && (
             <AppText variant="label" color={palette.textSoft}>
-              {formatMissingHourNote(lastInterval.endMs, quarterStartMs, formatter)}
+              {formatMissingHourNote(pricedUntilMs, quarterStartMs, formatter)}
             </AppText>
           )}
           <PriceOutlook dayAhead={dayAhead} />
