@@ -1,17 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { receiveLink } from './support/everyScreen';
 import { launchWithLink } from './support/openScreen';
-import { pressControl, startApp, waitForData } from './support/renderApp';
+import { pressControl, startApp } from './support/renderApp';
 
 /** Longer than React Navigation's default timeout of 150 ms. */
 const SLOW_NATIVE_RESPONSE_MS = 300;
-
-async function receiveLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  await act(async () => listener({ url }));
-  await screen.findAllByTestId(/^screen-/);
-  await waitForData();
-}
 
 test.each([
   ['power/FR', 'Power', 'getGeneration', { country: 'FR' }],

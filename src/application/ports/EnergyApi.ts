@@ -20,8 +20,11 @@ import type { ForecastSample } from '../../domain/generation/ForecastSample';
 import type { LoadSample } from '../../domain/generation/LoadSample';
 import type { ExchangeRate } from '../../domain/money/ExchangeRate';
 
+/** JSON text as received, which `parseRows` validates. `Row` only tells the types apart. */
+type RowsJson<Row> = string & { readonly rowType?: Row };
+
 export interface ApiResponse<Row> {
-  rows: Row[];
+  json: RowsJson<Row>;
   /** The providers that the rows came from. */
   sourceIds: string[];
   /** Set, with no rows, when the server holds prices that it may not publish. */

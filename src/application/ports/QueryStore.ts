@@ -6,6 +6,11 @@ export type ConnectionState = 'unknown' | 'online' | 'offline' | 'timing-out';
 
 export interface QueryEntry {
   data?: QueryData & ObservedResponse;
+  /**
+   * What cards render: `data`, or an earlier fetch of the same rows on the same market day and gas
+   * day. A refresh that brings nothing new therefore renders no card.
+   */
+  shownData?: QueryData;
   /** Whether the last request failed. Earlier data is kept. */
   hasFailed?: boolean;
   isRetrying?: boolean;

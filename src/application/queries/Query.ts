@@ -11,6 +11,9 @@ export const FRESHNESS_MS = {
   weekly: 7 * DAY_MS,
 } as const;
 
+/** An object schema whose fields stand alone, since a column is validated without its rows. */
+export type RowSchema<Row = unknown> = ZodType<Row> & { shape: Record<string, ZodType> };
+
 /**
  * One piece of server data. Caching, refresh, offline and errors are handled alike for all. A query's
  * factory returns null for an area that can never have the data.
@@ -19,8 +22,10 @@ export interface Query<Row = unknown> {
   /** Names the data by its meaning, with no moving date, so that it outlives midnight offline. */
   key: string;
   freshForMs: number;
-  rowSchema: ZodType<Row>;
+  rowSchema: RowSchema<Row>;
   fetchRows(api: EnergyApi, nowMs: number): Promise<ApiResponse<Row>>;
+  /** A second request that depends on the first. Its rows go in front. */
+  fetchEarlierRows?(api: EnergyApi, newestRow: Row): Promise<ApiResponse<Row>>;
   /** Whether every row has the requested area, step and range. `rows` is not empty. */
   matchesRequest?(rows: Row[], requestedAtMs: number): boolean;
   /** The figures that other queries report too. A later response that differs makes this one due. */
@@ -29,8 +34,20 @@ export interface Query<Row = unknown> {
   isDelayed?(newestRow: Row, nowMs: number): boolean;
 }
 
-export interface QueryData<Row = unknown> extends ApiResponse<Row> {
+export interface ParsedBody<Row> {
+  json: string;
+  rows: Row[];
+}
+
+export interface QueryData<Row = unknown> extends Omit<ApiResponse<Row>, 'json'> {
+  /** One per request, in the order of `rows`. */
+  bodies: ParsedBody<Row>[];
+  rows: Row[];
   fetchedAtMs: number;
+}
+
+export function joinRows<Row>(bodies: readonly ParsedBody<Row>[]): Row[] {
+  return bodies.length === 1 ? bodies[0]!.rows : bodies.flatMap(({ rows }) => rows);
 }
 
 export function isDataDelayed<Row>(query: Query<Row>, rows: Row[], nowMs: number): boolean {

@@ -67,13 +67,8 @@ export const RECENT_GAS_IMPORTS_QUERY: Query<GasImport> = {
   key: 'gas-imports/recent',
   freshForMs: FRESHNESS_MS.daily,
   rowSchema: gasImportSchema,
-  async fetchRows(api) {
-    const recent = await api.getGasImports({});
-    const newestDate = recent.rows.at(-1)?.date;
-    if (!newestDate) return recent;
-    const yearAgo = await api.getGasImports(getImportRange(addYears(newestDate, -1)));
-    return { ...recent, rows: [...yearAgo.rows, ...recent.rows] };
-  },
+  fetchRows: (api) => api.getGasImports({}),
+  fetchEarlierRows: (api, { date }) => api.getGasImports(getImportRange(addYears(date, -1))),
   matchesRequest(rows) {
     const newestDate = rows.at(-1)!.date;
     const ranges = [newestDate, addYears(newestDate, -1)].map(getImportRange);

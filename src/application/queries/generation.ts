@@ -48,6 +48,18 @@ const LOAD: PowerSeries<LoadSample> = {
   fetchRows: (api, parameters) => api.getLoad(parameters),
 };
 
+/** As `rows.every`, but once for neighbouring rows that differ only in their source. */
+function checkIntervals(rows: readonly PowerRow[], isValid: (row: PowerRow) => boolean): boolean {
+  return rows.every((row, index) => {
+    const previous = rows[index - 1];
+    const isRepeated =
+      row.timestamp === previous?.timestamp &&
+      row.minutes === previous.minutes &&
+      row.country === previous.country;
+    return isRepeated || isValid(row);
+  });
+}
+
 function createRangeQuery<Row extends PowerRow>(
   series: PowerSeries<Row>,
   country: string,
@@ -62,7 +74,7 @@ function createRangeQuery<Row extends PowerRow>(
       // A range ends with the newest stored interval, however old that is.
       const { dayCount, step } = RANGE_SHAPES[range];
       const earliestMs = Date.parse(rows.at(-1)!.timestamp) - (dayCount + 1) * DAY_MS;
-      return rows.every((row) => {
+      return checkIntervals(rows, (row) => {
         const startMs = Date.parse(row.timestamp);
         return (
           row.country === country &&
@@ -99,7 +111,8 @@ function createQuery<Row extends PowerRow>(
     fetchRows: (api, nowMs) => series.fetchRows(api, { country, ...getRequest(nowMs) }),
     matchesRequest(rows, requestedAtMs) {
       const isRequested = createDatedRowCheck(getRequest(requestedAtMs));
-      return rows.every(
+      return checkIntervals(
+        rows,
         (row) => row.country === country && isRequested(row.timestamp, row.minutes),
       );
     },

@@ -1,23 +1,41 @@
 import { z } from 'zod';
 import { parseDataSourceIds } from '../../domain/sources/Provider';
 import type { CacheRepository } from '../ports/CacheRepository';
-import type { Query, QueryData } from '../queries/Query';
+import { parseRows } from '../queries/parseRows';
+import { joinRows, type Query, type QueryData } from '../queries/Query';
 
-/** Reads a query's last reply from the device cache. An invalid payload counts as absent. */
+const isWithheldSchema = z.boolean().optional();
+
+const payloadSchema = z.union([
+  z.object({ bodies: z.string().array(), isWithheld: isWithheldSchema }),
+  // Version 1 stored the rows themselves.
+  z
+    .object({ rows: z.unknown().array(), isWithheld: isWithheldSchema })
+    .transform(({ rows, isWithheld }) => ({ bodies: [JSON.stringify(rows)], isWithheld })),
+]);
+
+/** Reads a query's last response from the device cache. An invalid payload counts as absent. */
 export class ReadCachedQueryUseCase {
   constructor(private readonly cache: CacheRepository) {}
 
   async execute<Row>(query: Query<Row>): Promise<QueryData<Row> | null> {
     const entry = await this.cache.readEntry(query.key);
     if (!entry) return null;
-    const payload = z
-      .object({ rows: query.rowSchema.array(), isWithheld: z.boolean().optional() })
-      .safeParse(entry.payload);
-    if (!payload.success) return null;
-    return {
-      ...payload.data,
-      sourceIds: parseDataSourceIds(entry.source),
-      fetchedAtMs: Date.parse(entry.fetchedAt),
-    };
+    try {
+      const payload = payloadSchema.parse(entry.payload);
+      const bodies = payload.bodies.map((json) => ({
+        json,
+        rows: parseRows(json, query.rowSchema),
+      }));
+      return {
+        bodies,
+        rows: joinRows(bodies),
+        sourceIds: parseDataSourceIds(entry.source),
+        isWithheld: payload.isWithheld,
+        fetchedAtMs: Date.parse(entry.fetchedAt),
+      };
+    } catch {
+      return null;
+    }
   }
 }

@@ -36,24 +36,34 @@ export function toColumnTable(rows: readonly object[], fieldNames: readonly stri
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-function fillField(rows: Record<string, unknown>[], name: string, column: Column): void {
-  const { values, indexes } = column;
-  const isConstant = !indexes && values.length === 1;
-  if (!isConstant && (indexes ?? values).length !== rows.length) {
-    throw new Error(`Column "${name}" does not have ${rows.length} rows`);
+type Row = Record<string, unknown>;
+
+function fillField(rows: Row[], name: string, { values, indexes }: Column): void {
+  const rowCount = rows.length;
+  if (!indexes && values.length === 1) {
+    const [value] = values;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex]![name] = value;
+    return;
   }
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
-    const valueIndex = indexes ? indexes[rowIndex]! : isConstant ? 0 : rowIndex;
-    if (valueIndex === null) continue;
-    const value = values[valueIndex];
-    if (value !== undefined) rows[rowIndex]![name] = value;
-    else if (!(valueIndex in values)) throw new Error(`Column "${name}" lacks index ${valueIndex}`);
+  if ((indexes ?? values).length !== rowCount) {
+    throw new Error(`Column "${name}" does not have ${rowCount} rows`);
+  }
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
+    const index = indexes ? indexes[rowIndex] : rowIndex;
+    if (index === null) continue;
+    const value = typeof index === 'number' ? values[index] : undefined;
+    // Validation turns an unknown optional value into undefined.
+    if (value === undefined && !(typeof index === 'number' && index in values)) {
+      throw new Error(`Column "${name}" has no value at index ${index}`);
+    }
+    rows[rowIndex]![name] = value;
   }
 }
 
 /** Throws if a column's length or one of its indexes does not fit. */
-export function toRows({ rowCount, columns }: ColumnTable): Record<string, unknown>[] {
-  const rows = Array.from({ length: rowCount }, () => ({}));
+export function toRows({ rowCount, columns }: ColumnTable): Row[] {
+  const rows: Row[] = [];
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows.push({});
   for (const [name, column] of Object.entries(columns)) {
     if (column) fillField(rows, name, column);
   }

@@ -30,49 +30,55 @@ function convertTransportError(error: AxiosError): Error {
 }
 
 /**
- * The platform's HTTP cache revalidates responses by their ETag. Rows are passed on as received;
- * `FetchQueryUseCase` validates them.
+ * The platform's HTTP cache revalidates responses by their ETag. Their text is passed on as
+ * received; `FetchQueryUseCase` parses it if it is new.
  */
 export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
   const client = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    responseType: 'text',
     transitional: { clarifyTimeoutError: true },
   });
   client.interceptors.response.use(null, (error) => Promise.reject(convertTransportError(error)));
 
   async function getRows<Row>(path: string, params?: object): Promise<ApiResponse<Row>> {
     try {
-      const { data, headers } = await client.get<Row[]>(path, { params });
-      return { rows: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };
+      const { data, headers } = await client.get<string>(path, { params });
+      return { json: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
-      if (isWithheldPrice(error)) return { rows: [], sourceIds: [], isWithheld: true };
+      if (isWithheldPrice(error)) return { json: '[]', sourceIds: [], isWithheld: true };
       if (error.response?.status === HttpStatusCode.NotFound && OPTIONAL_PATHS.includes(path)) {
-        return { rows: [], sourceIds: [] };
+        return { json: '[]', sourceIds: [] };
       }
       throw error;
     }
+  }
+
+  /** A server of version 1 ignores `layout`. */
+  function getSeries<Row>(path: string, params: object): Promise<ApiResponse<Row>> {
+    return getRows(path, { ...params, layout: 'columns' });
   }
 
   return {
     async checkHealth(): Promise<void> {
       await client.get('/health', { timeout: HEALTH_TIMEOUT_MS });
     },
-    getPrices: (parameters) => getRows('/prices', parameters),
-    getGeneration: (parameters) => getRows('/generation', parameters),
-    getLoad: (parameters) => getRows('/load', parameters),
-    getCarbon: (parameters) => getRows('/carbon', parameters),
-    getForecast: (parameters) => getRows('/forecast', parameters),
-    getGas: (parameters) => getRows('/gas', parameters),
-    getGasImports: (parameters) => getRows('/gas-imports', parameters),
-    getLng: (parameters) => getRows('/lng', parameters),
-    getFlows: (parameters) => getRows('/flows', parameters),
+    getPrices: (parameters) => getSeries('/prices', parameters),
+    getGeneration: (parameters) => getSeries('/generation', parameters),
+    getLoad: (parameters) => getSeries('/load', parameters),
+    getCarbon: (parameters) => getSeries('/carbon', parameters),
+    getForecast: (parameters) => getSeries('/forecast', parameters),
+    getGas: (parameters) => getSeries('/gas', parameters),
+    getGasImports: (parameters) => getSeries('/gas-imports', parameters),
+    getLng: (parameters) => getSeries('/lng', parameters),
+    getFlows: (parameters) => getSeries('/flows', parameters),
     getFacilities: (parameters) => getRows('/facilities', parameters),
-    getCoal: (parameters) => getRows('/coal', parameters),
-    getOil: (parameters) => getRows('/oil', parameters),
-    getFuel: (parameters) => getRows('/fuel', parameters),
-    getRates: (parameters) => getRows('/rates', parameters),
+    getCoal: (parameters) => getSeries('/coal', parameters),
+    getOil: (parameters) => getSeries('/oil', parameters),
+    getFuel: (parameters) => getSeries('/fuel', parameters),
+    getRates: (parameters) => getSeries('/rates', parameters),
     getOverview: (parameters) => getRows('/overview', parameters),
     getSources: () => getRows('/sources'),
   };

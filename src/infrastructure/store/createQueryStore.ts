@@ -6,6 +6,7 @@ import { isDataFresh, type Query, type QueryData } from '../../application/queri
 import type { FetchQueryUseCase } from '../../application/use-cases/FetchQueryUseCase';
 import type { ReadCachedQueryUseCase } from '../../application/use-cases/ReadCachedQueryUseCase';
 import type { Clock } from '../../domain/time/Clock';
+import { getGasDay, getMarketDate } from '../../domain/time/marketTime';
 import type { QueryEntry, QueryState, QueryStore } from '../../application/ports/QueryStore';
 import { classifyRequestError, createConnectionMonitor } from './createConnectionMonitor';
 
@@ -24,6 +25,28 @@ function addObservations(query: Query, data: QueryData): QueryData & ObservedRes
   return { ...data, observations: query.listObservations?.(data.rows) ?? [] };
 }
 
+function isEquivalent(first: QueryData, second: QueryData): boolean {
+  return (
+    first.rows === second.rows &&
+    first.sourceIds === second.sourceIds &&
+    getMarketDate(first.fetchedAtMs) === getMarketDate(second.fetchedAtMs) &&
+    getGasDay(first.fetchedAtMs) === getGasDay(second.fetchedAtMs)
+  );
+}
+
+/** Calls for a query whose `run` is still pending get that run's result. */
+function shareWhilePending<Result>(
+  run: (query: Query) => Promise<Result>,
+): (query: Query) => Promise<Result> {
+  const pendingResults = new Map<string, Promise<Result>>();
+  return (query) => {
+    const { key } = query;
+    const result = pendingResults.get(key) ?? run(query).finally(() => pendingResults.delete(key));
+    pendingResults.set(key, result);
+    return result;
+  };
+}
+
 export function createQueryStore({
   api,
   fetchQuery,
@@ -32,14 +55,15 @@ export function createQueryStore({
   clock,
 }: Options): QueryStore {
   const retainCounts = new Map<string, number>();
-  const pendingRequests = new Map<string, Promise<boolean>>();
 
   return createStore<QueryState>((set, get) => {
     const monitor = createConnectionMonitor(api, (connection) => {
       if (connection === get().connection) return;
       if (connection !== 'online' || get().connection !== 'offline') return set({ connection });
       // What failed while offline says nothing about its source.
-      const entries = [...get().entries].map(([key, { data }]) => [key, { data }] as const);
+      const entries = [...get().entries].map(
+        ([key, { data, shownData }]) => [key, { data, shownData }] as const,
+      );
       set({ connection, entries: new Map(entries) });
     });
 
@@ -53,12 +77,17 @@ export function createQueryStore({
       set({ entries });
     }
 
-    async function restoreFromCache(query: Query): Promise<void> {
-      const hasData = (): boolean => get().entries.get(query.key)?.data !== undefined;
-      if (hasData()) return;
-      const data = await readCachedQuery.execute(query);
-      if (data && !hasData()) updateEntry(query.key, { data: addObservations(query, data) });
+    function hasData({ key }: Query): boolean {
+      return get().entries.get(key)?.data !== undefined;
     }
+
+    const restoreFromCache = shareWhilePending(async (query) => {
+      if (hasData(query)) return;
+      const data = await readCachedQuery.execute(query);
+      if (data && !hasData(query)) {
+        updateEntry(query.key, { data: addObservations(query, data), shownData: data });
+      }
+    });
 
     function isDue(query: Query): boolean {
       const { data, hasFailed } = get().entries.get(query.key) ?? {};
@@ -72,11 +101,17 @@ export function createQueryStore({
     }
 
     async function sendRequest(query: Query): Promise<boolean> {
-      if (get().entries.get(query.key)?.hasFailed) updateEntry(query.key, { isRetrying: true });
+      const { data: knownData, shownData, hasFailed } = get().entries.get(query.key) ?? {};
+      if (hasFailed) updateEntry(query.key, { isRetrying: true });
       try {
-        const data = addObservations(query, await fetchQuery.execute(query));
+        const data = addObservations(query, await fetchQuery.execute(query, knownData));
         monitor.reportResponse();
-        updateEntry(query.key, { data, hasFailed: false, isRetrying: false });
+        updateEntry(query.key, {
+          data,
+          shownData: shownData && isEquivalent(shownData, data) ? shownData : data,
+          hasFailed: false,
+          isRetrying: false,
+        });
         return true;
       } catch (error) {
         console.warn(`Query ${query.key} failed: ${String(error)}`);
@@ -87,16 +122,10 @@ export function createQueryStore({
         else void monitor.checkConnection();
         updateEntry(query.key, { hasFailed: true, isRetrying: false });
         return false;
-      } finally {
-        pendingRequests.delete(query.key);
       }
     }
 
-    function requestOnce(query: Query): Promise<boolean> {
-      const request = pendingRequests.get(query.key) ?? sendRequest(query);
-      pendingRequests.set(query.key, request);
-      return request;
-    }
+    const requestOnce = shareWhilePending(sendRequest);
 
     return {
       entries: new Map(),

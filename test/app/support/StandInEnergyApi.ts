@@ -8,10 +8,12 @@ import {
 } from './fixtures';
 
 type MethodName = Exclude<keyof EnergyApi, 'checkHealth'>;
-type Reply<Name extends MethodName> = Awaited<ReturnType<EnergyApi[Name]>>;
-type HandlerResult<Name extends MethodName> = Reply<Name> | Reply<Name>['rows'];
+type Response<Name extends MethodName> = Awaited<ReturnType<EnergyApi[Name]>>;
+type Rows<Name extends MethodName> = NonNullable<Response<Name>['json']['rowType']>[];
+type HandlerResult<Name extends MethodName> =
+  Rows<Name> | (Omit<Response<Name>, 'json'> & { rows: Rows<Name> });
 
-/** A handler returns rows or a whole reply. It fails by throwing and delays by returning a promise. */
+/** A handler returns rows or a whole response. It fails by throwing and delays by returning a promise. */
 export type Handlers = {
   [Name in MethodName]: (
     ...parameters: Parameters<EnergyApi[Name]>
@@ -77,7 +79,8 @@ export class StandInEnergyApi implements EnergyApi {
       this.calls.push({ method, parameters });
       if (this.isOffline) throw new NetworkError(`${method} failed`);
       const result = await this.handlers[method](parameters as never);
-      return (Array.isArray(result) ? { rows: result, sourceIds: [] } : result) as Reply<Name>;
+      const { rows, ...details } = Array.isArray(result) ? { rows: result, sourceIds: [] } : result;
+      return { ...details, json: JSON.stringify(rows) } as Response<Name>;
     };
   }
 }

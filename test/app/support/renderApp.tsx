@@ -67,7 +67,12 @@ export async function startApp(options: Options = {}) {
     );
   }
 
-  return { api, sharing, calendar, resumeAt };
+  /** Moves the clock without telling the app. */
+  function advanceClock(durationMs: number) {
+    nowMs += durationMs;
+  }
+
+  return { api, sharing, calendar, resumeAt, advanceClock };
 }
 
 export async function waitForData() {

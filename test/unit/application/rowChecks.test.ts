@@ -21,7 +21,10 @@ const FLOW = { kind: 'power', fromArea: 'FR', toArea: 'DE', value: 1, unit: 'MW'
 function fetchQuery(query, rows) {
   const cache = { writeEntry: async () => {} };
   const useCase = new FetchQueryUseCase({}, cache, { now: () => Date.parse(NOW) });
-  return useCase.execute({ ...query, fetchRows: async () => ({ rows, sourceIds: [] }) });
+  return useCase.execute({
+    ...query,
+    fetchRows: async () => ({ json: JSON.stringify(rows), sourceIds: [] }),
+  });
 }
 
 test.each([

@@ -21,7 +21,7 @@ test('the Data-Source header becomes the source ids', async () => {
     response.writeHead(200, { 'Data-Source': 'gie, eurostat' }).end('[]'),
   );
   await expect(api.getGas({ area: 'DE' })).resolves.toEqual({
-    rows: [],
+    json: '[]',
     sourceIds: ['gie', 'eurostat'],
   });
 });
@@ -42,7 +42,7 @@ test.each([403, 503])("a proxy's %d is a failure, but no network error", async (
 
 test('a route that an older server lacks has no rows', async () => {
   const api = await startApi((_request, response) => response.writeHead(404).end());
-  await expect(api.getLng({ area: 'EU' })).resolves.toEqual({ rows: [], sourceIds: [] });
+  await expect(api.getLng({ area: 'EU' })).resolves.toEqual({ json: '[]', sourceIds: [] });
 });
 
 test('a 404 from a route that every server has is a failure', async () => {

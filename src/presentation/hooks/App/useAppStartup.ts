@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { listDashboardQueries } from '../../../application/queries/dashboardQueries';
 import type { Services } from '../../../application/Services';
-import { resolveUserCountry, resolveZone } from '../../../domain/preferences/userCountry';
 import { MINUTE_MS } from '../../../domain/time/durations';
 
 /** Syncs the device state on each minute boundary and on return to the foreground. */
@@ -30,25 +28,12 @@ function startDeviceSync({ deviceStore, clock }: Services): () => void {
   };
 }
 
-/** Loads the preferences, then the Dashboard's data. */
-async function loadStartupData({
-  preferencesStore,
-  deviceStore,
-  queryStore,
-}: Services): Promise<void> {
-  await preferencesStore.getState().loadPreferences();
-  const { countryOverride, zones } = preferencesStore.getState().preferences;
-  const { country } = resolveUserCountry(countryOverride, deviceStore.getState().regionCode);
-  const { zone } = resolveZone(country, zones);
-  await queryStore.getState().refreshQueries(listDashboardQueries(country, zone));
-}
-
 /** Loads the preferences and starts the clock. Returns whether the first screen can render. */
 export function useAppStartup(services: Services): boolean {
   const arePreferencesLoaded = useStore(services.preferencesStore, (state) => state.isLoaded);
 
   useEffect(() => {
-    void loadStartupData(services);
+    void services.preferencesStore.getState().loadPreferences();
     return startDeviceSync(services);
   }, [services]);
 

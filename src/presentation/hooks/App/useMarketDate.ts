@@ -1,7 +1,7 @@
 import { getMarketDate } from '../../../domain/time/marketTime';
-import { useDeviceTime } from './useDeviceTime';
+import { useTimeSelector } from './useDeviceTime';
 
 /** Today's Central European date. It changes once a day, so costly work can depend on it. */
 export function useMarketDate(): string {
-  return getMarketDate(useDeviceTime().nowMs);
+  return useTimeSelector(({ nowMs }) => getMarketDate(nowMs));
 }

@@ -1,12 +1,13 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { QueryEntry } from '../../../application/ports/QueryStore';
 import { isDataDelayed, type Query } from '../../../application/queries/Query';
-import { useDeviceTime } from '../App/useDeviceTime';
+import { useTimeSelector } from '../App/useDeviceTime';
 import { useServices } from '../App/useServices';
 
 export interface QueryResult<Row = unknown> {
-  /** Empty until there is a response. The array keeps its identity until the next response. */
+  /** Empty until there is a response. The array keeps its identity until the rows change. */
   rows: Row[];
   sourceIds: string[];
   /** Whether a response, fresh or cached, is at hand. */
@@ -18,7 +19,7 @@ export interface QueryResult<Row = unknown> {
   hasFailed: boolean;
   isDelayed: boolean;
   isWithheld: boolean;
-  /** Null until there is a response. */
+  /** Null until there is a response. For unchanged rows, only its market day and gas day advance. */
   fetchedAtMs: number | null;
 }
 
@@ -45,6 +46,19 @@ function useStableQueries(queries: readonly (Query | null)[]): readonly (Query |
   return stableQueries;
 }
 
+/** One field of each query's entry. Changes to the other fields cause no render. */
+function useEntryFields<Name extends keyof QueryEntry>(
+  queries: readonly (Query | null)[],
+  name: Name,
+): (QueryEntry[Name] | undefined)[] {
+  return useStore(
+    useServices().queryStore,
+    useShallow(({ entries }) =>
+      queries.map((query) => (query ? entries.get(query.key)?.[name] : undefined)),
+    ),
+  );
+}
+
 /** As `useQuery`, for a list whose length can change. */
 export function useQueries<Row>(
   queries: readonly (Query<Row> | null)[],
@@ -52,10 +66,15 @@ export function useQueries<Row>(
 ): QueryResult<Row>[] {
   const registerQuery = use(RegisterQueryContext);
   if (!registerQuery) throw new Error('useQuery requires a QueryScope');
-  const { nowMs } = useDeviceTime();
-  const entries = useStore(
-    useServices().queryStore,
-    useShallow((state) => queries.map((query) => query && state.entries.get(query.key))),
+  const shownData = useEntryFields(queries, 'shownData');
+  const failureFlags = useEntryFields(queries, 'hasFailed');
+  const retryFlags = useEntryFields(queries, 'isRetrying');
+  // The rows under a query's key have passed its own `rowSchema`.
+  const getRows = (index: number): Row[] => (shownData[index]?.rows ?? NO_ITEMS) as Row[];
+  const delayFlags = useTimeSelector(
+    useShallow(({ nowMs }) =>
+      queries.map((query, index) => query !== null && isDataDelayed(query, getRows(index), nowMs)),
+    ),
   );
 
   const stableQueries = useStableQueries(queries);
@@ -65,17 +84,16 @@ export function useQueries<Row>(
   }, [stableQueries, registerQuery, isShown]);
 
   return queries.map((query, index) => {
-    const { data, hasFailed = false, isRetrying = false } = entries[index] ?? {};
-    // The rows under this key have passed the query's own `rowSchema`.
-    const rows = (data?.rows ?? NO_ITEMS) as Row[];
+    const data = shownData[index];
+    const hasFailed = failureFlags[index] ?? false;
     return {
-      rows,
+      rows: getRows(index),
       sourceIds: data?.sourceIds ?? NO_ITEMS,
       hasResponse: data !== undefined,
       isLoading: query !== null && !data && !hasFailed,
-      isRetrying,
+      isRetrying: retryFlags[index] ?? false,
       hasFailed,
-      isDelayed: query !== null && isDataDelayed(query, rows, nowMs),
+      isDelayed: delayFlags[index]!,
       isWithheld: data?.isWithheld ?? false,
       fetchedAtMs: data?.fetchedAtMs ?? null,
     };

@@ -30,7 +30,7 @@ import { useChartPeriod } from '../../hooks/History/useChartPeriod';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useZone } from '../../hooks/Prices/useZone';
 import { useQuery } from '../../hooks/Query/useQuery';
-import { useScreenStatus } from '../../hooks/Query/useScreenStatus';
+import { useIsOffline } from '../../hooks/Query/useIsOffline';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(
   ({ code }) => code,
@@ -56,7 +56,7 @@ export function PricesScreen(): ReactElement {
   const prices = useQuery(createPriceQuery(country.code, zone, 'current'));
   const hasExchangePrice = context !== null && !prices.isWithheld;
   // Offline, an uncached zone hides the cards, so its picker joins the controls that stay visible.
-  const { isOffline } = useScreenStatus();
+  const isOffline = useIsOffline();
   const hasZoneCard = !isOffline && country.zones.length > 1;
   const monthCardIndex = hasZoneCard ? 2 : 1;
   const { period, selectRange, month, selectMonth, actions, listRef } = useChartPeriod<PriceRange>(

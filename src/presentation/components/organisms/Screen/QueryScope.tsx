@@ -11,7 +11,7 @@ import {
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getUpdateTime, type Query } from '../../../../application/queries/Query';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
+import { ScreenTimeContext, useScreenTimeStore } from '../../../hooks/App/useDeviceTime';
 import { RegisterQueryContext } from '../../../hooks/Query/useQuery';
 import { ScreenStatusContext, type ScreenStatus } from '../../../hooks/Query/useScreenStatus';
 import { useServices } from '../../../hooks/App/useServices';
@@ -29,7 +29,8 @@ export function QueryScope({ children }: Props): ReactElement {
   const [queries, setQueries] = useState<readonly (Query & { isShown: boolean })[]>([]);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isFocused = useIsFocused();
-  const time = useDeviceTime();
+  const timeStore = useScreenTimeStore(isFocused);
+  const time = useStore(timeStore, (state) => state.time);
 
   const registerQuery = useCallback(
     (query: Query, isShown: boolean) => {
@@ -90,7 +91,9 @@ export function QueryScope({ children }: Props): ReactElement {
 
   return (
     <RegisterQueryContext value={registerQuery}>
-      <ScreenStatusContext value={status}>{children}</ScreenStatusContext>
+      <ScreenTimeContext value={timeStore}>
+        <ScreenStatusContext value={status}>{children}</ScreenStatusContext>
+      </ScreenTimeContext>
     </RegisterQueryContext>
   );
 }
