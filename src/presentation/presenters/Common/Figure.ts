@@ -2,7 +2,10 @@ import type { CsvCell } from '../../../domain/shared/csv';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
 import type { DatasetId } from '../../../domain/sources/Provider';
 
-/** A displayed result, put into words for the explanation sheet and for quoting. */
+/**
+ * A displayed result, put into words for the explanation sheet and for quoting. Where a chart takes
+ * its summary from `statement`, `meaning` and `arithmetic` are getters, so only the sheet builds them.
+ */
 export interface Figure {
   /** "Gas supply". */
   title: string;

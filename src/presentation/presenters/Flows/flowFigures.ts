@@ -61,12 +61,16 @@ export function describeFlowBalance(balance: FlowBalance, formatter: Formatter):
     areaName: getAreaName(area),
     headline: formatNetBalance(balance, formatter),
     period: formatFullFlowPeriod(day, formatter),
-    meaning: [translate(MEANINGS[day.kind]), ...listBalanceNotes(balance)].join(' '),
-    arithmetic: listBalanceSteps(
-      balance,
-      { unit: day.unit, countDecimals: countAmountDecimals },
-      formatter,
-    ),
+    get meaning() {
+      return [translate(MEANINGS[day.kind]), ...listBalanceNotes(balance)].join(' ');
+    },
+    get arithmetic() {
+      return listBalanceSteps(
+        balance,
+        { unit: day.unit, countDecimals: countAmountDecimals },
+        formatter,
+      );
+    },
     statement: formatStatement(balance, formatter),
     qualifiers: listFlowQualifiers(day, balance.isPartial),
   };

@@ -83,13 +83,17 @@ export function describeFuelTrend(trend: FuelTrend, area: string, formatter: For
     areaName: getAreaName(area),
     headline: formatPumpPriceWithUnit(newest.eurPerL, formatter),
     period: formatWeek(formatter.formatFullDate(newest.weekDate)),
-    meaning: t`The average pump price on the Monday of that week, with all duties and taxes. Petrol is Euro-super 95. A week without a bulletin is a gap in the chart. Differences are worked out before rounding.`,
-    arithmetic: [
-      explainFuelPrice(newest.eurPerL, formatter),
-      ...listPumpConversionSteps(newest.eurPerL, formatter),
-      ...listRateSteps(formatter),
-      ...differences.map((difference) => explainDifference(newest, difference, formatter)),
-    ],
+    get meaning() {
+      return t`The average pump price on the Monday of that week, with all duties and taxes. Petrol is Euro-super 95. A week without a bulletin is a gap in the chart. Differences are worked out before rounding.`;
+    },
+    get arithmetic() {
+      return [
+        explainFuelPrice(newest.eurPerL, formatter),
+        ...listPumpConversionSteps(newest.eurPerL, formatter),
+        ...listRateSteps(formatter),
+        ...differences.map((difference) => explainDifference(newest, difference, formatter)),
+      ];
+    },
     statement: [
       formatFuelStatement(fuel.id, newest, area, formatter),
       ...differences.map(({ label }) => label),

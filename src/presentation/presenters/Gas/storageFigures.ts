@@ -75,8 +75,12 @@ export function describeStorageRates(
     areaName: getAreaName(area),
     headline: amounts.filter(Boolean).join('\n'),
     period: formatGasDay(formatter.formatFullDate(gasDay)),
-    meaning: t`Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.`,
-    arithmetic: [explainNetChange(newest, formatter)],
+    get meaning() {
+      return t`Gas put into and taken out of underground storage in one gas day, from 06:00 to 06:00 Central European time. Some sites inject while others withdraw.`;
+    },
+    get arithmetic() {
+      return [explainNetChange(newest, formatter)];
+    },
     statement: formatRatesStatement(newest, area, formatter),
     qualifiers: newest.isEstimate ? ['estimate'] : [],
   };

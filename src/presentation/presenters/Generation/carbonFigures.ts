@@ -129,16 +129,22 @@ export function describeCarbonIntensity(
   if (!carbon) return null;
   const area = getAreaName(country.code);
   const intensity = formatCarbonIntensity(carbon.gPerKWh, formatter);
-  const meaning = [getCarbonMeaning(), formatOtherShareNote(carbon, formatter)]
-    .filter(Boolean)
-    .join(' ');
   return {
     title: getCarbonTitle(),
     areaName: area,
     headline: intensity,
     period,
-    meaning: appendCoverageNote(meaning, country, interval.incompleteReason),
-    arithmetic: listCarbonSteps(interval.mix, country.code, formatter),
+    get meaning() {
+      const sentences = [getCarbonMeaning(), formatOtherShareNote(carbon, formatter)];
+      return appendCoverageNote(
+        sentences.filter(Boolean).join(' '),
+        country,
+        interval.incompleteReason,
+      );
+    },
+    get arithmetic() {
+      return listCarbonSteps(interval.mix, country.code, formatter);
+    },
     statement: formatCarbonStatement({ area, intensity, period }, isIncomplete(interval)),
     qualifiers: listCarbonQualifiers(isIncomplete(interval)),
   };

@@ -53,14 +53,20 @@ export function describeGenerationHistory(
   const hasGaps = time.coveredMinutes < time.totalMinutes;
 
   return {
-    ...mixFigure,
     title: t`Average generation`,
+    areaName: mixFigure.areaName,
+    headline: mixFigure.headline,
     period,
-    meaning: appendCoverageNote(
-      t`What each source fed into the public grid on average over the period. Time without a full report is a gap in the chart, and is left out of the average.`,
-      country,
-      mean.incompleteReason,
-    ),
+    get meaning() {
+      return appendCoverageNote(
+        t`What each source fed into the public grid on average over the period. Time without a full report is a gap in the chart, and is left out of the average.`,
+        country,
+        mean.incompleteReason,
+      );
+    },
+    get arithmetic() {
+      return mixFigure.arithmetic;
+    },
     statement: formatHistoryStatement(
       mean,
       { area: mixFigure.areaName, period, total: mixFigure.headline },

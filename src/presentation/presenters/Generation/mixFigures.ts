@@ -129,18 +129,22 @@ export function describeMix(
         `${getInlineSourceName(source)} ${formatter.formatPercent(sharePct)}`,
     )
     .join(', ');
-  const meaning = incompleteReason
-    ? t`What each source fed into the public grid in the newest reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`
-    : t`What each source fed into the public grid in the newest fully reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`;
   return {
     title: t`Generation mix`,
     areaName: area,
     headline: total,
     period,
-    meaning: appendCoverageNote(meaning, country, incompleteReason),
-    arithmetic: slices.map(
-      (slice) => `${getSourceName(slice.source)}: ${explainMixShare(slice, mix, formatter)}`,
-    ),
+    get meaning() {
+      const meaning = incompleteReason
+        ? t`What each source fed into the public grid in the newest reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`
+        : t`What each source fed into the public grid in the newest fully reported interval. "Other" holds pumped storage, batteries, waste and geothermal.`;
+      return appendCoverageNote(meaning, country, incompleteReason);
+    },
+    get arithmetic() {
+      return slices.map(
+        (slice) => `${getSourceName(slice.source)}: ${explainMixShare(slice, mix, formatter)}`,
+      );
+    },
     statement: incompleteReason
       ? t({
           message: `${area}: reported generation was ${total} on ${period}, led by ${shares}`,

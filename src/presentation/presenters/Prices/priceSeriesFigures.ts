@@ -103,7 +103,6 @@ export function describePriceSeries(series: PriceSeries, context: PriceContext):
   const headline = formatter.formatPriceWithUnit(mean.eurPerMWh);
   const dates = formatter.formatDateRange(getPricedDates(series));
   const period = appendCoveredTime(dates, getSeriesPricedTime(series), formatter);
-  const calculation = explainMeanPrice(mean, formatter);
   const { statement, lowestStep, highestStep } = formatSentences(step, {
     area: getQuotedAreaName(context),
     period,
@@ -120,8 +119,13 @@ export function describePriceSeries(series: PriceSeries, context: PriceContext):
     areaName: getPriceAreaName(context),
     headline,
     period,
-    meaning: t`The mean day-ahead price on the power exchange, with every hour weighing the same, however much was used in it. Days run from midnight to midnight Central European time.`,
-    arithmetic: [t`Average: ${calculation}`, lowestStep, highestStep],
+    get meaning() {
+      return t`The mean day-ahead price on the power exchange, with every hour weighing the same, however much was used in it. Days run from midnight to midnight Central European time.`;
+    },
+    get arithmetic() {
+      const calculation = explainMeanPrice(mean, formatter);
+      return [t`Average: ${calculation}`, lowestStep, highestStep];
+    },
     statement,
     qualifiers: listPriceQualifiers(mean),
   };

@@ -76,12 +76,16 @@ export function describeSpread(spread: CountrySpread, formatter: Formatter): Fig
     areaName: areas,
     headline: difference,
     period,
-    meaning: t`The first country's mean day-ahead price minus the second's, so a positive spread means that the first was dearer. Only days or months that both have priced in full are counted. For a country with several zones it is the named zone alone.`,
-    arithmetic: [
-      `${getLineName(firstCountry)}: ${formatter.formatPriceWithUnit(mean.first)}`,
-      `${getLineName(secondCountry)}: ${formatter.formatPriceWithUnit(mean.second)}`,
-      explainSpread(spread, formatter),
-    ],
+    get meaning() {
+      return t`The first country's mean day-ahead price minus the second's, so a positive spread means that the first was dearer. Only days or months that both have priced in full are counted. For a country with several zones it is the named zone alone.`;
+    },
+    get arithmetic() {
+      return [
+        `${getLineName(firstCountry)}: ${formatter.formatPriceWithUnit(mean.first)}`,
+        `${getLineName(secondCountry)}: ${formatter.formatPriceWithUnit(mean.second)}`,
+        explainSpread(spread, formatter),
+      ];
+    },
     statement: t({
       message: `${areas}: the day-ahead price spread averaged ${difference} wholesale, ${period}`,
       comment: 'areas is "Germany minus France"',
