@@ -96,5 +96,5 @@ test('Prices steps to a past day and back', async () => {
   );
 
   await pressAndWait('Next day');
-  expect(screen.getByLabelText('Day: Today and tomorrow')).toBeVisible();
+  expect(screen.getByLabelText('Day: Today')).toBeVisible();
 });

@@ -24,13 +24,15 @@ import { ScreenCardList } from '../../components/organisms/Screen/ScreenCardList
 import { ScreenFrame } from '../../components/organisms/Screen/ScreenFrame';
 import { NoHourlyPriceCard } from '../../components/organisms/Summary/NoHourlyPriceCard';
 import { spacing } from '../../components/theme/metrics';
+import { useDeviceTime } from '../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../hooks/App/useFormatter';
 import { useMarketDate } from '../../hooks/App/useMarketDate';
 import { useChartPeriod } from '../../hooks/History/useChartPeriod';
 import { useBrowsedArea } from '../../hooks/Navigation/useBrowsedArea';
 import { useZone } from '../../hooks/Prices/useZone';
-import { useQuery } from '../../hooks/Query/useQuery';
 import { useIsOffline } from '../../hooks/Query/useIsOffline';
+import { useQuery } from '../../hooks/Query/useQuery';
+import { formatDayAheadTitle } from '../../presenters/History/periodNotes';
 
 const COUNTRY_CODES = COUNTRIES.filter((country) => country.biddingZone !== null).map(
   ({ code }) => code,
@@ -64,10 +66,15 @@ export function PricesScreen(): ReactElement {
     monthCardIndex,
   );
   const { range, date } = period;
+  const time = useDeviceTime();
   const today = useMarketDate();
   const isDayRange = range === 'current';
   const dayStepper = (
-    <DayStepper date={date} currentTitle={t`Today and tomorrow`} onChange={actions.openDay} />
+    <DayStepper
+      date={date}
+      currentTitle={formatDayAheadTitle(prices.rows, time)}
+      onChange={actions.openDay}
+    />
   );
 
   return (
