@@ -1,3 +1,6 @@
+import { sum } from 'd3-array';
+import memoize from 'lodash/memoize';
+import { removeBinaryError } from '../shared/precision';
 import { groupBy } from '../shared/groupBy';
 import { addMonths, countDaysBetween, getMonth, type DateRange } from '../time/calendar';
 import { countMinutes, getGasDay, getMarketDate, getMarketDaySpan } from '../time/marketTime';
@@ -51,27 +54,59 @@ export function getFirstMonthlyFlowDate(kind: FlowKind, nowMs: number): string {
   return `${addMonths(getRunningMonth(kind, nowMs), -ENDED_MONTH_COUNTS[kind])}-01`;
 }
 
-/** One day's flows with their values in TWh, and the fraction of the day that each border lacks. */
-function measureDay(
-  date: string,
+/** One direction of a border or gas point. */
+interface Link {
+  flow: Flow;
+  /** Null until a day is reported. */
+  energyTWh: number | null;
+  hasMissingDay: boolean;
+}
+
+function getLink(links: Link[], flow: Flow): Link {
+  const { fromArea, pointId } = flow;
+  let link = links.find(
+    (other) => other.flow.fromArea === fromArea && other.flow.pointId === pointId,
+  );
+  if (!link) {
+    link = { flow, energyTWh: null, hasMissingDay: false };
+    links.push(link);
+  }
+  return link;
+}
+
+/**
+ * One border's daily `flows` as a total in TWh for each link, beside a null flow if it misses a day.
+ * `gapDays` adds up the fraction that each day's shortest link lacks.
+ */
+function measureBorder(
   flows: readonly Flow[],
-  area: string,
-): { energyFlows: Flow[]; gapsByNeighbour: Map<string, number> } {
-  const dayMinutes = countMinutes(getMarketDaySpan(date));
-  const gapsByNeighbour = new Map<string, number>();
-  const energyFlows = flows.map((flow) => {
-    const { kind, value, fromArea, toArea } = flow;
-    const minutes = value === null ? 0 : (flow.minutes ?? dayMinutes);
-    const neighbour = fromArea === area ? toArea : fromArea;
-    const gap = Math.max(gapsByNeighbour.get(neighbour) ?? 0, 1 - minutes / dayMinutes);
-    gapsByNeighbour.set(neighbour, gap);
-    if (value === null) return flow;
-    return {
-      ...flow,
-      value: kind === 'gas' ? value / GWH_PER_TWH : (value * minutes) / MW_MINUTES_PER_TWH,
-    };
-  });
-  return { energyFlows, gapsByNeighbour };
+  getDayMinutes: (date: string) => number,
+): { energyFlows: Flow[]; gapDays: number } {
+  const links: Link[] = [];
+  const days: { date: string; minutes: number; gap: number }[] = [];
+  let day: (typeof days)[number] | undefined;
+  for (const flow of flows) {
+    const { kind, date, value } = flow;
+    if (day?.date !== date) {
+      day = { date, minutes: getDayMinutes(date), gap: 0 };
+      days.push(day);
+    }
+    const link = getLink(links, flow);
+    const minutes = value === null ? 0 : (flow.minutes ?? day.minutes);
+    day.gap = Math.max(day.gap, 1 - minutes / day.minutes);
+    if (value === null) {
+      link.hasMissingDay = true;
+    } else {
+      const energyTWh =
+        kind === 'gas' ? value / GWH_PER_TWH : (value * minutes) / MW_MINUTES_PER_TWH;
+      link.energyTWh = (link.energyTWh ?? 0) + energyTWh;
+    }
+  }
+  const energyFlows = links.flatMap(({ flow, energyTWh, hasMissingDay }) => [
+    ...(energyTWh === null ? [] : [{ ...flow, value: removeBinaryError(energyTWh) }]),
+    ...(hasMissingDay ? [{ ...flow, value: null }] : []),
+  ]);
+  return { energyFlows, gapDays: sum(days, ({ gap }) => gap) };
 }
 
 function getMonthlyBalance(
@@ -82,16 +117,21 @@ function getMonthlyBalance(
   const monthDates = getMonthDates(month);
   const dates = isRunning ? { ...monthDates, to: flows.at(-1)!.date } : monthDates;
   const dayCount = countDaysBetween(dates.from, dates.to) + 1;
-  const days = [...groupBy(flows, (flow) => flow.date)].map(([date, dayFlows]) =>
-    measureDay(date, dayFlows, area),
+  const reportedDayCount = new Set(flows.map((flow) => flow.date)).size;
+  const getDayMinutes = memoize((date: string) => countMinutes(getMarketDaySpan(date)));
+  const flowsByNeighbour = groupBy(flows, ({ fromArea, toArea }) =>
+    fromArea === area ? toArea : fromArea,
   );
-  const energyFlows = days.flatMap((day) => day.energyFlows);
+  const measures = new Map(
+    [...flowsByNeighbour].map(([neighbour, group]) => [
+      neighbour,
+      measureBorder(group, getDayMinutes),
+    ]),
+  );
+  const energyFlows = [...measures.values()].flatMap((measure) => measure.energyFlows);
   const borders = listBorders(energyFlows, area).map(({ neighbour, imports, exports, net }) => {
-    const gapDays = days.reduce(
-      (total, day) => total + (day.gapsByNeighbour.get(neighbour) ?? 0),
-      0,
-    );
-    return { neighbour, imports, exports, net, coverage: (days.length - gapDays) / dayCount };
+    const coverage = (reportedDayCount - measures.get(neighbour)!.gapDays) / dayCount;
+    return { neighbour, imports, exports, net, coverage };
   });
   const totals = sumBorders(borders);
   const isPartial = borders.some(({ coverage }) => coverage < MIN_MONTH_COVERAGE);
@@ -102,7 +142,7 @@ function getMonthlyBalance(
     ...totals,
     dates,
     dayCount,
-    reportedDayCount: days.length,
+    reportedDayCount,
     borders,
     isPartial,
     verdict,

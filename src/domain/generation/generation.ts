@@ -52,14 +52,15 @@ export const RENEWABLE_THRESHOLDS = [AMBER_FROM_PCT, GREEN_FROM_PCT] as const;
 
 function createEmptyInterval(sample: GenerationSample): GenerationInterval {
   const { timestamp, minutes, incomplete, incompleteReason, incompleteMinutes, until } = sample;
-  return {
+  const interval: GenerationInterval = {
     startMs: Date.parse(timestamp),
     minutes: minutes ?? null,
     mix: {},
-    ...(incomplete && { incompleteReason: incompleteReason ?? 'missing-series' }),
-    ...(incompleteMinutes !== undefined && { incompleteMinutes }),
-    ...(until !== undefined && { untilMs: Date.parse(until) }),
   };
+  if (incomplete) interval.incompleteReason = incompleteReason ?? 'missing-series';
+  if (incompleteMinutes !== undefined) interval.incompleteMinutes = incompleteMinutes;
+  if (until !== undefined) interval.untilMs = Date.parse(until);
+  return interval;
 }
 
 /**
@@ -70,6 +71,7 @@ function markUnreportedSource(
   intervals: GenerationInterval[],
   country: Country,
 ): GenerationInterval[] {
+  if (country.unreportedSource === null) return intervals;
   const stepMs = min(pairs(intervals, (previous, next) => next.startMs - previous.startMs)) ?? 0;
   return intervals.map((interval) => {
     const { startMs, minutes, mix } = interval;
@@ -84,16 +86,20 @@ function markUnreportedSource(
 /** The intervals of one country's samples that have at least one value, oldest first. */
 export function groupIntervals(samples: readonly GenerationSample[]): GenerationInterval[] {
   const intervalsByTimestamp = new Map<string, GenerationInterval>();
-  for (const sample of samples) {
-    const { timestamp, source, mw } = sample;
-    if (mw === null) continue;
-    let interval = intervalsByTimestamp.get(timestamp);
-    if (!interval) {
-      interval = createEmptyInterval(sample);
+  // An interval's samples usually follow each other, and then share one lookup.
+  let timestamp: string | undefined;
+  let mix: GenerationMix = {};
+  samples.forEach((sample) => {
+    const { source, mw } = sample;
+    if (mw === null) return;
+    if (sample.timestamp !== timestamp) {
+      timestamp = sample.timestamp;
+      const interval = intervalsByTimestamp.get(timestamp) ?? createEmptyInterval(sample);
       intervalsByTimestamp.set(timestamp, interval);
+      mix = interval.mix;
     }
-    interval.mix[source] = (interval.mix[source] ?? 0) + mw;
-  }
+    mix[source] = (mix[source] ?? 0) + mw;
+  });
   const intervals = [...intervalsByTimestamp.values()].sort((a, b) => a.startMs - b.startMs);
   return samples[0] ? markUnreportedSource(intervals, getCountry(samples[0].country)) : [];
 }

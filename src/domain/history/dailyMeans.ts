@@ -3,6 +3,7 @@ import {
   isIncomplete,
   isRepresentative,
   sumSources,
+  type GenerationInterval,
 } from '../generation/generation';
 import type { GenerationSample } from '../generation/GenerationSample';
 import type { LoadSample } from '../generation/LoadSample';
@@ -28,6 +29,9 @@ const MEASURE_SOURCES = {
   gasAndCoal: ['gas', 'coal', 'lignite'],
 } as const;
 
+/** Every measure of a response shares one grouping. */
+const daysBySamples = new WeakMap<readonly GenerationSample[], GenerationInterval[]>();
+
 function createDailyMean(startMs: number, value: number, minutes: number): DailyMean {
   const date = getMarketDate(startMs);
   return { date, value, minutes, isWhole: !isPartialDay(date, minutes), isIncomplete: false };
@@ -49,7 +53,9 @@ export function listDailyOutput(
   samples: readonly GenerationSample[],
   measure: keyof typeof MEASURE_SOURCES,
 ): DailyMean[] {
-  return groupIntervals(samples).flatMap((day) => {
+  const days = daysBySamples.get(samples) ?? groupIntervals(samples);
+  daysBySamples.set(samples, days);
+  return days.flatMap((day) => {
     const mw = sumSources(day.mix, MEASURE_SOURCES[measure]);
     if (mw === null || day.minutes === null) return [];
     const mean = createDailyMean(day.startMs, mw, day.minutes);

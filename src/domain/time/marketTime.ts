@@ -1,6 +1,7 @@
 // Central European time, in which market days and gas days are defined.
+import { bisectRight } from 'd3-array';
 import { addDays } from './calendar';
-import { HOUR_MS, MINUTE_MS } from './durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { moment } from './zonedMoment';
 
 export const MARKET_TIME_ZONE = 'Europe/Brussels';
@@ -13,20 +14,39 @@ export interface TimeSpan {
   endMs: number;
 }
 
-// The zone's offsets are used directly, because building a moment per call is far slower.
-function getMarketZone(): moment.MomentZone {
-  return moment.tz.zone(MARKET_TIME_ZONE)!;
+/** That of summer time. */
+const MAX_OFFSET_MS = 2 * HOUR_MS;
+
+/** The time between the two clock changes around the instant that was last looked up. */
+let knownPeriod = { startMs: 0, endMs: 0, offsetMs: 0 };
+
+/** How far the wall clock is ahead of UTC. A lookup is slow, so the rows of a series share one. */
+function getOffsetMs(instantMs: number): number {
+  if (instantMs >= knownPeriod.startMs && instantMs < knownPeriod.endMs)
+    return knownPeriod.offsetMs;
+  const { untils, offsets } = moment.tz.zone(MARKET_TIME_ZONE)!;
+  const index = bisectRight(untils, instantMs);
+  const offsetMs = -offsets[index]! * MINUTE_MS;
+  // The first and last periods are open-ended only until the server loads more zone data.
+  if (index > 0 && index < untils.length - 1) {
+    knownPeriod = { startMs: untils[index - 1]!, endMs: untils[index]!, offsetMs };
+  }
+  return offsetMs;
 }
 
 /** A date whose UTC fields read the Central European wall clock at the instant. */
 function toWallClock(instantMs: number): Date {
-  return new Date(instantMs - getMarketZone().utcOffset(instantMs) * MINUTE_MS);
+  return new Date(instantMs + getOffsetMs(instantMs));
+}
+
+/** A skipped time moves forward, and a repeated one is its first occurrence. */
+function toInstant(wallClockMs: number): number {
+  return wallClockMs - getOffsetMs(wallClockMs - MAX_OFFSET_MS);
 }
 
 /** The instant at which the Central European wall clock reads `hour` on `date`. */
 export function getMarketInstant(date: string, hour: number): number {
-  const wallClockMs = Date.parse(date) + hour * HOUR_MS;
-  return wallClockMs + getMarketZone().parse(wallClockMs) * MINUTE_MS;
+  return toInstant(Date.parse(date) + hour * HOUR_MS);
 }
 
 export function getMarketDate(instantMs: number): string {
@@ -43,7 +63,8 @@ export function getMarketDayStart(date: string): number {
 
 /** 23, 24 or 25 hours long. */
 export function getMarketDaySpan(date: string): TimeSpan {
-  return { startMs: getMarketDayStart(date), endMs: getMarketDayStart(addDays(date, 1)) };
+  const midnightMs = Date.parse(date);
+  return { startMs: toInstant(midnightMs), endMs: toInstant(midnightMs + DAY_MS) };
 }
 
 export function countMinutes({ startMs, endMs }: TimeSpan): number {
