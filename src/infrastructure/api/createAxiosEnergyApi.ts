@@ -1,4 +1,5 @@
-import axios, { AxiosError, HttpStatusCode } from 'axios';
+import axios, { AxiosError, HttpStatusCode, type AxiosInstance } from 'axios';
+import once from 'lodash/once';
 import {
   NetworkError,
   TimeoutError,
@@ -29,11 +30,7 @@ function convertTransportError(error: AxiosError): Error {
   return error;
 }
 
-/**
- * The platform's HTTP cache revalidates responses by their ETag. Their text is passed on as
- * received; `FetchQueryUseCase` parses it if it is new.
- */
-export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
+function createClient(baseUrl: string): AxiosInstance {
   const client = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -41,10 +38,20 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
     transitional: { clarifyTimeoutError: true },
   });
   client.interceptors.response.use(null, (error) => Promise.reject(convertTransportError(error)));
+  return client;
+}
+
+/**
+ * The platform's HTTP cache revalidates responses by their ETag. Their text is passed on as
+ * received; `FetchQueryUseCase` parses it if it is new.
+ */
+export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
+  // Created for the first request, so that the first screen does not wait for axios to load.
+  const getClient = once(() => createClient(baseUrl));
 
   async function getRows<Row>(path: string, params?: object): Promise<ApiResponse<Row>> {
     try {
-      const { data, headers } = await client.get<string>(path, { params });
+      const { data, headers } = await getClient().get<string>(path, { params });
       return { json: data, sourceIds: parseDataSourceIds(String(headers['data-source'] ?? '')) };
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
@@ -63,7 +70,7 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
 
   return {
     async checkHealth(): Promise<void> {
-      await client.get('/health', { timeout: HEALTH_TIMEOUT_MS });
+      await getClient().get('/health', { timeout: HEALTH_TIMEOUT_MS });
     },
     getPrices: (parameters) => getSeries('/prices', parameters),
     getGeneration: (parameters) => getSeries('/generation', parameters),
