@@ -71,9 +71,18 @@ export function PrintBarList({ unit, bars }: Props): ReactElement {
         const left = Math.floor(index / rowCount) * (columnWidth + COLUMN_GAP);
         const centerY = UNIT_HEIGHT + ((index % rowCount) + 0.5) * rowHeight;
         const valueX = x(Math.max(value ?? 0, 0)) + LABEL_GAP;
+        const guideLeft = estimatePrintLabelWidth(name, size);
+        const guideRight = x(Math.min(value ?? 0, 0)) - LABEL_GAP;
         return (
           <G key={index} transform={`translate(${left} ${centerY})`}>
             <PrintLabel text={name} x={0} y={0} size={size} isBold={isHighlighted} />
+            {guideRight > guideLeft && (
+              <Path
+                d={`M${guideLeft},0H${guideRight}`}
+                stroke={printPalette.rule}
+                strokeDasharray="1 2"
+              />
+            )}
             {value !== null && (
               <Rect
                 x={x(Math.min(value, 0))}
