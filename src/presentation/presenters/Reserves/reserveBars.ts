@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { findSoleCoalFuel } from '../../../domain/reserves/coalStocks';
 import type { Reserve } from '../../../domain/reserves/Reserve';
 import { getFacilityFill, isDailyReserve } from '../../../domain/reserves/reserves';
