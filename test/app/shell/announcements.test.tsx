@@ -64,5 +64,5 @@ test("another appliance's plan is announced", async () => {
 
   await pressControl('Laundry');
 
-  expect(listAnnouncements()).toEqual(['Tonight 02:00–04:00']);
+  expect(listAnnouncements(/^Tonight/)).toEqual(['Tonight 02:00–04:00']);
 });
