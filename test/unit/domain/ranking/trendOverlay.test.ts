@@ -42,7 +42,7 @@ test('is null when no country has a value', () => {
 
 describe('listSharePoints', () => {
   function getDay(country: string, incompleteReason?: IncompleteReason) {
-    const samples = buildGeneration(country, { hydro: 400, gas: 600 }, '2027-01-05T23:00:00Z').map(
+    const samples = buildGeneration(country, { solar: 400, gas: 600 }, '2027-01-05T23:00:00Z').map(
       (sample) => ({
         ...sample,
         minutes: 1440,
@@ -55,7 +55,7 @@ describe('listSharePoints', () => {
     )!;
   }
 
-  test('takes the incomplete mark from the rows, whatever the country', () => {
+  test('marks a day that its rows mark, and not an Irish day that reports solar', () => {
     expect(getDay('IT', 'sudden-drop').qualifiers).toEqual(['incomplete']);
     expect(getDay('IE').qualifiers).toEqual([]);
   });
