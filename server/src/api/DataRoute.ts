@@ -42,6 +42,8 @@ export interface DataRoute<
   description: string;
   parameters: Parameters;
   rowSchema: RowSchema;
+  /** Nested fields whose CSV columns come last, so that released columns keep their positions. */
+  lastCsvFields?: readonly string[];
   /** Descriptions of error statuses that only this route has. */
   problems?: Record<number, string>;
   /** Runs on every request. A subset is cut from the whole response, which is built only once. */

@@ -1,7 +1,6 @@
-import type { z } from 'zod';
 import { toColumnTable } from '../../../src/domain/shared/columns';
 import { readAvailability } from '../ingest/feedStatus';
-import type { DataQuery, QueryContext } from './DataRoute';
+import type { DataQuery, DataRoute, QueryContext } from './DataRoute';
 import { formatRowsAsCsv } from './csvTable';
 import { HttpProblem } from './HttpProblem';
 import { prepareContent, type ContentEncoding, type PreparedResponse } from './preparedResponse';
@@ -20,8 +19,7 @@ const FEED_STATE_PHRASES = {
   'not-configured': 'not configured',
 };
 
-export interface Representation {
-  rowSchema: z.ZodObject;
+export interface Representation extends Pick<DataRoute, 'rowSchema' | 'lastCsvFields'> {
   format: keyof typeof CONTENT_TYPES;
   layout: (typeof LAYOUTS)[number];
   encoding: ContentEncoding | null;
@@ -29,9 +27,9 @@ export interface Representation {
 
 function formatRows(
   rows: readonly object[],
-  { rowSchema, format, layout }: Representation,
+  { rowSchema, lastCsvFields, format, layout }: Representation,
 ): string {
-  if (format === 'csv') return formatRowsAsCsv(rowSchema, rows);
+  if (format === 'csv') return formatRowsAsCsv(rowSchema, rows, lastCsvFields);
   return JSON.stringify(
     layout === 'columns' ? toColumnTable(rows, Object.keys(rowSchema.shape)) : rows,
   );

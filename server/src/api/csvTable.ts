@@ -21,8 +21,13 @@ function readCell(row: object, path: FieldPath): CsvCell {
  * The columns come from `rowSchema`, so they do not depend on the rows. A nested field becomes
  * `gasFill.value`, a list of values one space-separated cell, and a list of objects one JSON cell.
  */
-export function formatRowsAsCsv(rowSchema: z.ZodObject, rows: readonly object[]): string {
-  const paths = listFieldPaths(rowSchema);
+export function formatRowsAsCsv(
+  rowSchema: z.ZodObject,
+  rows: readonly object[],
+  lastFields: readonly string[] = [],
+): string {
+  const isLast = (path: FieldPath): boolean => lastFields.includes(path.at(-1)!);
+  const paths = listFieldPaths(rowSchema).sort((a, b) => Number(isLast(a)) - Number(isLast(b)));
   return formatCsv(
     paths.map((path) => path.join('.')),
     rows.map((row) => paths.map((path) => readCell(row, path))),

@@ -1,42 +1,42 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyBaseLogger, FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Clock } from '../../../src/domain/time/Clock';
 import { floorInstant } from '../../../src/domain/time/durations';
 import type { Queryable } from '../database/pool';
 import type { DataRoute } from './DataRoute';
-import { createChoiceParameter } from './parameters';
 import type { Settings } from '../settings';
 import type { BuildQueue } from './buildQueue';
-import { buildResponse, LAYOUTS, type Representation } from './buildResponse';
+import { buildResponse, type Representation } from './buildResponse';
 import { CLOCK_STEP_MS, getValiditySpan } from './expiry';
-import { describeProblems, HttpProblem } from './HttpProblem';
+import { HttpProblem } from './HttpProblem';
 import {
   chooseEncoding,
   limitProxyLifetime,
   prepareProblem,
   sendPreparedResponse,
   type ContentEncoding,
+  type PreparedResponse,
 } from './preparedResponse';
 import type { BuildResult, ResponseBuild, ResponseCache } from './responseCache';
+import { buildRouteSchema, type Querystring } from './routeSchema';
 import { prepareSubset } from './rowSubsets';
 
-const COMMON_PROBLEMS = {
-  400: 'A parameter is missing, invalid or unknown',
-  429: 'The address has sent too many requests, in a minute or at once; see Retry-After',
-  503: 'Nothing is stored and the feed is loading, failing or not configured, or the server cannot read its data now',
-};
+/** For each route. That is some thousand URLs. */
+const MAX_KNOWN_REQUEST_CHARACTERS = 200_000;
 
-const REPRESENTATION_PARAMETERS = {
-  format: createChoiceParameter(['json', 'csv']).default('json'),
-  layout: createChoiceParameter(LAYOUTS)
-    .default('rows')
-    .describe(
-      '`columns` gives `{rowCount, columns: {field: {values, indexes}}}` in place of the array. A row has the value at its entry of `indexes`, and lacks the field where that is null. Without `indexes`, `values` has one value per row, or one for all rows.',
-    ),
-};
+/** One cacheable response. */
+interface Variant {
+  key: string;
+  parameters: Querystring;
+  representation: Representation;
+}
 
-type Querystring = Pick<Representation, 'format' | 'layout'>;
+interface ResolvedRequest {
+  built: Variant;
+  cutSubset?(whole: PreparedResponse): Promise<PreparedResponse>;
+}
 
 export interface DataRouteDependencies {
   database: Queryable;
@@ -45,32 +45,6 @@ export interface DataRouteDependencies {
   cache: ResponseCache;
   buildQueue: BuildQueue;
   waitForBacklog(): Promise<void>;
-}
-
-function buildRouteSchema(route: DataRoute): FastifySchema {
-  return {
-    tags: ['Data'],
-    summary: route.summary,
-    description: route.description,
-    querystring: z.compile(
-      route.parameters
-        .extend(REPRESENTATION_PARAMETERS)
-        .refine(({ format, layout }) => format === 'json' || layout === 'rows', {
-          path: ['layout'],
-          error: 'expected rows with format=csv',
-        }),
-    ),
-    response: {
-      200: {
-        description: 'The rows',
-        content: {
-          'application/json': { schema: z.array(route.rowSchema) },
-          'text/csv': { schema: z.string() },
-        },
-      },
-      ...describeProblems({ ...COMMON_PROBLEMS, ...route.problems }),
-    },
-  };
 }
 
 /** A failure is a result too, so that repeating the request repeats neither the query nor the log line. */
@@ -88,39 +62,56 @@ function getClientId(request: FastifyRequest): string {
   return normalizeIP(request.ip ?? '');
 }
 
+function getRequestKey({ url, headers }: FastifyRequest): string {
+  return `${url} ${headers['accept-encoding']}`;
+}
+
 export function registerDataRoute(
   app: FastifyInstance,
   route: DataRoute,
   { database, settings, clock, cache, buildQueue, waitForBacklog }: DataRouteDependencies,
 ): void {
   const rowSchema = z.compile(route.rowSchema);
+  const knownRequests = new LRUCache<string, ResolvedRequest>({
+    maxSize: MAX_KNOWN_REQUEST_CHARACTERS,
+    sizeCalculation: (_request, requestKey) => requestKey.length,
+  });
 
   /** Validation has ordered and normalised the parameters. */
-  function getCacheKey(parameters: Querystring, encoding: ContentEncoding | null): string {
-    return `${route.path} ${JSON.stringify(parameters)} ${encoding}`;
+  function createVariant(parameters: Querystring, encoding: ContentEncoding | null): Variant {
+    const { format, layout } = parameters;
+    return {
+      key: `${route.path} ${JSON.stringify(parameters)} ${encoding}`,
+      parameters,
+      representation: { rowSchema, format, layout, encoding },
+    };
   }
 
-  function getRepresentation(
-    { format, layout }: Querystring,
+  function resolveRequest(
+    parameters: Querystring,
     encoding: ContentEncoding | null,
-  ): Representation {
-    return { rowSchema, format, layout, encoding };
+  ): ResolvedRequest {
+    const requested = createVariant(parameters, encoding);
+    const subset = route.getSubset?.(parameters);
+    if (!subset) return { built: requested };
+    return {
+      built: createVariant({ ...subset.parameters, format: 'json', layout: 'rows' }, null),
+      cutSubset: (whole) =>
+        prepareSubset(whole, requested.key, subset.selectRows, requested.representation),
+    };
   }
 
   function getBuild(
     request: FastifyRequest,
-    parameters: Querystring,
-    encoding: ContentEncoding | null,
+    { key, parameters, representation }: Variant,
     nowMs: number,
   ): ResponseBuild {
-    const key = getCacheKey(parameters, encoding);
     const build = cache.getOrBuild(key, nowMs, () => {
       const context = { database, settings, nowMs: floorInstant(nowMs, CLOCK_STEP_MS) };
       const clientId = getClientId(request);
       // Thrown before an entry exists, so that refusals cannot evict responses.
       buildQueue.assertCapacity(clientId);
       const query = route.createQuery(parameters, context);
-      const representation = getRepresentation(parameters, encoding);
       return {
         topics: query.topics === 'volatile' ? [] : query.topics,
         validity: getValiditySpan(query.expiry ?? 'quarter-hour', nowMs),
@@ -137,23 +128,29 @@ export function registerDataRoute(
     return build;
   }
 
+  async function sendResponse(
+    reply: FastifyReply,
+    { built, cutSubset }: ResolvedRequest,
+  ): Promise<void> {
+    const nowMs = clock.now();
+    const { result, validity } = getBuild(reply.request, built, nowMs);
+    let { response } = await result;
+    if (cutSubset) response = await cutSubset(response);
+    sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));
+  }
+
   app.get<{ Querystring: Querystring }>(route.path, {
     schema: buildRouteSchema(route),
+    // All phones ask for the same URLs. One that has passed validation before skips it.
+    preParsing(request, reply, _payload, done) {
+      const resolvedRequest = knownRequests.get(getRequestKey(request));
+      if (resolvedRequest) sendResponse(reply, resolvedRequest).catch(done);
+      else done();
+    },
     async handler(request, reply) {
-      const encoding = chooseEncoding(request);
-      const nowMs = clock.now();
-      const subset = route.getSubset?.(request.query);
-      const { result, validity } = subset
-        ? getBuild(request, { ...subset.parameters, format: 'json', layout: 'rows' }, null, nowMs)
-        : getBuild(request, request.query, encoding, nowMs);
-
-      let { response } = await result;
-      if (subset) {
-        const key = getCacheKey(request.query, encoding);
-        const representation = getRepresentation(request.query, encoding);
-        response = await prepareSubset(response, key, subset.selectRows, representation);
-      }
-      sendPreparedResponse(reply, limitProxyLifetime(response, validity.endMs - nowMs));
+      const resolvedRequest = resolveRequest(request.query, chooseEncoding(request));
+      knownRequests.set(getRequestKey(request), resolvedRequest);
+      await sendResponse(reply, resolvedRequest);
     },
   });
 }

@@ -50,6 +50,7 @@ export const overviewRoute = defineDataRoute({
       .describe('Only these figures, such as `price,gasFill`. The others are then absent'),
   }),
   rowSchema: overviewRowSchema,
+  lastCsvFields: ['change', 'previousPeriod', 'incompleteReason'],
   getSubset({ area, country: countryCodes, figures }) {
     if (!countryCodes && !figures) return undefined;
     if (area && countryCodes)

@@ -75,6 +75,32 @@ describe('format=csv', () => {
     assert.deepEqual(cells, ['energy-charts', '4000', '10000']);
   });
 
+  it("keeps the overview's columns of release 1.0.0 in their positions", async () => {
+    const extraFieldsByFigure = {
+      gasFill: ['dividend', 'divisor'],
+      gasInStorage: [],
+      gasFillVsYearAgo: [],
+      gasYearlyUse: [],
+      gasTargetReached: [],
+      daysOfSupply: ['sources', 'dividend', 'divisor'],
+      renewableShare: ['sources', 'dividend', 'divisor'],
+      renewableShareYesterday: ['sources', 'dividend', 'divisor', 'minutes'],
+      price: ['sources', 'minutes'],
+      householdPrice: [],
+      petrol: [],
+      diesel: [],
+    };
+    const expected = Object.entries(extraFieldsByFigure).flatMap(([figure, extraFields]) =>
+      ['value', 'period', 'estimate', 'reason', ...extraFields].map(
+        (field) => `${figure}.${field}`,
+      ),
+    );
+
+    const [record] = await getCsvRecords('/overview?');
+
+    assert.deepEqual(Object.keys(record).slice(0, expected.length + 1), ['country', ...expected]);
+  });
+
   it('writes a list as one cell', async () => {
     const [record] = await getCsvRecords('/coal?country=DE');
     assert.equal(record?.fuels, 'hard brown');
