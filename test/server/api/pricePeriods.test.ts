@@ -62,11 +62,11 @@ describe('/prices with a step', () => {
     assert.deepEqual([month.eurPerMWh, month.minutes], [93, 24 * 60]);
   });
 
-  it('leaves out a month that starts before "from"', async () => {
-    const months = await readGermanPrices('step=month&from=2025-09-02');
+  it('starts the first month with "from", and dates it on its 1st', async () => {
+    const { data } = await api.get<PricePoint[]>('/prices?country=FR&step=month&from=2025-09-02');
     assert.deepEqual(
-      months.map(({ start }) => start),
-      ['2025-09-30T22:00:00.000Z'],
+      data.map(({ start, minutes }) => [start, minutes]),
+      [['2025-08-31T22:00:00.000Z', 180]],
     );
   });
 });

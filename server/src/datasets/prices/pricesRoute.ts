@@ -51,7 +51,7 @@ const parameters = z.object({
   step: createChoiceParameter(['interval', 'day', 'month'])
     .default('interval')
     .describe(
-      "The auction's own intervals, or the mean, extremes and negative time of each day or month",
+      "The auction's own intervals, or the mean, extremes and negative time of each day or month. A month covers only its days from `from` to `to`",
     ),
 });
 
@@ -85,7 +85,7 @@ function resolveSpan({ from, to, step }: z.output<typeof parameters>, nowMs: num
       `expected at most ${dayCounts.max} days up to "to" with step=${step}`,
     );
   }
-  return { startMs: step === 'month' ? roundUpToMonth(startMs) : startMs, endMs };
+  return { startMs: step === 'month' && !from ? roundUpToMonth(startMs) : startMs, endMs };
 }
 
 export const pricesRoute = defineDataRoute({
