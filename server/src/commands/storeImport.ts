@@ -5,7 +5,7 @@ import { migrateDatabase } from '../database/migrate';
 import { createPool } from '../database/pool';
 import { runInTransaction } from '../database/transaction';
 import { loadSettings } from '../settings';
-import type { Batch } from '../datasets/batch';
+import { getDataset, type Batch } from '../datasets/batch';
 import { writeBatches, type WriteSummary } from '../datasets/writeBatches';
 
 export interface StoredImport extends WriteSummary {
@@ -29,10 +29,13 @@ export async function storeImport(
   await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl);
   try {
-    const summary = await runInTransaction(pool, (client) =>
-      writeBatches(client, provider, batches, nowMs),
-    );
-    return { ...summary, destination: describeDatabase(databaseUrl) };
+    return await runInTransaction(pool, async (client) => {
+      const summary = await writeBatches(client, provider, batches, nowMs);
+      for (const batch of batches) {
+        await getDataset(batch.dataset).retainDays?.(client, batch, provider);
+      }
+      return { ...summary, destination: describeDatabase(databaseUrl) };
+    });
   } finally {
     await pool.end();
   }

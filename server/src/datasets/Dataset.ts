@@ -38,6 +38,8 @@ export interface Dataset<DatasetBatch extends { dataset: DatasetId }, Row = obje
   routes: readonly DataRoute[];
   /** Reduces old days to their daily means, in the transaction of the worker's write. */
   compactDays?(client: Queryable, compaction: Compaction): Promise<void>;
+  /** Exempts the days of an imported batch from `compactDays`, after it has been written. */
+  retainDays?(client: Queryable, batch: DatasetBatch, provider: ProviderId): Promise<void>;
   /**
    * Does a short part of the work on stored rows that a migration cannot do in SQL. A worker repeats
    * it from its start, one transaction a step, until it returns false for "nothing was pending".

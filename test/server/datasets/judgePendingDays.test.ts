@@ -121,6 +121,15 @@ describe('generation that release 1.0.0 stored', () => {
     assert.deepEqual(await listPendingDates(), ['2026-09-01', '2026-11-10']);
   });
 
+  it("has every country's current days judged before any older day", async () => {
+    for (const date of listDates({ from: '2026-12-27', to: '2026-12-31' })) {
+      await insertReleasedDay('FR', date, repeatValue(20_000, 96));
+    }
+    const countryCount = ['FR', 'NL', 'IT', 'DE'].length;
+    for (let index = 0; index < countryCount; index += 1) await runStep();
+    assert.deepEqual(await listPendingDates(), ['2026-09-01', '2026-12-27']);
+  });
+
   it('is announced as changed', async () => {
     await runWithConnection(database.url, async (listener) => {
       await listener.query(`LISTEN ${CHANGE_CHANNEL}`);
@@ -130,9 +139,9 @@ describe('generation that release 1.0.0 stored', () => {
   });
 
   it('gets the same verdicts as when judged oldest first', async () => {
-    // The drop spans the boundary between two steps, 2026-12-04.
+    // The drop spans the boundary between two steps, 2026-11-30.
     for (const date of listDates({ from: '2026-10-28', to: '2026-12-31' })) {
-      const isDrop = date === '2026-12-03' || date === '2026-12-04';
+      const isDrop = date === '2026-11-29' || date === '2026-11-30';
       await insertReleasedDay('FR', date, repeatValue(isDrop ? 4300 : 20_000, 96));
     }
     await runAllSteps();

@@ -36,3 +36,26 @@ it('drops intervals in the future', async () => {
   await storeLoad([100, 200], 60);
   assert.deepEqual(await readMeans('24h'), ['100 MW, 60 min']);
 });
+
+it('keeps a stored value that a newer response gives as a placeholder', async () => {
+  await storeLoad([50_000, 51_000, 52_000]);
+  await storeLoad([50_000, 51_000, 1]);
+  assert.equal((await readMeans('24h')).at(-1), '52000 MW, 15 min');
+});
+
+it("judges a response's first value against the stored one before it", async () => {
+  await store.write('entsoe', createLoadBatch('DE', '2026-11-10T10:45Z', [50_000], 15));
+  await storeLoad([20_000]);
+  assert.deepEqual(await readMeans('24h'), ['50000 MW, 15 min']);
+});
+
+it('ends a range before an hour that is reported only after its end', async () => {
+  await store.write('entsoe', createLoadBatch('DE', '2026-11-05T10:00Z', [90]));
+  await storeLoad([null, null, 100]);
+  const toMs = Date.parse('2026-11-10T11:15Z');
+  const { rows } = await readLoad(store.pool, { country: 'DE', range: '24h', toMs });
+  assert.deepEqual(
+    rows.map(({ mw }) => mw),
+    [90],
+  );
+});

@@ -6,6 +6,7 @@ import { version } from '../../../server/package.json';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
 import type { Queryable } from '../../../server/src/database/pool';
+import { compactGeneration } from '../../../server/src/datasets/generation/compactedDays';
 import { FEEDS } from '../../../server/src/registry';
 import { readTargetStates } from '../../../server/src/ingest/taskStore';
 import {
@@ -53,6 +54,23 @@ describe('released database formats (written by test/fixtures/dumpDatabase.ts)',
 
   it('include the current version', () => {
     assert.ok(FIXTURE_NAMES.includes(`database-${version}.sql`));
+  });
+
+  it('keep the generation intervals of release 1.0.0 at any age', async (context) => {
+    const pool = await openFixture(context, 'database-1.0.0.sql');
+    const readSample = SAMPLE_READERS['generation:DE']!;
+    const range = { from: '2026-01-01', to: '2026-12-31' };
+    const oldestDay = createGenerationBatch('DE', '2026-01-01T11:00Z', { gas: [6000] });
+    await writeResponse(pool, 'energy-charts', [oldestDay]);
+
+    await compactGeneration(pool, {
+      provider: 'energy-charts',
+      target: 'DE',
+      range,
+      lastDate: range.to,
+    });
+
+    assert.deepEqual(await readSample(pool), await readSample(newDatabase.pool));
   });
 
   for (const fixtureName of FIXTURE_NAMES) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test, type TestContext } from 'node:test';
+import { storeImport } from '../../../server/src/commands/storeImport';
 import { runInTransaction } from '../../../server/src/database/transaction';
 import { readGeneration } from '../../../server/src/datasets/generation/readGeneration';
 import { readLoad } from '../../../server/src/datasets/load/readLoad';
@@ -18,6 +19,7 @@ import { getMarketRangeSpan } from '../../../src/domain/time/months';
 /** On 2026-11-10, these are 401 and 400 days old. */
 const OLD_DAY = '2025-10-05';
 const OLDEST_DETAILED_DAY = '2025-10-06';
+const BACKFILL_DURATION_MS = HOUR_MS / 5;
 
 let database: TestDatabase;
 before(async () => {
@@ -25,13 +27,18 @@ before(async () => {
 });
 after(() => database.drop());
 
-async function backfillCountry(t: TestContext, country: string, days: number, start?: string) {
+async function startCountry(t: TestContext, country: string, days: number, start?: string) {
   const overrides = { cadence: pollEvery(DAY_MS), history: { days, chunkDays: 30 } };
   const feeds = [selectFeed('energy-charts generation', [country], overrides)];
   const harness = await startHarness(t, database, { feeds, start });
   // These months would only cost time.
   harness.proxy.injectFault(/start=2026-0/, ENERGY_CHARTS_NO_DATA);
-  await harness.simulateWorker(HOUR_MS / 5);
+  return harness;
+}
+
+async function backfillCountry(t: TestContext, country: string, days: number, start?: string) {
+  const harness = await startCountry(t, country, days, start);
+  await harness.simulateWorker(BACKFILL_DURATION_MS);
   return harness;
 }
 
@@ -63,6 +70,21 @@ test('a day that becomes old loses its hours, and its means stay the same', asyn
 
   assert.deepEqual(await countRows(OLDEST_DETAILED_DAY, 'hour'), [0, 0]);
   assert.deepEqual(await readFinnishDay(OLDEST_DETAILED_DAY, 'day'), expectedMeans);
+});
+
+test('an imported day keeps its hours when backfill passes it', async (t) => {
+  const { clock, simulateWorker } = await startCountry(t, 'FI', 480);
+  const start = `${OLD_DAY}T10:00Z`;
+  const batches = [
+    createGenerationBatch('FI', start, { gas: [0] }),
+    createLoadBatch('FI', start, [9000]),
+  ];
+  process.env.DATABASE_URL = database.url;
+  await storeImport('energy-charts', batches, clock.nowMs);
+
+  await simulateWorker(BACKFILL_DURATION_MS);
+
+  assert.deepEqual(await countRows(OLD_DAY, 'hour'), [24, 24]);
 });
 
 test("a response with one hour of an old day does not replace the day's means", async (t) => {

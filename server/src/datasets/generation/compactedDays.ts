@@ -6,12 +6,12 @@ import {
   type MixInterval,
 } from '../../../../src/domain/generation/generationRollup';
 import type { JudgedDay } from '../../../../src/domain/generation/judgeGeneration';
-import { addDays, type DateRange } from '../../../../src/domain/time/calendar';
+import { addDays } from '../../../../src/domain/time/calendar';
 import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import type { Queryable } from '../../database/pool';
 import type { Compaction } from '../Dataset';
 import { readRollups, type SeriesKey } from '../rollups/RollupTable';
-import { deleteRollups } from '../rollups/writeRollups';
+import { deleteDays } from '../rollups/writeRollups';
 import { GENERATION_MIXES } from './generationMixes';
 import { getMarketRangeSpan } from '../../../../src/domain/time/months';
 
@@ -26,27 +26,19 @@ export async function compactGeneration(
   client: Queryable,
   { target: country, provider, range, lastDate }: Compaction,
 ): Promise<void> {
-  const { rows } = await client.query<DateRange>(
-    `WITH compacted AS (
-       UPDATE generation_reports SET report = NULL
-       WHERE country = $1 AND provider = $2 AND market_date BETWEEN $3 AND least($4::date, $5::date)
-         AND report IS NOT NULL
-         AND market_date >= $6::integer + (
-           SELECT min(market_date) FROM generation_reports WHERE country = $1 AND provider = $2
-         )
-       RETURNING market_date
-     )
-     SELECT min(market_date) AS "from", max(market_date) AS "to" FROM compacted HAVING count(*) > 0`,
+  const { rows } = await client.query<{ date: string }>(
+    `UPDATE generation_reports SET report = NULL
+     WHERE country = $1 AND provider = $2 AND market_date BETWEEN $3 AND least($4::date, $5::date)
+       AND report IS NOT NULL AND NOT is_retained
+       AND market_date >= $6::integer + (
+         SELECT min(market_date) FROM generation_reports
+         WHERE country = $1 AND provider = $2 AND NOT is_retained
+       )
+     RETURNING market_date AS date`,
     [country, provider, range.from, addDays(range.to, LOOKBACK_DAYS), lastDate, LOOKBACK_DAYS],
   );
-  if (!rows[0]) return;
-  await deleteRollups(
-    client,
-    GENERATION_MIXES.name,
-    { country, provider },
-    ['interval', 'hour'],
-    rows[0],
-  );
+  const dates = rows.map(({ date }) => date);
+  await deleteDays(client, GENERATION_MIXES.name, { country, provider }, ['hour'], dates);
 }
 
 function isThinner(intervals: readonly MixInterval[], storedMean: MixInterval): boolean {

@@ -6,6 +6,7 @@ import { listAcceptedMixes } from '../../../../src/domain/generation/generationV
 import { judgeSeries } from '../../../../src/domain/generation/judgeGeneration';
 import { carbonRoute } from '../carbon/carbonRoute';
 import type { Dataset } from '../Dataset';
+import { retainReports } from '../rollups/retainReports';
 import { compactGeneration } from './compactedDays';
 import type { GenerationBatch } from './GenerationBatch';
 import { generationRoute } from './generationRoute';
@@ -28,5 +29,9 @@ export const generationDataset: Dataset<GenerationBatch, GenerationSample> = {
   getRowTime: (row) => row.timestamp,
   routes: [generationRoute, carbonRoute],
   compactDays: compactGeneration,
+  retainDays(client, { country, series }, provider) {
+    const points = series.flatMap((each) => each.points);
+    return retainReports(client, 'generation_reports', { country, provider }, points);
+  },
   runBackgroundStep: judgePendingDays,
 };

@@ -11,8 +11,10 @@ import {
   rollUpIntervals,
   type MixInterval,
 } from '../../../../src/domain/generation/generationRollup';
+import { listAcceptedMixes } from '../../../../src/domain/generation/generationVerdict';
 import type { RollupTable, SeriesKey } from '../rollups/RollupTable';
 import type { Column } from '../shared/upsert';
+import { readStoredDays } from './generationReports';
 
 export type StoredMix = SeriesKey & MixInterval;
 
@@ -46,6 +48,10 @@ export const GENERATION_MIXES: RollupTable<MixInterval, MixValues> = {
       ...(incompleteReason && { incompleteReason }),
       ...(incompleteMinutes > 0 && { incompleteMinutes }),
     };
+  },
+  async readIntervals(database, key, range) {
+    const days = await readStoredDays(database, key, range);
+    return days.flatMap((day) => listAcceptedMixes(day.intervals));
   },
   rollUpDays,
   rollUpHours,

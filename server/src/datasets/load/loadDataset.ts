@@ -1,8 +1,11 @@
 import type { LoadSample } from '../../../../src/domain/generation/LoadSample';
+import { selectPlausibleLoad } from '../../../../src/domain/generation/plausibleLoad';
+import { getCountry } from '../../../../src/domain/places/countries';
 import type { Dataset } from '../Dataset';
-import { deleteRollups } from '../rollups/writeRollups';
+import { retainReports } from '../rollups/retainReports';
+import { compactLoad } from './compactLoad';
 import type { LoadBatch } from './LoadBatch';
-import { listLoadIntervals, LOAD_MEANS, toLoadSamples } from './loadMeans';
+import { listLoadIntervals, toLoadSamples } from './loadMeans';
 import { loadRoute } from './loadRoute';
 import { writeLoad } from './writeLoad';
 
@@ -14,9 +17,11 @@ export const loadDataset: Dataset<LoadBatch, LoadSample> = {
     points: batch.points.filter(({ startMs }) => startMs < nowMs),
   }),
   write: writeLoad,
-  preview: ({ country, points }) => toLoadSamples(country, listLoadIntervals(points)),
+  preview: ({ country, points }) =>
+    toLoadSamples(country, selectPlausibleLoad(listLoadIntervals(points), getCountry(country))),
   getRowTime: (row) => row.timestamp,
   routes: [loadRoute],
-  compactDays: (client, { target: country, provider, range }) =>
-    deleteRollups(client, LOAD_MEANS.name, { country, provider }, ['interval', 'hour'], range),
+  compactDays: compactLoad,
+  retainDays: (client, { country, points }, provider) =>
+    retainReports(client, 'load_reports', { country, provider }, points),
 };

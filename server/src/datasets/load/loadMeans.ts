@@ -1,18 +1,16 @@
 import { sum } from 'd3-array';
 import type { LoadSample } from '../../../../src/domain/generation/LoadSample';
+import type { LoadInterval } from '../../../../src/domain/generation/plausibleLoad';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import { floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
 import { groupByMarketDate } from '../../../../src/domain/time/intervals';
 import { getMarketDayStart } from '../../../../src/domain/time/marketTime';
-import type { Mean, RollupTable } from '../rollups/RollupTable';
+import type { RollupTable } from '../rollups/RollupTable';
 import { toTimestamp } from '../shared/upsert';
+import { readLoadIntervals } from './loadReports';
 
 const KW_PER_MW = 1000;
-
-export interface LoadInterval extends Mean {
-  mw: number;
-}
 
 function averageLoad(startMs: number, parts: readonly LoadInterval[]): LoadInterval {
   const minutes = sum(parts, (part) => part.minutes);
@@ -25,6 +23,7 @@ export const LOAD_MEANS: RollupTable<LoadInterval, { mw: number }> = {
   valueColumns: [['mw', 'float8', ({ mw }) => mw]],
   coverageCondition: 'true',
   parseValues: ({ mw }) => ({ mw }),
+  readIntervals: readLoadIntervals,
   rollUpHours(intervals) {
     const intervalsByHour = groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS));
     return [...intervalsByHour].map(([startMs, parts]) => averageLoad(startMs, parts));

@@ -1,9 +1,9 @@
+import type { GenerationStep } from '../../../../src/domain/generation/GenerationSample';
 import type { ProviderId } from '../../../../src/domain/sources/Provider';
+import type { DateRange } from '../../../../src/domain/time/calendar';
 import type { TimeSpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { toTimestamp, type Column } from '../shared/upsert';
-
-export type RollupStep = 'interval' | 'hour' | 'day' | 'month';
 
 export interface SeriesKey {
   country: string;
@@ -16,7 +16,7 @@ export interface Mean {
   minutes: number;
 }
 
-/** A table of each country's intervals from each provider, with their means at every longer step. */
+/** A table of each country's hourly, daily and monthly means from each provider. */
 export interface RollupTable<Interval extends Mean, Values = object> {
   name: string;
   valueColumns: readonly Column<Interval>[];
@@ -24,23 +24,19 @@ export interface RollupTable<Interval extends Mean, Values = object> {
   coverageCondition: string;
   /** `values` has the names of `valueColumns`. */
   parseValues(values: Values): Omit<Interval, keyof Mean>;
+  /** The reported intervals behind the means of these days, oldest first. */
+  readIntervals(database: Queryable, key: SeriesKey, range: DateRange): Promise<Interval[]>;
   rollUpHours(intervals: readonly Interval[]): Interval[];
   rollUpDays(intervals: readonly Interval[]): Interval[];
   /** The mean of reported intervals, or of daily means. */
   rollUp(startMs: number, parts: readonly Interval[]): Interval;
 }
 
-/** An SQL condition for the rows at the step `stepSql`. An interval of an hour is its own hourly mean. */
-export function buildStepCondition(stepSql: string): string {
-  return `step = ANY (ARRAY[${stepSql}::text, CASE ${stepSql}::text WHEN 'hour' THEN 'interval' END])
-          AND (step = ${stepSql} OR minutes = 60)`;
-}
-
 /** The rows that start inside each selection's span, oldest first. */
 export async function readRollups<Interval extends Mean>(
   database: Queryable,
   table: RollupTable<Interval>,
-  step: RollupStep,
+  step: GenerationStep,
   selections: readonly (SeriesKey & TimeSpan)[],
 ): Promise<(SeriesKey & Interval)[]> {
   if (selections.length === 0) return [];
@@ -52,8 +48,7 @@ export async function readRollups<Interval extends Mean>(
        SELECT country, provider, date_part('epoch', start_at) * 1000 AS "startMs", minutes,
               ${table.valueColumns.map(([name]) => name).join()}
        FROM ${table.name}
-       WHERE country = selection.country AND provider = selection.provider
-         AND ${buildStepCondition('$1')}
+       WHERE country = selection.country AND provider = selection.provider AND step = $1
          AND start_at >= selection.start_at AND start_at < selection.end_at
        ORDER BY start_at
      ) AS stored

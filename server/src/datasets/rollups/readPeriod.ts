@@ -9,13 +9,7 @@ import type { TimeSpan } from '../../../../src/domain/time/marketTime';
 import type { Queryable } from '../../database/pool';
 import { toTimestamp } from '../shared/upsert';
 import { getMonthSpan, rollUpMonths } from './months';
-import {
-  buildStepCondition,
-  readRollups,
-  type Mean,
-  type RollupTable,
-  type SeriesKey,
-} from './RollupTable';
+import { readRollups, type Mean, type RollupTable, type SeriesKey } from './RollupTable';
 
 export interface Period extends TimeSpan {
   step: GenerationStep;
@@ -48,7 +42,7 @@ export async function choosePeriodProvider<Interval extends Mean>(
             coalesce(sum(covered.minutes), 0)::integer AS "coveredMinutes",
             date_part('epoch', least($4, (
               SELECT start_at + make_interval(mins => minutes) FROM ${table.name}
-              WHERE country = $1 AND provider = power.provider AND step = 'interval'
+              WHERE country = $1 AND provider = power.provider AND step = 'hour'
                 AND start_at >= $3
               ORDER BY start_at DESC LIMIT 1
             ))) * 1000 AS "reportedUntilMs"
@@ -57,7 +51,7 @@ export async function choosePeriodProvider<Interval extends Mean>(
        AS part (step, start_at, end_at)
      CROSS JOIN LATERAL (
        SELECT sum(minutes) FILTER (WHERE ${table.coverageCondition}) AS minutes FROM ${table.name}
-       WHERE country = $1 AND provider = power.provider AND ${buildStepCondition('part.step')}
+       WHERE country = $1 AND provider = power.provider AND step = part.step
          AND start_at >= part.start_at AND start_at < part.end_at
        HAVING count(*) > 0
      ) AS covered

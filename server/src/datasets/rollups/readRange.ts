@@ -1,5 +1,8 @@
 // A range of fixed length that ends with the newest reported interval.
-import type { GenerationRange } from '../../../../src/domain/generation/GenerationSample';
+import type {
+  GenerationRange,
+  GenerationStep,
+} from '../../../../src/domain/generation/GenerationSample';
 import { groupBy } from '../../../../src/domain/shared/groupBy';
 import {
   chooseProvider,
@@ -8,20 +11,19 @@ import {
 } from '../../../../src/domain/sources/providerPreference';
 import { addDays } from '../../../../src/domain/time/calendar';
 import { DAY_MS, floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
-import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/marketTime';
+import { getEndMs } from '../../../../src/domain/time/intervals';
+import {
+  getMarketDate,
+  getMarketDayStart,
+  MARKET_TIME_ZONE,
+} from '../../../../src/domain/time/marketTime';
 import { RANGE_DAY_COUNTS } from '../../../../src/domain/time/ranges';
 import type { Queryable } from '../../database/pool';
-import {
-  buildStepCondition,
-  readRollups,
-  type Mean,
-  type RollupStep,
-  type RollupTable,
-  type SeriesKey,
-} from './RollupTable';
+import { readRollups, type Mean, type RollupTable, type SeriesKey } from './RollupTable';
 
-const RANGE_STEPS: Record<GenerationRange, RollupStep> = {
-  '24h': 'interval',
+/** 24h is served as intervals, and uses its hours only to choose a provider. */
+const RANGE_STEPS: Record<GenerationRange, GenerationStep> = {
+  '24h': 'hour',
   '7d': 'hour',
   '30d': 'hour',
   '1y': 'day',
@@ -36,11 +38,11 @@ export interface RecentRange {
 type ProviderChoice = SeriesKey & ProviderCoverage;
 
 /**
- * Each provider's coverage is measured over the range that ends at the country's newest interval.
+ * Each provider's coverage is measured over the range that ends at the country's newest hour.
  * A provider whose newest day has only its daily mean is no candidate.
  */
 function buildCoverageSql(tableName: string, coverageCondition: string): string {
-  const isInSeries = 'country = requested.country AND provider = power.provider AND start_at <= $3';
+  const isInSeries = 'country = requested.country AND provider = power.provider';
   return `
     WITH candidate AS (
       SELECT requested.country, power.provider, newest.end_at,
@@ -49,19 +51,23 @@ function buildCoverageSql(tableName: string, coverageCondition: string): string 
       CROSS JOIN unnest($2::text[]) AS power (provider)
       CROSS JOIN LATERAL (
         SELECT start_at + make_interval(mins => minutes) AS end_at FROM ${tableName}
-        WHERE ${isInSeries} AND step = 'interval' ORDER BY start_at DESC LIMIT 1
+        WHERE ${isInSeries} AND step = 'hour' AND start_at <= $3 ORDER BY start_at DESC LIMIT 1
       ) AS newest
       CROSS JOIN LATERAL (
         SELECT start_at FROM ${tableName}
-        WHERE ${isInSeries} AND step = 'day' ORDER BY start_at DESC LIMIT 1
+        WHERE ${isInSeries} AND step = 'day' AND start_at <= $3 ORDER BY start_at DESC LIMIT 1
       ) AS newest_day
-      WHERE newest.end_at > newest_day.start_at
+      CROSS JOIN LATERAL (
+        SELECT FROM ${tableName}
+        WHERE ${isInSeries} AND step = 'hour' AND start_at >= newest_day.start_at
+          AND start_at < date_trunc('day', newest_day.start_at + '25 hours', '${MARKET_TIME_ZONE}')
+        ORDER BY start_at LIMIT 1
+      ) AS hour_of_newest_day
     )
     SELECT country, provider, date_part('epoch', end_at) * 1000 AS "reportedUntilMs", (
       SELECT coalesce(sum(minutes), 0)::integer
       FROM ${tableName}
-      WHERE country = candidate.country AND provider = candidate.provider
-        AND ${buildStepCondition('$4')}
+      WHERE country = candidate.country AND provider = candidate.provider AND step = $4
         AND start_at >= candidate.range_end_at - make_interval(hours => 24 * $5)
         AND start_at < candidate.end_at AND (${coverageCondition})
     ) AS "coveredMinutes"
@@ -101,25 +107,33 @@ export function getRollupStarts(
   return { firstMs: getMarketDayStart(firstDate), lastMs: getMarketDayStart(lastDate) };
 }
 
+/** Empty if the intervals of the chosen provider's newest hour all start after `toMs`. */
 export async function readRange<Interval extends Mean>(
   database: Queryable,
   table: RollupTable<Interval>,
   { reportedUntilMs, ...key }: ProviderChoice,
-  range: GenerationRange,
+  { range, toMs }: RecentRange,
 ): Promise<Interval[]> {
-  const readStep = (step: RollupStep, startMs: number, endMs: number): Promise<Interval[]> =>
-    readRollups(database, table, step, [{ ...key, startMs, endMs }]);
+  const newestHourMs = floorInstant(reportedUntilMs - 1, HOUR_MS);
+  const storedIntervals = await table.readIntervals(database, key, {
+    from: getMarketDate(range === '24h' ? newestHourMs - DAY_MS : newestHourMs),
+    to: getMarketDate(newestHourMs),
+  });
+  const intervals = storedIntervals.filter(({ startMs }) => startMs <= toMs);
+  const newest = intervals.at(-1);
+  if (!newest || newest.startMs < newestHourMs) return [];
 
-  const step = RANGE_STEPS[range];
-  if (step === 'interval') {
-    return readStep(step, reportedUntilMs - RANGE_DAY_COUNTS[range] * DAY_MS, reportedUntilMs);
-  }
+  const untilMs = getEndMs(newest);
+  if (range === '24h') return intervals.filter(({ startMs }) => startMs >= untilMs - DAY_MS);
 
   // The stored rollup of the last hour or day can reach past the range, so it is computed here.
-  const { firstMs, lastMs } = getRollupStarts(range, reportedUntilMs - 1);
-  const rollups = await readStep(step, firstMs, lastMs);
-  const lastIntervals = await readStep('interval', lastMs, reportedUntilMs);
+  const step = RANGE_STEPS[range];
+  const { firstMs, lastMs } = getRollupStarts(range, newest.startMs);
+  const rollups = await readRollups(database, table, step, [
+    { ...key, startMs: firstMs, endMs: lastMs },
+  ]);
+  const lastIntervals = intervals.filter(({ startMs }) => startMs >= lastMs);
   const lastRollup = table.rollUp(lastMs, lastIntervals);
-  const isRunningDay = step === 'day' && getMarketDate(reportedUntilMs) === getMarketDate(lastMs);
-  return [...rollups, isRunningDay ? { ...lastRollup, untilMs: reportedUntilMs } : lastRollup];
+  const isRunningDay = step === 'day' && getMarketDate(untilMs) === getMarketDate(lastMs);
+  return [...rollups, isRunningDay ? { ...lastRollup, untilMs } : lastRollup];
 }

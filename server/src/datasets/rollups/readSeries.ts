@@ -1,3 +1,4 @@
+import { floorInstant, HOUR_MS } from '../../../../src/domain/time/durations';
 import type { Queryable } from '../../database/pool';
 import { toReadResult, type ReadResult } from '../shared/results';
 import { choosePeriodProvider, readPeriod, type Period } from './readPeriod';
@@ -21,8 +22,14 @@ export async function readSeries<Interval extends Mean>(
 
   const { range, toMs } = query;
   const [choice] = await chooseRangeProviders(database, table, [country], query);
-  if (choice)
-    return toReadResult(await readRange(database, table, choice, range), [choice.provider]);
+  if (choice) {
+    const rows = await readRange(database, table, choice, query);
+    const hourStartMs = floorInstant(toMs + 1, HOUR_MS);
+    // The hour that includes `toMs` can be reported only after it.
+    return rows.length === 0 && hourStartMs <= toMs
+      ? readSeries(database, table, { ...query, toMs: hourStartMs - 1 })
+      : toReadResult(rows, [choice.provider]);
+  }
   if (range !== '1y') return { rows: [], sources: [] };
 
   // A year can end on a day of which only the daily mean is kept.

@@ -1,24 +1,18 @@
+import type { GenerationStep } from '../../../../src/domain/generation/GenerationSample';
 import type { DateRange } from '../../../../src/domain/time/calendar';
-import { HOUR_MS, MINUTE_MS } from '../../../../src/domain/time/durations';
 import { getMarketDate, getMarketDayStart } from '../../../../src/domain/time/marketTime';
+import { getMarketRangeSpan } from '../../../../src/domain/time/months';
 import type { Queryable } from '../../database/pool';
 import { mergeRanges } from '../../ingest/coverage';
 import { toTimestamp, upsertRows, type Column, type Table } from '../shared/upsert';
 import { getMonthSpan, rollUpMonths } from './months';
-import {
-  readRollups,
-  type Mean,
-  type RollupStep,
-  type RollupTable,
-  type SeriesKey,
-} from './RollupTable';
-import { getMarketRangeSpan } from '../../../../src/domain/time/months';
+import { readRollups, type Mean, type RollupTable, type SeriesKey } from './RollupTable';
 
 async function upsertRollups<Interval extends Mean>(
   client: Queryable,
   { name, valueColumns }: RollupTable<Interval>,
   key: SeriesKey,
-  intervalsByStep: Partial<Record<RollupStep, readonly Interval[]>>,
+  intervalsByStep: Partial<Record<GenerationStep, readonly Interval[]>>,
 ): Promise<void> {
   const minutesColumn: Column<Mean> = ['minutes', 'integer', (row) => row.minutes];
   const table: Table<Interval & { step: string }> = {
@@ -37,11 +31,11 @@ async function upsertRollups<Interval extends Mean>(
   await upsertRows(client, table, rows);
 }
 
-export async function deleteRollups(
+async function deleteRollups(
   client: Queryable,
   tableName: string,
   { country, provider }: SeriesKey,
-  steps: readonly RollupStep[],
+  steps: readonly GenerationStep[],
   range: DateRange,
 ): Promise<void> {
   const { startMs, endMs } = getMarketRangeSpan(range);
@@ -52,8 +46,20 @@ export async function deleteRollups(
   );
 }
 
+export async function deleteDays(
+  client: Queryable,
+  tableName: string,
+  key: SeriesKey,
+  steps: readonly GenerationStep[],
+  dates: readonly string[],
+): Promise<void> {
+  for (const range of mergeRanges(dates.map((date) => ({ from: date, to: date })))) {
+    await deleteRollups(client, tableName, key, steps, range);
+  }
+}
+
 /**
- * Makes `intervals` and their means the whole content of the Central European days in `dates`,
+ * Makes the means of `intervals` the whole content of the Central European days in `dates`,
  * which run oldest first, and updates the months of those days.
  */
 export async function replaceDays<Interval extends Mean>(
@@ -64,12 +70,9 @@ export async function replaceDays<Interval extends Mean>(
   intervals: readonly Interval[],
 ): Promise<void> {
   if (dates.length === 0) return;
-  for (const range of mergeRanges(dates.map((date) => ({ from: date, to: date })))) {
-    await deleteRollups(client, table.name, key, ['interval', 'hour', 'day'], range);
-  }
+  await deleteDays(client, table.name, key, ['hour', 'day'], dates);
   await upsertRollups(client, table, key, {
-    interval: intervals,
-    hour: table.rollUpHours(intervals.filter(({ minutes }) => minutes * MINUTE_MS < HOUR_MS)),
+    hour: table.rollUpHours(intervals),
     day: table.rollUpDays(intervals),
   });
 
