@@ -10,18 +10,19 @@ import { LNG_AREA } from '../../../domain/places/areas';
 import type { NumberFormatter } from '../../i18n/numberFormatter';
 import { getAreaName } from '../../i18n/placeNames';
 
-const ORIGIN_COUNTRY_CODES = { norway: 'NO', uk: 'GB' } as const;
+const NORWAY_CODE = 'NO' as const;
+const UK_CODE = 'GB' as const;
 
 export function getOriginName(origin: ImportOrigin): string {
   switch (origin) {
     case 'lng':
       return getAreaName(LNG_AREA);
     case 'norway':
-      return getAreaName(ORIGIN_COUNTRY_CODES.norway);
+      return getAreaName(NORWAY_CODE);
     case 'north-africa':
       return t({ message: 'North Africa', comment: 'Algeria and Libya' });
     case 'uk':
-      return getAreaName(ORIGIN_COUNTRY_CODES.uk);
+      return getAreaName(UK_CODE);
     case 'russia-pipeline':
       return t`Russia, by pipeline`;
     case 'azerbaijan':
