@@ -1,5 +1,4 @@
 // Central European time, in which market days and gas days are defined.
-import { bisectRight } from 'd3-array';
 import { addDays } from './calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { moment } from './zonedMoment';
@@ -25,7 +24,7 @@ function getOffsetMs(instantMs: number): number {
   if (instantMs >= knownPeriod.startMs && instantMs < knownPeriod.endMs)
     return knownPeriod.offsetMs;
   const { untils, offsets } = moment.tz.zone(MARKET_TIME_ZONE)!;
-  const index = bisectRight(untils, instantMs);
+  const index = untils.findIndex((untilMs) => instantMs < untilMs);
   const offsetMs = -offsets[index]! * MINUTE_MS;
   // The first and last periods are open-ended only until the server loads more zone data.
   if (index > 0 && index < untils.length - 1) {
