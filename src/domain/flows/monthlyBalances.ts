@@ -63,15 +63,12 @@ interface Link {
 }
 
 function getLink(links: Link[], flow: Flow): Link {
-  const { fromArea, pointId } = flow;
-  let link = links.find(
-    (other) => other.flow.fromArea === fromArea && other.flow.pointId === pointId,
-  );
-  if (!link) {
-    link = { flow, energyTWh: null, hasMissingDay: false };
-    links.push(link);
+  for (const link of links) {
+    if (link.flow.fromArea === flow.fromArea && link.flow.pointId === flow.pointId) return link;
   }
-  return link;
+  const newLink = { flow, energyTWh: null, hasMissingDay: false };
+  links.push(newLink);
+  return newLink;
 }
 
 /**
@@ -117,7 +114,9 @@ function getMonthlyBalance(
   const monthDates = getMonthDates(month);
   const dates = isRunning ? { ...monthDates, to: flows.at(-1)!.date } : monthDates;
   const dayCount = countDaysBetween(dates.from, dates.to) + 1;
-  const reportedDayCount = new Set(flows.map((flow) => flow.date)).size;
+  const reportedDayCount = flows.filter(
+    ({ date }, index) => date !== flows[index - 1]?.date,
+  ).length;
   const getDayMinutes = memoize((date: string) => countMinutes(getMarketDaySpan(date)));
   const flowsByNeighbour = groupBy(flows, ({ fromArea, toArea }) =>
     fromArea === area ? toArea : fromArea,

@@ -48,9 +48,10 @@ function listTimedMixes(samples: readonly GenerationSample[], range: GenerationR
       : shortestStepMs / MINUTE_MS;
 
   return intervals.map((interval) => {
-    const { startMs } = interval;
+    const { startMs, mix, incompleteReason, incompleteMinutes, untilMs } = interval;
     const minutes = interval.minutes ?? getDefaultMinutes(startMs);
-    return { ...interval, endMs: interval.untilMs ?? getEndMs({ startMs, minutes }), minutes };
+    const endMs = untilMs ?? getEndMs({ startMs, minutes });
+    return { startMs, endMs, minutes, mix, incompleteReason, incompleteMinutes, untilMs };
   });
 }
 

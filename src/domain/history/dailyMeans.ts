@@ -58,10 +58,12 @@ export function listDailyOutput(
   return days.flatMap((day) => {
     const mw = sumSources(day.mix, MEASURE_SOURCES[measure]);
     if (mw === null || day.minutes === null) return [];
-    const mean = createDailyMean(day.startMs, mw, day.minutes);
+    const { date, value, minutes, isWhole } = createDailyMean(day.startMs, mw, day.minutes);
     return {
-      ...mean,
-      isWhole: mean.isWhole && isRepresentative(day),
+      date,
+      value,
+      minutes,
+      isWhole: isWhole && isRepresentative(day),
       isIncomplete: isIncomplete(day),
     };
   });

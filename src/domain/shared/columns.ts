@@ -38,25 +38,29 @@ export function toColumnTable(rows: readonly object[], fieldNames: readonly stri
 
 type Row = Record<string, unknown>;
 
+function fillIndexedField(rows: Row[], name: string, { values, indexes }: Required<Column>): void {
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    const index = indexes[rowIndex];
+    if (index === null) continue;
+    // Validation turns an unknown optional value into undefined.
+    if (typeof index !== 'number' || (values[index] === undefined && !(index in values))) {
+      throw new Error(`Column "${name}" has no value at index ${index}`);
+    }
+    rows[rowIndex]![name] = values[index];
+  }
+}
+
 function fillField(rows: Row[], name: string, { values, indexes }: Column): void {
   const rowCount = rows.length;
   if (!indexes && values.length === 1) {
-    const [value] = values;
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex]![name] = value;
-    return;
-  }
-  if ((indexes ?? values).length !== rowCount) {
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex]![name] = values[0];
+  } else if ((indexes ?? values).length !== rowCount) {
     throw new Error(`Column "${name}" does not have ${rowCount} rows`);
-  }
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    const index = indexes ? indexes[rowIndex] : rowIndex;
-    if (index === null) continue;
-    const value = typeof index === 'number' ? values[index] : undefined;
-    // Validation turns an unknown optional value into undefined.
-    if (value === undefined && !(typeof index === 'number' && index in values)) {
-      throw new Error(`Column "${name}" has no value at index ${index}`);
-    }
-    rows[rowIndex]![name] = value;
+  } else if (indexes) {
+    fillIndexedField(rows, name, { values, indexes });
+  } else {
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1)
+      rows[rowIndex]![name] = values[rowIndex];
   }
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from './durations';
 import { countMinutes, getMarketDaySpan } from './marketTime';
 
 export const MIN_REPORTED_FRACTION = 0.9;
@@ -9,5 +10,6 @@ export function getRequiredMinutes(date: string): number {
 
 /** Whether under 90% of the Central European day's time is reported. */
 export function isPartialDay(date: string, reportedMinutes: number): boolean {
-  return reportedMinutes < getRequiredMinutes(date);
+  // 24 hours are enough on any day, which saves most lookups.
+  return reportedMinutes < DAY_MS / MINUTE_MS && reportedMinutes < getRequiredMinutes(date);
 }

@@ -8,7 +8,10 @@ export interface MarketDay extends TimeSpan {
 /** The `dayCount` Central European days that end with `lastDate`, oldest first. */
 export function listMarketDays(lastDate: string, dayCount: number): MarketDay[] {
   const dates = listDates({ from: addDays(lastDate, 1 - dayCount), to: lastDate });
-  return dates.map((date) => ({ date, ...getMarketDaySpan(date) }));
+  return dates.map((date) => {
+    const { startMs, endMs } = getMarketDaySpan(date);
+    return { date, startMs, endMs };
+  });
 }
 
 /** For each slot, the items that overlap it. Both lists run oldest first. */

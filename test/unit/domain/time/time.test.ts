@@ -11,6 +11,8 @@ import {
   getGasDay,
   getMarketDate,
   getMarketDaySpan,
+  getMarketInstant,
+  MARKET_TIME_ZONE,
 } from '../../../../src/domain/time/marketTime';
 import { moment } from '../../../../src/domain/time/zonedMoment';
 
@@ -65,3 +67,13 @@ test('market dates and their starts agree with moment-timezone', () => {
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test.each(['2026-03-29', '2026-10-25', '2027-01-07'])(
+  'every hour of %s is the instant that moment gives',
+  (date) => {
+    const hours = [...Array(24).keys()];
+    expect(hours.map((hour) => getMarketInstant(date, hour))).toEqual(
+      hours.map((hour) => moment.tz(`${date} ${hour}`, 'YYYY-MM-DD H', MARKET_TIME_ZONE).valueOf()),
+    );
+  },
+);
