@@ -93,7 +93,7 @@ export function PrintBarList({ unit, bars }: Props): ReactElement {
               />
             )}
             <Path
-              d={`M${x(0)},${-rowHeight / 2}v${rowHeight}`}
+              d={`M${x(0)},${-rowHeight / 2}V${rowHeight / 2}`}
               stroke={printPalette.ink}
               strokeWidth={0.75}
             />

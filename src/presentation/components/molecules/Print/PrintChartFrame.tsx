@@ -77,7 +77,7 @@ export function PrintChartFrame(props: ChartFrameProps): ReactElement {
   }));
   const tickMarks = ticks.map(
     ({ index, hasRule }) =>
-      `M${scales.x(hasRule ? index - 0.5 : index)},${plot.bottom}v${TICK_LENGTH}`,
+      `M${scales.x(hasRule ? index - 0.5 : index)},${plot.bottom}V${plot.bottom + TICK_LENGTH}`,
   );
 
   return (

@@ -86,7 +86,7 @@ export function PrintPie({ slices, total }: Props): ReactElement {
       {placedLabels.map(({ name, valueText, side, start, bend, y }) => (
         <G key={name} testID="series-label">
           <Path
-            d={`M${start.x},${start.y}L${bend.x},${bend.y}L${CENTER.x + side * (LABEL_DISTANCE - 14)},${y}h${side * 9}`}
+            d={`M${start.x},${start.y}L${bend.x},${bend.y}L${CENTER.x + side * (LABEL_DISTANCE - 14)},${y}H${CENTER.x + side * (LABEL_DISTANCE - 5)}`}
             fill="none"
             stroke={printPalette.mutedInk}
             strokeWidth={0.6}
