@@ -14,14 +14,11 @@ import { PinSettings } from '../../components/organisms/Settings/PinSettings';
 import { PriceUnitSettings } from '../../components/organisms/Settings/PriceUnitSettings';
 import { SourceSettings } from '../../components/organisms/Settings/SourceSettings';
 import { useUserCountry } from '../../hooks/Preferences/useUserCountry';
-import { createPriceQuery } from '../../../application/queries/prices';
-import { useZone } from '../../hooks/Prices/useZone';
-import { useQuery } from '../../hooks/Query/useQuery';
+import { useHasExchangePrice } from '../../hooks/Prices/useHasExchangePrice';
 
 export function SettingsScreen(): ReactElement {
   const { country } = useUserCountry();
-  const { zone } = useZone(country);
-  const prices = useQuery(createPriceQuery(country.code, zone, 'current'), { isShown: false });
+  const hasExchangePrice = useHasExchangePrice(country);
   return (
     <ScreenFrame worksOffline title={t`Settings`} subtitle={t`Saved on this device`}>
       <ScreenCardList>
@@ -29,7 +26,7 @@ export function SettingsScreen(): ReactElement {
         <LanguageSettings />
         {getCountryCurrency(country.code) !== 'EUR' && <CurrencySettings country={country} />}
         <PriceUnitSettings />
-        {zone !== null && !prices.isWithheld && <TariffRow country={country} />}
+        {hasExchangePrice && <TariffRow country={country} />}
         <PinSettings />
         <CacheSettings />
         <SourceSettings />
