@@ -16,6 +16,8 @@ interface Options extends Partial<
   cacheLimitBytes?: number;
   handlers?: Partial<Handlers>;
   isOffline?: boolean;
+  /** The device's languages, the preferred one first. */
+  languageCodes?: string[];
   regionCode?: string | null;
   timeZone?: string;
   now?: string;
@@ -28,6 +30,7 @@ export async function startApp(options: Options = {}) {
   const {
     handlers,
     isOffline = false,
+    languageCodes = ['en'],
     regionCode = 'DE',
     timeZone = 'Europe/Berlin',
     now = NOW,
@@ -35,7 +38,9 @@ export async function startApp(options: Options = {}) {
     cacheLimitBytes,
     ...serviceOverrides
   } = options;
-  (getLocales as jest.Mock).mockReturnValue([{ regionCode }]);
+  (getLocales as jest.Mock).mockReturnValue(
+    languageCodes.map((languageCode) => ({ languageCode, regionCode })),
+  );
   (getCalendars as jest.Mock).mockReturnValue([{ timeZone }]);
   const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
   if (preferences) await new AsyncStoragePreferencesRepository().writePreferences(preferences);
