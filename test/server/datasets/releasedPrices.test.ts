@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { runWithConnection } from '../../../server/src/database/connection';
 import { migrateDatabase } from '../../../server/src/database/migrate';
+import { readStoredPrices } from '../../../server/src/datasets/prices/priceIntervals';
 import { readPriceRollups } from '../../../server/src/datasets/prices/priceRollups';
 import type { PriceAccess } from '../../../src/domain/prices/priceMerge';
 import { getMarketDaySpan } from '../../../src/domain/time/marketTime';
@@ -40,6 +41,25 @@ describe('prices that release 1.0.0 stored', () => {
     });
     return days.map((day) => [day.minEurPerMWh, day.maxEurPerMWh, day.negativeMinutes]);
   }
+
+  it('keep every interval of their day, with its provider and licence', async () => {
+    const prices = await readStoredPrices(database.pool, 'NL', getMarketDaySpan('2025-10-26'));
+    assert.deepEqual(
+      prices
+        .map((price) => [
+          new Date(price.startMs).toISOString(),
+          price.eurPerMWh,
+          price.provider,
+          price.isOpen,
+        ])
+        .sort(),
+      [
+        ['2025-10-25T22:00:00.000Z', 40, 'energy-charts', true],
+        ['2025-10-26T10:00:00.000Z', -90, 'entsoe', false],
+        ['2025-10-26T22:00:00.000Z', -10, 'energy-charts', true],
+      ],
+    );
+  });
 
   it('get the extremes and negative time of their open intervals', async () => {
     assert.deepEqual(await readDayFigures({}), [[-10, 40, 60]]);

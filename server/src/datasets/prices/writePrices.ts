@@ -12,7 +12,7 @@ import type { Queryable } from '../../database/pool';
 import { quoteText } from '../../providers/shared/text';
 import type { PriceBatch } from './PriceBatch';
 import { EMPTY_BATCH_RESULT, listDeliveredDates, type BatchResult } from '../shared/results';
-import { readStoredPrices, replaceStoredPrices } from './priceIntervals';
+import { hasSamePrices, readStoredPrices, replaceStoredPrices } from './priceIntervals';
 import { replaceDailyRollups } from './priceRollups';
 import { readNormallyOpenSources, recordLicence } from './zoneLicences';
 import type { WriteContext } from '../Dataset';
@@ -69,8 +69,11 @@ export async function writePrices(
   }
 
   const merged = mergePrices(stored, incoming);
-  const hasChanged = await replaceStoredPrices(client, zone, stored, merged);
-  if (hasChanged) await replaceDailyRollups(client, zone, span, merged);
+  const hasChanged = !hasSamePrices(stored, merged);
+  if (hasChanged) {
+    await replaceStoredPrices(client, zone, span, merged);
+    await replaceDailyRollups(client, zone, span, merged);
+  }
   await recordLicence(client, { zone, provider, licence }, incoming);
   // Unexpectedly restricted days are requested again, in case the open licence returns.
   const deliveredDates = isNewLicence && !isOpen ? [] : listWholeDates(incoming);
