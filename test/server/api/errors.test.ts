@@ -38,7 +38,13 @@ describe('an empty database', () => {
     assert.match((await api.get('/gas?area=DE')).data.detail, /gas feed is not configured/);
   });
 
-  for (const path of [EMPTY_PATH, '/generation?country=MT', '/gas?area=FI', '/fuel?country=NO']) {
+  for (const path of [
+    EMPTY_PATH,
+    '/generation?country=MT',
+    '/gas?area=FI',
+    '/fuel?country=NO',
+    '/flows?kind=power&country=CY',
+  ]) {
     it(`answers ${path}, for which no data exists, with []`, async () => {
       const { status, data } = await api.get(path);
       assert.deepEqual([status, data], [200, []]);

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { flowKindSchema, flowSchema } from '../../../../src/domain/flows/Flow';
+import { flowKindSchema, flowSchema, type FlowKind } from '../../../../src/domain/flows/Flow';
+import { GAS_POINTS } from '../../../../src/domain/places/gasPoints';
+import { POWER_BORDERS } from '../../../../src/domain/places/powerBorders';
 import { POWER_PROVIDERS } from '../../../../src/domain/sources/providerPreference';
 import { addDays, countDaysBetween, type DateRange } from '../../../../src/domain/time/calendar';
 import { getGasDay } from '../../../../src/domain/time/marketTime';
-import { defineDataRoute } from '../../api/DataRoute';
+import { defineDataRoute, EMPTY_QUERY } from '../../api/DataRoute';
 import { createParameterProblem } from '../../api/HttpProblem';
 import { countryParameter, createChoiceParameter, dateParameter } from '../../api/parameters';
 import { getTopic } from '../changes';
@@ -49,6 +51,11 @@ function resolveRange(
   return range;
 }
 
+function hasBorder(kind: FlowKind, country: string): boolean {
+  const borders = kind === 'power' ? POWER_BORDERS : GAS_POINTS;
+  return borders.some(({ areaA, areaB }) => areaA === country || areaB === country);
+}
+
 export const flowsRoute = defineDataRoute({
   path: '/flows',
   summary: 'Cross-border flows',
@@ -58,6 +65,7 @@ export const flowsRoute = defineDataRoute({
   createQuery(query, { database, nowMs }) {
     const { kind, country, date } = query;
     const range = resolveRange(query, nowMs);
+    if (country && !hasBorder(kind, country)) return EMPTY_QUERY;
     const requestedEnd = query.to ?? date;
     return {
       topics: [getTopic('flows', kind)],
