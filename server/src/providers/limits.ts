@@ -56,6 +56,7 @@ export const VALUE_RANGES = {
   longitude: { min: -32, max: 45, unit: 'degrees' },
   price: { min: -3000, max: 9000, unit: 'EUR/MWh' },
   generation: { min: -100, max: 200_000, unit: 'MW' },
+  load: { min: 0, max: 200_000, unit: 'MW' },
   storageOutput: { min: -50_000, max: 50_000, unit: 'MW' },
   powerFlow: { min: 0, max: 30_000, unit: 'MW' },
   netPowerFlow: { min: -30, max: 30, unit: 'GW' },

@@ -1,10 +1,8 @@
 import type { SeriesPoint } from '../../../../src/domain/shared/Series';
 import type { LoadBatch } from '../../datasets/load/LoadBatch';
 import type { DecodeContext } from '../endpoint';
-import type { ValueRange } from '../limits';
+import { VALUE_RANGES } from '../limits';
 import { clearImpossiblePoints, hasValues } from './values';
-
-const LOAD_RANGE: ValueRange = { min: 0, max: 200_000, unit: 'MW' };
 
 /** A load of 0 MW is a placeholder for an interval that is not reported yet. */
 export function buildLoadBatches(
@@ -16,7 +14,7 @@ export function buildLoadBatches(
     name: 'load',
     points: reportedPoints.map((point) => (point.value === 0 ? { ...point, value: null } : point)),
   };
-  return clearImpossiblePoints([series], () => LOAD_RANGE, context)
+  return clearImpossiblePoints([series], () => VALUE_RANGES.load, context)
     .filter(hasValues)
     .map(({ points }) => ({ dataset: 'load', country, points }));
 }
