@@ -47,7 +47,8 @@ export interface ProviderCredit {
   changeNotice?: string;
 }
 
-const MEANS_NOTICE = 'means computed by the app';
+/** As it stands in CSV. A shared sentence or image translates it. */
+export const CSV_MEANS_NOTICE = 'means computed by the app';
 
 export const PROVIDER_CREDITS = {
   'energy-charts': {
@@ -74,13 +75,13 @@ export const PROVIDER_CREDITS = {
     name: 'OMIE (omie.es)',
     citation: 'OMIE (omie.es)',
     url: 'https://www.omie.es/',
-    changeNotice: MEANS_NOTICE,
+    changeNotice: CSV_MEANS_NOTICE,
   },
   energinet: {
     name: 'Energinet (www.energidataservice.dk)',
     citation: 'Energinet (www.energidataservice.dk)',
     url: 'https://www.energidataservice.dk/',
-    changeNotice: MEANS_NOTICE,
+    changeNotice: CSV_MEANS_NOTICE,
   },
   ecb: { name: 'ECB', citation: 'European Central Bank', url: 'https://www.ecb.europa.eu/' },
 } as const satisfies Record<ProviderId, ProviderCredit>;

@@ -1,6 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
-import { getDataSourceName, listCreditNames } from '../../../domain/sources/Provider';
+import {
+  CSV_MEANS_NOTICE,
+  getDataSourceName,
+  listCreditNames,
+} from '../../../domain/sources/Provider';
 import type { Attribution, Figure } from './Figure';
 import { getQualifierLabel } from './qualifiers';
 
@@ -11,9 +15,17 @@ export function formatSourceNames(sourceIds: readonly string[]): string {
   return sourceIds.map(getDataSourceName).join(', ');
 }
 
+function translateCreditName(name: string): string {
+  if (name !== CSV_MEANS_NOTICE) return name;
+  return t({
+    message: 'means computed by the app',
+    comment: 'Averages. Follows the names in "Source: OMIE, means computed by the app"',
+  });
+}
+
 /** "Source: GIE AGSI, via Wattvane", for the names from `listCreditNames`. */
 export function formatSourceLine(creditNames: readonly string[]): string {
-  const sources = creditNames.join(', ') || APP_NAME;
+  const sources = creditNames.map(translateCreditName).join(', ') || APP_NAME;
   return creditNames.length > 0 ? t`Source: ${sources}, via Wattvane` : t`Source: ${sources}`;
 }
 
