@@ -1,7 +1,6 @@
-import { sum } from 'd3-array';
 import { removeBinaryError } from '../shared/precision';
 import { ENERGY_SOURCES, type EnergySource } from './GenerationSample';
-import { getShare, sumSources, type GenerationMix } from './generation';
+import type { GenerationMix } from './generation';
 
 /** `other` mixes pumped storage with unknown plants, so no factor fits it. */
 export type CarbonSource = Exclude<EnergySource, 'other'>;
@@ -70,16 +69,21 @@ export function getCarbonIntensity(
   mix: GenerationMix,
   countryCode: string,
 ): CarbonIntensity | null {
-  const countedMw = sumSources(mix, CARBON_SOURCES);
-  if (countedMw === null || countedMw <= 0) return null;
-  const kgPerHour = sum(
-    CARBON_SOURCES,
-    (source) => (mix[source] ?? 0) * getCarbonFactor(source, countryCode).gPerKWh,
-  );
+  let countedMw = 0;
+  let kgPerHour = 0;
+  for (const source of CARBON_SOURCES) {
+    const mw = mix[source];
+    if (!mw) continue;
+    countedMw += mw;
+    kgPerHour += mw * getCarbonFactor(source, countryCode).gPerKWh;
+  }
+  if (countedMw <= 0) return null;
+  const otherMw = mix.other ?? 0;
+  const totalMw = countedMw + otherMw;
   return {
     gPerKWh: removeBinaryError(kgPerHour / countedMw),
     countedMw: removeBinaryError(countedMw),
-    otherPct: getShare(mix, ['other']) ?? 0,
+    otherPct: totalMw > 0 ? removeBinaryError((otherMw * 100) / totalMw) : 0,
   };
 }
 
