@@ -83,7 +83,7 @@ export function registerDataRoute(
     return {
       key: `${route.path} ${JSON.stringify(parameters)} ${encoding}`,
       parameters,
-      representation: { rowSchema, format, layout, encoding },
+      representation: { rowSchema, lastCsvFields: route.lastCsvFields, format, layout, encoding },
     };
   }
 
