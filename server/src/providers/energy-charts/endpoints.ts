@@ -20,7 +20,7 @@ function formatInstant(instantMs: number): string {
  * Sends instants, because a bare date would mean the area's own local day. `end` is the range's last
  * minute, which selects the same rows whether or not the provider includes it.
  */
-export function buildChartRequest(
+function buildChartRequest(
   chartName: ChartName,
   areaQuery: Record<string, string>,
   range: DateRange,

@@ -17,7 +17,7 @@ function formatDayStart(date: string): string {
 }
 
 /** The provider refuses some ranges of more than 28 days. */
-export function buildDocumentRequest(
+function buildDocumentRequest(
   query: Record<string, string>,
   range: DateRange,
   settings: Settings,

@@ -17,7 +17,7 @@ import {
 /** The newest periods are usually empty and older ones get revised, so a request reads all of these. */
 const PERIOD_COUNTS = { monthly: 30, 'half-yearly': 6 };
 
-export function buildQueryRequest(query: Query, settings: Settings): ProviderRequest {
+function buildQueryRequest(query: Query, settings: Settings): ProviderRequest {
   return {
     url: buildUrl(settings.EUROSTAT_URL, `/${query.datasetCode}`, {
       format: 'JSON',
