@@ -41,8 +41,8 @@ export interface ProviderCredit {
   /** Stands in a full credit, in /sources and in Settings. */
   citation: string;
   url: string;
-  /** The original publisher of a dataset, which is credited before the provider. */
-  origins?: Partial<Record<DatasetId, string>>;
+  /** The original publisher of these zones' prices, which is credited before the provider. */
+  priceOrigin?: { name: string; zones: readonly string[] };
   /** Follows the names in an export, where the terms ask that changes be stated. */
   changeNotice?: string;
 }
@@ -55,7 +55,26 @@ export const PROVIDER_CREDITS = {
     name: 'Energy-Charts',
     citation: 'Energy-Charts.info',
     url: 'https://www.energy-charts.info/',
-    origins: { prices: 'Bundesnetzagentur | SMARD.de' },
+    priceOrigin: {
+      name: 'Bundesnetzagentur | SMARD.de',
+      zones: [
+        'AT',
+        'BE',
+        'CH',
+        'CZ',
+        'DE-LU',
+        'FR',
+        'HU',
+        'NL',
+        'SI',
+        'DK1',
+        'DK2',
+        'IT-North',
+        'NO2',
+        'PL',
+        'SE4',
+      ],
+    },
   },
   entsoe: {
     name: 'ENTSO-E',
@@ -86,21 +105,30 @@ export const PROVIDER_CREDITS = {
   ecb: { name: 'ECB', citation: 'European Central Bank', url: 'https://www.ecb.europa.eu/' },
 } as const satisfies Record<ProviderId, ProviderCredit>;
 
-const CREDITS_BY_ID = new Map<string, Pick<ProviderCredit, 'name' | 'origins' | 'changeNotice'>>([
-  ...Object.entries(PROVIDER_CREDITS),
-  ['nga-wpi', { name: 'NGA World Port Index' }],
-]);
+const CREDITS_BY_ID = new Map<
+  string,
+  Pick<ProviderCredit, 'name' | 'priceOrigin' | 'changeNotice'>
+>([...Object.entries(PROVIDER_CREDITS), ['nga-wpi', { name: 'NGA World Port Index' }]]);
 
 /** An id that this release does not know is shown as it came. */
 export function getDataSourceName(id: string): string {
   return CREDITS_BY_ID.get(id)?.name ?? id;
 }
 
-/** The names that a shared sentence, CSV row or image credits for data of `dataset`. */
-export function listCreditNames(sourceIds: readonly string[], dataset?: DatasetId): string[] {
+export function hasPriceOrigin(id: string): boolean {
+  return CREDITS_BY_ID.get(id)?.priceOrigin !== undefined;
+}
+
+/** The names that a shared sentence, CSV row or image credits. It quotes prices of `priceZones`. */
+export function listCreditNames(
+  sourceIds: readonly string[],
+  priceZones: readonly string[] = [],
+): string[] {
   const names = sourceIds.flatMap((id) => {
-    const origin = dataset && CREDITS_BY_ID.get(id)?.origins?.[dataset];
-    return origin ? [origin, getDataSourceName(id)] : getDataSourceName(id);
+    const origin = CREDITS_BY_ID.get(id)?.priceOrigin;
+    return origin?.zones.some((zone) => priceZones.includes(zone))
+      ? [origin.name, getDataSourceName(id)]
+      : getDataSourceName(id);
   });
   const notices = sourceIds.flatMap((id) => CREDITS_BY_ID.get(id)?.changeNotice ?? []);
   return [...names, ...new Set(notices)];

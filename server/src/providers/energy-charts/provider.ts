@@ -5,12 +5,12 @@ import type { RateBucket } from '../../ingest/RateBucket';
 
 export const ENERGY_CHARTS_ADDRESSES = { ENERGY_CHARTS_URL: 'https://api.energy-charts.info' };
 
-const { citation, origins } = PROVIDER_CREDITS['energy-charts'];
+const { citation, priceOrigin } = PROVIDER_CREDITS['energy-charts'];
 
 export const ENERGY_CHARTS_TERMS = { credit: `Source: ${citation}`, licence: 'CC BY 4.0' };
 
 export const ENERGY_CHARTS_PRICE_TERMS = {
-  credit: `Source: ${origins.prices}, through ${citation}`,
+  credit: `Source: ${priceOrigin.name}, through ${citation}`,
   licence: 'CC BY 4.0 for open bidding zones; the others are for private and internal use only',
 };
 

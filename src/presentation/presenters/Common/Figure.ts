@@ -1,6 +1,5 @@
 import type { CsvCell } from '../../../domain/shared/csv';
 import type { Qualifier } from '../../../domain/shared/Qualifier';
-import type { DatasetId } from '../../../domain/sources/Provider';
 
 /**
  * A displayed result, put into words for the explanation sheet and for quoting. Where a chart takes
@@ -22,8 +21,8 @@ export interface Figure {
   /** One clause with place, value and period. Qualifiers and the source are added to it. */
   statement: string;
   qualifiers: Qualifier[];
-  /** Required for a dataset whose licence prescribes a credit, as that of day-ahead prices does. */
-  dataset?: DatasetId;
+  /** The codes of the zones whose day-ahead prices it quotes. Their licence can prescribe a credit. */
+  priceZones?: string[];
 }
 
 /** The numbers behind a chart or a ranking, for export as CSV or as an image. */
@@ -31,15 +30,17 @@ export interface DataTable {
   title: string;
   areaName: string;
   period: string;
+  /** Dates the file name of a table whose rows share no `period`. */
+  fileDate?: string;
   /** Each measure's name includes its unit. A qualifier of single rows gets a column. */
   columns: string[];
   rows: CsvCell[][];
   /** For each row, the sources to credit among the table's. By default all of them. */
   rowSourceIds?: (readonly string[])[];
   /** As in `Figure`. */
-  dataset?: DatasetId;
-  /** Each row's dataset, in a table that mixes several. */
-  rowDatasets?: (DatasetId | undefined)[];
+  priceZones?: string[];
+  /** The zone of each row that is a price, in place of `priceZones` where the rows differ. */
+  rowPriceZones?: (string | undefined)[];
   /** Those that hold for every row. */
   qualifiers: Qualifier[];
 }

@@ -37,6 +37,6 @@ export function appendQualifiers(text: string, qualifiers: readonly Qualifier[])
 /** A sentence that can be quoted on its own, with place, period, qualifiers and source. */
 export function formatQuote(figure: Figure, { sourceIds, notice }: Attribution): string {
   const prefix = notice ? `${notice}: ` : '';
-  const sourceLine = formatSourceLine(listCreditNames(sourceIds, figure.dataset));
+  const sourceLine = formatSourceLine(listCreditNames(sourceIds, figure.priceZones));
   return `${prefix}${appendQualifiers(figure.statement, figure.qualifiers)}. ${sourceLine}.`;
 }

@@ -1,5 +1,5 @@
 import { formatCsv } from '../../../domain/shared/csv';
-import { listCreditNames } from '../../../domain/sources/Provider';
+import { hasPriceOrigin, listCreditNames } from '../../../domain/sources/Provider';
 import { APP_NAME } from './attribution';
 import type { Attribution, DataTable } from './Figure';
 import { formatCsvQualifiers } from './qualifiers';
@@ -15,18 +15,19 @@ function listRowCreditNames(
   sourceIds: readonly string[],
 ): string[] {
   const rowSourceIds = table.rowSourceIds?.[rowIndex] ?? sourceIds;
+  const rowZone = table.rowPriceZones?.[rowIndex];
   return listCreditNames(
     rowSourceIds.filter((id) => sourceIds.includes(id)),
-    table.rowDatasets?.[rowIndex] ?? table.dataset,
+    rowZone ? [rowZone] : table.priceZones,
   );
 }
 
 /** The names that the table as a whole credits, as in its image. */
 export function listTableCreditNames(table: DataTable, sourceIds: readonly string[]): string[] {
-  const rowNames = table.rowDatasets?.flatMap((_dataset, rowIndex) =>
-    listRowCreditNames(table, rowIndex, sourceIds),
+  const rowZones = table.rowPriceZones?.flatMap((zone, rowIndex) =>
+    zone && (table.rowSourceIds?.[rowIndex] ?? sourceIds).some(hasPriceOrigin) ? zone : [],
   );
-  return [...new Set([...(rowNames ?? []), ...listCreditNames(sourceIds, table.dataset)])];
+  return listCreditNames(sourceIds, rowZones ?? table.priceZones);
 }
 
 /** Every row repeats the source and the notes, so they survive sorting, filtering and copying. */
@@ -49,7 +50,7 @@ function toSlug(text: string): string {
 
 /** "wattvane-gas-storage-germany-5-january-2027", without an extension. Title and area are cut first. */
 export function getTableFileName(table: DataTable, { notice }: Attribution): string {
-  const period = toSlug(table.period);
+  const period = toSlug(table.fileDate ?? table.period);
   const subject = toSlug([APP_NAME, notice, table.title, table.areaName].join(' '));
   const subjectLength = Math.max(MAX_FILE_NAME_LENGTH - period.length - 1, APP_NAME.length);
   return toSlug(`${subject.slice(0, subjectLength)} ${period}`.slice(0, MAX_FILE_NAME_LENGTH));

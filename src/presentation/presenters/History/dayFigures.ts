@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { listCreditNames, type DatasetId } from '../../../domain/sources/Provider';
+import { hasPriceOrigin } from '../../../domain/sources/Provider';
 import type { Formatter } from '../../i18n/Formatter';
 import { joinParts } from '../../i18n/joinParts';
 import { MISSING } from '../../i18n/numberFormatter';
@@ -61,10 +61,10 @@ function explainMeasure(measure: DayMeasure, report: DayReport, formatter: Forma
     : t`${name}: ${value} ${unit}, against a mean of ${usual} over ${plural(dayCount, { one: '# whole day', other: '# whole days' })}`;
 }
 
-/** The licence's credit is due only if it belongs to the price's own source. */
-function getCreditedDataset({ measures }: DayReport): DatasetId | undefined {
+/** The price's origin is credited only if it belongs to the price's own source. */
+function listCreditedZones({ measures, zone }: DayReport): string[] {
   const sourceIds = measures.find(({ id }) => id === 'price')?.sourceIds ?? [];
-  return listCreditNames(sourceIds, 'prices').length > sourceIds.length ? 'prices' : undefined;
+  return zone && sourceIds.some(hasPriceOrigin) ? [zone.code] : [];
 }
 
 /** At least one of the report's measures has a value. */
@@ -76,7 +76,7 @@ export function describeDayReport(report: DayReport, formatter: Formatter): Figu
   const figures = measures.map((measure) => quoteMeasure(measure, report, formatter)).join('; ');
   return {
     title: getDayReportTitle(),
-    dataset: getCreditedDataset(report),
+    priceZones: listCreditedZones(report),
     areaName: area,
     headline: `${getMeasureName(measures[0]!.id)}: ${value} ${unit}`,
     period,
@@ -130,7 +130,7 @@ export function tabulateDayReport(report: DayReport, formatter: Formatter): Data
       ];
     }),
     rowSourceIds: measures.map(({ sourceIds }) => sourceIds),
-    rowDatasets: measures.map(({ id }) => (id === 'price' ? 'prices' : undefined)),
+    rowPriceZones: measures.map(({ id }) => (id === 'price' ? zone!.code : undefined)),
     qualifiers: [],
   };
 }

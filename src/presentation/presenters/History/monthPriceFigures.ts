@@ -58,7 +58,7 @@ export function describeMonthPrices(comparison: MonthPrices, context: PriceConte
   const periods = listComparedPeriods(comparison);
   return {
     title: getMonthComparisonTitle(),
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     headline: formatter.formatPriceWithUnit(comparison.current.mean.eurPerMWh),
     period: formatMonthPeriod(comparison.current, formatter),

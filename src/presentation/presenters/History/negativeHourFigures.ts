@@ -55,7 +55,7 @@ export function describeNegativeTimes(times: NegativeTimes, context: PriceContex
   const period = formatCoveredPeriod(mainPeriod, formatter);
   return {
     title: getNegativeHoursTitle(),
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     headline: time,
     period,

@@ -14,7 +14,7 @@ export function tabulatePricePeriods(
   listQualifiers: (period: PeriodMean<PriceMean>) => Qualifier[],
 ): Omit<DataTable, 'title' | 'period'> {
   return {
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     columns: [
       'country',

@@ -112,7 +112,7 @@ export function describePlan(plan: Plan, context: PlanContext): Figure {
   const hasPrice = zone !== null && plan.run.cost !== null;
   return {
     title: getPlannerTitle(),
-    dataset: hasPrice ? 'prices' : undefined,
+    priceZones: hasPrice ? [zone.code] : [],
     areaName: hasPrice ? getPriceAreaName({ country, zone }) : getAreaName(country.code),
     headline: formatter.formatSpan(shownRun),
     period,

@@ -32,7 +32,7 @@ export function describeOwnPrice(
 
   return {
     title: getOwnPriceTitle(),
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     headline: price,
     period,

@@ -34,7 +34,7 @@ export function getWholesaleLabel(): string {
   return t({ message: 'Wholesale', comment: 'The exchange price, before fees and taxes' });
 }
 
-export function getPricedTime(price: MeanPrice): CoveredTime {
+function getPricedTime(price: MeanPrice): CoveredTime {
   return { coveredMinutes: price.coveredMinutes, totalMinutes: countMinutes(price) };
 }
 
@@ -95,7 +95,7 @@ export function describeCurrentPrice(current: CurrentPrice, context: PriceContex
   }
   return {
     title: t`Electricity price`,
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     headline: price,
     period,

@@ -115,7 +115,7 @@ export function describePriceSeries(series: PriceSeries, context: PriceContext):
 
   return {
     title: t`Average electricity price`,
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     headline,
     period,
@@ -146,7 +146,7 @@ export function describeDayAhead(
 export function tabulatePriceSeries(series: PriceSeries, context: PriceContext): DataTable {
   return {
     title: t`Day-ahead electricity price`,
-    dataset: 'prices',
+    priceZones: [context.zone.code],
     areaName: getPriceAreaName(context),
     period: context.formatter.formatDateRange(getPricedDates(series)),
     columns: [

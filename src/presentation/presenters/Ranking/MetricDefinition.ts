@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import type { PriceUnit } from '../../../domain/prices/priceUnit';
 import type { RankingEntry } from '../../../domain/ranking/ranking';
-import type { DatasetId, ProviderId } from '../../../domain/sources/Provider';
+import type { ProviderId } from '../../../domain/sources/Provider';
 import type { Formatter } from '../../i18n/Formatter';
 import type { PeriodKind } from './rankingPeriods';
 
@@ -17,8 +17,6 @@ export interface MetricDefinition {
   getMeaning(): string;
   periodKind: PeriodKind;
   sourceIds: readonly ProviderId[];
-  /** Set where the dataset's licence prescribes a credit. */
-  dataset?: DatasetId;
   /** The measure's name in a CSV file, with its unit. */
   getCsvName(priceUnit: PriceUnit): string;
   toCsvValue(value: number | null, priceUnit: PriceUnit): number | null;

@@ -114,7 +114,7 @@ export function describeOverlay(overlay: TrendOverlay, formatter: Formatter): Fi
   const index = findNewestWholeIndex(overlay);
   if (index === -1) return null;
 
-  const { dataset, getTitle, periodKind } = getOverlayDefinition(overlay);
+  const { getTitle, periodKind } = getOverlayDefinition(overlay);
   const isMonthly = step === 'month';
   const date = dates[index]!;
   const month = formatter.formatMonth(getMonth(date));
@@ -141,14 +141,14 @@ export function describeOverlay(overlay: TrendOverlay, formatter: Formatter): Fi
       ? formatMonthStatement(metric, month, amounts.join(', '))
       : formatDayStatement(metric, formatter.formatFullDate(date), amounts.join(', ')),
     qualifiers: listOverlayQualifiers(overlay),
-    dataset,
+    priceZones: lines.flatMap(({ zone }) => zone?.code ?? []),
   };
 }
 
 export function tabulateOverlay(overlay: TrendOverlay, formatter: Formatter): DataTable {
   const { priceUnit } = formatter;
   const { step, lines } = overlay;
-  const { dataset, getTitle, getCsvName, toCsvValue } = getOverlayDefinition(overlay);
+  const { getTitle, getCsvName, toCsvValue } = getOverlayDefinition(overlay);
   return {
     title: getTitle(),
     areaName: formatCountryNames(lines),
@@ -167,6 +167,6 @@ export function tabulateOverlay(overlay: TrendOverlay, formatter: Formatter): Da
     ),
     rowSourceIds: lines.flatMap(({ points, sourceIds }) => points.map(() => sourceIds)),
     qualifiers: listOverlayQualifiers(overlay),
-    dataset,
+    rowPriceZones: lines.flatMap(({ points, zone }) => points.map(() => zone?.code)),
   };
 }

@@ -107,8 +107,7 @@ export function describeEntry(
   if (!hasValue(entry)) return null;
   const { country, zone } = entry;
   const { metric } = ranking;
-  const { dataset, getMeaning, periodKind, formatStatement, listSteps } =
-    METRIC_DEFINITIONS[metric];
+  const { getMeaning, periodKind, formatStatement, listSteps } = METRIC_DEFINITIONS[metric];
   const meaning = [getMeaning(), formatOtherShareNote(entry, formatter)].filter(Boolean).join(' ');
   return {
     title: getMetricTitle(metric),
@@ -126,6 +125,6 @@ export function describeEntry(
       .filter(Boolean)
       .join('. '),
     qualifiers: listEntryQualifiers(entry),
-    dataset,
+    priceZones: zone ? [zone.code] : [],
   };
 }

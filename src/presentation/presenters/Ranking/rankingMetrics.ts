@@ -140,7 +140,6 @@ export const METRIC_DEFINITIONS: Record<RankingMetric, MetricDefinition> = {
     getMeaning: () =>
       t`The mean exchange price over one Central European day, set by auction the day before. For a country with several zones it is the named zone alone. A bill adds grid fees, levies and VAT.`,
     periodKind: createMarketDayPeriod(0),
-    dataset: 'prices',
     sourceIds: POWER_PROVIDERS,
     getCsvName: (priceUnit) => (priceUnit === 'ct' ? 'ctPerKWh' : 'eurPerMWh'),
     toCsvValue: (eurPerMWh, priceUnit) => convertPrice(toCsvNumber(eurPerMWh), priceUnit),

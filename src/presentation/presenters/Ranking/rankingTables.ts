@@ -48,7 +48,7 @@ export function areAllEstimates({ entries }: Ranking): boolean {
 export function tabulateRanking(ranking: Ranking, formatter: Formatter): DataTable {
   const { metric, entries } = ranking;
   const { priceUnit } = formatter;
-  const { dataset, getCsvName } = METRIC_DEFINITIONS[metric];
+  const { getCsvName } = METRIC_DEFINITIONS[metric];
   return {
     title: getMetricTitle(metric),
     areaName: entries.every(({ country }) => country.isEU)
@@ -59,6 +59,6 @@ export function tabulateRanking(ranking: Ranking, formatter: Formatter): DataTab
     rows: entries.map((entry) => listEntryCells(entry, metric, priceUnit)),
     rowSourceIds: entries.map((entry) => getFigureSources(entry, metric)),
     qualifiers: areAllEstimates(ranking) ? ['estimate'] : [],
-    dataset,
+    rowPriceZones: entries.map(({ zone }) => zone?.code),
   };
 }

@@ -91,7 +91,7 @@ export function describeSpread(spread: CountrySpread, formatter: Formatter): Fig
       comment: 'areas is "Germany minus France"',
     }),
     qualifiers: listSpreadQualifiers(spread),
-    dataset: 'prices',
+    priceZones: [firstCountry.zone!.code, secondCountry.zone!.code],
   };
 }
 
@@ -119,6 +119,6 @@ export function tabulateSpread(spread: CountrySpread, formatter: Formatter): Dat
       formatCsvQualifiers(isSpreadPointRunning(point, spread) ? ['running'] : []),
     ]),
     qualifiers: [],
-    dataset: 'prices',
+    priceZones: [firstCountry.zone!.code, secondCountry.zone!.code],
   };
 }

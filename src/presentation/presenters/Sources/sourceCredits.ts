@@ -11,7 +11,7 @@ import { translate } from '../../i18n/translate';
 type CreditFormatters = { [Id in ProviderId]: (credit: (typeof PROVIDER_CREDITS)[Id]) => string };
 
 const CREDIT_FORMATTERS: CreditFormatters = {
-  'energy-charts': ({ citation, origins: { prices: priceOrigin } }) =>
+  'energy-charts': ({ citation, priceOrigin: { name: priceOrigin } }) =>
     t`Generation and power flows: ${citation}, by Fraunhofer ISE. Open prices: ${priceOrigin}. Both CC BY 4.0. Means and shares computed by this app.`,
   entsoe: ({ citation }) => t`Generation, power flows and prices: ${citation}.`,
   gie: ({ citation }) =>

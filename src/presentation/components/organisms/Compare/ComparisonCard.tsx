@@ -7,7 +7,6 @@ import {
   compareCountries,
   METRIC_GROUPS,
   selectMetricGroup,
-  type MetricComparison,
   type MetricGroup,
 } from '../../../../domain/ranking/comparison';
 import { createSort, sortComparisons } from '../../../../domain/ranking/comparisonSort';
@@ -18,6 +17,7 @@ import { useQuery } from '../../../hooks/Query/useQuery';
 import { compareAreaNames } from '../../../i18n/placeNames';
 import {
   describeFirstRow,
+  listComparisonSources,
   tabulateComparison,
 } from '../../../presenters/Ranking/comparisonFigures';
 import { describeEntry } from '../../../presenters/Ranking/rankingFigures';
@@ -64,6 +64,12 @@ export function ComparisonCard({ countries }: Props): ReactElement {
   const [explainedCell, setExplainedCell] = useState<CellAddress | null>(null);
   const [group, setGroup] = useState<MetricGroup>('daily');
   const [sort, setSort] = useState(createSort('price'));
+  const comparisons = sortComparisons(
+    compareCountries(overview.rows, countries, chosenZones),
+    sort,
+    compareAreaNames,
+  );
+  const shownComparisons = selectMetricGroup(comparisons, group);
 
   /** The table is always sorted by a column that it shows. */
   function showGroup(nextGroup: MetricGroup): void {
@@ -72,19 +78,7 @@ export function ComparisonCard({ countries }: Props): ReactElement {
       setSort(createSort(METRIC_GROUPS[nextGroup][0]));
   }
 
-  function getComparisons(): MetricComparison[] | null {
-    if (overview.rows.length === 0) return null;
-    return sortComparisons(
-      compareCountries(overview.rows, countries, chosenZones),
-      sort,
-      compareAreaNames,
-    );
-  }
-
-  function renderExplanation(
-    comparisons: readonly MetricComparison[],
-    { metric, countryCode }: CellAddress,
-  ): ReactElement | null {
+  function renderExplanation({ metric, countryCode }: CellAddress): ReactElement | null {
     const comparison = comparisons.find(({ ranking }) => ranking.metric === metric);
     const entry = comparison?.entries.find(({ country }) => country.code === countryCode);
     const figure = comparison && entry && describeEntry(entry, comparison.ranking, formatter);
@@ -103,6 +97,8 @@ export function ComparisonCard({ countries }: Props): ReactElement {
       id="side-by-side"
       title={t`Side by side`}
       queries={[overview]}
+      usedSourceIds={listComparisonSources(shownComparisons, overview.sourceIds)}
+      exportSourceIds={listComparisonSources(comparisons, overview.sourceIds)}
       emptyMessage={t`No figures have been reported yet. Pull down to try again.`}
       controls={
         <SegmentedControl
@@ -114,32 +110,28 @@ export function ComparisonCard({ countries }: Props): ReactElement {
         />
       }
       skeletonHeight={HEADING_AND_KEY_HEIGHT + countries.length * MIN_TOUCH_SIZE}
-      getResult={getComparisons}
+      getResult={() => (overview.rows.length > 0 ? shownComparisons : null)}
       getFooter={() => t`Tap a heading to sort, or a figure to explain or quote it`}
-      getTable={(comparisons) => tabulateComparison(comparisons, formatter.priceUnit)}
-      renderPrint={(comparisons) => (
-        <PrintComparisonTable comparisons={selectMetricGroup(comparisons, group)} />
-      )}
-      getPrintHeadline={(comparisons) =>
-        describeFirstRow(selectMetricGroup(comparisons, group), sort, formatter)
-      }
-      renderImage={(comparisons) => (
+      getTable={() => tabulateComparison(comparisons, formatter.priceUnit)}
+      renderPrint={(columns) => <PrintComparisonTable comparisons={columns} />}
+      getPrintHeadline={(columns) => describeFirstRow(columns, sort, formatter)}
+      renderImage={(columns) => (
         <>
-          <ComparisonTable comparisons={selectMetricGroup(comparisons, group)} />
-          <ColumnKey comparisons={selectMetricGroup(comparisons, group)} hasFullPeriods />
+          <ComparisonTable comparisons={columns} />
+          <ColumnKey comparisons={columns} hasFullPeriods />
         </>
       )}
     >
-      {(comparisons) => (
+      {(columns) => (
         <>
           <ComparisonTable
-            comparisons={selectMetricGroup(comparisons, group)}
+            comparisons={columns}
             ownCode={ownCode}
             sortControl={{ sort, onSortChange: setSort }}
             onCellPress={setExplainedCell}
           />
-          <ColumnKey comparisons={selectMetricGroup(comparisons, group)} />
-          {explainedCell && renderExplanation(comparisons, explainedCell)}
+          <ColumnKey comparisons={columns} />
+          {explainedCell && renderExplanation(explainedCell)}
         </>
       )}
     </DataCard>

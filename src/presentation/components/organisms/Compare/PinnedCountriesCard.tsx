@@ -6,7 +6,7 @@ import { getCountry } from '../../../../domain/places/countries';
 import { comparePinnedCountries } from '../../../../domain/ranking/comparison';
 import { usePreference } from '../../../hooks/Preferences/usePreference';
 import { useQuery } from '../../../hooks/Query/useQuery';
-import { listMetricSources } from '../../../presenters/Ranking/rankingMetrics';
+import { listComparisonSources } from '../../../presenters/Ranking/comparisonFigures';
 import { PinnedTable } from '../../molecules/Compare/PinnedTable';
 import { DataCard } from '../Card/DataCard';
 
@@ -31,9 +31,7 @@ export function PinnedCountriesCard({ countryCodes }: Props): ReactElement {
       id="pinned"
       title={t`Pinned countries`}
       queries={[overview]}
-      usedSourceIds={comparisons.flatMap(({ ranking, entries }) =>
-        listMetricSources(ranking.metric, entries, overview.sourceIds),
-      )}
+      usedSourceIds={listComparisonSources(comparisons, overview.sourceIds)}
       emptyMessage={t`No figures have been reported yet. Pull down to try again.`}
       skeletonHeight={HEADING_AND_FOOTER_HEIGHT + countryCodes.length * ROW_HEIGHT}
       getResult={() => (overview.rows.length > 0 ? comparisons : null)}
