@@ -21,7 +21,7 @@ test('4. Traffic light', async () => {
   await renderApp({ handlers: { getGeneration: () => buildGeneration('DE', mix) } });
 
   expect(getCard('renewables').getByText('40.0%')).toBeVisible();
-  expect(getCard('renewables').getByText('Amber')).toBeVisible();
+  expect(getCard('renewables').getByText('Amber · medium')).toBeVisible();
 });
 
 test('6. Days of supply', async () => {

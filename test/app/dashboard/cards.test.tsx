@@ -76,7 +76,7 @@ describe('generation cards', () => {
     });
 
     expect(getCard('renewables').getByText('49.9%')).toBeVisible();
-    expect(getCard('renewables').getByText('Amber')).toBeVisible();
+    expect(getCard('renewables').getByText('Amber · medium')).toBeVisible();
   });
 
   test('an incomplete share gives no verdict', async () => {

@@ -18,7 +18,7 @@ function buildForecast(shares: number[]) {
 test("says what the light's colour means", async () => {
   await renderApp();
 
-  expect(getCard('renewables').getByText('medium')).toBeVisible();
+  expect(getCard('renewables').getByText('Amber · medium')).toBeVisible();
 });
 
 test('explains carbon intensity with the factors and their sources', async () => {

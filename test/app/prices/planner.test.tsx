@@ -37,6 +37,16 @@ test('the explanation shows the sum', async () => {
   );
 });
 
+test('the share button sends the plan as a sentence', async () => {
+  const { sharing } = await renderScreen('Prices', { handlers });
+
+  await pressControl('Share Best time');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Germany: the cheapest time for “Car”.*02:00–04:45 CET/),
+  );
+});
+
 test('the Dashboard shows the plan of the selected appliance', async () => {
   await renderScreen('Prices', { handlers });
 

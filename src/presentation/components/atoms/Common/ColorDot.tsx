@@ -4,11 +4,10 @@ import { radii } from '../../theme/metrics';
 
 interface Props {
   color: string;
-  opacity?: number;
 }
 
-export function ColorDot({ color, opacity }: Props): ReactElement {
-  return <View style={[styles.dot, { backgroundColor: color, opacity }]} />;
+export function ColorDot({ color }: Props): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,17 @@ import { msg } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TrafficLight } from '../../../../domain/generation/generation';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
 import { AppText } from '../Common/AppText';
 import { ColorDot } from '../Common/ColorDot';
 import { translate } from '../../../i18n/translate';
+import { layout } from '../../theme/layout';
+import { joinParts } from '../../../i18n/joinParts';
 
 interface Props {
   light: TrafficLight | 'incomplete';
 }
-
-const LAMPS = ['red', 'amber', 'green'] as const;
 
 const CAPTIONS = {
   red: { text: msg({ message: 'Red', context: 'traffic light' }), color: palette.textDanger },
@@ -31,46 +31,17 @@ const MEANINGS = {
 };
 
 export function TrafficLightSignal({ light }: Props): ReactElement {
-  const caption = CAPTIONS[light];
+  const { text, color } = CAPTIONS[light];
   return (
     <View style={styles.signal}>
-      <View style={styles.housing}>
-        {light === 'incomplete' ? (
-          <ColorDot color={palette.grey} />
-        ) : (
-          LAMPS.map((lamp) => (
-            <ColorDot key={lamp} color={palette[lamp]} opacity={lamp === light ? 1 : 0.22} />
-          ))
-        )}
-      </View>
-      <View style={styles.caption}>
-        <AppText variant="labelStrong" color={caption.color}>
-          {translate(caption.text)}
-        </AppText>
-        {light !== 'incomplete' && (
-          <AppText variant="label" color={caption.color}>
-            {translate(MEANINGS[light])}
-          </AppText>
-        )}
-      </View>
+      <ColorDot color={light === 'incomplete' ? palette.grey : palette[light]} />
+      <AppText variant="labelStrong" color={color} style={layout.shrink}>
+        {joinParts(translate(text), light !== 'incomplete' && translate(MEANINGS[light]))}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  signal: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    minHeight: 24,
-  },
-  caption: { maxWidth: '100%' },
-  housing: {
-    flexDirection: 'row',
-    gap: spacing.xs,
-    padding: 5,
-    borderRadius: radii.round,
-    backgroundColor: palette.inset,
-  },
+  signal: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 24 },
 });

@@ -15,6 +15,7 @@ import type { PrintHeadline } from '../../molecules/Print/PrintPage';
 import { spacing } from '../../theme/metrics';
 import { ExplainSheet } from '../Sheet/ExplainSheet';
 import { ExportSheet } from '../Sheet/ExportSheet';
+import { ShareSentenceButton } from '../Sheet/ShareSentenceButton';
 
 export interface DataCardContentProps<Result> {
   title: string;
@@ -34,6 +35,8 @@ export interface DataCardContentProps<Result> {
   getFigure?(result: Result): Figure | null;
   /** Hides the explanation's button for a result for which `getFigure` gives null. */
   hasFigure?(result: Result): boolean;
+  /** Gives a card without `getTable` a button that shares the figure's sentence. */
+  sharesSentence?: boolean;
   /** Called only while the export is open. */
   getTable?(result: Result): DataTable;
   /** The body of the exported image, where `children` holds controls. */
@@ -101,6 +104,13 @@ export function DataCardContent<Result>(props: DataCardContentProps<Result>): Re
             icon="share-outline"
             label={t`Share ${subject}`}
             onPress={exportSheet.openSheet}
+          />
+        )}
+        {props.sharesSentence && isExplained && (
+          <ShareSentenceButton
+            subject={title}
+            sourceIds={sourceIds}
+            getFigure={() => getFigure(result)}
           />
         )}
         {openButton ??

@@ -42,6 +42,7 @@ export const PlannerCard = memo(function PlannerCard({ country }: Props): ReactE
         const time = formatNearInstant(intervals.at(-1)!.endMs, nowMs, formatter);
         return t({ message: `Prices to ${time}`, comment: 'Where the known prices end' });
       }}
+      sharesSentence
       hasFigure={() => plan !== null}
       getFigure={() => plan && describePlan(plan, context)}
     >
