@@ -54,6 +54,13 @@ test('the Fuel screen leads with kroner', async () => {
   expect(getCard('petrol').getByTestId('headline')).toHaveTextContent('13.07 kr/L1.742 EUR/L');
 });
 
+test("the Fuel screen gives the Dashboard's weekly change, and each difference its unit", async () => {
+  await renderScreen('Fuel', dane);
+
+  expect(getCard('petrol').getByTestId('stat-week-change')).toHaveTextContent('In a week+0.26kr/L');
+  expect(getCard('petrol').getByTestId('stat-eu-gap')).toHaveTextContent(/EUR\/L$/);
+});
+
 test('fees are typed in øre, and the plan costs kroner', async () => {
   await renderScreen('Prices', {
     ...dane,

@@ -17,20 +17,40 @@ import { createDateAxis } from '../Chart/chartAxes';
 import { LineChart, type LineSeries } from '../Chart/LineChart';
 import { LINE_STYLES } from '../Chart/linePatterns';
 import { StatRow, type Stat } from '../Chart/StatRow';
+import type { ExchangeRate } from '../../../../domain/money/ExchangeRate';
+import { getPumpPriceChange } from '../../../../domain/money/pumpPrices';
+import type { Formatter } from '../../../i18n/Formatter';
+import { getPumpUnit } from '../../../presenters/Fuel/pumpPrices';
 
 interface Props {
   trend: FuelTrend;
   area: string;
+  /** Gives the weekly change the currency that it has on the Dashboard. The rest is in euros. */
+  pumpFormatter: Formatter;
+  rates: readonly ExchangeRate[];
 }
 
-export const FuelChart = memo(function FuelChart({ trend, area }: Props): ReactElement {
+export const FuelChart = memo(function FuelChart({
+  trend,
+  area,
+  pumpFormatter,
+  rates,
+}: Props): ReactElement {
   const formatter = useFormatter();
+  const pumpUnit = getPumpUnit(pumpFormatter);
+  const isConverted = pumpUnit.label !== FUEL_UNIT;
   const toReferenceStat = (id: string, label: string, reference: FuelReference | null): Stat => ({
     id,
     label,
     value: formatter.formatSigned(reference?.differenceEurPerL ?? null, FUEL_DECIMALS),
+    detail: isConverted ? FUEL_UNIT : undefined,
   });
-  const { weeks } = trend;
+  const { fuel, newest, previous, weeks } = trend;
+  const weeklyChange = getPumpPriceChange(
+    { fuel, eurPerL: newest.eurPerL, previous },
+    pumpFormatter.conversion,
+    rates,
+  );
   const startDate = formatter.formatFullDate(weeks[0]!.weekDate);
   const { statement } = describeFuelTrend(trend, area, formatter);
   const isEu = area === EU_AREA;
@@ -41,8 +61,13 @@ export const FuelChart = memo(function FuelChart({ trend, area }: Props): ReactE
       ...LINE_STYLES[0],
     },
   ];
-  const stats = [
-    toReferenceStat('week-change', getWeeklyChangeLabel(trend, formatter), trend.previous),
+  const stats: Stat[] = [
+    {
+      id: 'week-change',
+      label: getWeeklyChangeLabel(trend, formatter),
+      value: formatter.formatSigned(weeklyChange, pumpUnit.decimals),
+      detail: isConverted ? pumpUnit.label : undefined,
+    },
     toReferenceStat(
       'year-change',
       t({ message: `In a year`, comment: 'Above a price change over the past year' }),

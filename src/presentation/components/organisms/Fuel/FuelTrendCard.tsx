@@ -50,7 +50,12 @@ export function FuelTrendCard({ area, fuel, range }: Props): ReactElement {
           unit={getPumpUnit(headlineFormatter).label}
           caption={isConverted ? formatFuelPrice(eurPerL, formatter) : undefined}
         />
-        <FuelChart trend={trend} area={area} />
+        <FuelChart
+          trend={trend}
+          area={area}
+          pumpFormatter={headlineFormatter}
+          rates={money.rates.rows}
+        />
       </>
     );
   }
