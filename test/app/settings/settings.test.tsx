@@ -74,6 +74,20 @@ test('a withheld zone has no tariff row', async () => {
   expect(screen.queryByText('Your tariff')).toBeNull();
 });
 
+test('a withheld zone has no tariff row in a country that was chosen in Settings', async () => {
+  const getPrices = () => ({ rows: [], sourceIds: [], isWithheld: true });
+  await renderSettings({
+    regionCode: 'FI',
+    preferences: { countryOverride: 'MT' },
+    handlers: { getPrices },
+  });
+
+  await pressControl('Reset to device country');
+  await waitForData();
+
+  expect(screen.queryByText('Your tariff')).toBeNull();
+});
+
 test('at the limit, the pin picker disables the other countries and says why', async () => {
   await renderSettings({ preferences: { pinned: TEN_PINS } });
 
