@@ -25,7 +25,10 @@ export const OVERVIEW_QUERY: Query<OverviewRow> = {
   listObservations: (rows) => rows.flatMap(observeRow),
 };
 
-/** The pinned card's figures of these countries, in one request. Null if `countryCodes` is empty. */
+/**
+ * The pinned card's figures of these countries, in one request. Null if `countryCodes` is empty. A
+ * server of version 1 sends every country, which is harmless because rows are looked up by code.
+ */
 export function createCountryOverviewQuery(
   countryCodes: readonly string[],
 ): Query<PartialOverviewRow> | null {
@@ -37,6 +40,5 @@ export function createCountryOverviewQuery(
     rowSchema: partialOverviewRowSchema,
     fetchRows: (api) => api.getOverview({ country, figures: PINNED_FIGURES }),
     listObservations: (rows) => rows.flatMap(observeRow),
-    matchesRequest: (rows) => rows.every((row) => countryCodes.includes(row.country)),
   };
 }

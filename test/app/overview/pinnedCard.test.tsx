@@ -36,6 +36,13 @@ test('a row gives each figure with its change', async () => {
   );
 });
 
+test('a server that sends every country gives rows for the pinned ones only', async () => {
+  await renderApp({ ...options, preferences: { pinned: ['FR'] } });
+
+  expect(screen.getByTestId('pinned-row-FR')).toHaveTextContent(/France8\.12/);
+  expect(screen.queryByTestId('pinned-row-DK')).toBeNull();
+});
+
 test('the price and its change are those of the chosen zone', async () => {
   await renderApp({
     preferences: { pinned: ['FR', 'DK'], zones: { DK: 'DK2' } },
