@@ -21,6 +21,8 @@ export const COAL_CLASS_LIMITS = [500, 2000, 5000];
 
 /** Just holds "62%" inside the ring. */
 const MIN_STORAGE_RADIUS = 14;
+/** Just holds "102%" at the same size. */
+const THREE_DIGIT_RADIUS = 17;
 const MAX_STORAGE_RADIUS = 19;
 const CLUSTER_RADIUS = 10;
 const TERMINAL_RADIUS = 8;
@@ -33,10 +35,17 @@ function listFacilities(reserves: readonly Reserve[]): Facility[] {
   return reserves.flatMap((reserve) => ('facility' in reserve ? reserve.facility : []));
 }
 
+/** Enlarges a ring whose fill has three digits. */
+function fitRadiusToFill(radius: number, reserves: readonly Reserve[]): number {
+  const fillPct = getFacilityFill(listFacilities(reserves)) ?? 0;
+  return Math.round(fillPct) >= 100 ? Math.max(radius, THREE_DIGIT_RADIUS) : radius;
+}
+
 /** Grows with the square root of the capacity in TWh. */
 function getStorageRadius(reserves: readonly Reserve[]): number {
   const capacity = sum(listFacilities(reserves), (facility) => facility.capacity);
-  return Math.floor(Math.min(MIN_STORAGE_RADIUS + 0.35 * Math.sqrt(capacity), MAX_STORAGE_RADIUS));
+  const radius = Math.min(MIN_STORAGE_RADIUS + 0.35 * Math.sqrt(capacity), MAX_STORAGE_RADIUS);
+  return fitRadiusToFill(Math.floor(radius), reserves);
 }
 
 /** A ring has no room for the space that some languages set before "%". */
@@ -52,7 +61,11 @@ function getCountText({ length }: readonly Reserve[]): string | undefined {
 /** For sites, whose markers merge where they overlap. */
 const CLUSTER_RULES: Partial<Record<Reserve['kind'], MarkerRule>> = {
   gas_storage: { shape: 'storage', getRadius: getStorageRadius, getText: getFillText },
-  lng_terminal: { shape: 'lng', getRadius: () => LNG_RADIUS, getText: getFillText },
+  lng_terminal: {
+    shape: 'lng',
+    getRadius: (reserves) => fitRadiusToFill(LNG_RADIUS, reserves),
+    getText: getFillText,
+  },
   oil_terminal: {
     shape: 'terminal',
     getRadius: ({ length }) => (length > 1 ? CLUSTER_RADIUS : TERMINAL_RADIUS),

@@ -96,6 +96,14 @@ test('a cluster shows its fill, not its count', () => {
   expect(listMarkers(sites, 9)).toMatchObject([{ text: '70%' }]);
 });
 
+test('a small ring grows to hold a fill of three digits', () => {
+  const listSiteMarkers = (level: number) =>
+    listMarkers([buildStorageSite({ capacity: 1, level })], 9);
+
+  expect(listSiteMarkers(0.99)).toMatchObject([{ text: '99%', radius: 14 }]);
+  expect(listSiteMarkers(1.02)).toMatchObject([{ text: '102%', radius: 17 }]);
+});
+
 test.each(OPENING_SCALES)(
   'at the opening scale %d, every coal stock has a clear number',
   (scale) => {
