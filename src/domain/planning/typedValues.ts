@@ -25,7 +25,7 @@ const NUMBER_WITH_UNIT = /^([^\d.,+-]*)([+-]?(?:\d[\d.,]*|[.,]\d+))(\D*)$/;
 const GROUP_SPACE = /(\d)[\s'’](?=\d{3}(\D|$))/g;
 const GROUPED_WITH_DECIMALS = /^[+-]?\d{1,3}((,\d{3})+\.|(\.\d{3})+,)\d+$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const TIME_OF_DAY = /^(?:kl\.?)?(\d{1,2})(?:[:.,h]?([0-5]\d))?(h|u|uhr|am|pm)?$/;
+const TIME_OF_DAY = /^(?:kl\.?)?(\d{1,2})(?:[:.,h]?([0-5]\d))?(h|u|uhr|ч\.?|am|pm)?$/;
 
 /** Reads a decimal point or comma, grouped thousands and a unit. */
 export function parseNumber(text: string, rule: NumberRule): ParseResult<number> {
