@@ -15,7 +15,6 @@ import type { OilStock } from '../../domain/reserves/OilStock';
 import type { OverviewRow } from '../../domain/ranking/OverviewRow';
 import type { PricePoint } from '../../domain/prices/PricePoint';
 import type { DateRange } from '../../domain/time/calendar';
-import type { CarbonSample } from '../../domain/generation/CarbonSample';
 import type { ForecastSample } from '../../domain/generation/ForecastSample';
 import type { LoadSample } from '../../domain/generation/LoadSample';
 import type { ExchangeRate } from '../../domain/money/ExchangeRate';
@@ -60,7 +59,6 @@ export interface EnergyApi {
   getPrices(parameters: PriceParameters): Promise<ApiResponse<PricePoint>>;
   getGeneration(parameters: GenerationParameters): Promise<ApiResponse<GenerationSample>>;
   getLoad(parameters: GenerationParameters): Promise<ApiResponse<LoadSample>>;
-  getCarbon(parameters: GenerationParameters): Promise<ApiResponse<CarbonSample>>;
   getForecast(parameters: { country: string }): Promise<ApiResponse<ForecastSample>>;
   getGas(parameters: { area: string } & Partial<DateRange>): Promise<ApiResponse<GasStorageDay>>;
   getGasImports(

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { findGasPoint } from '../places/gasPoints';
 import { roundDecimal } from '../shared/decimal';
 import { groupBy } from '../shared/groupBy';
@@ -37,10 +38,6 @@ export function isImportFlow(flow: PointFlow): boolean {
   return point !== undefined && (point.isNet || isEntry(flow, point));
 }
 
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** The import of each point that has a value among one day's flows. */
 function sumByPoint(dayFlows: readonly PointFlow[]): Map<ImportPoint, number> {
   const gwhByPoint = new Map<ImportPoint, number>();
@@ -48,7 +45,7 @@ function sumByPoint(dayFlows: readonly PointFlow[]): Map<ImportPoint, number> {
     const presentFlows = flows.filter((flow) => flow.pointId === point.id);
     const countedFlows = presentFlows.length > 0 ? presentFlows : flows;
     const values = countedFlows.map((flow) => (isEntry(flow, point) ? 1 : -1) * flow.gwhPerDay);
-    gwhByPoint.set(point, sumValues(values));
+    gwhByPoint.set(point, sum(values));
   }
   return gwhByPoint;
 }
@@ -56,8 +53,8 @@ function sumByPoint(dayFlows: readonly PointFlow[]): Map<ImportPoint, number> {
 /** `contributions` run oldest first. A point that has never reported is not major. */
 function isMajorPoint(contributions: readonly Contribution[]): boolean {
   const recent = contributions.slice(-MAJOR_POINT_WINDOW_DAYS);
-  const totalGwh = sumValues(recent.map((day) => day.totalGwh));
-  return sumValues(recent.map((day) => day.pointGwh)) > MAJOR_POINT_SHARE * totalGwh;
+  const totalGwh = sum(recent.map((day) => day.totalGwh));
+  return sum(recent.map((day) => day.pointGwh)) > MAJOR_POINT_SHARE * totalGwh;
 }
 
 /**
@@ -81,12 +78,12 @@ export function listDailyImports(flows: readonly PointFlow[]): GasImport[] {
     const dayRows = gasRouteSchema.options.map((route) => {
       const points = POINTS_BY_ROUTE.get(route)!;
       const values = points.flatMap((point) => gwhByPoint.get(point) ?? []);
-      const gwhPerDay = values.length > 0 ? roundDecimal(sumValues(values), IMPORT_DECIMALS) : null;
+      const gwhPerDay = values.length > 0 ? roundDecimal(sum(values), IMPORT_DECIMALS) : null;
       return { route, date, gwhPerDay, partial: points.some(isGap) };
     });
     rows.push(...dayRows);
 
-    const totalGwh = sumValues(dayRows.map((row) => Math.max(0, row.gwhPerDay ?? 0)));
+    const totalGwh = sum(dayRows.map((row) => Math.max(0, row.gwhPerDay ?? 0)));
     for (const [point, gwh] of gwhByPoint) {
       contributions.get(point)!.push({ pointGwh: Math.abs(gwh), totalGwh });
     }

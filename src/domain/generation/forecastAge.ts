@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time/durations';
 import type { ForecastSample } from './ForecastSample';
 
-export const MAX_FORECAST_AGE_MS = DAY_MS;
+const MAX_FORECAST_AGE_MS = DAY_MS;
 
 /** The rows that were issued less than a day before `nowMs`. */
 export function selectUsableForecast(

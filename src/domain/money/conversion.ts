@@ -3,7 +3,7 @@ import { countDaysBetween } from '../time/calendar';
 import { BILL_UNITS, type Currency } from './currencies';
 import type { ExchangeRate } from './ExchangeRate';
 
-export const MAX_RATE_AGE_DAYS = 10;
+const MAX_RATE_AGE_DAYS = 10;
 
 export interface Conversion {
   currency: Currency;

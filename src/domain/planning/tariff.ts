@@ -5,7 +5,7 @@ import { DAY_MINUTES, getWallClock, minuteOfDaySchema } from './timeOfDay';
 
 export const MAX_TARIFF_PERIODS = 6;
 export const PERIOD_STEP_MINUTES = 15;
-export const PERIOD_DAYS = ['all', 'weekdays', 'weekends'] as const;
+const PERIOD_DAYS = ['all', 'weekdays', 'weekends'] as const;
 
 const WEEKEND_DAY_INDEXES = [6, 0];
 

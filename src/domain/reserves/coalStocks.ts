@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { coalFuelSchema, type CoalFuel, type CoalStock } from './CoalStock';
 import { roundDecimal } from '../shared/decimal';
 import { groupBy } from '../shared/groupBy';
@@ -41,10 +42,6 @@ const MISSING_COVER: CoalCover = {
   deliveriesThousandTonnesPerDay: null,
 };
 
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** `readings` are one country's, over the twelve months to `period`. */
 function findFuelStock(
   readings: readonly CoalReading[],
@@ -64,7 +61,7 @@ function findFuelStock(
   return {
     fuel,
     stock,
-    yearlyDeliveries: hasWholeYear ? sumValues(deliveries) : null,
+    yearlyDeliveries: hasWholeYear ? sum(deliveries) : null,
     stockEstimated: stockReading?.stockEstimated ?? false,
     deliveriesEstimated: fuelReadings.some((reading) => reading.deliveriesEstimated),
   };
@@ -107,7 +104,7 @@ function getCoalStock(country: string, period: string, readings: CoalReading[]):
   return {
     country,
     period,
-    thousandTonnes: stocks.length > 0 ? roundDecimal(sumValues(stocks), DECIMALS) : null,
+    thousandTonnes: stocks.length > 0 ? roundDecimal(sum(stocks), DECIMALS) : null,
     fuels: fuelStocks.map(({ fuel }) => fuel),
     stockEstimated: fuelStocks.some(({ stockEstimated }) => stockEstimated),
     ...getCover(fuelStocks, dayCount),

@@ -13,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const HEALTH_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** A server of version 1 answers these with 404. */
-const OPTIONAL_PATHS = ['/load', '/carbon', '/forecast', '/gas-imports', '/lng', '/rates'];
+const OPTIONAL_PATHS = ['/load', '/forecast', '/gas-imports', '/lng', '/rates'];
 
 /** The media type tells our server's refusal from a 403 sent by a proxy or a captive portal. */
 function isWithheldPrice({ response }: AxiosError): boolean {
@@ -75,7 +75,6 @@ export function createAxiosEnergyApi(baseUrl: string): EnergyApi {
     getPrices: (parameters) => getSeries('/prices', parameters),
     getGeneration: (parameters) => getSeries('/generation', parameters),
     getLoad: (parameters) => getSeries('/load', parameters),
-    getCarbon: (parameters) => getSeries('/carbon', parameters),
     getForecast: (parameters) => getSeries('/forecast', parameters),
     getGas: (parameters) => getSeries('/gas', parameters),
     getGasImports: (parameters) => getSeries('/gas-imports', parameters),

@@ -29,7 +29,6 @@ const DEFAULT_HANDLERS: Handlers = {
   getGasImports: () => [],
   getLng: () => [],
   getLoad: () => [],
-  getCarbon: () => [],
   getForecast: () => [],
   getFlows: () => [],
   getFacilities: () => [],
@@ -48,7 +47,6 @@ export class StandInEnergyApi implements EnergyApi {
   getPrices = this.createMethod('getPrices');
   getGeneration = this.createMethod('getGeneration');
   getLoad = this.createMethod('getLoad');
-  getCarbon = this.createMethod('getCarbon');
   getForecast = this.createMethod('getForecast');
   getGas = this.createMethod('getGas');
   getGasImports = this.createMethod('getGasImports');

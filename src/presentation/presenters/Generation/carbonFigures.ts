@@ -95,7 +95,7 @@ export function listCarbonFactorSteps(countryCode: string, formatter: NumberForm
 }
 
 /** Each source's output times its factor, their mean, and where the factors come from. */
-export function listCarbonSteps(
+function listCarbonSteps(
   mix: GenerationMix,
   countryCode: string,
   formatter: NumberFormatter,
