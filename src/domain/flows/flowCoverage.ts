@@ -13,13 +13,16 @@ export interface FlowDayCoverage {
 }
 
 /** A null row for each direction of every power border, or for each required gas point. */
-function listRequiredFlows(kind: FlowKind, date: string): Flow[] {
+function listRequiredFlows(kind: FlowKind, date: string, country?: string): Flow[] {
+  const isAtCountry = ({ areaA, areaB }: Record<'areaA' | 'areaB', string>): boolean =>
+    !country || areaA === country || areaB === country;
   if (kind === 'gas') {
-    return GAS_POINTS.filter((point) => point.isRequired).map(({ id, areaA, areaB }) =>
-      toGasFlow({ pointId: id, fromArea: areaB, toArea: areaA, gasDay: date, gwhPerDay: null }),
+    return GAS_POINTS.filter((point) => point.isRequired && isAtCountry(point)).map(
+      ({ id, areaA, areaB }) =>
+        toGasFlow({ pointId: id, fromArea: areaB, toArea: areaA, gasDay: date, gwhPerDay: null }),
     );
   }
-  return POWER_BORDERS.flatMap(({ areaA, areaB }) => [
+  return POWER_BORDERS.filter(isAtCountry).flatMap(({ areaA, areaB }) => [
     toPowerFlow({ fromArea: areaA, toArea: areaB, date, meanMw: null, minutes: null }),
     toPowerFlow({ fromArea: areaB, toArea: areaA, date, meanMw: null, minutes: null }),
   ]);
@@ -30,15 +33,27 @@ function getRequirementKey(flow: Flow): string {
   return flow.pointId ?? `${flow.fromArea}>${flow.toArea}`;
 }
 
-/** The null rows for what is required on `date` and has no value in `flows`. */
-export function listMissingFlows(kind: FlowKind, date: string, flows: readonly Flow[]): Flow[] {
+/** The null rows for what is required on `date` and has no value in `flows`, at `country` if given. */
+export function listMissingFlows(
+  kind: FlowKind,
+  date: string,
+  flows: readonly Flow[],
+  country?: string,
+): Flow[] {
   const reportedKeys = new Set(flows.filter((flow) => flow.value !== null).map(getRequirementKey));
-  return listRequiredFlows(kind, date).filter((flow) => !reportedKeys.has(getRequirementKey(flow)));
+  return listRequiredFlows(kind, date, country).filter(
+    (flow) => !reportedKeys.has(getRequirementKey(flow)),
+  );
 }
 
 /** One day's rows as the API gives them: `flows`, then a null row for each missing one. */
-export function addMissingFlows(kind: FlowKind, date: string, flows: readonly Flow[]): Flow[] {
-  return [...flows, ...listMissingFlows(kind, date, flows)];
+export function addMissingFlows(
+  kind: FlowKind,
+  date: string,
+  flows: readonly Flow[],
+  country?: string,
+): Flow[] {
+  return [...flows, ...listMissingFlows(kind, date, flows, country)];
 }
 
 /** Whether a power flow is reported for less than `requiredMinutes`. */

@@ -127,7 +127,7 @@ export async function readFlowRange(
   const { kind, country } = query;
   const days = await (kind === 'power' ? readPowerDays : readGasDays)(database, query);
   const rows = days.flatMap(({ date, flows }) =>
-    selectCountryFlows(addMissingFlows(kind, date, sortFlows(flows)), country),
+    selectCountryFlows(addMissingFlows(kind, date, sortFlows(flows), country), country),
   );
   return toReadResult(
     rows,
