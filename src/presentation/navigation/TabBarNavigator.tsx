@@ -1,12 +1,17 @@
+import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/atoms/Common/AppText';
 import { Icon } from '../components/atoms/Common/Icon';
-import { TAB_BAR_HEIGHT } from '../components/theme/metrics';
+import { MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '../components/theme/metrics';
 import { palette } from '../components/theme/palette';
+import { estimateTextWidth } from '../components/theme/textWidth';
+import { fontFamilies } from '../components/theme/typography';
+import { useLanguage } from '../hooks/Preferences/useLanguage';
+import { translate } from '../i18n/translate';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { FlowsScreen } from '../screens/Flows/FlowsScreen';
 import { GasScreen } from '../screens/Gas/GasScreen';
@@ -14,8 +19,6 @@ import { OverviewScreen } from '../screens/Overview/OverviewScreen';
 import { PowerScreen } from '../screens/Power/PowerScreen';
 import { renderRouteLayout } from './renderRouteLayout';
 import type { TabRoutes } from './routes';
-import { translate } from '../i18n/translate';
-import { useLanguage } from '../hooks/Preferences/useLanguage';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -64,10 +67,26 @@ const TABS = [
   },
 ] as const;
 
+const LABEL_FONT_SIZES = { regular: 11, small: 10 };
+const LABEL_GAP = 6;
+
+/** Tabs are equally wide, except that one with a long label takes room from the others. */
+function getMinTabWidth(title: MessageDescriptor, fontSize: number): number {
+  const style = { fontFamily: fontFamilies.bold, fontSize };
+  return Math.max(MIN_TOUCH_SIZE, estimateTextWidth(translate(title), style) + LABEL_GAP);
+}
+
+function getLabelFontSize(barWidth: number): number {
+  const { regular, small } = LABEL_FONT_SIZES;
+  const minBarWidth = TABS.reduce((total, { title }) => total + getMinTabWidth(title, regular), 0);
+  return minBarWidth <= barWidth ? regular : small;
+}
+
 export function TabBarNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   // Renders the labels again when the language changes.
   useLanguage();
+  const fontSize = getLabelFontSize(useWindowDimensions().width);
   return (
     <Tabs.Navigator
       screenLayout={renderRouteLayout}
@@ -87,6 +106,7 @@ export function TabBarNavigator(): ReactElement {
           options={{
             tabBarAccessibilityLabel: translate(title),
             tabBarButtonTestID: `tab-${name}`,
+            tabBarItemStyle: { minWidth: getMinTabWidth(title, fontSize) },
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
@@ -96,7 +116,7 @@ export function TabBarNavigator(): ReactElement {
                 color={color}
                 numberOfLines={1}
                 allowFontScaling={false}
-                style={styles.label}
+                style={[styles.label, { fontSize }]}
               >
                 {translate(title)}
               </AppText>
@@ -110,5 +130,6 @@ export function TabBarNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: 4, borderTopWidth: 0, backgroundColor: palette.band },
-  label: { fontSize: 11, maxWidth: 80, marginHorizontal: -5 },
+  // The label reaches into the tab's own padding.
+  label: { maxWidth: 100, marginHorizontal: -5 },
 });

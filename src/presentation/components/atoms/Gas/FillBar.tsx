@@ -13,7 +13,7 @@ interface Props {
 
 const MARKER_LABEL_WIDTH = 32;
 /** Moves the two labels apart, since they would touch on a narrow phone. */
-const LABEL_OFFSET = 3;
+const LABEL_OFFSET = 4;
 
 /** A storage level with the 80% and 90% markers. */
 export function FillBar({ fullPct, hasMarkerLabels }: Props): ReactElement {

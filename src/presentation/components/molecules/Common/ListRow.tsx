@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../atoms/Common/AppText';
 import { Icon, type IconName } from '../../atoms/Common/Icon';
+import { RowLabel } from '../../atoms/Common/RowLabel';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -19,9 +20,6 @@ interface Props {
   isSelected?: boolean;
 }
 
-/** A long title wraps beside the value until it would be narrower than this. */
-const MIN_TITLE_WIDTH = 92;
-
 export function ListRow({
   title,
   detail,
@@ -32,19 +30,13 @@ export function ListRow({
   isDisabled,
   isSelected,
 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const trailingIcon = isSelected ? 'checkmark' : icon;
   const content = (
     <>
       {leading}
       <View style={[layout.fill, styles.texts]}>
         <View style={layout.spreadRow}>
-          <AppText
-            variant={isSelected ? 'bodyStrong' : 'body'}
-            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-          >
-            {title}
-          </AppText>
+          <RowLabel text={title} variant={isSelected ? 'bodyStrong' : 'body'} />
           {value !== undefined && (
             <AppText color={palette.textSoft} style={layout.shrink}>
               {value}
@@ -88,5 +80,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { gap: 2 },
-  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -12,6 +12,8 @@ import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { estimateTextWidth } from '../../theme/textWidth';
+import { textStyles } from '../../theme/typography';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -34,16 +36,13 @@ interface Props<Value> extends ChoiceProps<Value> {
   isInRow?: boolean;
 }
 
-/** The mean width of a character of a title. */
-const CHARACTER_WIDTH = 8.6;
-
 function estimateWidth(titles: readonly string[], fontScale: number): number {
   return titles
-    .map((title) => title.length * CHARACTER_WIDTH * fontScale + 2 * spacing.sm)
+    .map((title) => estimateTextWidth(title, textStyles.control) * fontScale + 2 * spacing.sm)
     .reduce((total, width) => total + Math.max(width, MIN_TOUCH_SIZE), 2 * spacing.xs);
 }
 
-/** A few exclusive options in one pill. It wraps when large text leaves no room. */
+/** A few exclusive options in one pill. It wraps into even rows when its titles leave no room. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -56,9 +55,26 @@ export function SegmentedControl<Value>({
   const titles = options.map((option) => option.title);
   // Yoga measures a box with growing children as wide as its parent, so the basis is explicit.
   const rowStyle = isInRow && [styles.trackInRow, { flexBasis: estimateWidth(titles, fontScale) }];
+  // The track's width while its options need more than one row.
+  const [wrappedWidth, setWrappedWidth] = useState<number | null>(null);
+  const columnCount = Math.ceil(options.length / 2);
+  const wrappedStyle = wrappedWidth !== null && {
+    minWidth: Math.floor((wrappedWidth - 2 * spacing.xs) / columnCount) - 1,
+  };
+
+  function updateWrappedWidth({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    const isResized = wrappedWidth !== null && wrappedWidth !== width;
+    setWrappedWidth(height > 1.5 * MIN_TOUCH_SIZE && !isResized ? width : null);
+  }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, rowStyle, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={updateWrappedWidth}
+      style={[styles.track, rowStyle, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

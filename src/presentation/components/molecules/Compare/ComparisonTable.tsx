@@ -38,6 +38,7 @@ export function ComparisonTable({
   const { updateWidth, isAbbreviated, nameStyle, columnStyles } = useTableLayout(
     countryCodes,
     columns,
+    t`Country`,
   );
 
   function renderCell(rowIndex: number, columnIndex: number): ReactElement {

@@ -5,7 +5,7 @@ import { AppText } from '../../atoms/Common/AppText';
 import { Flag } from '../../atoms/Common/Flag';
 import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { tableStyles, type ColumnContent } from './useTableLayout';
+import { DETAIL_TEXT_STYLE, tableStyles, type ColumnContent } from './useTableLayout';
 
 interface CountryNameProps {
   code: string;
@@ -35,7 +35,7 @@ export function CellText({ cell }: { cell: ColumnContent['cells'][number] }): Re
         {cell.valueText}
       </AppText>
       {cell.details.map((detail) => (
-        <AppText key={detail} variant="footnote" style={[tableStyles.cellText, styles.detail]}>
+        <AppText key={detail} variant="footnote" style={[tableStyles.cellText, DETAIL_TEXT_STYLE]}>
           {detail}
         </AppText>
       ))}
@@ -45,5 +45,4 @@ export function CellText({ cell }: { cell: ColumnContent['cells'][number] }): Re
 
 const styles = StyleSheet.create({
   name: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  detail: { fontSize: 11, letterSpacing: -0.2 },
 });

@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { useState } from 'react';
 import {
   StyleSheet,
@@ -6,11 +6,12 @@ import {
   type LayoutChangeEvent,
   type ViewStyle,
 } from 'react-native';
+import { useCardColumns } from '../../../hooks/Layout/useCardColumns';
 import { getAreaName } from '../../../i18n/placeNames';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { MAX_FONT_SCALES } from '../../theme/typography';
-import { useCardColumns } from '../../../hooks/Layout/useCardColumns';
+import { estimateMinContentWidth } from '../../theme/textWidth';
+import { fontFamilies, MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 
 export interface ColumnContent {
   headings: readonly string[];
@@ -26,8 +27,12 @@ interface TableLayout {
   columnStyles: ViewStyle[];
 }
 
-/** The mean width of a character. */
-const CHARACTER_WIDTHS = { name: 7.8, value: 9, heading: 7.6, detail: 5.5 };
+export const DETAIL_TEXT_STYLE = {
+  fontFamily: fontFamilies.regular,
+  fontSize: 11,
+  letterSpacing: -0.2,
+};
+
 const FLAG_WIDTH = 23;
 const CODE_WIDTH = 22;
 const COLUMN_GAP = 4;
@@ -36,11 +41,6 @@ const OVERHANG = 8;
 /** A card's padding and border. */
 const TABLE_INSETS = 2 * (spacing.xl + 1 - OVERHANG);
 
-function measureLongestWord(texts: readonly string[], characterWidth: number): number {
-  const words = texts.flatMap((text) => text.split(/[ -]/));
-  return (max(words, (word) => word.length) ?? 0) * characterWidth;
-}
-
 function measureColumn({ headings, cells }: ColumnContent): number {
   const values = cells.map((cell) => cell.valueText);
   const details = cells.flatMap((cell) => cell.details);
@@ -48,9 +48,9 @@ function measureColumn({ headings, cells }: ColumnContent): number {
     COLUMN_GAP +
     Math.max(
       MIN_TOUCH_SIZE,
-      measureLongestWord(headings, CHARACTER_WIDTHS.heading),
-      measureLongestWord(values, CHARACTER_WIDTHS.value),
-      measureLongestWord(details, CHARACTER_WIDTHS.detail),
+      estimateMinContentWidth(headings, textStyles.footnote),
+      estimateMinContentWidth(values, textStyles.labelStrong),
+      estimateMinContentWidth(details, DETAIL_TEXT_STYLE),
     )
   );
 }
@@ -62,17 +62,22 @@ function measureColumn({ headings, cells }: ColumnContent): number {
 export function useTableLayout(
   countryCodes: readonly string[],
   columns: readonly ColumnContent[],
+  nameHeading = '',
 ): TableLayout {
   const [width, setWidth] = useState(useCardColumns().cardWidth - TABLE_INSETS);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
   const columnWidths = columns.map((column) => measureColumn(column) * fontScale);
   const nameWidth =
     FLAG_WIDTH +
-    measureLongestWord(countryCodes.map(getAreaName), CHARACTER_WIDTHS.name) * fontScale;
-  const codeWidth = FLAG_WIDTH + CODE_WIDTH * fontScale;
+    estimateMinContentWidth(countryCodes.map(getAreaName), textStyles.control) * fontScale;
+  const codeWidth = Math.max(
+    FLAG_WIDTH + CODE_WIDTH * fontScale,
+    estimateMinContentWidth([nameHeading], textStyles.footnote) * fontScale,
+  );
   const freeWidth = width - sum(columnWidths);
   const isStacked = codeWidth > freeWidth;
-  const isAbbreviated = !isStacked && nameWidth > freeWidth;
+  // Names are worth their width only if the columns keep twice their least gap.
+  const isAbbreviated = !isStacked && nameWidth + columns.length * COLUMN_GAP > freeWidth;
   const firstColumnWidth = isAbbreviated ? codeWidth : nameWidth;
   // Columns that do not fit one line wrap in pairs, so that each stays under its heading.
   const minColumnWidth = freeWidth < 0 ? Math.floor(width / 2) - 1 : 0;

@@ -24,7 +24,7 @@ export function FlowCells({
   const { width, fontScale } = useWindowDimensions();
   // With large text, the three columns share the whole row.
   const rowWidth = width - 2 * spacing.xl;
-  const cellStyle = [styles.cell, { minWidth: Math.min(42 * fontScale, 0.3 * rowWidth) }];
+  const cellStyle = [styles.cell, { minWidth: Math.min(46 * fontScale, 0.3 * rowWidth) }];
   const netCellStyle = [styles.cell, { minWidth: Math.min(56 * fontScale, 0.4 * rowWidth) }];
   return (
     <View style={styles.cells}>

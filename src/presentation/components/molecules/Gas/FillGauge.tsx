@@ -23,10 +23,13 @@ interface Props {
 const WIDTH = 246;
 const HEIGHT = 100;
 const CENTER = { x: WIDTH / 2, y: 98 };
-const OUTER_RADIUS = 94;
-const INNER_RADIUS = 79;
+/** Leaves room at the right for a label as wide as "90 %". */
+const OUTER_RADIUS = 91;
+const INNER_RADIUS = 77;
 const MARKER_OVERHANG = 4;
 const PRINT_ZOOM = 2.4;
+/** As in "71.6%". */
+const MAX_SHORT_LEVEL_LENGTH = 5;
 
 const SCREEN_COLORS = {
   track: palette.overlay,
@@ -141,7 +144,7 @@ export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactEleme
       <AppText
         variant="hero"
         allowFontScaling={false}
-        style={[styles.level, fullPct >= 99.95 && styles.longLevel]}
+        style={[styles.level, level.length > MAX_SHORT_LEVEL_LENGTH && styles.longLevel]}
       >
         {level}
       </AppText>
@@ -151,5 +154,5 @@ export const FillGauge = memo(function FillGauge({ fullPct }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   level: { position: 'absolute', left: 0, right: 0, bottom: -4, fontSize: 38, textAlign: 'center' },
-  longLevel: { fontSize: 33 },
+  longLevel: { fontSize: 32 },
 });

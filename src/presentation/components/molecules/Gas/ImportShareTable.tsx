@@ -23,8 +23,8 @@ interface Props {
 }
 
 const MIN_NAME_WIDTH = 100;
-const PAST_COLUMN_WIDTH = 66;
-const SHARE_COLUMN_WIDTH = 58;
+const PAST_COLUMN_WIDTH = 64;
+const SHARE_COLUMN_WIDTH = 62;
 
 /** The last 30 days' shares as a bar, and as rows beside those of a year before. */
 export function ImportShareTable({ comparison: { recent, yearAgo } }: Props): ReactElement {

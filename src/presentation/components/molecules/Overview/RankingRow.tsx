@@ -12,6 +12,8 @@ import { MeterBar } from '../../atoms/Common/MeterBar';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { radii, spacing } from '../../theme/metrics';
 import { cardSurfaces, palette } from '../../theme/palette';
+import { estimateMinContentWidth, estimateTextWidth } from '../../theme/textWidth';
+import { fontFamilies, textStyles } from '../../theme/typography';
 import type { RankingItem } from './rankingItems';
 
 interface Props {
@@ -34,15 +36,22 @@ const RANK_WIDTH = 17;
 const MIN_NAME_WIDTH = 90;
 /** A value in words, such as "over a year", wraps at this width. */
 const MAX_VALUE_WIDTH = 84;
-const UNIT_CHARACTER_WIDTH = 7.6;
+const VALUE_TEXT_STYLE = { fontFamily: fontFamilies.bold, fontSize: RANKING_VALUE_FONT_SIZE };
 
 export function RankingRow(props: Props): ReactElement {
   const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
   const { country, rank, value, valueText, unit, notes } = item;
   const note = joinParts(isOwn && t`Your country`, ...notes);
   const noteColor = isOwn ? palette.textSoft : palette.textMuted;
-  const unitWidth = (unit?.length ?? 0) * UNIT_CHARACTER_WIDTH;
-  const amountWidth = Math.min(Math.max(valueWidth, unitWidth), MAX_VALUE_WIDTH);
+  const unitWidth = estimateTextWidth(unit ?? '', textStyles.footnote);
+  const amountWidth = Math.max(
+    Math.min(Math.max(valueWidth, unitWidth), MAX_VALUE_WIDTH),
+    estimateMinContentWidth([valueText], VALUE_TEXT_STYLE),
+  );
+  const nameWidth = Math.max(
+    MIN_NAME_WIDTH,
+    estimateMinContentWidth([getAreaName(country.code)], textStyles.bodyStrong),
+  );
   const labelParts = [
     getAreaName(country.code),
     rank === null
@@ -76,7 +85,7 @@ export function RankingRow(props: Props): ReactElement {
         {rank}
       </AppText>
       <Flag code={country.code} size={22} />
-      <View style={[styles.middle, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+      <View style={[styles.middle, { flexBasis: nameWidth * fontScale }]}>
         <View style={styles.caption}>
           <AppText variant="bodyStrong">{getAreaName(country.code)}</AppText>
           {isPinned && <Icon name="star" size={14} color={palette.amber} />}

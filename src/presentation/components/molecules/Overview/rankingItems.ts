@@ -3,6 +3,8 @@ import type { Formatter } from '../../../i18n/Formatter';
 import { getAreaName } from '../../../i18n/placeNames';
 import { listEntryNotes } from '../../../presenters/Ranking/rankingLabels';
 import { METRIC_DEFINITIONS } from '../../../presenters/Ranking/rankingMetrics';
+import { estimateTextWidth } from '../../theme/textWidth';
+import { fontFamilies } from '../../theme/typography';
 
 /** An entry as the list and the exported image draw it. */
 export interface RankingItem extends Pick<RankingEntry, 'country' | 'rank' | 'value'> {
@@ -52,11 +54,9 @@ export function getValueColumnWidth(items: readonly RankingItem[], fontSize: num
   return Math.ceil((characterCount * DIGIT_WIDTH_EM + PERCENT_EXTRA_WIDTH_EM) * fontSize);
 }
 
-/** The mean width of a letter as a fraction of the font size. */
-const LETTER_WIDTH_EM = 0.6;
-
 /** The width of the longest name, so that all bars of an image start in line. */
 export function getNameColumnWidth(items: readonly RankingItem[], fontSize: number): number {
-  const letterCount = Math.max(...items.map(({ country }) => getAreaName(country.code).length));
-  return Math.round(letterCount * LETTER_WIDTH_EM * fontSize);
+  const style = { fontFamily: fontFamilies.bold, fontSize };
+  const widths = items.map(({ country }) => estimateTextWidth(getAreaName(country.code), style));
+  return Math.ceil(Math.max(...widths));
 }

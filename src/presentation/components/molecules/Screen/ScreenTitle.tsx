@@ -7,7 +7,8 @@ import { Icon } from '../../atoms/Common/Icon';
 import { Touchable } from '../../atoms/Common/Touchable';
 import { layout } from '../../theme/layout';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
-import { MAX_SCALED_FONT_SIZE, textStyles } from '../../theme/typography';
+import { estimateTextWidth } from '../../theme/textWidth';
+import { fontFamilies, MAX_SCALED_FONT_SIZE, textStyles } from '../../theme/typography';
 
 interface Props {
   title: string;
@@ -21,15 +22,15 @@ interface Props {
 const HEADER_PADDING = 36;
 const BUTTON_WIDTH = MIN_TOUCH_SIZE + spacing.sm;
 const CHEVRON_WIDTH = 24;
-/** The width of a mean bold letter and of the flag, as fractions of the font size. */
-const LETTER_WIDTH_EM = 0.63;
+/** At a font size of 1, a width is in em. */
+const UNIT_TITLE_STYLE = { fontFamily: fontFamilies.bold, fontSize: 1 };
 const FLAG_WIDTH_EM = 1.4;
 
 /** Follows the system's text size as far as the title fits on one line. */
 export function ScreenTitle({ title, flagCode, buttonCount, onPress }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const reservedWidth = HEADER_PADDING + buttonCount * BUTTON_WIDTH + (onPress ? CHEVRON_WIDTH : 0);
-  const titleWidthEm = title.length * LETTER_WIDTH_EM + (flagCode ? FLAG_WIDTH_EM : 0);
+  const titleWidthEm = estimateTextWidth(title, UNIT_TITLE_STYLE) + (flagCode ? FLAG_WIDTH_EM : 0);
   const fontSize = Math.min(
     textStyles.screenTitle.fontSize * fontScale,
     MAX_SCALED_FONT_SIZE,

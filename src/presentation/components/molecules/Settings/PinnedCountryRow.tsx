@@ -23,7 +23,11 @@ const DELETE_DISTANCE = 80;
 /** Decorative: screen readers and keyboards use the row's own button. */
 function renderDeleteBackground(): ReactElement {
   return (
-    <View aria-hidden style={[layout.fill, layout.row, styles.deleteBackground]}>
+    <View
+      aria-hidden
+      testID="swipe-background"
+      style={[layout.fill, layout.row, styles.deleteBackground]}
+    >
       <Icon name="trash" color={palette.textOnSelected} />
       <AppText variant="bodyStrong" color={palette.textOnSelected}>
         {t`Delete`}

@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FlowKind } from '../../../../domain/flows/Flow';
+import { getFlowDateRange } from '../../../../domain/flows/flowDay';
+import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { SegmentedControl, type ChoiceOption } from '../../molecules/Common/SegmentedControl';
 import { spacing } from '../../theme/metrics';
 import { DateStepper } from '../Picker/DateStepper';
-import { sum } from 'd3-array';
-import { getFlowDateRange } from '../../../../domain/flows/flowDay';
-import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 
 interface Props {
   kind: FlowKind;
@@ -16,17 +15,12 @@ interface Props {
   onDateChange(date: string): void;
 }
 
-/** Per character of the options' titles, with their padding. Longer titles wrap the stepper. */
-const KIND_WIDTH_PER_CHARACTER = 9.85;
-
 export function FlowControls({ kind, date, onKindChange, onDateChange }: Props): ReactElement {
   const { nowMs } = useDeviceTime();
-  const { fontScale } = useWindowDimensions();
   const options: ChoiceOption<FlowKind>[] = [
     { value: 'power', title: t`Electricity` },
     { value: 'gas', title: t`Gas`, label: t`Gas flows` },
   ];
-  const kindsWidth = KIND_WIDTH_PER_CHARACTER * sum(options, ({ title }) => title.length);
 
   return (
     <View style={styles.controls}>
@@ -35,7 +29,7 @@ export function FlowControls({ kind, date, onKindChange, onDateChange }: Props):
         options={options}
         value={kind}
         onChange={onKindChange}
-        style={[styles.kinds, { flexBasis: kindsWidth * Math.max(fontScale, 1) }]}
+        isInRow
       />
       <DateStepper dateRange={getFlowDateRange(nowMs)} date={date} onChange={onDateChange} />
     </View>
@@ -44,5 +38,4 @@ export function FlowControls({ kind, date, onKindChange, onDateChange }: Props):
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  kinds: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StorageSummary } from '../../../../domain/gas/storageSummary';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { joinParts } from '../../../i18n/joinParts';
@@ -9,6 +9,7 @@ import {
   type StorageSummaryRow,
 } from '../../../presenters/Gas/storageSummaryRows';
 import { AppText } from '../../atoms/Common/AppText';
+import { RowLabel } from '../../atoms/Common/RowLabel';
 import { TextPlaceholder } from '../../atoms/Common/TextPlaceholder';
 import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
@@ -25,9 +26,6 @@ interface Props {
   isInteractive: boolean;
 }
 
-/** The value moves to a line of its own when the label cannot have this width. */
-const MIN_LABEL_WIDTH = 84;
-
 export function StorageSummaryTable({
   summary,
   sourceIds,
@@ -35,7 +33,6 @@ export function StorageSummaryTable({
   isInteractive,
 }: Props): ReactElement {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
   const storageSourceIds = sourceIds.filter((id) => STORAGE_SOURCE_IDS.includes(id));
   const consumptionSourceIds = sourceIds.filter((id) => !STORAGE_SOURCE_IDS.includes(id));
 
@@ -44,13 +41,7 @@ export function StorageSummaryTable({
     return (
       <>
         <View style={layout.spreadRow}>
-          <AppText
-            variant="label"
-            color={palette.textSoft}
-            style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
-          >
-            {label}
-          </AppText>
+          <RowLabel text={label} variant="label" color={palette.textSoft} />
           {isLoading ? (
             <TextPlaceholder width={72} height={18} />
           ) : (
@@ -93,5 +84,4 @@ const styles = StyleSheet.create({
   table: { paddingHorizontal: spacing.md, borderRadius: radii.row, backgroundColor: palette.inset },
   row: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
   separated: { borderTopWidth: 1, borderTopColor: palette.hairline },
-  label: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -4,7 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { hasFuelPrices } from '../../../../domain/places/areas';
 import type { Country } from '../../../../domain/places/Country';
 import { useOpenScreen } from '../../../hooks/Navigation/useOpenScreen';
-import { CARD_GAP } from '../../theme/metrics';
+import { CARD_GAP, spacing } from '../../theme/metrics';
+import { estimateMinContentWidth } from '../../theme/textWidth';
+import { textStyles } from '../../theme/typography';
 import { FuelCard } from './FuelCard';
 import { GasStorageCard } from './GasStorageCard';
 import { GasSupplyCard } from './GasSupplyCard';
@@ -13,8 +15,6 @@ import { OmittedCardsNote } from './OmittedCardsNote';
 import { PriceCard } from './PriceCard';
 import { RenewableShareCard } from './RenewableShareCard';
 
-/** The mean width of a character of a card's title. */
-const TITLE_CHARACTER_WIDTH = 9.2;
 /** The room that the figures of a half card need. */
 const MIN_HALF_CARD_TEXT_WIDTH = 92;
 /** A card's padding, border and chevron. */
@@ -23,11 +23,8 @@ const NARROW_SCREEN_WIDTH = 360;
 
 /** The two small cards stack when this, at the user's text size, does not fit in half a row. */
 function estimateHalfCardTextWidth(): number {
-  const titleWords = [t`Renewables`, t`Gas supply`].flatMap((title) => title.split(' '));
-  return Math.max(
-    MIN_HALF_CARD_TEXT_WIDTH,
-    ...titleWords.map((word) => word.length * TITLE_CHARACTER_WIDTH),
-  );
+  const titleWidth = estimateMinContentWidth([t`Renewables`, t`Gas supply`], textStyles.overline);
+  return Math.max(MIN_HALF_CARD_TEXT_WIDTH, titleWidth);
 }
 
 /** A country's cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
@@ -38,11 +35,15 @@ export function useSummaryCards(
   const openScreen = useOpenScreen();
   const { fontScale, width } = useWindowDimensions();
   const isPaired = country.hasGeneration && country.hasStorage;
-  const isCompact = isPaired && width < NARROW_SCREEN_WIDTH && fontScale <= 1;
+  const textWidth = estimateHalfCardTextWidth() * fontScale;
+  const halfRowWidth = (width - 2 * spacing.lg - CARD_GAP) / 2;
+  // Cards that stack have room for the regular padding.
+  const isCompact =
+    isPaired && width < NARROW_SCREEN_WIDTH && HALF_CARD_INSETS.compact + textWidth <= halfRowWidth;
   const insets = isCompact ? HALF_CARD_INSETS.compact : HALF_CARD_INSETS.regular;
   const halfCardProps = {
     isCompact,
-    style: [styles.halfCard, { flexBasis: insets + estimateHalfCardTextWidth() * fontScale }],
+    style: [styles.halfCard, { flexBasis: insets + textWidth }],
   };
   const { code, hasGeneration, hasStorage } = country;
   const hasFuel = hasFuelPrices(code);
