@@ -1,47 +1,32 @@
-import type { Page } from '@playwright/test';
 import { PSEUDO_LANGUAGE_CODE } from '../../dev/pseudolocalizeText';
-import { listBrokenWords, listClippedTexts } from './support/accessibility';
-import { createMessageMatcher } from './support/catalog';
+import { locales } from '../../lingui.config';
 import { expect, test } from './support/test';
+import { listTextLayoutProblems } from './support/textLayout';
 import { collectServerTexts, listUntranslatedTexts } from './support/untranslatedTexts';
-import { SCREENS, storePins, visitViews } from './support/views';
+import { SCREENS } from './support/views';
+import { visitViews } from './support/visitViews';
 
-const LANGUAGE_CODES = [PSEUDO_LANGUAGE_CODE];
+test.describe.configure({ mode: 'parallel' });
+test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
 
-/** Opens a path as the browser's history does, without a page load. */
-async function navigateInPage(page: Page, path: string) {
-  await page.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-}
-
-for (const languageCode of LANGUAGE_CODES) {
+for (const languageCode of [PSEUDO_LANGUAGE_CODE, ...locales]) {
   test.describe(languageCode, () => {
-    // The Netherlands has the longest name.
-    test.use({ locale: `${languageCode}-NL`, viewport: { width: 320, height: 844 } });
+    // The Netherlands has a long name, and the most notes on its figures.
+    test.use({ locale: `${languageCode}-NL` });
 
-    test('every screen and sheet is translated, and fits 320 points', async ({ page }) => {
+    test('every screen and sheet is translated, and fits 320 points', async ({ page, api }) => {
       test.slow();
-      const matchMessage = createMessageMatcher(languageCode);
+      api.url = api.withholdingUrl;
       const serverTexts = collectServerTexts(page);
-      await storePins(page);
-      await page.goto('/');
 
-      async function checkView(name: string) {
-        expect.soft(await listClippedTexts(page), `${name}: clipped`).toEqual([]);
-        expect.soft(await listBrokenWords(page), `${name}: broken words`).toEqual([]);
-        if (languageCode !== PSEUDO_LANGUAGE_CODE) return;
+      await visitViews(page, SCREENS, languageCode, async (name) => {
+        expect.soft(await listTextLayoutProblems(page), name).toEqual([]);
+        // The language sheet names each language in that language.
+        if (languageCode !== PSEUDO_LANGUAGE_CODE || name.endsWith('language sheet')) return;
         expect
           .soft(await listUntranslatedTexts(page, serverTexts), `${name}: untranslated`)
           .toEqual([]);
-      }
-
-      for (const screen of SCREENS) {
-        await navigateInPage(page, screen.path);
-        await expect(page.getByTestId(`screen-${screen.name}`)).toBeVisible();
-        await visitViews(page, screen, matchMessage, checkView);
-      }
+      });
     });
   });
 }

@@ -1,13 +1,10 @@
 // Every screen and sheet, reached in any language.
-import { expect, type Page } from '@playwright/test';
-import type { MessageMatcher } from './catalog';
-import { openSheet } from './sheet';
 
 /** The English message of a control's label, or a pattern for a label that is not translated. */
-type Control = string | RegExp;
+export type Control = string | RegExp;
 
 /** A further view of a screen. Each starts from the one before, with its sheet closed. */
-type View = { name: string } & ({ tap: Control } | { sheet: Control });
+type View = { name: string } & ({ tap: Control } | { sheet: Control; tapInSheet?: Control });
 
 export interface AppScreen {
   /** The route's name. */
@@ -19,6 +16,11 @@ export interface AppScreen {
 const HISTORY_VIEWS: View[] = [
   { name: 'past day', tap: 'Previous day' },
   { name: 'five years', tap: '5y' },
+];
+
+const EXPORT_VIEWS: View[] = [
+  { name: 'export sheet', sheet: 'Share {subject}' },
+  { name: 'print preview', sheet: 'Share {subject}', tapInSheet: 'For print' },
 ];
 
 export const SCREENS: AppScreen[] = [
@@ -35,21 +37,27 @@ export const SCREENS: AppScreen[] = [
     name: 'Prices',
     path: '/prices/se',
     views: [
-      { name: 'export sheet', sheet: 'Share {subject}' },
+      ...EXPORT_VIEWS,
+      { name: 'tariff periods', sheet: 'Your tariff' },
       { name: 'appliance editor', sheet: 'Add an appliance' },
       { name: 'zone picker', sheet: 'Price zone' },
       ...HISTORY_VIEWS,
     ],
   },
   { name: 'Gas', path: '/gas' },
+  // Finland's prices are withheld, and Malta has no exchange.
+  { name: 'Prices', path: '/prices/fi' },
+  { name: 'CountryDetail', path: '/country/mt' },
   { name: 'Fuel', path: '/fuel/lu' },
-  { name: 'Flows', path: '/flows/de' },
   {
     name: 'Flows',
-    path: '/flows',
+    path: '/flows/de',
     views: [
+      { name: 'months', tap: 'By month' },
+      { name: 'map', tap: 'Close {title}' },
       { name: 'list', tap: 'Show list' },
-      { name: 'calendar', sheet: 'Day' },
+      { name: 'calendar', sheet: 'Day: {day}' },
+      { name: 'gas list', tap: 'Gas flows' },
     ],
   },
   {
@@ -60,6 +68,8 @@ export const SCREENS: AppScreen[] = [
       { name: 'facility sheet', sheet: /^UGS Rehden/ },
       { name: 'oil list', tap: 'Oil terminals' },
       { name: 'coal list', tap: 'Coal' },
+      { name: 'LNG list', tap: 'LNG' },
+      { name: 'LNG terminal sheet', sheet: /^Zeebrugge/ },
     ],
   },
   {
@@ -68,11 +78,14 @@ export const SCREENS: AppScreen[] = [
     views: [
       { name: 'renewables', tap: 'Renewables' },
       { name: 'carbon', tap: /^CO₂/ },
+      { name: 'days of supply', tap: 'Reserves in days' },
+      { name: 'fuel', tap: 'Fuel' },
       { name: 'prices', tap: 'Price' },
+      ...EXPORT_VIEWS,
       { name: 'map', tap: 'Map' },
     ],
   },
-  { name: 'CountryDetail', path: '/country/lu' },
+  { name: 'CountryDetail', path: '/country/se' },
   {
     name: 'Compare',
     path: '/compare',
@@ -88,50 +101,23 @@ export const SCREENS: AppScreen[] = [
       { name: 'tariff editor', sheet: 'Your tariff' },
       { name: 'pin picker', sheet: 'Pin countries' },
       { name: 'provider sheet', sheet: /^ENTSOG, / },
+      { name: 'language sheet', sheet: 'Language' },
     ],
   },
+  { name: 'Privacy', path: '/privacy' },
+  { name: 'Licences', path: '/licences' },
 ];
 
-/** Call before the first page load, so that Compare and Settings have pins to show. */
-export async function storePins(page: Page) {
-  await page.addInitScript(() =>
-    localStorage.setItem('preferences/pinned', JSON.stringify(['DK', 'LU', 'MT', 'SE'])),
-  );
-}
-
-/** A list mounts its cards in batches, so this also waits until the page's text stays the same. */
-async function waitUntilLoaded(page: Page) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  let previousText: string | undefined;
-  async function isLoaded() {
-    const text = await page.locator('body').innerText();
-    const isUnchanged = text === previousText;
-    previousText = text;
-    return isUnchanged && (await page.getByRole('progressbar').count()) === 0;
-  }
-  await expect.poll(isLoaded, { intervals: [250] }).toBe(true);
-}
-
-/** Calls `checkView` on the screen that `page` shows, and on each of its further views. */
-export async function visitViews(
-  page: Page,
-  screen: AppScreen,
-  matchMessage: MessageMatcher,
-  checkView: (name: string) => Promise<void>,
-) {
-  function findControl(control: Control) {
-    const name = typeof control === 'string' ? matchMessage(control) : control;
-    return page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first();
-  }
-
-  await waitUntilLoaded(page);
-  await checkView(screen.path);
-  for (const view of screen.views ?? []) {
-    if ('sheet' in view) await openSheet(findControl(view.sheet));
-    else await findControl(view.tap).tap();
-    await waitUntilLoaded(page);
-    await checkView(`${screen.path}, ${view.name}`);
-    if ('sheet' in view) await page.keyboard.press('Escape');
-    await expect(page.getByTestId('sheet')).toHaveCount(0);
-  }
-}
+/** Stored before the app starts, so that the screens have pins and a tariff to show. */
+export const VIEW_PREFERENCES = {
+  formatVersion: 2,
+  pinned: ['DK', 'LU', 'MT', 'SE'],
+  tariffs: {
+    SE: {
+      currency: 'SEK',
+      baseFee: 92.5,
+      vatPct: 25,
+      periods: [{ startMinute: 1020, endMinute: 1260, days: 'weekdays', fee: 180 }],
+    },
+  },
+};
