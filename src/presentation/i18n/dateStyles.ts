@@ -50,5 +50,10 @@ export function createWallClockFormat(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style].options, timeZone: 'UTC' }),
   );
-  return (wallClockMs, style) => getFormat(style).format(wallClockMs);
+  return (wallClockMs, style) => {
+    const text = getFormat(style).format(wallClockMs);
+    // Bulgarian and Lithuanian shorten a month to its number, which alone reads as a day.
+    const isBareNumber = style === 'shortMonth' && /^\d+$/.test(text);
+    return isBareNumber ? getFormat('longMonth').format(wallClockMs) : text;
+  };
 }

@@ -5,6 +5,7 @@ import {
   getDataSourceName,
   listCreditNames,
 } from '../../../domain/sources/Provider';
+import { endSentence } from '../../i18n/joinParts';
 import type { Attribution, Figure } from './Figure';
 import { getQualifierLabel } from './qualifiers';
 
@@ -38,5 +39,6 @@ export function appendQualifiers(text: string, qualifiers: readonly Qualifier[])
 export function formatQuote(figure: Figure, { sourceIds, notice }: Attribution): string {
   const prefix = notice ? `${notice}: ` : '';
   const sourceLine = formatSourceLine(listCreditNames(sourceIds, figure.priceZones));
-  return `${prefix}${appendQualifiers(figure.statement, figure.qualifiers)}. ${sourceLine}.`;
+  const statement = endSentence(appendQualifiers(figure.statement, figure.qualifiers));
+  return `${prefix}${statement} ${sourceLine}.`;
 }

@@ -3,6 +3,7 @@ import type { GasFill } from '../../../domain/gas/gasFill';
 import type { FillRange, SeasonalGap } from '../../../domain/gas/gasHistory';
 import { getSeasonalVerdict } from '../../../domain/gas/seasonalVerdict';
 import type { Formatter } from '../../i18n/Formatter';
+import { joinStatements } from '../../i18n/joinParts';
 import type { Figure } from '../Common/Figure';
 import { formatMeanGapHeadline, formatMeanGapStatement, formatYearGapHeadline } from './fillGaps';
 import {
@@ -75,9 +76,9 @@ export function describeSeasonalGap(gap: SeasonalGap, formatter: Formatter): Fig
       ...listMeanGapSteps(gap, formatter),
       formatPastRangeStep(verdict.pastRange, formatter),
     ],
-    statement: [
+    statement: joinStatements(
       figure.statement,
       formatMeanGapStatement(pointsVsMean, pastFills.length, formatter),
-    ].join('. '),
+    ),
   };
 }

@@ -2,8 +2,10 @@ import { plural, selectOrdinal, t } from '@lingui/core/macro';
 import type { UnrankedReason } from '../../../domain/ranking/OverviewRow';
 import { getRankingOrder, type Ranking, type RankingEntry } from '../../../domain/ranking/ranking';
 import type { Formatter } from '../../i18n/Formatter';
+import { joinStatements } from '../../i18n/joinParts';
 import { getAreaName, getZoneName } from '../../i18n/placeNames';
 import type { Figure } from '../Common/Figure';
+import { formatOtherShareNote } from '../Generation/carbonFigures';
 import { appendCoverageNote } from '../Generation/coverage';
 import { getPriceAreaName } from '../Prices/priceFigures';
 import type { ValuedEntry } from './MetricDefinition';
@@ -14,7 +16,6 @@ import {
   listEntryQualifiers,
 } from './rankingLabels';
 import { METRIC_DEFINITIONS } from './rankingMetrics';
-import { formatOtherShareNote } from '../Generation/carbonFigures';
 
 function explainMissingRank(reason: UnrankedReason | null): string {
   switch (reason) {
@@ -121,9 +122,10 @@ export function describeEntry(
       describeExtremes(ranking, formatter),
       describeChosenZones(ranking),
     ].filter((step) => step !== null),
-    statement: [formatStatement(entry, formatter), formatRankStatement(entry, ranking)]
-      .filter(Boolean)
-      .join('. '),
+    statement: joinStatements(
+      formatStatement(entry, formatter),
+      formatRankStatement(entry, ranking),
+    ),
     qualifiers: listEntryQualifiers(entry),
     priceZones: zone ? [zone.code] : [],
   };

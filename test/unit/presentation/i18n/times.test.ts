@@ -36,3 +36,9 @@ test.each([
 ])('a date follows %s', (locale, expected) => {
   expect(createTestFormatter({ locale }).formatFullDate('2027-01-05')).toBe(expected);
 });
+
+test('a month on its own is a name where CLDR has only its number', () => {
+  expect(createTestFormatter({ locale: 'bg' }).formatDate('2027-01-05', 'shortMonth')).toBe(
+    'януари',
+  );
+});

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { PrintScaleContext } from '../../../hooks/Print/usePrintScale';
-import { joinParts } from '../../../i18n/joinParts';
+import { endSentence, joinParts } from '../../../i18n/joinParts';
 import { appendQualifiers } from '../../../presenters/Common/attribution';
 import type { DataTable, Figure } from '../../../presenters/Common/Figure';
 import { PrintText } from '../../atoms/Print/PrintText';
@@ -81,7 +81,7 @@ export function PrintPage({
               {headline}
             </PrintText>
             <PrintText size={13} style={layout.fill}>
-              {`${appendQualifiers(figure.statement, figure.qualifiers)}.`}
+              {endSentence(appendQualifiers(figure.statement, figure.qualifiers))}
             </PrintText>
           </View>
         )}
