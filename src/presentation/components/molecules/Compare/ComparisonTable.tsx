@@ -35,7 +35,7 @@ export function ComparisonTable({
   const { nowMs } = useDeviceTime();
   const columns = listComparisonColumns(comparisons, { ownCode, nowMs }, useFormatter());
   const countryCodes = comparisons[0]!.entries.map(({ country }) => country.code);
-  const { updateWidth, isAbbreviated, nameStyle, columnStyles } = useTableLayout(
+  const { updateWidth, isAbbreviated, rowStyle, nameStyle, columnStyles } = useTableLayout(
     countryCodes,
     columns,
     t`Country`,
@@ -63,8 +63,8 @@ export function ComparisonTable({
   }
 
   return (
-    <View onLayout={updateWidth} style={tableStyles.table}>
-      <View style={tableStyles.row}>
+    <View onLayout={updateWidth}>
+      <View style={rowStyle}>
         <SortHeading sortKey="name" title={t`Country`} control={sortControl} style={nameStyle} />
         {columns.map(({ metric, headings: [title] }, columnIndex) => (
           <SortHeading
@@ -77,11 +77,7 @@ export function ComparisonTable({
         ))}
       </View>
       {countryCodes.map((code, rowIndex) => (
-        <View
-          key={code}
-          testID={`comparison-row-${code}`}
-          style={[tableStyles.row, tableStyles.bodyRow]}
-        >
+        <View key={code} testID={`comparison-row-${code}`} style={[rowStyle, tableStyles.bodyRow]}>
           <View style={[nameStyle, styles.cell]}>
             <CountryName code={code} isAbbreviated={isAbbreviated} isOwn={code === ownCode} />
           </View>

@@ -21,13 +21,13 @@ interface Props {
 /** A row for each country, with each figure above its change. */
 export function PinnedTable({ countryCodes, comparisons, onCountryPress }: Props): ReactElement {
   const columns = listPinnedColumns(comparisons, useDeviceTime(), useFormatter());
-  const { updateWidth, isAbbreviated, nameStyle, columnStyles } = useTableLayout(
+  const { updateWidth, isAbbreviated, rowStyle, nameStyle, columnStyles } = useTableLayout(
     countryCodes,
     columns,
   );
   return (
-    <View onLayout={updateWidth} style={tableStyles.table}>
-      <View aria-hidden style={[tableStyles.row, styles.row]}>
+    <View onLayout={updateWidth}>
+      <View aria-hidden style={[rowStyle, styles.row]}>
         <View style={nameStyle} />
         {columns.map(({ metric, headings }, columnIndex) => (
           <View key={metric} style={columnStyles[columnIndex]}>
@@ -47,7 +47,7 @@ export function PinnedTable({ countryCodes, comparisons, onCountryPress }: Props
             '. ',
           )}
           onPress={() => onCountryPress(code)}
-          style={[tableStyles.row, tableStyles.bodyRow, styles.row]}
+          style={[rowStyle, tableStyles.bodyRow, styles.row]}
         >
           <View style={[nameStyle, styles.name]}>
             <CountryName code={code} isAbbreviated={isAbbreviated} />

@@ -23,6 +23,7 @@ interface TableLayout {
   updateWidth(event: LayoutChangeEvent): void;
   /** Whether each country is named by its code. */
   isAbbreviated: boolean;
+  rowStyle: ViewStyle;
   nameStyle: ViewStyle;
   columnStyles: ViewStyle[];
 }
@@ -36,10 +37,10 @@ export const DETAIL_TEXT_STYLE = {
 const FLAG_WIDTH = 23;
 const CODE_WIDTH = 22;
 const COLUMN_GAP = 4;
-/** How far the table reaches into the card's padding. */
+/** How far the rows reach into the card's padding where the names would not fit otherwise. */
 const OVERHANG = 8;
 /** A card's padding and border. */
-const TABLE_INSETS = 2 * (spacing.xl + 1 - OVERHANG);
+const TABLE_INSETS = 2 * (spacing.xl + 1);
 
 function measureColumn({ headings, cells }: ColumnContent): number {
   const values = cells.map((cell) => cell.valueText);
@@ -64,7 +65,7 @@ export function useTableLayout(
   columns: readonly ColumnContent[],
   nameHeading = '',
 ): TableLayout {
-  const [width, setWidth] = useState(useCardColumns().cardWidth - TABLE_INSETS);
+  const [tableWidth, setTableWidth] = useState(useCardColumns().cardWidth - TABLE_INSETS);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
   const columnWidths = columns.map((column) => measureColumn(column) * fontScale);
   const nameWidth =
@@ -74,22 +75,26 @@ export function useTableLayout(
     FLAG_WIDTH + CODE_WIDTH * fontScale,
     estimateMinContentWidth([nameHeading], textStyles.footnote) * fontScale,
   );
+  // Names are worth their width only if the columns keep twice their least gap.
+  const widthWithNames = nameWidth + sum(columnWidths) + columns.length * COLUMN_GAP;
+  const overhang = widthWithNames > tableWidth ? OVERHANG : 0;
+  const width = tableWidth + 2 * overhang;
   const freeWidth = width - sum(columnWidths);
   const isStacked = codeWidth > freeWidth;
-  // Names are worth their width only if the columns keep twice their least gap.
-  const isAbbreviated = !isStacked && nameWidth + columns.length * COLUMN_GAP > freeWidth;
+  const isAbbreviated = !isStacked && widthWithNames > width;
   const firstColumnWidth = isAbbreviated ? codeWidth : nameWidth;
   // Columns that do not fit one line wrap in pairs, so that each stays under its heading.
   const minColumnWidth = freeWidth < 0 ? Math.floor(width / 2) - 1 : 0;
 
   function updateWidth({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
-    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
+    if (nativeEvent.layout.width > 0) setTableWidth(nativeEvent.layout.width);
   }
 
   return {
     updateWidth,
     isAbbreviated,
+    rowStyle: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -overhang },
     nameStyle: { flexGrow: 1, flexBasis: isStacked ? '100%' : firstColumnWidth },
     columnStyles: columnWidths.map((columnWidth) => ({
       flexGrow: 1,
@@ -99,8 +104,6 @@ export function useTableLayout(
 }
 
 export const tableStyles = StyleSheet.create({
-  table: { marginHorizontal: -OVERHANG },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
   bodyRow: { borderTopWidth: 1, borderTopColor: palette.hairline },
   cellText: { textAlign: 'right' },
 });
