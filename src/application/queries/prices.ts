@@ -16,7 +16,7 @@ const RANGE_REQUESTS: Record<PriceRange | 'year-to-date', (today: string) => Pri
   '30d': (today) => ({ from: addDays(today, -29), to: today, step: 'day' }),
   '1y': (today) => ({ from: addDays(today, -364), to: today, step: 'day' }),
   '5y': (today) => ({ ...getFiveYearDates(today), step: 'month' }),
-  'year-to-date': (today) => ({ ...getYearToDate(today), step: 'month' }),
+  'year-to-date': (today) => ({ ...getYearToDate(today), step: 'day' }),
 };
 
 function createQuery(

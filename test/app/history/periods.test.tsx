@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createHistoryHandlers } from '../support/historyFixtures';
 import { pressAndWait, renderScreen } from '../support/openScreen';
 import { getCard } from '../support/renderApp';
+import { failRequest } from '../support/StandInEnergyApi';
 
 const openPower = () => renderScreen('Power', { handlers: createHistoryHandlers() });
 
@@ -67,6 +68,17 @@ test('hours below zero are given for the range and for the year', async () => {
   expect(screen.getByTestId('stat-negative-year')).toHaveTextContent(
     '2027 so far1.50 h1 Jan to 7 Jan',
   );
+});
+
+test('a server that refuses monthly prices fails no card of the day range', async () => {
+  const handlers = createHistoryHandlers({});
+  const getPrices: typeof handlers.getPrices = (parameters) =>
+    parameters.step === 'month' ? failRequest() : handlers.getPrices!(parameters);
+
+  await renderScreen('Prices', { handlers: { ...handlers, getPrices } });
+
+  expect(await screen.findByTestId('stat-negative-year')).toHaveTextContent(/0 h/);
+  expect(screen.queryByText('Source unavailable')).toBeNull();
 });
 
 test("a year's running day names its cut-off, also after a gap", async () => {
