@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PriceLevel } from '../../../../domain/planning/priceLevel';
 import type { CurrentPrice } from '../../../../domain/prices/prices';
 import type { Formatter } from '../../../i18n/Formatter';
@@ -27,6 +27,9 @@ const LEVEL_COLORS: Record<PriceLevel, string> = {
   expensive: palette.amber,
 };
 
+/** In a narrower window the level would wrap to a line between the price and its other units. */
+const MIN_WIDTH_FOR_LEVEL_BESIDE_PRICE = 360;
+
 function formatPriceChange(changeEurPerMWh: number | null, formatter: Formatter): string {
   if (changeEurPerMWh === null) return MISSING;
   const { convert, decimals, moneySymbol } = formatter.priceScale;
@@ -36,6 +39,9 @@ function formatPriceChange(changeEurPerMWh: number | null, formatter: Formatter)
 /** The running hour's price in every unit, its level, and its change against yesterday. */
 export function CurrentPriceFigures({ current, level, formatter }: Props): ReactElement {
   const eurPerMWh = current.price?.eurPerMWh ?? null;
+  const { width, fontScale } = useWindowDimensions();
+  const isLevelBesidePrice = width / fontScale >= MIN_WIDTH_FOR_LEVEL_BESIDE_PRICE;
+  const levelTag = level && <Tag text={getPriceLevelLabel(level)} color={LEVEL_COLORS[level]} />;
   return (
     <View style={styles.figures}>
       <View style={layout.spreadRow}>
@@ -46,7 +52,7 @@ export function CurrentPriceFigures({ current, level, formatter }: Props): React
             unit={formatter.getPriceUnitLabel()}
           />
         </View>
-        {level && <Tag text={getPriceLevelLabel(level)} color={LEVEL_COLORS[level]} />}
+        {isLevelBesidePrice && levelTag}
       </View>
       {eurPerMWh !== null && (
         <View style={[layout.spreadRow, styles.details]}>
@@ -57,6 +63,7 @@ export function CurrentPriceFigures({ current, level, formatter }: Props): React
               </AppText>
             ))}
           </View>
+          {!isLevelBesidePrice && levelTag}
           <View accessible style={styles.change}>
             <AppText variant="labelStrong">
               {formatPriceChange(current.changeEurPerMWh, formatter)}
