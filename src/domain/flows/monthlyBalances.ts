@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import memoize from 'lodash/memoize';
 import { removeBinaryError } from '../shared/precision';
 import { groupBy } from '../shared/groupBy';
 import { addMonths, countDaysBetween, getMonth, type DateRange } from '../time/calendar';
@@ -77,7 +76,7 @@ function getLink(links: Link[], flow: Flow): Link {
  */
 function measureBorder(
   flows: readonly Flow[],
-  getDayMinutes: (date: string) => number,
+  minutesByDate: ReadonlyMap<string, number>,
 ): { energyFlows: Flow[]; gapDays: number } {
   const links: Link[] = [];
   const days: { date: string; minutes: number; gap: number }[] = [];
@@ -85,7 +84,7 @@ function measureBorder(
   for (const flow of flows) {
     const { kind, date, value } = flow;
     if (day?.date !== date) {
-      day = { date, minutes: getDayMinutes(date), gap: 0 };
+      day = { date, minutes: minutesByDate.get(date)!, gap: 0 };
       days.push(day);
     }
     const link = getLink(links, flow);
@@ -114,17 +113,18 @@ function getMonthlyBalance(
   const monthDates = getMonthDates(month);
   const dates = isRunning ? { ...monthDates, to: flows.at(-1)!.date } : monthDates;
   const dayCount = countDaysBetween(dates.from, dates.to) + 1;
-  const reportedDayCount = flows.filter(
-    ({ date }, index) => date !== flows[index - 1]?.date,
-  ).length;
-  const getDayMinutes = memoize((date: string) => countMinutes(getMarketDaySpan(date)));
+  const minutesByDate = new Map<string, number>();
+  for (const { date } of flows) {
+    if (!minutesByDate.has(date)) minutesByDate.set(date, countMinutes(getMarketDaySpan(date)));
+  }
+  const reportedDayCount = minutesByDate.size;
   const flowsByNeighbour = groupBy(flows, ({ fromArea, toArea }) =>
     fromArea === area ? toArea : fromArea,
   );
   const measures = new Map(
     [...flowsByNeighbour].map(([neighbour, group]) => [
       neighbour,
-      measureBorder(group, getDayMinutes),
+      measureBorder(group, minutesByDate),
     ]),
   );
   const energyFlows = [...measures.values()].flatMap((measure) => measure.energyFlows);

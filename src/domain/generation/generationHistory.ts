@@ -124,7 +124,10 @@ export function getDailyGeneration(
   return {
     ...history,
     cutOffMs: range === '1y' ? (newest.untilMs ?? null) : history.cutOffMs,
-    slots: history.slots.map((day) => ({ ...day, qualifier: getDayQualifier(day, today) })),
+    slots: history.slots.map((day) => {
+      const qualifier = getDayQualifier(day, today);
+      return qualifier === day.qualifier ? day : { ...day, qualifier };
+    }),
   };
 }
 

@@ -86,11 +86,26 @@ function averageParts(
   };
 }
 
-/** One mean per hour. Each source's mean is over its own reported time. */
+function groupByHour(intervals: readonly MixInterval[]): [number, MixInterval[]][] {
+  return [...groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS))];
+}
+
+/** Each source's mean is over its own reported time. */
+function averageHour(startMs: number, parts: readonly MixInterval[]): MixInterval {
+  return averageParts(startMs, parts, (source) =>
+    sumMinutes(parts.filter(({ mix }) => source in mix)),
+  );
+}
+
+/** One mean per hour. */
 export function rollUpHours(intervals: readonly MixInterval[]): MixInterval[] {
-  const intervalsByHour = groupBy(intervals, ({ startMs }) => floorInstant(startMs, HOUR_MS));
-  return [...intervalsByHour].map(([startMs, parts]) =>
-    averageParts(startMs, parts, (source) => sumMinutes(parts.filter(({ mix }) => source in mix))),
+  return groupByHour(intervals).map(([startMs, parts]) => averageHour(startMs, parts));
+}
+
+/** As `rollUpHours`, but an hour with one interval stays as it is, which is far quicker. */
+function mergePartialHours(intervals: readonly MixInterval[]): MixInterval[] {
+  return groupByHour(intervals).map(([startMs, parts]) =>
+    parts.length === 1 ? parts[0]! : averageHour(startMs, parts),
   );
 }
 
@@ -100,8 +115,9 @@ export function rollUpHours(intervals: readonly MixInterval[]): MixInterval[] {
  */
 export function rollUpIntervals(startMs: number, intervals: readonly MixInterval[]): MixInterval {
   const hasPartialHours = intervals.some(({ minutes }) => minutes * MINUTE_MS < HOUR_MS);
+  const hours = hasPartialHours ? mergePartialHours(intervals) : intervals;
   const minutes = sumMinutes(intervals);
-  return averageParts(startMs, hasPartialHours ? rollUpHours(intervals) : intervals, () => minutes);
+  return averageParts(startMs, hours, () => minutes);
 }
 
 /** One mean per Central European day. */
