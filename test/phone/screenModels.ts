@@ -42,6 +42,7 @@ import { getPriceLevel } from '../../src/domain/planning/priceLevel';
 import type { CompleteTariff } from '../../src/domain/planning/tariff';
 import { getMonthlyPrices, getPriceHistory } from '../../src/domain/prices/priceSeries';
 import { toPriceIntervals } from '../../src/domain/prices/prices';
+import { findClassThresholds } from '../../src/domain/ranking/classThresholds';
 import { rankCountries } from '../../src/domain/ranking/ranking';
 import { addDays, addMonths, getMonth } from '../../src/domain/time/calendar';
 import { getMarketDate } from '../../src/domain/time/marketTime';
@@ -178,6 +179,9 @@ export const SCREEN_MODELS: Record<string, ScreenModel> = {
   ),
   overview: defineModel(
     () => OVERVIEW_QUERY,
-    (rows) => rankCountries(rows, 'gasFill'),
+    (rows) => [
+      rankCountries(rows, 'gasFill'),
+      findClassThresholds(rows.flatMap(({ gasFill }) => gasFill.value ?? [])),
+    ],
   ),
 };

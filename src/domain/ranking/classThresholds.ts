@@ -1,4 +1,4 @@
-import { extent, quantile, tickStep } from 'd3-array';
+import { extent, quantileSorted, sort, tickStep } from 'd3-array';
 import { removeBinaryError } from '../shared/precision';
 
 const CLASS_QUANTILES = [0.2, 0.4, 0.6, 0.8];
@@ -13,7 +13,9 @@ const STEP_COUNT = 12;
 export function findClassThresholds(values: readonly number[], resolution: number): number[] {
   const [minimum, maximum] = extent(values);
   if (minimum === undefined) return [];
-  const [low, high] = [quantile(values, 0.1)!, quantile(values, 0.9)!];
+  // `quantile` passes an iterator to `Float64Array.from`, which Hermes can read as empty.
+  const sortedValues = sort(values);
+  const [low, high] = [quantileSorted(sortedValues, 0.1)!, quantileSorted(sortedValues, 0.9)!];
   const step = high > low ? Math.max(tickStep(low, high, STEP_COUNT), resolution) : resolution;
   const thresholds = CLASS_QUANTILES.map((fraction) =>
     removeBinaryError(Math.round(quantile(values, fraction)! / step) * step),
