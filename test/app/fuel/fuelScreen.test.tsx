@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFuelPrices } from '../support/fixtures';
-import { exportCsvLines, renderScreen } from '../support/openScreen';
+import { exportCsvLines, launchWithLink, renderScreen } from '../support/openScreen';
 import { getCard, pressControl, pullToRefresh } from '../support/renderApp';
 import type { Handlers } from '../support/StandInEnergyApi';
 
@@ -50,7 +50,7 @@ test('pulling down loads a newer bulletin', async () => {
 });
 
 test('Norway is told that the bulletin covers member states only', async () => {
-  await renderScreen('Fuel', { regionCode: 'NO' });
+  await launchWithLink('wattvane://fuel/NO');
 
-  expect(screen.getByText(/covers member states only/)).toBeVisible();
+  expect(await screen.findByText(/covers member states only/)).toBeVisible();
 });
