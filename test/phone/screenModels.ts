@@ -181,7 +181,10 @@ export const SCREEN_MODELS: Record<string, ScreenModel> = {
     () => OVERVIEW_QUERY,
     (rows) => [
       rankCountries(rows, 'gasFill'),
-      findClassThresholds(rows.flatMap(({ gasFill }) => gasFill.value ?? [])),
+      findClassThresholds(
+        rows.flatMap(({ gasFill }) => gasFill.value ?? []),
+        1,
+      ),
     ],
   ),
 };

@@ -18,7 +18,7 @@ export function findClassThresholds(values: readonly number[], resolution: numbe
   const [low, high] = [quantileSorted(sortedValues, 0.1)!, quantileSorted(sortedValues, 0.9)!];
   const step = high > low ? Math.max(tickStep(low, high, STEP_COUNT), resolution) : resolution;
   const thresholds = CLASS_QUANTILES.map((fraction) =>
-    removeBinaryError(Math.round(quantile(values, fraction)! / step) * step),
+    removeBinaryError(Math.round(quantileSorted(sortedValues, fraction)! / step) * step),
   );
   return [...new Set(thresholds)].filter(
     (threshold) => threshold > minimum && threshold <= maximum,
