@@ -8,20 +8,28 @@ import { ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
-import { MAX_FONT_SCALES } from '../../theme/typography';
+import { estimateMinContentWidth } from '../../theme/textWidth';
+import { MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 import { SideBySidePrint } from './SideBySidePrint';
 
 const MIN_LABEL_WIDTH = 104;
-const COLUMN_WIDTH = 68;
+/** With its gap. */
+const DOT_WIDTH = 18;
+const COLUMN_WIDTH = 64;
 /** Two columns of this scale fill a card on a 320-point screen. */
 const MAX_COLUMN_SCALE = 1.75;
 
-/** A row for each figure. The numbers move under their label when large text leaves no room. */
+function estimateLabelWidth({ label, source }: SideBySide['rows'][number]): number {
+  return estimateMinContentWidth([label], textStyles.subtitle) + (source ? DOT_WIDTH : 0);
+}
+
+/** A row for each figure. The numbers move under their label when it leaves them no room. */
 export function SideBySideTable(props: SideBySide): ReactElement {
   const { referenceTitle, valueTitle, rows } = props;
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
   if (useIsPrinting()) return <SideBySidePrint {...props} />;
   const cellStyle = [styles.cell, { minWidth: COLUMN_WIDTH * Math.min(scale, MAX_COLUMN_SCALE) }];
+  const labelWidth = Math.max(MIN_LABEL_WIDTH, ...rows.map(estimateLabelWidth));
 
   return (
     <View>
@@ -48,7 +56,7 @@ export function SideBySideTable(props: SideBySide): ReactElement {
           style={styles.row}
         >
           <View style={styles.line}>
-            <View style={[layout.row, styles.label, { flexBasis: MIN_LABEL_WIDTH * scale }]}>
+            <View style={[layout.row, styles.label, { flexBasis: labelWidth * scale }]}>
               {source && <ColorDot color={sourceColors[source]} />}
               <AppText variant="subtitle" style={layout.shrink}>
                 {label}

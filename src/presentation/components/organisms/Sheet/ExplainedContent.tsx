@@ -19,6 +19,8 @@ interface Props {
   /** Takes the full width, above `children` and the icon. */
   header?: ReactNode;
   children: ReactNode;
+  /** Takes the full width, below them. */
+  footer?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +32,7 @@ export function ExplainedContent({
   getFigure,
   header,
   children,
+  footer,
   style,
 }: Props): ReactElement {
   const { isOpen, openSheet, closeSheet } = useSheet();
@@ -43,6 +46,7 @@ export function ExplainedContent({
           <View style={layout.fill}>{children}</View>
           <Icon name="information-circle-outline" size={16} />
         </View>
+        {footer}
       </Touchable>
       {figure && <ExplainSheet figure={figure} sourceIds={sourceIds} onClose={closeSheet} />}
     </>

@@ -43,12 +43,12 @@ export function CarbonLine({ country, interval, sourceIds, style }: Props): Reac
       text={joinParts(text, note)}
       sourceIds={sourceIds}
       getFigure={() => describeCarbonIntensity(interval, country, formatter)}
+      footer={note !== '' && <AppText variant="footnote">{note}</AppText>}
       style={style}
     >
       <AppText variant="label" color={palette.textSoft}>
         {text}
       </AppText>
-      {note !== '' && <AppText variant="footnote">{note}</AppText>}
     </ExplainedContent>
   );
 }
