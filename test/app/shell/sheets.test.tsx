@@ -65,7 +65,7 @@ test.each([
   ['Close', [/^Country:/]],
   ['France', [/^Country:/]],
   [/^East Denmark/, [/^Price zone/]],
-  ['Save', ['Settings', /^VAT/]],
+  ['Save', ['Open Electricity price', /^Needs/]],
   ['Done', ['Settings', 'Pin countries']],
 ])('%s slides its sheet away', async (closingControl, controls) => {
   await openSheet(controls, 'DK');

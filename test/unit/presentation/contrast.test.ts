@@ -68,7 +68,7 @@ const SURFACES: Surface[] = [
   { name: 'selected control', layers: [palette.selected], textColors: ['textOnSelected'] },
   { name: 'delete action', layers: [palette.red], textColors: ['textOnSelected'] },
   { name: 'oil marker', layers: [mapPalette.oil], textColors: ['textOnSelected'] },
-  { name: 'coal marker', layers: [mapPalette.coal], textColors: ['textOnSelected'] },
+  { name: 'coal marker', layers: [mapPalette.badge], textColors: ['textStrong'] },
 ];
 
 test('the formula gives the published ratio of #767676 on white', () => {
