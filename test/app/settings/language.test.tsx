@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCard, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 async function chooseLanguage(name: string) {
@@ -71,4 +71,30 @@ test.each(['osterr', 'Austria'])('a search for "%s" finds Austria in German', as
   fireEvent.changeText(screen.getByDisplayValue(''), search);
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Österreich');
+});
+
+describe('an export in German', () => {
+  async function openExportSheet() {
+    const app = await renderApp({ languageCodes: ['de'] });
+    await act(async () => fireEvent.press(screen.getByTestId('tab-Gas')));
+    await pressControl('Teilen: Speicherfüllstand');
+    return app;
+  }
+
+  test('has a translated image', async () => {
+    await openExportSheet();
+
+    expect(screen.getByTestId('export-image')).toHaveTextContent(
+      /Deutschland · .*Januar 2027.*Quelle/,
+    );
+  });
+
+  test('has an English CSV', async () => {
+    const { sharing } = await openExportSheet();
+
+    await pressControl(/CSV/);
+
+    const [, csv] = sharing.shareCsv.mock.lastCall;
+    expect(csv).toMatch(/^area,gasDay,fullPct,.*DE,2027-01-05,84.2,100,118.8,Met 80%,/s);
+  });
 });

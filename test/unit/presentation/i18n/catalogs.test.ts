@@ -1,4 +1,3 @@
-import { openSync as openFont } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { format, locales } from '../../../../lingui.config';
 import { listDates } from '../../../../src/domain/time/calendar';
@@ -6,10 +5,9 @@ import { resolveLocale } from '../../../../src/presentation/i18n/Language';
 import { LANGUAGES } from '../../../../src/presentation/i18n/languages';
 import { createTestFormatter } from '../../../support/englishFormatter';
 import { listTranslationProblems } from '../../../support/translationProblems';
+import { readBundledFont } from '../../../support/bundledFonts';
 
-const FONTS = ['400Regular', '700Bold'].map((weight) =>
-  openFont(require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`)),
-);
+const FONTS = [readBundledFont('400Regular'), readBundledFont('700Bold')];
 
 function readEntries(locale: string) {
   const fileName = require.resolve(`../../../../src/presentation/i18n/catalogs/${locale}.po`);
@@ -35,17 +33,22 @@ test.each([
   expect(listTranslationProblems(source, translation, 'de')).toEqual(expected);
 });
 
-describe.each(LANGUAGES)('$code', (language) => {
-  const entries = readEntries(language.code);
-
-  test('has every message, with its placeholders and plural forms', () => {
+// English is the source, which leaves out the forms that it does not inflect.
+test.each(LANGUAGES.slice(1))(
+  '$code has every message, with its placeholders and plural forms',
+  (language) => {
+    const entries = readEntries(language.code);
     const problems = ENGLISH_ENTRIES.flatMap(([id, { message }]) =>
       listTranslationProblems(message, entries[id]?.translation, language.code).map(
         (problem) => `${problem}: ${message}`,
       ),
     );
     expect(problems).toEqual([]);
-  });
+  },
+);
+
+describe.each(LANGUAGES)('$code', (language) => {
+  const entries = readEntries(language.code);
 
   test('names every country', () => {
     const listCodes = ({ loadCatalog }) => Object.keys(loadCatalog().areaNames);

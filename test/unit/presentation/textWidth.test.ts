@@ -1,11 +1,16 @@
-import { openSync as openFont } from 'fontkit';
 import {
   estimateMinContentWidth,
   estimateTextWidth,
 } from '../../../src/presentation/components/theme/textWidth';
 import { textStyles } from '../../../src/presentation/components/theme/typography';
+import { readBundledFont } from '../../support/bundledFonts';
 
-const BOLD_FONT = openFont(require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'));
+jest.mock('react-native', () => ({
+  Platform: { select: (choices) => choices.default },
+  StyleSheet: { create: (styles) => styles },
+}));
+
+const BOLD_FONT = readBundledFont('700Bold');
 const STYLE = textStyles.bodyStrong;
 
 test.each([
