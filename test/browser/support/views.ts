@@ -32,12 +32,11 @@ export const SCREENS: AppScreen[] = [
       { name: 'explanation', sheet: 'Explain {subject}' },
     ],
   },
-  { name: 'Power', path: '/power', views: HISTORY_VIEWS },
+  { name: 'Power', path: '/power', views: [...EXPORT_VIEWS, ...HISTORY_VIEWS] },
   {
     name: 'Prices',
     path: '/prices/se',
     views: [
-      ...EXPORT_VIEWS,
       { name: 'tariff periods', sheet: 'Your tariff' },
       { name: 'appliance editor', sheet: 'Add an appliance' },
       { name: 'zone picker', sheet: 'Price zone' },

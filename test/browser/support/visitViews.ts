@@ -4,9 +4,6 @@ import { storePreferences } from './preferences';
 import { disableMinContent } from './textLayout';
 import { VIEW_PREFERENCES, type AppScreen, type Control } from './views';
 
-/** FlatList's default `updateCellsBatchingPeriod`. */
-const LIST_BATCHING_PERIOD_MS = 50;
-
 function trackPendingRequests(page: Page): Set<Request> {
   const requests = new Set<Request>();
   page.on('request', (request) => requests.add(request));
@@ -15,26 +12,33 @@ function trackPendingRequests(page: Page): Set<Request> {
   return requests;
 }
 
-/** Runs in the page. Resolves once nothing is loading and no list has mounted a further batch. */
-async function waitForIdleDocument(batchingPeriodMs: number): Promise<void> {
-  const waitForTimer = (delayMs: number) => new Promise((resolve) => setTimeout(resolve, delayMs));
+/** Runs in the page. Resolves once nothing is loading and the screen's list has all its items. */
+async function waitForIdleDocument(): Promise<void> {
+  const findShown = (selector: string) =>
+    document.querySelector(`${selector}:not([aria-hidden=true] *)`);
+  const scrollList = (top: number) =>
+    findShown('[data-testid=screen-scroll-view]')?.scrollBy({ top });
   // The test clock replaces `requestAnimationFrame`, but an observer reports after a real layout.
+  // Like `onLayout`, this then waits for a timer.
   const waitForLayout = () =>
     new Promise((resolve) =>
-      new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
+      new ResizeObserver((_, observer) => {
+        observer.disconnect();
+        setTimeout(resolve);
+      }).observe(document.body),
     );
-  let previousText: string | null;
-  do {
-    previousText = document.body.textContent;
+
+  const STABLE_LAYOUT_COUNT = 3;
+  let stableCount = 0;
+  while (stableCount < STABLE_LAYOUT_COUNT) {
+    const previousText = document.body.textContent;
+    // At its end, a list mounts its next items without delay.
+    scrollList(1e6);
     await waitForLayout();
-    // `onLayout` fires in a timer of its own, and then starts the list's period.
-    await waitForTimer(0);
-    await waitForTimer(batchingPeriodMs);
-    await waitForLayout();
-  } while (
-    document.body.textContent !== previousText ||
-    document.querySelector('[role=progressbar]:not([aria-hidden=true] *)')
-  );
+    const isStable = document.body.textContent === previousText && !findShown('[role=progressbar]');
+    stableCount = isStable ? stableCount + 1 : 0;
+  }
+  scrollList(-1e6);
 }
 
 /** Opens a path as the browser's history does, which saves a page load. */
@@ -65,7 +69,7 @@ export async function visitViews(
   }
 
   async function checkLoadedView(name: string) {
-    do await page.evaluate(waitForIdleDocument, LIST_BATCHING_PERIOD_MS);
+    do await page.evaluate(waitForIdleDocument);
     while (pendingRequests.size > 0);
     await checkView(name);
   }
