@@ -6,10 +6,12 @@ interface Props {
   color: string;
 }
 
+export const COLOR_DOT_SIZE = 10;
+
 export function ColorDot({ color }: Props): ReactElement {
   return <View style={[styles.dot, { backgroundColor: color }]} />;
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 10, height: 10, borderRadius: radii.round },
+  dot: { width: COLOR_DOT_SIZE, height: COLOR_DOT_SIZE, borderRadius: radii.round },
 });

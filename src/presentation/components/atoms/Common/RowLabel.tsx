@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { estimateMinContentWidth } from '../../theme/textWidth';
+import { estimateMinContentWidth, estimateTextWidth } from '../../theme/textWidth';
 import { textStyles, type TextVariant } from '../../theme/typography';
 import { AppText } from './AppText';
 
@@ -16,7 +16,11 @@ const MIN_LABEL_WIDTH = 84;
 /** Fills a wrapping row. It wraps beside its value, which moves below where a word would break. */
 export function RowLabel({ text, variant, color }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const width = Math.max(MIN_LABEL_WIDTH, estimateMinContentWidth([text], textStyles[variant]));
+  const style = textStyles[variant];
+  const width = Math.max(
+    Math.min(MIN_LABEL_WIDTH, estimateTextWidth(text, style)),
+    estimateMinContentWidth([text], style),
+  );
   return (
     <AppText
       variant={variant}

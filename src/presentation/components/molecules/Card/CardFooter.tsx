@@ -20,7 +20,7 @@ export function CardFooter({ note, sourceNames, explanation }: Props): ReactElem
       {/* Two texts, so that the source moves to the next line whole. */}
       <View style={styles.texts}>
         <AppText variant="footnote" style={layout.shrink}>
-          {note && sourceNames ? `${note} · ` : note}
+          {note && sourceNames ? `${note}\u00a0· ` : note}
         </AppText>
         <AppText variant="footnote" style={layout.shrink}>
           {sourceNames}

@@ -36,9 +36,9 @@ const styles = StyleSheet.create({
   // The buttons keep their touch size without making the header taller than its text.
   buttons: {
     flexDirection: 'row',
-    minWidth: 26,
+    minWidth: 22,
     marginVertical: -14,
-    marginLeft: -spacing.md,
+    marginLeft: -spacing.sm,
     marginRight: -14,
   },
 });

@@ -38,7 +38,7 @@ export function ListRow({
         <View style={layout.spreadRow}>
           <RowLabel text={title} variant={isSelected ? 'bodyStrong' : 'body'} />
           {value !== undefined && (
-            <AppText color={palette.textSoft} style={layout.shrink}>
+            <AppText color={palette.textSoft} style={styles.value}>
               {value}
             </AppText>
           )}
@@ -80,4 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { gap: 2 },
+  // On a line of its own, a value stays in the column of the others.
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -84,7 +84,7 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label ?? option.title}
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, wrappedStyle]}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);

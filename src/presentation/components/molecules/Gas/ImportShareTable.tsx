@@ -10,20 +10,22 @@ import { useFormatter } from '../../../hooks/App/useFormatter';
 import { formatImportStatement } from '../../../presenters/Gas/importFigures';
 import { formatOriginShare, getOriginName } from '../../../presenters/Gas/importLabels';
 import { AppText } from '../../atoms/Common/AppText';
-import { ColorDot } from '../../atoms/Common/ColorDot';
+import { COLOR_DOT_SIZE, ColorDot } from '../../atoms/Common/ColorDot';
 import { ShareBar } from '../../atoms/Common/ShareBar';
 import { importColors } from '../../theme/importColors';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
-import { MAX_FONT_SCALES } from '../../theme/typography';
+import { estimateMinContentWidth } from '../../theme/textWidth';
+import { MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 
 interface Props {
   comparison: ImportComparison;
 }
 
-const MIN_NAME_WIDTH = 100;
-const PAST_COLUMN_WIDTH = 64;
+const MIN_PERIOD_WIDTH = 100;
+const PAST_HEADING_WIDTH = 64;
+const PAST_COLUMN_WIDTH = 46;
 const SHARE_COLUMN_WIDTH = 62;
 
 /** The last 30 days' shares as a bar, and as rows beside those of a year before. */
@@ -31,10 +33,13 @@ export function ImportShareTable({ comparison: { recent, yearAgo } }: Props): Re
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const scale = Math.min(fontScale, MAX_FONT_SCALES.content);
-  const nameStyle = [styles.name, { flexBasis: MIN_NAME_WIDTH * scale }];
+  const origins = sortOriginsByShare(recent);
+  const names = origins.map(({ origin }) => getOriginName(origin));
+  const nameWidth =
+    COLOR_DOT_SIZE + spacing.sm + estimateMinContentWidth(names, textStyles.subtitle);
+  const nameStyle = [styles.name, { flexBasis: nameWidth * scale }];
   const pastStyle = [styles.cell, { width: PAST_COLUMN_WIDTH * scale }];
   const shareStyle = [styles.cell, { width: SHARE_COLUMN_WIDTH * scale }];
-  const origins = sortOriginsByShare(recent);
   const date = formatter.formatDate(recent.to);
 
   return (
@@ -47,9 +52,12 @@ export function ImportShareTable({ comparison: { recent, yearAgo } }: Props): Re
         }))}
       />
       <View style={[styles.row, styles.header]}>
-        <AppText variant="footnote" style={nameStyle}>{t`30 days to ${date}`}</AppText>
+        <AppText
+          variant="footnote"
+          style={[styles.name, { flexBasis: MIN_PERIOD_WIDTH * scale }]}
+        >{t`30 days to ${date}`}</AppText>
         <View aria-hidden style={styles.cells}>
-          <AppText variant="footnote" style={pastStyle}>
+          <AppText variant="footnote" style={[styles.cell, { width: PAST_HEADING_WIDTH * scale }]}>
             {t({ message: 'A year ago', comment: 'Column heading. At most 10 characters a word' })}
           </AppText>
           <AppText variant="footnote" style={shareStyle}>
@@ -109,7 +117,7 @@ const styles = StyleSheet.create({
   },
   header: { marginTop: spacing.xs },
   separated: { borderTopWidth: 1, borderTopColor: palette.hairline },
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   cells: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   cell: { flexShrink: 1, textAlign: 'right' },
 });

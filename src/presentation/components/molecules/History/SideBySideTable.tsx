@@ -4,7 +4,7 @@ import { useIsPrinting } from '../../../hooks/Print/usePrintScale';
 import { joinParts } from '../../../i18n/joinParts';
 import type { SideBySide } from '../../../presenters/History/SideBySide';
 import { AppText } from '../../atoms/Common/AppText';
-import { ColorDot } from '../../atoms/Common/ColorDot';
+import { COLOR_DOT_SIZE, ColorDot } from '../../atoms/Common/ColorDot';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { palette, sourceColors } from '../../theme/palette';
@@ -13,14 +13,15 @@ import { MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 import { SideBySidePrint } from './SideBySidePrint';
 
 const MIN_LABEL_WIDTH = 104;
-/** With its gap. */
-const DOT_WIDTH = 18;
 const COLUMN_WIDTH = 64;
 /** Two columns of this scale fill a card on a 320-point screen. */
 const MAX_COLUMN_SCALE = 1.75;
 
 function estimateLabelWidth({ label, source }: SideBySide['rows'][number]): number {
-  return estimateMinContentWidth([label], textStyles.subtitle) + (source ? DOT_WIDTH : 0);
+  return (
+    estimateMinContentWidth([label], textStyles.subtitle) +
+    (source ? COLOR_DOT_SIZE + spacing.sm : 0)
+  );
 }
 
 /** A row for each figure. The numbers move under their label when it leaves them no room. */
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  cell: { paddingLeft: spacing.xs, textAlign: 'right' },
+  cell: { paddingLeft: spacing.sm, textAlign: 'right' },
 });

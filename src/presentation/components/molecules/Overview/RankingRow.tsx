@@ -22,7 +22,8 @@ interface Props {
   isPinned: boolean;
   /** Outlines the country that a link named. */
   isLinked: boolean;
-  /** Before scaling by `fontScale`. */
+  /** Both widths are the same in all rows, so that bars compare. `fontScale` scales them. */
+  nameWidth: number;
   valueWidth: number;
   fontScale: number;
   onPress(): void;
@@ -39,19 +40,19 @@ const MAX_VALUE_WIDTH = 84;
 const VALUE_TEXT_STYLE = { fontFamily: fontFamilies.bold, fontSize: RANKING_VALUE_FONT_SIZE };
 
 export function RankingRow(props: Props): ReactElement {
-  const { item, isOwn, isPinned, isLinked, valueWidth, fontScale, onPress } = props;
+  const { item, isOwn, isPinned, isLinked, nameWidth, valueWidth, fontScale, onPress } = props;
   const { country, rank, value, valueText, unit, notes } = item;
   const note = joinParts(isOwn && t`Your country`, ...notes);
   const noteColor = isOwn ? palette.textSoft : palette.textMuted;
   const unitWidth = estimateTextWidth(unit ?? '', textStyles.footnote);
-  const amountWidth = Math.max(
-    Math.min(Math.max(valueWidth, unitWidth), MAX_VALUE_WIDTH),
+  const minAmountWidth = Math.max(
+    unitWidth,
     estimateMinContentWidth([valueText], VALUE_TEXT_STYLE),
   );
-  const nameWidth = Math.max(
-    MIN_NAME_WIDTH,
-    estimateMinContentWidth([getAreaName(country.code)], textStyles.bodyStrong),
-  );
+  const amountStyle = {
+    flexBasis: minAmountWidth * fontScale,
+    maxWidth: Math.max(minAmountWidth, Math.min(valueWidth, MAX_VALUE_WIDTH)) * fontScale,
+  };
   const labelParts = [
     getAreaName(country.code),
     rank === null
@@ -85,7 +86,7 @@ export function RankingRow(props: Props): ReactElement {
         {rank}
       </AppText>
       <Flag code={country.code} size={22} />
-      <View style={[styles.middle, { flexBasis: nameWidth * fontScale }]}>
+      <View style={[styles.middle, { flexBasis: Math.max(nameWidth, MIN_NAME_WIDTH) * fontScale }]}>
         <View style={styles.caption}>
           <AppText variant="bodyStrong">{getAreaName(country.code)}</AppText>
           {isPinned && <Icon name="star" size={14} color={palette.amber} />}
@@ -99,7 +100,7 @@ export function RankingRow(props: Props): ReactElement {
           <MeterBar fraction={item.barFraction} color={isOwn ? palette.selected : palette.accent} />
         )}
       </View>
-      <View style={[styles.amount, { width: amountWidth * fontScale }]}>
+      <View style={[styles.amount, amountStyle]}>
         <AppText variant="bodyStrong" style={styles.value}>
           {valueText}
         </AppText>
@@ -132,8 +133,9 @@ const styles = StyleSheet.create({
   },
   linkedRow: { borderColor: palette.selected },
   ownRow: { borderColor: palette.highlight, backgroundColor: palette.canvas },
-  middle: { flexGrow: 1, gap: 6 },
+  middle: { flexGrow: 1, maxWidth: '100%', gap: 6 },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  amount: { alignItems: 'flex-end', marginLeft: 'auto' },
+  // The amount takes free width first, up to its limit.
+  amount: { flexGrow: 100, alignItems: 'flex-end', marginLeft: 'auto' },
   value: { fontSize: RANKING_VALUE_FONT_SIZE, textAlign: 'right' },
 });

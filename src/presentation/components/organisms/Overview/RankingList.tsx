@@ -2,21 +2,24 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
+import type { Preferences } from '../../../../domain/preferences/Preferences';
 import type { Ranking } from '../../../../domain/ranking/ranking';
 import { useDeviceTime } from '../../../hooks/App/useDeviceTime';
 import { useFormatter } from '../../../hooks/App/useFormatter';
 import { usePins } from '../../../hooks/Preferences/usePins';
 import { useUserCountry } from '../../../hooks/Preferences/useUserCountry';
 import { useScrollToItem } from '../../../hooks/Ranking/useScrollToItem';
+import { getAreaName } from '../../../i18n/placeNames';
 import { AppText } from '../../atoms/Common/AppText';
-import { RANKING_VALUE_FONT_SIZE, RankingRow } from '../../molecules/Overview/RankingRow';
 import { getValueColumnWidth, listRankingItems } from '../../molecules/Overview/rankingItems';
+import { RankingMap } from '../../molecules/Overview/RankingMap';
+import { RANKING_VALUE_FONT_SIZE, RankingRow } from '../../molecules/Overview/RankingRow';
 import { spacing } from '../../theme/metrics';
 import { palette } from '../../theme/palette';
+import { estimateMinContentWidth } from '../../theme/textWidth';
+import { textStyles } from '../../theme/typography';
 import { ScreenCardList } from '../Screen/ScreenCardList';
 import { RankingShortcuts } from './RankingShortcuts';
-import type { Preferences } from '../../../../domain/preferences/Preferences';
-import { RankingMap } from '../../molecules/Overview/RankingMap';
 
 interface Props {
   ranking: Ranking;
@@ -42,6 +45,8 @@ export function RankingList({ ranking, countryCode, view, children }: Props): Re
   const listRef = useRef<FlatList>(null);
   const { scrollToItem, retryScroll } = useScrollToItem(listRef);
   const items = view === 'list' ? listRankingItems(ranking, nowMs, formatter) : [];
+  const names = items.map(({ country }) => getAreaName(country.code));
+  const nameWidth = estimateMinContentWidth(names, textStyles.bodyStrong);
   const valueWidth = getValueColumnWidth(items, RANKING_VALUE_FONT_SIZE);
 
   function scrollToCountry(): void {
@@ -99,6 +104,7 @@ export function RankingList({ ranking, countryCode, view, children }: Props): Re
               isOwn={code === ownCode}
               isPinned={pinnedCodes.includes(code)}
               isLinked={code === countryCode}
+              nameWidth={nameWidth}
               valueWidth={valueWidth}
               fontScale={fontScale}
               onPress={() => openCountry(code)}
