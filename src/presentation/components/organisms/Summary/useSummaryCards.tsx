@@ -19,12 +19,15 @@ import { RenewableShareCard } from './RenewableShareCard';
 const MIN_HALF_CARD_TEXT_WIDTH = 92;
 /** A card's padding, border and chevron. */
 const HALF_CARD_INSETS = { compact: 44, regular: 60 };
+/** A tag's icon is as wide as the chevron, which the insets count. */
+const TAG_PADDING = 20;
 const NARROW_SCREEN_WIDTH = 360;
 
 /** The two small cards stack when this, at the user's text size, does not fit in half a row. */
 function estimateHalfCardTextWidth(): number {
   const titleWidth = estimateMinContentWidth([t`Renewables`, t`Gas supply`], textStyles.overline);
-  return Math.max(MIN_HALF_CARD_TEXT_WIDTH, titleWidth);
+  const tagWidth = estimateMinContentWidth([t`Delayed`], textStyles.labelStrong) + TAG_PADDING;
+  return Math.max(MIN_HALF_CARD_TEXT_WIDTH, titleWidth, tagWidth);
 }
 
 /** A country's cards, as items for the `ScreenCardList` of the Dashboard or Country Detail. */
