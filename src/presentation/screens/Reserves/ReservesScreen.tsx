@@ -3,7 +3,8 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ReserveLayer } from '../../../domain/reserves/Reserve';
-import { ChipBar } from '../../components/molecules/Common/ChipBar';
+import { ChipBar, estimateChipBarWidth } from '../../components/molecules/Common/ChipBar';
+import { SegmentedControl } from '../../components/molecules/Common/SegmentedControl';
 import { DataStatus } from '../../components/molecules/Map/DataStatus';
 import { MapFooter } from '../../components/molecules/Map/MapFooter';
 import { ReserveLegend } from '../../components/molecules/Reserves/ReserveLegend';
@@ -28,9 +29,6 @@ import { formatReservePeriod } from '../../presenters/Reserves/reserveSummary';
 
 const LAYERS: ReserveLayer[] = ['gas', 'oil', 'coal', 'lng'];
 
-/** In a narrower window, in text-scaled points, the full titles would push the last chip out of view. */
-const MIN_WIDTH_FOR_FULL_TITLES = 385;
-
 export function ReservesScreen(): ReactElement {
   const { params } = useRoute<RouteProp<StackRoutes, 'Reserves'>>();
   const [layer, setLayer] = useState(params?.layer ?? 'gas');
@@ -42,7 +40,13 @@ export function ReservesScreen(): ReactElement {
   const formatter = useFormatter();
   const messages = LAYER_MESSAGES[layer];
   const { width, fontScale } = useWindowDimensions();
-  const titleKey = width / fontScale < MIN_WIDTH_FOR_FULL_TITLES ? 'shortTitle' : 'title';
+  const fitsChipBar = (key: 'title' | 'shortTitle'): boolean => {
+    const titles = LAYERS.map((value) => translate(LAYER_MESSAGES[value][key]));
+    return estimateChipBarWidth(titles, fontScale) <= width;
+  };
+  // The last layer must stay in view: titles shorten first, and then chips become segments.
+  const titleKey = fitsChipBar('title') ? 'title' : 'shortTitle';
+  const LayerControl = fitsChipBar(titleKey) ? ChipBar : SegmentedControl;
   const options = LAYERS.map((value) => ({
     value,
     title: translate(LAYER_MESSAGES[value][titleKey]),
@@ -67,7 +71,9 @@ export function ReservesScreen(): ReactElement {
   return (
     <ScreenFrame
       title={t`Reserves`}
-      controls={<ChipBar label={t`Layer`} options={options} value={layer} onChange={selectLayer} />}
+      controls={
+        <LayerControl label={t`Layer`} options={options} value={layer} onChange={selectLayer} />
+      }
     >
       {/* The keys start the map or the list afresh when a link names another country. */}
       {mode.SceneMap ? (
