@@ -36,9 +36,9 @@ const styles = StyleSheet.create({
   // The buttons keep their touch size without making the header taller than its text.
   buttons: {
     flexDirection: 'row',
-    minWidth: 22,
+    minWidth: 26,
     marginVertical: -14,
-    marginLeft: -spacing.sm,
+    marginLeft: -spacing.md,
     marginRight: -14,
   },
 });
