@@ -1,7 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toast } from './src/presentation/components/molecules/Screen/Toast';
 import { useAppStartup } from './src/presentation/hooks/App/useAppStartup';
@@ -19,17 +18,15 @@ export function App({ services }: Props): ReactElement {
   const isReady = useAppStartup(services);
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="light" />
-          {isReady && (
-            <LocaleProvider>
-              <RootNavigator onReady={SplashScreen.hide} />
-              <Toast />
-            </LocaleProvider>
-          )}
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        {isReady && (
+          <LocaleProvider>
+            <RootNavigator onReady={SplashScreen.hide} />
+            <Toast />
+          </LocaleProvider>
+        )}
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EmptyState } from '../components/molecules/Common/EmptyState';
 import { QueryScope } from '../components/organisms/Screen/QueryScope';
 import { useLanguage } from '../hooks/Preferences/useLanguage';
@@ -30,6 +31,12 @@ function RouteLayout({ children }: Props): ReactElement {
 }
 
 /** Wraps every screen, so that each loads, refreshes and fails on its own. */
-export function renderRouteLayout({ children }: Props): ReactElement {
-  return <RouteLayout>{children}</RouteLayout>;
+export function renderRouteLayout({
+  children,
+  route,
+}: Props & { route: { name: string } }): ReactElement {
+  const screen = <RouteLayout>{children}</RouteLayout>;
+  // The Dashboard has no gestures, so the app starts without evaluating gesture-handler.
+  if (route.name === 'Dashboard') return screen;
+  return <GestureHandlerRootView>{screen}</GestureHandlerRootView>;
 }
