@@ -77,6 +77,8 @@ module.exports = defineConfig([
             '^\\d+[hdmy]$',
             '^(https://|&\\w+=)',
             '^M[HLVQZ\\d, ]+$',
+            // Option values of Intl.
+            '^(2-digit|UTC)$',
             // Unit symbols, which every language shares.
             '^[^a-zA-Z]*(([kMGT]Wh?|[KM]B|CSV|EUR|L|g)(/(d|L|[kM]Wh))?[^a-zA-Z]*)*$',
           ],
