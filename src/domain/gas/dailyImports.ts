@@ -41,11 +41,15 @@ export function isImportFlow(flow: PointFlow): boolean {
 /** The import of each point that has a value among one day's flows. */
 function sumByPoint(dayFlows: readonly PointFlow[]): Map<ImportPoint, number> {
   const gwhByPoint = new Map<ImportPoint, number>();
-  for (const [point, flows] of groupBy(dayFlows, (flow) => findImportPoint(flow.pointId)!)) {
-    const presentFlows = flows.filter((flow) => flow.pointId === point.id);
-    const countedFlows = presentFlows.length > 0 ? presentFlows : flows;
-    const values = countedFlows.map((flow) => (isEntry(flow, point) ? 1 : -1) * flow.gwhPerDay);
-    gwhByPoint.set(point, sum(values));
+  const formerKeyGwhByPoint = new Map<ImportPoint, number>();
+  for (const flow of dayFlows) {
+    const point = findImportPoint(flow.pointId)!;
+    const sums = flow.pointId === point.id ? gwhByPoint : formerKeyGwhByPoint;
+    sums.set(point, (sums.get(point) ?? 0) + (isEntry(flow, point) ? 1 : -1) * flow.gwhPerDay);
+  }
+  // A former key counts only where the present one has no value.
+  for (const [point, gwh] of formerKeyGwhByPoint) {
+    if (!gwhByPoint.has(point)) gwhByPoint.set(point, gwh);
   }
   return gwhByPoint;
 }
@@ -69,15 +73,18 @@ export function listDailyImports(flows: readonly PointFlow[]): GasImport[] {
 
   for (const date of [...flowsByDay.keys()].sort()) {
     const gwhByPoint = sumByPoint(flowsByDay.get(date)!);
-    const reportedGroups = new Set([...gwhByPoint.keys()].map((point) => point.group));
+    const reportedPoints = [...gwhByPoint.keys()];
     const isGap = (point: ImportPoint): boolean =>
       !gwhByPoint.has(point) &&
       !point.isClosed &&
-      (!reportedGroups.has(point.group) || isMajorPoint(contributions.get(point)!));
+      (!reportedPoints.some(({ group }) => group === point.group) ||
+        isMajorPoint(contributions.get(point)!));
 
     const dayRows = gasRouteSchema.options.map((route) => {
       const points = POINTS_BY_ROUTE.get(route)!;
-      const values = points.flatMap((point) => gwhByPoint.get(point) ?? []);
+      const values = points
+        .map((point) => gwhByPoint.get(point))
+        .filter((gwh) => gwh !== undefined);
       const gwhPerDay = values.length > 0 ? roundDecimal(sum(values), IMPORT_DECIMALS) : null;
       return { route, date, gwhPerDay, partial: points.some(isGap) };
     });

@@ -18,14 +18,11 @@ const MAX_SEARCHED_DAYS = 14;
 
 const POINT_IDS = IMPORT_POINTS.flatMap(listPointIds);
 
-const FLOW_COLUMNS = `gas_day AS "gasDay", point_id AS "pointId", to_area AS "toArea",
-                      gwh_per_day AS "gwhPerDay"`;
-
 /** The range, and each point's last reported days before it, which decide what is partial. */
 const SELECT_FLOWS = `
-  SELECT ${FLOW_COLUMNS} FROM gas_import_flows WHERE gas_day BETWEEN $1 AND $2
+  SELECT * FROM gas_import_flows WHERE gas_day BETWEEN $1 AND $2
   UNION ALL
-  SELECT ${FLOW_COLUMNS} FROM gas_import_flows WHERE gas_day = ANY(ARRAY(
+  SELECT * FROM gas_import_flows WHERE gas_day = ANY(ARRAY(
     SELECT DISTINCT reported.gas_day
     FROM unnest($3::text[]) AS id
     CROSS JOIN LATERAL (
@@ -35,18 +32,36 @@ const SELECT_FLOWS = `
     ) AS reported
   ))`;
 
+/** One direction of one point. `values` runs parallel to `gasDays`. */
+interface FlowSeries extends Pick<PointFlow, 'pointId' | 'toArea'> {
+  gasDays: string[];
+  values: number[];
+}
+
+/** pg reads a few JSON arrays much faster than a row for each flow. */
+const SELECT_SERIES = `
+  SELECT point_id AS "pointId", to_area AS "toArea",
+         json_agg(gas_day) AS "gasDays", json_agg(gwh_per_day) AS "values"
+  FROM (${SELECT_FLOWS}) AS flows GROUP BY point_id, to_area`;
+
+function listFlows({ pointId, toArea, gasDays, values }: FlowSeries): PointFlow[] {
+  return gasDays.map((gasDay, index) => ({ gasDay, pointId, toArea, gwhPerDay: values[index]! }));
+}
+
 /** Every route on each stored gas day of the range. A day's rows do not depend on the range. */
 export async function readDailyImports(
   database: Queryable,
   { from, to }: DateRange,
 ): Promise<GasImport[]> {
-  const { rows } = await database.query<PointFlow>(SELECT_FLOWS, [
+  const { rows } = await database.query<FlowSeries>(SELECT_SERIES, [
     from,
     to,
     POINT_IDS,
     MAJOR_POINT_WINDOW_DAYS,
   ]);
-  return listDailyImports(rows).filter(({ date }) => date >= from && date >= FIRST_GAS_IMPORT_DATE);
+  return listDailyImports(rows.flatMap(listFlows)).filter(
+    ({ date }) => date >= from && date >= FIRST_GAS_IMPORT_DATE,
+  );
 }
 
 /** Falls back on the newest stored day, and gives null if there is none. */
