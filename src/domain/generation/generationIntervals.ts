@@ -87,6 +87,8 @@ export function alignSeries(seriesList: readonly GenerationSeries[]): ReportedIn
   return splitOverlaps(groupPoints(seriesList)).map(({ startMs, minutes, items }) => ({
     startMs,
     minutes,
-    values: deduplicateValues(items.flatMap((interval) => interval.values)),
+    values: deduplicateValues(
+      items.length === 1 ? items[0]!.values : items.flatMap((interval) => interval.values),
+    ),
   }));
 }

@@ -163,9 +163,7 @@ export function listAcceptedMixes(intervals: readonly JudgedInterval[]): MixInte
   return intervals.flatMap((interval) => {
     const { verdict } = interval;
     if (isRejected(verdict)) return [];
-    return {
-      ...toMixInterval(interval),
-      ...(verdict !== 'complete' && { incompleteReason: verdict }),
-    };
+    const mix = toMixInterval(interval);
+    return verdict === 'complete' ? mix : { ...mix, incompleteReason: verdict };
   });
 }

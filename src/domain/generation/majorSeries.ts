@@ -61,7 +61,11 @@ export function recordReportedSeries(
     const value = findValue(interval, entry.series);
     if (!value || (value.mw === 0 && isSolarAtNight(entry.series, interval, centroid)))
       return entry;
-    return { ...entry, lastReportedMs: interval.startMs };
+    return {
+      series: entry.series,
+      lastMajorMs: entry.lastMajorMs,
+      lastReportedMs: interval.startMs,
+    };
   });
 }
 
