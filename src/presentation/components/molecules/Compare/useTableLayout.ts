@@ -105,5 +105,5 @@ export function useTableLayout(
 
 export const tableStyles = StyleSheet.create({
   bodyRow: { borderTopWidth: 1, borderTopColor: palette.hairline },
-  cellText: { textAlign: 'right' },
+  cellText: { paddingLeft: COLUMN_GAP, textAlign: 'right' },
 });
