@@ -27,7 +27,8 @@ export function createMonthlyFlowQuery(kind: FlowKind, area: string): Query<Flow
     matchesRequest(rows, requestedAtMs) {
       const from = getFirstMonthlyFlowDate(kind, requestedAtMs);
       return rows.every(
-        (row) => row.kind === kind && row.date >= from && [row.fromArea, row.toArea].includes(area),
+        (row) =>
+          row.kind === kind && row.date >= from && (row.fromArea === area || row.toArea === area),
       );
     },
   };

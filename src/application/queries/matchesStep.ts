@@ -1,6 +1,6 @@
 import type { DateRange } from '../../domain/time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
-import { getMarketDate, getMarketHour } from '../../domain/time/marketTime';
+import { getMarketDate, isMarketDayStart } from '../../domain/time/marketTime';
 import { getMarketRangeSpan } from '../../domain/time/months';
 
 type Step = 'hour' | 'day' | 'month';
@@ -18,10 +18,10 @@ export function matchesStep(
   minutes: number | undefined,
   step: Step | undefined,
 ): boolean {
-  if (step !== undefined && startMs % HOUR_MS !== 0) return false;
   const durationMs = (minutes ?? 0) * MINUTE_MS;
-  if (step === undefined || step === 'hour') return durationMs <= HOUR_MS;
-  if (getMarketHour(startMs) !== 0) return false;
+  if (step === undefined) return durationMs <= HOUR_MS;
+  if (step === 'hour') return durationMs <= HOUR_MS && startMs % HOUR_MS === 0;
+  if (!isMarketDayStart(startMs)) return false;
   return step === 'day'
     ? durationMs <= MAX_DAY_MS
     : minutes !== undefined && getMarketDate(startMs).endsWith('-01');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { toRows, type Column } from '../../domain/shared/columns';
+import { passesQuickCheck } from '../../domain/shared/fields';
 import type { RowSchema } from './Query';
 
 /** Well above the longest response, ten years of generation by day. */
@@ -25,6 +26,7 @@ const tableSchema = z.object({
 const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
 
 function parseValues<Value>(values: unknown[], valueSchema: z.ZodType<Value>): Value[] {
+  if (passesQuickCheck(values, valueSchema)) return values as Value[];
   if (values.length < MIN_COMPILED_VALUE_COUNT) {
     return valueSchema.array().parse(values, WITHOUT_CODE_GENERATION);
   }

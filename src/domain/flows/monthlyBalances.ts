@@ -89,7 +89,7 @@ function measureBorder(
     }
     const link = getLink(links, flow);
     const minutes = value === null ? 0 : (flow.minutes ?? day.minutes);
-    day.gap = Math.max(day.gap, 1 - minutes / day.minutes);
+    if (minutes < day.minutes) day.gap = Math.max(day.gap, 1 - minutes / day.minutes);
     if (value === null) {
       link.hasMissingDay = true;
     } else {
@@ -107,15 +107,17 @@ function measureBorder(
 
 function getMonthlyBalance(
   period: Pick<MonthlyBalance, 'kind' | 'area' | 'month' | 'isRunning'>,
-  flows: readonly Flow[],
+  days: readonly Flow[][],
 ): MonthlyBalance {
   const { area, month, isRunning } = period;
+  const flows = days.flat();
   const monthDates = getMonthDates(month);
   const dates = isRunning ? { ...monthDates, to: flows.at(-1)!.date } : monthDates;
   const dayCount = countDaysBetween(dates.from, dates.to) + 1;
   const minutesByDate = new Map<string, number>();
-  for (const { date } of flows) {
-    if (!minutesByDate.has(date)) minutesByDate.set(date, countMinutes(getMarketDaySpan(date)));
+  for (const dayFlows of days) {
+    const { date } = dayFlows[0]!;
+    minutesByDate.set(date, countMinutes(getMarketDaySpan(date)));
   }
   const reportedDayCount = minutesByDate.size;
   const flowsByNeighbour = groupBy(flows, ({ fromArea, toArea }) =>
@@ -161,17 +163,18 @@ export function listMonthlyBalances(
   const { kind, date: firstDate } = flows[0];
   const runningMonth = getRunningMonth(kind, fetchedAtMs);
   const lastEndedMonth = addMonths(runningMonth, -1);
-  const flowsByMonth = groupBy(flows, (flow) => getMonth(flow.date));
+  const days = [...groupBy(flows, (flow) => flow.date).values()];
+  const daysByMonth = groupBy(days, (dayFlows) => getMonth(dayFlows[0]!.date));
   const months = listMonths(lastEndedMonth, ENDED_MONTH_COUNTS[kind]).filter(
     (month) => month >= getMonth(firstDate) || month === lastEndedMonth,
   );
-  if (flowsByMonth.has(runningMonth)) months.push(runningMonth);
+  if (daysByMonth.has(runningMonth)) months.push(runningMonth);
   return months
     .reverse()
     .map((month) =>
       getMonthlyBalance(
         { kind, area, month, isRunning: month === runningMonth },
-        flowsByMonth.get(month) ?? [],
+        daysByMonth.get(month) ?? [],
       ),
     );
 }

@@ -48,9 +48,9 @@ export function getGasHistory(
   if (!fill || historyRows.length === 0) return null;
 
   const daysByDate = new Map<string, GasStorageDay>();
-  for (const row of [...historyRows, ...recentRows]) {
+  historyRows.concat(recentRows).forEach((row) => {
     if (row.gasDay <= fill.gasDay) daysByDate.set(row.gasDay, row);
-  }
+  });
   const fullPctYearAgo =
     fill.fullPctYearAgo ?? daysByDate.get(subtractYears(fill.gasDay, 1))?.fullPct;
   return { newest: getNewestFill([{ ...fill, fullPctYearAgo }])!, daysByDate };

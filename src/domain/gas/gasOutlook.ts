@@ -47,11 +47,11 @@ function replayYears(
   // Some sites regularly hold more than their stated capacity.
   const capPct = Math.max(100, fullPct, ...years.map(({ end }) => end.fullPct));
 
-  return years.map((year) => {
-    const changePoints = removeBinaryError(year.end.fullPct - year.start.fullPct);
+  return years.map(({ yearOffset, start, end }) => {
+    const changePoints = removeBinaryError(end.fullPct - start.fullPct);
     const sumPct = removeBinaryError(fullPct + changePoints);
     const resultPct = Math.min(Math.max(sumPct, 0), capPct);
-    return { ...year, changePoints, resultPct, isClamped: resultPct !== sumPct };
+    return { yearOffset, start, end, changePoints, resultPct, isClamped: resultPct !== sumPct };
   });
 }
 

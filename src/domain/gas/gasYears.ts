@@ -1,7 +1,7 @@
 import {
   findPastFill,
   getFillRange,
-  listPastFills,
+  PAST_YEAR_OFFSETS,
   subtractYears,
   type FillRange,
   type GasHistory,
@@ -46,16 +46,22 @@ export function getYearOverYear(history: GasHistory, view: YearView): YearOverYe
   const from = getYearStart(history.newest.gasDay, view);
   const dates = listDates({ from, to: addDays(addYears(from, 1), -1) });
   const outlook = getGasOutlook(history);
+  const listFills = (offset: number): FillYear['fillsPct'] =>
+    dates.map((date) => findPastFill(history, date, offset)?.fullPct ?? null);
+  const pastYearFills = PAST_YEAR_OFFSETS.map(listFills);
+  const fillsByOffset = [listFills(0), ...pastYearFills];
 
   return {
     history,
     dates,
     years: DRAWN_YEAR_OFFSETS.map((offset) => ({
       name: getYearName(getYear(from) - offset, view),
-      fillsPct: dates.map((date) => findPastFill(history, date, offset)?.fullPct ?? null),
+      fillsPct: fillsByOffset[offset]!,
     })),
-    pastRanges: dates.map((date) =>
-      getFillRange(listPastFills(history, date).map((past) => past.fullPct)),
+    pastRanges: dates.map((_, index) =>
+      getFillRange(
+        pastYearFills.map((fills) => fills[index] ?? null).filter((fill) => fill !== null),
+      ),
     ),
     outlookRanges: dates.map((date) => outlook && getOutlookRange(history, outlook, date)),
   };

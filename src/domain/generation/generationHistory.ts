@@ -65,7 +65,6 @@ function toSlot<Span extends TimeSpan>(
   const { mix, minutes, incompleteReason, incompleteMinutes } =
     mixes.length === 1 ? mixes[0]! : rollUpIntervals(span.startMs, mixes);
   return {
-    ...span,
     mean: {
       startMs: span.startMs,
       minutes: Math.min(minutes, slotMinutes),
@@ -74,6 +73,7 @@ function toSlot<Span extends TimeSpan>(
       incompleteMinutes,
     },
     qualifier: minutes < slotMinutes ? 'partial' : null,
+    ...span,
   };
 }
 

@@ -73,7 +73,8 @@ function averageParts(
   const mix: GenerationMix = {};
   for (const source of ENERGY_SOURCES) {
     if (!parts.some((part) => source in part.mix)) continue;
-    mix[source] = sum(parts, (part) => (part.mix[source] ?? 0) * part.minutes) / getDivisor(source);
+    const energy = parts.reduce((total, part) => total + (part.mix[source] ?? 0) * part.minutes, 0);
+    mix[source] = energy / getDivisor(source);
   }
   const incompleteReason = findIncompleteReason(parts);
   const incompleteMinutes = sum(parts, getIncompleteMinutes);

@@ -29,7 +29,7 @@ export interface DayComparison {
 
 /** Null if `date` has no mean. */
 export function compareDay(days: readonly DailyMean[], date: string): DayComparison | null {
-  const day = days.find((candidate) => candidate.date === date);
+  const day = days.findLast((candidate) => candidate.date === date);
   if (!day) return null;
   const from = addDays(date, -REFERENCE_DAY_COUNT);
   const values = days
@@ -48,21 +48,23 @@ function listCandidates(
   date: string,
 ): { extreme: Extreme; isSupported: boolean }[] {
   const rankedDays = days.filter((day) => day.isWhole && !day.isIncomplete);
-  const value = rankedDays.find((day) => day.date === date)?.value;
-  const earlierDays = rankedDays.filter((day) => day.date < date);
-  const [firstDay] = earlierDays;
-  if (value === undefined || !firstDay) return [];
+  const dayIndex = rankedDays.findLastIndex((day) => day.date === date);
+  if (dayIndex < 1) return [];
+  const { value } = rankedDays[dayIndex]!;
 
   return DIRECTIONS.map((direction) => {
-    const exceedingDay = earlierDays.findLast((day) =>
-      direction === 'highest' ? day.value > value : day.value < value,
+    const exceedingIndex = rankedDays.findLastIndex(
+      (day, index) =>
+        index < dayIndex && (direction === 'highest' ? day.value > value : day.value < value),
     );
-    const sinceDate = (exceedingDay ?? firstDay).date;
+    const isStartOfData = exceedingIndex === -1;
+    const sinceIndex = isStartOfData ? 0 : exceedingIndex;
+    const sinceDate = rankedDays[sinceIndex]!.date;
     const ageDays = countDaysBetween(sinceDate, date);
-    const wholeDayCount = earlierDays.filter((day) => day.date > sinceDate).length;
+    const wholeDayCount = dayIndex - sinceIndex - 1;
     const isSupported =
       ageDays >= MIN_EXTREME_AGE_DAYS && 100 * wholeDayCount >= MIN_WHOLE_DAYS_PCT * (ageDays - 1);
-    return { extreme: { direction, sinceDate, isStartOfData: !exceedingDay }, isSupported };
+    return { extreme: { direction, sinceDate, isStartOfData }, isSupported };
   });
 }
 

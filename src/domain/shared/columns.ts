@@ -13,6 +13,11 @@ export interface ColumnTable {
   columns: Record<string, Column | undefined>;
 }
 
+const MIN_TEXT_REPEAT_COUNT = 2;
+
+/** An index is about as long as a number. Its gain is that the app validates each value once. */
+const MIN_NUMBER_REPEAT_COUNT = 10;
+
 /** `cells` holds undefined for a row that lacks the field. */
 function toColumn(cells: unknown[]): Column | undefined {
   const indexesByValue = new Map<unknown, number>();
@@ -25,9 +30,9 @@ function toColumn(cells: unknown[]): Column | undefined {
   if (values.length === 0) return undefined;
   if (indexes.includes(null)) return { values, indexes };
   if (values.length === 1) return { values };
-  // An index is as long as a number, so only text that repeats gains from one.
-  const isRepeatedText = typeof values[0] === 'string' && values.length <= cells.length / 2;
-  return isRepeatedText ? { values, indexes } : { values: cells };
+  const minRepeatCount =
+    typeof values[0] === 'string' ? MIN_TEXT_REPEAT_COUNT : MIN_NUMBER_REPEAT_COUNT;
+  return cells.length >= minRepeatCount * values.length ? { values, indexes } : { values: cells };
 }
 
 export function toColumnTable(rows: readonly object[], fieldNames: readonly string[]): ColumnTable {
@@ -39,21 +44,24 @@ export function toColumnTable(rows: readonly object[], fieldNames: readonly stri
 type Row = Record<string, unknown>;
 
 function fillIndexedField(rows: Row[], name: string, { values, indexes }: Required<Column>): void {
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+  const rowCount = rows.length;
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
     const index = indexes[rowIndex];
     if (index === null) continue;
+    const value = values[index!];
     // Validation turns an unknown optional value into undefined.
-    if (typeof index !== 'number' || (values[index] === undefined && !(index in values))) {
+    if (typeof index !== 'number' || (value === undefined && !(index in values))) {
       throw new Error(`Column "${name}" has no value at index ${index}`);
     }
-    rows[rowIndex]![name] = values[index];
+    rows[rowIndex]![name] = value;
   }
 }
 
 function fillField(rows: Row[], name: string, { values, indexes }: Column): void {
   const rowCount = rows.length;
   if (!indexes && values.length === 1) {
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex]![name] = values[0];
+    const [value] = values;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex]![name] = value;
   } else if ((indexes ?? values).length !== rowCount) {
     throw new Error(`Column "${name}" does not have ${rowCount} rows`);
   } else if (indexes) {

@@ -4,11 +4,18 @@ export function groupBy<Item, Key>(
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
+  // Consecutive items with the same key share one lookup.
+  let previousKey: Key | undefined;
+  let group: Item[] | undefined;
+  items.forEach((item) => {
     const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+    if (key !== previousKey) group = groups.get(key);
+    if (!group) {
+      group = [];
+      groups.set(key, group);
+    }
+    group.push(item);
+    previousKey = key;
+  });
   return groups;
 }

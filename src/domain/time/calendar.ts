@@ -1,7 +1,7 @@
 // Arithmetic on calendar labels (`YYYY-MM-DD`, `YYYY-MM`). Labels have no time zone, and they sort
 // and compare as strings.
 import moment from 'moment';
-import { DAY_MS } from './durations';
+import { DAY_MS, floorInstant } from './durations';
 
 /** Both ends are included. */
 export interface DateRange {
@@ -9,8 +9,29 @@ export interface DateRange {
   to: string;
 }
 
+const DAY_SUFFIXES = Array.from(
+  { length: 31 },
+  (_, index) => `-${`${index + 1}`.padStart(2, '0')}`,
+);
+
+/** The month of the instant that was last formatted. */
+let knownMonth = { startMs: 0, endMs: 0, label: '' };
+
+/** The UTC date of an instant. `toISOString` is slow, so the days of a month share one call. */
+export function getUtcDate(instantMs: number): string {
+  const isInKnownMonth = instantMs >= knownMonth.startMs && instantMs < knownMonth.endMs;
+  if (!isInKnownMonth) {
+    const day = new Date(floorInstant(instantMs, DAY_MS));
+    const label = day.toISOString().slice(0, -'-DDTHH:mm:ss.sssZ'.length);
+    const startMs = day.setUTCDate(1);
+    const endMs = day.setUTCMonth(day.getUTCMonth() + 1);
+    knownMonth = { startMs, endMs, label };
+  }
+  return knownMonth.label + DAY_SUFFIXES[Math.floor((instantMs - knownMonth.startMs) / DAY_MS)]!;
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** 29 February maps to 28 February in a common year. */
@@ -19,10 +40,8 @@ export function addYears(date: string, yearCount: number): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return moment
-    .utc(Date.parse(`${month}-01`))
-    .add(monthCount, 'months')
-    .format('YYYY-MM');
+  const firstDay = new Date(`${month}-01`);
+  return getMonth(getUtcDate(firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount)));
 }
 
 /** Negative when `to` is before `from`. */

@@ -1,5 +1,5 @@
 // Central European time, in which market days and gas days are defined.
-import { addDays } from './calendar';
+import { addDays, getUtcDate } from './calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { moment } from './zonedMoment';
 
@@ -33,9 +33,9 @@ function getOffsetMs(instantMs: number): number {
   return offsetMs;
 }
 
-/** A date whose UTC fields read the Central European wall clock at the instant. */
-function toWallClock(instantMs: number): Date {
-  return new Date(instantMs + getOffsetMs(instantMs));
+/** The time at which UTC reads what the Central European wall clock reads at the instant. */
+function toWallClockMs(instantMs: number): number {
+  return instantMs + getOffsetMs(instantMs);
 }
 
 /** A skipped time moves forward, and a repeated one is its first occurrence. */
@@ -49,11 +49,15 @@ export function getMarketInstant(date: string, hour: number): number {
 }
 
 export function getMarketDate(instantMs: number): string {
-  return toWallClock(instantMs).toISOString().slice(0, 10);
+  return getUtcDate(toWallClockMs(instantMs));
 }
 
 export function getMarketHour(instantMs: number): number {
-  return toWallClock(instantMs).getUTCHours();
+  return new Date(toWallClockMs(instantMs)).getUTCHours();
+}
+
+export function isMarketDayStart(instantMs: number): boolean {
+  return toWallClockMs(instantMs) % DAY_MS === 0;
 }
 
 export function getMarketDayStart(date: string): number {

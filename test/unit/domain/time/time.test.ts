@@ -5,13 +5,19 @@ import {
   isGenerationDelayed,
   isStockMonthDelayed,
 } from '../../../../src/domain/sources/delay';
-import { addYears, countDaysInMonth } from '../../../../src/domain/time/calendar';
+import {
+  addMonths,
+  addYears,
+  countDaysInMonth,
+  getUtcDate,
+} from '../../../../src/domain/time/calendar';
 import {
   countMinutes,
   getGasDay,
   getMarketDate,
   getMarketDaySpan,
   getMarketInstant,
+  isMarketDayStart,
   MARKET_TIME_ZONE,
 } from '../../../../src/domain/time/marketTime';
 import { moment } from '../../../../src/domain/time/zonedMoment';
@@ -35,6 +41,37 @@ test.each([
   ['2026-03-29T04:00Z', '2026-03-29'],
 ])('at %s the gas day is %s', (instant, gasDay) => {
   expect(getGasDay(Date.parse(instant))).toBe(gasDay);
+});
+
+test.each([
+  ['2026-03-28T23:00Z', true],
+  ['2026-03-29T22:00Z', true],
+  ['2026-03-29T22:15Z', false],
+  ['2026-03-29T23:00Z', false],
+])('isMarketDayStart at %s is %s', (instant, expected) => {
+  expect(isMarketDayStart(Date.parse(instant))).toBe(expected);
+});
+
+test('getUtcDate agrees with toISOString in any order of calls', () => {
+  const instant = fc.constantFrom(
+    '1969-12-31T23:59:59.999Z',
+    '2027-12-31T23:59:59.999Z',
+    '2028-01-01T00:00:00.000Z',
+    '2028-01-31T12:00:00.000Z',
+    '2028-02-01T00:00:00.000Z',
+    '2028-02-29T23:59:59.999Z',
+    '2028-03-01T00:00:00.000Z',
+  );
+  fc.assert(
+    fc.property(fc.array(instant), (instants) =>
+      instants.every((text) => getUtcDate(Date.parse(text)) === text.slice(0, 10)),
+    ),
+    { seed: 1 },
+  );
+});
+
+test('addMonths crosses years in both directions', () => {
+  expect([addMonths('2027-01', -13), addMonths('2026-12', 1)]).toEqual(['2025-12', '2027-01']);
 });
 
 test('calendar arithmetic handles a leap day', () => {
