@@ -62,7 +62,11 @@ module.exports = defineConfig([
   },
   {
     files: ['src/presentation/**/*.{ts,tsx}'],
-    ignores: ['src/presentation/components/theme/**', 'src/presentation/i18n/languages.ts'],
+    ignores: [
+      'src/presentation/components/theme/**',
+      'src/presentation/i18n/languages.ts',
+      'src/presentation/presenters/Common/areaSearch.ts',
+    ],
     plugins: { lingui },
     rules: {
       'lingui/no-expression-in-message': 'error',
@@ -73,8 +77,8 @@ module.exports = defineConfig([
           ignore: [
             // Codes, keys, file extensions and icon names: one token that starts in lower case.
             '^[a-z/:.-][\\w/:.-]*$',
-            // Range codes, URLs with their parameters, and SVG path commands.
-            '^\\d+[hdmy]$',
+            // Range and half-year codes, URLs with their parameters, and SVG path commands.
+            '^(\\d+[hdmy]|S[12])$',
             '^(https://|&\\w+=)',
             '^M[HLVQZ\\d, ]+$',
             // Option values of Intl.

@@ -7,7 +7,7 @@ const SEARCH_ALIASES: Record<string, string[]> = {
   GB: ['UK', 'Great Britain'],
   NL: ['Holland', 'The Netherlands'],
   SK: ['Slovak Republic'],
-} as const;
+};
 
 /** Every name by which a search finds an area, for `matchesSearch`. */
 export function listAreaSearchFields(code: string): string[] {

@@ -11,17 +11,13 @@ const QUALIFIER_LABELS: Record<Qualifier, MessageDescriptor> = {
   preliminary: msg({ message: 'preliminary', comment: 'Tag on a figure: it can still be revised' }),
 };
 
-const CSV_QUALIFIERS: Record<Qualifier, string> = {
-  estimate: 'estimate',
-  partial: 'partial',
-  incomplete: 'incomplete',
-  running: 'so far',
-  preliminary: 'preliminary',
-} as const;
+const CSV_RUNNING_QUALIFIER = 'so far';
 
 /** "partial; so far", in every language. */
 export function formatCsvQualifiers(qualifiers: readonly Qualifier[]): string {
-  return qualifiers.map((qualifier) => CSV_QUALIFIERS[qualifier]).join('; ');
+  return qualifiers
+    .map((qualifier) => (qualifier === 'running' ? CSV_RUNNING_QUALIFIER : qualifier))
+    .join('; ');
 }
 
 export function getQualifierLabel(qualifier: Qualifier): string {

@@ -15,7 +15,6 @@ import {
   formatFuelStatement,
 } from './fuelFigures';
 import {
-  formatFuelPrice,
   formatWeek,
   formatWeeklyChange,
   FUEL_MESSAGES,
