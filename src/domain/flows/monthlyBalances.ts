@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { removeBinaryError } from '../shared/precision';
 import { groupBy } from '../shared/groupBy';
 import { addMonths, countDaysBetween, getMonth, type DateRange } from '../time/calendar';
@@ -79,17 +78,21 @@ function measureBorder(
   minutesByDate: ReadonlyMap<string, number>,
 ): { energyFlows: Flow[]; gapDays: number } {
   const links: Link[] = [];
-  const days: { date: string; minutes: number; gap: number }[] = [];
-  let day: (typeof days)[number] | undefined;
+  let currentDate = '';
+  let dayMinutes = 0;
+  let dayGap = 0;
+  let earlierGapDays = 0;
   for (const flow of flows) {
     const { kind, date, value } = flow;
-    if (day?.date !== date) {
-      day = { date, minutes: minutesByDate.get(date)!, gap: 0 };
-      days.push(day);
+    if (date !== currentDate) {
+      currentDate = date;
+      dayMinutes = minutesByDate.get(date)!;
+      earlierGapDays += dayGap;
+      dayGap = 0;
     }
     const link = getLink(links, flow);
-    const minutes = value === null ? 0 : (flow.minutes ?? day.minutes);
-    if (minutes < day.minutes) day.gap = Math.max(day.gap, 1 - minutes / day.minutes);
+    const minutes = value === null ? 0 : (flow.minutes ?? dayMinutes);
+    if (minutes < dayMinutes) dayGap = Math.max(dayGap, 1 - minutes / dayMinutes);
     if (value === null) {
       link.hasMissingDay = true;
     } else {
@@ -102,7 +105,7 @@ function measureBorder(
     ...(energyTWh === null ? [] : [{ ...flow, value: removeBinaryError(energyTWh) }]),
     ...(hasMissingDay ? [{ ...flow, value: null }] : []),
   ]);
-  return { energyFlows, gapDays: sum(days, ({ gap }) => gap) };
+  return { energyFlows, gapDays: earlierGapDays + dayGap };
 }
 
 function getMonthlyBalance(

@@ -27,13 +27,14 @@ export interface DayComparison {
   referenceDayCount: number;
 }
 
-/** Null if `date` has no mean. */
+/** Null if `date` has no mean. `days` run oldest first. */
 export function compareDay(days: readonly DailyMean[], date: string): DayComparison | null {
   const day = days.findLast((candidate) => candidate.date === date);
   if (!day) return null;
   const from = addDays(date, -REFERENCE_DAY_COUNT);
   const values = days
-    .filter((other) => other.isWhole && other.date >= from && other.date < date)
+    .slice(days.findLastIndex((other) => other.date < from) + 1)
+    .filter((other) => other.isWhole && other.date < date)
     .map((other) => other.value);
   return {
     day,

@@ -74,8 +74,8 @@ function fillField(rows: Row[], name: string, { values, indexes }: Column): void
 
 /** Throws if a column's length or one of its indexes does not fit. */
 export function toRows({ rowCount, columns }: ColumnTable): Row[] {
-  const rows: Row[] = [];
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows.push({});
+  const rows = new Array<Row>(rowCount);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) rows[rowIndex] = {};
   for (const [name, column] of Object.entries(columns)) {
     if (column) fillField(rows, name, column);
   }

@@ -18,18 +18,23 @@ export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const halfYearSchema = z.string().regex(/^\d{4}-S[12]$/);
 
 /** Negated, because Hermes allocates a result for every match. */
-const NON_INSTANT_PATTERN = new RegExp(`^(?!${z.regexes.datetime(INSTANT_FORMAT).source})`);
+function createTextCheck({ source }: RegExp): (value: unknown) => boolean {
+  const invalidPattern = new RegExp(`^(?!${source})`);
+  return (value) => typeof value === 'string' && !invalidPattern.test(value);
+}
+
+/** By the schema's `def`, which `describe` keeps and any further rule replaces. */
+const QUICK_CHECKS = new Map<object, (value: unknown) => boolean>([
+  [measureSchema.def, (value) => value === null || Number.isFinite(value)],
+  [instantSchema.def, createTextCheck(z.regexes.datetime(INSTANT_FORMAT))],
+  [dateSchema.def, createTextCheck(z.regexes.date)],
+]);
 
 /**
- * Whether `schema` is `measureSchema` or `instantSchema`, and all `values` are valid. These fill most
- * long columns, and this check is faster on Hermes than zod's. `describe` keeps a schema's `def`.
+ * Validates the schemas that fill most long columns, faster on Hermes than zod does. False if a value
+ * is invalid, and for any other `schema`.
  */
 export function passesQuickCheck(values: readonly unknown[], schema: z.ZodType): boolean {
-  if (schema.def === measureSchema.def) {
-    return values.every((value) => value === null || Number.isFinite(value));
-  }
-  return (
-    schema.def === instantSchema.def &&
-    values.every((value) => typeof value === 'string' && !NON_INSTANT_PATTERN.test(value))
-  );
+  const isValid = QUICK_CHECKS.get(schema.def);
+  return isValid !== undefined && values.every(isValid);
 }

@@ -33,11 +33,6 @@ function getOffsetMs(instantMs: number): number {
   return offsetMs;
 }
 
-/** The time at which UTC reads what the Central European wall clock reads at the instant. */
-function toWallClockMs(instantMs: number): number {
-  return instantMs + getOffsetMs(instantMs);
-}
-
 /** A skipped time moves forward, and a repeated one is its first occurrence. */
 function toInstant(wallClockMs: number): number {
   return wallClockMs - getOffsetMs(wallClockMs - MAX_OFFSET_MS);
@@ -49,15 +44,15 @@ export function getMarketInstant(date: string, hour: number): number {
 }
 
 export function getMarketDate(instantMs: number): string {
-  return getUtcDate(toWallClockMs(instantMs));
+  return getUtcDate(instantMs + getOffsetMs(instantMs));
 }
 
 export function getMarketHour(instantMs: number): number {
-  return new Date(toWallClockMs(instantMs)).getUTCHours();
+  return new Date(instantMs + getOffsetMs(instantMs)).getUTCHours();
 }
 
 export function isMarketDayStart(instantMs: number): boolean {
-  return toWallClockMs(instantMs) % DAY_MS === 0;
+  return (instantMs + getOffsetMs(instantMs)) % DAY_MS === 0;
 }
 
 export function getMarketDayStart(date: string): number {

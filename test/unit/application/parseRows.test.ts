@@ -15,6 +15,11 @@ const VALID_COLUMNS = {
 const parseColumns = (columns: object) =>
   parseRows(JSON.stringify({ rowCount: 3, columns: { ...VALID_COLUMNS, ...columns } }), rowSchema);
 
+test('a number that most rows repeat is sent once', () => {
+  const rows = [{ minutes: 1380 }, ...Array(30).fill({ minutes: 1440 })];
+  expect(toColumnTable(rows, ['minutes']).columns.minutes?.values).toEqual([1380, 1440]);
+});
+
 test('both layouts give the same rows', () => {
   const row = fc.record(
     {

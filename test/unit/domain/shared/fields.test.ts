@@ -1,4 +1,5 @@
 import {
+  dateSchema,
   instantSchema,
   measureSchema,
   passesQuickCheck,
@@ -20,6 +21,7 @@ const VALUES = [
   '2027-01-08T00:00Z',
   '2027-01-08T00:00:00',
   '2027-01-08',
+  '2027-04-31',
   ' 2027-01-08T00:00:00Z',
   '2027-01-08T00:00:00Z\n',
   ['2027-01-08T00:00:00Z'],
@@ -29,7 +31,8 @@ test.each([
   ['measure', measureSchema],
   ['described measure', measureSchema.describe('MW')],
   ['instant', instantSchema],
-])('the quick check of a %s accepts the same values as its schema', (_name, schema) => {
+  ['date', dateSchema],
+])('the quick check of each %s accepts the same values as its schema', (_name, schema) => {
   expect(VALUES.filter((value) => passesQuickCheck([value], schema))).toEqual(
     VALUES.filter((value) => schema.safeParse(value).success),
   );
