@@ -51,7 +51,8 @@ export function createWallClockFormat(
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style].options, timeZone: 'UTC' }),
   );
   return (wallClockMs, style) => {
-    const text = getFormat(style).format(wallClockMs);
+    // A no-break hyphen keeps a Lithuanian date such as 01-05 on one line.
+    const text = getFormat(style).format(wallClockMs).replace(/-/g, '\u2011');
     // Bulgarian and Lithuanian shorten a month to its number, which alone reads as a day.
     const isBareNumber = style === 'shortMonth' && /^\d+$/.test(text);
     return isBareNumber ? getFormat('longMonth').format(wallClockMs) : text;

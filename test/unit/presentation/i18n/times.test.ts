@@ -42,3 +42,7 @@ test('a month on its own is a name where CLDR has only its number', () => {
     'януари',
   );
 });
+
+test('a date with a hyphen cannot break there', () => {
+  expect(createTestFormatter({ locale: 'lt' }).formatDate('2027-01-05')).toBe('01\u201105');
+});
