@@ -24,7 +24,7 @@ export interface Query<Row = unknown> {
   freshForMs: number;
   rowSchema: RowSchema<Row>;
   fetchRows(api: EnergyApi, nowMs: number): Promise<ApiResponse<Row>>;
-  /** A second request that depends on the first. Its rows go in front. */
+  /** A second request that depends on the first. Its rows go in front, unless it fails. */
   fetchEarlierRows?(api: EnergyApi, newestRow: Row): Promise<ApiResponse<Row>>;
   /** Whether every row has the requested area, step and range. `rows` is not empty. */
   matchesRequest?(rows: Row[], requestedAtMs: number): boolean;

@@ -47,7 +47,9 @@ export class FetchQueryUseCase {
     const bodies = [parseBody(response)];
     const newestRow = bodies[0]!.rows.at(-1);
     if (query.fetchEarlierRows && newestRow) {
-      bodies.unshift(parseBody(await query.fetchEarlierRows(this.api, newestRow)));
+      // A server that is still backfilling answers 503 here, which must not hide the newer rows.
+      const earlierResponse = await query.fetchEarlierRows(this.api, newestRow).catch(() => null);
+      if (earlierResponse) bodies.unshift(parseBody(earlierResponse));
     }
     const fetchedAtMs = this.clock.now();
     if (

@@ -52,6 +52,16 @@ test('the shares stay when the months fail', async () => {
   expect(getCard('gas-imports').getByText('60.0%')).toBeVisible();
 });
 
+test('the shares stay when the year before fails', async () => {
+  await renderScreen('Gas', {
+    handlers: {
+      getGasImports: (parameters) => (parameters.to ? failRequest() : getGasImports(parameters)),
+    },
+  });
+
+  expect(getCard('gas-imports').getByText('60.0%')).toBeVisible();
+});
+
 test('failed imports and LNG mark only their own cards', async () => {
   await renderScreen('Gas', { handlers: { getGasImports: failRequest, getLng: failRequest } });
 
