@@ -16,6 +16,8 @@ export default defineConfig({
   outputDir: `test-results/run-${process.env.TEST_RUN_ID}`,
   globalSetup: './test/browser/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   reporter: 'list',
   timeout: 120_000,
