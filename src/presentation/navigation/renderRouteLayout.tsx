@@ -8,12 +8,13 @@ import { useLanguage } from '../hooks/Preferences/useLanguage';
 
 interface Props {
   children: ReactElement;
+  route: { name: string };
 }
 
-function RouteLayout({ children }: Props): ReactElement {
+function RouteLayout({ children, route }: Props): ReactElement {
   // Components do not subscribe to messages, so a new language remounts the screen.
   const { language } = useLanguage();
-  return (
+  const screen = (
     <QueryScope key={language.code}>
       <ErrorBoundary
         fallbackRender={({ resetErrorBoundary }) => (
@@ -28,15 +29,12 @@ function RouteLayout({ children }: Props): ReactElement {
       </ErrorBoundary>
     </QueryScope>
   );
-}
-
-/** Wraps every screen, so that each loads, refreshes and fails on its own. */
-export function renderRouteLayout({
-  children,
-  route,
-}: Props & { route: { name: string } }): ReactElement {
-  const screen = <RouteLayout>{children}</RouteLayout>;
   // The Dashboard has no gestures, so the app starts without evaluating gesture-handler.
   if (route.name === 'Dashboard') return screen;
   return <GestureHandlerRootView>{screen}</GestureHandlerRootView>;
+}
+
+/** Wraps every screen, so that each loads, refreshes and fails on its own. */
+export function renderRouteLayout({ children, route }: Props): ReactElement {
+  return <RouteLayout route={route}>{children}</RouteLayout>;
 }
