@@ -56,9 +56,9 @@ for (const { name, area, position } of PLACES_NEAR_SMALL_COUNTRIES) {
   });
 }
 
-test("France's net exports last month take three taps and one request", async ({ page }) => {
+test("France's net exports last month take three taps and one request", async ({ page, api }) => {
   const response = await page.request.get(
-    `${APP_API_URL}/flows?kind=power&country=FR&from=2026-12-01&to=2026-12-31`,
+    `${api.url}/flows?kind=power&country=FR&from=2026-12-01&to=2026-12-31`,
   );
   const flows: Flow[] = await response.json();
   const netMWh = sum(
